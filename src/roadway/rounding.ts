@@ -1,0 +1,58 @@
+import Big from 'big.js';
+
+/** The decimal a float stands for, without the noise in its last bits. */
+function denoise(value: number): Big {
+  return new Big(value).prec(14).round(9);
+}
+
+/** Rounds half away from zero, in decimal: 1.005 gives `1.01`. */
+export function fixed(value: number, places: number): string {
+  const rounded = denoise(value).round(places, Big.roundHalfUp);
+  return (rounded.eq(0) ? rounded.abs() : rounded).toFixed(places);
+}
+
+/** {@link fixed} with a plus before what rounds above zero. */
+export function signed(value: number, places: number): string {
+  const text = fixed(value, places);
+  return Number(text) > 0 ? `+${text}` : text;
+}
+
+/** The sign of a quantity as shown: 0 for whatever displays as `0.00`. */
+export function shownSign(quantity: number): number {
+  return Math.sign(Number(fixed(quantity, 2)));
+}
+
+/** Every digit of an input, never an exponent, and at least `places`. */
+export function inFull(value: number, places = 0): string {
+  const text = new Big(value).toFixed();
+  const decimals = text.split('.')[1]?.length ?? 0;
+  return decimals < places ? fixed(value, places) : text;
+}
+
+/** An intermediate figure, with enough digits to carry on by hand. */
+export function carried(value: number): string {
+  const decimal = new Big(value);
+  return (
+    decimal.abs().lt(10_000) ? decimal.prec(8) : decimal.round(4)
+  ).toFixed();
+}
+
+/** Adds in decimal, so that 20.00 + 20.02 − 40.02 is zero. */
+export function exactSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum.plus(value), new Big(0)).toNumber();
+}
+
+/** Multiplies in decimal. */
+export function exactProduct(left: number, right: number): number {
+  return new Big(left).times(right).toNumber();
+}
+
+/** Whole loads that carry a quantity: exactly five stays five. */
+export function loadsToCarry(quantity: number, loadSize: number): number {
+  return new Big(quantity).div(loadSize).round(0, Big.roundUp).toNumber();
+}
+
+/** Whole loads to order for a computed quantity, taken as it is shown. */
+export function loadsToOrder(quantity: number, loadSize: number): number {
+  return loadsToCarry(Math.max(0, Number(fixed(quantity, 2))), loadSize);
+}

@@ -1,0 +1,56 @@
+import type { Lift } from './materials';
+import { exactSum } from './rounding';
+
+/** A stretch of road. With an end width, it tapers in a straight line. */
+export interface Run extends Lift {
+  readonly startStaFt: number;
+  readonly endStaFt: number;
+  readonly widthFt: number;
+  readonly endWidthFt: number | null;
+}
+
+export function distanceBetween(fromFt: number, toFt: number): number {
+  return Math.abs(exactSum([toFt, -fromFt]));
+}
+
+export function lengthOf(run: Run): number {
+  return distanceBetween(run.startStaFt, run.endStaFt);
+}
+
+export function isBackward(run: Run): boolean {
+  return run.endStaFt < run.startStaFt;
+}
+
+export function lowEnd(run: Run): number {
+  return Math.min(run.startStaFt, run.endStaFt);
+}
+
+export function highEnd(run: Run): number {
+  return Math.max(run.startStaFt, run.endStaFt);
+}
+
+export function holds(run: Run, stationFt: number): boolean {
+  return stationFt >= lowEnd(run) && stationFt <= highEnd(run);
+}
+
+/** Feet of width gained for each foot along the run. */
+function flareOf(run: Run): number {
+  return run.endWidthFt === null
+    ? 0
+    : (run.endWidthFt - run.widthFt) / lengthOf(run);
+}
+
+/** Square feet from the run's start to a distance along it. */
+export function areaAlong(run: Run, alongFt: number): number {
+  return alongFt * (run.widthFt + (flareOf(run) * alongFt) / 2);
+}
+
+/** The station at which the run has covered an area: undoes `areaAlong`. */
+export function stationAtArea(run: Run, areaSf: number): number {
+  if (areaSf <= 0) return run.startStaFt;
+  const widthThere = Math.sqrt(
+    Math.max(0, run.widthFt ** 2 + 2 * flareOf(run) * areaSf)
+  );
+  const alongFt = (2 * areaSf) / (run.widthFt + widthThere);
+  return run.startStaFt + (isBackward(run) ? -alongFt : alongFt);
+}
