@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+
+import { tokenStyles } from '../tokens';
+import { Glyph, type GlyphName } from './glyph';
+import { Label, type Tone } from './label';
+import { Tappable } from './tappable';
+import type { TappableProps } from './tappable.types';
+
+const INK = {
+  plain: 'text',
+  raised: 'text',
+  tinted: 'green',
+  primary: 'onBrand',
+  destructive: 'error',
+  bare: 'muted',
+} as const satisfies Record<string, Tone>;
+
+interface ActionProps extends TappableProps {
+  readonly label: string;
+  readonly glyph?: GlyphName;
+  readonly look?: keyof typeof INK;
+  /** Shows the glyph alone, in a circle. The label is then only spoken. */
+  readonly round?: boolean;
+  /** Shares a row's spare width with its neighbours. */
+  readonly grow?: boolean;
+  /** For a pinned part of the screen, where text grows less. */
+  readonly pinned?: boolean;
+}
+
+/** The app's button. */
+export function Action({
+  label,
+  glyph,
+  look = 'plain',
+  round,
+  grow,
+  pinned,
+  style,
+  ...rest
+}: ActionProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Tappable
+      aria-label={round ? label : undefined}
+      {...rest}
+      style={[
+        styles.action,
+        styles[look],
+        round ? styles.round : styles.labelled,
+        grow && styles.grow,
+        style,
+      ]}
+    >
+      {glyph && (
+        <Glyph name={glyph} tone={INK[look]} size={round ? 'm' : 's'} />
+      )}
+      {!round && (
+        <Label
+          size={pinned ? 'pinnedRow' : 'row'}
+          tone={INK[look]}
+          strong
+          centered
+          style={styles.label}
+        >
+          {label}
+        </Label>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = tokenStyles(({ color, corner, size, space }) => ({
+  action: {
+    minHeight: size.target,
+    minWidth: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  labelled: {
+    maxWidth: '100%',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderRadius: corner.button,
+  },
+  round: { borderRadius: corner.round },
+  grow: { flexGrow: 1 },
+  label: { flexShrink: 1 },
+  plain: { backgroundColor: color.plate },
+  destructive: { backgroundColor: color.plate },
+  raised: { backgroundColor: color.raised },
+  tinted: { backgroundColor: color.greenTint },
+  primary: { backgroundColor: color.brand },
+  bare: {},
+}));

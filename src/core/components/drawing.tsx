@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import Svg, { Text as SvgText, type TextProps } from 'react-native-svg';
+
+import { useTokens } from '../tokens';
+import { FACES } from '../tokens/type-scale';
+
+export const DRAWN_TEXT_SIZE = 13;
+
+interface DrawingProps {
+  /** Says in words what the drawing shows. */
+  readonly description: string;
+  readonly height: number;
+  readonly testID: string;
+  readonly children: (width: number) => ReactNode;
+}
+
+/** An SVG as wide as its parent, drawn in screen points. */
+export function Drawing({
+  description,
+  height,
+  testID,
+  children,
+}: DrawingProps): ReactNode {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      testID={testID}
+      accessible
+      role="img"
+      aria-label={description}
+      style={{ height }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <Svg width={width} height={height}>
+          {children(width)}
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+/** Text inside a {@link Drawing}. */
+export function DrawnText(props: TextProps): ReactNode {
+  return (
+    <SvgText
+      fill={useTokens().color.text}
+      fontFamily={FACES.regular}
+      fontSize={DRAWN_TEXT_SIZE}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,126 @@
+import {
+  type RefObject,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Keyboard, type TextInput } from 'react-native';
+import { useStore } from 'zustand';
+
+import { keysAfter, type Mask } from '../../pad/masked-keys';
+import { type SpareKey, usePad } from '../../pad/pad-store';
+import { select, watchReplacing } from './_selection';
+
+export interface Typing {
+  /** Also the input's `testID`. */
+  readonly id: string;
+  /** The keys pressed. */
+  readonly keys: string;
+  /** Typed on the app's keypad rather than the system's keyboard. */
+  readonly keypad: boolean;
+  readonly spareKey?: SpareKey;
+  readonly mask?: Mask;
+  readonly onChange: (keys: string) => void;
+  readonly onNext: () => void;
+}
+
+interface Wired {
+  readonly shown: string;
+  readonly active: boolean;
+  readonly systemKeyboard: boolean;
+  readonly focus: () => void;
+  readonly onFocus: () => void;
+  readonly onBlur: () => void;
+  readonly onChangeText: (text: string) => void;
+}
+
+/** Lets the keypad, a hardware keyboard and paste all type in one input. */
+export function usePadTarget(
+  input: RefObject<TextInput | null>,
+  { id, keys, keypad, spareKey, mask, onChange, onNext }: Typing
+): Wired {
+  const pad = usePad();
+  const active = useStore(pad.store, (state) => state.active === id);
+  const [letters, setLetters] = useState(false);
+  const replacing = useRef(false);
+  const caretToEnd = useRef(false);
+  const shown = mask ? mask.show(keys) : keys;
+  const systemKeyboard = !keypad || letters;
+
+  function onFocus(): void {
+    pad.entered(id, !systemKeyboard);
+    replacing.current = keypad;
+    if (keypad && input.current) select(input.current, 0, shown.length);
+  }
+
+  function focus(): void {
+    // Android leaves its keyboard up when focus comes from a text field.
+    if (!systemKeyboard && Keyboard.isVisible()) Keyboard.dismiss();
+    input.current?.focus();
+    onFocus();
+  }
+
+  const write = useEffectEvent((edit: (kept: string) => string) => {
+    const kept = replacing.current ? '' : keys;
+    replacing.current = false;
+    caretToEnd.current = true;
+    onChange(edit(kept));
+  });
+  const focusNow = useEffectEvent(focus);
+  const next = useEffectEvent(onNext);
+
+  useEffect(() => {
+    if (!input.current) return;
+    watchReplacing(input.current, (whole) => (replacing.current = whole));
+  }, [input]);
+
+  useEffect(
+    () =>
+      pad.mount(id, {
+        focus: () => focusNow(),
+        blur: () => input.current?.blur(),
+        type: (characters) => write((kept) => kept + characters),
+        erase: () => write((kept) => kept.slice(0, -1)),
+        fill: (text) => write(() => text),
+        next: () => next(),
+        switchToLetters: () => setLetters(true),
+      }),
+    [id, input, pad]
+  );
+
+  useLayoutEffect(() => {
+    if (!caretToEnd.current || !input.current) return;
+    caretToEnd.current = false;
+    select(input.current, shown.length, shown.length);
+  });
+
+  // iOS only changes keyboards when the input is focused anew.
+  useEffect(() => {
+    if (!letters) return;
+    input.current?.blur();
+    focusNow();
+    return pad.store.subscribe(({ active: now }) => {
+      if (now !== id) setLetters(false);
+    });
+  }, [id, input, letters, pad]);
+
+  useLayoutEffect(() => {
+    if (active) pad.store.setState({ spareKey: spareKey ?? null });
+  }, [active, pad, spareKey]);
+
+  return {
+    shown,
+    active,
+    systemKeyboard,
+    focus,
+    onFocus,
+    onBlur: () => pad.left(id),
+    onChangeText(text) {
+      const change = { keys, text, replacing: replacing.current };
+      replacing.current = false;
+      onChange(mask ? keysAfter(mask, change) : text);
+    },
+  };
+}

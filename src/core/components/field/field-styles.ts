@@ -1,0 +1,38 @@
+import { tokenStyles } from '../../tokens';
+import { FACES, TYPE_SCALE } from '../../tokens/type-scale';
+
+export const useFieldStyles = tokenStyles(({ color, corner, size, space }) => ({
+  box: {
+    minHeight: size.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.s + 2,
+    paddingVertical: space.xs,
+    borderRadius: corner.field,
+    borderWidth: 1,
+    borderColor: color.outline,
+    backgroundColor: color.field,
+  },
+  // An outline thickens the border without moving anything.
+  active: {
+    borderColor: color.blue,
+    outlineColor: color.blue,
+    outlineStyle: 'solid',
+    outlineWidth: 2,
+    outlineOffset: -2,
+  },
+  invalid: { borderColor: color.error, outlineColor: color.error },
+  text: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  input: {
+    ...TYPE_SCALE.body.style,
+    flex: 1,
+    minWidth: 0,
+    padding: 0,
+    color: color.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  figure: { fontFamily: FACES.strong },
+  tall: { minHeight: size.key + space.l, textAlignVertical: 'top' },
+}));

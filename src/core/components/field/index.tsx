@@ -1,0 +1,97 @@
+import { type ReactNode, useRef } from 'react';
+import {
+  Pressable,
+  type StyleProp,
+  TextInput,
+  View,
+  type ViewStyle,
+} from 'react-native';
+
+import { KEEPS_FOCUS } from '../../helpers/keeps-focus';
+import { present } from '../../helpers/lists';
+import { useTokens } from '../../tokens';
+import { TYPE_SCALE } from '../../tokens/type-scale';
+import { Label } from '../label';
+import { type Typing, usePadTarget } from './_use-pad-target';
+import { useFieldStyles } from './field-styles';
+
+interface FieldProps extends Typing {
+  readonly label: string;
+  readonly unit?: string;
+  readonly placeholder?: string;
+  readonly invalid?: boolean;
+  readonly multiline?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** A labelled text input. The whole box takes the tap. */
+export function Field({
+  label,
+  unit,
+  placeholder,
+  invalid,
+  multiline,
+  style,
+  ...typing
+}: FieldProps): ReactNode {
+  const styles = useFieldStyles();
+  const { color } = useTokens();
+  const input = useRef<TextInput>(null);
+  const wired = usePadTarget(input, typing);
+  const { keypad } = typing;
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      {...KEEPS_FOCUS}
+      onPress={wired.focus}
+      style={[
+        styles.box,
+        (wired.active || invalid) && styles.active,
+        invalid && styles.invalid,
+        style,
+      ]}
+    >
+      <View style={styles.text}>
+        <Label aria-hidden size="caption" tone={invalid ? 'error' : 'muted'}>
+          {label}
+        </Label>
+        <View style={styles.line}>
+          <TextInput
+            ref={input}
+            testID={typing.id}
+            aria-label={present([label, unit]).join(', ')}
+            aria-invalid={invalid}
+            value={wired.shown}
+            placeholder={placeholder}
+            placeholderTextColor={color.muted}
+            inputMode={wired.systemKeyboard ? 'text' : 'none'}
+            autoCapitalize={keypad ? 'characters' : 'sentences'}
+            autoComplete="off"
+            autoCorrect={!keypad}
+            multiline={multiline}
+            enterKeyHint={multiline ? 'enter' : 'next'}
+            blurOnSubmit={false}
+            maxFontSizeMultiplier={TYPE_SCALE.body.maxScale}
+            style={[
+              styles.input,
+              keypad && wired.shown !== '' && styles.figure,
+              multiline && styles.tall,
+            ]}
+            onPress={keypad ? wired.focus : undefined}
+            onFocus={wired.onFocus}
+            onBlur={wired.onBlur}
+            onChangeText={wired.onChangeText}
+            onSubmitEditing={typing.onNext}
+          />
+          {unit ? (
+            <Label aria-hidden size="small" tone="muted">
+              {unit}
+            </Label>
+          ) : null}
+        </View>
+      </View>
+    </Pressable>
+  );
+}

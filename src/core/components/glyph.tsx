@@ -1,0 +1,105 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Copy from 'lucide-react-native/icons/copy';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Delete from 'lucide-react-native/icons/delete';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import FileText from 'lucide-react-native/icons/file-text';
+import Flag from 'lucide-react-native/icons/flag';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Info from 'lucide-react-native/icons/info';
+import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import List from 'lucide-react-native/icons/list';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Minus from 'lucide-react-native/icons/minus';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Scale from 'lucide-react-native/icons/scale';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import Sigma from 'lucide-react-native/icons/sigma';
+import Split from 'lucide-react-native/icons/split';
+import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Truck from 'lucide-react-native/icons/truck';
+import X from 'lucide-react-native/icons/x';
+import { memo, type ReactNode } from 'react';
+
+import { type Tokens, useTokens } from '../tokens';
+import type { Tone } from './label';
+
+const GLYPHS = {
+  add: Plus,
+  back: ChevronLeft,
+  check: MapPin,
+  close: X,
+  collapse: ChevronDown,
+  copy: Copy,
+  deduction: Minus,
+  distance: Ruler,
+  done: CircleCheck,
+  down: ArrowDown,
+  draft: FileClock,
+  erase: Delete,
+  error: CircleAlert,
+  expand: ChevronUp,
+  finish: Flag,
+  grip: GripVertical,
+  help: CircleQuestionMark,
+  hideKeys: KeyboardOff,
+  list: List,
+  math: Sigma,
+  methods: BookOpen,
+  more: Ellipsis,
+  newFrom: CopyPlus,
+  note: Info,
+  onward: ChevronRight,
+  order: PackagePlus,
+  paste: ClipboardPaste,
+  pdf: FileText,
+  remove: Trash,
+  report: Eye,
+  settings: Settings,
+  share: Share,
+  tickMark: Check,
+  truck: Truck,
+  turnout: Split,
+  up: ArrowUp,
+  warning: TriangleAlert,
+  yield: Scale,
+} as const;
+
+export type GlyphName = keyof typeof GLYPHS;
+
+interface GlyphProps {
+  readonly name: GlyphName;
+  readonly tone?: Tone;
+  readonly size?: keyof Tokens['glyph'];
+}
+
+export const Glyph = memo(function Glyph({
+  name,
+  tone = 'text',
+  size = 'm',
+}: GlyphProps): ReactNode {
+  const { color, glyph } = useTokens();
+  const Drawing = GLYPHS[name];
+  return (
+    <Drawing aria-hidden color={color[tone]} size={glyph[size]} style={FIRM} />
+  );
+});
+
+const FIRM = { flexShrink: 0 };

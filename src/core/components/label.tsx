@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { keysOf, recordOf } from '../helpers/records';
+import { tokenStyles } from '../tokens';
+import { FACES, TYPE_SCALE, type TypeSize } from '../tokens/type-scale';
+
+const TONES = [
+  'text',
+  'muted',
+  'onBrand',
+  'green',
+  'blue',
+  'warning',
+  'error',
+] as const;
+
+export type Tone = (typeof TONES)[number];
+
+interface LabelProps extends TextProps {
+  readonly size?: TypeSize;
+  readonly tone?: Tone;
+  readonly strong?: boolean;
+  readonly centered?: boolean;
+}
+
+/** All text in the app. */
+export function Label({
+  size = 'body',
+  tone = 'text',
+  strong,
+  centered,
+  style,
+  ...rest
+}: LabelProps): ReactNode {
+  const tones = useTones();
+  return (
+    <Text
+      maxFontSizeMultiplier={TYPE_SCALE[size].maxScale}
+      {...rest}
+      style={[
+        SIZES[size],
+        tones[tone],
+        strong && EXTRAS.strong,
+        centered && EXTRAS.centered,
+        style,
+      ]}
+    />
+  );
+}
+
+const SIZES = StyleSheet.create(
+  recordOf(keysOf(TYPE_SCALE), (size) => TYPE_SCALE[size].style)
+);
+
+const EXTRAS = StyleSheet.create({
+  strong: { fontFamily: FACES.strong },
+  centered: { textAlign: 'center' },
+});
+
+const useTones = tokenStyles(({ color }) =>
+  recordOf(TONES, (tone) => ({ color: color[tone] }))
+);

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { Pressable } from 'react-native';
+
+import { KEEPS_FOCUS } from '../helpers/keeps-focus';
+import { tokenStyles } from '../tokens';
+import type { TappableProps } from './tappable.types';
+
+/** Whatever can be tapped. CSS fades it, which costs no script per frame. */
+export function Tappable({ style, ...rest }: TappableProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="button"
+      {...KEEPS_FOCUS}
+      {...rest}
+      style={({ pressed }) => [styles.rest, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const useStyles = tokenStyles(({ fadedOpacity, time }) => ({
+  rest: {
+    opacity: 1,
+    userSelect: 'none',
+    transitionProperty: 'opacity',
+    transitionDuration: `${time.fade}ms`,
+  },
+  pressed: { opacity: fadedOpacity, transitionDuration: '0ms' },
+}));

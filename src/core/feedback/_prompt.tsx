@@ -1,0 +1,88 @@
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Action } from '../components/action';
+import { Label } from '../components/label';
+import { useAnnouncement } from '../helpers/use-announcement';
+import { useBackPress } from '../helpers/use-back-press';
+import { tokenStyles, useTokens } from '../tokens';
+import { Frosted } from './_frosted';
+import type { Question } from './feedback-store';
+
+const ENTERS_AT_SCALE = 1.15;
+
+interface PromptProps {
+  readonly question: Question;
+  readonly reply: (id: string | null) => void;
+}
+
+// Not a `Modal`: iOS drops one that opens while the picker's is closing.
+export function Prompt({ question, reply }: PromptProps): ReactNode {
+  const styles = useStyles();
+  const { time } = useTokens();
+  const card = useRef<View>(null);
+  const scale = useSharedValue(ENTERS_AT_SCALE);
+  const settling = useAnimatedStyle(() => ({
+    transform: [{ scale: scale.get() }],
+  }));
+
+  useBackPress(true, () => reply(null));
+  useAnnouncement(`${question.title} ${question.message}`);
+  useEffect(() => {
+    Keyboard.dismiss();
+    card.current?.focus();
+    scale.set(withTiming(1, { duration: time.fade }));
+  }, [scale, time]);
+
+  return (
+    <View
+      ref={card}
+      tabIndex={-1}
+      role="alertdialog"
+      aria-modal
+      aria-label={question.title}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    >
+      <Animated.View style={[styles.card, settling]}>
+        <Frosted>
+          <ScrollView contentContainerStyle={styles.content}>
+            <Label size="heading" strong centered>
+              {question.title}
+            </Label>
+            <Label size="row" centered style={styles.message}>
+              {question.message}
+            </Label>
+            {question.answers.map(({ id, label, destructive }) => (
+              <Action
+                key={id}
+                testID={id}
+                label={label}
+                look={destructive ? 'destructive' : 'plain'}
+                onPress={() => reply(id)}
+              />
+            ))}
+          </ScrollView>
+        </Frosted>
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = tokenStyles(({ color, size, space }) => ({
+  scrim: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.xxl,
+    backgroundColor: color.scrim,
+    outlineWidth: 0,
+  },
+  card: { flexShrink: 1, width: '100%', maxWidth: size.prompt },
+  content: { padding: space.l, paddingTop: space.xl, gap: space.s },
+  message: { marginBottom: space.m },
+}));

@@ -1,0 +1,89 @@
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Action } from '../components/action';
+import { Glyph } from '../components/glyph';
+import { Label } from '../components/label';
+import { Tappable } from '../components/tappable';
+import { dotted } from '../helpers/lists';
+import { useAnnouncement } from '../helpers/use-announcement';
+import { tokenStyles, useTokens } from '../tokens';
+import { Frosted } from './_frosted';
+import { type Toast, useFeedback } from './feedback-store';
+
+export function ToastCard({ toast }: { readonly toast: Toast }): ReactNode {
+  const styles = useStyles();
+  const { time } = useTokens();
+  const { top } = useSafeAreaInsets();
+  const feedback = useFeedback();
+  const { action, message, title, tone } = toast;
+
+  useAnnouncement(dotted([title, message]));
+  useEffect(() => {
+    const timer = setTimeout(() => feedback.toast(null), time.toast);
+    return () => clearTimeout(timer);
+  }, [feedback, time, toast]);
+
+  return (
+    <View style={[styles.place, { top }]}>
+      <View style={styles.width}>
+        <Frosted testID="toast" role="alert" style={styles.card}>
+          <Tappable style={styles.body} onPress={() => feedback.toast(null)}>
+            <Glyph
+              name={tone === 'error' ? 'error' : 'done'}
+              tone={tone === 'error' ? 'error' : 'green'}
+            />
+            <View style={styles.text}>
+              <Label size="pinnedRow" strong>
+                {title}
+              </Label>
+              {message ? <Label size="pinnedCaption">{message}</Label> : null}
+            </View>
+          </Tappable>
+          {action && (
+            <Action
+              testID="toast-action"
+              label={action.label}
+              pinned
+              onPress={() => {
+                feedback.toast(null);
+                action.run();
+              }}
+            />
+          )}
+        </Frosted>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = tokenStyles(({ size, space }) => ({
+  // The left inset keeps the back button within reach.
+  place: {
+    position: 'absolute',
+    left: space.gutter + space.m + size.target,
+    right: space.s,
+    paddingTop: space.s,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  width: { width: '100%', maxWidth: size.column },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: space.s,
+    columnGap: space.s,
+  },
+  body: {
+    flexGrow: 1,
+    flexBasis: size.target * 3.5,
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+  },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,16 @@
+import { useEffect, useEffectEvent } from 'react';
+
+/** While `active`, Escape runs `close`. */
+export function useBackPress(active: boolean, close: () => void): void {
+  const onBack = useEffectEvent(close);
+  useEffect(() => {
+    if (!active) return;
+    const onKey = (event: KeyboardEvent): void => {
+      if (event.key === 'Escape') onBack();
+    };
+    // Text inputs stop key events from bubbling.
+    window.addEventListener('keydown', onKey, { capture: true });
+    return () =>
+      window.removeEventListener('keydown', onKey, { capture: true });
+  }, [active]);
+}

@@ -1,0 +1,84 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  undo: 'Undo',
+  tryAgain: 'Try again',
+  goHome: 'Go to Home',
+  optional: 'Optional',
+  dash: '—',
+  showAll: (count: number) => `Show all ${count}`,
+  named: (name: string, text: string) => `${name}: ${text}`,
+  span: (from: string, to: string) => `${from} to ${to}`,
+  tools: { yield: 'Yield', distance: 'Distance', turnout: 'Turnout' },
+};
+
+export const units = {
+  tons: 'tons',
+  cy: 'cy',
+  lb: 'lb',
+  ft: 'ft',
+  in: 'in',
+  sf: 'sf',
+  sy: 'sy',
+  lbSy: 'lb/sy',
+  pcf: 'pcf',
+  percent: '%',
+  loads: 'loads',
+  feetPer: { tons: 'ft per ton', cy: 'ft per cy' },
+  spelled: { tons: 'tons', cy: 'cubic yards', lb: 'pounds' },
+};
+
+export const keypad = {
+  next: 'Next',
+  letters: 'ABC',
+  point: 'Decimal point',
+  erase: 'Backspace',
+  hide: 'Hide the keypad',
+  same: 'Same again',
+};
+
+export const editor = {
+  untitled: (material: string, tool: string, day: string) =>
+    `${material} ${tool.toLowerCase()}, ${day}`,
+  details: 'Title and notes',
+  handOver: 'Hand over',
+  results: 'Results',
+  showResults: 'Show all results',
+  hideResults: 'Hide the results',
+  checkInputs: 'Check inputs',
+  enter: (label: string) => `Still needed: ${label}`,
+  nothingYet: 'No result yet',
+  needed: 'Still needed',
+  showMath: 'Show the math',
+  hideMath: 'Hide the math',
+  save: 'Save',
+  saved: 'Saved',
+  savedWithout: 'Saved, but one row was not added',
+  share: 'Share text',
+  copy: 'Copy',
+  pdf: 'PDF',
+  report: 'Report',
+  copied: 'Report copied',
+  copiedInstead: 'This browser cannot share, so paste it where you need it.',
+  tooLong: (label: string, most: number) =>
+    `${label} holds ${most} characters at most`,
+  unchanged: 'The text was left as it was.',
+  newFrom: 'New from this',
+  leave: {
+    title: 'Save your changes?',
+    message: 'This calculation has edits that are not saved.',
+    discard: 'Discard',
+    stay: 'Keep editing',
+  },
+  unitChange: {
+    title: (unit: string) => `Change to ${unit}?`,
+    message: (from: string, to: string) =>
+      `Your quantities are in ${from}. They are not converted: the same numbers will be read as ${to}.`,
+    confirm: 'Change material',
+  },
+  olderDraft: (time: string) =>
+    `This is the saved version. Unsaved edits from ${time} are waiting on Home.`,
+  resumedAsCopy:
+    'This calculation was saved again after these edits were made. They will save as a separate copy.',
+};

@@ -1,0 +1,69 @@
+import { counted } from './counted';
+
+export const distance = {
+  run: 'Run',
+  plan: 'Loads and target',
+  road: 'Along the road',
+  length: 'Length',
+  endStation: 'Ending station',
+  area: 'Area',
+  available: 'Available',
+  feetPer: 'Coverage',
+  loadsAvailable: 'Loads',
+  toTarget: (station: string) => `To reach ${station}`,
+  targetLength: 'Length to the target',
+  needed: 'Quantity needed',
+  loadsNeeded: 'Loads needed, rounded up',
+  short: 'Short',
+  leftOver: 'Left over',
+  moreLoads: 'More loads to order',
+  loads: (count: number) => counted(count, 'load'),
+
+  endsAt: (station: string) => `to ${station}`,
+  pastZero: (length: string) => `runs ${length} past 0+00`,
+  pastZeroNote: (length: string) =>
+    `Going down-station, this runs ${length} past 0+00, so it has no ending station.`,
+  reaches: (station: string) => `needed to reach ${station}`,
+  shortOf: (quantity: string, station: string) =>
+    `${quantity} short of ${station}`,
+  leftAt: (quantity: string, station: string) =>
+    `${quantity} left over at ${station}`,
+  justReaches: (station: string) => `Just reaches ${station}`,
+  targetBehind: {
+    up: 'It is below the start. Choose Down-station, or a higher station.',
+    down: 'It is above the start. Choose Up-station, or a lower station.',
+  },
+  tooMuch: 'Loads times load size must be no more than 1000000.',
+
+  loadList: 'Where each load ends',
+  load: 'Load',
+  partLoad: 'part load',
+  endsAtColumn: 'Ends at',
+  fromStart: (length: string) => `${length} from the start`,
+  lengthColumn: 'From the start',
+  cut: (shown: number, count: number) =>
+    `The list is cut: it shows the first ${shown} of ${count} loads.`,
+
+  target: 'Target',
+  strip: (from: string, parts: string) => `Road from ${from}: ${parts}`,
+  covered: (length: string) => `${length} covered`,
+  targetAt: (station: string) => `target at ${station}`,
+
+  effect: {
+    length: (length: string) => `it goes ${length}`,
+    needed: (quantity: string) => `it takes ${quantity}`,
+    shortens: (length: string) => `shortens the run by about ${length}`,
+    adds: (quantity: string) => `adds ${quantity} to what is needed`,
+  },
+  math: {
+    available: 'loads × load size',
+    availableName: 'available',
+    endStation: 'Ending station, in feet',
+    end: { up: 'start + length', down: 'start − length' },
+    targetLength: 'higher station − lower station',
+    loads: 'Loads, before rounding up',
+    loadsFormula: 'needed ÷ load size',
+    short: 'needed − available',
+    leftOver: 'available − needed',
+  },
+};

@@ -1,0 +1,106 @@
+export const fields = {
+  title: 'Title',
+  notes: 'Notes',
+  rate: 'Spread rate',
+  gmm: 'Gmm',
+  density: 'Density',
+  mdd: 'Proctor MDD',
+  compaction: 'Compaction',
+  moisture: 'Moisture',
+  start: 'Start station',
+  end: 'End station',
+  width: 'Width',
+  throatWidth: 'Throat width W',
+  depth: 'Depth',
+  total: 'Total quantity',
+  available: 'Available quantity',
+  loadCount: 'Number of loads',
+  loadSize: 'Load size',
+  target: 'Target station',
+  length: 'Length L',
+  radius: 'Radius R',
+  flareOffset: 'Flare offset F',
+  flareLength: 'Flare length Lf',
+  'finish-station': 'Up to station',
+  'finish-onTheWay': 'On the way',
+  'finish-loadSize': 'Load size',
+  'segment-start': 'Start station',
+  'segment-end': 'End station',
+  'segment-width': 'Width',
+  'segment-depth': 'Depth',
+  'segment-endWidth': 'End width',
+  'segment-rate': 'Own rate',
+  'segment-label': 'Label',
+  'ticket-number': 'Ticket no.',
+  'ticket-quantity': 'Quantity',
+  'ticket-note': 'Note',
+  'deduction-quantity': 'Quantity',
+  'deduction-note': 'Note',
+  'check-station': 'Paver is at station',
+  'check-total': 'Running total',
+};
+
+export const choices = {
+  material: {
+    label: 'Material',
+    asphalt: 'Asphalt',
+    concrete: 'Concrete',
+    limerock: 'Limerock',
+    soil: 'Soil',
+  },
+  method: {
+    label: 'Method',
+    spreadRate: 'Spread rate',
+    thicknessGmm: 'Thickness and Gmm',
+  },
+  section: { label: 'Section', constant: 'Constant', segments: 'Segments' },
+  mode: { label: 'Placed', total: 'Total', tickets: 'Tickets' },
+  direction: { label: 'Direction', up: 'Up-station', down: 'Down-station' },
+  availableAs: { label: 'Available as', quantity: 'Quantity', loads: 'Loads' },
+  geometry: {
+    label: 'Geometry',
+    radius: 'Radius returns',
+    flare: 'Straight flares',
+    rect: 'Rectangular',
+  },
+  reason: {
+    label: 'Reason',
+    returned: 'Returned',
+    unused: 'Unused',
+    diverted: 'Diverted',
+  },
+};
+
+export const misread = {
+  blank: 'Enter a value.',
+  unfinished: 'Finish the number.',
+  negative: 'It cannot be negative.',
+  exponent: 'Write the number out in full, with no “e”.',
+  fraction: 'Use a decimal, such as 1.5, not a fraction.',
+  comma: 'Use a point for decimals. A comma only groups thousands.',
+  points: 'Use one decimal point at most.',
+  spaces: 'Take out the space between the digits.',
+  characters: 'Use digits only, with no letters or symbols.',
+  digits: 'That is too many digits. Use 15 at most.',
+  pluses: 'A station has only one plus.',
+  needsPlus: 'Type the plus, as in 12+50.',
+  lastStation: 'Stations end at 99999+99.99.',
+  feet: (forms: readonly string[]) =>
+    forms.length === 0
+      ? 'Put a whole station number before the plus, as in 12+50.'
+      : `Put two digits after the plus, as in ${forms.join(' or ')}.`,
+  between: (min: string, max: string) => `Must be from ${min} to ${max}.`,
+  aboveZero: (max: string) => `Must be above 0 and no more than ${max}.`,
+  zeroLength: 'It is the same as the start, so the length is zero.',
+  noWidth: 'A taper needs a width above 0 at one end.',
+};
+
+export const suspect = {
+  depth: 'Under 1 in. Did you type feet? Depth is in inches.',
+  moisture: 'Under 1 %. For 11 % type 11, not 0.11.',
+  rate: 'Under 30 lb/sy. Is this per square foot? The rate is per square yard.',
+  load: (full: string) =>
+    `Over ${full}. A missing point, pounds, or a running total?`,
+  repeated: (number: string) =>
+    `Ticket ${number} is entered more than once. All of them count.`,
+};

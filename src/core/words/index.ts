@@ -1,0 +1,42 @@
+import { about, home, settings } from './app';
+import { checks, finish } from './checks';
+import { common, editor, keypad, units } from './common';
+import { distance } from './distance';
+import { faults } from './faults';
+import { choices, fields, misread, suspect } from './fields';
+import { disclaimer, guide, topics } from './methods';
+import { notes } from './notes';
+import { paste } from './paste';
+import { report, working } from './report';
+import { rows } from './rows';
+import { turnout } from './turnout';
+import { yieldCheck } from './yield';
+
+/** Every word that the user reads. Figures arrive already formatted. */
+export const words = {
+  about,
+  checks,
+  choices,
+  common,
+  disclaimer,
+  distance,
+  editor,
+  faults,
+  fields,
+  finish,
+  guide,
+  home,
+  keypad,
+  misread,
+  notes,
+  paste,
+  report,
+  rows,
+  settings,
+  suspect,
+  topics,
+  turnout,
+  units,
+  working,
+  yield: yieldCheck,
+} as const;

@@ -1,0 +1,67 @@
+import { counted } from './counted';
+
+export const yieldCheck = {
+  whole: 'Whole section',
+  area: 'Area',
+  theoretical: 'Theoretical',
+  gross: 'Gross',
+  deductions: 'Deductions',
+  net: 'Net placed',
+  difference: 'Difference',
+  percent: 'Yield',
+  theoreticalSpread: 'Theoretical spread',
+  actualSpread: 'Actual spread',
+  length: (length: string) => `${length} long`,
+  backward: 'runs backward',
+
+  more: (quantity: string) => `${quantity} more`,
+  less: (quantity: string) => `${quantity} less`,
+  same: 'The same',
+  thanTheoretical: 'than theoretical',
+  asTheoretical: 'as theoretical',
+  isTheoretical: 'theoretical',
+  isNet: 'net placed',
+  isArea: 'of area',
+  yieldIs: (percent: string) => `Yield ${percent}`,
+  meaning: {
+    more: 'More material was used than calculated.',
+    less: 'Less material was used than calculated.',
+    same: 'As much material was used as calculated.',
+  },
+  placedBar: (percent: string) => `Placed is ${percent} of theoretical`,
+
+  aSegment: 'a segment',
+  aTicket: 'a ticket',
+  theSection: 'The section',
+  noDepth: 'It has no depth, which this method needs.',
+  negativeNet: (deducted: string, gross: string) =>
+    `The net is negative: ${deducted} deducted from ${gross}.`,
+  overTicket: (ticket: string) =>
+    `More is deducted than the ticket’s ${ticket}.`,
+
+  effect: {
+    theoretical: (quantity: string, percent: string | null) =>
+      `the theoretical is ${quantity}${percent ? ` and the yield ${percent}` : ''}`,
+    adds: (quantity: string) => `adds ${quantity} to the theoretical`,
+  },
+
+  planStrip: (count: number, from: string, to: string) =>
+    `Plan of ${counted(count, 'segment')} between ${from} and ${to}`,
+
+  math: {
+    areaOf: (name: string) => `Area of ${name}`,
+    run: '(higher station − lower station) × width',
+    taper: '(higher station − lower station) × (width + end width) ÷ 2',
+    sumOfAreas: 'sum of the segments’ areas',
+    at: (label: string, lift: string) => `${label} at ${lift}`,
+    sumOfParts: 'sum of the parts',
+    weightedSpread: 'theoretical × 2000 × 9 ÷ area',
+    net: 'gross − deductions',
+    difference: 'net − theoretical',
+    percent: 'net ÷ theoretical × 100',
+    actualSpread: 'net × 2000 × 9 ÷ area',
+    impliedRate: 'Actual spread (calculated, not measured)',
+    impliedDepth: 'Implied average depth (calculated, not measured)',
+    depth: 'average plan depth × net ÷ theoretical',
+  },
+};
