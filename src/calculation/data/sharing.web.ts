@@ -1,0 +1,49 @@
+import { err, ok, ResultAsync } from 'neverthrow';
+
+import type { Fault } from '@/core/faults';
+
+import { copyText } from './clipboard';
+
+const FRAME_ID = 'printed-report';
+
+/** Opens the share sheet or, in a browser that has none, copies. */
+export function shareText(
+  title: string,
+  text: string
+): ResultAsync<'shared' | 'copied', Fault> {
+  if (!('share' in navigator))
+    return copyText(text).map(() => 'copied' as const);
+  return ResultAsync.fromPromise(
+    navigator.share({ title, text }),
+    (error) => error
+  )
+    .orElse((error) =>
+      error instanceof DOMException && error.name === 'AbortError'
+        ? ok()
+        : err<never, Fault>('shareFailed')
+    )
+    .map(() => 'shared' as const);
+}
+
+/** expo-print would print the app's own page, so a frame prints the report. */
+export function sharePdf(
+  _fileName: string,
+  html: string
+): ResultAsync<void, Fault> {
+  return ResultAsync.fromThrowable(
+    async () => {
+      document.getElementById(FRAME_ID)?.remove();
+      const frame = document.createElement('iframe');
+      frame.id = FRAME_ID;
+      frame.inert = true;
+      frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
+      frame.srcdoc = html;
+      await new Promise((loaded) => {
+        frame.onload = loaded;
+        document.body.append(frame);
+      });
+      frame.contentWindow?.print();
+    },
+    (): Fault => 'pdfFailed'
+  )();
+}

@@ -1,0 +1,170 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import { err, ResultAsync } from 'neverthrow';
+
+import type { Fault } from '@/core/faults';
+
+import { type Repository, SHIPPED_DENSITY_PCT } from '../domain/repository';
+import { ROW_KINDS, type RowKind } from '../domain/rows';
+import {
+  calculationRow,
+  CHILD_TABLES,
+  childRows,
+  draftRow,
+  listedCalculation,
+  listedDraft,
+  readCalculation,
+  readDraft,
+  type TableRow,
+} from './tables';
+
+const DENSITY_KEY = 'defaultDensityPct';
+const HEADING = 'id, tool, title, material, createdAt, updatedAt';
+
+function quoted(columns: readonly string[]): string {
+  return columns.map((column) => `"${column}"`).join(', ');
+}
+
+export function createSqliteRepository(database: SQLiteDatabase): Repository {
+  // Overlapping transactions on one connection corrupt each other, so every
+  // access waits its turn. The order also keeps a draft from outliving a save.
+  let last: Promise<unknown> = Promise.resolve();
+
+  function queued<Value>(
+    fault: Fault,
+    task: () => Promise<Value>
+  ): ResultAsync<Value, Fault> {
+    const turn = last.then(task);
+    last = turn.catch(() => {});
+    return ResultAsync.fromPromise(turn, () => fault);
+  }
+
+  function write(
+    fault: Fault,
+    task: () => Promise<unknown>
+  ): ResultAsync<void, Fault> {
+    return queued(fault, () =>
+      database.withTransactionAsync(async () => void (await task()))
+    );
+  }
+
+  function put(table: string, row: TableRow): Promise<unknown> {
+    const columns = Object.keys(row);
+    return database.runAsync(
+      `INSERT OR REPLACE INTO ${table} (${quoted(columns)})
+       VALUES (${columns.map(() => '?').join(', ')})`,
+      Object.values(row)
+    );
+  }
+
+  // One statement over JSON is some thirty times quicker than one for each row.
+  async function putChildren(
+    kind: RowKind,
+    calcId: string,
+    rows: readonly TableRow[]
+  ): Promise<void> {
+    if (rows[0] === undefined) return;
+    const columns = Object.keys(rows[0]);
+    const cells = columns.map((column) => `value ->> '${column}'`);
+    await database.runAsync(
+      `INSERT INTO ${CHILD_TABLES[kind]} (calcId, ${quoted(columns)})
+       SELECT ?, ${cells.join(', ')} FROM json_each(?)`,
+      [calcId, JSON.stringify(rows)]
+    );
+  }
+
+  async function removeChildren(calcId: string): Promise<void> {
+    for (const table of Object.values(CHILD_TABLES)) {
+      await database.runAsync(`DELETE FROM ${table} WHERE calcId = ?`, [
+        calcId,
+      ]);
+    }
+  }
+
+  function children(kind: RowKind, calcId: string): Promise<TableRow[]> {
+    return database.getAllAsync<TableRow>(
+      `SELECT * FROM ${CHILD_TABLES[kind]} WHERE calcId = ? ORDER BY "order"`,
+      [calcId]
+    );
+  }
+
+  function byId(table: string, id: string): Promise<TableRow | null> {
+    return database.getFirstAsync(`SELECT * FROM ${table} WHERE id = ?`, [id]);
+  }
+
+  function removeDraft(id: string): Promise<unknown> {
+    return database.runAsync('DELETE FROM Draft WHERE id = ?', [id]);
+  }
+
+  return {
+    list: (limit) =>
+      queued('readFailed', () =>
+        database.getAllAsync<TableRow>(
+          `SELECT ${HEADING}, result FROM Calculation
+           ORDER BY updatedAt DESC, id LIMIT ?`,
+          [limit]
+        )
+      ).map((rows) => rows.map(listedCalculation)),
+
+    load: (id) =>
+      queued('readFailed', async () => {
+        const row = await byId('Calculation', id);
+        if (row === null) return err<never, Fault>('recordMissing');
+        return readCalculation(row, {
+          segment: await children('segment', id),
+          ticket: await children('ticket', id),
+          deduction: await children('deduction', id),
+          check: await children('check', id),
+        });
+      }).andThen((read) => read),
+
+    save: (calculation, draftId) =>
+      write('saveFailed', async () => {
+        const rows = childRows(calculation);
+        await put('Calculation', calculationRow(calculation));
+        await removeChildren(calculation.id);
+        for (const kind of ROW_KINDS) {
+          await putChildren(kind, calculation.id, rows[kind]);
+        }
+        await removeDraft(draftId);
+      }),
+
+    remove: (id) =>
+      write('deleteFailed', async () => {
+        await removeChildren(id);
+        await database.runAsync('DELETE FROM Draft WHERE calcId = ?', [id]);
+        await database.runAsync('DELETE FROM Calculation WHERE id = ?', [id]);
+      }),
+
+    listDrafts: () =>
+      queued('readFailed', () =>
+        database.getAllAsync<TableRow>(
+          `SELECT ${HEADING}, calcId FROM Draft ORDER BY updatedAt DESC, id`
+        )
+      ).map((rows) => rows.map(listedDraft)),
+
+    loadDraft: (id) =>
+      queued('readFailed', () => byId('Draft', id)).andThen((row) =>
+        row === null ? err<never, Fault>('recordMissing') : readDraft(row)
+      ),
+
+    saveDraft: (draft) =>
+      write('draftFailed', () => put('Draft', draftRow(draft))),
+
+    removeDraft: (id) => write('deleteFailed', () => removeDraft(id)),
+
+    loadDefaultDensity: () =>
+      queued('readFailed', () =>
+        database.getFirstAsync<TableRow>(
+          'SELECT value FROM Settings WHERE key = ?',
+          [DENSITY_KEY]
+        )
+      ).map((row) =>
+        typeof row?.value === 'number' ? row.value : SHIPPED_DENSITY_PCT
+      ),
+
+    saveDefaultDensity: (value) =>
+      write('settingFailed', () =>
+        put('Settings', { key: DENSITY_KEY, value })
+      ),
+  };
+}

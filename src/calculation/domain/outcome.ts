@@ -1,0 +1,105 @@
+import type { words } from '@/core/words';
+
+import type { CachedResult } from './calculation';
+import type { FieldName } from './fields';
+import type { RowAddress, RowKind } from './rows';
+import type { Typed } from './typed';
+
+export type Topic = keyof typeof words.topics;
+
+/** Something about an input: it is missing, wrong, or worth a second look. */
+export interface Issue {
+  readonly kind: 'needed' | 'invalid' | 'warning';
+  readonly label: string;
+  readonly message: string;
+  /** Where a tap on it leads. A row with no id is a new one. */
+  readonly field?: FieldName;
+  readonly row?: RowAddress | { readonly kind: RowKind; readonly id: null };
+}
+
+/** What reading some fields found. */
+export interface Reading {
+  /** The fields that count, in the order that Next visits them. */
+  readonly order: readonly FieldName[];
+  readonly issues: readonly Issue[];
+}
+
+export interface Figure {
+  /** Its `testID` is `result-` and this. */
+  readonly key: string;
+  readonly label: string;
+  /** The rounded value with its unit, or a dash. */
+  readonly text: string;
+  readonly remark?: string;
+}
+
+export interface FigureGroup {
+  readonly key: string;
+  readonly title: string;
+  readonly figures: readonly Figure[];
+}
+
+export interface Headline {
+  readonly figure: string;
+  /** Reads on from the figure. */
+  readonly rest: string;
+  readonly caption?: string;
+  /** Placed ÷ theoretical, for the small bar. */
+  readonly ratio?: number;
+}
+
+export interface Note {
+  readonly key: string;
+  readonly kind: 'note' | 'warning';
+  readonly text: string;
+  /** One tap that acts on the note. */
+  readonly offer?: { readonly label: string; readonly typed: Partial<Typed> };
+}
+
+/** A formula, then the same with the user's numbers. */
+export interface Term {
+  readonly formula: string;
+  readonly numbers: string;
+}
+
+export interface Step extends Term {
+  readonly label: string;
+  readonly result: string;
+}
+
+export interface Line {
+  readonly label: string;
+  readonly text: string;
+}
+
+export interface Table {
+  readonly title: string;
+  readonly columns: readonly string[];
+  readonly rows: readonly (readonly string[])[];
+  readonly footnote?: string;
+}
+
+/**
+ * One plain description of a calculation. The results sheet, the text report
+ * and the PDF all render it. What only a report or "Show the math" needs is a
+ * function, so that a keystroke does not pay for it.
+ */
+export interface Outcome extends Reading {
+  readonly headline: Headline | null;
+  readonly groups: readonly FigureGroup[];
+  /** The most important first. */
+  readonly notes: readonly Note[];
+  readonly result: Omit<CachedResult, 'complete'>;
+  /** The choices that apply, beside the material and its method. */
+  readonly choices: readonly Line[];
+  readonly working: () => readonly Step[];
+  readonly tables: () => readonly Table[];
+}
+
+/** What keeps a calculation from being complete, invalid inputs first. */
+export function problemsOf({ issues }: Reading): Issue[] {
+  return [
+    ...issues.filter(({ kind }) => kind === 'invalid'),
+    ...issues.filter(({ kind }) => kind === 'needed'),
+  ];
+}

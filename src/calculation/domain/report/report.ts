@@ -1,0 +1,168 @@
+import { dateAndTimeOf, sortableDateOf } from '@/core/helpers/dates';
+import { dotted, present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { methodOf } from '@/roadway/materials';
+import { formatStation, parseStation } from '@/roadway/stations';
+
+import { titleOf } from '../calculation';
+import { fieldLabel, type FieldName, fieldUnit, RULES } from '../fields';
+import { constantsOf } from '../mix-working';
+import {
+  type Issue,
+  type Line,
+  type Outcome,
+  problemsOf,
+  type Step,
+  type Table,
+} from '../outcome';
+import type { Work } from '../typed';
+
+export type Block = { readonly title: string; readonly footnote?: string } & (
+  | { readonly kind: 'lines'; readonly items: readonly Line[] }
+  | { readonly kind: 'steps'; readonly items: readonly Step[] }
+  | { readonly kind: 'paragraphs'; readonly items: readonly string[] }
+  | {
+      readonly kind: 'table';
+      readonly columns: readonly string[];
+      readonly items: Table['rows'];
+    }
+);
+
+/** A whole report, ready to be written as text or as HTML. */
+export interface Report {
+  readonly title: string;
+  readonly fileName: string;
+  readonly byline: readonly string[];
+  readonly headline: readonly string[];
+  readonly blocks: readonly Block[];
+}
+
+interface Subject {
+  readonly work: Work;
+  readonly outcome: Outcome;
+  /** A row that was typed but could not be added. */
+  readonly unadded: Issue | null;
+  readonly createdAt: string;
+  readonly savedAt: string | null;
+  readonly unsaved: boolean;
+  readonly now: string;
+}
+
+const { report, common } = words;
+const MOST_NAME_CHARACTERS = 50;
+
+/** Letters and digits of the title, so no file system or link can object. */
+function fileNameOf(title: string, date: string): string {
+  const plain = title.replace(/[^\p{L}\p{N}+]+/gu, ' ').trim();
+  const name = [...plain].slice(0, MOST_NAME_CHARACTERS).join('').trim();
+  return `${name || report.title} ${sortableDateOf(date)}.pdf`;
+}
+
+function echo(name: FieldName, { typed, stationStyle, tool }: Work): Line {
+  const keys = typed[name].trim();
+  const text =
+    RULES[name].kind === 'station'
+      ? parseStation(keys, stationStyle).map(formatStation).unwrapOr(keys)
+      : present([keys, fieldUnit(name, typed.material)]).join(' ');
+  return { label: fieldLabel(name, tool), text: keys ? text : report.blank };
+}
+
+/** Leaves out the columns that are blank in every row. */
+function tableBlock({ columns, rows, ...rest }: Table): Block {
+  const used = (_cell: string, index: number): boolean =>
+    rows.some((row) => row[index]);
+  const kept = columns.map(used);
+  return {
+    ...rest,
+    kind: 'table',
+    columns: columns.filter((_column, index) => kept[index]),
+    items: rows.map((row) => row.filter((_cell, index) => kept[index])),
+  };
+}
+
+function paragraphs(title: string, items: readonly string[]): Block {
+  return { kind: 'paragraphs', title, items };
+}
+
+function headlineOf(
+  { headline }: Outcome,
+  problems: readonly Issue[]
+): string[] {
+  if (problems.some(({ kind }) => kind === 'invalid')) {
+    return [words.editor.checkInputs];
+  }
+  return headline
+    ? present([`${headline.figure} ${headline.rest}`.trim(), headline.caption])
+    : [words.editor.nothingYet];
+}
+
+export function buildReport(subject: Subject): Report {
+  const { work, outcome, createdAt, savedAt, now } = subject;
+  const { typed, tool } = work;
+  const method = methodOf(typed);
+  const title = titleOf({ ...typed, tool, createdAt });
+  const problems = problemsOf(outcome);
+  const material = words.choices.material[typed.material];
+
+  const blocks: Block[] = [
+    {
+      kind: 'lines',
+      title: report.problems,
+      items: present([...problems, subject.unadded]).map(
+        ({ label, message }) => ({ label, text: message })
+      ),
+    },
+    ...outcome.groups.map((group): Block => ({
+      kind: 'lines',
+      title: group.title,
+      items: group.figures.map(({ label, text, remark }) => ({
+        label,
+        text: dotted([text, remark]),
+      })),
+    })),
+    {
+      kind: 'lines',
+      title: report.inputs,
+      items: [
+        { label: words.choices.material.label, text: material },
+        ...outcome.choices,
+        ...outcome.order.map((name) => echo(name, work)),
+      ],
+    },
+    {
+      kind: 'lines',
+      title: report.method,
+      items: [words.topics[method], words.topics[tool]].map((topic) => ({
+        label: topic.title,
+        text: topic.line,
+      })),
+    },
+    {
+      kind: 'steps',
+      title: report.working,
+      items: outcome.working(),
+      footnote: constantsOf(method),
+    },
+    ...outcome.tables().map(tableBlock),
+    paragraphs(
+      words.notes.title,
+      outcome.notes.map(({ text }) => text)
+    ),
+    paragraphs(report.userNotes, present([typed.notes.trim()])),
+    paragraphs(words.disclaimer.title, [words.disclaimer.full]),
+  ];
+
+  return {
+    title,
+    fileName: fileNameOf(title, createdAt),
+    byline: present([
+      dotted([common.tools[tool], material, report.maker]),
+      common.named(report.created, dateAndTimeOf(createdAt)),
+      savedAt && common.named(report.saved, dateAndTimeOf(savedAt)),
+      common.named(report.made, dateAndTimeOf(now)),
+      savedAt && subject.unsaved && report.unsaved,
+    ]),
+    headline: headlineOf(outcome, problems),
+    blocks: blocks.filter(({ items }) => items.length > 0),
+  };
+}

@@ -1,0 +1,33 @@
+import type { ResultAsync } from 'neverthrow';
+
+import type { Fault } from '@/core/faults';
+
+import type { Calculation, Summary } from './calculation';
+import type { Draft, DraftSummary } from './draft';
+
+export const SHIPPED_DENSITY_PCT = 100;
+
+/** A listed record. The summary is null where it is damaged. */
+export interface Listed<Readable> {
+  readonly id: string;
+  readonly summary: Readable | null;
+}
+
+/** All storage of records. Each write happens whole or not at all. */
+export interface Repository {
+  /** The newest records, by `updatedAt`. */
+  list(limit: number): ResultAsync<readonly Listed<Summary>[], Fault>;
+  load(id: string): ResultAsync<Calculation, Fault>;
+  /** Inserts or replaces, and clears the draft that it supersedes. */
+  save(calculation: Calculation, draftId: string): ResultAsync<void, Fault>;
+  /** Deletes a record with its rows and drafts. */
+  remove(id: string): ResultAsync<void, Fault>;
+
+  listDrafts(): ResultAsync<readonly Listed<DraftSummary>[], Fault>;
+  loadDraft(id: string): ResultAsync<Draft, Fault>;
+  saveDraft(draft: Draft): ResultAsync<void, Fault>;
+  removeDraft(id: string): ResultAsync<void, Fault>;
+
+  loadDefaultDensity(): ResultAsync<number, Fault>;
+  saveDefaultDensity(percent: number): ResultAsync<void, Fault>;
+}
