@@ -35,6 +35,7 @@ export const TYPE_SCALE = {
   key: step(28, 34, 1.15),
   pinnedHeading: step(22, 28, 1.15),
   pinnedRow: step(17, 22, 1.2),
+  pinnedSmall: step(15, 20, 1.2),
   pinnedCaption: step(13, 18, 1.2),
 } as const;
 

@@ -1,0 +1,4 @@
+/** Phones have no address bar and no reload, so there is nothing to guard. */
+export function useBrowserGuard(_dirty: boolean): () => Promise<void> {
+  return () => Promise.resolve();
+}

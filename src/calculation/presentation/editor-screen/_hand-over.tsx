@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+
+import { Action } from '@/core/components/action';
+import { Across, Section } from '@/core/components/layout';
+import { newId } from '@/core/helpers/new-id';
+import { words } from '@/core/words';
+
+import { buildReport, type Report } from '../../domain/report/report';
+import { type Editor, useEditor } from '../editor/editor';
+import { ReportActions } from '../report-actions';
+import { useServices } from '../services';
+
+/** A report of the inputs as they stand, saved or not. */
+function reportOf(editor: Editor): Report {
+  editor.pad.close();
+  const unadded = editor.tool.rowEntry?.settle(editor) ?? null;
+  const { work, outcome, identity, dirty } = editor.store.getState();
+  const now = new Date().toISOString();
+  return buildReport({
+    ...identity,
+    work,
+    outcome,
+    unadded,
+    unsaved: dirty,
+    now,
+  });
+}
+
+export const HandOver = memo(function HandOver(): ReactNode {
+  const editor = useEditor();
+  const { handoff } = useServices();
+  const { id, setUpOf } = editor.tool;
+
+  return (
+    <Section title={words.editor.handOver}>
+      <ReportActions makeReport={() => reportOf(editor)}>
+        <Action
+          testID="report"
+          label={words.editor.report}
+          glyph="report"
+          look="tinted"
+          grow
+          onPress={() => {
+            handoff.setState({ report: reportOf(editor) });
+            router.navigate('/report');
+          }}
+        />
+      </ReportActions>
+      <Across>
+        {setUpOf && (
+          <Action
+            testID="new-from-this"
+            label={words.editor.newFrom}
+            glyph="newFrom"
+            grow
+            onPress={() => {
+              editor.pad.close();
+              handoff.setState({
+                template: setUpOf(editor.store.getState().work),
+              });
+              router.replace({
+                pathname: `/${id}`,
+                params: { template: newId() },
+              });
+            }}
+          />
+        )}
+        <Action
+          testID="open-methods"
+          label={words.guide.title}
+          glyph="methods"
+          grow
+          onPress={() => {
+            editor.pad.close();
+            router.navigate('/methods');
+          }}
+        />
+      </Across>
+    </Section>
+  );
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+
+import { Keypad } from '@/core/components/keypad';
+import { Ground } from '@/core/components/page';
+import { outOfReach } from '@/core/helpers/out-of-reach';
+import { tokenStyles, useViewport } from '@/core/tokens';
+
+import { useEditorState } from '../editor/editor';
+import { ResultsColumn, ResultsSheet } from './results';
+
+interface LayoutProps {
+  readonly form: ReactNode;
+  readonly entryBar: ReactNode;
+}
+
+export function Layout({ form, entryBar }: LayoutProps): ReactNode {
+  const styles = useStyles();
+  const { wide } = useViewport();
+  const Panel = useEditorState(({ panel }) => panel);
+  const expanded = useEditorState((state) => state.expanded && !wide);
+
+  return (
+    <View style={styles.fill}>
+      {/* Edge to edge, Android no longer resizes the window for its keyboard. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={styles.fill}
+        {...outOfReach(Panel !== null)}
+      >
+        <Ground>
+          <View style={styles.columns}>
+            <View style={styles.fill}>
+              {form}
+              {!expanded && entryBar}
+              {!wide && <ResultsSheet />}
+              <Keypad />
+            </View>
+            {wide && <ResultsColumn />}
+          </View>
+        </Ground>
+      </KeyboardAvoidingView>
+      {Panel && <Panel />}
+    </View>
+  );
+}
+
+const useStyles = tokenStyles(() => ({
+  fill: { flex: 1 },
+  columns: { flex: 1, flexDirection: 'row' },
+}));

@@ -1,0 +1,41 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
+
+import { words } from '@/core/words';
+
+import { type Editor, useEditor, useEditorState } from '../editor/editor';
+import { type Keeper, useKeeper } from '../editor/keeper';
+import { useBrowserGuard } from './_browser-guard';
+
+async function mayLeave(editor: Editor, keeper: Keeper): Promise<boolean> {
+  const { leave, save } = words.editor;
+  editor.pad.close();
+  const answer = await editor.feedback.ask({
+    title: leave.title,
+    message: leave.message,
+    answers: [
+      { id: 'leave-save', label: save },
+      { id: 'leave-discard', label: leave.discard, destructive: true },
+      { id: 'leave-stay', label: leave.stay },
+    ],
+  });
+  if (answer === 'leave-save') return keeper.save();
+  if (answer === 'leave-discard') await keeper.discard();
+  return answer === 'leave-discard';
+}
+
+/** Asks before unsaved edits are left, on every way out. */
+export function LeaveGuard(): ReactNode {
+  const editor = useEditor();
+  const keeper = useKeeper();
+  const navigation = useNavigation();
+  const dirty = useEditorState((state) => state.dirty);
+  const restoreAddress = useBrowserGuard(dirty);
+
+  usePreventRemove(dirty, async ({ data }) => {
+    await restoreAddress();
+    if (await mayLeave(editor, keeper)) navigation.dispatch(data.action);
+  });
+  return null;
+}

@@ -1,0 +1,78 @@
+import { memo, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Glyph } from '@/core/components/glyph';
+import { Row } from '@/core/components/row';
+import { tokenStyles } from '@/core/tokens';
+import { words } from '@/core/words';
+
+import { problemsOf } from '../../../domain/outcome';
+import { useEditor, useEditorState } from '../../editor/editor';
+import { goTo } from '../../editor/moves';
+import { useSettled } from '../../editor/use-settled';
+import { FigureList } from '../../form/figure-list';
+import { NoteCard } from '../../form/note-card';
+import { HandOver } from '../_hand-over';
+import { Working } from './_working';
+
+const MOST_PROBLEMS = 8;
+
+function Figures(): ReactNode {
+  const groups = useEditorState(({ outcome }) => outcome.groups);
+  return groups.map((group) => (
+    <FigureList key={group.key} group={group} prefix="result" />
+  ));
+}
+
+function ProblemsAndNotes(): ReactNode {
+  const editor = useEditor();
+  const { outcome } = useSettled();
+  const problems = problemsOf(outcome).slice(0, MOST_PROBLEMS);
+  return (
+    <>
+      {outcome.notes.map((note) => (
+        <NoteCard key={note.key} note={note} testID={`note-${note.key}`} />
+      ))}
+      <View>
+        {problems.map((problem, index) => (
+          <Row
+            key={index}
+            testID="problem-row"
+            mark={problem.kind === 'invalid' ? 'error' : 'add'}
+            tint="blue"
+            title={problem.label}
+            detail={problem.kind === 'needed' ? words.editor.needed : undefined}
+            error={problem.kind === 'invalid' ? problem.message : null}
+            onPress={() => goTo(editor, problem)}
+          >
+            <Glyph name="onward" tone="muted" />
+          </Row>
+        ))}
+      </View>
+    </>
+  );
+}
+
+/** Every figure, then the notes that apply, the math and the hand-over. */
+export const Details = memo(function Details(): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={styles.content}
+    >
+      <Figures />
+      <ProblemsAndNotes />
+      <Working />
+      <HandOver />
+    </ScrollView>
+  );
+});
+
+const useStyles = tokenStyles(({ space }) => ({
+  content: {
+    gap: space.s,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.xl,
+  },
+}));

@@ -1,0 +1,76 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Action } from '@/core/components/action';
+import { tokenStyles } from '@/core/tokens';
+import { words } from '@/core/words';
+
+import { useEditor, useEditorState } from '../../editor/editor';
+import { useKeeper } from '../../editor/keeper';
+import { setExpanded } from '../../editor/moves';
+import { Lead } from './_lead';
+
+function SaveButton(): ReactNode {
+  const keeper = useKeeper();
+  const saved = useEditorState(
+    ({ dirty, identity }) => !dirty && identity.savedAt !== null
+  );
+  return (
+    <Action
+      testID="save"
+      label={saved ? words.editor.saved : words.editor.save}
+      look={saved ? 'plain' : 'primary'}
+      pinned
+      style={useStyles().button}
+      onPress={() => void keeper.save()}
+    />
+  );
+}
+
+interface StripProps {
+  readonly compact: boolean;
+  /** Null where the results cannot be collapsed. */
+  readonly expanded: boolean | null;
+}
+
+export const Strip = memo(function Strip({
+  compact,
+  expanded,
+}: StripProps): ReactNode {
+  const styles = useStyles();
+  const editor = useEditor();
+  const toggle =
+    expanded === null ? undefined : () => setExpanded(editor, !expanded);
+
+  return (
+    <View style={[styles.strip, !compact && styles.roomy]}>
+      <Lead compact={compact} onToggle={toggle} />
+      <View style={styles.buttons}>
+        {toggle && (
+          <Action
+            testID="results-toggle"
+            label={words.editor[expanded ? 'hideResults' : 'showResults']}
+            glyph={expanded ? 'collapse' : 'expand'}
+            look="bare"
+            round
+            aria-expanded={expanded === true}
+            onPress={toggle}
+          />
+        )}
+        <SaveButton />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = tokenStyles(({ size, space }) => ({
+  strip: {
+    flexDirection: 'row',
+    gap: space.s,
+    paddingHorizontal: space.gutter,
+    paddingBottom: space.xs,
+  },
+  roomy: { paddingTop: space.s, paddingBottom: space.m },
+  buttons: { justifyContent: 'space-between' },
+  button: { minWidth: size.target + space.xl, paddingHorizontal: space.s },
+}));

@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Action } from '@/core/components/action';
+import { Label } from '@/core/components/label';
+import { Down } from '@/core/components/layout';
+import { words } from '@/core/words';
+import { methodOf } from '@/roadway/materials';
+
+import { constantsOf } from '../../../domain/mix-working';
+import { useSettled } from '../../editor/use-settled';
+
+function Steps(): ReactNode {
+  const { work, outcome } = useSettled();
+  const steps = outcome.working();
+  return (
+    <Down testID="working">
+      {steps.map(({ label, formula, numbers, result }, index) => (
+        <View key={index}>
+          <Label size="small" strong>
+            {label}
+          </Label>
+          <Label size="small" tone="muted">{`= ${formula}`}</Label>
+          <Label size="small">
+            {`= ${numbers} = `}
+            <Label size="small" strong>
+              {result}
+            </Label>
+          </Label>
+        </View>
+      ))}
+      <Label size="small" tone="muted">
+        {steps.length > 0
+          ? constantsOf(methodOf(work.typed))
+          : words.editor.nothingYet}
+      </Label>
+    </Down>
+  );
+}
+
+export function Working(): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Action
+        testID="show-math"
+        label={open ? words.editor.hideMath : words.editor.showMath}
+        glyph="math"
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+      />
+      {open && <Steps />}
+    </>
+  );
+}

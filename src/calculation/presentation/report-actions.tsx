@@ -1,0 +1,89 @@
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
+
+import { Action } from '@/core/components/action';
+import { Across } from '@/core/components/layout';
+import { type Feedback, useFeedback } from '@/core/feedback/feedback-store';
+import { words } from '@/core/words';
+
+import { copyText } from '../data/clipboard';
+import { sharePdf, shareText } from '../data/sharing';
+import type { Report } from '../domain/report/report';
+import { reportHtml } from '../domain/report/report-html';
+import { reportText } from '../domain/report/report-text';
+
+type Send = (report: Report, feedback: Feedback) => Promise<void>;
+
+const { editor } = words;
+
+const share: Send = (report, feedback) =>
+  shareText(report.title, reportText(report)).match((how) => {
+    if (how === 'shared') return;
+    const message = editor.copiedInstead;
+    feedback.toast({ tone: 'done', title: editor.copied, message });
+  }, feedback.complain);
+
+const copy: Send = (report, feedback) =>
+  copyText(reportText(report)).match(
+    () => feedback.toast({ tone: 'done', title: editor.copied }),
+    feedback.complain
+  );
+
+const pdf: Send = (report, feedback) =>
+  sharePdf(report.fileName, reportHtml(report)).match(
+    () => {},
+    (fault) =>
+      feedback.complain(fault, {
+        label: editor.share,
+        run: () => void share(report, feedback),
+      })
+  );
+
+const WAYS = [
+  ['share', share],
+  ['copy', copy],
+  ['pdf', pdf],
+] as const;
+
+interface ReportActionsProps {
+  readonly makeReport: () => Report;
+  readonly pinned?: boolean;
+  readonly children?: ReactNode;
+}
+
+/** Share text, Copy and PDF. */
+export function ReportActions({
+  makeReport,
+  pinned,
+  children,
+}: ReportActionsProps): ReactNode {
+  const feedback = useFeedback();
+  const onTop = useIsFocused();
+  // Android refuses a second share sheet while one is opening.
+  const busy = useRef(false);
+
+  async function run(send: Send): Promise<void> {
+    if (busy.current) return;
+    busy.current = true;
+    await send(makeReport(), feedback);
+    busy.current = false;
+  }
+
+  return (
+    <Across>
+      {WAYS.map(([way, send]) => (
+        <Action
+          key={way}
+          testID={onTop ? way : undefined}
+          label={editor[way]}
+          glyph={pinned ? undefined : way}
+          look="tinted"
+          grow
+          pinned={pinned}
+          onPress={() => void run(send)}
+        />
+      ))}
+      {children}
+    </Across>
+  );
+}

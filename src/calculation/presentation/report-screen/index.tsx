@@ -1,0 +1,53 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Label } from '@/core/components/label';
+import { Plate } from '@/core/components/layout';
+import { HomeBarRoom, Page, useColumnStyle } from '@/core/components/page';
+import { tokenStyles } from '@/core/tokens';
+import { words } from '@/core/words';
+
+import { reportParts } from '../../domain/report/report-text';
+import { ReportActions } from '../report-actions';
+import { useServices } from '../services';
+
+/** The text report just as it is shared, with the ways to send it. */
+export function ReportScreen(): ReactNode {
+  const styles = useStyles();
+  const column = useColumnStyle();
+  const report = useStore(useServices().handoff, (state) => state.report);
+  if (report === null) return <Redirect href="/" />;
+
+  const footer = (
+    <View style={[column, styles.footer]}>
+      <ReportActions makeReport={() => report} pinned />
+      <HomeBarRoom />
+    </View>
+  );
+
+  return (
+    <Page title={words.report.title} footer={footer}>
+      <Plate testID="report-text" style={styles.paper}>
+        {reportParts(report).map(([heading, ...lines], index) => (
+          <View key={index}>
+            <Label size="row" strong selectable>
+              {heading}
+            </Label>
+            {lines.length > 0 && (
+              <Label size="small" selectable>
+                {lines.join('\n')}
+              </Label>
+            )}
+          </View>
+        ))}
+      </Plate>
+    </Page>
+  );
+}
+
+const useStyles = tokenStyles(({ space }) => ({
+  paper: { gap: space.l },
+  footer: { paddingVertical: space.s },
+}));
