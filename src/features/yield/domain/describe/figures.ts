@@ -1,0 +1,111 @@
+import type { Figure, FigureGroup } from '@/calculation/domain/outcome';
+import { shown } from '@/calculation/domain/shown';
+import { present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+
+import type { Analysis } from '../analysis';
+import {
+  type Comparison,
+  differenceOf,
+  spreadOver,
+  yieldOf,
+} from '../comparison';
+import { sinceLastAt, soFarAt } from '../running-checks';
+import { finishGroup } from './finish-figures';
+import { leadingCheck, verdictOf } from './headline';
+
+const text = words.yield;
+const UNKNOWN: Comparison = { areaSf: null, theoretical: null, net: null };
+
+function figuresOf(
+  comparison: Comparison,
+  { unit, asphalt }: Analysis,
+  beforeNet: readonly Figure[] = []
+): Figure[] {
+  const { areaSf, theoretical, net } = comparison;
+  const percent = yieldOf(comparison);
+  return present([
+    {
+      key: 'theoretical',
+      label: text.theoretical,
+      text: shown.quantity(theoretical, unit),
+    },
+    ...beforeNet,
+    { key: 'net', label: text.net, text: shown.quantity(net, unit) },
+    {
+      key: 'difference',
+      label: text.difference,
+      text: shown.difference(differenceOf(comparison), unit),
+    },
+    {
+      key: 'yield',
+      label: text.percent,
+      text: shown.percent(percent),
+      remark:
+        percent === null ? undefined : text.meaning[verdictOf(comparison)],
+    },
+    asphalt && {
+      key: 'theoretical-spread',
+      label: text.theoreticalSpread,
+      text: shown.spread(spreadOver(comparison, theoretical)),
+    },
+    asphalt && {
+      key: 'actual-spread',
+      label: text.actualSpread,
+      text: shown.spread(spreadOver(comparison, net)),
+    },
+    { key: 'area-sy', label: text.area, text: shown.squareYards(areaSf) },
+  ]);
+}
+
+function checkGroups(analysis: Analysis): FigureGroup[] {
+  const { checks, latest, theory } = analysis;
+  const last = checks.at(-1);
+  if (!last) return [];
+  const group = (
+    key: string,
+    title: string,
+    of: Comparison | null
+  ): FigureGroup => ({
+    key,
+    title,
+    figures: figuresOf(of ?? UNKNOWN, analysis).map((figure) => ({
+      ...figure,
+      key: `${key}-${figure.key}`,
+    })),
+  });
+  const soFar = words.checks.soFarTo(shown.station(last.check.stationFt));
+  return [
+    group('so-far', soFar, latest && soFarAt(latest, theory)),
+    group(
+      'since-last',
+      words.checks.sinceLast,
+      latest && sinceLastAt(latest, theory)
+    ),
+  ];
+}
+
+export function groupsOf(analysis: Analysis): FigureGroup[] {
+  const { placed, unit, whole } = analysis;
+  const section: FigureGroup = {
+    key: 'whole',
+    title: text.whole,
+    figures: figuresOf(whole, analysis, [
+      {
+        key: 'gross',
+        label: text.gross,
+        text: shown.quantity(placed.gross, unit),
+      },
+      {
+        key: 'deductions',
+        label: text.deductions,
+        text: shown.quantity(placed.deducted, unit),
+      },
+    ]),
+  };
+  const running = checkGroups(analysis);
+  return present([
+    ...(leadingCheck(analysis) ? [...running, section] : [section, ...running]),
+    finishGroup(analysis),
+  ]);
+}

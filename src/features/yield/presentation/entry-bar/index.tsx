@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { useEditorState } from '@/calculation/presentation/editor/editor';
+import { useColumnStyle } from '@/core/components/page';
+import { RevealScroll } from '@/core/components/reveal-scroll';
+import { KEEPS_FOCUS } from '@/core/helpers/keeps-focus';
+import { tokenStyles } from '@/core/tokens';
+
+import { CheckFields } from './_check-fields';
+import { DeductionFields } from './_deduction-fields';
+import { SegmentFields } from './_segment-fields';
+import { TicketFields } from './_ticket-fields';
+
+const FIELDS = {
+  segment: SegmentFields,
+  ticket: TicketFields,
+  deduction: DeductionFields,
+  check: CheckFields,
+};
+
+/** Edits one row at a time, so that a key never re-renders a list. */
+export function EntryBar(): ReactNode {
+  const styles = useStyles();
+  const column = useColumnStyle();
+  const kind = useEditorState(({ bar }) => bar?.kind);
+  if (kind === undefined) return null;
+  const Fields = FIELDS[kind];
+  return (
+    <RevealScroll
+      testID="entry-bar"
+      {...KEEPS_FOCUS}
+      style={styles.bar}
+      contentContainerStyle={[column, styles.content]}
+    >
+      <Fields />
+    </RevealScroll>
+  );
+}
+
+const useStyles = tokenStyles(({ color, space }) => ({
+  bar: {
+    flexShrink: 1,
+    borderTopWidth: 1,
+    borderColor: color.outline,
+    backgroundColor: color.ground,
+  },
+  content: { gap: space.xs, paddingVertical: space.xs },
+}));

@@ -1,0 +1,14 @@
+import { useEditorState } from '@/calculation/presentation/editor/editor';
+import { useSettled } from '@/calculation/presentation/editor/use-settled';
+
+import { analyse, type Analysis } from '../domain/analysis';
+
+/** One value of the analysis, on every key. */
+export function useLive<Value>(select: (analysis: Analysis) => Value): Value {
+  return useEditorState(({ work }) => select(analyse(work)));
+}
+
+/** The whole analysis, once typing pauses. */
+export function useSettledAnalysis(): Analysis {
+  return analyse(useSettled().work);
+}

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+
+import {
+  useEditor,
+  useEditorState,
+  useTyped,
+} from '@/calculation/presentation/editor/editor';
+import { FieldRow } from '@/calculation/presentation/form/field-row';
+import { FigureList } from '@/calculation/presentation/form/figure-list';
+import { TopicLine } from '@/calculation/presentation/form/topic-line';
+import { Action } from '@/core/components/action';
+import { Across, Section } from '@/core/components/layout';
+import { words } from '@/core/words';
+
+import { finishGroup } from '../../domain/describe/finish-figures';
+import { SegmentChoice } from '../segment-choice';
+import { useLive, useSettledAnalysis } from '../use-analysis';
+import { AddRow, RowList } from './_row-list';
+import { StretchChart } from './_stretch-chart';
+
+const { checks, finish, common } = words;
+
+const FINISH_FIELDS = {
+  'finish-station': { placeholder: finish.toEnd },
+  'finish-onTheWay': { placeholder: common.optional },
+  'finish-loadSize': { placeholder: common.optional },
+};
+
+function FinishAnswer(): ReactNode {
+  const group = finishGroup(useSettledAnalysis());
+  return group && <FigureList group={group} prefix="answer" />;
+}
+
+function FinishSegment(): ReactNode {
+  const asked = useEditorState(({ typed }) => typed['finish-station'] !== '');
+  const after = useLive(({ latest }) => latest?.spot ?? null);
+  return asked && <SegmentChoice of="finish" after={after} />;
+}
+
+function AfterFirstCheck(): ReactNode {
+  const editor = useEditor();
+  const finished = useTyped('finished');
+  const finishOpen = useTyped('finishOpen');
+  return (
+    <>
+      <Across>
+        <Action
+          testID="section-finished"
+          label={finished ? checks.reopen : checks.finished}
+          glyph="finish"
+          grow
+          onPress={() => editor.edit({ typed: { finished: !finished } })}
+        />
+        <Action
+          testID="open-to-finish"
+          label={finishOpen ? finish.hide : finish.title}
+          glyph="order"
+          grow
+          aria-expanded={finishOpen}
+          onPress={() => editor.edit({ typed: { finishOpen: !finishOpen } })}
+        />
+      </Across>
+      {finishOpen && (
+        <>
+          <FieldRow names={['finish-station']} options={FINISH_FIELDS}>
+            <FinishSegment />
+          </FieldRow>
+          <FieldRow
+            names={['finish-onTheWay', 'finish-loadSize']}
+            options={FINISH_FIELDS}
+          />
+          <FinishAnswer />
+        </>
+      )}
+      <StretchChart />
+      <RowList kind="check" />
+    </>
+  );
+}
+
+export function ChecksPart(): ReactNode {
+  const any = useEditorState(({ work }) => work.rows.check.length > 0);
+  return (
+    <Section title={words.rows.heading.check}>
+      <TopicLine topic="checks" />
+      <AddRow kind="check" />
+      {any && <AfterFirstCheck />}
+    </Section>
+  );
+}

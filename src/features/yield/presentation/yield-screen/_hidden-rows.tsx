@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import { Notice } from '@/core/components/notice';
+
+import { hiddenRowNotes } from '../../domain/describe/notes';
+import { useLive } from '../use-analysis';
+
+/** Says, beside the toggle that hides them, that some rows are not counted. */
+export function HiddenRows({
+  of,
+}: {
+  readonly of: 'segments' | 'tickets' | 'deductions';
+}): ReactNode {
+  const text = useLive(
+    (analysis) =>
+      hiddenRowNotes(analysis).find(({ key }) => key === `hidden-${of}`)?.text
+  );
+  return (
+    text !== undefined && (
+      <Notice testID={`hidden-${of}`} kind="warning" text={text} />
+    )
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+
+import { shown } from '@/calculation/domain/shown';
+import {
+  useEditor,
+  useEditorState,
+} from '@/calculation/presentation/editor/editor';
+import { Choice } from '@/calculation/presentation/form/choice';
+import { FieldRow } from '@/calculation/presentation/form/field-row';
+import { TopicLine } from '@/calculation/presentation/form/topic-line';
+import { Action } from '@/core/components/action';
+import { Across, Section } from '@/core/components/layout';
+import { dotted } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+
+import { usesTickets } from '../../domain/placed';
+import { pasteTickets } from '../paste-panel';
+import { mayCloseBar } from '../row-commands';
+import { useLive } from '../use-analysis';
+import { HiddenRows } from './_hidden-rows';
+import { AddRow, RowList } from './_row-list';
+
+const { rows } = words;
+
+function TicketList(): ReactNode {
+  const editor = useEditor();
+  return (
+    <>
+      <Across>
+        <AddRow kind="ticket" />
+        <Action
+          testID="paste-tickets"
+          label={words.paste.action}
+          glyph="paste"
+          grow
+          onPress={() => void pasteTickets(editor)}
+        />
+      </Across>
+      <RowList kind="ticket" />
+    </>
+  );
+}
+
+const TICKETS = <TicketList />;
+
+export function PlacedPart(): ReactNode {
+  const editor = useEditor();
+  const byTicket = useEditorState(({ typed }) => usesTickets(typed));
+  const totalOnly = useEditorState(({ typed }) => typed.material === 'soil');
+  const aside = useLive(({ placed: { tickets, ticketed }, unit }) =>
+    tickets.length > 0
+      ? dotted([
+          rows.count(tickets.length, rows.noun.ticket),
+          shown.quantity(ticketed, unit),
+        ])
+      : null
+  );
+  return (
+    <Section title={words.choices.mode.label} aside={aside}>
+      {!totalOnly && (
+        <Choice
+          name="mode"
+          onChange={(mode) =>
+            mayCloseBar(editor) && editor.edit({ typed: { mode } })
+          }
+        />
+      )}
+      <HiddenRows of="tickets" />
+      {byTicket ? TICKETS : <FieldRow names={['total']} />}
+      <TopicLine topic="yield" />
+    </Section>
+  );
+}
+
+export function DeductionsPart(): ReactNode {
+  const aside = useLive(({ placed: { deducted }, unit }) =>
+    deducted > 0 ? shown.quantity(deducted, unit) : null
+  );
+  return (
+    <Section title={rows.heading.deduction} aside={aside}>
+      <HiddenRows of="deductions" />
+      <AddRow kind="deduction" />
+      <RowList kind="deduction" />
+    </Section>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { Line, Path } from 'react-native-svg';
+
+import { shown } from '@/calculation/domain/shown';
+import { Drawing, DRAWN_TEXT_SIZE, DrawnText } from '@/core/components/drawing';
+import { useTokens } from '@/core/tokens';
+import { words } from '@/core/words';
+
+import { yieldOf } from '../../domain/comparison';
+import { isSound, sinceLastAt } from '../../domain/running-checks';
+import { useSettledAnalysis } from '../use-analysis';
+
+const HEIGHT = 140;
+const AXIS_WIDTH = 64;
+const HALF_HEIGHT = 50;
+/** The axis reaches a multiple of this many points either side of 100 %. */
+const AXIS_STEP = 5;
+
+/** Each stretch as a bar above or below theoretical, as wide as it is long. */
+export function StretchChart(): ReactNode {
+  const { color } = useTokens();
+  const { checks, theory } = useSettledAnalysis();
+  const bars = checks.filter(isSound).flatMap((check) => {
+    const percent = yieldOf(sinceLastAt(check, theory));
+    const from = check.previous?.spot.progressFt ?? 0;
+    return percent === null ? [] : { percent, from, to: check.spot.progressFt };
+  });
+  const last = bars.at(-1);
+  if (!last) return null;
+
+  const percents = bars.map(({ percent }) => percent);
+  const [lowest, highest] = [Math.min(...percents), Math.max(...percents)];
+  const reach =
+    Math.ceil(Math.max(highest - 100, 100 - lowest, 1) / AXIS_STEP) * AXIS_STEP;
+  const y = (percent: number): number =>
+    DRAWN_TEXT_SIZE + HALF_HEIGHT * (1 - (percent - 100) / reach);
+
+  return (
+    <Drawing
+      testID="stretch-chart"
+      description={words.checks.chart(
+        bars.length,
+        shown.percent(lowest),
+        shown.percent(highest)
+      )}
+      height={HEIGHT}
+    >
+      {(width) => {
+        const x = (feet: number): number =>
+          AXIS_WIDTH + (feet / last.to) * (width - AXIS_WIDTH);
+        const outlines = bars.map(({ percent, from, to }) => {
+          const gap = Math.min(3, (x(to) - x(from)) / 4);
+          return `M${x(from) + gap} ${y(100)}V${y(percent)}H${x(to)}V${y(100)}Z`;
+        });
+        const levels = [100 + reach, 100, Math.max(0, 100 - reach)];
+        return (
+          <>
+            <Path d={outlines.join('')} fill={color.data} />
+            {levels.map((level) => (
+              <Line
+                key={level}
+                x1={AXIS_WIDTH}
+                x2={width}
+                y1={y(level)}
+                y2={y(level)}
+                stroke={level === 100 ? color.text : color.hairline}
+              />
+            ))}
+            {levels
+              .filter(
+                (level) =>
+                  level === 100 || Math.abs(y(level) - y(100)) > DRAWN_TEXT_SIZE
+              )
+              .map((level) => (
+                <DrawnText
+                  key={level}
+                  x={AXIS_WIDTH - 6}
+                  y={y(level) + 4}
+                  textAnchor="end"
+                >
+                  {shown.input(level, words.units.percent)}
+                </DrawnText>
+              ))}
+            <DrawnText x={AXIS_WIDTH} y={HEIGHT - 6} fill={color.muted}>
+              {words.checks.chartCaption}
+            </DrawnText>
+          </>
+        );
+      }}
+    </Drawing>
+  );
+}
