@@ -52,3 +52,8 @@ export function DrawnText(props: TextProps): ReactNode {
     />
   );
 }
+
+/** A generous guess at how wide a {@link DrawnText} comes out. */
+export function drawnWidth(text: string): number {
+  return text.length * DRAWN_TEXT_SIZE * 0.62;
+}

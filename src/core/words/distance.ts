@@ -20,7 +20,8 @@ export const distance = {
   loads: (count: number) => counted(count, 'load'),
 
   endsAt: (station: string) => `to ${station}`,
-  pastZero: (length: string) => `runs ${length} past 0+00`,
+  pastZero: (length: string) => `${length} past 0+00`,
+  ends: (where: string) => `ending ${where}`,
   pastZeroNote: (length: string) =>
     `Going down-station, this runs ${length} past 0+00, so it has no ending station.`,
   reaches: (station: string) => `needed to reach ${station}`,
@@ -37,17 +38,17 @@ export const distance = {
 
   loadList: 'Where each load ends',
   load: 'Load',
-  partLoad: 'part load',
+  partLoad: (quantity: string) => `${quantity}, a part load`,
+  showFirst: (count: number) => `Show the first ${count}`,
   endsAtColumn: 'Ends at',
   fromStart: (length: string) => `${length} from the start`,
   lengthColumn: 'From the start',
   cut: (shown: number, count: number) =>
     `The list is cut: it shows the first ${shown} of ${count} loads.`,
 
-  target: 'Target',
   strip: (from: string, parts: string) => `Road from ${from}: ${parts}`,
   covered: (length: string) => `${length} covered`,
-  targetAt: (station: string) => `target at ${station}`,
+  targetAt: (station: string) => `Target ${station}`,
 
   effect: {
     length: (length: string) => `it goes ${length}`,
@@ -56,14 +57,12 @@ export const distance = {
     adds: (quantity: string) => `adds ${quantity} to what is needed`,
   },
   math: {
-    available: 'loads × load size',
-    availableName: 'available',
+    available: 'available',
+    loads: 'loads',
+    loadSize: 'load size',
+    start: 'start',
+    needed: 'needed',
     endStation: 'Ending station, in feet',
-    end: { up: 'start + length', down: 'start − length' },
-    targetLength: 'higher station − lower station',
-    loads: 'Loads, before rounding up',
-    loadsFormula: 'needed ÷ load size',
-    short: 'needed − available',
-    leftOver: 'available − needed',
+    loadsUnrounded: 'Loads, before rounding up',
   },
 };

@@ -37,6 +37,7 @@ export const paste = {
     header: 'A header.',
     total: 'A total, not a ticket.',
     voided: 'It is marked void or cancelled.',
+    notATicket: 'It does not look like the other tickets.',
     noQuantity: 'It has no quantity in that column.',
     notNumber: (cell: string) => `“${cell}” is not a quantity.`,
     otherUnit: 'Its unit is not the one chosen.',

@@ -40,9 +40,11 @@ export const yieldCheck = {
     `More is deducted than the ticket’s ${ticket}.`,
 
   effect: {
-    theoretical: (quantity: string, percent: string | null) =>
-      `the theoretical is ${quantity}${percent ? ` and the yield ${percent}` : ''}`,
-    adds: (quantity: string) => `adds ${quantity} to the theoretical`,
+    whole: 'the theoretical',
+    soFar: 'the theoretical so far',
+    is: (what: string, quantity: string, percent: string | null) =>
+      `${what} is ${quantity}${percent ? ` and the yield ${percent}` : ''}`,
+    adds: (what: string, quantity: string) => `adds ${quantity} to ${what}`,
   },
 
   planStrip: (count: number, from: string, to: string) =>
@@ -50,18 +52,10 @@ export const yieldCheck = {
 
   math: {
     areaOf: (name: string) => `Area of ${name}`,
-    run: '(higher station − lower station) × width',
-    taper: '(higher station − lower station) × (width + end width) ÷ 2',
     sumOfAreas: 'sum of the segments’ areas',
     at: (label: string, lift: string) => `${label} at ${lift}`,
     sumOfParts: 'sum of the parts',
-    weightedSpread: 'theoretical × 2000 × 9 ÷ area',
-    net: 'gross − deductions',
-    difference: 'net − theoretical',
-    percent: 'net ÷ theoretical × 100',
-    actualSpread: 'net × 2000 × 9 ÷ area',
     impliedRate: 'Actual spread (calculated, not measured)',
     impliedDepth: 'Implied average depth (calculated, not measured)',
-    depth: 'average plan depth × net ÷ theoretical',
   },
 };

@@ -107,7 +107,7 @@ export function createEditor(
       work,
       bar,
       outcome: changed ? tool.evaluate(work) : state.outcome,
-      barReading: (bar && tool.rowEntry?.read(latest, bar)) ?? null,
+      barReading: (bar && tool.rowEntry?.read(latest, bar, work)) ?? null,
       dirty:
         state.stored === null ||
         differs(work, state.stored) ||

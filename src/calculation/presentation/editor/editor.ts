@@ -14,7 +14,8 @@ import type { Typed, Work } from '../../domain/typed';
 
 /** How a tool with rows takes part in the frame's entry bar. */
 interface RowEntry {
-  read(work: Work, bar: Bar): Reading;
+  /** `latest` has the bar's keys; `work` is what the results come from. */
+  read(latest: Work, bar: Bar, work: Work): Reading;
   /** Adds or updates the bar's row, or shows why it cannot. */
   finish(editor: Editor): void;
   /** Adds a row that was typed but not added. Returns why not, if it cannot. */

@@ -6,11 +6,12 @@ import type { Editor } from './editor';
 export function moveOn(editor: Editor, from: FieldName): void {
   const { outcome, barReading } = editor.store.getState();
   const inBar = isBarValue(from);
-  const order = (inBar ? barReading : outcome)?.order ?? [];
+  const { order, issues } = (inBar && barReading) || outcome;
   const at = order.indexOf(from);
-  const following = from === 'title' ? 'notes' : at < 0 ? null : order[at + 1];
+  const blank = inBar && issues.find(({ kind }) => kind === 'needed')?.field;
+  const following = from === 'title' ? 'notes' : at < 0 ? blank : order[at + 1];
 
-  if (following) editor.pad.focus(following);
+  if (following && following !== from) editor.pad.focus(following);
   else if (inBar) editor.tool.rowEntry?.finish(editor);
   else editor.pad.close();
 }

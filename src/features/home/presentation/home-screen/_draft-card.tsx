@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { titleOf } from '@/calculation/domain/calculation';
+import type { DraftSummary } from '@/calculation/domain/draft';
+import type { Listed } from '@/calculation/domain/repository';
+import { useServices } from '@/calculation/presentation/services';
+import { Action } from '@/core/components/action';
+import { Across, Plate } from '@/core/components/layout';
+import { Row } from '@/core/components/row';
+import { useFeedback } from '@/core/feedback/feedback-store';
+import { dateAndTimeOf } from '@/core/helpers/dates';
+import { words } from '@/core/words';
+
+const { home } = words;
+
+interface DraftCardProps {
+  readonly draft: Listed<DraftSummary>;
+  readonly onChange: () => void;
+}
+
+export function DraftCard({
+  draft: { id, summary },
+  onChange,
+}: DraftCardProps): ReactNode {
+  const { repository } = useServices();
+  const feedback = useFeedback();
+  const title = summary ? titleOf(summary) : home.damaged;
+
+  async function discard(): Promise<void> {
+    const agreed = await feedback.confirm({
+      title: home.discardTitle,
+      message: home.discardMessage(title),
+      confirm: home.discard,
+    });
+    if (agreed)
+      await repository.removeDraft(id).match(onChange, feedback.complain);
+  }
+
+  return (
+    <Plate testID="draft-card">
+      <Row
+        mark="draft"
+        tint="warning"
+        title={title}
+        detail={
+          summary
+            ? home.draft(dateAndTimeOf(summary.updatedAt))
+            : home.damagedDetail
+        }
+        undivided
+      />
+      <Across>
+        {summary && (
+          <Action
+            testID="resume-draft"
+            label={home.resume}
+            look="primary"
+            grow
+            onPress={() =>
+              router.navigate({
+                pathname: `/${summary.tool}`,
+                params: { draft: id },
+              })
+            }
+          />
+        )}
+        <Action
+          testID="discard-draft"
+          label={home.discard}
+          look="destructive"
+          grow
+          onPress={() => void discard()}
+        />
+      </Across>
+    </Plate>
+  );
+}

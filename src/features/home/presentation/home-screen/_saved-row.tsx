@@ -1,0 +1,120 @@
+import { router } from 'expo-router';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { type Summary, titleOf } from '@/calculation/domain/calculation';
+import type { Listed } from '@/calculation/domain/repository';
+import { useServices } from '@/calculation/presentation/services';
+import { Action } from '@/core/components/action';
+import { Glyph } from '@/core/components/glyph';
+import { Row } from '@/core/components/row';
+import { useFeedback } from '@/core/feedback/feedback-store';
+import { dateAndTimeOf } from '@/core/helpers/dates';
+import { dotted } from '@/core/helpers/lists';
+import { tokenStyles } from '@/core/tokens';
+import { words } from '@/core/words';
+
+const { home } = words;
+
+function detailOf({ tool, material, updatedAt, result }: Summary): string {
+  const kind = dotted([
+    words.common.tools[tool],
+    words.choices.material[material],
+    !result.complete && home.incomplete,
+  ]);
+  return `${kind}\n${dateAndTimeOf(updatedAt)}`;
+}
+
+interface SavedRowProps {
+  readonly record: Listed<Summary>;
+  readonly onChange: () => void;
+}
+
+export function SavedRow({
+  record: { id, summary },
+  onChange,
+}: SavedRowProps): ReactNode {
+  const styles = useStyles();
+  const { repository } = useServices();
+  const feedback = useFeedback();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // In a browser, the click that ends a swipe would also open the row.
+  const swiping = useRef(false);
+  const title = summary ? titleOf(summary) : home.damaged;
+
+  // The list hands this row to another record as it scrolls.
+  useEffect(() => swipeable.current?.reset(), [id]);
+
+  async function remove(): Promise<void> {
+    const agreed = await feedback.confirm({
+      title: home.removeTitle,
+      message: home.removeMessage(title),
+      confirm: home.remove,
+    });
+    swipeable.current?.close();
+    if (agreed) await repository.remove(id).match(onChange, feedback.complain);
+  }
+
+  function open(): void {
+    if (swiping.current) return;
+    if (summary)
+      router.navigate({ pathname: `/${summary.tool}`, params: { id } });
+    else feedback.complain('recordDamaged');
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (swiping.current = true)}
+      onSwipeableClose={() => (swiping.current = false)}
+      onSwipeableWillOpen={() => void remove()}
+      renderRightActions={() => (
+        <View style={styles.behind}>
+          <Glyph name="remove" tone="error" />
+        </View>
+      )}
+    >
+      <View testID="saved-row" style={styles.row}>
+        <View style={styles.text}>
+          <Row
+            mark={summary?.tool ?? 'error'}
+            tint={summary ? 'green' : 'error'}
+            title={title}
+            detail={summary ? detailOf(summary) : home.damagedDetail}
+            undivided
+            onPress={open}
+          />
+        </View>
+        <Action
+          testID="delete-saved"
+          label={home.removeNamed(title)}
+          glyph="remove"
+          look="bare"
+          round
+          onPress={() => swiping.current || void remove()}
+        />
+      </View>
+    </Swipeable>
+  );
+}
+
+const useStyles = tokenStyles(({ color, size }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: color.hairline,
+    backgroundColor: color.ground,
+  },
+  text: { flex: 1 },
+  behind: {
+    width: 2 * size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: color.errorTint,
+  },
+}));

@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useServices } from '@/calculation/presentation/services';
+import { FaultMessage } from '@/core/components/fault-page';
+import { Label } from '@/core/components/label';
+import { Down, Section } from '@/core/components/layout';
+import { Ground, HomeBarRoom, useColumnStyle } from '@/core/components/page';
+import { tokenStyles } from '@/core/tokens';
+import { words } from '@/core/words';
+
+import { createSavedStore } from '../saved-store';
+import { DraftCard } from './_draft-card';
+import { SavedRow } from './_saved-row';
+import { HomeTitle, ToolTiles } from './_tool-tiles';
+
+const FROM_THE_TOP = { disabled: true };
+
+export function HomeScreen(): ReactNode {
+  const styles = useStyles();
+  const column = useColumnStyle();
+  const { repository } = useServices();
+  const [{ store, refresh, loadMore }] = useState(() =>
+    createSavedStore(repository)
+  );
+  const state = useStore(store);
+  const loaded = state.status === 'loaded' ? state : null;
+  useFocusEffect(refresh);
+
+  const header = (
+    <Down style={[column, styles.header]}>
+      <HomeTitle />
+      {loaded?.drafts.map((draft) => (
+        <DraftCard key={draft.id} draft={draft} onChange={refresh} />
+      ))}
+      <ToolTiles />
+      {state.status === 'failed' ? (
+        <FaultMessage
+          fault={state.fault}
+          action={words.common.tryAgain}
+          onAction={refresh}
+        />
+      ) : (
+        <Section title={words.home.saved} />
+      )}
+      {loaded?.records.length === 0 && (
+        <View testID="empty-state" style={styles.empty}>
+          <Label strong centered>
+            {words.home.empty}
+          </Label>
+          <Label size="small" tone="muted" centered>
+            {words.home.emptyAdvice}
+          </Label>
+        </View>
+      )}
+    </Down>
+  );
+
+  return (
+    <Ground>
+      <FlashList
+        data={loaded?.records}
+        keyExtractor={({ id }) => id}
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        onEndReached={loadMore}
+        ListHeaderComponent={header}
+        ListFooterComponent={HomeBarRoom}
+        renderItem={({ item }) => (
+          <View style={column}>
+            <SavedRow record={item} onChange={refresh} />
+          </View>
+        )}
+      />
+    </Ground>
+  );
+}
+
+const useStyles = tokenStyles(({ space }) => ({
+  header: { paddingTop: space.s },
+  empty: { gap: space.xs, paddingVertical: space.xxl },
+}));

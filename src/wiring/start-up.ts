@@ -1,0 +1,31 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { loadAsync } from 'expo-font';
+import type { Result } from 'neverthrow';
+
+import { openDatabase } from '@/calculation/data/database';
+import { loadPreferences } from '@/calculation/data/preferences';
+import { createSqliteRepository } from '@/calculation/data/sqlite-repository';
+import {
+  createServices,
+  type Services,
+} from '@/calculation/presentation/services';
+import type { Fault } from '@/core/faults';
+import { FACES } from '@/core/tokens/type-scale';
+
+/** Opens storage and loads the fonts, side by side. */
+export async function startUp(): Promise<Result<Services, Fault>> {
+  const services = openDatabase()
+    .map(createSqliteRepository)
+    .andThen((repository) =>
+      loadPreferences(repository).map((preferences) =>
+        createServices(repository, preferences)
+      )
+    );
+  // Without Inter the system's face is used, which is no reason to stop.
+  await loadAsync({
+    [FACES.regular]: Inter_400Regular,
+    [FACES.strong]: Inter_600SemiBold,
+  }).catch(() => {});
+  return services;
+}
