@@ -39,6 +39,19 @@ export interface FigureGroup {
   readonly figures: readonly Figure[];
 }
 
+/** A group whose key starts each figure's, so that like figures stay apart. */
+export function groupOf(
+  key: string,
+  title: string,
+  figures: readonly Figure[]
+): FigureGroup {
+  return {
+    key,
+    title,
+    figures: figures.map((one) => ({ ...one, key: `${key}-${one.key}` })),
+  };
+}
+
 export interface Headline {
   readonly figure: string;
   /** Reads on from the figure. */

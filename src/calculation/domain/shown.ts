@@ -17,6 +17,8 @@ function rounded(value: Maybe, places: number, unit: string): string {
 export const shown = {
   quantity: (value: Maybe, unit: QuantityUnit): string =>
     rounded(value, 2, units[unit]),
+  /** A quantity whose unit stands nearby. */
+  amount: (value: Maybe): string => (value === null ? dash : fixed(value, 2)),
   difference: (value: Maybe, unit: QuantityUnit): string =>
     value === null ? dash : `${signed(value, 2)} ${units[unit]}`,
   feet: (value: Maybe): string => rounded(value, 2, units.ft),

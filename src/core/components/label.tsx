@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { keysOf, recordOf } from '../helpers/records';
 import { tokenStyles } from '../tokens';
-import { FACES, TYPE_SCALE, type TypeSize } from '../tokens/type-scale';
+import { STRONG, TYPE_SCALE, type TypeSize } from '../tokens/type-scale';
 
 const TONES = [
   'text',
@@ -54,7 +54,7 @@ const SIZES = StyleSheet.create(
 );
 
 const EXTRAS = StyleSheet.create({
-  strong: { fontFamily: FACES.strong },
+  strong: STRONG,
   centered: { textAlign: 'center' },
 });
 

@@ -9,12 +9,13 @@ import {
 import {
   ScrollView,
   type ScrollViewProps,
-  StyleSheet,
   View,
   type ViewProps,
 } from 'react-native';
 
 import { useTokens } from '../tokens';
+
+const SCROLL_REPORT_MS = 16;
 
 type Follow = (view: View) => () => void;
 
@@ -26,28 +27,27 @@ const FollowContext = createContext<Follow | null>(null);
  */
 export function RevealScroll({
   children,
-  style,
+  contentContainerStyle,
   ...rest
 }: ScrollViewProps): ReactNode {
   const margin = useTokens().space.s;
-  const frame = useRef<View>(null);
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const followed = useRef<View | null>(null);
+  const sight = useRef({ offset: 0, height: 0 });
 
   const reveal = useCallback(() => {
-    followed.current?.measureInWindow((_x, top, _width, height) =>
-      frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
-        content.current?.measureInWindow((_x, contentTop) => {
-          const toTop = top - margin - frameTop;
-          const toBottom = top + height + margin - (frameTop + frameHeight);
-          const shift = Math.min(toTop, Math.max(0, toBottom));
-          if (shift === 0) return;
-          const y = Math.max(0, frameTop - contentTop + shift);
-          scroll.current?.scrollTo({ y, animated: false });
-        })
-      )
-    );
+    const view = followed.current;
+    if (view === null || content.current === null) return;
+    view.measureLayout(content.current, (_x, top, _width, height) => {
+      if (followed.current !== view || height === 0) return;
+      const { offset, height: room } = sight.current;
+      const showingEnd = Math.max(offset, top + height + margin - room);
+      const y = Math.max(0, Math.min(top - margin, showingEnd));
+      if (y === offset) return;
+      sight.current.offset = y;
+      scroll.current?.scrollTo({ y, animated: false });
+    });
   }, [margin]);
 
   const follow = useCallback<Follow>(
@@ -62,23 +62,26 @@ export function RevealScroll({
   );
 
   return (
-    <View ref={frame} collapsable={false} style={style} onLayout={reveal}>
-      <ScrollView
-        ref={scroll}
-        keyboardShouldPersistTaps="always"
-        onContentSizeChange={reveal}
-        {...rest}
-      >
-        <View ref={content} collapsable={false} style={ORIGIN.mark} />
+    <ScrollView
+      {...rest}
+      ref={scroll}
+      keyboardShouldPersistTaps="always"
+      scrollEventThrottle={SCROLL_REPORT_MS}
+      onContentSizeChange={reveal}
+      onLayout={({ nativeEvent }) => {
+        sight.current.height = nativeEvent.layout.height;
+        reveal();
+      }}
+      onScroll={({ nativeEvent }) => {
+        sight.current.offset = nativeEvent.contentOffset.y;
+      }}
+    >
+      <View ref={content} collapsable={false} style={contentContainerStyle}>
         <FollowContext value={follow}>{children}</FollowContext>
-      </ScrollView>
-    </View>
+      </View>
+    </ScrollView>
   );
 }
-
-const ORIGIN = StyleSheet.create({
-  mark: { position: 'absolute', top: 0, width: 1, height: 1 },
-});
 
 /** A view that its {@link RevealScroll} keeps in sight while `when` holds. */
 export function KeptInView({

@@ -41,6 +41,7 @@ export function Toggle<Value extends string>({
             strong={option === value}
             tone={option === value ? 'text' : 'muted'}
             centered
+            style={styles.label}
           >
             {labelOf(option)}
           </Label>
@@ -67,5 +68,6 @@ const useStyles = tokenStyles(({ color, corner, size, space }) => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  label: { fontVariant: ['proportional-nums'] },
   chosen: { backgroundColor: color.greenTint, borderColor: color.green },
 }));

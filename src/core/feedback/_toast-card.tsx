@@ -27,8 +27,8 @@ export function ToastCard({ toast }: { readonly toast: Toast }): ReactNode {
 
   return (
     <View style={[styles.place, { top }]}>
-      <View style={styles.width}>
-        <Frosted testID="toast" role="alert" style={styles.card}>
+      <View style={[styles.card, (message || action) && styles.full]}>
+        <Frosted testID="toast" role="alert" style={styles.content}>
           <Tappable style={styles.body} onPress={() => feedback.toast(null)}>
             <Glyph
               name={tone === 'error' ? 'error' : 'done'}
@@ -68,8 +68,9 @@ const useStyles = tokenStyles(({ size, space }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  width: { width: '100%', maxWidth: size.column },
-  card: {
+  card: { maxWidth: size.column },
+  full: { width: '100%' },
+  content: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

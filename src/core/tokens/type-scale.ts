@@ -4,6 +4,12 @@ import { BROWSER_TEXT_SCALE } from './browser-text-scale';
 
 export const FACES = { regular: 'Inter-Regular', strong: 'Inter-SemiBold' };
 
+/** Figures are set strong, with digits of one width so that they hold still. */
+export const STRONG: TextStyle = {
+  fontFamily: FACES.strong,
+  fontVariant: ['tabular-nums'],
+};
+
 interface TypeStep {
   readonly style: TextStyle;
   /** How far the user's text size may enlarge this step. */
@@ -18,7 +24,6 @@ function step(size: number, line: number, maxScale = 2): TypeStep {
       fontFamily: FACES.regular,
       fontSize: size * scale,
       lineHeight: line * scale,
-      fontVariant: ['tabular-nums'],
     },
   };
 }

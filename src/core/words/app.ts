@@ -2,7 +2,7 @@ export const home = {
   title: 'Roadway Calc',
   blurbs: {
     yield: 'Placed against theoretical',
-    distance: 'How far it goes, how much it takes',
+    distance: 'How far a quantity will go',
     turnout: 'Area, opening and quantity',
   },
   saved: 'Saved',
@@ -12,14 +12,14 @@ export const home = {
   damaged: 'Damaged record',
   damagedDetail: 'It cannot be read, and has not been erased.',
   remove: 'Delete',
-  removeNamed: (title: string) => `Delete ${title}`,
+  removeNamed: (title: string): string => `Delete ${title}`,
   removeTitle: 'Delete this calculation?',
-  removeMessage: (title: string) => `“${title}” will be gone for good.`,
-  draft: (time: string) => `Unsaved work from ${time}`,
+  removeMessage: (title: string): string => `“${title}” will be gone for good.`,
+  draft: (time: string): string => `Unsaved work from ${time}`,
   resume: 'Resume',
   discard: 'Discard',
   discardTitle: 'Discard unsaved work?',
-  discardMessage: (title: string) =>
+  discardMessage: (title: string): string =>
     `The unsaved edits to “${title}” will be gone for good. Anything saved stays.`,
 };
 
@@ -35,14 +35,15 @@ export const settings = {
   density: 'Default density, as a percent of Gmm',
   densityHint:
     'New calculations start with this. Saved ones keep their own. Mats are rolled to about 92 to 93 %.',
-  stillUsing: (percent: string) => `The default stays ${percent}.`,
+  stillUsing: (percent: string): string => `The default stays ${percent}.`,
   water: 'Unit weight of water',
   waterUnit: 'lb/ft³',
 };
 
 export const about = {
   title: 'About',
-  version: (version: string) => `Roadway Material Calculator ${version}`,
+  version: (version: string): string =>
+    `Roadway Material Calculator ${version}`,
   facts: [
     'No data is collected. There is no account, and the app never uses the network.',
     'It is a one-time purchase, with no subscription and no ads.',

@@ -2,19 +2,20 @@ import { counted } from './counted';
 
 export const checks = {
   soFar: 'So far',
-  soFarTo: (station: string) => `So far, to ${station}`,
-  soFarLead: (percent: string, station: string) =>
+  soFarTo: (station: string): string => `So far, to ${station}`,
+  soFarLead: (percent: string, station: string): string =>
     `${percent} so far, to ${station}`,
   sinceLast: 'Since the last check',
   stretch: 'This stretch',
-  at: (station: string) => `Check at ${station}`,
+  at: (station: string): string => `Check at ${station}`,
   finished: 'Section finished',
   reopen: 'Back to “so far”',
   segment: 'Segment',
-  inSegment: (name: string) => `In ${name}`,
-  change: (named: string) => `${named} · change`,
+  inSegment: (name: string): string => `In ${name}`,
+  change: (named: string): string => `${named} · change`,
   nowhere: 'No part of the section holds that station.',
-  behind: (station: string) => `That is behind the last check, at ${station}.`,
+  behind: (station: string): string =>
+    `That is behind the last check, at ${station}.`,
   noAdvance: 'No advance',
   flaws: {
     noSegment: 'Its segment is not in the section now.',
@@ -23,9 +24,9 @@ export const checks = {
     noTotal: 'It has no running total.',
     negative: 'More is deducted than was delivered by then.',
   },
-  flawed: (count: number) =>
+  flawed: (count: number): string =>
     `${counted(count, 'check')} marked in the list and left out of the running figures.`,
-  comparison: (net: string, theoretical: string) =>
+  comparison: (net: string, theoretical: string): string =>
     `${net} against ${theoretical}`,
   math: {
     theoreticalLabel: 'Theoretical so far',
@@ -44,25 +45,26 @@ export const checks = {
     onTheWay: 'on the way',
   },
   chartCaption: 'Each stretch against theoretical',
-  chart: (count: number, lowest: string, highest: string) =>
+  chart: (count: number, lowest: string, highest: string): string =>
     `Chart of ${counted(count, 'check')} against theoretical. Stretches run from ${lowest} to ${highest}.`,
 };
 
 export const finish = {
   title: 'How much more',
   hide: 'Hide “How much more”',
-  heading: (from: string, to: string) => `How much more, ${from} to ${to}`,
+  heading: (basis: string): string => `How much more, ${basis}`,
+  between: (from: string, to: string): string => `From ${from} to ${to}.`,
   toEnd: 'Section end',
   alreadyThere: 'The paver is already at or beyond that station.',
   atPlan: 'at the plan rate',
   atActual: 'at the rate so far',
-  needed: (basis: string) => `Still needed ${basis}`,
-  sinceCheck: 'Placed since that check',
+  needed: 'Still needed',
+  sinceCheck: 'Placed since the check',
   sinceCheckCounts: 'It counts with what is on the way.',
-  toOrder: (basis: string) => `To order ${basis}`,
-  surplus: (basis: string) => `Surplus ${basis}`,
-  loads: (basis: string) => `Loads ${basis}`,
-  reaches: (basis: string) => `What is coming reaches, ${basis}`,
-  reachesTo: (station: string) => `To ${station}.`,
+  toOrder: 'To order',
+  surplus: 'Surplus',
+  loads: 'Loads to order',
+  reaches: 'On the way covers',
+  reachesTo: (station: string): string => `To ${station}.`,
   reachesEnd: 'To the end of the section.',
 };

@@ -7,9 +7,9 @@ export const common = {
   goHome: 'Go to Home',
   optional: 'Optional',
   dash: '—',
-  showAll: (count: number) => `Show all ${count}`,
-  named: (name: string, text: string) => `${name}: ${text}`,
-  span: (from: string, to: string) => `${from} to ${to}`,
+  showAll: (count: number): string => `Show all ${count}`,
+  named: (name: string, text: string): string => `${name}: ${text}`,
+  span: (from: string, to: string): string => `${from} to ${to}`,
   tools: { yield: 'Yield', distance: 'Distance', turnout: 'Turnout' },
 };
 
@@ -39,7 +39,7 @@ export const keypad = {
 };
 
 export const editor = {
-  untitled: (material: string, tool: string, day: string) =>
+  untitled: (material: string, tool: string, day: string): string =>
     `${material} ${tool.toLowerCase()}, ${day}`,
   details: 'Title and notes',
   handOver: 'Hand over',
@@ -47,7 +47,7 @@ export const editor = {
   showResults: 'Show all results',
   hideResults: 'Hide the results',
   checkInputs: 'Check inputs',
-  enter: (label: string) => `Still needed: ${label}`,
+  enter: (label: string): string => `Still needed: ${label}`,
   nothingYet: 'No result yet',
   needed: 'Still needed',
   showMath: 'Show the math',
@@ -61,7 +61,7 @@ export const editor = {
   report: 'Report',
   copied: 'Report copied',
   copiedInstead: 'This browser cannot share, so paste it where you need it.',
-  tooLong: (label: string, most: number) =>
+  tooLong: (label: string, most: number): string =>
     `${label} holds ${most} characters at most`,
   unchanged: 'The text was left as it was.',
   newFrom: 'New from this',
@@ -72,12 +72,12 @@ export const editor = {
     stay: 'Keep editing',
   },
   unitChange: {
-    title: (unit: string) => `Change to ${unit}?`,
-    message: (from: string, to: string) =>
+    title: (unit: string): string => `Change to ${unit}?`,
+    message: (from: string, to: string): string =>
       `Your quantities are in ${from}. They are not converted: the same numbers will be read as ${to}.`,
     confirm: 'Change material',
   },
-  olderDraft: (time: string) =>
+  olderDraft: (time: string): string =>
     `This is the saved version. Unsaved edits from ${time} are waiting on Home.`,
   resumedAsCopy:
     'This calculation was saved again after these edits were made. They will save as a separate copy.',

@@ -10,26 +10,26 @@ export const distance = {
   available: 'Available',
   feetPer: 'Coverage',
   loadsAvailable: 'Loads',
-  toTarget: (station: string) => `To reach ${station}`,
+  toTarget: (station: string): string => `To reach ${station}`,
   targetLength: 'Length to the target',
   needed: 'Quantity needed',
   loadsNeeded: 'Loads needed, rounded up',
   short: 'Short',
   leftOver: 'Left over',
   moreLoads: 'More loads to order',
-  loads: (count: number) => counted(count, 'load'),
+  loads: (count: number): string => counted(count, 'load'),
 
-  endsAt: (station: string) => `to ${station}`,
-  pastZero: (length: string) => `${length} past 0+00`,
-  ends: (where: string) => `ending ${where}`,
-  pastZeroNote: (length: string) =>
+  endsAt: (station: string): string => `to ${station}`,
+  pastZero: (length: string): string => `${length} past 0+00`,
+  ends: (where: string): string => `ending ${where}`,
+  pastZeroNote: (length: string): string =>
     `Going down-station, this runs ${length} past 0+00, so it has no ending station.`,
-  reaches: (station: string) => `needed to reach ${station}`,
-  shortOf: (quantity: string, station: string) =>
+  reaches: (station: string): string => `needed to reach ${station}`,
+  shortOf: (quantity: string, station: string): string =>
     `${quantity} short of ${station}`,
-  leftAt: (quantity: string, station: string) =>
+  leftAt: (quantity: string, station: string): string =>
     `${quantity} left over at ${station}`,
-  justReaches: (station: string) => `Just reaches ${station}`,
+  justReaches: (station: string): string => `Just reaches ${station}`,
   targetBehind: {
     up: 'It is below the start. Choose Down-station, or a higher station.',
     down: 'It is above the start. Choose Up-station, or a lower station.',
@@ -38,23 +38,23 @@ export const distance = {
 
   loadList: 'Where each load ends',
   load: 'Load',
-  partLoad: (quantity: string) => `${quantity}, a part load`,
-  showFirst: (count: number) => `Show the first ${count}`,
+  partLoad: (quantity: string): string => `${quantity}, a part load`,
+  showFirst: (count: number): string => `Show the first ${count}`,
   endsAtColumn: 'Ends at',
-  fromStart: (length: string) => `${length} from the start`,
+  fromStart: (length: string): string => `${length} from the start`,
   lengthColumn: 'From the start',
-  cut: (shown: number, count: number) =>
+  cut: (shown: number, count: number): string =>
     `The list is cut: it shows the first ${shown} of ${count} loads.`,
 
-  strip: (from: string, parts: string) => `Road from ${from}: ${parts}`,
-  covered: (length: string) => `${length} covered`,
-  targetAt: (station: string) => `Target ${station}`,
+  strip: (from: string, parts: string): string => `Road from ${from}: ${parts}`,
+  covered: (length: string): string => `${length} covered`,
+  targetAt: (station: string): string => `Target ${station}`,
 
   effect: {
-    length: (length: string) => `it goes ${length}`,
-    needed: (quantity: string) => `it takes ${quantity}`,
-    shortens: (length: string) => `shortens the run by about ${length}`,
-    adds: (quantity: string) => `adds ${quantity} to what is needed`,
+    length: (length: string): string => `it goes ${length}`,
+    needed: (quantity: string): string => `it takes ${quantity}`,
+    shortens: (length: string): string => `shortens the run by about ${length}`,
+    adds: (quantity: string): string => `adds ${quantity} to what is needed`,
   },
   math: {
     available: 'available',

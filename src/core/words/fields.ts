@@ -33,6 +33,7 @@ export const fields = {
   'segment-label': 'Label',
   'ticket-number': 'Ticket no.',
   'ticket-quantity': 'Quantity',
+  quantityIn: (unit: string): string => `Qty, ${unit}`,
   'ticket-note': 'Note',
   'deduction-quantity': 'Quantity',
   'deduction-note': 'Note',
@@ -85,12 +86,14 @@ export const misread = {
   pluses: 'A station has only one plus.',
   needsPlus: 'Type the plus, as in 12+50.',
   lastStation: 'Stations end at 99999+99.99.',
-  feet: (forms: readonly string[]) =>
+  feet: (forms: readonly string[]): string =>
     forms.length === 0
       ? 'Put a whole station number before the plus, as in 12+50.'
       : `Put two digits after the plus, as in ${forms.join(' or ')}.`,
-  between: (min: string, max: string) => `Must be from ${min} to ${max}.`,
-  aboveZero: (max: string) => `Must be above 0 and no more than ${max}.`,
+  between: (min: string, max: string): string =>
+    `Must be from ${min} to ${max}.`,
+  aboveZero: (max: string): string =>
+    `Must be above 0 and no more than ${max}.`,
   zeroLength: 'It is the same as the start, so the length is zero.',
   noWidth: 'A taper needs a width above 0 at one end.',
 };
@@ -99,8 +102,8 @@ export const suspect = {
   depth: 'Under 1 in. Did you type feet? Depth is in inches.',
   moisture: 'Under 1 %. For 11 % type 11, not 0.11.',
   rate: 'Under 30 lb/sy. Is this per square foot? The rate is per square yard.',
-  load: (full: string) =>
+  load: (full: string): string =>
     `Over ${full}. A missing point, pounds, or a running total?`,
-  repeated: (number: string) =>
+  repeated: (number: string): string =>
     `Ticket ${number} is entered more than once. All of them count.`,
 };

@@ -2,30 +2,31 @@ import { counted } from './counted';
 
 export const notes = {
   title: 'Method notes',
-  atDensity: (percent: string) => `at ${percent} density`,
+  atDensity: (percent: string): string => `at ${percent} density`,
   dryTons: 'in dry tons',
   noAirVoids:
     '100 % density means no air voids. Mats are rolled to about 92 to 93 %.',
-  atCompacted: (percent: string, effect: string) => `At ${percent} ${effect}.`,
-  useDensity: (percent: string) => `Use ${percent}`,
+  atCompacted: (percent: string, effect: string): string =>
+    `At ${percent} ${effect}.`,
+  useDensity: (percent: string): string => `Use ${percent}`,
   dry: 'Moisture is blank, so these are dry tons. Scale tickets include water.',
-  eachPercent: (effect: string) => `Each 1 % of moisture ${effect}.`,
+  eachPercent: (effect: string): string => `Each 1 % of moisture ${effect}.`,
   soil: 'These are compacted yards, in place. Loose truck yards are larger: 100 bank yards can be 125 loose and 88 compacted.',
   concrete: 'Spillage, low subgrade and form movement are not included.',
   concreteYield:
     'This is not the ASTM C138 yield test, so it cannot prove a short load.',
-  eighthInch: (effect: string) => `An extra 1/8 in of depth ${effect}.`,
-  backward: (what: string) =>
+  eighthInch: (effect: string): string => `An extra 1/8 in of depth ${effect}.`,
+  backward: (what: string): string =>
     `${what} runs backward, from a higher station to a lower one. Its length still counts.`,
-  backwardMany: (count: number) =>
+  backwardMany: (count: number): string =>
     `${count} segments run backward, from a higher station to a lower one. Their lengths still count.`,
-  overlap: (first: string, second: string, length: string) =>
+  overlap: (first: string, second: string, length: string): string =>
     `${first} and ${second} overlap by ${length}, and both count. If they are separate lanes, label them.`,
-  shortCheck: (held: string, points: string) =>
+  shortCheck: (held: string, points: string): string =>
     `This is a short stretch. ${held} ticketed but not yet on the road would move its yield by ${points} points.`,
-  notCounted: (count: number, noun: string, mode: string) =>
+  notCounted: (count: number, noun: string, mode: string): string =>
     `${counted(count, noun)} not counted while ${mode} is chosen.`,
-  flagged: (count: number, noun: string) =>
+  flagged: (count: number, noun: string): string =>
     `${counted(count, noun)} marked in the list for a second look.`,
   noWaste: 'No waste is included.',
 };

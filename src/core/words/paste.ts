@@ -13,8 +13,8 @@ export const paste = {
       'A line such as 21,62 could be one number or two columns. Add a header line, such as Ticket,Tons, or use decimal points.',
   },
   column: 'Quantity column',
-  columnNumber: (number: number) => `Column ${number}`,
-  sample: (name: string, value: string) => `${name} (${value})`,
+  columnNumber: (number: number): string => `Column ${number}`,
+  sample: (name: string, value: string): string => `${name} (${value})`,
   unit: 'Unit in the list',
   questions: {
     column: 'Which column holds each load’s net quantity? Choose it below.',
@@ -22,16 +22,16 @@ export const paste = {
     otherUnit:
       'The list names a unit that does not suit this material. Check the material, or choose the unit below if the list is wrong.',
   },
-  summary: (count: number) => counted(count, 'ticket'),
-  confirm: (count: number) => `Add ${counted(count, 'ticket')}`,
-  added: (count: number) => `${counted(count, 'ticket')} added`,
-  repeats: (count: number) =>
+  summary: (count: number): string => counted(count, 'ticket'),
+  confirm: (count: number): string => `Add ${counted(count, 'ticket')}`,
+  added: (count: number): string => `${counted(count, 'ticket')} added`,
+  repeats: (count: number): string =>
     `${counted(count, 'ticket number')} repeated, here or in the calculation. All of them will count.`,
-  heavy: (count: number, full: string) =>
+  heavy: (count: number, full: string): string =>
     `${counted(count, 'ticket')} over ${full}. Check the column and the unit.`,
-  unread: (count: number) => `${counted(count, 'line')} not read`,
-  skipped: (count: number) => `${counted(count, 'line')} left out`,
-  line: (number: number, text: string) => `Line ${number}: ${text}`,
+  unread: (count: number): string => `${counted(count, 'line')} not read`,
+  skipped: (count: number): string => `${counted(count, 'line')} left out`,
+  line: (number: number, text: string): string => `Line ${number}: ${text}`,
   why: {
     title: 'A title.',
     header: 'A header.',
@@ -39,7 +39,7 @@ export const paste = {
     voided: 'It is marked void or cancelled.',
     notATicket: 'It does not look like the other tickets.',
     noQuantity: 'It has no quantity in that column.',
-    notNumber: (cell: string) => `“${cell}” is not a quantity.`,
+    notNumber: (cell: string): string => `“${cell}” is not a quantity.`,
     otherUnit: 'Its unit is not the one chosen.',
     tooLight: 'It is too light for a load in pounds.',
     extraCells: 'It has more columns than the other lines.',

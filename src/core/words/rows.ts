@@ -26,9 +26,10 @@ export const rows = {
     check: 'Paver is at…',
   },
   count: counted,
-  numbered: (name: string, number: number | string) => `${name} ${number}`,
-  unnumbered: (position: number) => `Load ${position}`,
-  fresh: (noun: string) => `New ${noun}`,
+  numbered: (name: string, number: number | string): string =>
+    `${name} ${number}`,
+  unnumbered: (position: number): string => `Load ${position}`,
+  fresh: (noun: string): string => `New ${noun}`,
   done: 'Done',
   paverAt: 'Paver at',
   reorder: 'List them in paving order. Hold and drag one to move it.',
@@ -39,23 +40,22 @@ export const rows = {
   moveUp: 'Move up',
   moveDown: 'Move down',
   notPlaced: 'Not placed',
-  notPlacedFrom: (ticket: string) => `Not placed: ${ticket}`,
-  notPlacedAmount: (quantity: string) => `${quantity} not placed`,
-  convert: (tons: string) => `Pounds? Use ${tons}`,
-  last: (quantity: string, number: string) =>
-    `Last ${quantity}${number ? `, ${number}` : ''}`,
-  net: (quantity: string) => `Net ${quantity}`,
-  leftOnTicket: (quantity: string) =>
+  notPlacedFrom: (ticket: string): string => `Not placed: ${ticket}`,
+  notPlacedAmount: (quantity: string): string => `${quantity} not placed`,
+  convert: (tons: string): string => `Pounds? Use ${tons}`,
+  last: (quantity: string): string => `last ${quantity}`,
+  net: (quantity: string): string => `Net ${quantity}`,
+  leftOnTicket: (quantity: string): string =>
     `It cannot be more than the ${quantity} left on the ticket.`,
-  belowDeducted: (quantity: string) =>
+  belowDeducted: (quantity: string): string =>
     `It cannot be less than the ${quantity} marked not placed.`,
-  full: (most: number, noun: string) =>
+  full: (most: number, noun: string): string =>
     `A calculation holds ${most} ${noun}s at most`,
   fullAdvice: 'Save this one and start another with “New from this”.',
-  removed: (name: string) => `${name} removed`,
-  changed: (name: string) => `${name} changed`,
-  dropped: (name: string) => `${name} entry discarded`,
-  notAdded: (name: string) => `${name} not added`,
+  removed: (name: string): string => `${name} removed`,
+  changed: (name: string): string => `${name} changed`,
+  dropped: (name: string): string => `${name} entry discarded`,
+  notAdded: (name: string): string => `${name} not added`,
   finishFirst: 'Finish or close the open row first',
   columns: {
     label: 'Label',

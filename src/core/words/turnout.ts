@@ -4,17 +4,18 @@ export const turnout = {
   opening: 'Opening width',
   quantity: 'Quantity',
   ofArea: 'of area',
-  forArea: (area: string) => `for ${area}`,
-  openingIs: (width: string) => `Opening ${width}`,
-  longerThanL: (length: string) => `It cannot be more than L, ${length}.`,
-  roadEdge: 'The long line is the roadway edge',
-  eachSide: (dimensions: string) => `${dimensions}, each side`,
-  dimension: (symbol: string, length: string) => `${symbol} ${length}`,
+  forArea: (area: string): string => `for ${area}`,
+  openingIs: (width: string): string => `Opening ${width}`,
+  longerThanL: (length: string): string =>
+    `It cannot be more than L, ${length}.`,
+  roadEdge: 'Roadway edge',
+  eachSide: (dimensions: string): string => `${dimensions}, each side`,
+  dimension: (symbol: string, length: string): string => `${symbol} ${length}`,
   symbols: { width: 'W', length: 'L', radius: 'R', offset: 'F', flare: 'Lf' },
-  sketch: (geometry: string, dimensions: string) =>
+  sketch: (geometry: string, dimensions: string): string =>
     `Plan sketch, to scale. ${geometry}: ${dimensions}`,
   effect: {
-    quantity: (quantity: string) => `it takes ${quantity}`,
-    adds: (quantity: string) => `adds ${quantity}`,
+    quantity: (quantity: string): string => `it takes ${quantity}`,
+    adds: (quantity: string): string => `adds ${quantity}`,
   },
 };

@@ -11,49 +11,50 @@ export const yieldCheck = {
   percent: 'Yield',
   theoreticalSpread: 'Theoretical spread',
   actualSpread: 'Actual spread',
-  length: (length: string) => `${length} long`,
+  length: (length: string): string => `${length} long`,
   backward: 'runs backward',
 
-  more: (quantity: string) => `${quantity} more`,
-  less: (quantity: string) => `${quantity} less`,
+  more: (quantity: string): string => `${quantity} more`,
+  less: (quantity: string): string => `${quantity} less`,
   same: 'The same',
   thanTheoretical: 'than theoretical',
   asTheoretical: 'as theoretical',
   isTheoretical: 'theoretical',
   isNet: 'net placed',
   isArea: 'of area',
-  yieldIs: (percent: string) => `Yield ${percent}`,
+  yieldIs: (percent: string): string => `Yield ${percent}`,
   meaning: {
     more: 'More material was used than calculated.',
     less: 'Less material was used than calculated.',
     same: 'As much material was used as calculated.',
   },
-  placedBar: (percent: string) => `Placed is ${percent} of theoretical`,
+  placedBar: (percent: string): string => `Placed is ${percent} of theoretical`,
 
   aSegment: 'a segment',
   aTicket: 'a ticket',
   theSection: 'The section',
   noDepth: 'It has no depth, which this method needs.',
-  negativeNet: (deducted: string, gross: string) =>
+  negativeNet: (deducted: string, gross: string): string =>
     `The net is negative: ${deducted} deducted from ${gross}.`,
-  overTicket: (ticket: string) =>
+  overTicket: (ticket: string): string =>
     `More is deducted than the ticket’s ${ticket}.`,
 
   effect: {
     whole: 'the theoretical',
     soFar: 'the theoretical so far',
-    is: (what: string, quantity: string, percent: string | null) =>
+    is: (what: string, quantity: string, percent: string | null): string =>
       `${what} is ${quantity}${percent ? ` and the yield ${percent}` : ''}`,
-    adds: (what: string, quantity: string) => `adds ${quantity} to ${what}`,
+    adds: (what: string, quantity: string): string =>
+      `adds ${quantity} to ${what}`,
   },
 
-  planStrip: (count: number, from: string, to: string) =>
+  planStrip: (count: number, from: string, to: string): string =>
     `Plan of ${counted(count, 'segment')} between ${from} and ${to}`,
 
   math: {
-    areaOf: (name: string) => `Area of ${name}`,
+    areaOf: (name: string): string => `Area of ${name}`,
     sumOfAreas: 'sum of the segments’ areas',
-    at: (label: string, lift: string) => `${label} at ${lift}`,
+    at: (label: string, lift: string): string => `${label} at ${lift}`,
     sumOfParts: 'sum of the parts',
     impliedRate: 'Actual spread (calculated, not measured)',
     impliedDepth: 'Implied average depth (calculated, not measured)',

@@ -20,7 +20,8 @@ function linesOf(block: Block): readonly string[] {
     case 'table':
       return block.items.map(([number, ...cells]) => {
         const named = cells.map(
-          (cell, index) => cell && `${block.columns[index + 1]} ${cell}`
+          (cell, index) =>
+            cell && `${block.columns[index + 1]} ${dotted(cell.split('\n'))}`
         );
         return `${number}. ${dotted(named)}`;
       });

@@ -41,6 +41,8 @@ function stationMask(style: StationStyle): Mask {
 export interface FieldOptions {
   readonly placeholder?: string;
   readonly spareKey?: SpareKey;
+  /** For a narrow field: the unit joins the label, to leave the value room. */
+  readonly unitAbove?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -48,6 +50,7 @@ export interface FieldOptions {
 export function FormField({
   name,
   spareKey,
+  unitAbove,
   ...options
 }: FieldOptions & { readonly name: FieldName }): ReactNode {
   const editor = useEditor();
@@ -79,8 +82,8 @@ export function FormField({
     <Field
       {...options}
       id={name}
-      label={label}
-      unit={unit}
+      label={unitAbove ? words.fields.quantityIn(unit) : label}
+      unit={unitAbove ? undefined : unit}
       keys={field.value}
       invalid={fieldState.invalid}
       keypad={kind !== 'text' || ticketNumber}

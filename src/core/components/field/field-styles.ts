@@ -1,12 +1,12 @@
 import { tokenStyles } from '../../tokens';
-import { FACES, TYPE_SCALE } from '../../tokens/type-scale';
+import { STRONG, TYPE_SCALE } from '../../tokens/type-scale';
 
 export const useFieldStyles = tokenStyles(({ color, corner, size, space }) => ({
   box: {
     minHeight: size.field,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: space.s + 2,
+    paddingHorizontal: space.s,
     paddingVertical: space.xs,
     borderRadius: corner.field,
     borderWidth: 1,
@@ -33,6 +33,6 @@ export const useFieldStyles = tokenStyles(({ color, corner, size, space }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  figure: { fontFamily: FACES.strong },
+  figure: STRONG,
   tall: { minHeight: size.key + space.l, textAlignVertical: 'top' },
 }));

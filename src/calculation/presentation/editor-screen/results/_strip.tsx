@@ -72,5 +72,5 @@ const useStyles = tokenStyles(({ size, space }) => ({
   },
   roomy: { paddingTop: space.s, paddingBottom: space.m },
   buttons: { justifyContent: 'space-between' },
-  button: { minWidth: size.target + space.xl, paddingHorizontal: space.s },
+  button: { minWidth: size.target + space.l, paddingHorizontal: space.xs },
 }));

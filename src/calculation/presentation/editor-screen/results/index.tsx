@@ -36,6 +36,8 @@ export function ResultsSheet(): ReactNode {
   const barOpen = useEditorState(({ bar }) => bar !== null);
   const typing = useStore(editor.pad.store, ({ active }) => active !== null);
   const height = useSharedValue(0);
+  const laidOut = useSharedValue(0);
+  const dragFrom = useSharedValue(0);
   const growing = useAnimatedStyle(() => ({ height: height.get() }));
   // More than there is room for: the body shrinks to fit under the strip.
   const stop = expanded ? screen : 0;
@@ -46,8 +48,9 @@ export function ResultsSheet(): ReactNode {
   const drag = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_SLOP, DRAG_SLOP])
+    .onStart(() => dragFrom.set(laidOut.get()))
     .onUpdate(({ translationY }) =>
-      height.set(clamp(stop - translationY, 0, screen))
+      height.set(clamp(dragFrom.get() - translationY, 0, screen))
     )
     .onEnd(({ translationY, velocityY }) => {
       const travel = translationY + velocityY * FLICK_SECONDS;
@@ -74,7 +77,10 @@ export function ResultsSheet(): ReactNode {
           />
         </View>
       </GestureDetector>
-      <Animated.View style={[styles.body, growing]}>
+      <Animated.View
+        style={[styles.body, growing]}
+        onLayout={({ nativeEvent }) => laidOut.set(nativeEvent.layout.height)}
+      >
         {expanded && <Details />}
       </Animated.View>
       {!typing && <HomeBarRoom />}
@@ -109,7 +115,7 @@ const useStyles = tokenStyles(({ color, corner, size, space }) => {
     backgroundColor: color.sheet,
   };
   return {
-    sheet: { ...surface, maxHeight: '98%', marginHorizontal: -1 },
+    sheet: { ...surface, maxHeight: '90%', marginHorizontal: -1 },
     open: { flexShrink: 1 },
     column: {
       ...surface,

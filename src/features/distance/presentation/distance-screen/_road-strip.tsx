@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
 import { shown } from '@/calculation/domain/shown';
-import { Drawing, drawnWidth, DrawnText } from '@/core/components/drawing';
+import { Drawing, DrawnText, drawnWidth } from '@/core/components/drawing';
 import { present } from '@/core/helpers/lists';
 import { useTokens } from '@/core/tokens';
 import { words } from '@/core/words';

@@ -25,12 +25,8 @@ function Fields(): ReactNode {
     <>
       <Section title={words.distance.run}>
         <Choice name="availableAs" />
-        {byLoads ? (
-          <FieldRow key="loads" names={['loadCount', 'loadSize']} />
-        ) : (
-          <FieldRow key="quantity" names={['available']} />
-        )}
-        <FieldRow names={['start']} />
+        {byLoads && <FieldRow names={['loadCount', 'loadSize']} />}
+        <FieldRow names={byLoads ? ['start'] : ['available', 'start']} />
         <FieldRow names={useWithDepth(['width'])} />
         <Choice name="direction" />
         <TopicLine topic="distance" />

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Line, Path } from 'react-native-svg';
+import { Line, Path, Rect } from 'react-native-svg';
 
 import { shown } from '@/calculation/domain/shown';
-import { Drawing, drawnWidth, DrawnText } from '@/core/components/drawing';
+import { Drawing, DrawnText, drawnWidth } from '@/core/components/drawing';
 import { dotted } from '@/core/helpers/lists';
 import { useTokens } from '@/core/tokens';
 import { words } from '@/core/words';
@@ -68,6 +68,12 @@ export function Sketch({ shape }: { readonly shape: Shape }): ReactNode {
 
         return (
           <>
+            <Rect
+              y={y}
+              width={width}
+              height={bottom - tick}
+              fill={color.plate}
+            />
             <Path
               testID="sketch-outline"
               d={outlineOf(shape, { x, y, perFoot })}
@@ -108,12 +114,12 @@ export function Sketch({ shape }: { readonly shape: Shape }): ReactNode {
             <DrawnText x={x} y={y + 5 * gap} textAnchor="middle">
               {labels.sides && text.eachSide(labels.sides)}
             </DrawnText>
-            <DrawnText
-              x={x}
-              y={y + 7 * gap}
-              textAnchor="middle"
-              fill={color.muted}
-            >
+            <Path
+              d={`M${tick} ${y}V${y + 7 * gap - tick}h${tick}`}
+              fill="none"
+              stroke={color.muted}
+            />
+            <DrawnText x={gap} y={y + 7 * gap} fill={color.muted}>
               {text.roadEdge}
             </DrawnText>
           </>

@@ -1,4 +1,8 @@
-import type { Figure, FigureGroup } from '@/calculation/domain/outcome';
+import {
+  type Figure,
+  type FigureGroup,
+  groupOf,
+} from '@/calculation/domain/outcome';
 import { shown } from '@/calculation/domain/shown';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
@@ -11,7 +15,7 @@ import {
   yieldOf,
 } from '../comparison';
 import { sinceLastAt, soFarAt } from '../running-checks';
-import { finishGroup } from './finish-figures';
+import { finishGroups } from './finish-figures';
 import { leadingCheck, verdictOf } from './headline';
 
 const text = words.yield;
@@ -66,14 +70,7 @@ function checkGroups(analysis: Analysis): FigureGroup[] {
     key: string,
     title: string,
     of: Comparison | null
-  ): FigureGroup => ({
-    key,
-    title,
-    figures: figuresOf(of ?? UNKNOWN, analysis).map((figure) => ({
-      ...figure,
-      key: `${key}-${figure.key}`,
-    })),
-  });
+  ): FigureGroup => groupOf(key, title, figuresOf(of ?? UNKNOWN, analysis));
   const soFar = words.checks.soFarTo(shown.station(last.check.stationFt));
   return [
     group('so-far', soFar, latest && soFarAt(latest, theory)),
@@ -104,8 +101,8 @@ export function groupsOf(analysis: Analysis): FigureGroup[] {
     ]),
   };
   const running = checkGroups(analysis);
-  return present([
+  return [
     ...(leadingCheck(analysis) ? [...running, section] : [section, ...running]),
-    finishGroup(analysis),
-  ]);
+    ...finishGroups(analysis),
+  ];
 }

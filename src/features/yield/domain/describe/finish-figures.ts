@@ -1,4 +1,8 @@
-import type { Figure, FigureGroup } from '@/calculation/domain/outcome';
+import {
+  type Figure,
+  type FigureGroup,
+  groupOf,
+} from '@/calculation/domain/outcome';
 import { shown } from '@/calculation/domain/shown';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
@@ -6,39 +10,51 @@ import type { QuantityUnit } from '@/roadway/materials';
 import { shownSign } from '@/roadway/rounding';
 
 import type { Analysis } from '../analysis';
-import type { Forecast } from '../to-finish';
+import type { Forecast, ToFinish } from '../to-finish';
 
 const { finish } = words;
 
 export const BASES = ['atPlan', 'atActual'] as const;
 
-export function isSurplus({ toOrder }: Forecast): boolean {
-  return shownSign(toOrder ?? 0) < 0;
+export function balanceLabel({ toOrder }: Forecast): 'surplus' | 'toOrder' {
+  return shownSign(toOrder ?? 0) < 0 ? 'surplus' : 'toOrder';
 }
 
 function forecastFigures(
-  key: (typeof BASES)[number],
-  forecast: Forecast | null,
+  forecast: Forecast,
+  { from, to, sinceCheck }: ToFinish,
   unit: QuantityUnit
 ): Figure[] {
-  if (forecast === null) return [];
   const { needed, toOrder, loads, reach } = forecast;
-  const basis = finish[key];
   return present([
-    { key, label: finish.needed(basis), text: shown.quantity(needed, unit) },
+    {
+      key: 'needed',
+      label: finish.needed,
+      text: shown.quantity(needed, unit),
+      remark: finish.between(
+        shown.station(from.spot.stationFt),
+        shown.station(to.stationFt)
+      ),
+    },
+    sinceCheck !== 0 && {
+      key: 'since-check',
+      label: finish.sinceCheck,
+      text: shown.quantity(sinceCheck, unit),
+      remark: finish.sinceCheckCounts,
+    },
     reach !== null && {
-      key: `order-${key}`,
-      label: finish[isSurplus(forecast) ? 'surplus' : 'toOrder'](basis),
+      key: 'order',
+      label: finish[balanceLabel(forecast)],
       text: shown.quantity(toOrder && Math.abs(toOrder), unit),
     },
     loads !== null && {
-      key: `loads-${key}`,
-      label: finish.loads(basis),
+      key: 'loads',
+      label: finish.loads,
       text: shown.loads(loads),
     },
     reach !== null && {
-      key: `reach-${key}`,
-      label: finish.reaches(basis),
+      key: 'reach',
+      label: finish.reaches,
       text: shown.feet(reach.lengthFt),
       remark: reach.spot
         ? finish.reachesTo(shown.station(reach.spot.stationFt))
@@ -47,23 +63,15 @@ function forecastFigures(
   ]);
 }
 
-export function finishGroup({ toFinish, unit }: Analysis): FigureGroup | null {
-  if (toFinish === null) return null;
-  const { from, to, sinceCheck } = toFinish;
-  return {
-    key: 'finish',
-    title: finish.heading(
-      shown.station(from.spot.stationFt),
-      shown.station(to.stationFt)
-    ),
-    figures: present([
-      sinceCheck !== 0 && {
-        key: 'since-check',
-        label: finish.sinceCheck,
-        text: shown.quantity(sinceCheck, unit),
-        remark: finish.sinceCheckCounts,
-      },
-      ...BASES.flatMap((key) => forecastFigures(key, toFinish[key], unit)),
-    ]),
-  };
+export function finishGroups({ toFinish, unit }: Analysis): FigureGroup[] {
+  return BASES.flatMap((key) => {
+    const forecast = toFinish?.[key];
+    return toFinish && forecast
+      ? groupOf(
+          key,
+          finish.heading(finish[key]),
+          forecastFigures(forecast, toFinish, unit)
+        )
+      : [];
+  });
 }

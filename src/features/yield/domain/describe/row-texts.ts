@@ -1,12 +1,13 @@
 import { Result } from 'neverthrow';
-import { distanceBetween } from '@/roadway/sections';
-import { parseStation, type StationStyle } from '@/roadway/stations';
+
 import type { Deduction, Ticket } from '@/calculation/domain/rows';
 import { shown } from '@/calculation/domain/shown';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { methodOf } from '@/roadway/materials';
 import { inFull } from '@/roadway/rounding';
+import { distanceBetween } from '@/roadway/sections';
+import { parseStation, type StationStyle } from '@/roadway/stations';
 
 import type { Analysis } from '../analysis';
 import {
@@ -76,21 +77,21 @@ export function deductionTexts(
   };
 }
 
-/** Yield, difference, net against theoretical, and spread, on one line. */
+/** Yield, difference, net against theoretical, and spread, in two lines. */
 export function comparisonText(
   comparison: Comparison,
   { unit, asphalt }: Analysis
 ): string {
   const { net, theoretical } = comparison;
-  return dotted([
+  const rates = dotted([
     shown.percent(yieldOf(comparison)),
-    shown.difference(differenceOf(comparison), unit),
-    words.checks.comparison(
-      shown.quantity(net, unit),
-      shown.quantity(theoretical, unit)
-    ),
     asphalt && shown.spread(spreadOver(comparison, net)),
   ]);
+  const amounts = dotted([
+    words.checks.comparison(shown.amount(net), shown.amount(theoretical)),
+    shown.difference(differenceOf(comparison), unit),
+  ]);
+  return `${rates}\n${amounts}`;
 }
 
 /** The length between two typed stations, so that a slipped digit shows. */

@@ -15,7 +15,7 @@ import { yieldOf } from '../comparison';
 import { sinceLastAt, soFarAt, type SoundCheck } from '../running-checks';
 import { quantityTo, type Theory } from '../section';
 import type { ToFinish } from '../to-finish';
-import { BASES, isSurplus } from './finish-figures';
+import { balanceLabel, BASES } from './finish-figures';
 
 const { finish } = words;
 const names = words.checks.math;
@@ -73,16 +73,16 @@ function finishSteps(toFinish: ToFinish, unit: QuantityUnit): Step[] {
     const forecast = toFinish[key];
     if (forecast === null) return [];
     const needed = earlier(names.needed, forecast.needed);
-    const surplus = isSurplus(forecast);
+    const balance = balanceLabel(forecast);
     return present([
       {
-        label: finish.needed(finish[key]),
+        label: `${finish.needed} ${finish[key]}`,
         ...formulas[key],
         result: shown.quantity(forecast.needed, unit),
       },
       forecast.reach !== null && {
-        label: finish[surplus ? 'surplus' : 'toOrder'](finish[key]),
-        ...(surplus
+        label: `${finish[balance]} ${finish[key]}`,
+        ...(balance === 'surplus'
           ? term`${coming} − ${needed}`
           : term`${needed} − ${coming}`),
         result: shown.quantity(Math.abs(forecast.toOrder ?? 0), unit),

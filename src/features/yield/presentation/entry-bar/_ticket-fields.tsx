@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { shown } from '@/calculation/domain/shown';
 import {
@@ -20,12 +21,13 @@ import { useLive } from '../use-analysis';
 import { BarHead, DoneButton, useRowId } from './_bar-parts';
 
 const { rows } = words;
-const FIELDS = ['ticket-number', 'ticket-quantity', 'ticket-note'] as const;
-const WIDTHS = {
-  number: { flex: 1.2 },
-  quantity: { flex: 1.45 },
-  note: { flex: 0.8 },
+const NUMBERS = ['ticket-number', 'ticket-quantity'] as const;
+const SHARES = {
+  number: { flex: 2 },
+  quantity: { flex: 1.7 },
+  note: { flex: 1, minWidth: 52 },
 };
+const NOTING = { flex: 3 };
 
 function PoundsOffer(): ReactNode {
   const editor = useEditor();
@@ -53,16 +55,17 @@ function PoundsOffer(): ReactNode {
 function NewTicketHead(): ReactNode {
   const editor = useEditor();
   const title = useLive(({ placed: { tickets, net }, unit }) =>
-    tickets.length > 0
-      ? dotted([
-          rows.count(tickets.length, rows.noun.ticket),
-          rows.net(shown.quantity(net, unit)),
-        ])
-      : undefined
+    tickets.length > 0 ? rows.net(shown.quantity(net, unit)) : undefined
   );
-  const detail = useLive(({ placed: { tickets }, unit }) => {
+  const detail = useLive(({ placed: { tickets } }) => {
     const last = tickets.at(-1);
-    return last && rows.last(shown.entered(last.quantity, unit), last.ticketNo);
+    return (
+      last &&
+      dotted([
+        rows.count(tickets.length, rows.noun.ticket),
+        rows.last(inFull(last.quantity, 2)),
+      ])
+    );
   });
   return (
     <BarHead kind="ticket" title={title} detail={detail}>
@@ -96,6 +99,10 @@ function OldTicketHead({ id }: { readonly id: string }): ReactNode {
 
 export function TicketFields(): ReactNode {
   const id = useRowId();
+  const noting = useStore(
+    useEditor().pad.store,
+    ({ active }) => active === 'ticket-note'
+  );
   const lastQuantity = useLive(({ placed }) => placed.tickets.at(-1)?.quantity);
   const spareKey = useMemo(
     () =>
@@ -112,16 +119,21 @@ export function TicketFields(): ReactNode {
     <>
       {id ? <OldTicketHead id={id} /> : <NewTicketHead />}
       <FieldRow
-        names={FIELDS}
+        names={id ? NUMBERS : [...NUMBERS, 'ticket-note']}
         options={{
-          'ticket-number': { style: WIDTHS.number },
-          'ticket-quantity': { style: WIDTHS.quantity, spareKey },
-          'ticket-note': { style: WIDTHS.note },
+          'ticket-number': { style: SHARES.number },
+          'ticket-quantity': {
+            style: SHARES.quantity,
+            spareKey,
+            unitAbove: !id,
+          },
+          'ticket-note': { style: noting ? NOTING : SHARES.note },
         }}
         trailing={<DoneButton kind="ticket" />}
       >
         <PoundsOffer />
       </FieldRow>
+      {id && <FieldRow names={['ticket-note']} />}
     </>
   );
 }

@@ -39,7 +39,7 @@ export function EntryBar(): ReactNode {
 
 const useStyles = tokenStyles(({ color, space }) => ({
   bar: {
-    flexShrink: 1,
+    flexGrow: 0,
     borderTopWidth: 1,
     borderColor: color.outline,
     backgroundColor: color.ground,

@@ -12,7 +12,7 @@ import { Action } from '@/core/components/action';
 import { Across, Section } from '@/core/components/layout';
 import { words } from '@/core/words';
 
-import { finishGroup } from '../../domain/describe/finish-figures';
+import { finishGroups } from '../../domain/describe/finish-figures';
 import { SegmentChoice } from '../segment-choice';
 import { useLive, useSettledAnalysis } from '../use-analysis';
 import { AddRow, RowList } from './_row-list';
@@ -27,8 +27,9 @@ const FINISH_FIELDS = {
 };
 
 function FinishAnswer(): ReactNode {
-  const group = finishGroup(useSettledAnalysis());
-  return group && <FigureList group={group} prefix="answer" />;
+  return finishGroups(useSettledAnalysis()).map((group) => (
+    <FigureList key={group.key} group={group} prefix="answer" />
+  ));
 }
 
 function FinishSegment(): ReactNode {

@@ -7,7 +7,7 @@ import { Glyph } from '@/core/components/glyph';
 import { Row, type RowProps } from '@/core/components/row';
 import { TimelineRow } from '@/core/components/timeline-row';
 import { timeOf } from '@/core/helpers/dates';
-import { dotted } from '@/core/helpers/lists';
+import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { methodOf } from '@/roadway/materials';
 
@@ -81,7 +81,7 @@ const check: Describe = (analysis, index) => {
     row.flaw === null &&
     work.typed.section === 'segments' &&
     row.spot.piece.name;
-  const title = dotted([shown.station(stationFt), where, timeOf(loggedAt)]);
+  const title = dotted([shown.station(stationFt), timeOf(loggedAt)]);
   if (row.flaw !== null) {
     const error = words.checks.flaws[row.flaw];
     return { id, mark: 'error', title, error, between: index > 0 ? '' : null };
@@ -90,10 +90,10 @@ const check: Describe = (analysis, index) => {
   const stretch = sinceLastAt(row, theory);
   return {
     ...{ id, title, mark: 'check', tint: 'blue' },
-    detail: named(
-      words.checks.soFar,
-      comparisonText(soFarAt(row, theory), analysis)
-    ),
+    detail: present([
+      where,
+      named(words.checks.soFar, comparisonText(soFarAt(row, theory), analysis)),
+    ]).join('\n'),
     between:
       index > 0
         ? named(

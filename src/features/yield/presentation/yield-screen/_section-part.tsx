@@ -4,8 +4,8 @@ import { problemsOf } from '@/calculation/domain/outcome';
 import type { Typed } from '@/calculation/domain/typed';
 import {
   type Editor,
-  useEditorState,
   useEditor,
+  useEditorState,
   useTyped,
 } from '@/calculation/presentation/editor/editor';
 import { Choice } from '@/calculation/presentation/form/choice';

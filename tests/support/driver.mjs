@@ -1,0 +1,160 @@
+const KEY_NAMES = { '.': 'point', '+': 'plus' };
+const METHOD_FIELDS = [
+  'rate',
+  'gmm',
+  'density',
+  'mdd',
+  'compaction',
+  'moisture',
+];
+
+/** Uses the app through its test ids, and counts the taps that it makes. */
+export function drive(page, origin) {
+  const app = {
+    page,
+    taps: 0,
+    id: (id) => page.getByTestId(id),
+    result: (key) => app.id(`result-${key}`),
+
+    async launch() {
+      await page.goto(origin);
+      await app.id('new-yield').waitFor();
+    },
+
+    /** Each id in turn. */
+    async tap(...ids) {
+      for (const id of ids) {
+        app.taps += 1;
+        await (typeof id === 'string' ? app.id(id) : id).click();
+      }
+    },
+
+    /** Presses keypad keys. A space is Next. */
+    async keys(text) {
+      for (const key of text) {
+        await app.tap(`key-${key === ' ' ? 'next' : (KEY_NAMES[key] ?? key)}`);
+      }
+    },
+
+    /** Replaces each field's text, as a paste would. */
+    async fill(values) {
+      for (const [id, text] of Object.entries(values)) {
+        if (text !== undefined) await app.id(id).fill(text);
+      }
+    },
+
+    pick: (id, option) => app.tap(id, `${id}-${option}`),
+
+    /** Opens a tool and enters a material and its method fields. */
+    async start(tool, { material = 'asphalt', method, ...values } = {}) {
+      await app.tap(`new-${tool}`);
+      await app.pick('material', material);
+      if (method) await app.tap(`method-${method}`);
+      await app.fill(
+        Object.fromEntries(METHOD_FIELDS.map((id) => [id, values[id]]))
+      );
+    },
+
+    async addSegment({ label, endWidth, rate, ...size }) {
+      await app.tap('add-segment');
+      if (label ?? endWidth ?? rate) await app.tap('segment-more');
+      for (const [name, text] of Object.entries({
+        label,
+        endWidth,
+        rate,
+        ...size,
+      })) {
+        await app.fill({ [`segment-${name}`]: text });
+      }
+      await app.tap('segment-done');
+    },
+
+    /** Types tickets on a hardware keyboard, and leaves the bar open. */
+    async addTickets(...quantities) {
+      await app.tap('mode-tickets', 'add-ticket');
+      for (const quantity of quantities)
+        await page.keyboard.type(`${quantity}\n`);
+    },
+
+    async addDeduction(reason, quantity) {
+      await app.tap('add-deduction', `reason-${reason}`);
+      await app.fill({ 'deduction-quantity': quantity });
+      await app.tap('deduction-done');
+    },
+
+    async paste(text) {
+      await page.evaluate((list) => navigator.clipboard.writeText(list), text);
+      await app.tap('paste-tickets');
+    },
+
+    async copiedReport() {
+      await app.tap('copy');
+      await app.id('toast').getByText('Report copied').waitFor();
+      return page.evaluate(() => navigator.clipboard.readText());
+    },
+
+    async save() {
+      await app.tap('save');
+      await app.id('save').getByText('Saved').waitFor();
+    },
+  };
+  return app;
+}
+
+/** The night shift from Home, on the keypad alone. `atCheck` sees each check. */
+export async function enterNightShift(app, shift, atCheck = async () => {}) {
+  const digits = (station) => station.replace('+', '');
+  await app.tap('new-yield', 'method-thicknessGmm', 'gmm');
+  await app.keys(`${shift.gmm} ${shift.density}`);
+  await app.tap('section-segments');
+
+  for (const [index, segment] of shift.segments.entries()) {
+    const { start, end, width, depth, label, endWidth } = segment;
+    await app.tap('add-segment', 'segment-more');
+    if (start !== shift.segments[index - 1]?.end) {
+      if (index > 0) await app.tap('segment-start');
+      await app.keys(`${digits(start)} `);
+    }
+    await app.keys(
+      index === 0 ? `${digits(end)} ${width} ${depth}` : digits(end)
+    );
+    if (endWidth) {
+      await app.tap('segment-endWidth');
+      await app.keys(endWidth);
+    }
+    await app.tap('segment-label');
+    await app.page.keyboard.type(label);
+    await app.tap('segment-done');
+  }
+
+  await app.tap('mode-tickets', 'add-ticket', 'ticket-number');
+  await app.keys(`${shift.firstTicketNo} `);
+  for (const [index, quantity] of shift.tickets.entries()) {
+    await app.keys(`${quantity} `);
+    const rejected = shift.deductions.find(
+      ({ ticket }) => ticket === index + 1
+    );
+    if (rejected) {
+      await app.tap(
+        app.id('ticket-row').first(),
+        'ticket-not-placed',
+        'deduction-note'
+      );
+      await app.page.keyboard.type(rejected.note);
+      await app.tap('deduction-done', 'add-ticket');
+    }
+    const check = shift.checks.find(
+      ({ afterTicket }) => afterTicket === index + 1
+    );
+    if (check) {
+      await app.tap('add-check');
+      await app.keys(`${digits(check.station)} `);
+      await atCheck(check, shift.checks.indexOf(check) + 1);
+    }
+  }
+
+  const unused = shift.deductions.find(({ afterCheck }) => afterCheck);
+  await app.tap('add-deduction', `reason-${unused.reason}`);
+  await app.keys(`${unused.quantity} `);
+  await app.tap('section-finished');
+}
