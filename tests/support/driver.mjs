@@ -93,6 +93,32 @@ export function drive(page, origin) {
       return page.evaluate(() => navigator.clipboard.readText());
     },
 
+    /** Drags from an element's middle, after holding it if asked to. */
+    async drag(element, { x = 0, y = 0, holdMs = 0 }) {
+      await element.hover();
+      const box = await element.boundingBox();
+      await page.mouse.down();
+      await page.waitForTimeout(holdMs);
+      for (let step = 1; step <= 10; step++) {
+        await page.mouse.move(
+          box.x + box.width / 2 + (x * step) / 10,
+          box.y + box.height / 2 + (y * step) / 10
+        );
+        await page.waitForTimeout(30);
+      }
+      await page.mouse.up();
+    },
+
+    /** Taps a toast away, unless it has already gone by itself. */
+    async dismissToast() {
+      await app
+        .id('toast')
+        .locator('button')
+        .first()
+        .evaluate((button) => button.click(), null, { timeout: 1000 })
+        .catch(() => {});
+    },
+
     async save() {
       await app.tap('save');
       await app.id('save').getByText('Saved').waitFor();

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
+import { nameModal } from '../helpers/name-modal';
 import { outOfReach } from '../helpers/out-of-reach';
 import { usePad } from '../pad/pad-store';
 import { tokenStyles, useTokens } from '../tokens';
@@ -54,6 +55,7 @@ export function Picker<Value extends string>({
           onChange={(option: Option) => onChange(option.value)}
           renderItem={(option: Option) => (
             <View
+              ref={(view) => nameModal(view, label)}
               accessible
               role="radio"
               aria-checked={option.value === value}
@@ -88,7 +90,7 @@ export function Picker<Value extends string>({
 }
 
 const useStyles = tokenStyles(({ color, corner, size, space }) => ({
-  unseen: { opacity: 0, pointerEvents: 'none' },
+  unseen: { opacity: 0 },
   list: {
     width: size.prompt - 2 * space.gutter,
     borderRadius: corner.prompt,

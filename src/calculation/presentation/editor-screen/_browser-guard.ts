@@ -1,4 +1,2 @@
 /** Phones have no address bar and no reload, so there is nothing to guard. */
-export function useBrowserGuard(_dirty: boolean): () => Promise<void> {
-  return () => Promise.resolve();
-}
+export function useBrowserGuard(_dirty: boolean): void {}

@@ -17,7 +17,7 @@ interface LayoutProps {
 export function Layout({ form, entryBar }: LayoutProps): ReactNode {
   const styles = useStyles();
   const { wide } = useViewport();
-  const Panel = useEditorState(({ panel }) => panel);
+  const panel = useEditorState((state) => state.panel);
   const expanded = useEditorState((state) => state.expanded && !wide);
 
   return (
@@ -26,7 +26,7 @@ export function Layout({ form, entryBar }: LayoutProps): ReactNode {
       <KeyboardAvoidingView
         behavior="padding"
         style={styles.fill}
-        {...outOfReach(Panel !== null)}
+        {...outOfReach(panel !== null)}
       >
         <Ground>
           <View style={styles.columns}>
@@ -40,7 +40,7 @@ export function Layout({ form, entryBar }: LayoutProps): ReactNode {
           </View>
         </Ground>
       </KeyboardAvoidingView>
-      {Panel && <Panel />}
+      {panel}
     </View>
   );
 }

@@ -31,10 +31,9 @@ export function LeaveGuard(): ReactNode {
   const keeper = useKeeper();
   const navigation = useNavigation();
   const dirty = useEditorState((state) => state.dirty);
-  const restoreAddress = useBrowserGuard(dirty);
+  useBrowserGuard(dirty);
 
   usePreventRemove(dirty, async ({ data }) => {
-    await restoreAddress();
     if (await mayLeave(editor, keeper)) navigation.dispatch(data.action);
   });
   return null;

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { type StoreApi, useStore } from 'zustand';
 
@@ -54,10 +54,8 @@ export interface EditorState {
   /** The results sheet is open over the form. */
   readonly expanded: boolean;
   /** A view that covers the whole editor, such as a long list. */
-  readonly panel: Panel | null;
+  readonly panel: ReactElement | null;
 }
-
-type Panel = ComponentType;
 
 export interface Edit {
   readonly typed?: Partial<Typed>;

@@ -205,6 +205,6 @@ export async function pasteTickets(editor: Editor): Promise<void> {
   const unit = unitOf(editor.store.getState().typed.material);
   shapeOf(text.value).match((shape) => {
     if (overflows(editor, previewOf(shape, unit))) return refuse('tooMany');
-    showPanel(editor, () => <PastePanel shape={shape} />);
+    showPanel(editor, <PastePanel shape={shape} />);
   }, refuse);
 }

@@ -41,7 +41,7 @@ export function LoadList({ plan }: { readonly plan: LoadPlan }): ReactNode {
   const editor = useEditor();
   const shown = Math.min(plan.listed, LOADS_IN_FORM);
   const cut = plan.cut === null ? undefined : <Notice text={plan.cut} />;
-  const AllLoads = (): ReactNode => (
+  const allLoads = (
     <ListPanel
       title={text.loadList}
       header={cut}
@@ -67,7 +67,7 @@ export function LoadList({ plan }: { readonly plan: LoadPlan }): ReactNode {
               : words.common.showAll(plan.listed)
           }
           glyph="list"
-          onPress={() => showPanel(editor, AllLoads)}
+          onPress={() => showPanel(editor, allLoads)}
         />
       )}
       {cut}

@@ -41,8 +41,6 @@ export function SavedRow({
   const { repository } = useServices();
   const feedback = useFeedback();
   const swipeable = useRef<SwipeableMethods>(null);
-  // In a browser, the click that ends a swipe would also open the row.
-  const swiping = useRef(false);
   const title = summary ? titleOf(summary) : home.damaged;
 
   // The list hands this row to another record as it scrolls.
@@ -59,7 +57,6 @@ export function SavedRow({
   }
 
   function open(): void {
-    if (swiping.current) return;
     if (summary)
       router.navigate({ pathname: `/${summary.tool}`, params: { id } });
     else feedback.complain('recordDamaged');
@@ -69,8 +66,6 @@ export function SavedRow({
     <Swipeable
       ref={swipeable}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (swiping.current = true)}
-      onSwipeableClose={() => (swiping.current = false)}
       onSwipeableWillOpen={() => void remove()}
       renderRightActions={() => (
         <View style={styles.behind}>
@@ -95,7 +90,7 @@ export function SavedRow({
           glyph="remove"
           look="bare"
           round
-          onPress={() => swiping.current || void remove()}
+          onPress={() => void remove()}
         />
       </View>
     </Swipeable>

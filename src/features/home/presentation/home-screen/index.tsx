@@ -61,9 +61,9 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Ground>
+      {/* Keyed by position, so that screen readers meet the rows in order. */}
       <FlashList
         data={loaded?.records}
-        keyExtractor={({ id }) => id}
         maintainVisibleContentPosition={FROM_THE_TOP}
         onEndReached={loadMore}
         ListHeaderComponent={header}

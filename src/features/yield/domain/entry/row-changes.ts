@@ -55,8 +55,9 @@ function revertList<One extends Row>(
   const result = now.flatMap((row) =>
     made.get(row.id) === row ? (old.get(row.id) ?? []) : row
   );
+  const kept = new Set([...after, ...now].map(({ id }) => id));
   for (const [index, row] of before.entries()) {
-    if (!made.has(row.id)) result.splice(index, 0, row);
+    if (!kept.has(row.id)) result.splice(index, 0, row);
   }
   return result;
 }

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
+import type { RowKind } from '@/calculation/domain/rows';
 import { useEditorState } from '@/calculation/presentation/editor/editor';
+import { Down } from '@/core/components/layout';
 import { useColumnStyle } from '@/core/components/page';
 import { RevealScroll } from '@/core/components/reveal-scroll';
 import { KEEPS_FOCUS } from '@/core/helpers/keeps-focus';
-import { tokenStyles } from '@/core/tokens';
+import { tokenStyles, useViewport } from '@/core/tokens';
 
 import { CheckFields } from './_check-fields';
 import { DeductionFields } from './_deduction-fields';
@@ -22,8 +24,9 @@ const FIELDS = {
 export function EntryBar(): ReactNode {
   const styles = useStyles();
   const column = useColumnStyle();
+  const { largeText } = useViewport();
   const kind = useEditorState(({ bar }) => bar?.kind);
-  if (kind === undefined) return null;
+  if (kind === undefined || largeText) return null;
   const Fields = FIELDS[kind];
   return (
     <RevealScroll
@@ -34,6 +37,25 @@ export function EntryBar(): ReactNode {
     >
       <Fields />
     </RevealScroll>
+  );
+}
+
+/** With large text there is no room to pin the bar, so it stands by its list. */
+export function EntryBarInForm({
+  kind,
+}: {
+  readonly kind: RowKind;
+}): ReactNode {
+  const { largeText } = useViewport();
+  const open = useEditorState(({ bar }) => bar?.kind === kind);
+  const Fields = FIELDS[kind];
+  return (
+    open &&
+    largeText && (
+      <Down testID="entry-bar">
+        <Fields />
+      </Down>
+    )
   );
 }
 

@@ -13,6 +13,7 @@ import { Across, Section } from '@/core/components/layout';
 import { words } from '@/core/words';
 
 import { finishGroups } from '../../domain/describe/finish-figures';
+import { EntryBarInForm } from '../entry-bar';
 import { SegmentChoice } from '../segment-choice';
 import { useLive, useSettledAnalysis } from '../use-analysis';
 import { AddRow, RowList } from './_row-list';
@@ -85,6 +86,7 @@ export function ChecksPart(): ReactNode {
     <Section title={words.rows.heading.check}>
       <TopicLine topic="checks" />
       <AddRow kind="check" />
+      <EntryBarInForm kind="check" />
       {any && <AfterFirstCheck />}
     </Section>
   );

@@ -14,6 +14,7 @@ import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import { usesTickets } from '../../domain/placed';
+import { EntryBarInForm } from '../entry-bar';
 import { pasteTickets } from '../paste-panel';
 import { mayCloseBar } from '../row-commands';
 import { useLive } from '../use-analysis';
@@ -36,6 +37,7 @@ function TicketList(): ReactNode {
           onPress={() => void pasteTickets(editor)}
         />
       </Across>
+      <EntryBarInForm kind="ticket" />
       <RowList kind="ticket" />
     </>
   );
@@ -80,6 +82,7 @@ export function DeductionsPart(): ReactNode {
     <Section title={rows.heading.deduction} aside={aside}>
       <HiddenRows of="deductions" />
       <AddRow kind="deduction" />
+      <EntryBarInForm kind="deduction" />
       <RowList kind="deduction" />
     </Section>
   );

@@ -12,6 +12,7 @@ import {
 } from '@/calculation/presentation/form/editor-panel';
 import { Action } from '@/core/components/action';
 import { KeptInView } from '@/core/components/reveal-scroll';
+import { useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import { openRow } from '../row-commands';
@@ -61,7 +62,7 @@ export function ShowAll({
         testID={`all-${kind}s`}
         label={words.common.showAll(count)}
         glyph="list"
-        onPress={() => showPanel(editor, () => <AllRows kind={kind} />)}
+        onPress={() => showPanel(editor, <AllRows kind={kind} />)}
       />
     )
   );
@@ -92,6 +93,7 @@ export function RowList({ kind }: ListProps): ReactNode {
   const open = useEditorState(({ bar }) =>
     bar?.kind === kind ? bar.rowId : undefined
   );
+  const { largeText } = useViewport();
   const count = countOf(kind, analysis);
   if (count === 0) return null;
 
@@ -103,7 +105,7 @@ export function RowList({ kind }: ListProps): ReactNode {
     <>
       <View>
         {looks.map((look) => (
-          <KeptInView key={look.id} when={look.id === followed}>
+          <KeptInView key={look.id} when={look.id === followed && !largeText}>
             <EntryRow {...look} />
           </KeptInView>
         ))}

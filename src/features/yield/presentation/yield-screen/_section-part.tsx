@@ -18,6 +18,7 @@ import { words } from '@/core/words';
 
 import { analyse } from '../../domain/analysis';
 import { runText } from '../../domain/describe/row-texts';
+import { EntryBarInForm } from '../entry-bar';
 import { mayCloseBar } from '../row-commands';
 import { HiddenRows } from './_hidden-rows';
 import { AddRow } from './_row-list';
@@ -78,6 +79,7 @@ export function SectionPart(): ReactNode {
         <>
           <SegmentList />
           <AddRow kind="segment" />
+          <EntryBarInForm kind="segment" />
         </>
       )}
       <TopicLine topic="stations" />

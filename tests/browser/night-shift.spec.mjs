@@ -1,0 +1,73 @@
+import { expect } from '@playwright/test';
+
+import { expectFigures, PHONE, shift, test } from '../support/browser-test.mjs';
+import { enterNightShift } from '../support/driver.mjs';
+import { printedPdf } from '../support/pdf.mjs';
+
+test.use(PHONE);
+
+async function askHowMuchMore(app) {
+  const { station, onTheWay, loadSize, expect: figures } = shift.toFinish;
+  await app.tap('open-to-finish', 'finish-station');
+  await app.keys(`${station.replace('+', '')} ${onTheWay} ${loadSize} `);
+  const answer = {
+    'atPlan-needed': figures.atPlan,
+    'atActual-needed': figures.atActual,
+    'atPlan-order': figures.toOrderAtPlan,
+    'atActual-order': figures.toOrderAtActual,
+    'atActual-loads': figures.loadsAtActual,
+    'atPlan-reach': figures.onTheWayReachesFtAtPlan,
+    'atActual-reach': figures.onTheWayReachesFtAtActual,
+  };
+  await expectFigures(app, answer, 'answer');
+}
+
+test('the whole night on the keypad, in 420 taps or fewer', async ({
+  app,
+}, info) => {
+  test.slow();
+  await enterNightShift(app, shift, async (check, number) => {
+    // Looking is not entering, so these taps are not counted.
+    const { taps } = app;
+    await expect(app.id('ticket-quantity')).toBeFocused();
+    await expect(app.id('headline')).toContainText(
+      `${check.soFar.yield} % so far, to ${check.station}.00`
+    );
+    await app.tap('results-toggle');
+    await expectFigures(app, check.soFar, 'result-so-far');
+    await expectFigures(app, check.sinceLast, 'result-since-last');
+    await app.tap('results-toggle');
+    if (number === shift.toFinish.afterCheck) await askHowMuchMore(app);
+    await app.tap('ticket-quantity');
+    app.taps = taps;
+  });
+  await app.save();
+  console.log(`\nThe night shift took ${app.taps} taps.`);
+  expect(app.taps).toBeLessThanOrEqual(420);
+
+  const withoutDates = (report) => report.slice(report.indexOf('\n\n'));
+  const report = withoutDates(await app.copiedReport());
+  await app.launch();
+  await app.tap('saved-row');
+  await expect(app.id('headline')).toContainText(
+    '2.35 tons more than theoretical'
+  );
+  await expect(app.id('check-row')).toHaveCount(8);
+  await expect(app.id('stretch-chart')).toHaveAccessibleName(
+    /98\.3 % to 108\.5 %/
+  );
+  expect(withoutDates(await app.copiedReport())).toBe(report);
+  await app.dismissToast();
+  await app.tap('results-toggle');
+  await expectFigures(app, shift.expect);
+
+  const { pages } = await printedPdf(app, info.outputPath('night-shift.pdf'));
+  for (const text of [
+    '839.43 tons',
+    '481040 21.54 tons',
+    'rejected, cold',
+    '108.5 %',
+  ]) {
+    expect(pages.join(' ')).toContain(text);
+  }
+});

@@ -1,0 +1,84 @@
+import { expect } from '@playwright/test';
+
+import { GMM, RUN, test, ticketList } from '../support/browser-test.mjs';
+import { printedPdf } from '../support/pdf.mjs';
+
+const { end: _end, ...LAYER } = RUN;
+const INPUTS = {
+  yield: { ...RUN, total: '162' },
+  distance: { ...LAYER, available: '156', loadSize: '22', target: '1200' },
+  turnout: { width: '24', length: '30', radius: '25', depth: '2' },
+};
+
+for (const [tool, inputs] of Object.entries(INPUTS)) {
+  test(`${tool}: the sheet, the preview, the text and the PDF agree`, async ({
+    app,
+  }) => {
+    await app.start(tool, GMM);
+    await app.fill(inputs);
+    const copied = await app.copiedReport();
+    const figures = await app.page
+      .getByTestId(/^result-(?!group)/)
+      .allTextContents();
+    const note = await app
+      .id('note-density')
+      .locator('div')
+      .first()
+      .textContent();
+    expect(figures.length).toBeGreaterThan(3);
+
+    await app.tap('report');
+    const preview = await app.id('report-text').textContent();
+    const printed = (await printedPdf(app)).pages.join(' ');
+    for (const report of [copied, preview, printed]) {
+      for (const text of [
+        ...figures,
+        note,
+        'does not decide contract acceptance',
+      ])
+        expect(report).toContain(text);
+    }
+    await app.tap('back');
+    await expect(app.id('depth')).toHaveValue('2');
+  });
+}
+
+test('a report adds a valid open row, and names an invalid one', async ({
+  app,
+}) => {
+  await app.tap('new-yield', 'mode-tickets', 'add-ticket');
+  await app.keys('21.5');
+  expect(await app.copiedReport()).toContain('Net placed: 21.50 tons');
+  await app.fill({ 'ticket-quantity': '2x' });
+  await app.dismissToast();
+  expect(await app.copiedReport()).toMatch(
+    /Ticket not added: Quantity: Use digits/
+  );
+});
+
+test('with no share sheet, Share text copies and says so', async ({ app }) => {
+  await app.tap('new-turnout');
+  await app.page.evaluate(() => delete Navigator.prototype.share);
+  await app.tap('share');
+  await expect(app.id('toast')).toContainText('cannot share');
+  expect(
+    await app.page.evaluate(() => navigator.clipboard.readText())
+  ).toContain('DISCLAIMER');
+});
+
+test('with 500 tickets the table’s header repeats, and no row splits', async ({
+  app,
+}, info) => {
+  await app.tap('new-yield', 'mode-tickets');
+  await app.paste(
+    ticketList(500).replaceAll('21.5', `21.5\t${'cold edge '.repeat(9)}end`)
+  );
+  await app.tap('paste-confirm');
+  const { pages } = await printedPdf(app, info.outputPath('500-tickets.pdf'));
+  const rowsOn = (page) =>
+    page.match(/\d+ 7\d{3} 21\.50 tons (cold edge ){9}end/g) ?? [];
+  expect(pages.flatMap(rowsOn)).toHaveLength(500);
+  for (const page of pages.filter((one) => rowsOn(one).length > 0)) {
+    expect(page).toContain('# Ticket Quantity Note');
+  }
+});

@@ -1,0 +1,124 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState, Keyboard, Platform } from 'react-native';
+
+import {
+  byId,
+  keys,
+  launch,
+  pressBack,
+  settle,
+  shows,
+  tap,
+  wipePhone,
+} from '../support/phone';
+import { failStatement, query } from '../support/sqlite';
+
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+beforeEach(wipePhone);
+
+test('a Yield check is typed on the keypad, saved and reopened', async () => {
+  await launch();
+  expect(screen.getByText('No saved calculations yet')).toBeTruthy();
+  expect(useKeepAwake).not.toHaveBeenCalled();
+
+  await tap('new-yield', 'method-thicknessGmm');
+  expect(useKeepAwake).toHaveBeenCalled();
+  await keys('2.5  0 1000 12 2', 'gmm');
+  expect(byId('end').props).toMatchObject({
+    value: '10+00',
+    inputMode: 'none',
+  });
+  await tap('mode-tickets', 'add-ticket');
+  await keys('80 82 ');
+  await tap('add-deduction');
+  await keys('6 ');
+  await tap('save');
+
+  screen.unmount();
+  await launch(`/yield?id=${query('SELECT id FROM Calculation')[0].id}`);
+  await tap('results-toggle');
+  expect(byId('result-net')).toHaveTextContent('156.00 tons');
+  expect(byId('result-yield')).toHaveTextContent('100.0 %');
+  expect(byId('result-actual-spread')).toHaveTextContent('234.0 lb/sy');
+});
+
+test('segments total, with the material picked from the list', async () => {
+  await launch('/yield');
+  await tap('material');
+  fireEvent.press(
+    screen.getByTestId('material-concrete', { includeHiddenElements: true })
+  );
+  await tap('section-segments', 'add-segment');
+  await keys('0 500 12 6 ');
+  await tap('add-segment');
+  await keys('1000 14  ');
+  expect(byId('headline')).toHaveTextContent(/240\.74 cy/);
+});
+
+test('Distance and Turnout answer', async () => {
+  await launch('/distance');
+  await keys('170 66.47 0 26', 'rate');
+  expect(byId('headline')).toHaveTextContent(/270\.69 ft to 2\+70\.69/);
+
+  screen.unmount();
+  await launch('/turnout');
+  await keys('24 30 25', 'width');
+  expect(byId('headline')).toHaveTextContent(/988\.25 sf/);
+  expect(shows('sketch')).toBe(true);
+});
+
+test('ABC hands a ticket number to the system keyboard, and Next takes it back', async () => {
+  await launch('/yield');
+  await tap('mode-tickets', 'add-ticket');
+  await keys('', 'ticket-number');
+  await tap('key-letters');
+  expect(byId('ticket-number').props.inputMode).toBe('text');
+  expect(shows('keypad')).toBe(false);
+
+  jest.spyOn(Keyboard, 'isVisible').mockReturnValueOnce(true);
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  fireEvent.changeText(byId('ticket-number'), 'A-09');
+  fireEvent(byId('ticket-number'), 'submitEditing');
+  await keys('21 ');
+  expect(dismiss).toHaveBeenCalled();
+  expect(byId('ticket-number').props).toMatchObject({
+    value: 'A-10',
+    inputMode: 'none',
+  });
+});
+
+test('back closes the keypad, then asks; a failed Save does not leave', async () => {
+  await launch();
+  await tap('new-yield');
+  await keys('12', 'width');
+  await pressBack();
+  expect([shows('keypad'), shows('leave-save')]).toEqual([false, false]);
+
+  if (Platform.OS === 'android') await pressBack();
+  else await tap('back');
+  await settle(500);
+  failStatement(2);
+  await tap('leave-save');
+  expect(byId('toast')).toHaveTextContent(/Could not save/);
+  expect(byId('width').props.value).toBe('12');
+  expect(query('SELECT id FROM Calculation')).toEqual([]);
+
+  await tap('back', 'leave-save');
+  expect(screen).toHavePathname('/');
+  expect(query('SELECT id FROM Calculation')).toHaveLength(1);
+});
+
+test('going to the background writes the draft at once', async () => {
+  AppState.addEventListener.mockClear();
+  await launch('/yield');
+  fireEvent.changeText(byId('title'), 'Ramp C');
+  expect(query('SELECT title FROM Draft')).toEqual([]);
+  act(() =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener('background')
+    )
+  );
+  await settle(0);
+  expect(query('SELECT title FROM Draft')).toEqual([{ title: 'Ramp C' }]);
+});

@@ -1,0 +1,204 @@
+import { problemsOf } from '@/calculation/domain/outcome';
+import { analyse } from '@/features/yield/domain/analysis';
+
+import shift from '../fixtures/night-shift.json';
+import { figuresOf, outcomeOf, prefixed, workOf } from '../support/cases';
+
+const upTo = (count) => ({ ...shift, checks: shift.checks.slice(0, count) });
+// 12 ft at 150 lb/sy is 0.1 ton for each foot.
+const LANE = {
+  rate: '150',
+  segments: [{ start: '0', end: '3000', width: '12' }],
+};
+const flaws = (values) =>
+  analyse(workOf(values)).checks.map(({ flaw }) => flaw);
+
+test('the night shift’s totals', () => {
+  expect(figuresOf(shift)).toMatchObject(shift.expect);
+});
+
+test.each(shift.checks.map((check, index) => [index + 1, check]))(
+  'the night shift’s check %d',
+  (count, check) => {
+    expect(figuresOf(upTo(count))).toMatchObject({
+      ...prefixed('so-far', check.soFar),
+      ...prefixed('since-last', check.sinceLast),
+    });
+  }
+);
+
+test('so far leads until the section is finished', () => {
+  expect(outcomeOf(upTo(3)).headline).toMatchObject({
+    figure: '9.79 tons more',
+    caption: '103.1 % so far, to 129+50.00',
+  });
+  expect(outcomeOf(upTo(3)).groups[0].key).toBe('so-far');
+  expect(outcomeOf({ ...upTo(3), finished: true }).headline.figure).toBe(
+    '2.35 tons more'
+  );
+  expect(outcomeOf({ ...upTo(3), finished: true }).groups[0].key).toBe('whole');
+});
+
+test.each([
+  [{ start: '0', end: '300', width: '12', endWidth: '0' }, '150', '150.00'],
+  [{ start: '300', end: '0', width: '12', endWidth: '0' }, '200', '111.11'],
+  [{ start: '1000', end: '0', width: '9' }, '750', '250.00'],
+])('area so far in %j at %s is %s sy', (segment, station, area) => {
+  const values = {
+    rate: '150',
+    segments: [segment],
+    tickets: ['1'],
+    checks: [{ afterTicket: 1, station }],
+  };
+  expect(figuresOf(values)['so-far-area-sy']).toBe(area);
+});
+
+test('an unlinked deduction counts from when it was entered', () => {
+  const values = {
+    ...LANE,
+    tickets: ['22', '22'],
+    checks: [{ afterTicket: 2, station: '400' }],
+  };
+  const net = (deduction) =>
+    figuresOf({ ...values, deductions: [deduction] })['so-far-net'];
+  expect(net({ quantity: '4', afterTicket: 1 })).toBe('40.00');
+  expect(net({ quantity: '4' })).toBe('44.00');
+  expect(net({ quantity: '4', ticket: 2 })).toBe('40.00');
+});
+
+test('in Total mode a check takes the running total', () => {
+  const checks = [
+    { afterTicket: 1, station: '1000', runningTotal: '100' },
+    { afterTicket: 2, station: '2000', runningTotal: '210' },
+  ];
+  expect(figuresOf({ ...LANE, total: '250', checks })).toMatchObject({
+    'so-far-yield': '105.0',
+    'since-last-yield': '110.0',
+  });
+});
+
+test('no advance gives a dash', () => {
+  const checks = [1, 2].map((afterTicket) => ({ afterTicket, station: '200' }));
+  expect(figuresOf({ ...LANE, tickets: ['20', '20'], checks })).toMatchObject({
+    'so-far-yield': '200.0',
+    'since-last-yield': '—',
+    'since-last-actual-spread': '—',
+  });
+});
+
+describe('a check that an edit has displaced', () => {
+  const at = (...stations) => ({
+    ...LANE,
+    tickets: stations.map(() => '20'),
+    checks: stations.map((station, index) => ({
+      afterTicket: index + 1,
+      station,
+    })),
+  });
+
+  test('is marked, and the next stretch starts from the last sound one', () => {
+    expect(flaws(at('200', '100', '5000', '800'))).toEqual([
+      null,
+      'outOfOrder',
+      'outside',
+      null,
+    ]);
+    expect(figuresOf(at('200', '100', '5000', '800'))['since-last-yield']).toBe(
+      '100.0'
+    );
+  });
+
+  test('gives no "so far" when it is the latest', () => {
+    expect(figuresOf(at('200', '5000'))['so-far-yield']).toBe('—');
+    expect(problemsOf(outcomeOf(at('200', '5000')))[0].label).toBe(
+      'Check at 50+00.00'
+    );
+  });
+
+  test('is marked when its segment is gone', () => {
+    expect(
+      flaws({
+        ...LANE,
+        tickets: ['1'],
+        checks: [{ afterTicket: 1, segment: 9, station: '5' }],
+      })
+    ).toEqual(['noSegment']);
+  });
+});
+
+test('a short stretch says what the hopper could do to it', () => {
+  // 8 ÷ 106.63 tons
+  expect(
+    outcomeOf(upTo(1)).notes.find(({ key }) => key === 'short-check').text
+  ).toMatch('7.5 points');
+});
+
+describe('how much more', () => {
+  const { toFinish } = shift;
+  const asked = {
+    ...upTo(toFinish.afterCheck),
+    tickets: shift.tickets.slice(0, 15),
+    deductions: [],
+    finishOpen: true,
+    'finish-station': toFinish.station,
+    'finish-onTheWay': toFinish.onTheWay,
+    'finish-loadSize': toFinish.loadSize,
+  };
+
+  test('matches the night shift', () => {
+    expect(figuresOf(asked)).toMatchObject({
+      'atPlan-needed': toFinish.expect.atPlan,
+      'atActual-needed': toFinish.expect.atActual,
+      'atPlan-order': toFinish.expect.toOrderAtPlan,
+      'atActual-order': toFinish.expect.toOrderAtActual,
+      'atActual-loads': String(toFinish.expect.loadsAtActual),
+      'atPlan-reach': toFinish.expect.onTheWayReachesFtAtPlan,
+      'atActual-reach': toFinish.expect.onTheWayReachesFtAtActual,
+    });
+  });
+
+  test('does not order again what was placed since the check', () => {
+    // 67.97 − 21.02
+    expect(
+      figuresOf({ ...asked, tickets: shift.tickets.slice(0, 16) })[
+        'atPlan-order'
+      ]
+    ).toBe('46.95');
+  });
+
+  test('runs to the end of the section by default', () => {
+    // 837.08 − 314.57
+    expect(figuresOf({ ...asked, 'finish-station': '' })['atPlan-needed']).toBe(
+      '522.51'
+    );
+  });
+
+  test('says surplus when more is coming than is needed', () => {
+    const figures = outcomeOf({
+      ...asked,
+      'finish-onTheWay': '120',
+    }).groups.flatMap((group) => group.figures);
+    expect(figures.find(({ key }) => key === 'atPlan-order')).toMatchObject({
+      label: 'Surplus',
+      text: '8.03 tons',
+    });
+  });
+
+  test('reaches into a taper by its area', () => {
+    // The first 150 ft of the taper is 150 sy, which at 160 lb/sy is 12 tons.
+    const taper = {
+      rate: '160',
+      segments: [
+        { start: '0', end: '100', width: '12' },
+        { start: '100', end: '400', width: '12', endWidth: '0' },
+      ],
+      tickets: ['10'],
+      checks: [{ afterTicket: 1, station: '100' }],
+    };
+    expect(
+      figuresOf({ ...taper, finishOpen: true, 'finish-onTheWay': '12' })[
+        'atPlan-reach'
+      ]
+    ).toBe('150.00');
+  });
+});

@@ -1,0 +1,116 @@
+import { openDatabase } from '@/calculation/data/database';
+import { typedFrom } from '@/calculation/domain/typed';
+
+import shift from '../fixtures/night-shift.json';
+import {
+  draftOf,
+  faultOf,
+  recordOf,
+  sqliteRepository,
+  valueOf,
+} from '../support/records';
+import { disk, failStatement, query, resetDisk } from '../support/sqlite';
+
+const TABLES = [
+  'Calculation',
+  'Segment',
+  'Ticket',
+  'Deduction',
+  'RunningCheck',
+  'Draft',
+];
+const contents = () => TABLES.map((table) => query(`SELECT * FROM ${table}`));
+
+async function stocked() {
+  const repository = await sqliteRepository();
+  await repository.save(recordOf('a', shift), 'none');
+  await repository.saveDraft(draftOf('d', 'a', shift));
+  return repository;
+}
+
+test.each([
+  [
+    'a save',
+    'saveFailed',
+    (repository) =>
+      repository.save(recordOf('a', { ...shift, gmm: '2.5' }), 'd'),
+  ],
+  ['a delete', 'deleteFailed', (repository) => repository.remove('a')],
+  [
+    'a draft',
+    'draftFailed',
+    (repository) => repository.saveDraft(draftOf('d', 'a', {})),
+  ],
+])(
+  '%s that fails at any statement changes nothing',
+  async (_name, fault, write) => {
+    const repository = await stocked();
+    const before = contents();
+    let nth = 1;
+    for (; ; nth++) {
+      failStatement(nth);
+      const result = await write(repository);
+      if (result.isOk()) break;
+      expect(result.error).toBe(fault);
+      expect(contents()).toEqual(before);
+    }
+    expect(nth).toBeGreaterThan(3);
+    expect(contents()).not.toEqual(before);
+  }
+);
+
+test('a delete leaves no row behind', async () => {
+  await (await stocked()).remove('a');
+  expect(contents().flat()).toEqual([]);
+});
+
+test('stations are stored as feet, whatever the entry style', async () => {
+  const repository = await sqliteRepository();
+  await repository.save(
+    recordOf('a', { tool: 'distance', start: '12+50' }),
+    'none'
+  );
+  expect(
+    query(`SELECT distanceInput ->> 'startStaFt' AS feet FROM Calculation`)
+  ).toEqual([{ feet: 1250 }]);
+  const { inputs } = await valueOf(repository.load('a'));
+  expect([
+    typedFrom(inputs, 'autoPlus').start,
+    typedFrom(inputs, 'explicit').start,
+  ]).toEqual(['1250', '12+50']);
+});
+
+test.each([
+  `UPDATE Calculation SET materialParams = '{' WHERE id = 'a'`,
+  `UPDATE Calculation SET material = 'cheese' WHERE id = 'a'`,
+  `UPDATE Calculation SET updatedAt = 'soon' WHERE id = 'a'`,
+  `UPDATE Ticket SET quantity = 'lots' WHERE id = 't7'`,
+])(
+  'after %s the record is damaged, kept, and hides no other',
+  async (damage) => {
+    const repository = await stocked();
+    await repository.save(recordOf('b', {}), 'none');
+    query(damage);
+    const before = contents();
+    expect(await faultOf(repository.load('a'))).toBe('recordDamaged');
+    expect(await valueOf(repository.list(9))).toHaveLength(2);
+    expect(await valueOf(repository.load('b'))).toEqual(recordOf('b', {}));
+    expect(contents()).toEqual(before);
+  }
+);
+
+test('a newer database is refused and left untouched', async () => {
+  await resetDisk('CREATE TABLE Future (x); PRAGMA user_version = 99;');
+  const before = disk.database.export();
+  expect(await faultOf(openDatabase())).toBe('storageTooNew');
+  expect(disk.database.export()).toEqual(before);
+});
+
+test('a migration that fails is rolled back, and runs at the next start', async () => {
+  await resetDisk();
+  failStatement(4);
+  expect(await faultOf(openDatabase())).toBe('storageUnavailable');
+  expect(query('SELECT name FROM sqlite_master')).toEqual([]);
+  await valueOf(openDatabase());
+  expect(query('PRAGMA user_version')).toEqual([{ user_version: 1 }]);
+});
