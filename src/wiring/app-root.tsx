@@ -14,12 +14,14 @@ import {
 import { FaultPage } from '@/core/components/fault-page';
 import type { Fault } from '@/core/faults';
 import { FeedbackProvider } from '@/core/feedback';
+import { hearBrowserBackFirst } from '@/core/helpers/browser-guard';
 import { TokensProvider, useTokens } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import { startUp } from './start-up';
 
 void preventAutoHideAsync();
+hearBrowserBackFirst();
 
 function Stopped({ fault }: { readonly fault: Fault }): ReactNode {
   return (

@@ -15,7 +15,10 @@ test('tickets: repeats and pounds warn, the same load is one key, and Undo resto
   app,
 }) => {
   await app.tap('new-yield', 'mode-tickets', 'add-ticket', 'ticket-number');
-  await app.keys('0099 43240');
+  await app.keys('0099 2162');
+  await expect(app.id('ticket-point')).toContainText('21.62 tons');
+  await app.tap('ticket-quantity');
+  await app.keys('43240');
   await app.tap('ticket-convert', 'ticket-done');
   await expect(app.id('ticket-number')).toHaveValue('0100');
   await app.tap('ticket-number');

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 
 import { launchOptions } from '../../scripts/chromium.mjs';
 import { drive } from './driver.mjs';

@@ -1,5 +1,5 @@
-import { NO_ROWS } from '@/calculation/domain/rows';
 import { buildReport } from '@/calculation/domain/report/report';
+import { NO_ROWS } from '@/calculation/domain/rows';
 import { typedWith } from '@/calculation/domain/typed';
 import { describeDistance } from '@/features/distance/domain/describe';
 import { describeTurnout } from '@/features/turnout/domain/describe';

@@ -88,6 +88,13 @@ describe('a row typed but not added', () => {
     expect(app.state().typed['ticket-quantity']).toBe('2,1');
   });
 
+  test('includes a whole load marked "Not placed"', async () => {
+    const app = await withTickets(['20']);
+    openRow(app.editor, { kind: 'deduction', ticketId: 't1' });
+    await app.keeper.save();
+    expect(app.quantities('deduction')).toEqual([20]);
+  });
+
   test('can be brought back after the bar is closed', async () => {
     const app = await withTickets([]);
     openRow(app.editor, { kind: 'ticket' });

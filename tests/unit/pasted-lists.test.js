@@ -80,6 +80,29 @@ test.each(
       (no, tons) => `${no};${comma(tons)}0`,
       'ticket;tons\n'
     ),
+    'a wrapped line': '21.62 21.18 21.81 22.46 20.92\n20.98',
+    'two even lines': '21.62, 21.18, 21.81\n22.46, 20.92, 20.98',
+    'a sentence':
+      'Tickets tonight: 21.62, 21.18, 21.81, 22.46, 20.92 and 20.98',
+    'a sum': `${LOADS.join('+')}\nTotal 128.97`,
+    'words before the first load': list(
+      (_, tons) => tons,
+      'Here are the tickets: '
+    ),
+    'a dash with no spaces': list((no, tons) => `${no}-${tons}`),
+    brackets: list((no, tons) => `#${no} (${tons} tons)`),
+    'copied chat messages': list(
+      (no, tons) => `[1/6/27, 9:15 PM] Joe: ${no} ${tons}`
+    ),
+    'a job total and a count': list(
+      (no, tons) => `${no}\t${tons}`,
+      '',
+      '\nJob Total\t128.97\n6 loads\t128.97'
+    ),
+    'this load beside an accumulated one': list(
+      (no, tons, at) => `${no},${tons},${21 * (at + 1)}`,
+      'Ticket,This Load,Acc. Tons\n'
+    ),
     'one line': LOADS.join(', '),
     'an unlabelled total': list((_, tons) => tons, '', '\n128.97'),
     'a total with no ticket number': list(
@@ -124,6 +147,13 @@ test('keeps leading zeros and notes', () => {
   ]);
 });
 
+test('a count of trucks, a gross and a tare are not loads', () => {
+  expect(quantities(read('3 trucks\n10\n10\n9', 'cy'))).toEqual([10, 10, 9]);
+  expect(
+    quantities(read('Ticket 481001\nGross 35.12\nTare 13.50\nNet 21.62'))
+  ).toEqual([21.62]);
+});
+
 test('a last concrete load that happens to equal the others is a load', () => {
   expect(quantities(read('5\n5\n10', 'cy'))).toEqual([5, 5, 10]);
 });
@@ -144,6 +174,9 @@ describe('asks, and reads nothing, when', () => {
   test.each([
     ['Ticket,Gross tons\n1,35.32\n2,34.99', 'tons', 'column'],
     ['Ticket,Running tons\n1,21.62\n2,42.80', 'tons', 'column'],
+    ['5501 10 4.5\n5502 10 5.0\n5503 9 4.5', 'cy', 'column'],
+    ['Ticket,Load,Delivered CY\n1,4,4\n2,4,8\n3,4,12', 'cy', 'column'],
+    ['Ticket,Net (MT)\n1,19.6\n2,19.2', 'tons', 'otherUnit'],
     ['Ticket,CY\n1,9\n2,9', 'tons', 'otherUnit'],
     ['Ticket,Tons\n1,9\n2,9', 'cy', 'otherUnit'],
     ['Ticket,Net kg\n1,19613\n2,19214', 'tons', 'otherUnit'],
@@ -158,6 +191,15 @@ test.each([
     'a voided ticket with a weight',
     'Ticket,Tons,Status\n1,21.62,\n2,21.18,Void\n3,20,',
   ],
+  [
+    'a rejected load',
+    'Ticket,Tons,Note\n1,21.62,\n2,21.18,Rejected - cold\n3,20,',
+  ],
+  [
+    'a load ticked as void',
+    'Ticket,Net Tons,Void\n1,21.62,N\n2,21.18,Y\n3,20,N',
+  ],
+  ['a fraction', '21.62\n20\n9 1/2'],
   ['a decimal comma cut in two', 'Ticket,Tons\n1,21.62\n2,21,18\n3,20'],
   [
     'a quoted decimal comma between commas',

@@ -77,6 +77,35 @@ test('in Total mode a check takes the running total', () => {
   });
 });
 
+test('a running total that contradicts the others is marked', () => {
+  const checks = (...totals) =>
+    totals.map((runningTotal, index) => ({
+      afterTicket: index + 1,
+      station: `${index + 1}000`,
+      runningTotal,
+    }));
+  expect(flaws({ ...LANE, total: '110', checks: checks('1100') })).toEqual([
+    'overTotal',
+  ]);
+  expect(
+    flaws({ ...LANE, total: '110', checks: checks('110', '100') })
+  ).toEqual([null, 'totalDown']);
+});
+
+test('"so far" says what was entered after it', () => {
+  const values = {
+    ...LANE,
+    tickets: ['20', '22'],
+    checks: [{ afterTicket: 1, station: '200' }],
+  };
+  expect(outcomeOf(values).headline.caveat).toMatch(
+    '+22.00 tons entered after'
+  );
+  expect(
+    outcomeOf({ ...values, tickets: ['20'] }).headline.caveat
+  ).toBeUndefined();
+});
+
 test('no advance gives a dash', () => {
   const checks = [1, 2].map((afterTicket) => ({ afterTicket, station: '200' }));
   expect(figuresOf({ ...LANE, tickets: ['20', '20'], checks })).toMatchObject({
@@ -164,6 +193,19 @@ describe('how much more', () => {
         'atPlan-order'
       ]
     ).toBe('46.95');
+  });
+
+  test('does not count a truck as on the way once it is ticketed', () => {
+    const later = {
+      ...asked,
+      grossWhenAsked: 324.36,
+      tickets: shift.tickets.slice(0, 16),
+    };
+    // 44 − 21.02 is still coming, so the order stands.
+    expect(figuresOf(later)).toMatchObject({
+      'atPlan-on-the-way': '22.98',
+      'atPlan-order': '67.97',
+    });
   });
 
   test('runs to the end of the section by default', () => {

@@ -141,6 +141,8 @@ test.each([
   [{ material: 'concrete', depth: '0.5' }, 'Depth', /feet/],
   [{ material: 'limerock', moisture: '0.11' }, 'Moisture', /0\.11/],
   [{ rate: '18' }, 'Spread rate', /square foot/],
+  [{ tickets: ['21.6', '2.16', '22'] }, 'tickets', /1 ticket/],
+  [{ tool: 'distance', loadSize: '44000' }, 'Load size', /pounds/],
   [{ tickets: ['216.2'] }, 'tickets', /1 ticket/],
   [{ material: 'concrete', tickets: ['14', '14.5'] }, 'tickets', /1 ticket/],
   [{ ...RUN, start: '2000' }, 'backward', /backward/],

@@ -61,6 +61,7 @@ const JSON_COLUMNS = {
     finishStaFt: 'finish-station',
     finishSegmentId: 'finish-segment',
     onTheWayQty: 'finish-onTheWay',
+    grossWhenAsked: 'grossWhenAsked',
     loadSize: 'finish-loadSize',
   },
   distanceInput: {

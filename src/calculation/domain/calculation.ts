@@ -38,6 +38,8 @@ export const plainInputs = {
   geometry: oneOf(OPTIONS.geometry),
   finished: z._default(z.boolean(), false),
   finishOpen: z._default(z.boolean(), false),
+  /** The gross placed when "on the way" was typed. */
+  grossWhenAsked: z._default(z.nullable(z.number()), null),
   'finish-segment': z._default(z.string(), ''),
 };
 

@@ -57,6 +57,8 @@ export interface Headline {
   /** Reads on from the figure. */
   readonly rest: string;
   readonly caption?: string;
+  /** What the figure leaves out. There is no room for it while typing. */
+  readonly caveat?: string;
   /** Placed ÷ theoretical, for the small bar. */
   readonly ratio?: number;
 }

@@ -17,3 +17,9 @@ export function dotted(parts: readonly (string | Absent)[]): string {
 export function total(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
+
+/** The median, or the lower of the two middle values. Null for none. */
+export function middleOf(values: readonly number[]): number | null {
+  const sorted = [...values].sort((a, b) => a - b);
+  return sorted[Math.floor((sorted.length - 1) / 2)] ?? null;
+}

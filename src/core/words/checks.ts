@@ -22,12 +22,17 @@ export const checks = {
     outside: 'Its station is outside its segment now.',
     outOfOrder: 'It is behind the check before it.',
     noTotal: 'It has no running total.',
+    totalDown: 'Its running total is below the one before it.',
+    overTotal: 'Its running total is above the total quantity.',
     negative: 'More is deducted than was delivered by then.',
   },
   flawed: (count: number): string =>
     `${counted(count, 'check')} marked in the list and left out of the running figures.`,
-  comparison: (net: string, theoretical: string): string =>
-    `${net} against ${theoretical}`,
+  comparison: (net: string, theoretical: string, difference: string): string =>
+    `Net ${net} − theoretical ${theoretical} = ${difference}`,
+  enteredSince: (quantity: string): string =>
+    `${quantity} entered after this check is not in it.`,
+  nothingBefore: 'No ticket was entered before this check.',
   math: {
     theoreticalLabel: 'Theoretical so far',
     yieldLabel: 'Yield so far',
@@ -60,7 +65,10 @@ export const finish = {
   atActual: 'at the rate so far',
   needed: 'Still needed',
   sinceCheck: 'Placed since the check',
-  sinceCheckCounts: 'It counts with what is on the way.',
+  stillOnTheWay: 'Still on the way',
+  arrived: (quantity: string): string =>
+    `${quantity} arrived since you typed it.`,
+  bothReach: 'Placed since and on the way cover',
   toOrder: 'To order',
   surplus: 'Surplus',
   loads: 'Loads to order',

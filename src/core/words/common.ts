@@ -35,7 +35,8 @@ export const keypad = {
   point: 'Decimal point',
   erase: 'Backspace',
   hide: 'Hide the keypad',
-  same: 'Same again',
+  sameAgain: 'Same quantity again',
+  same: 'Same',
 };
 
 export const editor = {
@@ -47,9 +48,9 @@ export const editor = {
   showResults: 'Show all results',
   hideResults: 'Hide the results',
   checkInputs: 'Check inputs',
-  enter: (label: string): string => `Still needed: ${label}`,
+  enter: (label: string): string => `Missing: ${label}`,
   nothingYet: 'No result yet',
-  needed: 'Still needed',
+  needed: 'Missing',
   showMath: 'Show the math',
   hideMath: 'Hide the math',
   save: 'Save',

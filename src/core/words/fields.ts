@@ -102,8 +102,13 @@ export const suspect = {
   depth: 'Under 1 in. Did you type feet? Depth is in inches.',
   moisture: 'Under 1 %. For 11 % type 11, not 0.11.',
   rate: 'Under 30 lb/sy. Is this per square foot? The rate is per square yard.',
-  load: (full: string): string =>
-    `Over ${full}. A missing point, pounds, or a running total?`,
+  heavy: {
+    tons: (full: string): string =>
+      `Over ${full}. A missing point, pounds, or a running total?`,
+    cy: (full: string): string =>
+      `Over ${full}. A missing point, or a running total?`,
+  },
+  light: 'Far lighter than the other tickets. A misplaced point?',
   repeated: (number: string): string =>
     `Ticket ${number} is entered more than once. All of them count.`,
 };

@@ -3,7 +3,7 @@ import { counted } from './counted';
 export const notes = {
   title: 'Method notes',
   atDensity: (percent: string): string => `at ${percent} density`,
-  dryTons: 'in dry tons',
+  dryTons: '(dry tons)',
   noAirVoids:
     '100 % density means no air voids. Mats are rolled to about 92 to 93 %.',
   atCompacted: (percent: string, effect: string): string =>

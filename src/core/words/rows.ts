@@ -42,7 +42,10 @@ export const rows = {
   notPlaced: 'Not placed',
   notPlacedFrom: (ticket: string): string => `Not placed: ${ticket}`,
   notPlacedAmount: (quantity: string): string => `${quantity} not placed`,
-  convert: (tons: string): string => `Pounds? Use ${tons}`,
+  mend: {
+    point: (quantity: string): string => `Missing point? Use ${quantity}`,
+    pounds: (tons: string): string => `Pounds? Use ${tons}`,
+  },
   last: (quantity: string): string => `last ${quantity}`,
   net: (quantity: string): string => `Net ${quantity}`,
   leftOnTicket: (quantity: string): string =>

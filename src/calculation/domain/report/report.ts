@@ -92,7 +92,11 @@ function headlineOf(
     return [words.editor.checkInputs];
   }
   return headline
-    ? present([`${headline.figure} ${headline.rest}`.trim(), headline.caption])
+    ? present([
+        `${headline.figure} ${headline.rest}`.trim(),
+        headline.caption,
+        headline.caveat,
+      ])
     : [words.editor.nothingYet];
 }
 

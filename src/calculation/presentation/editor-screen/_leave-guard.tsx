@@ -2,11 +2,11 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactNode } from 'react';
 
+import { useBrowserGuard } from '@/core/helpers/browser-guard';
 import { words } from '@/core/words';
 
 import { type Editor, useEditor, useEditorState } from '../editor/editor';
 import { type Keeper, useKeeper } from '../editor/keeper';
-import { useBrowserGuard } from './_browser-guard';
 
 async function mayLeave(editor: Editor, keeper: Keeper): Promise<boolean> {
   const { leave, save } = words.editor;

@@ -20,6 +20,7 @@ import {
   mostCharacters,
   RULES,
 } from '../../domain/fields';
+import type { Typed } from '../../domain/typed';
 import { useEditor, useEditorState } from '../editor/editor';
 import { moveOn } from '../editor/moves';
 
@@ -41,6 +42,8 @@ function stationMask(style: StationStyle): Mask {
 export interface FieldOptions {
   readonly placeholder?: string;
   readonly spareKey?: SpareKey;
+  /** Values to set in the same edit as the field's own. */
+  readonly alongside?: () => Partial<Typed>;
   /** For a narrow field: the unit joins the label, to leave the value room. */
   readonly unitAbove?: boolean;
   readonly style?: StyleProp<ViewStyle>;
@@ -51,6 +54,7 @@ export function FormField({
   name,
   spareKey,
   unitAbove,
+  alongside,
   ...options
 }: FieldOptions & { readonly name: FieldName }): ReactNode {
   const editor = useEditor();
@@ -70,7 +74,8 @@ export function FormField({
 
   function onChange(keys: string): void {
     const most = mostCharacters(name);
-    if (keys.length <= most) return editor.edit({ typed: { [name]: keys } });
+    if (keys.length <= most)
+      return editor.edit({ typed: { ...alongside?.(), [name]: keys } });
     editor.feedback.toast({
       tone: 'error',
       title: words.editor.tooLong(label, most),

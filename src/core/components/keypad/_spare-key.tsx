@@ -17,6 +17,7 @@ export function SpareKeySlot(): ReactNode {
     return (
       <Key
         id="same"
+        spoken={`${words.keypad.sameAgain}, ${spare.text}`}
         look="command"
         onPress={() => pad.target()?.fill(spare.text)}
       >

@@ -1,3 +1,4 @@
+import { readLoad } from '@/calculation/domain/load-size';
 import { readDepth, readMix } from '@/calculation/domain/mix-reading';
 import { createReader, type Reader } from '@/calculation/domain/reader';
 import type { Work } from '@/calculation/domain/typed';
@@ -81,7 +82,7 @@ function readGiven(reader: Reader): Given {
   const mix = readMix(reader);
   const loadCount = byLoads ? reader.number('loadCount', { optional }) : null;
   let loadSize = byLoads
-    ? reader.number('loadSize', {
+    ? readLoad(reader, 'loadSize', {
         optional: optional && reader.isBlank('loadCount'),
       })
     : null;
@@ -95,7 +96,7 @@ function readGiven(reader: Reader): Given {
   const startFt = reader.station('start');
   const widthFt = reader.number('width');
   const depthIn = readDepth(reader);
-  if (!byLoads) loadSize = reader.number('loadSize', { optional: true });
+  if (!byLoads) loadSize = readLoad(reader, 'loadSize', { optional: true });
   const targetFt = readTarget(reader, startFt, sign);
 
   return {

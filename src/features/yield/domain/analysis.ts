@@ -49,7 +49,8 @@ function calculate(work: Work): Analysis {
 
   const byTicket = usesTickets(typed);
   const tally = tallyOf(rows.ticket, rows.deduction, byTicket);
-  const checks = placeChecks(rows.check, pieces, tally, byTicket);
+  const total = byTicket || work.typing === 'total' ? null : placed.gross;
+  const checks = placeChecks(rows.check, pieces, tally, total);
   const last = checks.at(-1);
   if (last?.flaw && pieces.length > 0 && !typed.finished) {
     reader.report({
@@ -60,7 +61,7 @@ function calculate(work: Work): Analysis {
     });
   }
   const latest = last && isSound(last) && !placed.overdrawn ? last : null;
-  const { net } = placed;
+  const { gross, net } = placed;
 
   return {
     ...{ work, reader, mix, pieces, theory, placed, checks, latest },
@@ -69,7 +70,7 @@ function calculate(work: Work): Analysis {
     whole: { areaSf: areaOf(pieces), theoretical: theory?.total ?? null, net },
     toFinish:
       typed.finishOpen && last
-        ? readToFinish(reader, { pieces, theory, latest, net })
+        ? readToFinish(reader, { pieces, theory, latest, gross, net })
         : null,
   };
 }

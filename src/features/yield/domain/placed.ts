@@ -1,16 +1,21 @@
 import memoizeOne from 'memoize-one';
 
+import { heavyWarning } from '@/calculation/domain/load-size';
 import type { Reader } from '@/calculation/domain/reader';
 import type { Deduction, Ticket } from '@/calculation/domain/rows';
 import { shown } from '@/calculation/domain/shown';
 import type { Typed } from '@/calculation/domain/typed';
+import { middleOf } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import { FULL_TRUCK } from '@/roadway/limits';
 import { type QuantityUnit, unitOf } from '@/roadway/materials';
 import { exactSum } from '@/roadway/rounding';
 
+/** A slipped point makes a load a tenth of the usual. Part loads are larger. */
+const LIGHT_SHARE = 0.125;
+
 /** What follows from the lists of tickets and deductions alone. */
 export interface Tally {
+  readonly byTicket: boolean;
   /** In Total mode the tickets are hidden, with the deductions tied to them. */
   readonly tickets: readonly Ticket[];
   readonly deductions: readonly Deduction[];
@@ -19,6 +24,8 @@ export interface Tally {
   readonly deductedFrom: ReadonlyMap<string, number>;
   readonly timesUsed: ReadonlyMap<string, number>;
   readonly nameOf: ReadonlyMap<string, string>;
+  /** The middle ticket's quantity. */
+  readonly usual: number | null;
   readonly overdrawn: Ticket | undefined;
 }
 
@@ -70,9 +77,10 @@ export const tallyOf = memoizeOne(
       );
     }
     return {
-      ...{ tickets, deductions, deductedFrom, timesUsed, nameOf },
+      ...{ byTicket, tickets, deductions, deductedFrom, timesUsed, nameOf },
       ticketed: sumOf(tickets),
       deducted: sumOf(deductions),
+      usual: middleOf(tickets.map(({ quantity }) => quantity)),
       overdrawn: tickets.find(
         ({ id, quantity }) => (deductedFrom.get(id) ?? 0) > quantity
       ),
@@ -80,27 +88,15 @@ export const tallyOf = memoizeOne(
   }
 );
 
-export function fullTruck(unit: QuantityUnit): string {
-  return shown.input(FULL_TRUCK[unit], words.units[unit]);
-}
-
-export function heavyWarning(
-  quantity: number,
-  unit: QuantityUnit
-): string | null {
-  return quantity > FULL_TRUCK[unit]
-    ? words.suspect.load(fullTruck(unit))
-    : null;
-}
-
 export function ticketWarning(
   { ticketNo, quantity }: Ticket,
-  { timesUsed }: Tally,
+  { timesUsed, usual }: Tally,
   unit: QuantityUnit
 ): string | null {
-  return (timesUsed.get(numberKey(ticketNo)) ?? 0) > 1
-    ? words.suspect.repeated(ticketNo)
-    : heavyWarning(quantity, unit);
+  if ((timesUsed.get(numberKey(ticketNo)) ?? 0) > 1)
+    return words.suspect.repeated(ticketNo);
+  const light = usual !== null && quantity < usual * LIGHT_SHARE;
+  return light ? words.suspect.light : heavyWarning(quantity, unit);
 }
 
 function readGross(reader: Reader, tally: Tally): number | null {

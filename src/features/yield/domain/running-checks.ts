@@ -34,8 +34,7 @@ export type SoundCheck = Extract<PlacedCheck, { flaw: null }>;
 /** The net placed at each check. A linked deduction counts with its ticket. */
 function netsAt(
   checks: readonly Check[],
-  { tickets, deductions }: Tally,
-  byTicket: boolean
+  { tickets, deductions, byTicket }: Tally
 ): (number | null)[] {
   const ticketOrder = new Map(tickets.map(({ id, order }) => [id, order]));
   const changes = [
@@ -65,11 +64,12 @@ export const placeChecks = memoizeOne(
     checks: readonly Check[],
     pieces: readonly Piece[],
     tally: Tally,
-    byTicket: boolean
+    total: number | null
   ): readonly PlacedCheck[] => {
     const byId = new Map(pieces.map((piece) => [piece.segment.id, piece]));
-    const nets = netsAt(checks, tally, byTicket);
+    const nets = netsAt(checks, tally);
     let previous: Mark | null = null;
+    let lastTotal = 0;
 
     return checks.map((check, index): PlacedCheck => {
       const piece = byId.get(check.segmentId);
@@ -82,7 +82,14 @@ export const placeChecks = memoizeOne(
       if (isBehind(spot, previous?.spot ?? null)) {
         return { check, flaw: 'outOfOrder' };
       }
-      if (net === null && !byTicket) return { check, flaw: 'noTotal' };
+      if (!tally.byTicket) {
+        const { runningTotal } = check;
+        if (runningTotal === null) return { check, flaw: 'noTotal' };
+        if (runningTotal > (total ?? Infinity))
+          return { check, flaw: 'overTotal' };
+        if (runningTotal < lastTotal) return { check, flaw: 'totalDown' };
+        lastTotal = runningTotal;
+      }
       if (net !== null && net < 0) return { check, flaw: 'negative' };
 
       const sound = { check, flaw: null, spot, net, previous };

@@ -1,6 +1,7 @@
+import { readLoad } from '@/calculation/domain/load-size';
 import type { Reader } from '@/calculation/domain/reader';
 import { words } from '@/core/words';
-import { loadsToOrder } from '@/roadway/rounding';
+import { exactSum, loadsToOrder } from '@/roadway/rounding';
 import { stationAtArea } from '@/roadway/sections';
 
 import { yieldOf } from './comparison';
@@ -36,6 +37,8 @@ export interface ToFinish {
   /** Entered after the check, so it already covers road ahead of it. */
   readonly sinceCheck: number | null;
   readonly onTheWay: number | null;
+  /** How much of what was typed as on the way has been entered since. */
+  readonly arrived: number;
   readonly atPlan: Forecast;
   readonly atActual: Forecast | null;
 }
@@ -44,6 +47,7 @@ interface Standing {
   readonly pieces: readonly Piece[];
   readonly theory: Theory | null;
   readonly latest: SoundCheck | null;
+  readonly gross: number | null;
   readonly net: number | null;
 }
 
@@ -86,6 +90,23 @@ function readTarget(reader: Reader, { pieces, latest }: Standing): Spot | null {
   return null;
 }
 
+/** Trucks that were on the way are not counted again once they are ticketed. */
+function readOnTheWay(
+  reader: Reader,
+  gross: number | null
+): Pick<ToFinish, 'onTheWay' | 'arrived'> {
+  const typed = reader.number('finish-onTheWay', { optional: true });
+  if (typed === null)
+    return {
+      onTheWay: reader.isBlank('finish-onTheWay') ? 0 : null,
+      arrived: 0,
+    };
+  const then = reader.work.typed.grossWhenAsked;
+  const grown = gross === null || then === null ? 0 : exactSum([gross, -then]);
+  const arrived = Math.min(typed, Math.max(0, grown));
+  return { onTheWay: exactSum([typed, -arrived]), arrived };
+}
+
 /** How much more it takes from the latest check, less what is coming. */
 export function readToFinish(
   reader: Reader,
@@ -93,10 +114,8 @@ export function readToFinish(
 ): ToFinish | null {
   const { pieces, theory, latest: from, net } = standing;
   const to = readTarget(reader, standing);
-  const onTheWay =
-    reader.number('finish-onTheWay', { optional: true }) ??
-    (reader.isBlank('finish-onTheWay') ? 0 : null);
-  const loadSize = reader.number('finish-loadSize', { optional: true });
+  const { onTheWay, arrived } = readOnTheWay(reader, standing.gross);
+  const loadSize = readLoad(reader, 'finish-loadSize', { optional: true });
   if (!from || !to || !theory) return null;
 
   const done = quantityTo(theory, from.spot);
@@ -127,7 +146,7 @@ export function readToFinish(
 
   const percent = yieldOf(soFarAt(from, theory));
   return {
-    ...{ from, to, theory, sinceCheck, onTheWay },
+    ...{ from, to, theory, sinceCheck, onTheWay, arrived },
     atPlan: forecast(1),
     atActual: percent ? forecast(percent / 100) : null,
   };

@@ -1,6 +1,7 @@
 import { type ReactNode, useMemo, useState } from 'react';
 
 import { readClipboard } from '@/calculation/data/clipboard';
+import { fullTruck, heavyWarning } from '@/calculation/domain/load-size';
 import { shown } from '@/calculation/domain/shown';
 import {
   type Editor,
@@ -30,7 +31,7 @@ import {
   unitsFor,
 } from '../domain/paste/preview';
 import type { Refusal } from '../domain/paste/split-lines';
-import { fullTruck, heavyWarning, numberKey } from '../domain/placed';
+import { numberKey } from '../domain/placed';
 import { announceChange, mayMoveOn, refreshBar } from './row-commands';
 
 const { paste } = words;

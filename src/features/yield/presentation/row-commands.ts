@@ -92,11 +92,11 @@ function fillBar(editor: Editor, opened: Opened): void {
 export function refreshBar(editor: Editor): void {
   const { bar, typed, work } = editor.store.getState();
   if (bar === null || holdsTyping(bar, typed)) return;
-  const { kind, rowId, ticketId } = bar;
+  const { kind, rowId } = bar;
   const gone =
     rowId !== null && !work.rows[kind].some(({ id }) => id === rowId);
   if (gone) shut(editor);
-  else fillBar(editor, { kind, id: rowId, ticketId });
+  else fillBar(editor, { kind, id: rowId });
 }
 
 /** Adds a row that was typed but not added. Returns why not, if it cannot. */

@@ -31,7 +31,7 @@ export function Lead({ compact, onToggle }: LeadProps): ReactNode {
   const [problem] = problemsOf(outcome);
   const invalid = problem?.kind === 'invalid';
 
-  const { figure, rest, caption, ratio }: Headline = invalid
+  const { figure, rest, caption, caveat, ratio }: Headline = invalid
     ? {
         figure: words.editor.checkInputs,
         rest: words.common.named(problem.label, problem.message),
@@ -67,6 +67,11 @@ export function Lead({ compact, onToggle }: LeadProps): ReactNode {
           </Label>
         ) : null}
       </View>
+      {!compact && caveat ? (
+        <Label testID="caveat" size="pinnedCaption">
+          {caveat}
+        </Label>
+      ) : null}
       {!compact && ratio !== undefined && <RatioBar ratio={ratio} />}
       <Label testID="disclaimer" size="pinnedCaption" tone="muted">
         {words.disclaimer.short}

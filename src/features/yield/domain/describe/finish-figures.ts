@@ -22,7 +22,7 @@ export function balanceLabel({ toOrder }: Forecast): 'surplus' | 'toOrder' {
 
 function forecastFigures(
   forecast: Forecast,
-  { from, to, sinceCheck }: ToFinish,
+  { from, to, sinceCheck, onTheWay, arrived }: ToFinish,
   unit: QuantityUnit
 ): Figure[] {
   const { needed, toOrder, loads, reach } = forecast;
@@ -40,7 +40,12 @@ function forecastFigures(
       key: 'since-check',
       label: finish.sinceCheck,
       text: shown.quantity(sinceCheck, unit),
-      remark: finish.sinceCheckCounts,
+    },
+    arrived > 0 && {
+      key: 'on-the-way',
+      label: finish.stillOnTheWay,
+      text: shown.quantity(onTheWay, unit),
+      remark: finish.arrived(shown.quantity(arrived, unit)),
     },
     reach !== null && {
       key: 'order',
@@ -54,7 +59,7 @@ function forecastFigures(
     },
     reach !== null && {
       key: 'reach',
-      label: finish.reaches,
+      label: sinceCheck ? finish.bothReach : finish.reaches,
       text: shown.feet(reach.lengthFt),
       remark: reach.spot
         ? finish.reachesTo(shown.station(reach.spot.stationFt))

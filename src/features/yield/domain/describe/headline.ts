@@ -21,6 +21,18 @@ export function verdictOf(comparison: Comparison): keyof typeof text.meaning {
   return sign === 0 ? 'same' : sign > 0 ? 'more' : 'less';
 }
 
+function caveatOf(
+  check: SoundCheck,
+  { whole, unit }: Analysis
+): string | undefined {
+  if (whole.net === null) return undefined;
+  if (check.net === null) return words.checks.nothingBefore;
+  const since = whole.net - check.net;
+  return shownSign(since) === 0
+    ? undefined
+    : words.checks.enteredSince(shown.difference(since, unit));
+}
+
 export function headlineOf(analysis: Analysis): Headline | null {
   const { unit, theory, whole, mix, checks } = analysis;
   const check = leadingCheck(analysis);
@@ -37,6 +49,8 @@ export function headlineOf(analysis: Analysis): Headline | null {
       ? text.whole
       : undefined;
 
+  const caveat = check ? caveatOf(check, analysis) : undefined;
+
   if (difference !== null && percent !== null) {
     const verdict = verdictOf(lead);
     const amount = shown.quantity(Math.abs(difference), unit);
@@ -47,12 +61,18 @@ export function headlineOf(analysis: Analysis): Headline | null {
       caption: station
         ? words.checks.soFarLead(shown.percent(percent), station)
         : dotted([text.yieldIs(shown.percent(percent)), scope]),
+      caveat,
       ratio: percent / 100,
     };
   }
   if (lead.theoretical !== null) {
     const figure = shown.quantity(lead.theoretical, unit);
-    return { figure, rest: withBasis(text.isTheoretical), caption: scope };
+    return {
+      figure,
+      rest: withBasis(text.isTheoretical),
+      caption: scope,
+      caveat,
+    };
   }
   if (whole.net !== null) {
     return { figure: shown.quantity(whole.net, unit), rest: text.isNet };

@@ -87,10 +87,11 @@ export function comparisonText(
     shown.percent(yieldOf(comparison)),
     asphalt && shown.spread(spreadOver(comparison, net)),
   ]);
-  const amounts = dotted([
-    words.checks.comparison(shown.amount(net), shown.amount(theoretical)),
-    shown.difference(differenceOf(comparison), unit),
-  ]);
+  const amounts = words.checks.comparison(
+    shown.amount(net),
+    shown.amount(theoretical),
+    shown.difference(differenceOf(comparison), unit)
+  );
   return `${rates}\n${amounts}`;
 }
 

@@ -1,5 +1,6 @@
 import type { Bar } from '@/calculation/domain/draft';
 import type { FieldName } from '@/calculation/domain/fields';
+import { readLoad } from '@/calculation/domain/load-size';
 import { readDepth, readRate } from '@/calculation/domain/mix-reading';
 import { problemsOf, type Reading } from '@/calculation/domain/outcome';
 import { createReader, type Reader } from '@/calculation/domain/reader';
@@ -13,7 +14,7 @@ import { parseNumber } from '@/roadway/numbers';
 import { inFull } from '@/roadway/rounding';
 
 import type { Analysis } from '../analysis';
-import { heavyWarning, numberKey, usesTickets } from '../placed';
+import { numberKey, usesTickets } from '../placed';
 import { isSound } from '../running-checks';
 import {
   chooseSpot,
@@ -98,15 +99,12 @@ const readTicket: ReadRow = (reader, bar, { placed, unit }) => {
     reader.warn('ticket-number', words.suspect.repeated(ticketNo));
   }
 
-  const quantity = reader.number('ticket-quantity');
+  const quantity = readLoad(reader, 'ticket-quantity');
   if (quantity === null) return null;
   const deducted = placed.deductedFrom.get(old?.id ?? '') ?? 0;
-  const heavy = heavyWarning(quantity, unit);
   if (quantity < deducted) {
     const message = words.rows.belowDeducted(shown.entered(deducted, unit));
     reader.rejectOnLeaving('ticket-quantity', message);
-  } else if (heavy) {
-    reader.warn('ticket-quantity', heavy);
   }
 
   const note = typed['ticket-note'].trim();

@@ -136,7 +136,8 @@ export function openedBar(
       kind: opened.kind,
       rowId: opened.id ?? null,
       ticketId: opened.ticketId ?? linked?.ticketId ?? null,
-      opened: { ...work.typed, ...typed },
+      // A tap on "Not placed" is the user's own entry, not the app's guess.
+      opened: { ...work.typed, ...(opened.ticketId ? BLANK_BAR : typed) },
       more: Boolean(
         typed['segment-label'] ||
         typed['segment-endWidth'] ||

@@ -51,3 +51,7 @@ export function amountIn(
     /^\d{1,9}\.\d{10,}$/.test(text) ? fixed(Number(text), 6) : text
   );
 }
+
+export function hasDecimals(cell: string): boolean {
+  return /\d[.,]\d/.test(cell);
+}

@@ -1,9 +1,10 @@
 import { err, ok, type Result } from 'neverthrow';
 
-import { FULL_TRUCK, MOST_ROWS } from '@/roadway/limits';
-import type { QuantityUnit } from '@/roadway/materials';
+import { middleOf } from '@/core/helpers/lists';
+import { MOST_ROWS } from '@/roadway/limits';
 
 import { amountIn, isNumeric, unitOnLine } from './cells';
+import { TOTAL } from './names';
 import {
   isNamed,
   type ListUnit,
@@ -11,9 +12,9 @@ import {
   roleOf,
   unitNamedIn,
 } from './names';
+import { asRunOfLoads } from './run-of-loads';
 import {
   type ListLine,
-  mostly,
   type Refusal,
   splitLines,
   type SplitList,
@@ -23,12 +24,8 @@ const MOST_CHARACTERS = 1_000_000;
 /** Far more lines than 500 tickets with their titles and blank rows. */
 const MOST_LINES = MOST_ROWS.ticket * 8;
 const MOST_COLUMNS = 100;
-/** A truckload in pounds. */
-const POUNDS = { from: 2000, to: 100_000 };
-
-export const TOTAL =
-  /^(grand |sub[- ]?|daily |day )?totals?\b|^(sum|average|avg|count)\b/i;
-export const VOID = /^(void(ed)?|cancell?ed|deleted)$/i;
+/** What a chat app puts before a copied message: `[1/6/27, 9:15 PM] Joe: `. */
+const CHAT_PREFIX = /^\[[^\]]{0,30}\d:\d\d[^\]]{0,20}\] [^:]{1,40}: /;
 
 export interface Column {
   readonly index: number;
@@ -36,6 +33,7 @@ export interface Column {
   readonly role: Role | null;
   readonly unit: ListUnit | null;
   readonly cells: readonly string[];
+  readonly values: readonly number[];
   /** The middle value, or null where the column does not hold numbers. */
   readonly median: number | null;
 }
@@ -46,20 +44,12 @@ export interface ListShape extends SplitList {
   readonly columns: readonly Column[];
 }
 
-export function looksLikePounds(quantity: number): boolean {
-  return quantity >= POUNDS.from;
-}
-
-export function hasNumber({ cells }: ListLine): boolean {
+function hasNumber({ cells }: ListLine): boolean {
   return cells.some(isNumeric);
 }
 
 export function isHeading(line: ListLine): boolean {
-  return (
-    !hasNumber(line) &&
-    line.cells.some(isNamed) &&
-    !line.cells.some((cell) => VOID.test(cell))
-  );
+  return !hasNumber(line) && line.cells.some(isNamed);
 }
 
 /** The line with the most column names that stands above most of the figures. */
@@ -97,106 +87,30 @@ function columnsOf(list: SplitList, header: ListLine | null): Column[] {
       const notation = { decimalComma: list.separator !== ',', unit };
       const values = cells
         .filter(isNumeric)
-        .map((cell) => amountIn(cell, notation).unwrapOr(0))
-        .sort((a, b) => a - b);
-      const numeric = values.length >= cells.length / 2;
-      const median = numeric
-        ? (values[Math.floor((values.length - 1) / 2)] ?? null)
-        : null;
-      return { index, name, role: roleOf(name), unit, cells, median };
+        .map((cell) => amountIn(cell, notation).unwrapOr(0));
+      const median =
+        values.length >= cells.length / 2 ? middleOf(values) : null;
+      return { index, name, role: roleOf(name), unit, cells, values, median };
     }
   );
-}
-
-/** `21.62, 21.18, 21.81` on one line is three loads, not three columns. */
-function unfold(list: SplitList): SplitList {
-  const [line, ...others] = list.lines.filter(hasNumber);
-  const cells = line?.cells.filter(Boolean) ?? [];
-  const notation = { decimalComma: true, unit: null };
-  const loads = cells.every(
-    (cell) => amountIn(cell, notation).unwrapOr(Infinity) <= FULL_TRUCK.tons
-  );
-  return line &&
-    others.length === 0 &&
-    cells.length > 2 &&
-    loads &&
-    !findHeader(list)
-    ? { ...list, lines: cells.map((cell) => ({ ...line, cells: [cell] })) }
-    : list;
 }
 
 export function shapeOf(text: string): Result<ListShape, Refusal> {
   if (text.length > MOST_CHARACTERS) return err('tooLarge');
   if (text.trim() === '') return err('empty');
-  if ((text.match(/\d[^\r\n]*/g)?.length ?? 0) > MOST_LINES)
+  if ((text.match(/\d[^\r\n]{0,2000}/g)?.length ?? 0) > MOST_LINES)
     return err('tooMany');
 
-  return splitLines(text)
-    .map(unfold)
-    .andThen((list) => {
-      if (list.lines.length > MOST_LINES) return err<never, Refusal>('tooMany');
-      const header = findHeader(list);
-      const columns = columnsOf(list, header);
-      return columns.some(({ median }) => median !== null)
-        ? ok({ ...list, header, columns })
-        : err<never, Refusal>('noQuantities');
-    });
-}
-
-function countsUp({ cells }: Column): boolean {
-  const whole = cells.filter((cell) => /^\d+$/.test(cell)).map(Number);
-  return (
-    whole.length > cells.length / 2 &&
-    whole.every((value, index) => value > (whole[index - 1] ?? -1))
-  );
-}
-
-function only<Item>(items: readonly Item[]): Item | null {
-  return items.length === 1 ? (items[0] ?? null) : null;
-}
-
-/** The column of net quantities, or null where there is doubt. */
-export function guessColumn(
-  { columns }: ListShape,
-  unit: QuantityUnit
-): Column | null {
-  const numeric = columns.filter(({ median }) => median !== null);
-  const named = numeric.filter(
-    ({ role }) => role === 'net' || role === 'quantity'
-  );
-  if (named.length > 0) {
-    const net = named.filter(({ role }) => role === 'net');
-    const best = net.length > 0 ? net : named;
-    return only(best) ?? only(best.filter((column) => column.unit === unit));
-  }
-
-  const unnamed = numeric.filter(({ role }) => role === null);
-  const loads = unnamed.filter((column) => {
-    const median = column.median ?? 0;
-    const plausible =
-      median <= FULL_TRUCK.tons ||
-      (looksLikePounds(median) && median <= POUNDS.to);
-    return plausible && !countsUp(column);
+  const rawLines = text
+    .split(/\r\n|[\r\n\u2028]/)
+    .map((line) => line.replace(CHAT_PREFIX, ''));
+  const run = asRunOfLoads(rawLines);
+  return (run ? ok(run) : splitLines(rawLines)).andThen((list) => {
+    if (list.lines.length > MOST_LINES) return err<never, Refusal>('tooMany');
+    const header = findHeader(list);
+    const columns = columnsOf(list, header);
+    return columns.some(({ median }) => median !== null)
+      ? ok({ ...list, header, columns })
+      : err<never, Refusal>('noQuantities');
   });
-  const decimal = unnamed.filter(({ cells }) =>
-    mostly(cells, (cell) => /[.,]\d/.test(cell))
-  );
-  return only(unnamed) ?? only(loads) ?? only(decimal);
-}
-
-/** Ticket numbers: the column so named, or the first that could hold them. */
-export function ticketColumn(
-  { columns }: ListShape,
-  quantity: Column
-): Column | undefined {
-  const others = columns.filter((column) => column !== quantity);
-  return (
-    others.find(({ role }) => role === 'ticket') ??
-    others.find(({ role }) => role === 'numbering') ??
-    others.find(
-      ({ name, cells }) =>
-        name === '' &&
-        mostly(cells, (cell) => /^[a-z]*-?\d+(-\d+)?[a-z]?$/i.test(cell))
-    )
-  );
 }

@@ -2,7 +2,7 @@
 export type ListUnit = 'tons' | 'lb' | 'cy' | 'metric';
 
 const UNITS: readonly (readonly [ListUnit, string])[] = [
-  ['metric', 'kgs?|kilograms?|tonnes?|metric|m3|m³'],
+  ['metric', 'kgs?|kilograms?|tonnes?|metric|mt|m3|m³'],
   ['lb', 'lbs?|pounds?'],
   ['cy', 'cy|cuyd|yd3|yd³|yds?|yards?'],
   ['tons', 'tonnage|tons?|tn|t'],
@@ -14,9 +14,14 @@ const UNIT_PATTERNS = UNITS.map(
   ([unit, pattern]) => [unit, new RegExp(`(^| )(${pattern})( |$)`)] as const
 );
 
-const QUANTITY = /\b(net|qty|quantity|weight|wt|amount|volume|delivered)\b/;
+export const TOTAL = /\b(sub)?totals?\b|^(sum|average|avg|count)\b/i;
+export const COUNT_OF_LOADS = /^\d{1,3} (loads|trucks|tickets)\b/i;
+export const VOID = /\b(void(ed)?|cancell?ed|deleted|rejected)\b/i;
+export const GROSS_OR_TARE = /^(gross|tare)$/i;
+
+const QUANTITY = /\b(net|qty|quantity|weight|wt|amount|volume|this load)\b/;
 const NOT_A_LOAD =
-  /\b(gross|tare|running|cumulative|cum|accum\w*|totals?|to date|today|daily|ordered|remaining|price|cost|rate|returned|wasted?|rejected)\b/;
+  /\b(gross|tare|running|cumulative|cum|acc|accum\w*|totals?|to date|today|daily|ordered|remaining|price|cost|rate|returned|wasted?|rejected)\b/;
 const TICKET = /\b(tickets?|tkt|tix|slip|bol|docket)\b/;
 const NUMBERING = /^(load|no|num|number|id|ref|load (no|num|number|id))?$/;
 const NOTE = /\b(notes?|comments?|remarks?|memo)\b/;

@@ -1,39 +1,19 @@
 import { err, ok, type Result } from 'neverthrow';
 
-import type { Ticket } from '@/calculation/domain/rows';
 import { words } from '@/core/words';
+import { FULL_TRUCK } from '@/roadway/limits';
+import { type QuantityUnit } from '@/roadway/materials';
+import { exactSum } from '@/roadway/rounding';
+
+import { looksLikePounds } from '../slips';
+import { guessColumn } from './guess-columns';
+import type { Column, ListShape } from './list-shape';
 import {
-  FULL_TRUCK,
-  isWithin,
-  LIMITS,
-  MOST_CHARACTERS,
-} from '@/roadway/limits';
-import { LB_PER_TON, type QuantityUnit } from '@/roadway/materials';
-import { exactProduct, exactSum } from '@/roadway/rounding';
-
-import { amountIn, isNumeric, unitOnLine } from './cells';
-import {
-  type Column,
-  guessColumn,
-  hasNumber,
-  isHeading,
-  type ListShape,
-  looksLikePounds,
-  ticketColumn,
-  TOTAL,
-  VOID,
-} from './list-shape';
-import { type ListLine, mostly } from './split-lines';
-
-export type PasteUnit = QuantityUnit | 'lb';
-type Pasted = Pick<Ticket, 'ticketNo' | 'quantity' | 'note'>;
-
-/** A line that gave no ticket. `expected` ones, such as titles, never would. */
-export interface LeftOut {
-  readonly line: ListLine;
-  readonly why: string;
-  readonly expected: boolean;
-}
+  type LeftOut,
+  type Pasted,
+  type PasteUnit,
+  readLines,
+} from './read-line';
 
 /** What the user has picked, where the list left doubt or was misjudged. */
 export interface Picks {
@@ -51,14 +31,9 @@ export interface Preview {
 }
 
 const { why } = words.paste;
-const LIGHTEST_LOAD_LB = 100;
 
 export function unitsFor(unit: QuantityUnit): readonly PasteUnit[] {
   return unit === 'tons' ? ['tons', 'lb'] : ['cy'];
-}
-
-export function poundsAsTons(pounds: number): number {
-  return exactProduct(pounds, 1 / LB_PER_TON);
 }
 
 function guessUnit(
@@ -72,116 +47,18 @@ function guessUnit(
     : err('unit');
 }
 
-function lineReader(
-  shape: ListShape,
-  column: Column,
-  unit: PasteUnit
-): (line: ListLine) => Result<Pasted, LeftOut> {
-  const { header, separator, columns } = shape;
-  const numbers = ticketColumn(shape, column);
-  const notes = columns.find(({ role }) => role === 'note');
-  const notation = { decimalComma: separator !== ',', unit };
-  const hasDecimals = (cell: string): boolean => /[.,]\d/.test(cell);
-  const mostHaveDecimals = mostly(column.cells, hasDecimals);
-
-  const noteOf = ({ cells }: ListLine): string => {
-    if (notes)
-      return separator === ' '
-        ? cells.slice(notes.index).join(' ')
-        : (cells[notes.index] ?? '');
-    const after = cells.slice(Math.max(column.index, numbers?.index ?? 0) + 1);
-    return header || !after.some((cell) => /[a-z]{3}/i.test(cell))
-      ? ''
-      : after.join(' ').trim();
-  };
-
-  /** "SR 99 resurfacing" has a number where the quantities stand. */
-  const isProse = (line: ListLine, cell: string, ticketNo: string): boolean =>
-    header === null &&
-    line.cells.some((one) => /^[a-z]+\W?$/i.test(one) || / /.test(one)) &&
-    (numbers ? !/^\S*\d\S*$/.test(ticketNo) : mostHaveDecimals) &&
-    !hasDecimals(cell);
-
-  let started = false;
-  return (line) => {
-    const leave = (reason: string, expected = false): Result<never, LeftOut> =>
-      err({ line, why: reason, expected });
-    const { cells } = line;
-    const cell = cells[column.index] ?? '';
-    const ticketNo = (numbers && cells[numbers.index]) ?? '';
-    const labels = cells.filter((_cell, index) => index !== notes?.index);
-    const numbered = /^\S*\d\S*$/.test(ticketNo) && !TOTAL.test(ticketNo);
-
-    if (header && line.number < header.number) return leave(why.title, true);
-    if (
-      line === header ||
-      (header &&
-        isHeading(line) &&
-        mostly(cells, (one) => header.cells.includes(one)))
-    ) {
-      return leave(why.header, true);
-    }
-    if (!numbered && labels.some((one) => TOTAL.test(one)))
-      return leave(why.total, true);
-    if (
-      !started &&
-      !numbered &&
-      !header &&
-      ((!isNumeric(cell) && cells.join(' ').includes(' ')) ||
-        isProse(line, cell, ticketNo))
-    ) {
-      return leave(why.title, true);
-    }
-    if (
-      !started &&
-      !hasNumber(line) &&
-      !numbered &&
-      !cells.some((one) => /\d/.test(one) || VOID.test(one))
-    ) {
-      return leave(why.title, true);
-    }
-    started = true;
-
-    if (cells.some((one) => VOID.test(one))) return leave(why.voided);
-    if (cell === '') return leave(why.noQuantity);
-    if (isProse(line, cell, ticketNo)) return leave(why.notATicket);
-    // An unquoted 21,62 or 43,240 has been cut in two.
-    if (
-      header &&
-      separator === ',' &&
-      cells.slice(header.cells.length).some(isNumeric)
-    ) {
-      return leave(why.extraCells);
-    }
-    const own = unitOnLine(line, column.index);
-    if (own !== null && own !== unit && own !== column.unit)
-      return leave(why.otherUnit);
-
-    const amount = amountIn(cell, notation).unwrapOr(0);
-    const quantity = unit === 'lb' ? poundsAsTons(amount) : amount;
-    const note = noteOf(line);
-    if (!isWithin(quantity, LIMITS.quantity)) return leave(why.notNumber(cell));
-    if (unit === 'lb' && amount < LIGHTEST_LOAD_LB) return leave(why.tooLight);
-    if (
-      ticketNo.length > MOST_CHARACTERS.ticketNumber ||
-      note.length > MOST_CHARACTERS.rowNote
-    ) {
-      return leave(why.tooLong);
-    }
-    return ok({ ticketNo, quantity, note });
-  };
-}
-
 function sumOf(tickets: readonly Pasted[]): number {
   return exactSum(tickets.map(({ quantity }) => quantity));
 }
 
 /** A last line with no label or number that adds up the ones above it. */
-function isBareTotal(
-  ticket: Pasted,
-  above: readonly Pasted[],
+function endsInBareTotal(
+  tickets: readonly Pasted[],
   unit: QuantityUnit
 ): boolean {
+  const ticket = tickets.at(-1);
+  const above = tickets.slice(0, -1);
+  if (ticket === undefined) return false;
   const unlike =
     ticket.quantity > FULL_TRUCK[unit] ||
     above.every(({ ticketNo }) => ticketNo);
@@ -208,21 +85,18 @@ export function previewOf(
   if (unit.isErr())
     return { ...nothing, column, unit: null, question: unit.error };
 
-  const read = lineReader(shape, column, unit.value);
-  const tickets: Pasted[] = [];
-  const leftOut: LeftOut[] = [];
-  const lastFigures = shape.lines
-    .filter(({ cells }) => isNumeric(cells[column.index]))
-    .at(-1);
-  for (const line of shape.lines) {
-    const result = read(line);
-    if (result.isErr()) leftOut.push(result.error);
-    else if (
-      line === lastFigures &&
-      isBareTotal(result.value, tickets, target)
-    ) {
-      leftOut.push({ line, why: why.total, expected: true });
-    } else tickets.push(result.value);
+  const results = readLines(shape, column, unit.value);
+  const tickets = results.flatMap((result) =>
+    result.isOk() ? result.value : []
+  );
+  const leftOut = results.flatMap((result) =>
+    result.isErr() ? result.error : []
+  );
+  const line =
+    shape.lines[results.map((result) => result.isOk()).lastIndexOf(true)];
+  if (line && endsInBareTotal(tickets, target)) {
+    tickets.pop();
+    leftOut.push({ line, why: why.total, expected: true });
   }
   return {
     column,

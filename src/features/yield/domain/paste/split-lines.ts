@@ -72,7 +72,7 @@ function tabbed(line: string): string {
     ? line
         .replace(/^\s*(\d+[.)]|[-•*])\s+/, '')
         .replace(
-          /\b(ticket|tkt|load|no)\b\.?(?=[\s#:]*\S*\d)|[#=]|[:;]\s|\s[-–—]\s/gi,
+          /\b(ticket|tkt|load|no)\b\.?(?=[\s#:]*\S*\d)|[#=()]|(?<=\d{3})[-:/](?=\d+[.,]\d)|[:;]\s|\s[-–—]\s/gi,
           ' '
         )
         .replace(UNIT_AFTER_NUMBER, '$1$2')
@@ -83,8 +83,9 @@ function tabbed(line: string): string {
   return /\d/.test(line) ? tabs : tabs.replaceAll('_', ' ');
 }
 
-export function splitLines(text: string): Result<SplitList, Refusal> {
-  const rawLines = text.split(/\r\n|[\r\n\u2028]/);
+export function splitLines(
+  rawLines: readonly string[]
+): Result<SplitList, Refusal> {
   const separator = separatorOf(rawLines);
   if (separator === null) return err('commas');
 
@@ -109,6 +110,6 @@ export function splitLines(text: string): Result<SplitList, Refusal> {
   });
   return ok({
     separator,
-    lines: lines.filter(({ cells }) => cells.some(Boolean)),
+    lines: lines.filter(({ cells }) => /[\p{L}\d]/u.test(cells.join(''))),
   });
 }

@@ -14,8 +14,7 @@ import { unitOf } from '@/roadway/materials';
 import { parseNumber } from '@/roadway/numbers';
 import { inFull } from '@/roadway/rounding';
 
-import { looksLikePounds } from '../../domain/paste/list-shape';
-import { poundsAsTons } from '../../domain/paste/preview';
+import { mendsFor } from '../../domain/slips';
 import { openRow } from '../row-commands';
 import { useLive } from '../use-analysis';
 import { BarHead, DoneButton, useRowId } from './_bar-parts';
@@ -29,27 +28,25 @@ const SHARES = {
 };
 const NOTING = { flex: 3 };
 
-function PoundsOffer(): ReactNode {
+/** One tap to what a load far too heavy for a truck was probably meant to be. */
+function Mends(): ReactNode {
   const editor = useEditor();
-  const tons = useEditorState(({ typed }) => {
-    const quantity = parseNumber(typed['ticket-quantity']).unwrapOr(0);
-    return unitOf(typed.material) === 'tons' && looksLikePounds(quantity)
-      ? poundsAsTons(quantity)
-      : null;
-  });
-  return (
-    tons !== null && (
-      <Action
-        testID="ticket-convert"
-        label={rows.convert(shown.entered(tons, 'tons'))}
-        look="tinted"
-        pinned
-        onPress={() =>
-          editor.edit({ typed: { 'ticket-quantity': inFull(tons, 2) } })
-        }
-      />
-    )
+  const unit = useEditorState(({ typed }) => unitOf(typed.material));
+  const quantity = useEditorState(({ typed }) =>
+    parseNumber(typed['ticket-quantity']).unwrapOr(0)
   );
+  return mendsFor(quantity, unit).map((mend) => (
+    <Action
+      key={mend.slip}
+      testID={mend.slip === 'pounds' ? 'ticket-convert' : 'ticket-point'}
+      label={rows.mend[mend.slip](shown.entered(mend.quantity, unit))}
+      look="tinted"
+      pinned
+      onPress={() =>
+        editor.edit({ typed: { 'ticket-quantity': inFull(mend.quantity, 2) } })
+      }
+    />
+  ));
 }
 
 function NewTicketHead(): ReactNode {
@@ -131,7 +128,7 @@ export function TicketFields(): ReactNode {
         }}
         trailing={<DoneButton kind="ticket" />}
       >
-        <PoundsOffer />
+        <Mends />
       </FieldRow>
       {id && <FieldRow names={['ticket-note']} />}
     </>

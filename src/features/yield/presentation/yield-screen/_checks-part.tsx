@@ -12,6 +12,7 @@ import { Action } from '@/core/components/action';
 import { Across, Section } from '@/core/components/layout';
 import { words } from '@/core/words';
 
+import { analyse } from '../../domain/analysis';
 import { finishGroups } from '../../domain/describe/finish-figures';
 import { EntryBarInForm } from '../entry-bar';
 import { SegmentChoice } from '../segment-choice';
@@ -20,12 +21,6 @@ import { AddRow, RowList } from './_row-list';
 import { StretchChart } from './_stretch-chart';
 
 const { checks, finish, common } = words;
-
-const FINISH_FIELDS = {
-  'finish-station': { placeholder: finish.toEnd },
-  'finish-onTheWay': { placeholder: common.optional },
-  'finish-loadSize': { placeholder: common.optional },
-};
 
 function FinishAnswer(): ReactNode {
   return finishGroups(useSettledAnalysis()).map((group) => (
@@ -43,6 +38,16 @@ function AfterFirstCheck(): ReactNode {
   const editor = useEditor();
   const finished = useTyped('finished');
   const finishOpen = useTyped('finishOpen');
+  const options = {
+    'finish-station': { placeholder: finish.toEnd },
+    'finish-loadSize': { placeholder: common.optional },
+    'finish-onTheWay': {
+      placeholder: common.optional,
+      alongside: () => ({
+        grossWhenAsked: analyse(editor.store.getState().work).placed.gross,
+      }),
+    },
+  };
   return (
     <>
       <Across>
@@ -51,7 +56,9 @@ function AfterFirstCheck(): ReactNode {
           label={finished ? checks.reopen : checks.finished}
           glyph="finish"
           grow
-          onPress={() => editor.edit({ typed: { finished: !finished } })}
+          onPress={() =>
+            editor.edit({ typed: { finished: !finished, finishOpen: false } })
+          }
         />
         <Action
           testID="open-to-finish"
@@ -64,12 +71,12 @@ function AfterFirstCheck(): ReactNode {
       </Across>
       {finishOpen && (
         <>
-          <FieldRow names={['finish-station']} options={FINISH_FIELDS}>
+          <FieldRow names={['finish-station']} options={options}>
             <FinishSegment />
           </FieldRow>
           <FieldRow
             names={['finish-onTheWay', 'finish-loadSize']}
-            options={FINISH_FIELDS}
+            options={options}
           />
           <FinishAnswer />
         </>
