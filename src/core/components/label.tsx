@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { keysOf, recordOf } from '../helpers/records';
@@ -25,7 +25,7 @@ interface LabelProps extends TextProps {
 }
 
 /** All text in the app. */
-export function Label({
+export const Label = memo(function Label({
   size = 'body',
   tone = 'text',
   strong,
@@ -47,7 +47,7 @@ export function Label({
       ]}
     />
   );
-}
+});
 
 const SIZES = StyleSheet.create(
   recordOf(keysOf(TYPE_SCALE), (size) => TYPE_SCALE[size].style)

@@ -13,7 +13,6 @@ import type { Preferences } from '../../data/preferences';
 import { FIELD_NAMES, type FieldName, RULES } from '../../domain/fields';
 import type { Work } from '../../domain/typed';
 import { type Editor, useEditor, useEditorState } from '../editor/editor';
-import { useSettled } from '../editor/use-settled';
 import { useServices } from '../services';
 import { Choice } from './choice';
 import { FieldRow } from './field-row';
@@ -66,8 +65,8 @@ async function changeMaterial(
 
 /** The note about density or moisture, at the field that it is about. */
 function FieldNote(): ReactNode {
-  const note = useSettled().outcome.notes.find(
-    ({ key }) => key === 'density' || key === 'moisture'
+  const note = useEditorState(({ outcome }) =>
+    outcome.notes.find(({ key }) => key === 'density' || key === 'moisture')
   );
   return note && <NoteCard note={note} testID={`hint-${note.key}`} />;
 }

@@ -26,13 +26,13 @@ export const useFieldStyles = tokenStyles(({ color, corner, size, space }) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   input: {
     ...TYPE_SCALE.body.style,
-    flex: 1,
-    minWidth: 0,
     padding: 0,
     color: color.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  // Out of the flow, a change of text does not lay the whole form out again.
+  overlaid: { position: 'absolute', width: '100%', height: '100%' },
   figure: STRONG,
   tall: { minHeight: size.key + space.l, textAlignVertical: 'top' },
 }));

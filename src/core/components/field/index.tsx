@@ -15,6 +15,9 @@ import { Label } from '../label';
 import { type Typing, usePadTarget } from './_use-pad-target';
 import { useFieldStyles } from './field-styles';
 
+/** Holds the line's height open under the input, at any text size. */
+const ONE_LINE = '\u00a0';
+
 interface FieldProps extends Typing {
   readonly label: string;
   readonly unit?: string;
@@ -58,33 +61,36 @@ export function Field({
           {label}
         </Label>
         <View style={styles.line}>
-          <TextInput
-            ref={input}
-            testID={typing.id}
-            aria-label={present([label, unit]).join(', ')}
-            aria-invalid={invalid}
-            value={wired.shown}
-            placeholder={placeholder}
-            placeholderTextColor={color.muted}
-            inputMode={wired.systemKeyboard ? 'text' : 'none'}
-            autoCapitalize={keypad ? 'characters' : 'sentences'}
-            autoComplete="off"
-            autoCorrect={!keypad}
-            multiline={multiline}
-            enterKeyHint={multiline ? 'enter' : 'next'}
-            blurOnSubmit={false}
-            maxFontSizeMultiplier={TYPE_SCALE.body.maxScale}
-            style={[
-              styles.input,
-              keypad && wired.shown !== '' && styles.figure,
-              multiline && styles.tall,
-            ]}
-            onPress={keypad ? wired.focus : undefined}
-            onFocus={wired.onFocus}
-            onBlur={wired.onBlur}
-            onChangeText={wired.onChangeText}
-            onSubmitEditing={typing.onNext}
-          />
+          <View style={styles.text}>
+            {!multiline && <Label aria-hidden>{ONE_LINE}</Label>}
+            <TextInput
+              ref={input}
+              testID={typing.id}
+              aria-label={present([label, unit]).join(', ')}
+              aria-invalid={invalid}
+              value={wired.shown}
+              placeholder={placeholder}
+              placeholderTextColor={color.muted}
+              inputMode={wired.systemKeyboard ? 'text' : 'none'}
+              autoCapitalize={keypad ? 'characters' : 'sentences'}
+              autoComplete="off"
+              autoCorrect={!keypad}
+              multiline={multiline}
+              enterKeyHint={multiline ? 'enter' : 'next'}
+              blurOnSubmit={false}
+              maxFontSizeMultiplier={TYPE_SCALE.body.maxScale}
+              style={[
+                styles.input,
+                keypad && wired.shown !== '' && styles.figure,
+                multiline ? styles.tall : styles.overlaid,
+              ]}
+              onPress={keypad ? wired.focus : undefined}
+              onFocus={wired.onFocus}
+              onBlur={wired.onBlur}
+              onChangeText={wired.onChangeText}
+              onSubmitEditing={typing.onNext}
+            />
+          </View>
           {unit ? (
             <Label aria-hidden size="small" tone="muted">
               {unit}

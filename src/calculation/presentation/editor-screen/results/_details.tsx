@@ -9,7 +9,6 @@ import { words } from '@/core/words';
 import { problemsOf } from '../../../domain/outcome';
 import { useEditor, useEditorState } from '../../editor/editor';
 import { goTo } from '../../editor/moves';
-import { useSettled } from '../../editor/use-settled';
 import { FigureList } from '../../form/figure-list';
 import { NoteCard } from '../../form/note-card';
 import { HandOver } from '../_hand-over';
@@ -26,7 +25,7 @@ function Figures(): ReactNode {
 
 function ProblemsAndNotes(): ReactNode {
   const editor = useEditor();
-  const { outcome } = useSettled();
+  const outcome = useEditorState((state) => state.outcome);
   const problems = problemsOf(outcome).slice(0, MOST_PROBLEMS);
   return (
     <>

@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { createReader } from '@/calculation/domain/reader';
-import { type Tool, useTyped } from '@/calculation/presentation/editor/editor';
-import { useSettled } from '@/calculation/presentation/editor/use-settled';
+import {
+  type Tool,
+  useEditorState,
+  useTyped,
+} from '@/calculation/presentation/editor/editor';
 import { EditorScreen } from '@/calculation/presentation/editor-screen';
 import { Choice } from '@/calculation/presentation/form/choice';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
@@ -16,8 +20,10 @@ import { Sketch } from './_sketch';
 
 const TURNOUT_TOOL: Tool = { id: 'turnout', evaluate: describeTurnout };
 
-function SettledSketch(): ReactNode {
-  const shape = readShape(createReader(useSettled().work));
+function LiveSketch(): ReactNode {
+  const shape = useEditorState(
+    useShallow(({ work }) => readShape(createReader(work)))
+  );
   return shape && <Sketch shape={shape} />;
 }
 
@@ -33,7 +39,7 @@ function Fields(): ReactNode {
         <FieldRow names={['flareOffset', 'flareLength']} />
       )}
       {last.length > 0 && <FieldRow names={last} />}
-      <SettledSketch />
+      <LiveSketch />
     </Section>
   );
 }
