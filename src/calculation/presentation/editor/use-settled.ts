@@ -2,15 +2,17 @@ import { startTransition, useEffect, useState } from 'react';
 
 import { useTokens } from '@/core/tokens';
 
+import type { RowKind } from '../../domain/rows';
 import { type EditorState, useEditor } from './editor';
 
 type Settled = Pick<EditorState, 'work' | 'outcome'>;
 
 /**
  * The work as it stood when typing last paused. Lists and drawings follow
- * this, so that a keystroke never waits for them.
+ * this, so that a keystroke never waits for them. A list names its own kind
+ * of row, and shows a change to those at once.
  */
-export function useSettled(): Settled {
+export function useSettled(listed?: RowKind): Settled {
   const { store } = useEditor();
   const { settle } = useTokens().time;
   const [settled, setSettled] = useState<Settled>(store.getState);
@@ -20,20 +22,17 @@ export function useSettled(): Settled {
     const stop = store.subscribe((now, { work }) => {
       if (now.work === work) return;
       clearTimeout(timer);
-      if (now.work.typing === null || now.work.rows !== work.rows) {
+      const catchUp = (): void => startTransition(() => setSettled(now));
+      if (listed && now.work.rows[listed] !== work.rows[listed])
         setSettled(now);
-      } else {
-        timer = setTimeout(
-          () => startTransition(() => setSettled(now)),
-          settle
-        );
-      }
+      else if (now.work.typing === null) catchUp();
+      else timer = setTimeout(catchUp, settle);
     });
     return () => {
       stop();
       clearTimeout(timer);
     };
-  }, [settle, store]);
+  }, [listed, settle, store]);
 
   return settled;
 }

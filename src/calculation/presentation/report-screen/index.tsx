@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Label } from '@/core/components/label';
 import { Plate } from '@/core/components/layout';
 import { HomeBarRoom, Page, useColumnStyle } from '@/core/components/page';
+import { useSecondFrame } from '@/core/helpers/use-second-frame';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 
@@ -13,11 +14,17 @@ import { reportParts } from '../../domain/report/report-text';
 import { ReportActions } from '../report-actions';
 import { useServices } from '../services';
 
+const LONG_REPORT_LINES = 300;
+/** The heading, the results and the inputs: more than a screenful. */
+const FIRST_PARTS = 6;
+
 /** The text report just as it is shared, with the ways to send it. */
 export function ReportScreen(): ReactNode {
   const styles = useStyles();
   const column = useColumnStyle();
   const report = useStore(useServices().handoff, (state) => state.report);
+  const parts = report ? reportParts(report) : [];
+  const whole = useSecondFrame(parts.flat().length > LONG_REPORT_LINES);
   if (report === null) return <Redirect href="/" />;
 
   const footer = (
@@ -30,18 +37,20 @@ export function ReportScreen(): ReactNode {
   return (
     <Page title={words.report.title} footer={footer}>
       <Plate testID="report-text" style={styles.paper}>
-        {reportParts(report).map(([heading, ...lines], index) => (
-          <View key={index}>
-            <Label size="row" strong selectable>
-              {heading}
-            </Label>
-            {lines.length > 0 && (
-              <Label size="small" selectable>
-                {lines.join('\n')}
+        {(whole ? parts : parts.slice(0, FIRST_PARTS)).map(
+          ([heading, ...lines], index) => (
+            <View key={index}>
+              <Label size="row" strong selectable>
+                {heading}
               </Label>
-            )}
-          </View>
-        ))}
+              {lines.length > 0 && (
+                <Label size="small" selectable>
+                  {lines.join('\n')}
+                </Label>
+              )}
+            </View>
+          )
+        )}
       </Plate>
     </Page>
   );

@@ -1,3 +1,4 @@
+import type { RowKind } from '@/calculation/domain/rows';
 import { useEditorState } from '@/calculation/presentation/editor/editor';
 import { useSettled } from '@/calculation/presentation/editor/use-settled';
 
@@ -9,6 +10,6 @@ export function useLive<Value>(select: (analysis: Analysis) => Value): Value {
 }
 
 /** The whole analysis, once typing pauses. */
-export function useSettledAnalysis(): Analysis {
-  return analyse(useSettled().work);
+export function useSettledAnalysis(listed?: RowKind): Analysis {
+  return analyse(useSettled(listed).work);
 }

@@ -38,7 +38,7 @@ function indexesOf(kind: RowKind, count: number): number[] {
 }
 
 function AllRows({ kind }: ListProps): ReactNode {
-  const analysis = useSettledAnalysis();
+  const analysis = useSettledAnalysis(kind);
   return (
     <ListPanel
       title={words.rows.heading[kind]}
@@ -89,7 +89,7 @@ export function AddRow({ kind }: ListProps): ReactNode {
 
 /** The newest rows. The one being edited, or the very newest, stays in view. */
 export function RowList({ kind }: ListProps): ReactNode {
-  const analysis = useSettledAnalysis();
+  const analysis = useSettledAnalysis(kind);
   const open = useEditorState(({ bar }) =>
     bar?.kind === kind ? bar.rowId : undefined
   );

@@ -27,7 +27,7 @@ function renderSegment({ item }: { readonly item: RowLook }): ReactNode {
  */
 export function SegmentList(): ReactNode {
   const editor = useEditor();
-  const analysis = useSettledAnalysis();
+  const analysis = useSettledAnalysis('segment');
   const { pieces } = analysis;
   const opened = useEditorState(({ bar }) =>
     bar?.kind === 'segment' ? bar.rowId : undefined
