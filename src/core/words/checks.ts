@@ -28,8 +28,9 @@ export const checks = {
   },
   flawed: (count: number): string =>
     `${counted(count, 'check')} marked in the list and left out of the running figures.`,
-  comparison: (net: string, theoretical: string, difference: string): string =>
-    `Net ${net} − theoretical ${theoretical} = ${difference}`,
+  comparison: (net: string, theoretical: string): string =>
+    `Net ${net}, theoretical ${theoretical}`,
+  spread: (rate: string): string => `Spread ${rate}`,
   enteredSince: (quantity: string): string =>
     `${quantity} entered after this check is not in it.`,
   nothingBefore: 'No ticket was entered before this check.',

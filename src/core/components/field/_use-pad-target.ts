@@ -49,7 +49,7 @@ export function usePadTarget(
   const shown = mask ? mask.show(keys) : keys;
   const systemKeyboard = !keypad || letters;
 
-  function onFocus(): void {
+  function enter(): void {
     pad.entered(id, !systemKeyboard);
     replacing.current = keypad;
     if (keypad && input.current) select(input.current, 0, shown.length);
@@ -59,7 +59,7 @@ export function usePadTarget(
     // Android leaves its keyboard up when focus comes from a text field.
     if (!systemKeyboard && Keyboard.isVisible()) Keyboard.dismiss();
     input.current?.focus();
-    onFocus();
+    enter();
   }
 
   const write = useEffectEvent((edit: (kept: string) => string) => {
@@ -115,7 +115,11 @@ export function usePadTarget(
     active,
     systemKeyboard,
     focus,
-    onFocus,
+    // A phone reports focus late. By then a key may be in, and must stay.
+    onFocus: () =>
+      pad.store.getState().active === id
+        ? pad.entered(id, !systemKeyboard)
+        : enter(),
     onBlur: () => pad.left(id),
     onChangeText(text) {
       const change = { keys, text, replacing: replacing.current };

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { SKIPPED_BY_TAB } from '../../helpers/keeps-focus';
 import { tick } from '../../helpers/tick';
 import { tokenStyles } from '../../tokens';
 import { Tappable } from '../tappable';
@@ -24,7 +25,7 @@ export function Key({
     <Tappable
       testID={`key-${id}`}
       aria-label={spoken}
-      tabIndex={-1}
+      {...SKIPPED_BY_TAB}
       style={[styles.key, styles[look]]}
       onPress={() => {
         tick();

@@ -41,7 +41,7 @@ export interface Theory {
   readonly before: readonly number[];
 }
 
-export function segmentName({ label }: Segment, index: number): string {
+function segmentName({ label }: Segment, index: number): string {
   return label || words.rows.numbered(words.rows.name.segment, index + 1);
 }
 

@@ -2,7 +2,7 @@ import { Result } from 'neverthrow';
 
 import type { Deduction, Ticket } from '@/calculation/domain/rows';
 import { shown } from '@/calculation/domain/shown';
-import { dotted } from '@/core/helpers/lists';
+import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { methodOf } from '@/roadway/materials';
 import { inFull } from '@/roadway/rounding';
@@ -77,22 +77,20 @@ export function deductionTexts(
   };
 }
 
-/** Yield, difference, net against theoretical, and spread, in two lines. */
+/** Yield, difference, net against theoretical, and spread, in short lines. */
 export function comparisonText(
   comparison: Comparison,
   { unit, asphalt }: Analysis
 ): string {
   const { net, theoretical } = comparison;
-  const rates = dotted([
-    shown.percent(yieldOf(comparison)),
-    asphalt && shown.spread(spreadOver(comparison, net)),
-  ]);
-  const amounts = words.checks.comparison(
-    shown.amount(net),
-    shown.amount(theoretical),
-    shown.difference(differenceOf(comparison), unit)
-  );
-  return `${rates}\n${amounts}`;
+  return present([
+    dotted([
+      shown.percent(yieldOf(comparison)),
+      shown.difference(differenceOf(comparison), unit),
+    ]),
+    words.checks.comparison(shown.amount(net), shown.amount(theoretical)),
+    asphalt && words.checks.spread(shown.spread(spreadOver(comparison, net))),
+  ]).join('\n');
 }
 
 /** The length between two typed stations, so that a slipped digit shows. */

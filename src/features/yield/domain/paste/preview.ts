@@ -51,7 +51,7 @@ function sumOf(tickets: readonly Pasted[]): number {
   return exactSum(tickets.map(({ quantity }) => quantity));
 }
 
-/** A last line with no label or number that adds up the ones above it. */
+/** A last line, whatever its label, that adds up the ones above it. */
 function endsInBareTotal(
   tickets: readonly Pasted[],
   unit: QuantityUnit
@@ -61,10 +61,9 @@ function endsInBareTotal(
   if (ticket === undefined) return false;
   const unlike =
     ticket.quantity > FULL_TRUCK[unit] ||
-    above.every(({ ticketNo }) => ticketNo);
+    (ticket.ticketNo === '' && above.every(({ ticketNo }) => ticketNo));
   return (
     above.length > 1 &&
-    ticket.ticketNo === '' &&
     unlike &&
     Math.abs(sumOf(above) - ticket.quantity) < 0.005 * above.length
   );

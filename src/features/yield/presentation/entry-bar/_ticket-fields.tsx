@@ -26,6 +26,8 @@ const SHARES = {
   quantity: { flex: 1.7 },
   note: { flex: 1, minWidth: 52 },
 };
+/** A longer ticket number needs the note's share of the line. */
+const DIGITS_BESIDE_NOTE = 6;
 const NOTING = { flex: 3 };
 
 /** One tap to what a load far too heavy for a truck was probably meant to be. */
@@ -100,6 +102,10 @@ export function TicketFields(): ReactNode {
     useEditor().pad.store,
     ({ active }) => active === 'ticket-note'
   );
+  const longNumber = useEditorState(
+    ({ typed }) => typed['ticket-number'].length > DIGITS_BESIDE_NOTE
+  );
+  const noteBelow = id !== null || longNumber;
   const lastQuantity = useLive(({ placed }) => placed.tickets.at(-1)?.quantity);
   const spareKey = useMemo(
     () =>
@@ -116,7 +122,7 @@ export function TicketFields(): ReactNode {
     <>
       {id ? <OldTicketHead id={id} /> : <NewTicketHead />}
       <FieldRow
-        names={id ? NUMBERS : [...NUMBERS, 'ticket-note']}
+        names={noteBelow ? NUMBERS : [...NUMBERS, 'ticket-note']}
         options={{
           'ticket-number': { style: SHARES.number },
           'ticket-quantity': {
@@ -130,7 +136,7 @@ export function TicketFields(): ReactNode {
       >
         <Mends />
       </FieldRow>
-      {id && <FieldRow names={['ticket-note']} />}
+      {noteBelow && <FieldRow names={['ticket-note']} />}
     </>
   );
 }
