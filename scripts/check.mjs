@@ -4,7 +4,7 @@ installIfStale();
 run('npx prettier --check .');
 run('npx eslint . --max-warnings 0');
 run('npx tsc');
-run('npx knip');
+run('npx knip --no-config-hints');
 run('node scripts/licences.mjs --check');
 run('npx jest');
 run('node scripts/build-web.mjs');

@@ -29,7 +29,7 @@ export const MIXES = [
   { material: 'soil' },
 ];
 
-export const feet = (station) => Number(station.replace('+', ''));
+const feet = (station) => Number(station.replace('+', ''));
 const optional = (text) => (text === undefined ? null : Number(text));
 
 function rowsOf({ segments = [], tickets = [], deductions = [], checks = [] }) {
@@ -95,8 +95,12 @@ export function outcomeOf(values) {
 }
 
 /** Each figure by its key, without its unit. */
-export function figuresOf(values) {
-  const figures = outcomeOf(values).groups.flatMap((group) => group.figures);
+export const figuresOf = (values) => figuresIn(workOf(values));
+
+export function figuresIn(work) {
+  const figures = DESCRIBE[work.tool](work).groups.flatMap(
+    (group) => group.figures
+  );
   return Object.fromEntries(
     figures.map(({ key, text }) => [key, text.split(' ')[0]])
   );

@@ -115,6 +115,11 @@ test.each(
         `${no},${tons}${at === 2 ? '\nSubtotal,64.61\nTicket,Tons' : ''}`,
       'Ticket,Tons\n'
     ),
+    'a total under another name': list(
+      (no, tons) => `${no},${tons}`,
+      '',
+      '\nSuma,128.97'
+    ),
     'float noise': list(
       (no, tons) => `${no},${tons}0000000000001`,
       'Ticket,Tons\n'
