@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { defineConfig } = require('@playwright/test');
 
 module.exports = defineConfig({
@@ -5,7 +7,7 @@ module.exports = defineConfig({
   outputDir: '.build/browser-tests',
   fullyParallel: true,
   forbidOnly: true,
-  workers: '75%',
+  workers: Math.min(3, availableParallelism()),
   timeout: 120_000,
   reporter: 'dot',
   use: {
