@@ -34,7 +34,6 @@ import Sigma from 'lucide-react-native/icons/sigma';
 import Split from 'lucide-react-native/icons/split';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import Truck from 'lucide-react-native/icons/truck';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 
@@ -75,7 +74,6 @@ const GLYPHS = {
   settings: Settings,
   share: Share,
   tickMark: Check,
-  truck: Truck,
   turnout: Split,
   up: ArrowUp,
   warning: TriangleAlert,
