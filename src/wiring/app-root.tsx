@@ -34,7 +34,7 @@ function Stopped({ fault }: { readonly fault: Fault }): ReactNode {
 }
 
 function Screens({ services }: { readonly services: Services }): ReactNode {
-  const backgroundColor = useTokens().color.ground;
+  const backgroundColor = useTokens().color.background;
   return (
     <ServicesContext value={services}>
       <FeedbackProvider>
@@ -72,11 +72,11 @@ export function AppRoot(): ReactNode {
 }
 
 /** Stands in for the app when a screen fails to render. */
-export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
+export function Crashed({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <TokensProvider>
       <FaultPage
-        fault="crashed"
+        fault={{ kind: 'crashed', cause: error }}
         action={words.common.goHome}
         onAction={() => {
           router.dismissTo('/');

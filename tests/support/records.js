@@ -6,7 +6,7 @@ import { NOW, workOf } from './cases';
 import { resetDisk } from './sqlite';
 
 export const valueOf = async (result) => (await result)._unsafeUnwrap();
-export const faultOf = async (result) => (await result)._unsafeUnwrapErr();
+export const faultOf = async (result) => (await result)._unsafeUnwrapErr().kind;
 
 /** The real repository, on a database that starts from `sql`. */
 export async function sqliteRepository(sql) {

@@ -17,7 +17,7 @@ function contrast(one, other) {
 
 const INKS = ['text', 'muted', 'green', 'blue', 'warning', 'error'];
 const GROUNDS = [
-  'ground',
+  'background',
   'plate',
   'field',
   'sheet',
@@ -28,16 +28,18 @@ const GROUNDS = [
   'errorTint',
 ];
 const PAIRS = [
-  ...INKS.flatMap((ink) => GROUNDS.map((ground) => [ink, ground])),
+  ...INKS.flatMap((ink) => GROUNDS.map((background) => [ink, background])),
   ['onBrand', 'brand'],
   ['text', 'hairline'],
 ];
 
 test.each(Object.entries(PALETTES))(
-  '%s text is 7:1 on every ground',
+  '%s text is 7:1 on every background',
   (_scheme, color) => {
     expect(
-      PAIRS.filter(([ink, ground]) => contrast(color[ink], color[ground]) < 7)
+      PAIRS.filter(
+        ([ink, background]) => contrast(color[ink], color[background]) < 7
+      )
     ).toEqual([]);
     expect(contrast(color.outline, color.field)).toBeGreaterThan(3);
   }

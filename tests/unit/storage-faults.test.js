@@ -51,7 +51,7 @@ test.each([
       failStatement(nth);
       const result = await write(repository);
       if (result.isOk()) break;
-      expect(result.error).toBe(fault);
+      expect(result.error.kind).toBe(fault);
       expect(contents()).toEqual(before);
     }
     expect(nth).toBeGreaterThan(3);

@@ -1,18 +1,20 @@
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { err, ok, ResultAsync } from 'neverthrow';
 
-import type { Fault } from '@/core/faults';
+import { type Fault, faultFrom } from '@/core/faults';
 
 export function copyText(text: string): ResultAsync<void, Fault> {
   return ResultAsync.fromPromise(
     setStringAsync(text),
-    (): Fault => 'copyFailed'
-  ).andThen((copied) => (copied ? ok() : err<never, Fault>('copyFailed')));
+    faultFrom('copyFailed')
+  ).andThen((copied) =>
+    copied ? ok() : err<never, Fault>({ kind: 'copyFailed' })
+  );
 }
 
 export function readClipboard(): ResultAsync<string, Fault> {
   return ResultAsync.fromPromise(
     getStringAsync(),
-    (): Fault => 'clipboardFailed'
+    faultFrom('clipboardFailed')
   );
 }

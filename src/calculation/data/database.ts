@@ -23,11 +23,10 @@ async function migrate(database: SQLiteDatabase, from: number): Promise<void> {
   }
 }
 
-function faultOf(error: unknown): Fault {
+function faultOf(cause: unknown): Fault {
   // A browser gives the database's file to one tab at a time.
-  return /access ?handle/i.test(String(error))
-    ? 'storageInUse'
-    : 'storageUnavailable';
+  const inUse = /access ?handle/i.test(String(cause));
+  return { kind: inUse ? 'storageInUse' : 'storageUnavailable', cause };
 }
 
 /** Opens the database and brings it up to date. A newer one is left alone. */
@@ -35,7 +34,8 @@ export function openDatabase(): ResultAsync<SQLiteDatabase, Fault> {
   return ResultAsync.fromThrowable(async () => {
     const database = await openDatabaseAsync(FILE_NAME);
     const version = await versionOf(database);
-    if (version > MIGRATIONS.length) return err<never, Fault>('storageTooNew');
+    if (version > MIGRATIONS.length)
+      return err<never, Fault>({ kind: 'storageTooNew' });
     await migrate(database, version);
     return ok(database);
   }, faultOf)().andThen((opened) => opened);

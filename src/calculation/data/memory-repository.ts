@@ -1,6 +1,6 @@
 import { errAsync, okAsync, ResultAsync } from 'neverthrow';
 
-import type { Fault } from '@/core/faults';
+import { type Fault, faultFrom, type FaultKind } from '@/core/faults';
 import { recordOf } from '@/core/helpers/records';
 
 import { type Repository, SHIPPED_DENSITY_PCT } from '../domain/repository';
@@ -39,14 +39,14 @@ export function createMemoryRepository(): MemoryRepository {
   let density = SHIPPED_DENSITY_PCT;
   let throwing = false;
 
-  function write(fault: Fault, change: () => void): ResultAsync<void, Fault> {
-    return ResultAsync.fromThrowable(
-      async () => {
-        if (throwing) throw new Error('Told to throw on write');
-        change();
-      },
-      () => fault
-    )();
+  function write(
+    kind: FaultKind,
+    change: () => void
+  ): ResultAsync<void, Fault> {
+    return ResultAsync.fromThrowable(async () => {
+      if (throwing) throw new Error('Told to throw on write');
+      change();
+    }, faultFrom(kind))();
   }
 
   function find(
@@ -54,7 +54,7 @@ export function createMemoryRepository(): MemoryRepository {
     id: string
   ): ResultAsync<TableRow, Fault> {
     const row = table.get(id);
-    return row ? okAsync(row) : errAsync('recordMissing');
+    return row ? okAsync(row) : errAsync({ kind: 'recordMissing' });
   }
 
   return {

@@ -3,7 +3,7 @@ import { ResultAsync } from 'neverthrow';
 import * as z from 'zod/mini';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { Fault } from '@/core/faults';
+import { type Fault, faultFrom } from '@/core/faults';
 import { MATERIALS } from '@/roadway/materials';
 import { STATION_STYLES } from '@/roadway/stations';
 
@@ -40,7 +40,7 @@ function createPreferences(
     remember: (key, value) =>
       ResultAsync.fromPromise(
         AsyncStorage.setItem(key, value),
-        (): Fault => 'settingFailed'
+        faultFrom('settingFailed')
       ).map(() => store.setState({ [key]: value })),
     setDefaultDensity: (defaultDensityPct) =>
       repository
@@ -54,7 +54,7 @@ export function loadPreferences(
 ): ResultAsync<Preferences, Fault> {
   const smallValues = ResultAsync.fromPromise(
     AsyncStorage.multiGet(Object.keys(smallValuesSchema.shape)),
-    (): Fault => 'storageUnavailable'
+    faultFrom('storageUnavailable')
   ).map((pairs) => smallValuesSchema.parse(Object.fromEntries(pairs)));
 
   return ResultAsync.combine([

@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { ResultAsync } from 'neverthrow';
 import { Share } from 'react-native';
 
-import type { Fault } from '@/core/faults';
+import { type Fault, faultFrom } from '@/core/faults';
 
 const LETTER_POINTS = { width: 612, height: 792 };
 // iOS takes its margins from here, and Android from the page's CSS.
@@ -17,7 +17,7 @@ export function shareText(
 ): ResultAsync<'shared' | 'copied', Fault> {
   return ResultAsync.fromPromise(
     Share.share({ title, message }, { subject: title }),
-    (): Fault => 'shareFailed'
+    faultFrom('shareFailed')
   ).map(() => 'shared' as const);
 }
 
@@ -25,22 +25,19 @@ export function sharePdf(
   fileName: string,
   html: string
 ): ResultAsync<void, Fault> {
-  return ResultAsync.fromThrowable(
-    async () => {
-      const printed = await printToFileAsync({
-        html,
-        ...LETTER_POINTS,
-        margins: MARGINS,
-      });
-      // The printed file is named with a UUID.
-      const named = new File(Paths.cache, fileName);
-      await new File(printed.uri).move(named, { overwrite: true });
-      await shareAsync(named.uri, {
-        mimeType: 'application/pdf',
-        UTI: 'com.adobe.pdf',
-        dialogTitle: fileName,
-      });
-    },
-    (): Fault => 'pdfFailed'
-  )();
+  return ResultAsync.fromThrowable(async () => {
+    const printed = await printToFileAsync({
+      html,
+      ...LETTER_POINTS,
+      margins: MARGINS,
+    });
+    // The printed file is named with a UUID.
+    const named = new File(Paths.cache, fileName);
+    await new File(printed.uri).move(named, { overwrite: true });
+    await shareAsync(named.uri, {
+      mimeType: 'application/pdf',
+      UTI: 'com.adobe.pdf',
+      dialogTitle: fileName,
+    });
+  }, faultFrom('pdfFailed'))();
 }

@@ -1,6 +1,6 @@
 import { err, ok, ResultAsync } from 'neverthrow';
 
-import type { Fault } from '@/core/faults';
+import { type Fault, faultFrom } from '@/core/faults';
 
 import { copyText } from './clipboard';
 
@@ -20,7 +20,7 @@ export function shareText(
     .orElse((error) =>
       error instanceof DOMException && error.name === 'AbortError'
         ? ok()
-        : err<never, Fault>('shareFailed')
+        : err<never, Fault>({ kind: 'shareFailed', cause: error })
     )
     .map(() => 'shared' as const);
 }
@@ -30,20 +30,17 @@ export function sharePdf(
   _fileName: string,
   html: string
 ): ResultAsync<void, Fault> {
-  return ResultAsync.fromThrowable(
-    async () => {
-      document.getElementById(FRAME_ID)?.remove();
-      const frame = document.createElement('iframe');
-      frame.id = FRAME_ID;
-      frame.inert = true;
-      frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
-      frame.srcdoc = html;
-      await new Promise((loaded) => {
-        frame.onload = loaded;
-        document.body.append(frame);
-      });
-      frame.contentWindow?.print();
-    },
-    (): Fault => 'pdfFailed'
-  )();
+  return ResultAsync.fromThrowable(async () => {
+    document.getElementById(FRAME_ID)?.remove();
+    const frame = document.createElement('iframe');
+    frame.id = FRAME_ID;
+    frame.inert = true;
+    frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
+    frame.srcdoc = html;
+    await new Promise((loaded) => {
+      frame.onload = loaded;
+      document.body.append(frame);
+    });
+    frame.contentWindow?.print();
+  }, faultFrom('pdfFailed'))();
 }

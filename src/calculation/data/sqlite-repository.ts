@@ -1,7 +1,7 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { err, ResultAsync } from 'neverthrow';
 
-import type { Fault } from '@/core/faults';
+import { type Fault, faultFrom, type FaultKind } from '@/core/faults';
 
 import { type Repository, SHIPPED_DENSITY_PCT } from '../domain/repository';
 import { ROW_KINDS, type RowKind } from '../domain/rows';
@@ -30,19 +30,19 @@ export function createSqliteRepository(database: SQLiteDatabase): Repository {
   let last: Promise<unknown> = Promise.resolve();
 
   function queued<Value>(
-    fault: Fault,
+    kind: FaultKind,
     task: () => Promise<Value>
   ): ResultAsync<Value, Fault> {
     const turn = last.then(task);
     last = turn.catch(() => {});
-    return ResultAsync.fromPromise(turn, () => fault);
+    return ResultAsync.fromPromise(turn, faultFrom(kind));
   }
 
   function write(
-    fault: Fault,
+    kind: FaultKind,
     task: () => Promise<unknown>
   ): ResultAsync<void, Fault> {
-    return queued(fault, () =>
+    return queued(kind, () =>
       database.withTransactionAsync(async () => void (await task()))
     );
   }
@@ -108,7 +108,7 @@ export function createSqliteRepository(database: SQLiteDatabase): Repository {
     load: (id) =>
       queued('readFailed', async () => {
         const row = await byId('Calculation', id);
-        if (row === null) return err<never, Fault>('recordMissing');
+        if (row === null) return err<never, Fault>({ kind: 'recordMissing' });
         return readCalculation(row, {
           segment: await children('segment', id),
           ticket: await children('ticket', id),
@@ -144,7 +144,9 @@ export function createSqliteRepository(database: SQLiteDatabase): Repository {
 
     loadDraft: (id) =>
       queued('readFailed', () => byId('Draft', id)).andThen((row) =>
-        row === null ? err<never, Fault>('recordMissing') : readDraft(row)
+        row === null
+          ? err<never, Fault>({ kind: 'recordMissing' })
+          : readDraft(row)
       ),
 
     saveDraft: (draft) =>

@@ -1,7 +1,7 @@
 import { fromThrowable, type Result } from 'neverthrow';
 import * as z from 'zod/mini';
 
-import type { Fault } from '@/core/faults';
+import { type Fault, faultFrom } from '@/core/faults';
 import { recordOf } from '@/core/helpers/records';
 
 import {
@@ -91,7 +91,7 @@ function parseJson(cell: Cell | undefined): Record<string, unknown> {
 }
 
 function orDamaged<Value>(read: () => Value): Result<Value, Fault> {
-  return fromThrowable(read, (): Fault => 'recordDamaged')();
+  return fromThrowable(read, faultFrom('recordDamaged'))();
 }
 
 export function calculationRow(calculation: Calculation): TableRow {

@@ -1,8 +1,8 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 
-import { Action } from '@/core/components/action';
-import { Across } from '@/core/components/layout';
+import { Button } from '@/core/components/button';
+import { HStack } from '@/core/components/layout';
 import { type Feedback, useFeedback } from '@/core/feedback/feedback-store';
 import { words } from '@/core/words';
 
@@ -21,19 +21,19 @@ const share: Send = (report, feedback) =>
     if (how === 'shared') return;
     const message = editor.copiedInstead;
     feedback.toast({ tone: 'done', title: editor.copied, message });
-  }, feedback.complain);
+  }, feedback.showFault);
 
 const copy: Send = (report, feedback) =>
   copyText(reportText(report)).match(
     () => feedback.toast({ tone: 'done', title: editor.copied }),
-    feedback.complain
+    feedback.showFault
   );
 
 const pdf: Send = (report, feedback) =>
   sharePdf(report.fileName, reportHtml(report)).match(
     () => {},
     (fault) =>
-      feedback.complain(fault, {
+      feedback.showFault(fault, {
         label: editor.share,
         run: () => void share(report, feedback),
       })
@@ -70,9 +70,9 @@ export function ReportActions({
   }
 
   return (
-    <Across>
+    <HStack>
       {WAYS.map(([way, send]) => (
-        <Action
+        <Button
           key={way}
           testID={onTop ? way : undefined}
           label={editor[way]}
@@ -84,6 +84,6 @@ export function ReportActions({
         />
       ))}
       {children}
-    </Across>
+    </HStack>
   );
 }

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import type { Fault } from '../faults';
 import { tokenStyles } from '../tokens';
 import { words } from '../words';
-import { Action } from './action';
+import { Button } from './button';
 import { GlyphCircle } from './glyph-circle';
 import { Label } from './label';
-import { Ground, PageScroll } from './page';
+import { PageScroll, Screen } from './page';
 
 interface FaultProps {
   readonly fault: Fault;
@@ -21,7 +21,7 @@ export function FaultMessage({
   action,
   onAction,
 }: FaultProps): ReactNode {
-  const { title, message } = words.faults[fault];
+  const { title, message } = words.faults[fault.kind];
   return (
     <View testID="fault" role="alert" style={useStyles().message}>
       <GlyphCircle mark="error" tint="error" large />
@@ -29,7 +29,7 @@ export function FaultMessage({
         {title}
       </Label>
       <Label centered>{message}</Label>
-      <Action testID="fault-action" label={action} onPress={onAction} />
+      <Button testID="fault-action" label={action} onPress={onAction} />
     </View>
   );
 }
@@ -37,11 +37,11 @@ export function FaultMessage({
 /** A {@link FaultMessage} in place of a whole screen. */
 export function FaultPage(props: FaultProps): ReactNode {
   return (
-    <Ground>
+    <Screen>
       <PageScroll>
         <FaultMessage {...props} />
       </PageScroll>
-    </Ground>
+    </Screen>
   );
 }
 

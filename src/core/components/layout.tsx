@@ -5,19 +5,19 @@ import { tokenStyles } from '../tokens';
 import { Label } from './label';
 
 /** Children side by side, wrapping when they do not fit. */
-export function Across({ style, ...rest }: ViewProps): ReactNode {
-  return <View {...rest} style={[useStyles().across, style]} />;
+export function HStack({ style, ...rest }: ViewProps): ReactNode {
+  return <View {...rest} style={[useStyles().hStack, style]} />;
 }
 
 /** Children one under another. */
-export function Down({ style, ...rest }: ViewProps): ReactNode {
-  return <View {...rest} style={[useStyles().down, style]} />;
+export function VStack({ style, ...rest }: ViewProps): ReactNode {
+  return <View {...rest} style={[useStyles().vStack, style]} />;
 }
 
 /** A grey plate that groups its children. */
 export function Plate({ style, ...rest }: ViewProps): ReactNode {
   const styles = useStyles();
-  return <View {...rest} style={[styles.down, styles.plate, style]} />;
+  return <View {...rest} style={[styles.vStack, styles.plate, style]} />;
 }
 
 interface SectionProps extends ViewProps {
@@ -35,7 +35,7 @@ export function Section({
 }: SectionProps): ReactNode {
   const styles = useStyles();
   return (
-    <View {...rest} style={[styles.down, styles.section]}>
+    <View {...rest} style={[styles.vStack, styles.section]}>
       <View style={styles.heading}>
         <Label
           role="heading"
@@ -58,8 +58,8 @@ export function Section({
 }
 
 const useStyles = tokenStyles(({ color, corner, space }) => ({
-  across: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  down: { gap: space.s },
+  hStack: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+  vStack: { gap: space.s },
   plate: {
     padding: space.m,
     borderRadius: corner.plate,

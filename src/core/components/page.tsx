@@ -8,7 +8,7 @@ import { RevealScroll } from './reveal-scroll';
 import { TitlePlate } from './title-plate';
 
 /** The whole screen, clear of the status bar and the notches at its sides. */
-export function Ground({
+export function Screen({
   children,
 }: {
   readonly children: ReactNode;
@@ -16,7 +16,7 @@ export function Ground({
   const { top, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingLeft: left, paddingRight: right };
   return (
-    <View role="main" style={[useStyles().ground, insets]}>
+    <View role="main" style={[useStyles().screen, insets]}>
       {children}
     </View>
   );
@@ -59,18 +59,18 @@ interface PageProps {
 /** A titled screen that scrolls. */
 export function Page({ title, children, footer }: PageProps): ReactNode {
   return (
-    <Ground>
+    <Screen>
       <PageScroll>
         <TitlePlate title={title} onBack={goBack} />
         {children}
       </PageScroll>
       {footer ?? <HomeBarRoom />}
-    </Ground>
+    </Screen>
   );
 }
 
 const useStyles = tokenStyles(({ color, size, space }) => ({
-  ground: { flex: 1, backgroundColor: color.ground },
+  screen: { flex: 1, backgroundColor: color.background },
   fill: { flex: 1 },
   column: {
     width: '100%',

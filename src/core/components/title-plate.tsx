@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { tokenStyles } from '../tokens';
 import { words } from '../words';
-import { Action } from './action';
+import { Button } from './button';
 import { Label } from './label';
 
 interface TitlePlateProps {
@@ -28,7 +28,7 @@ export function TitlePlate({
   return (
     <View style={styles.plate}>
       {onBack && (
-        <Action
+        <Button
           testID={onTop ? backID : undefined}
           label={words.common.back}
           glyph="back"

@@ -6,7 +6,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { Action } from '../components/action';
+import { Button } from '../components/button';
 import { Label } from '../components/label';
 import { useAnnouncement } from '../helpers/use-announcement';
 import { useBackPress } from '../helpers/use-back-press';
@@ -27,7 +27,7 @@ export function Prompt({ question, reply }: PromptProps): ReactNode {
   const { time } = useTokens();
   const card = useRef<View>(null);
   const scale = useSharedValue(ENTERS_AT_SCALE);
-  const settling = useAnimatedStyle(() => ({
+  const scaling = useAnimatedStyle(() => ({
     transform: [{ scale: scale.get() }],
   }));
 
@@ -48,7 +48,7 @@ export function Prompt({ question, reply }: PromptProps): ReactNode {
       aria-label={question.title}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     >
-      <Animated.View style={[styles.card, settling]}>
+      <Animated.View style={[styles.card, scaling]}>
         <Frosted>
           <ScrollView contentContainerStyle={styles.content}>
             <Label size="heading" strong centered>
@@ -58,7 +58,7 @@ export function Prompt({ question, reply }: PromptProps): ReactNode {
               {question.message}
             </Label>
             {question.answers.map(({ id, label, destructive }) => (
-              <Action
+              <Button
                 key={id}
                 testID={id}
                 label={label}

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Action } from '../components/action';
+import { Button } from '../components/button';
 import { Glyph } from '../components/glyph';
 import { Label } from '../components/label';
 import { Tappable } from '../components/tappable';
@@ -42,7 +42,7 @@ export function ToastCard({ toast }: { readonly toast: Toast }): ReactNode {
             </View>
           </Tappable>
           {action && (
-            <Action
+            <Button
               testID="toast-action"
               label={action.label}
               pinned

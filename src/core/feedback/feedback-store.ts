@@ -40,7 +40,7 @@ interface Confirmation {
 export interface Feedback {
   readonly store: StoreApi<FeedbackState>;
   toast(toast: Toast | null): void;
-  complain(fault: Fault, action?: Toast['action']): void;
+  showFault(fault: Fault, action?: Toast['action']): void;
   /** Resolves with the answer's id, or null when dismissed. */
   ask<Id extends string>(question: Question<Id>): Promise<Id | null>;
   confirm(confirmation: Confirmation): Promise<boolean>;
@@ -67,9 +67,9 @@ export function createFeedback(): Feedback {
     store,
     ask,
     toast: (toast) => store.setState({ toast }),
-    complain: (fault, action) =>
+    showFault: (fault, action) =>
       store.setState({
-        toast: { tone: 'error', ...words.faults[fault], action },
+        toast: { tone: 'error', ...words.faults[fault.kind], action },
       }),
     confirm: async ({ title, message, confirm }) =>
       (await ask({

@@ -1,5 +1,5 @@
 const LIGHT = {
-  ground: '#FFFFFF',
+  background: '#FFFFFF',
   plate: '#EBEBEB',
   field: '#F3F2F8',
   sheet: '#F7F7F9',
@@ -28,7 +28,7 @@ const LIGHT = {
 export type Palette = Readonly<typeof LIGHT>;
 
 const DARK: Palette = {
-  ground: '#000000',
+  background: '#000000',
   plate: '#1F1F21',
   field: '#161618',
   sheet: '#111113',

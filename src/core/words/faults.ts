@@ -1,4 +1,4 @@
-import type { Fault } from '../faults';
+import type { FaultKind } from '../faults';
 
 export const faults = {
   storageUnavailable: {
@@ -66,4 +66,4 @@ export const faults = {
     message:
       'Nothing saved was erased, and unsaved work is offered again on Home.',
   },
-} as const satisfies Record<Fault, { title: string; message: string }>;
+} as const satisfies Record<FaultKind, { title: string; message: string }>;

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
-import { Action } from '@/core/components/action';
-import { Across, Section } from '@/core/components/layout';
+import { Button } from '@/core/components/button';
+import { HStack, Section } from '@/core/components/layout';
 import { newId } from '@/core/helpers/new-id';
 import { words } from '@/core/words';
 
@@ -35,7 +35,7 @@ export const HandOver = memo(function HandOver(): ReactNode {
   return (
     <Section title={words.editor.handOver}>
       <ReportActions makeReport={() => reportOf(editor)}>
-        <Action
+        <Button
           testID="report"
           label={words.editor.report}
           glyph="report"
@@ -47,9 +47,9 @@ export const HandOver = memo(function HandOver(): ReactNode {
           }}
         />
       </ReportActions>
-      <Across>
+      <HStack>
         {setUpOf && (
-          <Action
+          <Button
             testID="new-from-this"
             label={words.editor.newFrom}
             glyph="newFrom"
@@ -66,7 +66,7 @@ export const HandOver = memo(function HandOver(): ReactNode {
             }}
           />
         )}
-        <Action
+        <Button
           testID="open-methods"
           label={words.guide.title}
           glyph="methods"
@@ -76,7 +76,7 @@ export const HandOver = memo(function HandOver(): ReactNode {
             router.navigate('/methods');
           }}
         />
-      </Across>
+      </HStack>
     </Section>
   );
 });

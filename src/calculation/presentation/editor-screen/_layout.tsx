@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 
 import { Keypad } from '@/core/components/keypad';
-import { Ground } from '@/core/components/page';
+import { Screen } from '@/core/components/page';
 import { outOfReach } from '@/core/helpers/out-of-reach';
 import { tokenStyles, useViewport } from '@/core/tokens';
 
@@ -28,7 +28,7 @@ export function Layout({ form, entryBar }: LayoutProps): ReactNode {
         style={styles.fill}
         {...outOfReach(panel !== null)}
       >
-        <Ground>
+        <Screen>
           <View style={styles.columns}>
             <View style={styles.fill}>
               {form}
@@ -38,7 +38,7 @@ export function Layout({ form, entryBar }: LayoutProps): ReactNode {
             </View>
             {wide && <ResultsColumn />}
           </View>
-        </Ground>
+        </Screen>
       </KeyboardAvoidingView>
       {panel}
     </View>

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { FaultPage } from '@/core/components/fault-page';
-import { Ground } from '@/core/components/page';
+import { Screen } from '@/core/components/page';
 import type { Fault } from '@/core/faults';
 import { goBack } from '@/core/helpers/go-back';
 import { words } from '@/core/words';
@@ -34,7 +34,7 @@ export function EditorScreen(parts: FrameParts): ReactNode {
 
   switch (loading.status) {
     case 'loading':
-      return <Ground>{null}</Ground>;
+      return <Screen>{null}</Screen>;
     case 'failed':
       return (
         <FaultPage

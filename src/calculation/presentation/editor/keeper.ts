@@ -29,7 +29,7 @@ export function createKeeper(
   let timer: ReturnType<typeof setTimeout> | null = null;
   let saving: Promise<boolean> | null = null;
   let discarded = false;
-  let complained = false;
+  let faultShown = false;
 
   function cancel(): void {
     if (timer !== null) clearTimeout(timer);
@@ -59,10 +59,10 @@ export function createKeeper(
       : repository.removeDraft(draftId);
 
     void written.match(
-      () => (complained = false),
+      () => (faultShown = false),
       () => {
-        if (!complained && dirty) feedback.complain('draftFailed');
-        complained = true;
+        if (!faultShown && dirty) feedback.showFault({ kind: 'draftFailed' });
+        faultShown = true;
       }
     );
   }
@@ -99,8 +99,8 @@ export function createKeeper(
     );
     if (saved.isErr()) {
       // The draft may well fail too, and must not replace this message.
-      complained = true;
-      feedback.complain(saved.error);
+      faultShown = true;
+      feedback.showFault(saved.error);
     } else {
       editor.markSaved(work, updatedAt);
       feedback.toast(

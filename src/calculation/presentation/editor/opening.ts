@@ -79,7 +79,7 @@ function resume(
     return repository
       .load(draft.calcId)
       .map(({ updatedAt }) => updatedAt !== savedAt)
-      .orElse((fault) => okAsync(fault !== 'recordMissing'))
+      .orElse((fault) => okAsync(fault.kind !== 'recordMissing'))
       .map((asCopy) => ({
         identity: {
           id: asCopy ? newId() : draft.calcId,

@@ -14,7 +14,7 @@ type Settled = Pick<EditorState, 'work' | 'outcome'>;
  */
 export function useSettled(listed?: RowKind): Settled {
   const { store } = useEditor();
-  const { settle } = useTokens().time;
+  const { debounce } = useTokens().time;
   const [settled, setSettled] = useState<Settled>(store.getState);
 
   useEffect(() => {
@@ -26,13 +26,13 @@ export function useSettled(listed?: RowKind): Settled {
       if (listed && now.work.rows[listed] !== work.rows[listed])
         setSettled(now);
       else if (now.work.typing === null) catchUp();
-      else timer = setTimeout(catchUp, settle);
+      else timer = setTimeout(catchUp, debounce);
     });
     return () => {
       stop();
       clearTimeout(timer);
     };
-  }, [listed, settle, store]);
+  }, [listed, debounce, store]);
 
   return settled;
 }

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Ground, HomeBarRoom, useColumnStyle } from '@/core/components/page';
+import { HomeBarRoom, Screen, useColumnStyle } from '@/core/components/page';
 import { TitlePlate } from '@/core/components/title-plate';
 import { useBackPress } from '@/core/helpers/use-back-press';
 import { tokenStyles } from '@/core/tokens';
@@ -40,7 +40,7 @@ export function ListPanel<Item>({
 
   return (
     <View testID="panel" style={StyleSheet.absoluteFill}>
-      <Ground>
+      <Screen>
         <View style={[column, styles.edge]}>
           <TitlePlate title={title} onBack={close} backID="close-panel" />
         </View>
@@ -54,7 +54,7 @@ export function ListPanel<Item>({
         />
         {footer && <View style={[column, styles.edge]}>{footer}</View>}
         <HomeBarRoom />
-      </Ground>
+      </Screen>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Down } from '@/core/components/layout';
+import { VStack } from '@/core/components/layout';
 import { words } from '@/core/words';
 import {
   type Material,
@@ -60,7 +60,7 @@ async function changeMaterial(
   editor.edit({ typed: { material } });
   await preferences
     .remember('lastMaterial', material)
-    .mapErr((fault) => editor.feedback.complain(fault));
+    .mapErr((fault) => editor.feedback.showFault(fault));
 }
 
 /** The note about density or moisture, at the field that it is about. */
@@ -78,7 +78,7 @@ export function MaterialFields(): ReactNode {
   const method = useEditorState(({ typed }) => methodOf(typed));
   const asphalt = useEditorState(({ typed }) => typed.material === 'asphalt');
   return (
-    <Down>
+    <VStack>
       <Choice
         name="material"
         onChange={(material) => changeMaterial(editor, preferences, material)}
@@ -89,7 +89,7 @@ export function MaterialFields(): ReactNode {
         <FieldRow key={names.join()} names={names} options={OPTIONAL} />
       ))}
       <FieldNote />
-    </Down>
+    </VStack>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { Notice } from '@/core/components/notice';
 
 import type { Note } from '../../domain/outcome';
@@ -18,7 +18,7 @@ export function NoteCard({ note, testID }: NoteCardProps): ReactNode {
   return (
     <Notice testID={testID} kind={note.kind} text={note.text}>
       {offer && (
-        <Action
+        <Button
           testID={`${testID}-offer`}
           label={offer.label}
           look="raised"

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
 import { Plate, Section } from '@/core/components/layout';
 import { Page } from '@/core/components/page';
@@ -45,7 +45,7 @@ export function MethodsScreen(): ReactNode {
         <TopicSection key={topic} topic={topic} />
       ))}
       {only && (
-        <Action
+        <Button
           testID="all-methods"
           label={words.guide.all}
           glyph="methods"

@@ -11,9 +11,9 @@ import {
   ListPanel,
   showPanel,
 } from '@/calculation/presentation/form/editor-panel';
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
-import { Down, Plate } from '@/core/components/layout';
+import { Plate, VStack } from '@/core/components/layout';
 import { Notice } from '@/core/components/notice';
 import { Row, type RowProps } from '@/core/components/row';
 import { Toggle } from '@/core/components/toggle';
@@ -130,7 +130,7 @@ function PastePanel({ shape }: { readonly shape: ListShape }): ReactNode {
   };
 
   const header = (
-    <Down testID="paste-preview">
+    <VStack testID="paste-preview">
       {count > 0 && (
         <Plate role="status">
           <Label testID="paste-sum" size="title" strong>
@@ -166,7 +166,7 @@ function PastePanel({ shape }: { readonly shape: ListShape }): ReactNode {
         value={preview.unit}
         onChange={(one) => setPicks({ ...picks, unit: one })}
       />
-    </Down>
+    </VStack>
   );
 
   return (
@@ -178,7 +178,7 @@ function PastePanel({ shape }: { readonly shape: ListShape }): ReactNode {
       footer={
         count > 0 &&
         !overflows(editor, preview) && (
-          <Action
+          <Button
             testID="paste-confirm"
             label={paste.confirm(count)}
             look="primary"
@@ -195,7 +195,7 @@ function PastePanel({ shape }: { readonly shape: ListShape }): ReactNode {
 export async function pasteTickets(editor: Editor): Promise<void> {
   if (!mayMoveOn(editor)) return;
   const text = await readClipboard();
-  if (text.isErr()) return editor.feedback.complain(text.error);
+  if (text.isErr()) return editor.feedback.showFault(text.error);
 
   const refuse = (refusal: Refusal): void =>
     editor.feedback.toast({

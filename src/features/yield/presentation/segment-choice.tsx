@@ -5,7 +5,7 @@ import {
   useEditor,
   useEditorState,
 } from '@/calculation/presentation/editor/editor';
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { words } from '@/core/words';
 import { parseStation } from '@/roadway/stations';
 
@@ -40,7 +40,7 @@ export function SegmentChoice({
   const named = spot ? inSegment(spot.piece.name) : segment;
 
   return (
-    <Action
+    <Button
       testID={`${of}-segment`}
       label={spots.length > 1 ? change(named) : named}
       look={spots.length > 1 ? 'tinted' : 'bare'}

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 
@@ -16,7 +16,7 @@ function SaveButton(): ReactNode {
     ({ dirty, identity }) => !dirty && identity.savedAt !== null
   );
   return (
-    <Action
+    <Button
       testID="save"
       label={saved ? words.editor.saved : words.editor.save}
       look={saved ? 'plain' : 'primary'}
@@ -47,7 +47,7 @@ export const Strip = memo(function Strip({
       <Lead compact={compact} onToggle={toggle} />
       <View style={styles.buttons}>
         {toggle && (
-          <Action
+          <Button
             testID="results-toggle"
             label={words.editor[expanded ? 'hideResults' : 'showResults']}
             glyph={expanded ? 'collapse' : 'expand'}

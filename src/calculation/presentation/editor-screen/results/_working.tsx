@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
-import { Down } from '@/core/components/layout';
+import { VStack } from '@/core/components/layout';
 import { words } from '@/core/words';
 import { methodOf } from '@/roadway/materials';
 
@@ -14,7 +14,7 @@ function Steps(): ReactNode {
   const { work, outcome } = useSettled();
   const steps = outcome.working();
   return (
-    <Down testID="working">
+    <VStack testID="working">
       {steps.map(({ label, formula, numbers, result }, index) => (
         <View key={index}>
           <Label size="small" strong>
@@ -34,7 +34,7 @@ function Steps(): ReactNode {
           ? constantsOf(methodOf(work.typed))
           : words.editor.nothingYet}
       </Label>
-    </Down>
+    </VStack>
   );
 }
 
@@ -42,7 +42,7 @@ export function Working(): ReactNode {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Action
+      <Button
         testID="show-math"
         label={open ? words.editor.hideMath : words.editor.showMath}
         glyph="math"

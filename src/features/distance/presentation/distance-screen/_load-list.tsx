@@ -6,7 +6,7 @@ import {
   ListPanel,
   showPanel,
 } from '@/calculation/presentation/form/editor-panel';
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
 import { Notice } from '@/core/components/notice';
 import { TimelineRow } from '@/core/components/timeline-row';
@@ -59,7 +59,7 @@ export function LoadList({ plan }: { readonly plan: LoadPlan }): ReactNode {
         {indexesTo(shown).map((index) => loadRow(plan, index, shown))}
       </View>
       {shown < plan.listed && (
-        <Action
+        <Button
           testID="all-loads"
           label={
             plan.cut

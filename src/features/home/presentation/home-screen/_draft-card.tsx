@@ -5,8 +5,8 @@ import { titleOf } from '@/calculation/domain/calculation';
 import type { DraftSummary } from '@/calculation/domain/draft';
 import type { Listed } from '@/calculation/domain/repository';
 import { useServices } from '@/calculation/presentation/services';
-import { Action } from '@/core/components/action';
-import { Across, Plate } from '@/core/components/layout';
+import { Button } from '@/core/components/button';
+import { HStack, Plate } from '@/core/components/layout';
 import { Row } from '@/core/components/row';
 import { useFeedback } from '@/core/feedback/feedback-store';
 import { dateAndTimeOf } from '@/core/helpers/dates';
@@ -34,7 +34,7 @@ export function DraftCard({
       confirm: home.discard,
     });
     if (agreed)
-      await repository.removeDraft(id).match(onChange, feedback.complain);
+      await repository.removeDraft(id).match(onChange, feedback.showFault);
   }
 
   return (
@@ -50,9 +50,9 @@ export function DraftCard({
         }
         undivided
       />
-      <Across>
+      <HStack>
         {summary && (
-          <Action
+          <Button
             testID="resume-draft"
             label={home.resume}
             look="primary"
@@ -65,14 +65,14 @@ export function DraftCard({
             }
           />
         )}
-        <Action
+        <Button
           testID="discard-draft"
           label={home.discard}
           look="destructive"
           grow
           onPress={() => void discard()}
         />
-      </Across>
+      </HStack>
     </Plate>
   );
 }

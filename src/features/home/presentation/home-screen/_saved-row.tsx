@@ -8,7 +8,7 @@ import Swipeable, {
 import { type Summary, titleOf } from '@/calculation/domain/calculation';
 import type { Listed } from '@/calculation/domain/repository';
 import { useServices } from '@/calculation/presentation/services';
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { Glyph } from '@/core/components/glyph';
 import { Row } from '@/core/components/row';
 import { useFeedback } from '@/core/feedback/feedback-store';
@@ -53,13 +53,13 @@ export function SavedRow({
       confirm: home.remove,
     });
     swipeable.current?.close();
-    if (agreed) await repository.remove(id).match(onChange, feedback.complain);
+    if (agreed) await repository.remove(id).match(onChange, feedback.showFault);
   }
 
   function open(): void {
     if (summary)
       router.navigate({ pathname: `/${summary.tool}`, params: { id } });
-    else feedback.complain('recordDamaged');
+    else feedback.showFault({ kind: 'recordDamaged' });
   }
 
   return (
@@ -84,7 +84,7 @@ export function SavedRow({
             onPress={open}
           />
         </View>
-        <Action
+        <Button
           testID="delete-saved"
           label={home.removeNamed(title)}
           glyph="remove"
@@ -103,7 +103,7 @@ const useStyles = tokenStyles(({ color, size }) => ({
     alignItems: 'center',
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: color.hairline,
-    backgroundColor: color.ground,
+    backgroundColor: color.background,
   },
   text: { flex: 1 },
   behind: {

@@ -3,7 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TOOLS } from '@/calculation/domain/fields';
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { Glyph } from '@/core/components/glyph';
 import { GlyphCircle } from '@/core/components/glyph-circle';
 import { Label } from '@/core/components/label';
@@ -15,7 +15,7 @@ import { words } from '@/core/words';
 export const HomeTitle = memo(function HomeTitle(): ReactNode {
   return (
     <TitlePlate title={words.home.title}>
-      <Action
+      <Button
         testID="open-settings"
         label={words.settings.title}
         glyph="settings"

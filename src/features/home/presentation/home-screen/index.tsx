@@ -7,8 +7,8 @@ import { useStore } from 'zustand';
 import { useServices } from '@/calculation/presentation/services';
 import { FaultMessage } from '@/core/components/fault-page';
 import { Label } from '@/core/components/label';
-import { Down, Section } from '@/core/components/layout';
-import { Ground, HomeBarRoom, useColumnStyle } from '@/core/components/page';
+import { Section, VStack } from '@/core/components/layout';
+import { HomeBarRoom, Screen, useColumnStyle } from '@/core/components/page';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 
@@ -31,7 +31,7 @@ export function HomeScreen(): ReactNode {
   useFocusEffect(refresh);
 
   const header = (
-    <Down style={[column, styles.header]}>
+    <VStack style={[column, styles.header]}>
       <HomeTitle />
       {loaded?.drafts.map((draft) => (
         <DraftCard key={draft.id} draft={draft} onChange={refresh} />
@@ -56,11 +56,11 @@ export function HomeScreen(): ReactNode {
           </Label>
         </View>
       )}
-    </Down>
+    </VStack>
   );
 
   return (
-    <Ground>
+    <Screen>
       {/* Keyed by position, so that screen readers meet the rows in order. */}
       <FlashList
         data={loaded?.records}
@@ -74,7 +74,7 @@ export function HomeScreen(): ReactNode {
           </View>
         )}
       />
-    </Ground>
+    </Screen>
   );
 }
 

@@ -33,7 +33,7 @@ export function DefaultDensity(): ReactNode {
     setKeys(typed);
     // Typing 925 passes through 92, which must not be left as the default.
     const percent = parseWithin(typed, LIMITS.density).unwrapOr(before);
-    void preferences.setDefaultDensity(percent).mapErr(feedback.complain);
+    void preferences.setDefaultDensity(percent).mapErr(feedback.showFault);
   }
 
   return (

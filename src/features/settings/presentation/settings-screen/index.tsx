@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { shown } from '@/calculation/domain/shown';
 import { Disclaimer } from '@/calculation/presentation/disclaimer';
 import { useServices } from '@/calculation/presentation/services';
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { Keypad } from '@/core/components/keypad';
 import { Label } from '@/core/components/label';
 import { Plate, Section } from '@/core/components/layout';
@@ -52,7 +52,7 @@ export function SettingsScreen(): ReactNode {
             onChange={(one) =>
               void preferences
                 .remember('stationEntryMode', one)
-                .mapErr(feedback.complain)
+                .mapErr(feedback.showFault)
             }
           />
           <Label size="small" tone="muted">
@@ -69,7 +69,7 @@ export function SettingsScreen(): ReactNode {
           </Plate>
         </Section>
         <Disclaimer />
-        <Action
+        <Button
           testID="open-methods"
           label={words.guide.title}
           glyph="methods"
@@ -84,7 +84,7 @@ export function SettingsScreen(): ReactNode {
               {fact}
             </Label>
           ))}
-          <Action
+          <Button
             testID="open-licences"
             label={about.licences}
             glyph="list"

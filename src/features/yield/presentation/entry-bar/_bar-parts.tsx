@@ -6,7 +6,7 @@ import {
   useEditor,
   useEditorState,
 } from '@/calculation/presentation/editor/editor';
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
@@ -45,7 +45,7 @@ export function BarHead({
       </View>
       {children}
       {id && (
-        <Action
+        <Button
           testID={`${kind}-remove`}
           label={remove}
           glyph="remove"
@@ -54,7 +54,7 @@ export function BarHead({
           onPress={() => removeRow(editor, { kind, id })}
         />
       )}
-      <Action
+      <Button
         testID="close-bar"
         label={words.common.close}
         glyph="close"
@@ -69,7 +69,7 @@ export function BarHead({
 export function DoneButton({ kind }: { readonly kind: RowKind }): ReactNode {
   const editor = useEditor();
   return (
-    <Action
+    <Button
       testID={`${kind}-done`}
       label={words.rows.done}
       glyph="tickMark"

@@ -6,7 +6,7 @@ import {
 } from '@/calculation/presentation/editor/editor';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { useWithDepth } from '@/calculation/presentation/form/material-fields';
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { words } from '@/core/words';
 
 import { runText } from '../../domain/describe/row-texts';
@@ -27,7 +27,7 @@ function MoveButtons({ index }: { readonly index: number }): ReactNode {
   ).map(
     ([way, to, label]) =>
       segments[to] && (
-        <Action
+        <Button
           key={way}
           testID={`segment-${way}`}
           label={label}
@@ -74,7 +74,7 @@ export function SegmentFields(): ReactNode {
         names={['segment-start', 'segment-end']}
         trailing={
           !bar.more && (
-            <Action
+            <Button
               testID="segment-more"
               label={rows.more}
               glyph="more"

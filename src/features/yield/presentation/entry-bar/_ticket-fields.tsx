@@ -7,7 +7,7 @@ import {
   useEditorState,
 } from '@/calculation/presentation/editor/editor';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { unitOf } from '@/roadway/materials';
@@ -38,7 +38,7 @@ function Mends(): ReactNode {
     parseNumber(typed['ticket-quantity']).unwrapOr(0)
   );
   return mendsFor(quantity, unit).map((mend) => (
-    <Action
+    <Button
       key={mend.slip}
       testID={mend.slip === 'pounds' ? 'ticket-convert' : 'ticket-point'}
       label={rows.mend[mend.slip](shown.entered(mend.quantity, unit))}
@@ -68,7 +68,7 @@ function NewTicketHead(): ReactNode {
   });
   return (
     <BarHead kind="ticket" title={title} detail={detail}>
-      <Action
+      <Button
         testID="add-check"
         aria-label={rows.add.check}
         label={rows.paverAt}
@@ -85,7 +85,7 @@ function OldTicketHead({ id }: { readonly id: string }): ReactNode {
   const name = useLive(({ placed }) => placed.nameOf.get(id));
   return (
     <BarHead kind="ticket" title={name}>
-      <Action
+      <Button
         testID="ticket-not-placed"
         label={rows.notPlaced}
         look="tinted"

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { RowKind } from '@/calculation/domain/rows';
 import { useEditorState } from '@/calculation/presentation/editor/editor';
-import { Down } from '@/core/components/layout';
+import { VStack } from '@/core/components/layout';
 import { useColumnStyle } from '@/core/components/page';
 import { RevealScroll } from '@/core/components/reveal-scroll';
 import { KEEPS_FOCUS } from '@/core/helpers/keeps-focus';
@@ -52,9 +52,9 @@ export function EntryBarInForm({
   return (
     open &&
     largeText && (
-      <Down testID="entry-bar">
+      <VStack testID="entry-bar">
         <Fields />
-      </Down>
+      </VStack>
     )
   );
 }
@@ -64,7 +64,7 @@ const useStyles = tokenStyles(({ color, space }) => ({
     flexGrow: 0,
     borderTopWidth: 1,
     borderColor: color.outline,
-    backgroundColor: color.ground,
+    backgroundColor: color.background,
   },
   content: { gap: space.xs, paddingVertical: space.xs },
 }));

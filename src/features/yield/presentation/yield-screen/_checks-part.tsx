@@ -8,8 +8,8 @@ import {
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { FigureList } from '@/calculation/presentation/form/figure-list';
 import { TopicLine } from '@/calculation/presentation/form/topic-line';
-import { Action } from '@/core/components/action';
-import { Across, Section } from '@/core/components/layout';
+import { Button } from '@/core/components/button';
+import { HStack, Section } from '@/core/components/layout';
 import { words } from '@/core/words';
 
 import { analyse } from '../../domain/analysis';
@@ -50,8 +50,8 @@ function AfterFirstCheck(): ReactNode {
   };
   return (
     <>
-      <Across>
-        <Action
+      <HStack>
+        <Button
           testID="section-finished"
           label={finished ? checks.reopen : checks.finished}
           glyph="finish"
@@ -60,7 +60,7 @@ function AfterFirstCheck(): ReactNode {
             editor.edit({ typed: { finished: !finished, finishOpen: false } })
           }
         />
-        <Action
+        <Button
           testID="open-to-finish"
           label={finishOpen ? finish.hide : finish.title}
           glyph="order"
@@ -68,7 +68,7 @@ function AfterFirstCheck(): ReactNode {
           aria-expanded={finishOpen}
           onPress={() => editor.edit({ typed: { finishOpen: !finishOpen } })}
         />
-      </Across>
+      </HStack>
       {finishOpen && (
         <>
           <FieldRow names={['finish-station']} options={options}>

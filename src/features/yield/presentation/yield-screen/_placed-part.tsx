@@ -8,8 +8,8 @@ import {
 import { Choice } from '@/calculation/presentation/form/choice';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { TopicLine } from '@/calculation/presentation/form/topic-line';
-import { Action } from '@/core/components/action';
-import { Across, Section } from '@/core/components/layout';
+import { Button } from '@/core/components/button';
+import { HStack, Section } from '@/core/components/layout';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
@@ -27,16 +27,16 @@ function TicketList(): ReactNode {
   const editor = useEditor();
   return (
     <>
-      <Across>
+      <HStack>
         <AddRow kind="ticket" />
-        <Action
+        <Button
           testID="paste-tickets"
           label={words.paste.action}
           glyph="paste"
           grow
           onPress={() => void pasteTickets(editor)}
         />
-      </Across>
+      </HStack>
       <EntryBarInForm kind="ticket" />
       <RowList kind="ticket" />
     </>

@@ -10,7 +10,7 @@ import {
   ListPanel,
   showPanel,
 } from '@/calculation/presentation/form/editor-panel';
-import { Action } from '@/core/components/action';
+import { Button } from '@/core/components/button';
 import { KeptInView } from '@/core/components/reveal-scroll';
 import { useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
@@ -58,7 +58,7 @@ export function ShowAll({
   const editor = useEditor();
   return (
     count > ROWS_IN_FORM[kind] && (
-      <Action
+      <Button
         testID={`all-${kind}s`}
         label={words.common.showAll(count)}
         glyph="list"
@@ -76,7 +76,7 @@ export function AddRow({ kind }: ListProps): ReactNode {
       kind === 'check' && bar?.kind === 'ticket' && bar.rowId === null
   );
   return (
-    <Action
+    <Button
       testID={inBar ? undefined : `add-${kind}`}
       label={words.rows.add[kind]}
       glyph={kind === 'check' ? 'check' : 'add'}

@@ -15,7 +15,7 @@ const INK = {
   bare: 'muted',
 } as const satisfies Record<string, Tone>;
 
-interface ActionProps extends TappableProps {
+interface ButtonProps extends TappableProps {
   readonly label: string;
   readonly glyph?: GlyphName;
   readonly look?: keyof typeof INK;
@@ -28,7 +28,7 @@ interface ActionProps extends TappableProps {
 }
 
 /** The app's button. */
-export function Action({
+export function Button({
   label,
   glyph,
   look = 'plain',
@@ -37,14 +37,14 @@ export function Action({
   pinned,
   style,
   ...rest
-}: ActionProps): ReactNode {
+}: ButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Tappable
       aria-label={round ? label : undefined}
       {...rest}
       style={[
-        styles.action,
+        styles.button,
         styles[look],
         round ? styles.round : styles.labelled,
         grow && styles.grow,
@@ -70,7 +70,7 @@ export function Action({
 }
 
 const useStyles = tokenStyles(({ color, corner, size, space }) => ({
-  action: {
+  button: {
     minHeight: size.target,
     minWidth: size.target,
     flexDirection: 'row',
