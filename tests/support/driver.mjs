@@ -8,8 +8,21 @@ const METHOD_FIELDS = [
   'moisture',
 ];
 
+const DOUBLE_TAP_MS = 350;
+
+/** Runs in the page. The app cancels a click that it takes for a double tap. */
+function watchClicks() {
+  addEventListener('click', (click) => (window.lastClick = click), true);
+}
+
 /** Uses the app through its test ids, and counts the taps that it makes. */
 export function drive(page, origin) {
+  const watching = page.addInitScript(watchClicks);
+  const isKey = (id) => typeof id === 'string' && id.startsWith('key-');
+  const swallowed = () =>
+    page.evaluate(() => window.lastClick?.defaultPrevented).catch(() => false);
+  let lastTapped = null;
+
   const app = {
     page,
     taps: 0,
@@ -17,15 +30,26 @@ export function drive(page, origin) {
     result: (key) => app.id(`result-${key}`),
 
     async launch() {
+      await watching;
       await page.goto(origin);
       await app.id('new-yield').waitFor();
     },
 
-    /** Each id in turn. */
+    /**
+     * Each id in turn. Where a script's speed makes two taps a double tap, the
+     * second is made again at a person's pace. Never so between two keys.
+     */
     async tap(...ids) {
       for (const id of ids) {
         app.taps += 1;
-        await (typeof id === 'string' ? app.id(id) : id).click();
+        const control = typeof id === 'string' ? app.id(id) : id;
+        await control.click();
+        if (!(isKey(id) && isKey(lastTapped)) && (await swallowed())) {
+          if (process.env.SHOW) console.log(`SWALLOWED ${lastTapped} > ${id}`);
+          await page.waitForTimeout(DOUBLE_TAP_MS);
+          await control.click();
+        }
+        lastTapped = id;
       }
     },
 

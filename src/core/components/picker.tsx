@@ -2,10 +2,13 @@ import { type ReactNode, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
+import { useFeedback } from '../feedback/feedback-store';
 import { nameModal } from '../helpers/name-modal';
 import { outOfReach } from '../helpers/out-of-reach';
 import { usePad } from '../pad/pad-store';
+import { GUARDS_CHILDREN } from '../taps/tap-guard';
 import { tokenStyles, useTokens } from '../tokens';
+import { words } from '../words';
 import { useFieldStyles } from './field/field-styles';
 import { Glyph } from './glyph';
 import { Label } from './label';
@@ -25,6 +28,7 @@ export function Picker<Value extends string>({
   const field = useFieldStyles();
   const { color } = useTokens();
   const pad = usePad();
+  const feedback = useFeedback();
   const list = useRef<IDropdownRef>(null);
   const options = useMemo(
     () => values.map((one) => ({ value: one, testID: `${id}-${one}` })),
@@ -32,12 +36,33 @@ export function Picker<Value extends string>({
   );
   type Option = (typeof options)[number];
 
+  function choose(option: Option): void {
+    list.current?.close();
+    onChange(option.value);
+  }
+
+  // VoiceOver reads the library's list as one element, so it gets a prompt.
+  async function askInstead(): Promise<void> {
+    pad.close();
+    const answer = await feedback.ask({
+      title: label,
+      message: value === null ? '' : labelOf(value),
+      answers: [
+        ...options.map((one) => ({ id: one.testID, label: labelOf(one.value) })),
+        { id: 'dialog-cancel', label: words.common.cancel },
+      ],
+    });
+    const chosen = options.find(({ testID }) => testID === answer);
+    if (chosen) onChange(chosen.value);
+  }
+
   return (
     <View>
       {/* The library's trigger has no role, so ours stands in front of it. */}
       <View
         style={[StyleSheet.absoluteFill, styles.unseen]}
         {...outOfReach(true)}
+        {...GUARDS_CHILDREN}
       >
         <Dropdown
           ref={list}
@@ -52,7 +77,10 @@ export function Picker<Value extends string>({
           backgroundColor={color.scrim}
           containerStyle={styles.list}
           flatListProps={{ role: 'radiogroup', accessibilityLabel: label }}
-          onChange={(option: Option) => onChange(option.value)}
+          // Left to itself, the list highlights a choice that is then refused.
+          confirmSelectItem
+          onConfirmSelectItem={choose}
+          onChange={choose}
           renderItem={(option: Option) => (
             <View
               ref={(view) => nameModal(view, label)}
@@ -72,6 +100,7 @@ export function Picker<Value extends string>({
       <Tappable
         testID={id}
         style={field.box}
+        onAccessibilityTap={() => void askInstead()}
         onPress={() => {
           pad.close();
           list.current?.open();

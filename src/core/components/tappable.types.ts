@@ -5,6 +5,11 @@ export interface TappableProps extends Omit<
   PressableProps,
   'style' | 'children'
 > {
+  /**
+   * For a key or a stepper, which takes both halves of a double tap. Controls
+   * that give the same name, as a keypad's do, count as one.
+   */
+  readonly repeats?: boolean | string;
   readonly style?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
 }

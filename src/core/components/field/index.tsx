@@ -9,10 +9,12 @@ import {
 
 import { KEEPS_FOCUS } from '../../helpers/keeps-focus';
 import { present } from '../../helpers/lists';
+import { usePress } from '../../taps/use-press';
 import { useTokens } from '../../tokens';
 import { TYPE_SCALE } from '../../tokens/type-scale';
 import { Label } from '../label';
 import { type Typing, usePadTarget } from './_use-pad-target';
+import { IDLE_INPUT } from './_idle-input';
 import { useFieldStyles } from './field-styles';
 
 /** Holds the line's height open under the input, at any text size. */
@@ -42,13 +44,15 @@ export function Field({
   const input = useRef<TextInput>(null);
   const wired = usePadTarget(input, typing);
   const { keypad } = typing;
+  // In text, a double tap selects a word.
+  const press = usePress({ onPress: wired.focus, repeats: !keypad });
 
   return (
     <Pressable
       accessible={false}
       tabIndex={-1}
       {...KEEPS_FOCUS}
-      onPress={wired.focus}
+      {...press}
       style={[
         styles.box,
         (wired.active || invalid) && styles.active,
@@ -61,7 +65,7 @@ export function Field({
           {label}
         </Label>
         <View style={styles.line}>
-          <View style={styles.text}>
+          <View style={[styles.text, !wired.active && IDLE_INPUT]}>
             {!multiline && <Label aria-hidden>{ONE_LINE}</Label>}
             <TextInput
               ref={input}

@@ -25,6 +25,7 @@ export function Key({
     <Tappable
       testID={`key-${id}`}
       aria-label={spoken}
+      repeats="keypad"
       {...SKIPPED_BY_TAB}
       style={[styles.key, styles[look]]}
       onPress={() => {
