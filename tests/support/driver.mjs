@@ -45,7 +45,6 @@ export function drive(page, origin) {
         const control = typeof id === 'string' ? app.id(id) : id;
         await control.click();
         if (!(isKey(id) && isKey(lastTapped)) && (await swallowed())) {
-          if (process.env.SHOW) console.log(`SWALLOWED ${lastTapped} > ${id}`);
           await page.waitForTimeout(DOUBLE_TAP_MS);
           await control.click();
         }

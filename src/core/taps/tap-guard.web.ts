@@ -7,12 +7,8 @@ import { isSecondTap, rememberTap, type Tap } from './second-tap';
 const CLICK_SLOP = 24;
 const FIRST = { capture: true };
 
-let down: { readonly tap: Tap; readonly second: boolean } | null = null;
-
-function swallow(event: Event): void {
-  event.preventDefault();
-  event.stopPropagation();
-}
+/** The pointer's latest press, and what it has turned out to be. */
+let press: (Tap & { kind: 'tap' | 'second' | 'drag' }) | null = null;
 
 function onPointerDown(event: PointerEvent): void {
   const { pageX, pageY, timeStamp, target, pointerType } = event;
@@ -23,31 +19,30 @@ function onPointerDown(event: PointerEvent): void {
   const repeats = control?.dataset.repeats;
   const tap = { pageX, pageY, timestamp: timeStamp, repeats };
   const pointer = pointerType === 'mouse' ? 'mouse' : 'finger';
-  down = { tap, second: isSecondTap(tap, pointer) };
+  press = { ...tap, kind: isSecondTap(tap, pointer) ? 'second' : 'tap' };
 }
 
-/** This is the event that moves focus, after a touch too. */
-function onMouseDown(event: MouseEvent): void {
-  if (down?.second) swallow(event);
+function onPointerUp({ pageX, pageY, timeStamp }: PointerEvent): void {
+  if (press?.kind !== 'tap') return;
+  if (Math.hypot(pageX - press.pageX, pageY - press.pageY) > CLICK_SLOP)
+    press.kind = 'drag';
+  else rememberTap({ ...press, timestamp: timeStamp });
 }
 
-function onClick(event: MouseEvent): void {
-  const press = down;
-  down = null;
+/** `mousedown` moves focus and `click` acts, after a touch too. */
+function onMouseEvent(event: MouseEvent): void {
   // A keyboard or a screen reader clicks with no pointer.
-  if (press === null || event.detail === 0) return;
-  const { tap, second } = press;
-  // A row moves with the mouse that drags it, so the release clicks it.
-  const dragged =
-    Math.hypot(event.pageX - tap.pageX, event.pageY - tap.pageY) > CLICK_SLOP;
-  if (second) swallow(event);
-  else if (dragged) event.stopPropagation();
-  else rememberTap({ ...tap, timestamp: event.timeStamp });
+  if (press === null || press.kind === 'tap' || event.detail === 0) return;
+  // A row moves with the mouse that drags it, so the release would click it.
+  event.stopPropagation();
+  if (press.kind === 'second') event.preventDefault();
+  if (event.type === 'click') press = null;
 }
 
 window.addEventListener('pointerdown', onPointerDown, FIRST);
-window.addEventListener('mousedown', onMouseDown, FIRST);
-window.addEventListener('click', onClick, FIRST);
+window.addEventListener('pointerup', onPointerUp, FIRST);
+window.addEventListener('mousedown', onMouseEvent, FIRST);
+window.addEventListener('click', onMouseEvent, FIRST);
 for (const typing of ['keydown', 'input'])
   window.addEventListener(typing, () => rememberTap(null), FIRST);
 

@@ -1,0 +1,84 @@
+// A finger whose taps carry their own times, so that a double tap is one
+// however slowly a loaded machine delivers it.
+
+const HOLD_SECONDS = 0.06;
+
+/** Runs in the page before the app: `window.idle()` resolves when it is done. */
+export function watchWork() {
+  const SHORT_MS = 1000;
+  const timers = new Set();
+  const calls = new Set();
+  let changed = false;
+
+  // Debounces are cut short. A toast's five seconds are left alone.
+  const [set, clear] = [window.setTimeout, window.clearTimeout];
+  window.setTimeout = (run, ms = 0, ...rest) => {
+    if (ms > SHORT_MS) return set(run, ms, ...rest);
+    const id = set(
+      () => {
+        timers.delete(id);
+        run(...rest);
+      },
+      Math.min(ms, 60)
+    );
+    timers.add(id);
+    return id;
+  };
+  window.clearTimeout = (id) => {
+    timers.delete(id);
+    clear(id);
+  };
+
+  const answered = ({ data }) => calls.delete(data.id);
+  const post = Worker.prototype.postMessage;
+  Worker.prototype.postMessage = function (message, ...rest) {
+    calls.add(message.id);
+    this.addEventListener('message', answered);
+    return post.call(this, message, ...rest);
+  };
+
+  new MutationObserver(() => (changed = true)).observe(document, {
+    subtree: true,
+    childList: true,
+    characterData: true,
+    attributes: true,
+  });
+
+  window.idle = async () => {
+    for (let quiet = 0; quiet < 4; quiet++) {
+      await new Promise(requestAnimationFrame);
+      if (changed || timers.size + calls.size > 0) quiet = -1;
+      changed = false;
+    }
+  };
+}
+
+/** Needs a context with `hasTouch`, and `watchWork` in the page. */
+export async function fingerOn(page) {
+  const devtools = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints, timestamp) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
+  let lifted = 0;
+
+  async function tapAt(point, time) {
+    lifted = time + HOLD_SECONDS;
+    await Promise.all([
+      touch('touchStart', [point], time),
+      touch('touchEnd', [], lifted),
+    ]);
+    await page.evaluate(() => window.idle());
+  }
+
+  return {
+    /** A tap on its own. */
+    tap: (point) => tapAt(point, Math.max(Date.now() / 1000, lifted + 1)),
+    /** A tap this long after the last one lifted. */
+    tapAgain: (point, ms = 120) => tapAt(point, lifted + ms / 1000),
+  };
+}
+
+export async function middleOf(locator) {
+  await locator.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = await locator.boundingBox();
+  return { x: x + width / 2, y: y + height / 2 };
+}
