@@ -186,7 +186,7 @@ test('a sketch’s labels stay apart and inside, from long and thin to short and
         one.boundingBox()
       )
     );
-    expect(boxes).toHaveLength(5);
+    expect(boxes).toHaveLength(6);
     const meet = (a, b) =>
       a.x < b.x + b.width &&
       b.x < a.x + a.width &&

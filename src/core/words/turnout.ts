@@ -9,7 +9,6 @@ export const turnout = {
   longerThanL: (length: string): string =>
     `It cannot be more than L, ${length}.`,
   roadEdge: 'Roadway edge',
-  eachSide: (dimensions: string): string => `${dimensions}, each side`,
   dimension: (symbol: string, length: string): string => `${symbol} ${length}`,
   symbols: { width: 'W', length: 'L', radius: 'R', offset: 'F', flare: 'Lf' },
   sketch: (geometry: string, dimensions: string): string =>
