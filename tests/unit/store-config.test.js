@@ -24,6 +24,13 @@ if (Platform.OS === 'android') {
     expect(manifest.application[0].$['android:allowBackup']).toBe('true');
   });
 } else {
+  test('it adopts the scene life cycle, without which iOS 27 stops it', () => {
+    const { infoPlist } = config._internal.modResults.ios;
+    expect(infoPlist.UIApplicationSceneManifest).toHaveProperty(
+      'UISceneConfigurations'
+    );
+  });
+
   test('the privacy manifest declares no collection and no tracking', () => {
     expect(config.ios.privacyManifests).toMatchObject({
       NSPrivacyTracking: false,

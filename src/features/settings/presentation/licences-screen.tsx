@@ -21,16 +21,9 @@ export function LicencesScreen(): ReactNode {
             tint="grey"
             title={name}
             detail={licence}
-            onPress={
-              text ? () => setOpen(open === name ? null : name) : undefined
-            }
+            onPress={() => setOpen(open === name ? null : name)}
           >
-            {text ? (
-              <Glyph
-                name={open === name ? 'expand' : 'collapse'}
-                tone="muted"
-              />
-            ) : null}
+            <Glyph name={open === name ? 'expand' : 'collapse'} tone="muted" />
           </Row>
           {open === name && <Label size="small">{text}</Label>}
         </View>
