@@ -1,15 +1,11 @@
-import { getStringAsync, setStringAsync } from 'expo-clipboard';
-import { err, ok, ResultAsync } from 'neverthrow';
+import { getStringAsync } from 'expo-clipboard';
+import { ResultAsync } from 'neverthrow';
 
 import { type Fault, faultFrom } from '@/core/faults';
+import { writeClipboard } from '@/core/helpers/write-clipboard';
 
 export function copyText(text: string): ResultAsync<void, Fault> {
-  return ResultAsync.fromPromise(
-    setStringAsync(text),
-    faultFrom('copyFailed')
-  ).andThen((copied) =>
-    copied ? ok() : err<never, Fault>({ kind: 'copyFailed' })
-  );
+  return ResultAsync.fromPromise(writeClipboard(text), faultFrom('copyFailed'));
 }
 
 export function readClipboard(): ResultAsync<string, Fault> {

@@ -5,18 +5,38 @@ import { ResultAsync } from 'neverthrow';
 import { Share } from 'react-native';
 
 import { type Fault, faultFrom } from '@/core/faults';
+import { words } from '@/core/words';
 
 const LETTER_POINTS = { width: 612, height: 792 };
 // iOS takes its margins from here, and Android from the page's CSS.
 const MARGINS = { top: 43, right: 43, bottom: 43, left: 43 };
+// Android passes a message between apps several times over, two bytes to a
+// character, through a buffer of 1 MB.
+const MOST_MESSAGE_CHARACTERS = 50_000;
 
-/** Opens the share sheet. Cancelling it resolves like sharing. */
+async function shareTextFile(title: string, text: string): Promise<void> {
+  const file = new File(Paths.cache, words.report.textFileName);
+  file.write(text);
+  await shareAsync(file.uri, {
+    mimeType: 'text/plain',
+    UTI: 'public.plain-text',
+    dialogTitle: title,
+  });
+}
+
+/**
+ * Opens the share sheet; a text too long for a message goes as a file.
+ * Cancelling resolves like sharing, but on iOS it may never resolve at all, so
+ * nothing may wait for this.
+ */
 export function shareText(
   title: string,
   message: string
 ): ResultAsync<'shared' | 'copied', Fault> {
-  return ResultAsync.fromPromise(
-    Share.share({ title, message }, { subject: title }),
+  return ResultAsync.fromPromise<unknown, Fault>(
+    message.length > MOST_MESSAGE_CHARACTERS
+      ? shareTextFile(title, message)
+      : Share.share({ title, message }, { subject: title }),
     faultFrom('shareFailed')
   ).map(() => 'shared' as const);
 }
@@ -30,6 +50,8 @@ export function sharePdf(
       html,
       ...LETTER_POINTS,
       margins: MARGINS,
+      // Otherwise Android prints at the phone's font size.
+      textZoom: 100,
     });
     // The printed file is named with a UUID.
     const named = new File(Paths.cache, fileName);

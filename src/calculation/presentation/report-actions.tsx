@@ -59,14 +59,15 @@ export function ReportActions({
 }: ReportActionsProps): ReactNode {
   const feedback = useFeedback();
   const onTop = useIsFocused();
-  // Android refuses a second share sheet while one is opening.
-  const busy = useRef(false);
+  // A PDF takes seconds, and Android refuses a second while one is under way.
+  const printing = useRef(false);
 
   async function run(send: Send): Promise<void> {
-    if (busy.current) return;
-    busy.current = true;
-    await send(makeReport(), feedback);
-    busy.current = false;
+    if (printing.current) return;
+    const report = makeReport();
+    printing.current = send === pdf;
+    await send(report, feedback);
+    if (send === pdf) printing.current = false;
   }
 
   return (

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { keysOf, recordOf } from '../helpers/records';
+import { unbroken } from '../helpers/unbroken';
 import { tokenStyles } from '../tokens';
 import { STRONG, TYPE_SCALE, type TypeSize } from '../tokens/type-scale';
 
@@ -31,6 +32,7 @@ export const Label = memo(function Label({
   strong,
   centered,
   style,
+  children,
   ...rest
 }: LabelProps): ReactNode {
   const tones = useTones();
@@ -45,7 +47,12 @@ export const Label = memo(function Label({
         centered && EXTRAS.centered,
         style,
       ]}
-    />
+    >
+      {/* Text that can be selected is copied, so it stays as written. */}
+      {typeof children === 'string' && !rest.selectable
+        ? unbroken(children)
+        : children}
+    </Text>
   );
 });
 

@@ -1,10 +1,15 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { tokenStyles } from '../tokens';
+import { BROWSER_TEXT_SCALE } from '../tokens/browser-text-scale';
 import { type CircleProps, GlyphCircle } from './glyph-circle';
 import { Label } from './label';
 import { Tappable } from './tappable';
+
+/** As wide as a long station. With less room, the text goes under the circle. */
+const LEAST_TEXT_WIDTH =
+  112 * Math.min(2, BROWSER_TEXT_SCALE * PixelRatio.getFontScale());
 
 export interface RowProps extends CircleProps {
   readonly title: string;
@@ -56,7 +61,7 @@ export function Row({
           </Label>
         )}
       </View>
-      {children}
+      {children ? <View style={styles.trailing}>{children}</View> : null}
     </Frame>
   );
 }
@@ -64,13 +69,15 @@ export function Row({
 const useStyles = tokenStyles(({ color, space }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.m,
+    columnGap: space.m,
     paddingVertical: space.s,
   },
   divided: {
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: color.hairline,
   },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_TEXT_WIDTH },
+  trailing: { marginLeft: 'auto' },
 }));

@@ -10,11 +10,13 @@ import { Button } from '../components/button';
 import { Label } from '../components/label';
 import { useAnnouncement } from '../helpers/use-announcement';
 import { useBackPress } from '../helpers/use-back-press';
-import { tokenStyles, useTokens } from '../tokens';
+import { tokenStyles, useTokens, useViewport } from '../tokens';
 import { Frosted } from './_frosted';
 import type { Question } from './feedback-store';
 
 const ENTERS_AT_SCALE = 1.15;
+/** The most of the screen's height that the answers may take. */
+const ANSWERS_SHARE = 0.6;
 
 interface PromptProps {
   readonly question: Question;
@@ -25,6 +27,7 @@ interface PromptProps {
 export function Prompt({ question, reply }: PromptProps): ReactNode {
   const styles = useStyles();
   const { time } = useTokens();
+  const { height } = useViewport();
   const card = useRef<View>(null);
   const scale = useSharedValue(ENTERS_AT_SCALE);
   const scaling = useAnimatedStyle(() => ({
@@ -50,13 +53,19 @@ export function Prompt({ question, reply }: PromptProps): ReactNode {
     >
       <Animated.View style={[styles.card, scaling]}>
         <Frosted>
-          <ScrollView contentContainerStyle={styles.content}>
+          {/* Long words give way and scroll, so that the answers stay in sight. */}
+          <ScrollView contentContainerStyle={styles.words}>
             <Label size="heading" strong centered>
               {question.title}
             </Label>
-            <Label size="row" centered style={styles.message}>
+            <Label size="row" centered>
               {question.message}
             </Label>
+          </ScrollView>
+          <ScrollView
+            style={[styles.firm, { maxHeight: height * ANSWERS_SHARE }]}
+            contentContainerStyle={styles.answers}
+          >
             {question.answers.map(({ id, label, destructive }) => (
               <Button
                 key={id}
@@ -80,9 +89,16 @@ const useStyles = tokenStyles(({ color, size, space }) => ({
     paddingHorizontal: space.gutter,
     paddingVertical: space.xxl,
     backgroundColor: color.scrim,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   card: { flexShrink: 1, width: '100%', maxWidth: size.prompt },
-  content: { padding: space.l, paddingTop: space.xl, gap: space.s },
-  message: { marginBottom: space.m },
+  words: {
+    paddingHorizontal: space.l,
+    paddingTop: space.xl,
+    paddingBottom: space.xs,
+    gap: space.s,
+  },
+  firm: { flexShrink: 0 },
+  answers: { padding: space.l, gap: space.s },
 }));

@@ -6,9 +6,10 @@ import { Button } from '../components/button';
 import { Glyph } from '../components/glyph';
 import { Label } from '../components/label';
 import { Tappable } from '../components/tappable';
-import { dotted } from '../helpers/lists';
+import { dotted, present } from '../helpers/lists';
 import { useAnnouncement } from '../helpers/use-announcement';
 import { tokenStyles, useTokens } from '../tokens';
+import { words } from '../words';
 import { Frosted } from './_frosted';
 import { type Toast, useFeedback } from './feedback-store';
 
@@ -17,7 +18,15 @@ export function ToastCard({ toast }: { readonly toast: Toast }): ReactNode {
   const { time } = useTokens();
   const { top } = useSafeAreaInsets();
   const feedback = useFeedback();
-  const { action, message, title, tone } = toast;
+  const { action, message, onDetails, title, tone } = toast;
+  const buttons = present([
+    onDetails && {
+      id: 'toast-details',
+      label: words.faultDetails.show,
+      run: onDetails,
+    },
+    action && { id: 'toast-action', ...action },
+  ]);
 
   useAnnouncement(dotted([title, message]));
   useEffect(() => {
@@ -41,17 +50,18 @@ export function ToastCard({ toast }: { readonly toast: Toast }): ReactNode {
               {message ? <Label size="pinnedCaption">{message}</Label> : null}
             </View>
           </Tappable>
-          {action && (
+          {buttons.map(({ id, label, run }) => (
             <Button
-              testID="toast-action"
-              label={action.label}
+              key={id}
+              testID={id}
+              label={label}
               pinned
               onPress={() => {
                 feedback.toast(null);
-                action.run();
+                run();
               }}
             />
-          )}
+          ))}
         </Frosted>
       </View>
     </View>

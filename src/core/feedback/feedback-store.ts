@@ -3,12 +3,15 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Fault } from '../faults';
 import { requiredContext } from '../helpers/required-context';
 import { words } from '../words';
+import { copyFault, describeCause } from './fault-details';
 
 export interface Toast {
   readonly tone: 'done' | 'error';
   readonly title: string;
   readonly message?: string;
   readonly action?: { readonly label: string; readonly run: () => void };
+  /** Opens the cause of a failure. */
+  readonly onDetails?: () => void;
 }
 
 export interface Answer<Id extends string = string> {
@@ -63,14 +66,35 @@ export function createFeedback(): Feedback {
     });
   }
 
+  const toast = (next: Toast | null): void => store.setState({ toast: next });
+
+  function showFault(fault: Fault, action?: Toast['action']): void {
+    const onDetails =
+      fault.cause === undefined ? undefined : () => void showDetails(fault);
+    toast({ tone: 'error', ...words.faults[fault.kind], action, onDetails });
+  }
+
+  async function showDetails(fault: Fault): Promise<void> {
+    const { common, faultDetails, faults } = words;
+    const answer = await ask({
+      title: faults[fault.kind].title,
+      message: describeCause(fault.cause),
+      answers: [
+        { id: 'copy-fault', label: faultDetails.copy },
+        { id: 'dialog-cancel', label: common.close },
+      ],
+    });
+    if (answer !== 'copy-fault') return;
+    if (await copyFault(fault))
+      toast({ tone: 'done', title: faultDetails.copied });
+    else showFault({ kind: 'copyFailed' });
+  }
+
   return {
     store,
     ask,
-    toast: (toast) => store.setState({ toast }),
-    showFault: (fault, action) =>
-      store.setState({
-        toast: { tone: 'error', ...words.faults[fault.kind], action },
-      }),
+    toast,
+    showFault,
     confirm: async ({ title, message, confirm }) =>
       (await ask({
         title,

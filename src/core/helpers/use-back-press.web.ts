@@ -1,10 +1,12 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 /** While `active`, Escape runs `close`. */
 export function useBackPress(active: boolean, close: () => void): void {
   const onBack = useEffectEvent(close);
+  const listening = useIsFocused() && active;
   useEffect(() => {
-    if (!active) return;
+    if (!listening) return;
     const onKey = (event: KeyboardEvent): void => {
       if (event.key === 'Escape') onBack();
     };
@@ -12,5 +14,5 @@ export function useBackPress(active: boolean, close: () => void): void {
     window.addEventListener('keydown', onKey, { capture: true });
     return () =>
       window.removeEventListener('keydown', onKey, { capture: true });
-  }, [active]);
+  }, [listening]);
 }

@@ -35,6 +35,7 @@ export const keypad = {
   point: 'Decimal point',
   erase: 'Backspace',
   hide: 'Hide the keypad',
+  hideKeyboard: 'Hide the keyboard',
   sameAgain: 'Same quantity again',
   same: 'Same',
 };

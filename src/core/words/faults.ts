@@ -47,7 +47,8 @@ export const faults = {
   },
   copyFailed: {
     title: 'Could not copy',
-    message: 'The clipboard refused the report.',
+    message:
+      'The clipboard refused it. Allow this app to copy, then try again.',
   },
   shareFailed: {
     title: 'Could not share',
@@ -67,3 +68,9 @@ export const faults = {
       'Nothing saved was erased, and unsaved work is offered again on Home.',
   },
 } as const satisfies Record<FaultKind, { title: string; message: string }>;
+
+export const faultDetails = {
+  show: 'Details',
+  copy: 'Copy details',
+  copied: 'Details copied',
+};

@@ -2,7 +2,7 @@ import { about, home, settings } from './app';
 import { checks, finish } from './checks';
 import { common, editor, keypad, units } from './common';
 import { distance } from './distance';
-import { faults } from './faults';
+import { faultDetails, faults } from './faults';
 import { choices, fields, misread, suspect } from './fields';
 import { disclaimer, guide, topics } from './methods';
 import { notes } from './notes';
@@ -21,6 +21,7 @@ export const words = {
   disclaimer,
   distance,
   editor,
+  faultDetails,
   faults,
   fields,
   finish,

@@ -1,4 +1,5 @@
 export const report = {
+  textFileName: 'Report.txt',
   title: 'Report',
   maker: 'Roadway Material Calculator',
   created: 'Created',

@@ -6,7 +6,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Keyboard, type TextInput } from 'react-native';
+import { Keyboard, Platform, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { keysAfter, type Mask } from '../../pad/masked-keys';
@@ -33,6 +33,7 @@ interface Wired {
   readonly focus: () => void;
   readonly onFocus: () => void;
   readonly onBlur: () => void;
+  readonly close: () => void;
   readonly onChangeText: (text: string) => void;
 }
 
@@ -45,6 +46,7 @@ export function usePadTarget(
   const active = useStore(pad.store, (state) => state.active === id);
   const [letters, setLetters] = useState(false);
   const replacing = useRef(false);
+  const refocusing = useRef(false);
   const caretToEnd = useRef(false);
   const shown = mask ? mask.show(keys) : keys;
   const systemKeyboard = !keypad || letters;
@@ -96,15 +98,26 @@ export function usePadTarget(
     select(input.current, shown.length, shown.length);
   });
 
-  // iOS only changes keyboards when the input is focused anew.
+  // A phone only changes keyboards when the input is focused anew. Android runs
+  // a frame's commands before its new props, so the focus waits for the blur.
   useEffect(() => {
     if (!letters) return;
+    refocusing.current = true;
+    pad.entered(id, false);
     input.current?.blur();
-    focusNow();
     return pad.store.subscribe(({ active: now }) => {
-      if (now !== id) setLetters(false);
+      if (now === id) return;
+      refocusing.current = false;
+      setLetters(false);
     });
   }, [id, input, letters, pad]);
+
+  // Android's Back hides the keyboard, and leaves the input focused.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !active || !systemKeyboard) return;
+    const hidden = Keyboard.addListener('keyboardDidHide', pad.close);
+    return () => hidden.remove();
+  }, [active, pad, systemKeyboard]);
 
   useLayoutEffect(() => {
     if (active) pad.store.setState({ spareKey: spareKey ?? null });
@@ -120,7 +133,12 @@ export function usePadTarget(
       pad.store.getState().active === id
         ? pad.entered(id, !systemKeyboard)
         : enter(),
-    onBlur: () => pad.left(id),
+    onBlur() {
+      if (!refocusing.current) return pad.left(id);
+      refocusing.current = false;
+      focus();
+    },
+    close: pad.close,
     onChangeText(text) {
       const change = { keys, text, replacing: replacing.current };
       replacing.current = false;

@@ -27,6 +27,8 @@ export const useFieldStyles = tokenStyles(({ color, corner, size, space }) => ({
   input: {
     ...TYPE_SCALE.body.style,
     padding: 0,
+    // Android's own padding makes the text taller than its line, and scroll.
+    includeFontPadding: false,
     color: color.text,
     outlineStyle: 'solid',
     outlineWidth: 0,
@@ -34,5 +36,10 @@ export const useFieldStyles = tokenStyles(({ color, corner, size, space }) => ({
   // Out of the flow, a change of text does not lay the whole form out again.
   overlaid: { position: 'absolute', width: '100%', height: '100%' },
   figure: STRONG,
-  tall: { minHeight: size.key + space.l, textAlignVertical: 'top' },
+  tall: {
+    minHeight: size.key + space.l,
+    maxHeight: 3 * size.target,
+    textAlignVertical: 'top',
+  },
+  done: { alignSelf: 'flex-end', marginLeft: space.s },
 }));

@@ -12,9 +12,11 @@ import { present } from '../../helpers/lists';
 import { usePress } from '../../taps/use-press';
 import { useTokens } from '../../tokens';
 import { TYPE_SCALE } from '../../tokens/type-scale';
+import { words } from '../../words';
+import { Button } from '../button';
 import { Label } from '../label';
-import { type Typing, usePadTarget } from './_use-pad-target';
 import { IDLE_INPUT } from './_idle-input';
+import { type Typing, usePadTarget } from './_use-pad-target';
 import { useFieldStyles } from './field-styles';
 
 /** Holds the line's height open under the input, at any text size. */
@@ -102,6 +104,18 @@ export function Field({
           ) : null}
         </View>
       </View>
+      {/* Here Return starts a new line, and an iPhone has no other way out. */}
+      {multiline && wired.active && (
+        <Button
+          testID={`${typing.id}-done`}
+          label={words.keypad.hideKeyboard}
+          glyph="hideKeys"
+          look="raised"
+          round
+          style={styles.done}
+          onPress={wired.close}
+        />
+      )}
     </Pressable>
   );
 }

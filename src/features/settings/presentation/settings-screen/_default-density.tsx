@@ -23,9 +23,14 @@ export function DefaultDensity(): ReactNode {
   const feedback = useFeedback();
   const pad = usePad();
   const active = useStore(pad.store, (state) => state.active === ID);
-  const [before] = useState(preferences.store.getState().defaultDensityPct);
+  const [before, setBefore] = useState(
+    preferences.store.getState().defaultDensityPct
+  );
   const [keys, setKeys] = useState(inFull(before));
   const parsed = parseWithin(keys, LIMITS.density);
+  // A good value, once left, is what the next bad one falls back to.
+  if (!active && parsed.isOk() && parsed.value !== before)
+    setBefore(parsed.value);
   const misread =
     parsed.isErr() && !(active && parsed.error.mendable) ? parsed.error : null;
 

@@ -1,0 +1,239 @@
+// What a phone does and a browser does not, each as its library's source has it.
+import { setStringAsync } from 'expo-clipboard';
+import { printToFileAsync } from 'expo-print';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+import {
+  DeviceEventEmitter,
+  Platform,
+  Share,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
+
+import { shareText } from '@/calculation/data/sharing';
+import { unbroken } from '@/core/helpers/unbroken';
+
+import {
+  byId,
+  keys,
+  launch,
+  pressBack,
+  settle,
+  shows,
+  tap,
+  wipePhone,
+} from '../support/phone';
+import { disk, failStatement } from '../support/sqlite';
+
+const mockWritten = new Map();
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(async () => ({ uri: 'file:///cache/1f3a.pdf' })),
+}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-clipboard', () => ({
+  setStringAsync: jest.fn(async () => true),
+}));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: class {
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    async move() {}
+    write(text) {
+      mockWritten.set(this.uri, text);
+    }
+  },
+}));
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  await wipePhone();
+});
+
+/** The nearest view around an element that `matches`, or null. */
+function around(element, matches) {
+  const { parent } = element;
+  if (parent === null) return null;
+  return parent.type === 'View' && matches(parent.props)
+    ? parent
+    : around(parent, matches);
+}
+
+describe('a double tap', () => {
+  let clock = 0;
+  beforeEach(() => (clock += 10_000));
+
+  /** A touch at a point, so many ms after the last one lifted. */
+  async function touch(id, pageX, afterMs) {
+    const at = (timestamp) => ({
+      nativeEvent: { pageX, pageY: 300, timestamp },
+    });
+    const control =
+      byId(id).type === 'TextInput'
+        ? around(byId(id), (props) => props.onTouchStart)
+        : byId(id);
+    fireEvent(control, 'touchStart', at((clock += afterMs)));
+    fireEvent.press(control, at((clock += 60)));
+    await settle();
+  }
+
+  test('does not answer the question that its first half raised', async () => {
+    await launch();
+    await tap('new-turnout');
+    await keys('24', 'width');
+    await touch('back', 100, 0);
+    await touch('leave-discard', 112, 150);
+    expect(shows('leave-discard')).toBe(true);
+    await touch('leave-discard', 112, 200);
+    expect(screen).toHavePathname('/');
+  });
+
+  test('types nothing on a keypad that it opened, and then loses no digit', async () => {
+    await launch('/turnout');
+    await touch('width', 100, 0);
+    await touch('key-9', 100, 100);
+    await touch('key-1', 130, 40);
+    await touch('key-1', 130, 40);
+    await touch('key-2', 140, 40);
+    expect(byId('width').props.value).toBe('112');
+  });
+
+  test('does not hold up a screen reader, which presses with no touch', async () => {
+    await launch();
+    await touch('open-settings', 100, 0);
+    await tap('back');
+    expect(screen).toHavePathname('/');
+  });
+});
+
+test('ABC focuses again only after the blur, when the new keyboard is set', async () => {
+  await launch('/yield');
+  await tap('mode-tickets', 'add-ticket');
+  await keys('', 'ticket-number');
+  const { blur, focus } = TextInput.prototype;
+  focus.mockClear();
+  await tap('key-letters');
+  expect(blur).toHaveBeenCalled();
+  expect(focus).not.toHaveBeenCalled();
+  expect(byId('ticket-number').props.inputMode).toBe('text');
+
+  fireEvent(byId('ticket-number'), 'blur');
+  await settle();
+  expect(focus).toHaveBeenCalledTimes(1);
+  expect(byId('ticket-number').props.inputMode).toBe('text');
+});
+
+test('Notes can be left: by its button, and by Back on Android', async () => {
+  await launch('/turnout');
+  await keys('', 'notes');
+  await tap('notes-done');
+  expect(shows('notes-done')).toBe(false);
+
+  await keys('', 'notes');
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(shows('notes-done')).toBe(Platform.OS === 'ios');
+});
+
+test('an idle input leaves touches to its box, so it cannot trap a scroll', async () => {
+  await launch('/turnout');
+  const shield = () =>
+    around(
+      byId('width'),
+      ({ style }) => StyleSheet.flatten(style)?.pointerEvents === 'none'
+    );
+  expect(byId('width')).toHaveStyle({ includeFontPadding: false });
+  expect(shield()).not.toBeNull();
+  await tap('width');
+  expect(shield()).toBeNull();
+});
+
+test('the view that a prompt hides is never flattened away', async () => {
+  await launch('/turnout');
+  const hiding = screen.UNSAFE_root.findAll(
+    ({ type, props }) =>
+      type === 'View' && 'aria-hidden' in props && props.children
+  );
+  expect(hiding.length).toBeGreaterThan(1);
+  for (const view of hiding) expect(view.props.collapsable).toBe(false);
+});
+
+test('Back on the report is not taken by the open sheet beneath it', async () => {
+  await launch('/turnout');
+  await tap('results-toggle', 'report');
+  if (Platform.OS === 'android') await pressBack();
+  else await tap('back');
+  expect(screen).toHavePathname('/turnout');
+  expect(byId('results-toggle')).toBeExpanded();
+  await pressBack();
+  expect(byId('results-toggle')).toBeCollapsed();
+});
+
+test('VoiceOver picks a material from a prompt, one button to an option', async () => {
+  await launch('/turnout');
+  fireEvent(byId('material'), 'accessibilityTap');
+  await settle();
+  fireEvent.press(screen.getByRole('button', { name: 'Limerock' }));
+  await settle();
+  expect(byId('material')).toHaveTextContent(/Limerock/);
+  expect(shows('mdd')).toBe(true);
+});
+
+describe('sharing', () => {
+  const share = jest.spyOn(Share, 'share');
+
+  test('a share sheet that never answers holds nothing up', async () => {
+    share.mockReturnValue(new Promise(() => {}));
+    await launch('/turnout');
+    await tap('share', 'share', 'copy', 'pdf');
+    expect(share).toHaveBeenCalledTimes(2);
+    expect(setStringAsync).toHaveBeenCalledTimes(1);
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('one PDF is made at a time, at its own text size', async () => {
+    printToFileAsync.mockReturnValueOnce(new Promise(() => {}));
+    await launch('/turnout');
+    await tap('pdf', 'pdf');
+    expect(printToFileAsync.mock.calls).toMatchObject([[{ textZoom: 100 }]]);
+  });
+
+  test('the largest report goes whole, as a file', async () => {
+    const report = 'x'.repeat(113_000);
+    expect((await shareText('Night', report)).isOk()).toBe(true);
+    expect(share).not.toHaveBeenCalled();
+    expect(mockWritten.get(shareAsync.mock.calls[0][0])).toBe(report);
+  });
+});
+
+describe('the cause of a failure', () => {
+  test('is on the fault screen, to copy', async () => {
+    disk.unopenable = true;
+    await launch();
+    expect(byId('fault-cause')).toHaveTextContent(/unable to open database/);
+    await tap('copy-fault');
+    expect(setStringAsync.mock.calls[0][0]).toMatch(
+      new RegExp(`^Storage will not open\n.*${Platform.OS}.*\nError: unable`)
+    );
+    expect(byId('copy-fault')).toHaveTextContent('Details copied');
+  });
+
+  test('is one tap from the toast of a full disk, and the inputs stay', async () => {
+    await launch('/turnout');
+    await keys('24', 'width');
+    await settle(1000);
+    failStatement(2);
+    await tap('save', 'toast-details');
+    expect(screen.getByText(/database or disk is full/)).toBeTruthy();
+    await tap('copy-fault');
+    expect(setStringAsync.mock.calls[0][0]).toMatch(/disk is full/);
+    expect(byId('width').props.value).toBe('24');
+  });
+});
+
+test('a figure is tied to its unit, and other spaces are left to wrap', () => {
+  expect(unbroken('2 inputs: 1.5 in at 165 lb/sy (98.5 %)')).toBe(
+    '2 inputs: 1.5\u00a0in at 165\u00a0lb/sy (98.5\u00a0%)'
+  );
+});
