@@ -26,13 +26,6 @@ export const LIMITS = {
   turnout: positive(1000),
 } as const satisfies Record<string, Limit>;
 
-export const MOST_ROWS = {
-  ticket: 500,
-  segment: 200,
-  deduction: 500,
-  check: 200,
-} as const;
-
 export const MOST_CHARACTERS = {
   number: 24,
   ticketNumber: 40,

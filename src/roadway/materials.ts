@@ -20,7 +20,7 @@ export const IN_PER_FT = 12;
 export const COMPACTED_MAT_PCT = 92.5;
 
 /** A material, its method, and the figures that the method needs. */
-export type Mix =
+export type MaterialParams =
   | { readonly method: 'spreadRate'; readonly rateLbSy: number }
   | {
       readonly method: 'thicknessGmm';
@@ -35,7 +35,7 @@ export type Mix =
       readonly moisturePct: number | null;
     };
 
-export type Method = Mix['method'];
+export type Method = MaterialParams['method'];
 
 /** How thick a layer goes down: a depth, or a rate in place of the mix's. */
 export interface Lift {
@@ -58,21 +58,26 @@ export function unitOf(material: Material): QuantityUnit {
  * Tons or cubic yards on one square foot. Yield and Turnout multiply by it,
  * Distance divides. Null when the method needs a depth and has none.
  */
-export function quantityPerSquareFoot(mix: Mix, lift: Lift): number | null {
-  if (mix.method === 'spreadRate') {
-    return (lift.spreadRateLbSy ?? mix.rateLbSy) / SF_PER_SY / LB_PER_TON;
+export function quantityPerSquareFoot(
+  params: MaterialParams,
+  lift: Lift
+): number | null {
+  if (params.method === 'spreadRate') {
+    return (lift.spreadRateLbSy ?? params.rateLbSy) / SF_PER_SY / LB_PER_TON;
   }
   if (lift.depthIn === null) return null;
 
   const cubicFeet = lift.depthIn / IN_PER_FT;
-  switch (mix.method) {
+  switch (params.method) {
     case 'thicknessGmm':
       return (
-        (cubicFeet * mix.gmm * WATER_PCF * mix.densityPct) / 100 / LB_PER_TON
+        (cubicFeet * params.gmm * WATER_PCF * params.densityPct) /
+        100 /
+        LB_PER_TON
       );
     case 'limerock': {
-      const dryPcf = (mix.mddPcf * mix.compactionPct) / 100;
-      const wetPcf = dryPcf * (1 + (mix.moisturePct ?? 0) / 100);
+      const dryPcf = (params.mddPcf * params.compactionPct) / 100;
+      const wetPcf = dryPcf * (1 + (params.moisturePct ?? 0) / 100);
       return (cubicFeet * wetPcf) / LB_PER_TON;
     }
     default:

@@ -13,13 +13,15 @@ import {
 import type { Fault } from '@/core/faults';
 import { FACES } from '@/core/tokens/type-scale';
 
+import { TOOLS } from './tools';
+
 /** Opens storage and loads the fonts, side by side. */
 export async function startUp(): Promise<Result<Services, Fault>> {
   const services = openDatabase()
-    .map(createSqliteRepository)
+    .map((database) => createSqliteRepository(database, TOOLS))
     .andThen((repository) =>
       loadPreferences(repository).map((preferences) =>
-        createServices(repository, preferences)
+        createServices(TOOLS, repository, preferences)
       )
     );
   // Without Inter the system's face is used, which is no reason to stop.

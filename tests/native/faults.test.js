@@ -26,7 +26,7 @@ test('storage that will not open says so', async () => {
 });
 
 test('a database from a newer version asks for an update', async () => {
-  await resetDisk('PRAGMA user_version = 2');
+  await resetDisk('PRAGMA user_version = 99');
   await launch();
   expect(byId('fault')).toHaveTextContent(/saved by a newer version/);
 });
@@ -67,7 +67,7 @@ test('a render error gets a message, and the work is offered again', async () =>
   await tap('fault-action');
   await settle();
   expect(shows('resume-draft')).toBe(true);
-  expect(JSON.parse(query('SELECT body FROM Draft')[0].body).typed.radius).toBe(
-    '5'
-  );
+  expect(
+    JSON.parse(query('SELECT body FROM Draft')[0].body).values.radius
+  ).toBe('5');
 });

@@ -1,17 +1,12 @@
+import { formValuesOf } from '@/calculation/domain/form-values';
 import { buildReport } from '@/calculation/domain/report/report';
-import { NO_ROWS } from '@/calculation/domain/rows';
-import { typedWith } from '@/calculation/domain/typed';
-import { describeDistance } from '@/features/distance/domain/describe';
-import { describeTurnout } from '@/features/turnout/domain/describe';
-import { describeYield } from '@/features/yield/domain/describe';
+import { toolWithId } from '@/calculation/domain/tool';
+import { TOOLS } from '@/wiring/tools';
 
 export const NOW = '2027-01-06T12:00:00.000Z';
 
-const DESCRIBE = {
-  yield: describeYield,
-  distance: describeDistance,
-  turnout: describeTurnout,
-};
+/** Keys of a fixture that describe it, and are no part of the form. */
+const ABOUT = ['name', 'source', 'expect', 'firstTicketNo', 'toFinish'];
 
 /** Every method, with inputs that are not round. */
 export const MIXES = [
@@ -71,36 +66,50 @@ function rowsOf({ segments = [], tickets = [], deductions = [], checks = [] }) {
   };
 }
 
-/** The editor's state for a case in the form of `fixtures/worked.json`. */
-export function workOf({
-  tool = 'yield',
+/** A tool and its inputs, for a case in the form of `fixtures/worked.json`. */
+export function inputsOf({
+  tool: id = 'yield',
   typing = null,
   stationStyle = 'autoPlus',
   ...rest
 }) {
+  const tool = toolWithId(TOOLS, id);
+  const lists = Object.keys(tool.rowTables).map((kind) => `${kind}s`);
+  const known = [...Object.keys(tool.fields), ...lists, ...ABOUT];
+  const unknown = Object.keys(rest).filter((name) => !known.includes(name));
+  if (unknown.length > 0) throw new Error(`${id} has no field ${unknown}`);
+
+  const values = {
+    section: rest.segments ? 'segments' : 'constant',
+    mode: rest.tickets ? 'tickets' : 'total',
+    ...rest,
+  };
   return {
     ...{ tool, typing, stationStyle },
-    rows: tool === 'yield' ? rowsOf(rest) : NO_ROWS,
-    typed: typedWith({
-      section: rest.segments ? 'segments' : 'constant',
-      mode: rest.tickets ? 'tickets' : 'total',
-      ...rest,
-    }),
+    rows: id === 'yield' ? rowsOf(rest) : {},
+    values: formValuesOf(tool.fields, values, stationStyle),
   };
 }
 
+/** The values that a tool has fields for, from a set made for every tool. */
+export function valuesFor(tool, values) {
+  const { fields } = toolWithId(TOOLS, tool);
+  const own = Object.entries(values).filter(([name]) => name in fields);
+  return { ...Object.fromEntries(own), tool };
+}
+
 export function outcomeOf(values) {
-  const work = workOf(values);
-  return DESCRIBE[work.tool](work);
+  const inputs = inputsOf(values);
+  return inputs.tool.evaluate(inputs);
 }
 
 /** Each figure by its key, without its unit. */
-export const figuresOf = (values) => figuresIn(workOf(values));
+export const figuresOf = (values) => figuresIn(inputsOf(values));
 
-export function figuresIn(work) {
-  const figures = DESCRIBE[work.tool](work).groups.flatMap(
-    (group) => group.figures
-  );
+export function figuresIn(inputs) {
+  const figures = inputs.tool
+    .evaluate(inputs)
+    .groups.flatMap((group) => group.figures);
   return Object.fromEntries(
     figures.map(({ key, text }) => [key, text.split(' ')[0]])
   );
@@ -108,7 +117,8 @@ export function figuresIn(work) {
 
 export function reportOf(values) {
   return buildReport({
-    work: workOf(values),
+    tool: inputsOf(values).tool,
+    inputs: inputsOf(values),
     outcome: outcomeOf(values),
     ...{
       unadded: null,

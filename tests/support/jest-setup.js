@@ -16,3 +16,4 @@ jest.mock('react-native-reanimated/mock', () =>
 jest.mock('react-native-worklets', () =>
   require('react-native-worklets/src/mock')
 );
+jest.mock('react-native-get-random-values', () => ({}));

@@ -1,8 +1,9 @@
 import { openDatabase } from '@/calculation/data/database';
 import { createSqliteRepository } from '@/calculation/data/sqlite-repository';
-import { inputsFrom } from '@/calculation/domain/typed';
+import { storedValuesOf } from '@/calculation/domain/form-values';
+import { TOOLS } from '@/wiring/tools';
 
-import { NOW, workOf } from './cases';
+import { inputsOf, NOW } from './cases';
 import { resetDisk } from './sqlite';
 
 export const valueOf = async (result) => (await result)._unsafeUnwrap();
@@ -11,28 +12,36 @@ export const faultOf = async (result) => (await result)._unsafeUnwrapErr().kind;
 /** The real repository, on a database that starts from `sql`. */
 export async function sqliteRepository(sql) {
   await resetDisk(sql);
-  return createSqliteRepository(await valueOf(openDatabase()));
+  return createSqliteRepository(await valueOf(openDatabase()), TOOLS);
 }
 
 export function recordOf(id, values, updatedAt = NOW) {
-  const { tool, typed, rows } = workOf(values);
+  const inputs = inputsOf(values);
+  const { tool, rows } = inputs;
   return {
     id,
-    tool,
+    tool: tool.id,
     createdAt: NOW,
     updatedAt,
-    inputs: inputsFrom(typed, 'autoPlus'),
+    inputs: storedValuesOf(tool.fields, inputs),
     rows,
     result: { complete: true },
   };
 }
 
-export function draftOf(id, calcId, values) {
-  const { tool, typed, rows, stationStyle } = workOf(values);
+export function draftOf(id, calcId, given) {
+  const { tool, values, rows, stationStyle } = inputsOf(given);
   return {
-    ...{ id, calcId, tool, createdAt: NOW, updatedAt: NOW },
-    title: typed.title,
-    material: typed.material,
-    body: { savedAt: null, stationStyle, typed, rows, bar: null },
+    ...{ id, calcId, tool: tool.id, createdAt: NOW, updatedAt: NOW },
+    title: values.title,
+    material: values.material,
+    body: {
+      savedAt: null,
+      stationStyle,
+      values,
+      rows,
+      bar: null,
+      barValues: {},
+    },
   };
 }

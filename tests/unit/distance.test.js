@@ -1,10 +1,9 @@
 import fc from 'fast-check';
 
 import { problemsOf } from '@/calculation/domain/outcome';
-import { estimateOf } from '@/features/distance/domain/estimate';
 import { roadTicks } from '@/features/distance/domain/road-ticks';
 
-import { figuresOf, MIXES, outcomeOf, workOf } from '../support/cases';
+import { figuresOf, MIXES, outcomeOf } from '../support/cases';
 
 // 12 ft at 150 lb/sy is 0.1 ton for each foot.
 const LANE = { tool: 'distance', rate: '150', start: '1000', width: '12' };
@@ -144,7 +143,7 @@ describe.each(MIXES)('%j', (mix) => {
           ...values,
           available,
         }).result.endStaFt.toPrecision(12);
-        expect(estimateOf(workOf({ ...values, target })).needed).toBeCloseTo(
+        expect(outcomeOf({ ...values, target }).numbers.needed).toBeCloseTo(
           Number(available),
           5
         );

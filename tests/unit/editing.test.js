@@ -1,59 +1,22 @@
 import fc from 'fast-check';
 
-import { createMemoryRepository } from '@/calculation/data/memory-repository';
-import { loadPreferences } from '@/calculation/data/preferences';
-import { createEditor } from '@/calculation/presentation/editor/create-editor';
-import { createKeeper } from '@/calculation/presentation/editor/keeper';
-import { loadOpening } from '@/calculation/presentation/editor/opening';
-import { createServices } from '@/calculation/presentation/services';
-import { createFeedback } from '@/core/feedback/feedback-store';
-import { nextTicketNumber } from '@/features/yield/domain/entry/prefill';
 import {
   dismissRow,
   finishRow,
   openRow,
   removeRow,
 } from '@/features/yield/presentation/row-commands';
-import { YIELD_TOOL } from '@/features/yield/presentation/yield-tool';
+import { nextTicketNumber } from '@/features/yield/rows/ticket/domain/numbers';
 
-import { recordOf, sqliteRepository, valueOf } from '../support/records';
+import { open, openCase } from '../support/editor';
+import { sqliteRepository, valueOf } from '../support/records';
 
-jest.mock('react-native-get-random-values', () => ({}));
 beforeEach(() =>
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] })
 );
 afterEach(() => jest.useRealTimers());
 
-async function open(repository, source = {}) {
-  const services = createServices(
-    repository,
-    await valueOf(loadPreferences(repository))
-  );
-  const opening = await valueOf(loadOpening(services, 'yield', source));
-  const editor = createEditor(YIELD_TOOL, opening, createFeedback());
-  const keeper = createKeeper(editor, repository, opening.draftId);
-  keeper.watch();
-  const state = editor.store.getState;
-  const toast = () => editor.feedback.store.getState().toast;
-  return {
-    ...{ editor, keeper, state, toast },
-    type: (typed) => editor.edit({ typed }),
-    undo: () => toast().action.run(),
-    quantities: (kind) =>
-      state().work.rows[kind].map(({ quantity }) => quantity),
-    add(opened, typed) {
-      openRow(editor, opened);
-      editor.edit({ typed });
-      finishRow(editor);
-    },
-  };
-}
-
-async function withTickets(tickets, repository = createMemoryRepository()) {
-  await repository.save(recordOf('a', { tickets }), 'none');
-  return { repository, ...(await open(repository, { id: 'a' })) };
-}
-
+const withTickets = (tickets, repository) => openCase({ tickets }, repository);
 const draftsIn = (repository) => valueOf(repository.listDrafts());
 
 test.each([
@@ -73,7 +36,7 @@ describe('a row typed but not added', () => {
     openRow(app.editor, { kind: 'ticket' });
     expect(app.state().dirty).toBe(false);
     app.type({ 'ticket-quantity': '21' });
-    expect(await app.keeper.save()).toBe(true);
+    expect(await app.saver.save()).toBe(true);
     expect((await valueOf(app.repository.load('a'))).rows.ticket).toMatchObject(
       [{ quantity: 20 }, { quantity: 21, ticketNo: '481002' }]
     );
@@ -83,15 +46,18 @@ describe('a row typed but not added', () => {
     const app = await withTickets(['20']);
     openRow(app.editor, { kind: 'ticket' });
     app.type({ 'ticket-quantity': '2,1' });
-    expect(await app.keeper.save()).toBe(false);
+    expect(await app.saver.save()).toBe(false);
     expect(app.toast().message).toMatch(/Ticket not added: Quantity/);
     expect(app.state().typed['ticket-quantity']).toBe('2,1');
   });
 
   test('includes a whole load marked "Not placed"', async () => {
     const app = await withTickets(['20']);
-    openRow(app.editor, { kind: 'deduction', ticketId: 't1' });
-    await app.keeper.save();
+    openRow(app.editor, {
+      kind: 'deduction',
+      given: { 'deduction-ticket': 't1' },
+    });
+    await app.saver.save();
     expect(app.quantities('deduction')).toEqual([20]);
   });
 
@@ -109,7 +75,7 @@ describe('a row typed but not added', () => {
 test('a linked deduction cannot exceed its ticket, and goes and returns with it', async () => {
   const app = await withTickets(['20', '21', '22']);
   app.add(
-    { kind: 'deduction', ticketId: 't2' },
+    { kind: 'deduction', given: { 'deduction-ticket': 't2' } },
     { 'deduction-quantity': '21.01' }
   );
   expect(app.quantities('deduction')).toEqual([]);
@@ -150,7 +116,7 @@ describe('saving', () => {
     const repository = await sqliteRepository();
     const app = await open(repository);
     app.type({ width: '12' });
-    const saves = [app.keeper.save(), app.keeper.save()];
+    const saves = [app.saver.save(), app.saver.save()];
     app.type({ width: '14' });
     await Promise.all(saves);
     const listed = await valueOf(repository.list(9));
@@ -165,7 +131,7 @@ describe('saving', () => {
     const app = await withTickets(['20']);
     app.type({ width: '12' });
     app.repository.throwOnWrite(true);
-    expect(await app.keeper.save()).toBe(false);
+    expect(await app.saver.save()).toBe(false);
     await jest.advanceTimersByTimeAsync(500);
     expect(app.toast().title).toBe('Could not save');
     expect(app.state()).toMatchObject({ dirty: true, typed: { width: '12' } });
@@ -187,8 +153,8 @@ describe('the draft', () => {
     app.type({ width: '1' });
     await jest.advanceTimersByTimeAsync(500);
     app.type({ width: '12' });
-    await app.keeper[way]();
-    app.keeper.flush();
+    await app.saver[way]();
+    app.saver.flush();
     await jest.advanceTimersByTimeAsync(2000);
     expect(await draftsIn(app.repository)).toEqual([]);
   });
@@ -211,11 +177,11 @@ describe('the draft', () => {
 
     const later = await open(repository, { id: 'a' });
     later.type({ title: 'newer' });
-    await later.keeper.save();
+    await later.saver.save();
 
     const [{ id }] = await draftsIn(repository);
     const resumed = await open(repository, { draft: id });
-    await resumed.keeper.save();
+    await resumed.saver.save();
     expect(resumed.quantities('ticket')).toEqual([20, 21]);
     expect((await valueOf(repository.load('a'))).inputs.title).toBe('newer');
     expect(await valueOf(repository.list(9))).toHaveLength(2);
@@ -271,7 +237,7 @@ test('any sequence of edits survives save and reopen', async () => {
     }),
     adding('check', { 'check-station': station, 'check-total': number }),
     fc.constantFrom('ticket', 'segment').map((kind) => (app) => {
-      const [row] = app.state().work.rows[kind];
+      const [row] = app.state().rows[kind];
       if (row) removeRow(app.editor, { kind, id: row.id });
     }),
     fc.constant((app) => app.toast()?.action?.run())
@@ -285,12 +251,12 @@ test('any sequence of edits survives save and reopen', async () => {
         const app = await open(repository);
         for (const apply of edits) apply(app);
         dismissRow(app.editor);
-        await app.keeper.save();
+        await app.saver.save();
         const reopened = await open(repository, {
           id: app.state().identity.id,
         });
         expect(reopened.state().typed).toEqual(app.state().typed);
-        expect(reopened.state().work.rows).toEqual(app.state().work.rows);
+        expect(reopened.state().rows).toEqual(app.state().rows);
       }
     ),
     { numRuns: 40 }

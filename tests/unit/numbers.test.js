@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { explain } from '@/calculation/domain/reader';
+import { explain } from '@/calculation/domain/field-parser';
 import { LIMITS } from '@/roadway/limits';
 import { parseNumber, parseWithin } from '@/roadway/numbers';
 import {

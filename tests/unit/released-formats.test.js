@@ -1,29 +1,28 @@
 import { readFileSync } from 'node:fs';
 
-import { typedFrom } from '@/calculation/domain/typed';
+import { openDatabase } from '@/calculation/data/database';
+import { inputsOf } from '@/calculation/domain/form-values';
+import { toolWithId } from '@/calculation/domain/tool';
+import { TOOLS } from '@/wiring/tools';
 
 import shift from '../fixtures/night-shift.json';
 import cases from '../fixtures/worked.json';
 import { figuresIn, prefixed } from '../support/cases';
 import { sqliteRepository, valueOf } from '../support/records';
+import { disk, failStatement, query, resetDisk } from '../support/sqlite';
+
+const FORMAT_1 = readFileSync('tests/fixtures/format-1.sql', 'utf8');
 
 describe('a database of format 1', () => {
   let repository;
   beforeAll(async () => {
-    repository = await sqliteRepository(
-      readFileSync('tests/fixtures/format-1.sql', 'utf8')
-    );
+    repository = await sqliteRepository(FORMAT_1);
   });
 
   async function open(id) {
-    const { tool, inputs, rows } = await valueOf(repository.load(id));
-    return {
-      tool,
-      rows,
-      typed: typedFrom(inputs, 'autoPlus'),
-      stationStyle: 'autoPlus',
-      typing: null,
-    };
+    const record = await valueOf(repository.load(id));
+    const tool = toolWithId(TOOLS, record.tool);
+    return { tool, ...inputsOf(tool, record, 'autoPlus') };
   }
 
   test.each([
@@ -41,17 +40,17 @@ describe('a database of format 1', () => {
   });
 
   test('keeps its text, its draft and its settings', async () => {
-    expect((await open('unfinished')).typed).toMatchObject({
+    expect((await open('unfinished')).values).toMatchObject({
       start: '12+5',
       width: '12x',
     });
-    expect((await open('night shift')).typed).toMatchObject({
+    expect((await open('night shift')).values).toMatchObject({
       notes: 'Cold joint at the bridge',
       finished: true,
     });
     expect((await valueOf(repository.loadDraft('draft'))).body).toMatchObject({
       bar: { kind: 'ticket' },
-      typed: { 'ticket-quantity': '21.' },
+      barValues: { 'ticket-quantity': '21.' },
     });
     expect(await valueOf(repository.loadDefaultDensity())).toBe(92.5);
     const listed = await valueOf(repository.list(99));
@@ -59,4 +58,24 @@ describe('a database of format 1', () => {
       cases.length + 5
     );
   });
+});
+
+test('a conversion that fails at any statement leaves the old file whole', async () => {
+  const contents = () => [
+    query('PRAGMA user_version'),
+    ...query(`SELECT name, sql FROM sqlite_master WHERE type = 'table'`).map(
+      ({ name, sql }) => [sql, query(`SELECT * FROM ${name}`)]
+    ),
+  ];
+  await resetDisk(FORMAT_1);
+  const before = contents();
+  let nth = 1;
+  for (; ; nth++) {
+    failStatement(nth);
+    if ((await openDatabase()).isOk()) break;
+    expect(contents()).toEqual(before);
+  }
+  disk.failAt = null;
+  expect(nth).toBeGreaterThan(4);
+  expect(query('PRAGMA user_version')).toEqual([{ user_version: 2 }]);
 });

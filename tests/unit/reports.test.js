@@ -4,7 +4,8 @@ import { reportText } from '@/calculation/domain/report/report-text';
 import shift from '../fixtures/night-shift.json';
 import { MIXES, outcomeOf, reportOf } from '../support/cases';
 
-const LAYER = { start: '1012.5', width: '12.5', depth: '1.125' };
+const SLAB = { width: '12.5', depth: '1.125' };
+const LAYER = { start: '1012.5', ...SLAB };
 const TOOLS = {
   'Constant yield': {
     ...LAYER,
@@ -50,13 +51,13 @@ const TOOLS = {
   },
   'radius turnout': {
     tool: 'turnout',
-    ...LAYER,
+    ...SLAB,
     length: '30.5',
     radius: '25.25',
   },
   'flared turnout': {
     tool: 'turnout',
-    ...LAYER,
+    ...SLAB,
     geometry: 'flare',
     length: '30',
     flareOffset: '7',
@@ -64,7 +65,7 @@ const TOOLS = {
   },
   'rectangular turnout': {
     tool: 'turnout',
-    ...LAYER,
+    ...SLAB,
     geometry: 'rect',
     length: '30',
   },

@@ -1,4 +1,5 @@
 import { createMemoryRepository } from '@/calculation/data/memory-repository';
+import { TOOLS } from '@/wiring/tools';
 
 import shift from '../fixtures/night-shift.json';
 import cases from '../fixtures/worked.json';
@@ -17,7 +18,7 @@ describe.each([
   ['SQLite', sqliteRepository, () => failStatement(2)],
   [
     'memory',
-    createMemoryRepository,
+    () => createMemoryRepository(TOOLS),
     (repository) => repository.throwOnWrite(true),
   ],
 ])('the %s repository', (_name, create, breakWrites) => {

@@ -1,8 +1,7 @@
 import { problemsOf } from '@/calculation/domain/outcome';
-import { analyse } from '@/features/yield/domain/analysis';
 
 import shift from '../fixtures/night-shift.json';
-import { figuresOf, outcomeOf, prefixed, workOf } from '../support/cases';
+import { figuresOf, outcomeOf, prefixed } from '../support/cases';
 
 const upTo = (count) => ({ ...shift, checks: shift.checks.slice(0, count) });
 // 12 ft at 150 lb/sy is 0.1 ton for each foot.
@@ -11,7 +10,7 @@ const LANE = {
   segments: [{ start: '0', end: '3000', width: '12' }],
 };
 const flaws = (values) =>
-  analyse(workOf(values)).checks.map(({ flaw }) => flaw);
+  outcomeOf(values).numbers.checks.map(({ flaw }) => flaw);
 
 test('the night shift’s totals', () => {
   expect(figuresOf(shift)).toMatchObject(shift.expect);

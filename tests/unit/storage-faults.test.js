@@ -1,5 +1,6 @@
 import { openDatabase } from '@/calculation/data/database';
-import { typedFrom } from '@/calculation/domain/typed';
+import { inputsOf } from '@/calculation/domain/form-values';
+import { DISTANCE_TOOL } from '@/features/distance/domain/tool';
 
 import shift from '../fixtures/night-shift.json';
 import {
@@ -73,10 +74,10 @@ test('stations are stored as feet, whatever the entry style', async () => {
   expect(
     query(`SELECT distanceInput ->> 'startStaFt' AS feet FROM Calculation`)
   ).toEqual([{ feet: 1250 }]);
-  const { inputs } = await valueOf(repository.load('a'));
+  const record = await valueOf(repository.load('a'));
   expect([
-    typedFrom(inputs, 'autoPlus').start,
-    typedFrom(inputs, 'explicit').start,
+    inputsOf(DISTANCE_TOOL, record, 'autoPlus').values.start,
+    inputsOf(DISTANCE_TOOL, record, 'explicit').values.start,
   ]).toEqual(['1250', '12+50']);
 });
 
@@ -112,5 +113,5 @@ test('a migration that fails is rolled back, and runs at the next start', async 
   expect(await faultOf(openDatabase())).toBe('storageUnavailable');
   expect(query('SELECT name FROM sqlite_master')).toEqual([]);
   await valueOf(openDatabase());
-  expect(query('PRAGMA user_version')).toEqual([{ user_version: 1 }]);
+  expect(query('PRAGMA user_version')).toEqual([{ user_version: 2 }]);
 });

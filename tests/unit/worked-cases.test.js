@@ -3,7 +3,13 @@ import fc from 'fast-check';
 import { reportText } from '@/calculation/domain/report/report-text';
 
 import cases from '../fixtures/worked.json';
-import { figuresOf, MIXES, outcomeOf, reportOf } from '../support/cases';
+import {
+  figuresOf,
+  MIXES,
+  outcomeOf,
+  reportOf,
+  valuesFor,
+} from '../support/cases';
 
 test.each(cases)('$tool: $name', ({ expect: figures, ...values }) => {
   expect(figuresOf(values)).toMatchObject(figures);
@@ -56,7 +62,7 @@ test('no input, valid or not, shows NaN, Infinity or an exponent', () => {
   });
   fc.assert(
     fc.property(fc.constantFrom(...MIXES), values, (mix, rest) => {
-      const all = { ...mix, ...rest };
+      const all = valuesFor(rest.tool, { ...mix, ...rest });
       expect(reportText(reportOf(all))).not.toMatch(
         /NaN|Infinity|undefined|null|\de[+-]\d/
       );

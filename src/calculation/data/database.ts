@@ -3,9 +3,16 @@ import { err, ok, ResultAsync } from 'neverthrow';
 
 import type { Fault } from '@/core/faults';
 
-import { MIGRATIONS } from './schema';
+import { createFormat1 } from './migrations/format-1';
+import { convertToFormat2 } from './migrations/format-2';
 
 const FILE_NAME = 'roadway.db';
+
+/**
+ * Step n takes a database from version n to n + 1. A released step is never
+ * edited: a change of format is a new step.
+ */
+const MIGRATIONS = [createFormat1, convertToFormat2];
 
 async function versionOf(database: SQLiteDatabase): Promise<number> {
   const row = await database.getFirstAsync<{ user_version: number }>(
@@ -15,12 +22,11 @@ async function versionOf(database: SQLiteDatabase): Promise<number> {
 }
 
 async function migrate(database: SQLiteDatabase, from: number): Promise<void> {
-  for (const [index, step] of MIGRATIONS.entries()) {
-    if (index < from) continue;
-    await database.withTransactionAsync(() =>
-      database.execAsync(`${step} PRAGMA user_version = ${index + 1};`)
-    );
-  }
+  if (from === MIGRATIONS.length) return;
+  await database.withTransactionAsync(async () => {
+    for (const step of MIGRATIONS.slice(from)) await step(database);
+    await database.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
+  });
 }
 
 function faultOf(cause: unknown): Fault {

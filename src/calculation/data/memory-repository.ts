@@ -1,12 +1,12 @@
 import { errAsync, okAsync, ResultAsync } from 'neverthrow';
 
 import { type Fault, faultFrom, type FaultKind } from '@/core/faults';
-import { recordOf } from '@/core/helpers/records';
 
 import { type Repository, SHIPPED_DENSITY_PCT } from '../domain/repository';
-import { ROW_KINDS } from '../domain/rows';
+import { type Tool, toolWithId } from '../domain/tool';
 import {
   calculationRow,
+  type ChildRows,
   childRows,
   draftRow,
   listedCalculation,
@@ -29,13 +29,12 @@ function newestFirst(table: ReadonlyMap<string, TableRow>): TableRow[] {
 }
 
 /** The repository for tests: a Map for each table, with the same shapes. */
-export function createMemoryRepository(): MemoryRepository {
+export function createMemoryRepository(
+  tools: readonly Tool[]
+): MemoryRepository {
   const calculations = new Map<string, TableRow>();
   const drafts = new Map<string, TableRow>();
-  const children = recordOf(
-    ROW_KINDS,
-    () => new Map<string, readonly TableRow[]>()
-  );
+  const children = new Map<string, ChildRows>();
   let density = SHIPPED_DENSITY_PCT;
   let throwing = false;
 
@@ -63,30 +62,28 @@ export function createMemoryRepository(): MemoryRepository {
       okAsync(newestFirst(calculations).slice(0, limit).map(listedCalculation)),
     load: (id) =>
       find(calculations, id).andThen((row) =>
-        readCalculation(
-          row,
-          recordOf(ROW_KINDS, (kind) => children[kind].get(id) ?? [])
-        )
+        readCalculation(tools, row, children.get(id) ?? {})
       ),
     save: (calculation, draftId) =>
       write('saveFailed', () => {
-        const rows = childRows(calculation);
-        calculations.set(calculation.id, calculationRow(calculation));
-        for (const kind of ROW_KINDS) {
-          children[kind].set(calculation.id, rows[kind]);
-        }
+        const tool = toolWithId(tools, calculation.tool);
+        calculations.set(calculation.id, calculationRow(tool, calculation));
+        children.set(
+          calculation.id,
+          Object.fromEntries(childRows(tool, calculation))
+        );
         drafts.delete(draftId);
       }),
     remove: (id) =>
       write('deleteFailed', () => {
         calculations.delete(id);
-        for (const kind of ROW_KINDS) children[kind].delete(id);
+        children.delete(id);
         for (const [draftId, { calcId }] of drafts) {
           if (calcId === id) drafts.delete(draftId);
         }
       }),
     listDrafts: () => okAsync(newestFirst(drafts).map(listedDraft)),
-    loadDraft: (id) => find(drafts, id).andThen(readDraft),
+    loadDraft: (id) => find(drafts, id).andThen((row) => readDraft(tools, row)),
     saveDraft: (draft) =>
       write('draftFailed', () => drafts.set(draft.id, draftRow(draft))),
     removeDraft: (id) => write('deleteFailed', () => drafts.delete(id)),

@@ -4,11 +4,11 @@ import { err, ResultAsync } from 'neverthrow';
 import { type Fault, faultFrom, type FaultKind } from '@/core/faults';
 
 import { type Repository, SHIPPED_DENSITY_PCT } from '../domain/repository';
-import { ROW_KINDS, type RowKind } from '../domain/rows';
+import { type Tool, toolWithId } from '../domain/tool';
 import {
   calculationRow,
-  CHILD_TABLES,
   childRows,
+  childTablesOf,
   draftRow,
   listedCalculation,
   listedDraft,
@@ -24,7 +24,10 @@ function quoted(columns: readonly string[]): string {
   return columns.map((column) => `"${column}"`).join(', ');
 }
 
-export function createSqliteRepository(database: SQLiteDatabase): Repository {
+export function createSqliteRepository(
+  database: SQLiteDatabase,
+  tools: readonly Tool[]
+): Repository {
   // Overlapping transactions on one connection corrupt each other, so every
   // access waits its turn. The order also keeps a draft from outliving a save.
   let last: Promise<unknown> = Promise.resolve();
@@ -58,7 +61,7 @@ export function createSqliteRepository(database: SQLiteDatabase): Repository {
 
   // One statement over JSON is some thirty times quicker than one for each row.
   async function putChildren(
-    kind: RowKind,
+    table: string,
     calcId: string,
     rows: readonly TableRow[]
   ): Promise<void> {
@@ -66,23 +69,26 @@ export function createSqliteRepository(database: SQLiteDatabase): Repository {
     const columns = Object.keys(rows[0]);
     const cells = columns.map((column) => `value ->> '${column}'`);
     await database.runAsync(
-      `INSERT INTO ${CHILD_TABLES[kind]} (calcId, ${quoted(columns)})
+      `INSERT INTO ${table} (calcId, ${quoted(columns)})
        SELECT ?, ${cells.join(', ')} FROM json_each(?)`,
       [calcId, JSON.stringify(rows)]
     );
   }
 
-  async function removeChildren(calcId: string): Promise<void> {
-    for (const table of Object.values(CHILD_TABLES)) {
+  async function removeChildren(
+    tables: readonly string[],
+    calcId: string
+  ): Promise<void> {
+    for (const table of tables) {
       await database.runAsync(`DELETE FROM ${table} WHERE calcId = ?`, [
         calcId,
       ]);
     }
   }
 
-  function children(kind: RowKind, calcId: string): Promise<TableRow[]> {
+  function children(table: string, calcId: string): Promise<TableRow[]> {
     return database.getAllAsync<TableRow>(
-      `SELECT * FROM ${CHILD_TABLES[kind]} WHERE calcId = ? ORDER BY "order"`,
+      `SELECT * FROM ${table} WHERE calcId = ? ORDER BY "order"`,
       [calcId]
     );
   }
@@ -109,28 +115,28 @@ export function createSqliteRepository(database: SQLiteDatabase): Repository {
       queued('readFailed', async () => {
         const row = await byId('Calculation', id);
         if (row === null) return err<never, Fault>({ kind: 'recordMissing' });
-        return readCalculation(row, {
-          segment: await children('segment', id),
-          ticket: await children('ticket', id),
-          deduction: await children('deduction', id),
-          check: await children('check', id),
-        });
+        const rows: Record<string, TableRow[]> = {};
+        const owners = tools.filter((tool) => tool.id === row.tool);
+        for (const table of childTablesOf(owners)) {
+          rows[table] = await children(table, id);
+        }
+        return readCalculation(tools, row, rows);
       }).andThen((read) => read),
 
     save: (calculation, draftId) =>
       write('saveFailed', async () => {
-        const rows = childRows(calculation);
-        await put('Calculation', calculationRow(calculation));
-        await removeChildren(calculation.id);
-        for (const kind of ROW_KINDS) {
-          await putChildren(kind, calculation.id, rows[kind]);
+        const tool = toolWithId(tools, calculation.tool);
+        await put('Calculation', calculationRow(tool, calculation));
+        await removeChildren(childTablesOf([tool]), calculation.id);
+        for (const [table, rows] of childRows(tool, calculation)) {
+          await putChildren(table, calculation.id, rows);
         }
         await removeDraft(draftId);
       }),
 
     remove: (id) =>
       write('deleteFailed', async () => {
-        await removeChildren(id);
+        await removeChildren(childTablesOf(tools), id);
         await database.runAsync('DELETE FROM Draft WHERE calcId = ?', [id]);
         await database.runAsync('DELETE FROM Calculation WHERE id = ?', [id]);
       }),
@@ -146,7 +152,7 @@ export function createSqliteRepository(database: SQLiteDatabase): Repository {
       queued('readFailed', () => byId('Draft', id)).andThen((row) =>
         row === null
           ? err<never, Fault>({ kind: 'recordMissing' })
-          : readDraft(row)
+          : readDraft(tools, row)
       ),
 
     saveDraft: (draft) =>

@@ -2,89 +2,32 @@ import { fromThrowable, type Result } from 'neverthrow';
 import * as z from 'zod/mini';
 
 import { type Fault, faultFrom } from '@/core/faults';
-import { recordOf } from '@/core/helpers/records';
+import { mapValues } from '@/core/helpers/records';
 
 import {
   type Calculation,
-  calculationSchema,
-  type Inputs,
+  type StoredValue,
+  type StoredValues,
   type Summary,
   summarySchema,
 } from '../domain/calculation';
 import {
   type Draft,
-  draftSchema,
+  draftBodySchema,
   type DraftSummary,
   draftSummarySchema,
 } from '../domain/draft';
+import type { StoredField } from '../domain/fields';
 import type { Listed } from '../domain/repository';
-import { ROW_KINDS, type RowKind } from '../domain/rows';
+import { type Rows, type Tool, toolWithId } from '../domain/tool';
 
 export type Cell = string | number | null;
 export type TableRow = Readonly<Record<string, Cell>>;
-export type ChildRows = Readonly<Record<RowKind, readonly TableRow[]>>;
-
-export const CHILD_TABLES = {
-  segment: 'Segment',
-  ticket: 'Ticket',
-  deduction: 'Deduction',
-  check: 'RunningCheck',
-} as const satisfies Record<RowKind, string>;
-
-type StoredNames = Readonly<Record<string, keyof Inputs>>;
-
-const RUN = {
-  startStaFt: 'start',
-  widthFt: 'width',
-  depthIn: 'depth',
-} as const;
-
-/** For each JSON column, the input that each of its keys holds. */
-const JSON_COLUMNS = {
-  materialParams: {
-    asphaltMethod: 'method',
-    spreadRateLbSy: 'rate',
-    gmm: 'gmm',
-    densityPct: 'density',
-    limerockMddPcf: 'mdd',
-    compactionPct: 'compaction',
-    moisturePct: 'moisture',
-  },
-  yieldInput: {
-    ...RUN,
-    endStaFt: 'end',
-    sectionType: 'section',
-    quantityMode: 'mode',
-    totalQty: 'total',
-    finished: 'finished',
-    finishOpen: 'finishOpen',
-    finishStaFt: 'finish-station',
-    finishSegmentId: 'finish-segment',
-    onTheWayQty: 'finish-onTheWay',
-    grossWhenAsked: 'grossWhenAsked',
-    loadSize: 'finish-loadSize',
-  },
-  distanceInput: {
-    ...RUN,
-    availableAs: 'availableAs',
-    availableQty: 'available',
-    loadCount: 'loadCount',
-    loadSize: 'loadSize',
-    direction: 'direction',
-    targetStaFt: 'target',
-  },
-  turnoutInput: {
-    geometry: 'geometry',
-    throatWidthFt: 'width',
-    lengthFt: 'length',
-    radiusFt: 'radius',
-    flareOffsetFt: 'flareOffset',
-    flareLengthFt: 'flareLength',
-    depthIn: 'depth',
-  },
-} as const satisfies Record<string, StoredNames>;
+/** A record's rows, by the name of their table. */
+export type ChildRows = Readonly<Record<string, readonly TableRow[]>>;
 
 const jsonObject = z.record(z.string(), z.unknown());
+const storedValue = z.nullish(z.union([z.number(), z.string(), z.boolean()]));
 
 function parseJson(cell: Cell | undefined): Record<string, unknown> {
   return jsonObject.parse(JSON.parse(String(cell)));
@@ -94,28 +37,63 @@ function orDamaged<Value>(read: () => Value): Result<Value, Fault> {
   return fromThrowable(read, faultFrom('recordDamaged'))();
 }
 
-export function calculationRow(calculation: Calculation): TableRow {
-  const { id, tool, createdAt, updatedAt, inputs, result } = calculation;
-  const { title, material, notes } = inputs;
-  const json = (names: StoredNames): string =>
-    JSON.stringify(
-      Object.fromEntries(
-        Object.entries(names).map(([key, input]) => [key, inputs[input]])
-      )
-    );
+/** A field that was added since the record was written reads as blank. */
+function parseValues(
+  { fields }: Tool,
+  find: (field: StoredField, name: string) => unknown
+): StoredValues {
+  return mapValues(fields, (field, name) => {
+    const value = storedValue.parse(find(field, name)) ?? null;
+    if (field.kind === 'choice' && value !== null) {
+      return z.enum(field.options).parse(value);
+    }
+    return value;
+  });
+}
+
+function parseRows(
+  { rowTables }: Tool,
+  find: (table: string, kind: string) => unknown
+): Rows {
+  return mapValues(rowTables, ({ table, schema }, kind) =>
+    z.array(schema).parse(find(table, kind) ?? [])
+  );
+}
+
+export function childTablesOf(tools: readonly Tool[]): string[] {
+  return tools.flatMap(({ rowTables }) =>
+    Object.values(rowTables).map(({ table }) => table)
+  );
+}
+
+export function calculationRow(
+  { fields }: Tool,
+  { inputs, rows: _rows, result, ...heading }: Calculation
+): TableRow {
+  const columns: Record<string, Cell> = {};
+  const json: Record<string, Record<string, StoredValue>> = {};
+  for (const [name, { storedAt }] of Object.entries(fields)) {
+    const [column = storedAt, key] = storedAt.split('.');
+    const value = inputs[name] ?? null;
+    if (key === undefined) columns[column] = String(value ?? '');
+    else (json[column] ??= {})[key] = value;
+  }
   return {
-    ...{ id, tool, title, material, createdAt, updatedAt, notes },
-    materialParams: json(JSON_COLUMNS.materialParams),
-    [`${tool}Input`]: json(JSON_COLUMNS[`${tool}Input`]),
-    result: JSON.stringify(result),
+    ...heading,
+    ...columns,
+    ...mapValues({ ...json, result }, (value) => JSON.stringify(value)),
   };
 }
 
-/** A segment's `order` is its place in the list. Other rows carry their own. */
-export function childRows({ rows }: Calculation): ChildRows {
-  return recordOf(ROW_KINDS, (kind) =>
-    rows[kind].map((row, order) => ({ order, ...row }))
-  );
+/** A row's `order` is its place in its list, unless it carries its own. */
+export function childRows(
+  { rowTables }: Tool,
+  { rows }: Calculation
+): [table: string, rows: TableRow[]][] {
+  return Object.entries(rowTables).map(([kind, { table }]) => [
+    table,
+    (rows[kind] ?? []).map((row, order) => ({ order, ...row })),
+  ]);
 }
 
 function parseSummary(row: TableRow): Summary {
@@ -123,21 +101,21 @@ function parseSummary(row: TableRow): Summary {
 }
 
 export function readCalculation(
+  tools: readonly Tool[],
   row: TableRow,
-  rows: ChildRows
+  children: ChildRows
 ): Result<Calculation, Fault> {
   return orDamaged(() => {
-    const summary = parseSummary(row);
-    const columns = ['materialParams', `${summary.tool}Input`] as const;
-    const stored = columns.flatMap((column) => {
-      const json = parseJson(row[column]);
-      return Object.entries(JSON_COLUMNS[column]).map(([key, input]) => [
-        input,
-        json[key],
-      ]);
+    const { title: _title, material: _material, ...rest } = parseSummary(row);
+    const tool = toolWithId(tools, rest.tool);
+    const json: Record<string, Record<string, unknown>> = {};
+    const inputs = parseValues(tool, ({ storedAt }) => {
+      const [column = storedAt, key] = storedAt.split('.');
+      if (key === undefined) return row[column];
+      return (json[column] ??= parseJson(row[column]))[key];
     });
-    const inputs = { ...row, ...Object.fromEntries(stored) };
-    return calculationSchema.parse({ ...summary, inputs, rows });
+    const rows = parseRows(tool, (table) => children[table]);
+    return { ...rest, inputs, rows };
   });
 }
 
@@ -145,10 +123,24 @@ export function draftRow(draft: Draft): TableRow {
   return { ...draft, body: JSON.stringify(draft.body) };
 }
 
-export function readDraft(row: TableRow): Result<Draft, Fault> {
-  return orDamaged(() =>
-    draftSchema.parse({ ...row, body: parseJson(row.body) })
-  );
+export function readDraft(
+  tools: readonly Tool[],
+  row: TableRow
+): Result<Draft, Fault> {
+  return orDamaged(() => {
+    const tool = toolWithId(tools, row.tool);
+    const body = parseJson(row.body);
+    const values = jsonObject.parse(body.values);
+    const rows = jsonObject.parse(body.rows);
+    return {
+      ...draftSummarySchema.parse(row),
+      body: {
+        ...draftBodySchema.parse(body),
+        values: parseValues(tool, (_field, name) => values[name]),
+        rows: parseRows(tool, (_table, kind) => rows[kind]),
+      },
+    };
+  });
 }
 
 export function listedCalculation(row: TableRow): Listed<Summary> {

@@ -1,97 +1,38 @@
 import * as z from 'zod/mini';
 
 import { dayOf } from '@/core/helpers/dates';
-import { recordOf } from '@/core/helpers/records';
+import { keysOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
-import { ASPHALT_METHODS, MATERIALS } from '@/roadway/materials';
+import { MATERIALS } from '@/roadway/materials';
 
-import { SAVED_FIELDS, TOOLS } from './fields';
-import { rowsSchema, timestamp } from './rows';
-
-/** The options of every toggle and picker, the default first. */
-export const OPTIONS = {
-  material: MATERIALS,
-  method: ASPHALT_METHODS,
-  section: ['constant', 'segments'],
-  mode: ['total', 'tickets'],
-  direction: ['up', 'down'],
-  availableAs: ['quantity', 'loads'],
-  geometry: ['radius', 'flare', 'rect'],
-} as const;
-
-function oneOf<const Values extends readonly [string, ...string[]]>(
-  values: Values
-) {
-  return z._default(z.literal(values), () => values[0]);
-}
-
-/** Inputs that are stored just as the form holds them. */
-export const plainInputs = {
-  title: z._default(z.string(), ''),
-  notes: z._default(z.string(), ''),
-  material: oneOf(OPTIONS.material),
-  method: oneOf(OPTIONS.method),
-  section: oneOf(OPTIONS.section),
-  mode: oneOf(OPTIONS.mode),
-  direction: oneOf(OPTIONS.direction),
-  availableAs: oneOf(OPTIONS.availableAs),
-  geometry: oneOf(OPTIONS.geometry),
-  finished: z._default(z.boolean(), false),
-  finishOpen: z._default(z.boolean(), false),
-  /** The gross placed when "on the way" was typed. */
-  grossWhenAsked: z._default(z.nullable(z.number()), null),
-  'finish-segment': z._default(z.string(), ''),
-};
+import type { Rows } from './tool';
 
 /** A number; or the text as typed, where no number gives it back; or blank. */
-const entry = z._default(z.nullable(z.union([z.number(), z.string()])), null);
-export type Entry = z.infer<typeof entry>;
+export type StoredValue = string | number | boolean | null;
+export type StoredValues = Readonly<Record<string, StoredValue>>;
 
-export const inputsSchema = z.object({
-  ...plainInputs,
-  ...recordOf(SAVED_FIELDS, () => entry),
-});
-export type Inputs = Readonly<z.infer<typeof inputsSchema>>;
+export const timestamp = z.iso.datetime();
 
-const figure = z.optional(z.nullable(z.number()));
-
-/** Cached for Home. Editors and reports always recompute. */
-const resultSchema = z.object({
-  complete: z.boolean(),
-  areaSf: figure,
-  areaSy: figure,
-  theoreticalQty: figure,
-  netPlacedQty: figure,
-  yieldPct: figure,
-  theoSpreadLbSy: figure,
-  actualSpreadLbSy: figure,
-  lengthFt: figure,
-  endStaFt: figure,
-  openingWidthFt: figure,
-});
-export type CachedResult = Readonly<z.infer<typeof resultSchema>>;
-
-const heading = {
+/** What names a record or a draft in a list. */
+export const headingSchema = z.object({
   id: z.string(),
-  tool: z.enum(TOOLS),
-  createdAt: timestamp,
-  updatedAt: timestamp,
-  result: resultSchema,
-};
-
-export const calculationSchema = z.object({
-  ...heading,
-  inputs: inputsSchema,
-  rows: rowsSchema,
-});
-export type Calculation = Readonly<z.infer<typeof calculationSchema>>;
-
-export const summarySchema = z.object({
-  ...heading,
+  tool: z.enum(keysOf(words.common.tools)),
   title: z.string(),
   material: z.enum(MATERIALS),
+  createdAt: timestamp,
+  updatedAt: timestamp,
+});
+
+export const summarySchema = z.extend(headingSchema, {
+  /** Cached for Home. Editors and reports always recompute. */
+  result: z.looseObject({ complete: z.boolean() }),
 });
 export type Summary = Readonly<z.infer<typeof summarySchema>>;
+
+export interface Calculation extends Omit<Summary, 'title' | 'material'> {
+  readonly inputs: StoredValues;
+  readonly rows: Rows;
+}
 
 /** The title as typed or, where it is blank, such as "Asphalt yield, Jan 6". */
 export function titleOf(

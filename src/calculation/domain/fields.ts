@@ -1,117 +1,112 @@
-import { keysOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
-import { type Limit, LIMITS, MOST_CHARACTERS } from '@/roadway/limits';
+import { type Limit, MOST_CHARACTERS } from '@/roadway/limits';
 import { type Material, unitOf } from '@/roadway/materials';
 
-export const TOOLS = ['yield', 'distance', 'turnout'] as const;
-export type ToolId = (typeof TOOLS)[number];
+type Unit = 'ft' | 'in' | 'sy' | 'lbSy' | 'pcf' | 'percent' | 'quantity' | null;
 
-type Unit = 'ft' | 'in' | 'lbSy' | 'pcf' | 'percent' | 'quantity' | null;
-
-interface NumberRule {
+interface NumberField {
   readonly kind: 'number';
+  readonly label: string;
   readonly limit: Limit;
   readonly unit: Unit;
 }
 
-interface TextRule {
+interface StationField {
+  readonly kind: 'station';
+  readonly label: string;
+}
+
+interface TextField {
   readonly kind: 'text';
-  readonly most: number;
+  readonly label: string;
+  readonly maxLength: number;
+  /** `digits` opens the app's keypad, with a key for letters. */
+  readonly typing?: 'digits' | 'multiline';
 }
 
-function number(limit: Limit, unit: Unit): NumberRule {
-  return { kind: 'number', limit, unit };
+interface ChoiceField<Value extends string = string> {
+  readonly kind: 'choice';
+  readonly label: string;
+  /** The default comes first. */
+  readonly options: readonly [Value, ...Value[]];
+  readonly labels: Readonly<Record<string, string>>;
 }
 
-function text(most: number): TextRule {
-  return { kind: 'text', most };
+/** A value that the app sets. It has no control, and is never validated. */
+interface HiddenField<Value extends string | boolean = string | boolean> {
+  readonly kind: 'hidden';
+  readonly initial: Value;
 }
 
-const STATION = { kind: 'station' } as const;
+export type Field =
+  NumberField | StationField | TextField | ChoiceField | HiddenField;
 
-/** Numbers and stations that are saved with the calculation. */
-const SAVED_RULES = {
-  rate: number(LIMITS.rate, 'lbSy'),
-  gmm: number(LIMITS.gmm, null),
-  density: number(LIMITS.density, 'percent'),
-  mdd: number(LIMITS.mdd, 'pcf'),
-  compaction: number(LIMITS.compaction, 'percent'),
-  moisture: number(LIMITS.moisture, 'percent'),
-  start: STATION,
-  end: STATION,
-  width: number(LIMITS.width, 'ft'),
-  depth: number(LIMITS.depth, 'in'),
-  total: number(LIMITS.quantity, 'quantity'),
-  'finish-station': STATION,
-  'finish-onTheWay': number(LIMITS.quantityOrNone, 'quantity'),
-  'finish-loadSize': number(LIMITS.quantity, 'quantity'),
-  available: number(LIMITS.quantity, 'quantity'),
-  loadCount: number(LIMITS.quantity, null),
-  loadSize: number(LIMITS.quantity, 'quantity'),
-  target: STATION,
-  length: number(LIMITS.turnout, 'ft'),
-  radius: number(LIMITS.turnout, 'ft'),
-  flareOffset: number(LIMITS.turnout, 'ft'),
-  flareLength: number(LIMITS.turnout, 'ft'),
-} as const;
+/** A field of the record. It is kept in a column, or at `column.key` in JSON. */
+export type StoredField = Field & { readonly storedAt: string };
 
-/** The entry bar's fields, which become a row when it is finished. */
-const BAR_RULES = {
-  'segment-start': STATION,
-  'segment-end': STATION,
-  'segment-width': SAVED_RULES.width,
-  'segment-depth': SAVED_RULES.depth,
-  'segment-endWidth': number(LIMITS.taperWidth, 'ft'),
-  'segment-rate': SAVED_RULES.rate,
-  'segment-label': text(MOST_CHARACTERS.label),
-  'ticket-number': text(MOST_CHARACTERS.ticketNumber),
-  'ticket-quantity': number(LIMITS.quantity, 'quantity'),
-  'ticket-note': text(MOST_CHARACTERS.rowNote),
-  'deduction-quantity': number(LIMITS.quantity, 'quantity'),
-  'deduction-note': text(MOST_CHARACTERS.rowNote),
-  'check-station': STATION,
-  'check-total': number(LIMITS.quantity, 'quantity'),
-} as const;
+export type Fields = Readonly<Record<string, Field>>;
 
-/** Each input's rules, declared once for the form and the calculation. */
-export const RULES = {
-  title: text(MOST_CHARACTERS.title),
-  notes: text(MOST_CHARACTERS.notes),
-  ...SAVED_RULES,
-  ...BAR_RULES,
-} as const;
+/** What a form of these fields holds: each choice, and the keys pressed. */
+export type ValuesOf<Declared> = {
+  readonly [Name in keyof Declared]: Declared[Name] extends ChoiceField<
+    infer Value
+  >
+    ? Value
+    : Declared[Name] extends HiddenField<boolean>
+      ? boolean
+      : string;
+};
 
-export type FieldName = keyof typeof RULES;
+/** Declares a field of each kind. */
+export const field = {
+  number: (label: string, limit: Limit, unit: Unit): NumberField => ({
+    kind: 'number',
+    label,
+    limit,
+    unit,
+  }),
+  station: (label: string): StationField => ({ kind: 'station', label }),
+  text: (
+    label: string,
+    maxLength: number,
+    typing?: TextField['typing']
+  ): TextField => ({ kind: 'text', label, maxLength, typing }),
+  choice: <const Value extends string>(
+    labels: Readonly<Record<NoInfer<Value> | 'label', string>>,
+    options: readonly [Value, ...Value[]]
+  ): ChoiceField<Value> => ({
+    kind: 'choice',
+    label: labels.label,
+    options,
+    labels,
+  }),
+  flag: (): HiddenField<boolean> => ({ kind: 'hidden', initial: false }),
+  hidden: (): HiddenField<string> => ({ kind: 'hidden', initial: '' }),
+};
 
-export type FieldOfKind<Kind> = {
-  [Name in FieldName]: (typeof RULES)[Name]['kind'] extends Kind ? Name : never;
-}[FieldName];
-
-export const FIELD_NAMES = keysOf(RULES);
-export const SAVED_FIELDS = keysOf(SAVED_RULES);
-export const BAR_FIELDS = keysOf(BAR_RULES);
-
-export function isFieldName(id: string | null): id is FieldName {
-  return id !== null && id in RULES;
+export function stored<Declared extends Field>(
+  storedAt: string,
+  declared: Declared
+): Declared & { readonly storedAt: string } {
+  return { ...declared, storedAt };
 }
 
-/** Whether a form value belongs to the entry bar and not to the record. */
-export function isBarValue(name: string): boolean {
-  return name in BAR_RULES || name === 'reason' || name === 'check-segment';
+export function fieldNamed(fields: Fields, name: string): Field {
+  const found = fields[name];
+  if (found === undefined) throw new Error(`No field is named ${name}`);
+  return found;
 }
 
-export function fieldLabel(name: FieldName, tool: ToolId): string {
-  const throat = name === 'width' && tool === 'turnout';
-  return words.fields[throat ? 'throatWidth' : name];
+export function labelOf(declared: Field): string {
+  return declared.kind === 'hidden' ? '' : declared.label;
 }
 
-export function fieldUnit(name: FieldName, material: Material): string {
-  const rule = RULES[name];
-  if (rule.kind !== 'number' || rule.unit === null) return '';
-  return words.units[rule.unit === 'quantity' ? unitOf(material) : rule.unit];
+export function unitLabelOf(declared: Field, material: Material): string {
+  if (declared.kind !== 'number' || declared.unit === null) return '';
+  const { unit } = declared;
+  return words.units[unit === 'quantity' ? unitOf(material) : unit];
 }
 
-export function mostCharacters(name: FieldName): number {
-  const rule = RULES[name];
-  return rule.kind === 'text' ? rule.most : MOST_CHARACTERS.number;
+export function maxLengthOf(declared: Field): number {
+  return declared.kind === 'text' ? declared.maxLength : MOST_CHARACTERS.number;
 }

@@ -2,11 +2,12 @@ import { words } from '@/core/words';
 import { FULL_TRUCK } from '@/roadway/limits';
 import { type QuantityUnit, unitOf } from '@/roadway/materials';
 
-import type { Reader } from './reader';
-import { shown } from './shown';
+import type { CommonValues } from './common-fields';
+import type { FieldParser, NameIn, ParseOptions } from './field-parser';
+import { format } from './format';
 
 export function fullTruck(unit: QuantityUnit): string {
-  return shown.input(FULL_TRUCK[unit], words.units[unit]);
+  return format.input(FULL_TRUCK[unit], words.units[unit]);
 }
 
 export function heavyWarning(
@@ -19,16 +20,13 @@ export function heavyWarning(
 }
 
 /** What one truck carries, with a warning where no truck could. */
-export function readLoad(
-  reader: Reader,
-  name: 'loadSize' | 'finish-loadSize' | 'ticket-quantity',
-  options?: { readonly optional: boolean }
+export function readLoad<Values extends CommonValues>(
+  parser: FieldParser<Values>,
+  name: NameIn<Values>,
+  options?: ParseOptions
 ): number | null {
-  const quantity = reader.number(name, options);
-  const warning = heavyWarning(
-    quantity ?? 0,
-    unitOf(reader.work.typed.material)
-  );
-  if (warning) reader.warn(name, warning);
+  const quantity = parser.number(name, options);
+  const warning = heavyWarning(quantity ?? 0, unitOf(parser.values.material));
+  if (warning) parser.warn(name, warning);
   return quantity;
 }

@@ -1,9 +1,6 @@
 import type { words } from '@/core/words';
 
-import type { CachedResult } from './calculation';
-import type { FieldName } from './fields';
-import type { RowAddress, RowKind } from './rows';
-import type { Typed } from './typed';
+import type { FormValues } from './tool';
 
 export type Topic = keyof typeof words.topics;
 
@@ -12,15 +9,19 @@ export interface Issue {
   readonly kind: 'needed' | 'invalid' | 'warning';
   readonly label: string;
   readonly message: string;
+  /** The field holds text, so it is not missing even while it is needed. */
+  readonly filled?: boolean;
   /** Where a tap on it leads. A row with no id is a new one. */
-  readonly field?: FieldName;
-  readonly row?: RowAddress | { readonly kind: RowKind; readonly id: null };
+  readonly field?: string;
+  readonly row?: { readonly kind: string; readonly id: string | null };
 }
 
 /** What reading some fields found. */
-export interface Reading {
+export interface Validation {
   /** The fields that count, in the order that Next visits them. */
-  readonly order: readonly FieldName[];
+  readonly fields: readonly string[];
+  /** Optional ones among them, which Next passes over. */
+  readonly skipped?: readonly string[];
   readonly issues: readonly Issue[];
 }
 
@@ -68,7 +69,10 @@ export interface Note {
   readonly kind: 'note' | 'warning';
   readonly text: string;
   /** One tap that acts on the note. */
-  readonly offer?: { readonly label: string; readonly typed: Partial<Typed> };
+  readonly offer?: {
+    readonly label: string;
+    readonly values: Partial<FormValues>;
+  };
 }
 
 /** A formula, then the same with the user's numbers. */
@@ -99,20 +103,21 @@ export interface Table {
  * and the PDF all render it. What only a report or "Show the math" needs is a
  * function, so that a keystroke does not pay for it.
  */
-export interface Outcome extends Reading {
+export interface Outcome<Numbers = unknown> extends Validation {
+  /** Unrounded, for drawings and tables, which never read the form again. */
+  readonly numbers: Numbers;
   readonly headline: Headline | null;
   readonly groups: readonly FigureGroup[];
   /** The most important first. */
   readonly notes: readonly Note[];
-  readonly result: Omit<CachedResult, 'complete'>;
-  /** The choices that apply, beside the material and its method. */
-  readonly choices: readonly Line[];
+  /** The figures that are cached with the record. */
+  readonly result: Readonly<Record<string, number | null>>;
   readonly working: () => readonly Step[];
   readonly tables: () => readonly Table[];
 }
 
 /** What keeps a calculation from being complete, invalid inputs first. */
-export function problemsOf({ issues }: Reading): Issue[] {
+export function problemsOf({ issues }: Validation): Issue[] {
   return [
     ...issues.filter(({ kind }) => kind === 'invalid'),
     ...issues.filter(({ kind }) => kind === 'needed'),

@@ -5,22 +5,24 @@ import { requiredContext } from '@/core/helpers/required-context';
 import type { Preferences } from '../data/preferences';
 import type { Report } from '../domain/report/report';
 import type { Repository } from '../domain/repository';
-import type { Work } from '../domain/typed';
+import type { Template, Tool } from '../domain/tool';
 
 /** What one screen hands to the next, where a URL cannot carry it. */
 interface Handoff {
   readonly report: Report | null;
-  readonly template: Work | null;
+  readonly template: Template | null;
 }
 
 /** Built once at start, and handed to every screen. */
 export interface Services {
+  readonly tools: readonly Tool[];
   readonly repository: Repository;
   readonly preferences: Preferences;
   readonly handoff: StoreApi<Handoff>;
 }
 
 export function createServices(
+  tools: readonly Tool[],
   repository: Repository,
   preferences: Preferences
 ): Services {
@@ -28,7 +30,7 @@ export function createServices(
     report: null,
     template: null,
   }));
-  return { repository, preferences, handoff };
+  return { tools, repository, preferences, handoff };
 }
 
 export const [ServicesContext, useServices] =

@@ -23,3 +23,8 @@ export function middleOf(values: readonly number[]): number | null {
   const sorted = [...values].sort((a, b) => a - b);
   return sorted[Math.floor((sorted.length - 1) / 2)] ?? null;
 }
+
+/** 0, 1, 2 and so on, `count` of them. */
+export function indexesTo(count: number): number[] {
+  return [...Array(count).keys()];
+}

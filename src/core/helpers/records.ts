@@ -14,3 +14,10 @@ export function recordOf<Key extends string, Value>(
   const entries = keys.map((key) => [key, valueOf(key)]);
   return Object.fromEntries(entries) as Record<Key, Value>;
 }
+
+export function mapValues<Key extends string, Value, Mapped>(
+  record: Readonly<Record<Key, Value>>,
+  map: (value: Value, key: Key) => Mapped
+): Record<Key, Mapped> {
+  return recordOf(keysOf(record), (key) => map(record[key], key));
+}

@@ -8,6 +8,8 @@ export const turnout = {
   openingIs: (width: string): string => `Opening ${width}`,
   longerThanL: (length: string): string =>
     `It cannot be more than L, ${length}.`,
+  shorterThan: (symbol: string, length: string): string =>
+    `It cannot be less than ${symbol}, ${length}.`,
   roadEdge: 'Roadway edge',
   dimension: (symbol: string, length: string): string => `${symbol} ${length}`,
   symbols: { width: 'W', length: 'L', radius: 'R', offset: 'F', flare: 'Lf' },

@@ -5,8 +5,8 @@ import { methodOf } from '@/roadway/materials';
 import { formatStation, parseStation } from '@/roadway/stations';
 
 import { titleOf } from '../calculation';
-import { fieldLabel, type FieldName, fieldUnit, RULES } from '../fields';
-import { constantsOf } from '../mix-working';
+import { fieldNamed, labelOf, unitLabelOf } from '../fields';
+import { constantsOf } from '../material/working';
 import {
   type Issue,
   type Line,
@@ -15,7 +15,7 @@ import {
   type Step,
   type Table,
 } from '../outcome';
-import type { Work } from '../typed';
+import type { Inputs, Tool } from '../tool';
 
 export type Block = { readonly title: string; readonly footnote?: string } & (
   | { readonly kind: 'lines'; readonly items: readonly Line[] }
@@ -38,7 +38,8 @@ export interface Report {
 }
 
 interface Subject {
-  readonly work: Work;
+  readonly tool: Tool;
+  readonly inputs: Inputs;
   readonly outcome: Outcome;
   /** A row that was typed but could not be added. */
   readonly unadded: Issue | null;
@@ -58,13 +59,26 @@ function fileNameOf(title: string, date: string): string {
   return `${name || report.title} ${sortableDateOf(date)}.pdf`;
 }
 
-function echo(name: FieldName, { typed, stationStyle, tool }: Work): Line {
-  const keys = typed[name].trim();
-  const text =
-    RULES[name].kind === 'station'
-      ? parseStation(keys, stationStyle).map(formatStation).unwrapOr(keys)
-      : present([keys, fieldUnit(name, typed.material)]).join(' ');
-  return { label: fieldLabel(name, tool), text: keys ? text : report.blank };
+/** The inputs that counted, as typed: the choices, then the rest. */
+function inputLines({ tool, inputs, outcome }: Subject): Line[] {
+  const { values, stationStyle } = inputs;
+  const choices: Line[] = [];
+  const typed: Line[] = [];
+  for (const name of outcome.fields) {
+    const field = fieldNamed(tool.fields, name);
+    const label = labelOf(field);
+    const keys = String(values[name]).trim();
+    if (field.kind === 'choice') {
+      choices.push({ label, text: field.labels[keys] ?? keys });
+      continue;
+    }
+    const text =
+      field.kind === 'station'
+        ? parseStation(keys, stationStyle).map(formatStation).unwrapOr(keys)
+        : present([keys, unitLabelOf(field, values.material)]).join(' ');
+    typed.push({ label, text: keys ? text : report.blank });
+  }
+  return [...choices, ...typed];
 }
 
 /** Leaves out the columns that are blank in every row. */
@@ -101,12 +115,13 @@ function headlineOf(
 }
 
 export function buildReport(subject: Subject): Report {
-  const { work, outcome, createdAt, savedAt, now } = subject;
-  const { typed, tool } = work;
-  const method = methodOf(typed);
-  const title = titleOf({ ...typed, tool, createdAt });
+  const { inputs, outcome, createdAt, savedAt, now } = subject;
+  const { values } = inputs;
+  const tool = subject.tool.id;
+  const method = methodOf(values);
+  const title = titleOf({ ...values, tool, createdAt });
   const problems = problemsOf(outcome);
-  const material = words.choices.material[typed.material];
+  const material = words.choices.material[values.material];
 
   const blocks: Block[] = [
     {
@@ -127,11 +142,7 @@ export function buildReport(subject: Subject): Report {
     {
       kind: 'lines',
       title: report.inputs,
-      items: [
-        { label: words.choices.material.label, text: material },
-        ...outcome.choices,
-        ...outcome.order.map((name) => echo(name, work)),
-      ],
+      items: inputLines(subject),
     },
     {
       kind: 'lines',
@@ -152,7 +163,7 @@ export function buildReport(subject: Subject): Report {
       words.notes.title,
       outcome.notes.map(({ text }) => text)
     ),
-    paragraphs(report.userNotes, present([typed.notes.trim()])),
+    paragraphs(report.userNotes, present([values.notes.trim()])),
     paragraphs(words.disclaimer.title, [words.disclaimer.full]),
   ];
 

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { Section } from '@/core/components/layout';
 import { Notice } from '@/core/components/notice';
@@ -9,14 +10,16 @@ import { useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import { titleOf } from '../../domain/calculation';
-import { useEditor, useEditorState, useTyped } from '../editor/editor';
+import { useEditor, useEditorState } from '../editor/editor';
+import { useFormValues } from '../editor/form';
 import { FieldRow } from '../form/field-row';
-import { MaterialFields } from '../form/material-fields';
 import { HandOver } from './_hand-over';
+import { useSlots } from './_slots';
 
 function TitleAndNotes(): ReactNode {
-  const { tool, store } = useEditor();
-  const material = useTyped('material');
+  const { tool, store, form } = useEditor();
+  const { details } = useSlots();
+  const material = useFormValues(form, (values) => values.material);
   const { createdAt } = store.getState().identity;
   const placeholder = titleOf({
     title: '',
@@ -27,6 +30,7 @@ function TitleAndNotes(): ReactNode {
   return (
     <Section title={words.editor.details}>
       <FieldRow names={['title']} options={{ title: { placeholder } }} />
+      {details}
       <FieldRow names={['notes']} />
     </Section>
   );
@@ -35,11 +39,11 @@ function TitleAndNotes(): ReactNode {
 /** The actions stand with the results whenever those are fully on show. */
 function HandOverInForm(): ReactNode {
   const { wide } = useViewport();
-  const expanded = useEditorState((state) => state.expanded);
+  const expanded = useStore(useEditor().view.store, (view) => view.expanded);
   return wide || expanded ? null : <HandOver />;
 }
 
-function OpeningNotice({ text }: { readonly text: string }): ReactNode {
+function NoticeUntilSaved({ text }: { readonly text: string }): ReactNode {
   const { store } = useEditor();
   const [savedAt] = useState(store.getState().identity.savedAt);
   const current = useEditorState(
@@ -48,18 +52,17 @@ function OpeningNotice({ text }: { readonly text: string }): ReactNode {
   return current && <Notice testID="opening-notice" text={text} />;
 }
 
-interface FormPageProps {
+export function FormPage({
+  notice,
+}: {
   readonly notice: string | null;
-  readonly children: ReactNode;
-}
-
-export function FormPage({ notice, children }: FormPageProps): ReactNode {
+}): ReactNode {
   const { tool } = useEditor();
+  const { children } = useSlots();
   return (
     <PageScroll>
       <TitlePlate title={words.common.tools[tool.id]} onBack={goBack} />
-      {notice && <OpeningNotice text={notice} />}
-      <MaterialFields />
+      {notice && <NoticeUntilSaved text={notice} />}
       {children}
       <TitleAndNotes />
       <HandOverInForm />

@@ -6,39 +6,43 @@ import { AppState } from 'react-native';
 import { useFeedback } from '@/core/feedback/feedback-store';
 import { PadContext } from '@/core/pad/pad-store';
 
-import { createEditor, type Opening } from '../editor/create-editor';
-import { EditorContext, type Tool } from '../editor/editor';
-import { createKeeper, KeeperContext } from '../editor/keeper';
+import type { Tool } from '../../domain/tool';
+import { createEditor } from '../editor/create-editor';
+import { EditorContext, type RowEntry } from '../editor/editor';
+import type { InitialState } from '../editor/initial-state';
+import { createSaver, SaverContext } from '../editor/saver';
 import { useServices } from '../services';
 import { FormPage } from './_form-page';
 import { Layout } from './_layout';
 import { LeaveGuard } from './_leave-guard';
+import { type Slots, SlotsContext } from './_slots';
 
-export interface FrameParts {
+export interface EditorScreenProps extends Slots {
   readonly tool: Tool;
-  /** The tool's own fields. */
-  readonly children: ReactNode;
-  readonly entryBar?: ReactNode;
+  readonly rowEntry?: RowEntry;
 }
 
 export function Frame({
+  initial,
   tool,
-  opening,
-  children,
-  entryBar,
-}: FrameParts & { readonly opening: Opening }): ReactNode {
+  rowEntry,
+  ...given
+}: EditorScreenProps & { readonly initial: InitialState }): ReactNode {
+  const [slots] = useState(given);
   const feedback = useFeedback();
   const { repository } = useServices();
-  const [editor] = useState(() => createEditor(tool, opening, feedback));
-  const [keeper] = useState(() =>
-    createKeeper(editor, repository, opening.draftId)
+  const [editor] = useState(() =>
+    createEditor({ tool, rowEntry }, initial, feedback)
+  );
+  const [saver] = useState(() =>
+    createSaver(editor, repository, initial.draftId)
   );
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   useEffect(() => {
-    const stopKeeping = keeper.watch();
-    const appState = AppState.addEventListener('change', keeper.flush);
+    const stopSaving = saver.watch();
+    const appState = AppState.addEventListener('change', saver.flush);
     const stopNaming = editor.store.subscribe(({ identity }, before) => {
       if (identity === before.identity) return;
       router.setParams({
@@ -48,25 +52,27 @@ export function Frame({
       });
     });
     return () => {
-      stopKeeping();
+      stopSaving();
       stopNaming();
       appState.remove();
       // An Undo must not outlive the editor that it would change.
       if (feedback.store.getState().toast?.action) feedback.toast(null);
     };
-  }, [editor, feedback, keeper]);
+  }, [editor, feedback, saver]);
 
   return (
     <EditorContext value={editor}>
-      <KeeperContext value={keeper}>
+      <SaverContext value={saver}>
         <PadContext value={editor.pad}>
           <LeaveGuard />
-          <Layout
-            form={<FormPage notice={opening.notice}>{children}</FormPage>}
-            entryBar={entryBar}
-          />
+          <SlotsContext value={slots}>
+            <Layout
+              form={<FormPage notice={initial.notice} />}
+              entryBar={slots.entryBar}
+            />
+          </SlotsContext>
         </PadContext>
-      </KeeperContext>
+      </SaverContext>
     </EditorContext>
   );
 }

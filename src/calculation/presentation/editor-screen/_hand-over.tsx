@@ -3,23 +3,24 @@ import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/core/components/button';
 import { HStack, Section } from '@/core/components/layout';
-import { newId } from '@/core/helpers/new-id';
 import { words } from '@/core/words';
 
 import { buildReport, type Report } from '../../domain/report/report';
 import { type Editor, useEditor } from '../editor/editor';
 import { ReportActions } from '../report-actions';
 import { useServices } from '../services';
+import { useSlots } from './_slots';
 
 /** A report of the inputs as they stand, saved or not. */
 function reportOf(editor: Editor): Report {
   editor.pad.close();
-  const unadded = editor.tool.rowEntry?.settle(editor) ?? null;
-  const { work, outcome, identity, dirty } = editor.store.getState();
+  const unadded = editor.rowEntry?.commit(editor) ?? null;
+  const { outcome, identity, dirty } = editor.store.getState();
   const now = new Date().toISOString();
   return buildReport({
     ...identity,
-    work,
+    tool: editor.tool,
+    inputs: editor.getInputs(),
     outcome,
     unadded,
     unsaved: dirty,
@@ -30,7 +31,7 @@ function reportOf(editor: Editor): Report {
 export const HandOver = memo(function HandOver(): ReactNode {
   const editor = useEditor();
   const { handoff } = useServices();
-  const { id, setUpOf } = editor.tool;
+  const { actions } = useSlots();
 
   return (
     <Section title={words.editor.handOver}>
@@ -48,24 +49,7 @@ export const HandOver = memo(function HandOver(): ReactNode {
         />
       </ReportActions>
       <HStack>
-        {setUpOf && (
-          <Button
-            testID="new-from-this"
-            label={words.editor.newFrom}
-            glyph="newFrom"
-            grow
-            onPress={() => {
-              editor.pad.close();
-              handoff.setState({
-                template: setUpOf(editor.store.getState().work),
-              });
-              router.replace({
-                pathname: `/${id}`,
-                params: { template: newId() },
-              });
-            }}
-          />
-        )}
+        {actions}
         <Button
           testID="open-methods"
           label={words.guide.title}

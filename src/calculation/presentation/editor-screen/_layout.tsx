@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Keypad } from '@/core/components/keypad';
 import { Screen } from '@/core/components/page';
 import { outOfReach } from '@/core/helpers/out-of-reach';
 import { tokenStyles, useViewport } from '@/core/tokens';
 
-import { useEditorState } from '../editor/editor';
+import { useEditor } from '../editor/editor';
 import { ResultsColumn, ResultsSheet } from './results';
 
 interface LayoutProps {
@@ -17,8 +18,9 @@ interface LayoutProps {
 export function Layout({ form, entryBar }: LayoutProps): ReactNode {
   const styles = useStyles();
   const { wide } = useViewport();
-  const panel = useEditorState((state) => state.panel);
-  const expanded = useEditorState((state) => state.expanded && !wide);
+  const { store } = useEditor().view;
+  const panel = useStore(store, (view) => view.panel);
+  const expanded = useStore(store, (view) => view.expanded && !wide);
 
   return (
     <View style={styles.fill}>

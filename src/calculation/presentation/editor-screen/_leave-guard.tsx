@@ -6,9 +6,9 @@ import { useBrowserGuard } from '@/core/helpers/browser-guard';
 import { words } from '@/core/words';
 
 import { type Editor, useEditor, useEditorState } from '../editor/editor';
-import { type Keeper, useKeeper } from '../editor/keeper';
+import { type Saver, useSaver } from '../editor/saver';
 
-async function mayLeave(editor: Editor, keeper: Keeper): Promise<boolean> {
+async function mayLeave(editor: Editor, saver: Saver): Promise<boolean> {
   const { leave, save } = words.editor;
   editor.pad.close();
   const answer = await editor.feedback.ask({
@@ -20,21 +20,21 @@ async function mayLeave(editor: Editor, keeper: Keeper): Promise<boolean> {
       { id: 'leave-stay', label: leave.stay },
     ],
   });
-  if (answer === 'leave-save') return keeper.save();
-  if (answer === 'leave-discard') await keeper.discard();
+  if (answer === 'leave-save') return saver.save();
+  if (answer === 'leave-discard') await saver.discard();
   return answer === 'leave-discard';
 }
 
 /** Asks before unsaved edits are left, on every way out. */
 export function LeaveGuard(): ReactNode {
   const editor = useEditor();
-  const keeper = useKeeper();
+  const saver = useSaver();
   const navigation = useNavigation();
   const dirty = useEditorState((state) => state.dirty);
   useBrowserGuard(dirty);
 
   usePreventRemove(dirty, async ({ data }) => {
-    if (await mayLeave(editor, keeper)) navigation.dispatch(data.action);
+    if (await mayLeave(editor, saver)) navigation.dispatch(data.action);
   });
   return null;
 }

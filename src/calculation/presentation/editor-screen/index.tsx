@@ -7,30 +7,33 @@ import type { Fault } from '@/core/faults';
 import { goBack } from '@/core/helpers/go-back';
 import { words } from '@/core/words';
 
-import type { Opening } from '../editor/create-editor';
-import { loadOpening, type Source } from '../editor/opening';
+import {
+  type EditorParams,
+  type InitialState,
+  loadInitialState,
+} from '../editor/initial-state';
 import { useServices } from '../services';
-import { Frame, type FrameParts } from './_frame';
+import { type EditorScreenProps, Frame } from './_frame';
 
 type Loading =
   | { readonly status: 'loading' }
   | { readonly status: 'failed'; readonly fault: Fault }
-  | { readonly status: 'open'; readonly opening: Opening };
+  | { readonly status: 'open'; readonly initial: InitialState };
 
 /** The frame around every tool: loading, results, Save, draft and reports. */
-export function EditorScreen(parts: FrameParts): ReactNode {
+export function EditorScreen(props: EditorScreenProps): ReactNode {
   const services = useServices();
   // Saving puts the record's id in the address, which must not reload it.
-  const [source] = useState(useLocalSearchParams<Source>());
+  const [params] = useState(useLocalSearchParams<EditorParams>());
   const [loading, setLoading] = useState<Loading>({ status: 'loading' });
-  const tool = parts.tool.id;
+  const { tool } = props;
 
   useEffect(() => {
-    void loadOpening(services, tool, source).match(
-      (opening) => setLoading({ status: 'open', opening }),
+    void loadInitialState(services, tool, params).match(
+      (initial) => setLoading({ status: 'open', initial }),
       (fault) => setLoading({ status: 'failed', fault })
     );
-  }, [services, source, tool]);
+  }, [services, params, tool]);
 
   switch (loading.status) {
     case 'loading':
@@ -44,11 +47,11 @@ export function EditorScreen(parts: FrameParts): ReactNode {
         />
       );
     case 'open': {
-      const owner = loading.opening.work.tool;
-      return owner === tool ? (
-        <Frame {...parts} opening={loading.opening} />
+      const owner = loading.initial.toolId;
+      return owner === tool.id ? (
+        <Frame {...props} initial={loading.initial} />
       ) : (
-        <Redirect href={{ pathname: `/${owner}`, params: source }} />
+        <Redirect href={{ pathname: `/${owner}`, params }} />
       );
     }
   }

@@ -1,5 +1,3 @@
-import type { ReactElement } from 'react';
-import type { Control } from 'react-hook-form';
 import { type StoreApi, useStore } from 'zustand';
 
 import type { Feedback } from '@/core/feedback/feedback-store';
@@ -7,29 +5,27 @@ import { requiredContext } from '@/core/helpers/required-context';
 import type { Pad } from '@/core/pad/pad-store';
 
 import type { Bar } from '../../domain/draft';
-import type { ToolId } from '../../domain/fields';
-import type { Issue, Outcome, Reading } from '../../domain/outcome';
-import type { Rows } from '../../domain/rows';
-import type { Typed, Work } from '../../domain/typed';
+import { type Field, fieldNamed } from '../../domain/fields';
+import type { Issue, Outcome, Validation } from '../../domain/outcome';
+import type { Inputs, Tool, ToolTypes } from '../../domain/tool';
+import type { Form } from './form';
+import type { EditorView } from './view-store';
 
 /** How a tool with rows takes part in the frame's entry bar. */
-interface RowEntry {
-  /** `latest` has the bar's keys; `work` is what the results come from. */
-  read(latest: Work, bar: Bar, work: Work): Reading;
-  /** Adds or updates the bar's row, or shows why it cannot. */
-  finish(editor: Editor): void;
+export interface RowEntry<Types extends ToolTypes = ToolTypes> {
+  validate(
+    editor: Editor<Types>,
+    bar: Bar,
+    outcome: Outcome<Types['numbers']>
+  ): Validation;
+  /** Opens the row that an issue names. */
+  open(editor: Editor<Types>, issue: Issue): void;
+  /** Done: adds or updates the bar's row, or shows why it cannot. */
+  submit(editor: Editor<Types>): void;
   /** Adds a row that was typed but not added. Returns why not, if it cannot. */
-  settle(editor: Editor): Issue | null;
-  open(editor: Editor, row: NonNullable<Issue['row']>): void;
-}
-
-/** What a tool gives the editor frame, besides its fields. */
-export interface Tool {
-  readonly id: ToolId;
-  evaluate(work: Work): Outcome;
-  readonly rowEntry?: RowEntry;
-  /** The set-up to carry into "New from this", where the tool offers it. */
-  setUpOf?(work: Work): Work;
+  commit(editor: Editor<Types>): Issue | null;
+  /** Commits and closes the bar, or says why it cannot and returns false. */
+  close(editor: Editor<Types>): boolean;
 }
 
 /** Which record the editor works on. */
@@ -39,45 +35,63 @@ export interface Identity {
   readonly savedAt: string | null;
 }
 
-export interface EditorState {
+export interface EditorState<Types extends ToolTypes = ToolTypes> {
   readonly identity: Identity;
-  /** The form's values now, the entry bar's included. */
-  readonly typed: Typed;
-  /** Keeps its identity while only the entry bar changes. */
-  readonly work: Work;
-  readonly outcome: Outcome;
+  readonly rows: Types['rows'];
+  readonly outcome: Outcome<Types['numbers']>;
   readonly bar: Bar | null;
-  readonly barReading: Reading | null;
-  /** What is in storage, or null for resumed edits. */
-  readonly stored: Work | null;
+  readonly barValidation: Validation | null;
+  /** The bar holds something that the app did not put there. */
+  readonly barEdited: boolean;
+  /** There are edits that Save has not stored. */
   readonly dirty: boolean;
-  /** The results sheet is open over the form. */
-  readonly expanded: boolean;
-  /** A view that covers the whole editor, such as a long list. */
-  readonly panel: ReactElement | null;
 }
 
-export interface Edit {
-  readonly typed?: Partial<Typed>;
-  readonly rows?: Partial<Rows>;
+export interface Edit<Types extends ToolTypes = ToolTypes> {
+  readonly values?: Partial<Types['values']>;
+  readonly rows?: Partial<Types['rows']>;
   readonly bar?: Bar | null;
+  readonly barValues?: Partial<Types['barValues']>;
 }
 
 /** One open editor. */
-export interface Editor {
-  readonly tool: Tool;
-  readonly control: Control<Typed>;
-  readonly store: StoreApi<EditorState>;
+export interface Editor<Types extends ToolTypes = ToolTypes> {
+  readonly tool: Tool<Types>;
+  readonly rowEntry: RowEntry<Types> | undefined;
+  readonly form: Form<Types['values']>;
+  readonly barForm: Form<Types['barValues']>;
+  readonly stationStyle: Inputs['stationStyle'];
+  readonly store: Pick<
+    StoreApi<EditorState<Types>>,
+    'getState' | 'getInitialState' | 'subscribe'
+  >;
+  readonly view: EditorView;
   readonly pad: Pad;
   readonly feedback: Feedback;
+  /** The form's values and the rows, as they stand. */
+  getInputs(): Inputs<Types>;
   /** Every edit goes through here, and recalculates once. */
-  edit(edit: Edit): void;
-  markSaved(work: Work, savedAt: string): void;
-  /** The next place in the sequence that tickets and checks share. */
-  takeOrder(): number;
+  edit(edit: Edit<Types>): void;
+  markSaved(inputs: Inputs<Types>, savedAt: string): void;
 }
 
 export const [EditorContext, useEditor] = requiredContext<Editor>('the editor');
+
+function isEditorOf<Types extends ToolTypes>(
+  editor: { readonly tool: object },
+  tool: Tool<Types>
+): editor is Editor<Types> {
+  return editor.tool === tool;
+}
+
+/** The editor, with the types of the tool that it is known to hold. */
+export function useEditorOf<Types extends ToolTypes>(
+  tool: Tool<Types>
+): Editor<Types> {
+  const editor: { readonly tool: object } = useEditor();
+  if (!isEditorOf(editor, tool)) throw new Error(`Not a ${tool.id} editor`);
+  return editor;
+}
 
 export function useEditorState<Value>(
   select: (state: EditorState) => Value
@@ -85,7 +99,38 @@ export function useEditorState<Value>(
   return useStore(useEditor().store, select);
 }
 
-/** One of the form's values, re-rendering only when it changes. */
-export function useTyped<Name extends keyof Typed>(name: Name): Typed[Name] {
-  return useEditorState((state) => state.typed[name]);
+export function isBarField({ tool }: Editor, name: string): boolean {
+  return name in tool.barFields;
+}
+
+/** A field by its name: its declaration, its form, and how to change it. */
+export function fieldIn(
+  editor: Editor,
+  name: string
+): { field: Field; form: Form; setValue: (value: string) => void } {
+  const inBar = isBarField(editor, name);
+  return {
+    field: fieldNamed(editor.tool[inBar ? 'barFields' : 'fields'], name),
+    form: inBar ? editor.barForm : editor.form,
+    setValue: (value) =>
+      editor.edit({ [inBar ? 'barValues' : 'values']: { [name]: value } }),
+  };
+}
+
+/** Whether a field shows: exactly when the tool's calculation reads it. */
+export function isShown(
+  { outcome, barValidation }: EditorState,
+  name: string
+): boolean {
+  return (
+    outcome.fields.includes(name) ||
+    (barValidation?.fields.includes(name) ?? false)
+  );
+}
+
+/** What is wrong in the open row. No result stands while something is. */
+export function barProblemOf({
+  barValidation,
+}: EditorState): Issue | undefined {
+  return barValidation?.issues.find(({ kind }) => kind === 'invalid');
 }

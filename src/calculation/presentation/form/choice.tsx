@@ -1,49 +1,53 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { Picker } from '@/core/components/picker';
 import { Toggle } from '@/core/components/toggle';
-import { words } from '@/core/words';
 
-import { OPTIONS } from '../../domain/calculation';
-import { REASONS } from '../../domain/rows';
-import type { Typed } from '../../domain/typed';
-import { useEditor, useTyped } from '../editor/editor';
+import {
+  fieldIn,
+  isBarField,
+  isShown,
+  useEditor,
+  useEditorState,
+} from '../editor/editor';
+import { useField } from '../editor/form';
 
-type ChoiceName = keyof typeof words.choices;
-
-const VALUES: { readonly [Name in ChoiceName]: readonly Typed[Name][] } = {
-  ...OPTIONS,
-  reason: REASONS,
-};
-
-const LABELS: {
-  readonly [Name in ChoiceName]: Record<Typed[Name] | 'label', string>;
-} = words.choices;
-
-interface ChoiceProps<Name extends ChoiceName> {
-  readonly name: Name;
+interface ChoiceProps {
+  readonly name: string;
+  /** Opens a list, in place of options side by side. */
+  readonly picker?: boolean;
   /** Takes the place of simply storing the value. */
-  readonly onChange?: (value: Typed[Name]) => void;
+  readonly onChange?: (value: string) => void;
 }
 
 /** One of the editor's toggles or pickers, by its name. */
-export function Choice<Name extends ChoiceName>({
+export const Choice = memo(function Choice({
   name,
+  picker,
   onChange,
-}: ChoiceProps<Name>): ReactNode {
+}: ChoiceProps): ReactNode {
   const editor = useEditor();
-  const value = useTyped(name);
-  const Control = name === 'material' || name === 'geometry' ? Picker : Toggle;
+  const { field, form, setValue } = fieldIn(editor, name);
+  const value = useField(form, name, () => String(form.getValue(name)));
+  const shown = useEditorState((state) => isShown(state, name));
+  if (!shown || field.kind !== 'choice') return null;
+
+  function choose(option: string): void {
+    // A choice can change what an open row's fields mean, so the row goes first.
+    const blocked =
+      !isBarField(editor, name) && editor.rowEntry?.close(editor) === false;
+    if (!blocked) (onChange ?? setValue)(option);
+  }
+
+  const Control = picker ? Picker : Toggle;
   return (
-    <Control<Typed[Name]>
+    <Control
       id={name}
-      label={LABELS[name].label}
-      values={VALUES[name]}
-      labelOf={(option) => LABELS[name][option]}
+      label={field.label}
+      values={field.options}
+      labelOf={(option) => field.labels[option] ?? option}
       value={value}
-      onChange={
-        onChange ?? ((option) => editor.edit({ typed: { [name]: option } }))
-      }
+      onChange={choose}
     />
   );
-}
+});

@@ -1,70 +1,76 @@
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { FieldMessage } from '@/core/components/field/field-message';
 import { KeptInView } from '@/core/components/reveal-scroll';
 import { tokenStyles, useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
-import { fieldLabel, type FieldName, isBarValue } from '../../domain/fields';
-import { useEditor, useEditorState } from '../editor/editor';
+import { labelOf } from '../../domain/fields';
+import { fieldIn, isShown, useEditor, useEditorState } from '../editor/editor';
+import { useField } from '../editor/form';
 import { type FieldOptions, FormField } from './form-field';
 
 interface MessageProps {
-  readonly name: FieldName;
+  readonly name: string;
   /** Says which field it is about, where several share the row. */
   readonly named: boolean;
 }
 
 function Message({ name, named }: MessageProps): ReactNode {
-  const { control, tool } = useEditor();
-  const { errors } = useFormState({ control, name, exact: true });
-  const error = errors[name]?.message;
-  const warning = useEditorState(
-    ({ outcome, barReading }) =>
-      (isBarValue(name) ? barReading : outcome)?.issues.find(
-        ({ field, kind }) => field === name && kind === 'warning'
-      )?.message
-  );
-  const text = error ?? warning;
-  if (text === undefined) return null;
+  const { field, form } = fieldIn(useEditor(), name);
+  const error = useField(form, name, () => form.getError(name));
+  if (error?.message === undefined) return null;
+  const { message, type } = error;
   return (
     <FieldMessage
       id={name}
-      kind={error === undefined ? 'warning' : 'error'}
-      text={named ? words.common.named(fieldLabel(name, tool.id), text) : text}
+      kind={type === 'warning' ? 'warning' : 'error'}
+      text={named ? words.common.named(labelOf(field), message) : message}
     />
   );
 }
 
 interface FieldRowProps {
-  readonly names: readonly FieldName[];
-  readonly options?: Partial<Record<FieldName, FieldOptions>>;
+  readonly names: readonly string[];
+  readonly options?: Partial<Record<string, FieldOptions>>;
   /** A button at the row's end. */
   readonly trailing?: ReactNode;
   /** Shown under the messages, and kept in view with them. */
   readonly children?: ReactNode;
 }
 
-/** Fields side by side, with their messages at full width beneath. */
+/** Those of the fields that show, side by side, with their messages at full width beneath. */
 export function FieldRow({
-  names,
+  names: offered,
   options,
   trailing,
   children,
 }: FieldRowProps): ReactNode {
   const styles = useStyles();
   const { largeText } = useViewport();
-  const active = useStore(useEditor().pad.store, (state) =>
+  const { pad, tool } = useEditor();
+  // Free text is never validated, so it always shows.
+  const names = useEditorState(
+    useShallow((state) =>
+      offered.filter(
+        (name) =>
+          isShown(state, name) ||
+          (tool.fields[name] ?? tool.barFields[name])?.kind === 'text'
+      )
+    )
+  );
+  const active = useStore(pad.store, (state) =>
     names.some((name) => name === state.active)
   );
+  if (names.length === 0) return null;
 
   const messages = names.map((name) => (
     <Message key={name} name={name} named={names.length > 1} />
   ));
-  const field = (name: FieldName): ReactNode => (
+  const field = (name: string): ReactNode => (
     <FormField
       key={name}
       name={name}

@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo } from 'react';
-import { useController } from 'react-hook-form';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Field } from '@/core/components/field';
@@ -13,16 +12,10 @@ import {
   type StationStyle,
 } from '@/roadway/stations';
 
-import {
-  fieldLabel,
-  type FieldName,
-  fieldUnit,
-  mostCharacters,
-  RULES,
-} from '../../domain/fields';
-import type { Typed } from '../../domain/typed';
-import { useEditor, useEditorState } from '../editor/editor';
-import { moveOn } from '../editor/moves';
+import { labelOf, maxLengthOf, unitLabelOf } from '../../domain/fields';
+import { fieldIn, useEditor } from '../editor/editor';
+import { focusNext } from '../editor/focus';
+import { useField } from '../editor/form';
 
 const PLUS: SpareKey = { kind: 'plus' };
 const LETTERS: SpareKey = { kind: 'letters' };
@@ -42,43 +35,48 @@ function stationMask(style: StationStyle): Mask {
 export interface FieldOptions {
   readonly placeholder?: string;
   readonly spareKey?: SpareKey;
-  /** Values to set in the same edit as the field's own. */
-  readonly alongside?: () => Partial<Typed>;
+  /** Takes the place of simply storing the keys. */
+  readonly onChange?: (keys: string) => void;
   /** For a narrow field: the unit joins the label, to leave the value room. */
   readonly unitAbove?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
+
+export const OPTIONAL: FieldOptions = { placeholder: words.common.optional };
 
 /** One of the editor's fields, with its label, unit and keypad by its name. */
 export function FormField({
   name,
   spareKey,
   unitAbove,
-  alongside,
+  onChange,
   ...options
-}: FieldOptions & { readonly name: FieldName }): ReactNode {
+}: FieldOptions & { readonly name: string }): ReactNode {
   const editor = useEditor();
-  const { field, fieldState } = useController({
-    control: editor.control,
+  const { field, form, setValue } = fieldIn(editor, name);
+  const keys = useField(form, name, () => String(form.getValue(name)));
+  const invalid = useField(
+    form,
     name,
-  });
-  const unit = useEditorState(({ typed }) => fieldUnit(name, typed.material));
-  const { stationStyle } = editor.store.getState().work;
-  const { kind } = RULES[name];
-  const label = fieldLabel(name, editor.tool.id);
+    () => (form.getError(name)?.type ?? 'warning') !== 'warning'
+  );
+  const unit = useField(editor.form, 'material', () =>
+    unitLabelOf(field, editor.form.getValues().material)
+  );
+  const { kind } = field;
+  const { stationStyle } = editor;
   const mask = useMemo(
     () => (kind === 'station' ? stationMask(stationStyle) : undefined),
     [kind, stationStyle]
   );
-  const ticketNumber = name === 'ticket-number';
+  const typing = field.kind === 'text' ? field.typing : null;
 
-  function onChange(keys: string): void {
-    const most = mostCharacters(name);
-    if (keys.length <= most)
-      return editor.edit({ typed: { ...alongside?.(), [name]: keys } });
+  function change(typed: string): void {
+    if (typed.length <= maxLengthOf(field))
+      return (onChange ?? setValue)(typed);
     editor.feedback.toast({
       tone: 'error',
-      title: words.editor.tooLong(label, most),
+      title: words.editor.tooLong(labelOf(field), maxLengthOf(field)),
       message: words.editor.unchanged,
     });
   }
@@ -87,16 +85,16 @@ export function FormField({
     <Field
       {...options}
       id={name}
-      label={unitAbove ? words.fields.quantityIn(unit) : label}
+      label={unitAbove ? words.fields.quantityIn(unit) : labelOf(field)}
       unit={unitAbove ? undefined : unit}
-      keys={field.value}
-      invalid={fieldState.invalid}
-      keypad={kind !== 'text' || ticketNumber}
-      spareKey={mask ? PLUS : ticketNumber ? LETTERS : spareKey}
+      keys={keys}
+      invalid={invalid}
+      keypad={kind !== 'text' || typing === 'digits'}
+      spareKey={mask ? PLUS : typing === 'digits' ? LETTERS : spareKey}
       mask={mask}
-      multiline={name === 'notes'}
-      onChange={onChange}
-      onNext={() => moveOn(editor, name)}
+      multiline={typing === 'multiline'}
+      onChange={change}
+      onNext={() => focusNext(editor, name)}
     />
   );
 }

@@ -2,53 +2,42 @@ import type { ReactNode } from 'react';
 
 import { VStack } from '@/core/components/layout';
 import { words } from '@/core/words';
-import {
-  type Material,
-  type Method,
-  methodOf,
-  unitOf,
-} from '@/roadway/materials';
+import { MATERIALS, methodOf, unitOf } from '@/roadway/materials';
 
 import type { Preferences } from '../../data/preferences';
-import { FIELD_NAMES, type FieldName, RULES } from '../../domain/fields';
-import type { Work } from '../../domain/typed';
 import { type Editor, useEditor, useEditorState } from '../editor/editor';
+import { useFormValues } from '../editor/form';
 import { useServices } from '../services';
 import { Choice } from './choice';
 import { FieldRow } from './field-row';
+import { OPTIONAL } from './form-field';
 import { NoteCard } from './note-card';
 import { TopicLine } from './topic-line';
 
-const METHOD_FIELDS: Record<Method, readonly (readonly FieldName[])[]> = {
-  spreadRate: [['rate']],
-  thicknessGmm: [['gmm', 'density']],
-  limerock: [['mdd', 'compaction'], ['moisture']],
-  concrete: [],
-  soil: [],
-};
-
-const OPTIONAL = { moisture: { placeholder: words.common.optional } };
-
-function holdsQuantities({ typed, rows }: Work): boolean {
+function holdsQuantities(editor: Editor): boolean {
+  const { tool } = editor;
+  const { values, rows } = editor.getInputs();
   return (
-    rows.ticket.length + rows.deduction.length > 0 ||
-    rows.check.some(({ runningTotal }) => runningTotal !== null) ||
-    FIELD_NAMES.some((name) => {
-      const rule = RULES[name];
-      return rule.kind === 'number' && rule.unit === 'quantity' && typed[name];
-    })
+    Object.entries(tool.fields).some(
+      ([name, field]) =>
+        field.kind === 'number' && field.unit === 'quantity' && values[name]
+    ) ||
+    Object.entries(tool.rowTables).some(([kind, { quantityAt }]) =>
+      rows[kind]?.some((row) => quantityAt && Reflect.get(row, quantityAt))
+    )
   );
 }
 
 async function changeMaterial(
   editor: Editor,
   preferences: Preferences,
-  material: Material
+  chosen: string
 ): Promise<void> {
-  const { work, typed } = editor.store.getState();
-  const from = words.units.spelled[unitOf(typed.material)];
+  const { material: before } = editor.form.getValues();
+  const material = MATERIALS.find((one) => one === chosen) ?? before;
+  const from = words.units.spelled[unitOf(before)];
   const to = words.units.spelled[unitOf(material)];
-  if (from !== to && holdsQuantities({ ...work, typed })) {
+  if (from !== to && holdsQuantities(editor)) {
     const { title, message, confirm } = words.editor.unitChange;
     const agreed = await editor.feedback.confirm({
       title: title(to),
@@ -57,7 +46,7 @@ async function changeMaterial(
     });
     if (!agreed) return;
   }
-  editor.edit({ typed: { material } });
+  editor.edit({ values: { material } });
   await preferences
     .remember('lastMaterial', material)
     .mapErr((fault) => editor.feedback.showFault(fault));
@@ -75,31 +64,21 @@ function FieldNote(): ReactNode {
 export function MaterialFields(): ReactNode {
   const editor = useEditor();
   const { preferences } = useServices();
-  const method = useEditorState(({ typed }) => methodOf(typed));
-  const asphalt = useEditorState(({ typed }) => typed.material === 'asphalt');
+  const method = useFormValues(editor.form, methodOf);
   return (
     <VStack>
       <Choice
         name="material"
+        picker
         onChange={(material) => changeMaterial(editor, preferences, material)}
       />
-      {asphalt && <Choice name="method" />}
+      <Choice name="method" />
       <TopicLine topic={method} />
-      {METHOD_FIELDS[method].map((names) => (
-        <FieldRow key={names.join()} names={names} options={OPTIONAL} />
-      ))}
+      <FieldRow names={['rate']} />
+      <FieldRow names={['gmm', 'density']} />
+      <FieldRow names={['mdd', 'compaction']} />
+      <FieldRow names={['moisture']} options={{ moisture: OPTIONAL }} />
       <FieldNote />
     </VStack>
   );
-}
-
-/** The fields given, then the depth unless the method asks for none. */
-export function useWithDepth(
-  names: readonly FieldName[],
-  depth: 'depth' | 'segment-depth' = 'depth'
-): readonly FieldName[] {
-  const byRate = useEditorState(
-    ({ typed }) => methodOf(typed) === 'spreadRate'
-  );
-  return byRate ? names : [...names, depth];
 }

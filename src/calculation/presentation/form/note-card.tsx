@@ -22,7 +22,7 @@ export function NoteCard({ note, testID }: NoteCardProps): ReactNode {
           testID={`${testID}-offer`}
           label={offer.label}
           look="raised"
-          onPress={() => editor.edit({ typed: offer.typed })}
+          onPress={() => editor.edit({ values: offer.values })}
         />
       )}
     </Notice>

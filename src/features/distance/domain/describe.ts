@@ -1,4 +1,5 @@
-import { basisOf, mixNotes } from '@/calculation/domain/mix-notes';
+import { format } from '@/calculation/domain/format';
+import { basisOf, materialNotes } from '@/calculation/domain/material/notes';
 import type {
   FigureGroup,
   Headline,
@@ -6,8 +7,7 @@ import type {
   Outcome,
   Table,
 } from '@/calculation/domain/outcome';
-import { shown } from '@/calculation/domain/shown';
-import type { Work } from '@/calculation/domain/typed';
+import type { Inputs } from '@/calculation/domain/tool';
 import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { SF_PER_SY } from '@/roadway/materials';
@@ -15,24 +15,26 @@ import { shownSign } from '@/roadway/rounding';
 
 import { type Estimate, estimateOf, figuresFor } from './estimate';
 import { endText, isPastZero, loadPlanOf } from './loads';
+import type { DistanceTypes } from './tool';
 import { workingOf } from './working';
 
 const text = words.distance;
 
 function balanceOf({ short, targetFt, unit }: Estimate): string | null {
   if (short === null) return null;
-  const target = shown.station(targetFt);
-  const amount = shown.quantity(Math.abs(short), unit);
+  const target = format.station(targetFt);
+  const amount = format.quantity(Math.abs(short), unit);
   const sign = shownSign(short);
   if (sign === 0) return text.justReaches(target);
   return sign > 0 ? text.shortOf(amount, target) : text.leftAt(amount, target);
 }
 
 function headlineOf(estimate: Estimate): Headline | null {
-  const { lengthFt, endFt, needed, perFoot, unit, mix, loadsNeeded } = estimate;
+  const { lengthFt, endFt, needed, perFoot, unit, params, loadsNeeded } =
+    estimate;
   const rest = (lead: string | null): string =>
-    present([lead, basisOf(mix)]).join(' ');
-  const coverage = shown.feetPer(perFoot && 1 / perFoot, unit);
+    present([lead, basisOf(params)]).join(' ');
+  const coverage = format.feetPer(perFoot && 1 / perFoot, unit);
 
   if (lengthFt !== null) {
     const end =
@@ -42,17 +44,17 @@ function headlineOf(estimate: Estimate): Headline | null {
           ? text.ends(endText(endFt))
           : text.endsAt(endText(endFt));
     return {
-      figure: shown.feet(lengthFt),
+      figure: format.feet(lengthFt),
       rest: rest(end),
       caption: balanceOf(estimate) ?? coverage,
     };
   }
   if (needed !== null) {
     return {
-      figure: shown.quantity(needed, unit),
-      rest: rest(text.reaches(shown.station(estimate.targetFt))),
+      figure: format.quantity(needed, unit),
+      rest: rest(text.reaches(format.station(estimate.targetFt))),
       caption: dotted([
-        loadsNeeded !== null && shown.loads(loadsNeeded),
+        loadsNeeded !== null && format.loads(loadsNeeded),
         coverage,
       ]),
     };
@@ -75,27 +77,27 @@ function runGroup(estimate: Estimate): FigureGroup {
     key: 'run',
     title: text.run,
     figures: present([
-      { key: 'length', label: text.length, text: shown.feet(lengthFt) },
+      { key: 'length', label: text.length, text: format.feet(lengthFt) },
       {
         key: 'end-station',
         label: text.endStation,
         text: endFt === null ? words.common.dash : endText(endFt),
       },
-      { key: 'area-sy', label: text.area, text: shown.squareYards(areaSf) },
+      { key: 'area-sy', label: text.area, text: format.squareYards(areaSf) },
       {
         key: 'feet-per',
         label: text.feetPer,
-        text: shown.feetPer(perFoot && 1 / perFoot, unit),
+        text: format.feetPer(perFoot && 1 / perFoot, unit),
       },
       loadCount !== null && {
         key: 'available',
         label: text.available,
-        text: shown.quantity(available, unit),
+        text: format.quantity(available, unit),
       },
       loadsAvailable !== null && {
         key: 'loads',
         label: text.loadsAvailable,
-        text: shown.loads(loadsAvailable),
+        text: format.loads(loadsAvailable),
       },
     ]),
   };
@@ -115,55 +117,59 @@ function targetGroup(estimate: Estimate): FigureGroup | null {
   const balance = shownSign(short ?? 0) > 0 ? 'short' : 'leftOver';
   return {
     key: 'target',
-    title: text.toTarget(shown.station(targetFt)),
+    title: text.toTarget(format.station(targetFt)),
     figures: present([
       {
         key: 'target-length',
         label: text.targetLength,
-        text: shown.feet(targetLengthFt),
+        text: format.feet(targetLengthFt),
       },
-      { key: 'needed', label: text.needed, text: shown.quantity(needed, unit) },
+      {
+        key: 'needed',
+        label: text.needed,
+        text: format.quantity(needed, unit),
+      },
       loadsNeeded !== null && {
         key: 'loads-needed',
         label: text.loadsNeeded,
-        text: shown.loads(loadsNeeded),
+        text: format.loads(loadsNeeded),
       },
       short !== null && {
         key: balance,
         label: text[balance],
-        text: shown.quantity(Math.abs(short), unit),
+        text: format.quantity(Math.abs(short), unit),
       },
       (moreLoads ?? 0) > 0 && {
         key: 'more-loads',
         label: text.moreLoads,
-        text: shown.loads(moreLoads),
+        text: format.loads(moreLoads),
       },
     ]),
   };
 }
 
 function notesOf(estimate: Estimate): Note[] {
-  const { reader, mix, unit, lengthFt, needed, depthIn, endFt } = estimate;
+  const { parser, params, unit, lengthFt, needed, depthIn, endFt } = estimate;
   const { effect } = text;
-  const fit = mixNotes(reader, mix, {
+  const fit = materialNotes(parser, params, {
     resultWith(other) {
-      const then = figuresFor({ ...estimate, mix: other });
+      const then = figuresFor({ ...estimate, params: other });
       if (then.lengthFt !== null)
-        return effect.length(shown.feet(then.lengthFt));
+        return effect.length(format.feet(then.lengthFt));
       return then.needed === null
         ? null
-        : effect.needed(shown.quantity(then.needed, unit));
+        : effect.needed(format.quantity(then.needed, unit));
     },
     changeWith(other, extraDepthIn) {
       const then = figuresFor({
         ...estimate,
-        mix: other,
+        params: other,
         depthIn: depthIn && depthIn + extraDepthIn,
       });
       if (lengthFt && then.lengthFt)
-        return effect.shortens(shown.feet(lengthFt - then.lengthFt));
+        return effect.shortens(format.feet(lengthFt - then.lengthFt));
       return needed && then.needed
-        ? effect.adds(shown.quantity(then.needed - needed, unit))
+        ? effect.adds(format.quantity(then.needed - needed, unit))
         : null;
     },
   });
@@ -172,7 +178,7 @@ function notesOf(estimate: Estimate): Note[] {
       isPastZero(endFt) && {
         key: 'past-zero',
         kind: 'warning',
-        text: text.pastZeroNote(shown.feet(-endFt)),
+        text: text.pastZeroNote(format.feet(-endFt)),
       },
     ...fit,
     (lengthFt ?? needed) !== null && {
@@ -204,20 +210,19 @@ function tablesOf(estimate: Estimate): Table[] {
   ];
 }
 
-export function describeDistance(work: Work): Outcome {
-  const estimate = estimateOf(work);
-  const { reader, areaSf, lengthFt, endFt } = estimate;
-  const { direction } = words.choices;
+export function describeDistance(
+  inputs: Inputs<DistanceTypes>
+): Outcome<Estimate> {
+  const estimate = estimateOf(inputs);
+  const { parser, areaSf, lengthFt, endFt } = estimate;
   const groups = present([runGroup(estimate), targetGroup(estimate)]);
   return {
-    order: reader.order,
-    issues: reader.issues,
+    numbers: estimate,
+    fields: parser.fields,
+    issues: parser.issues,
     headline: headlineOf(estimate),
     groups: lengthFt === null ? groups.reverse() : groups,
     notes: notesOf(estimate),
-    choices: [
-      { label: direction.label, text: direction[work.typed.direction] },
-    ],
     working: () => workingOf(estimate),
     tables: () => tablesOf(estimate),
     result: {

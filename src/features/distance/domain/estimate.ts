@@ -1,22 +1,33 @@
+import {
+  createParser,
+  type FieldParser,
+} from '@/calculation/domain/field-parser';
 import { readLoad } from '@/calculation/domain/load-size';
-import { readDepth, readMix } from '@/calculation/domain/mix-reading';
-import { createReader, type Reader } from '@/calculation/domain/reader';
-import type { Work } from '@/calculation/domain/typed';
+import { readDepth, readMaterial } from '@/calculation/domain/material/read';
+import type { Inputs } from '@/calculation/domain/tool';
 import { words } from '@/core/words';
 import { LIMITS } from '@/roadway/limits';
 import {
-  type Mix,
+  type MaterialParams,
   quantityPerSquareFoot,
   type QuantityUnit,
   unitOf,
 } from '@/roadway/materials';
 import { exactProduct, loadsToCarry, loadsToOrder } from '@/roadway/rounding';
-import { distanceBetween } from '@/roadway/sections';
+import {
+  distanceBetween,
+  type Sign,
+  signOf,
+  stationAlong,
+} from '@/roadway/sections';
+
+import { DISTANCE_FIELDS, type DistanceValues } from './fields';
+import type { DistanceTypes } from './tool';
 
 type Maybe = number | null;
 
 interface Given {
-  readonly mix: Mix | null;
+  readonly params: MaterialParams | null;
   readonly available: Maybe;
   readonly loadCount: Maybe;
   readonly loadSize: Maybe;
@@ -24,8 +35,7 @@ interface Given {
   readonly widthFt: Maybe;
   readonly depthIn: Maybe;
   readonly targetFt: Maybe;
-  /** 1 up-station, −1 down-station. */
-  readonly sign: 1 | -1;
+  readonly sign: Sign;
 }
 
 interface Figures {
@@ -46,7 +56,7 @@ interface Figures {
 
 /** Every number in a Distance estimate. Null is not known yet. */
 export interface Estimate extends Given, Figures {
-  readonly reader: Reader;
+  readonly parser: FieldParser<DistanceValues>;
   readonly unit: QuantityUnit;
 }
 
@@ -59,48 +69,51 @@ function both(
   return a === null || b === null ? null : formula(a, b);
 }
 
-function readTarget(reader: Reader, startFt: Maybe, sign: number): Maybe {
-  const targetFt = reader.station('target', { optional: true });
+function readTarget(
+  parser: FieldParser<DistanceValues>,
+  startFt: Maybe,
+  sign: number
+): Maybe {
+  const targetFt = parser.number('target', { optional: true });
   if (targetFt === null || startFt === null || (targetFt - startFt) * sign > 0)
     return targetFt;
-  reader.rejectOnLeaving(
+  parser.rejectOnLeaving(
     'target',
     targetFt === startFt
       ? words.misread.zeroLength
-      : words.distance.targetBehind[reader.work.typed.direction]
+      : words.distance.targetBehind[parser.values.direction]
   );
   return null;
 }
 
-function readGiven(reader: Reader): Given {
-  const { typed } = reader.work;
-  const byLoads = typed.availableAs === 'loads';
-  const sign = typed.direction === 'up' ? 1 : -1;
+function readGiven(parser: FieldParser<DistanceValues>): Given {
+  const byLoads = parser.value('availableAs') === 'loads';
+  const sign = signOf(parser.value('direction'));
   // A target is a question in itself, so it needs no available quantity.
-  const optional = !reader.isBlank('target');
+  const optional = !parser.isBlank('target');
 
-  const mix = readMix(reader);
-  const loadCount = byLoads ? reader.number('loadCount', { optional }) : null;
+  const params = readMaterial(parser);
+  const loadCount = byLoads ? parser.number('loadCount', { optional }) : null;
   let loadSize = byLoads
-    ? readLoad(reader, 'loadSize', {
-        optional: optional && reader.isBlank('loadCount'),
+    ? readLoad(parser, 'loadSize', {
+        optional: optional && parser.isBlank('loadCount'),
       })
     : null;
   let available = byLoads
     ? both(loadCount, loadSize, exactProduct)
-    : reader.number('available', { optional });
+    : parser.number('available', { optional });
   if (available !== null && available > LIMITS.quantity.max) {
-    reader.reject('loadCount', words.distance.tooMuch);
+    parser.reject('loadCount', words.distance.tooMuch);
     available = null;
   }
-  const startFt = reader.station('start');
-  const widthFt = reader.number('width');
-  const depthIn = readDepth(reader);
-  if (!byLoads) loadSize = readLoad(reader, 'loadSize', { optional: true });
-  const targetFt = readTarget(reader, startFt, sign);
+  const startFt = parser.number('start');
+  const widthFt = parser.number('width');
+  const depthIn = readDepth(parser, 'depth');
+  if (!byLoads) loadSize = readLoad(parser, 'loadSize', { optional: true });
+  const targetFt = readTarget(parser, startFt, sign);
 
   return {
-    mix,
+    params,
     available,
     loadCount,
     loadSize,
@@ -113,8 +126,9 @@ function readGiven(reader: Reader): Given {
 }
 
 export function figuresFor(given: Given): Figures {
-  const { mix, available, loadSize, startFt, widthFt, targetFt, sign } = given;
-  const perSquareFoot = mix && quantityPerSquareFoot(mix, given);
+  const { params, available, loadSize, startFt, widthFt, targetFt, sign } =
+    given;
+  const perSquareFoot = params && quantityPerSquareFoot(params, given);
   const perFoot = both(perSquareFoot, widthFt, (each, width) => each * width);
   const lengthFt = both(available, perFoot, (all, each) => all / each);
   const targetLengthFt = both(startFt, targetFt, distanceBetween);
@@ -123,20 +137,22 @@ export function figuresFor(given: Given): Figures {
   return {
     ...{ perFoot, lengthFt, targetLengthFt, needed, short },
     areaSf: both(available, perSquareFoot, (all, each) => all / each),
-    endFt: both(startFt, lengthFt, (start, length) => start + sign * length),
+    endFt: both(startFt, lengthFt, (start, length) =>
+      stationAlong(start, sign, length)
+    ),
     loadsAvailable: both(available, loadSize, loadsToCarry),
     loadsNeeded: both(needed, loadSize, loadsToOrder),
     moreLoads: both(short, loadSize, loadsToOrder),
   };
 }
 
-export function estimateOf(work: Work): Estimate {
-  const reader = createReader(work);
-  const given = readGiven(reader);
+export function estimateOf(inputs: Inputs<DistanceTypes>): Estimate {
+  const parser = createParser(DISTANCE_FIELDS, inputs);
+  const given = readGiven(parser);
   return {
     ...given,
     ...figuresFor(given),
-    reader,
-    unit: unitOf(work.typed.material),
+    parser,
+    unit: unitOf(inputs.values.material),
   };
 }

@@ -1,6 +1,7 @@
-import { shown } from '@/calculation/domain/shown';
+import { format } from '@/calculation/domain/format';
 import { words } from '@/core/words';
 import { exactProduct, exactSum, shownSign } from '@/roadway/rounding';
+import { stationAlong } from '@/roadway/sections';
 
 import type { Estimate } from './estimate';
 
@@ -31,8 +32,8 @@ export function isPastZero(stationFt: number): boolean {
 /** A station, or how far past 0+00 it would be. Never a negative station. */
 export function endText(stationFt: number): string {
   return isPastZero(stationFt)
-    ? words.distance.pastZero(shown.feet(-stationFt))
-    : shown.station(stationFt);
+    ? words.distance.pastZero(format.feet(-stationFt))
+    : format.station(stationFt);
 }
 
 export function loadPlanOf(estimate: Estimate): LoadPlan | null {
@@ -53,13 +54,13 @@ export function loadPlanOf(estimate: Estimate): LoadPlan | null {
       const before = exactProduct(index, loadSize);
       const quantity = Math.min(loadSize, exactSum([whole, -before]));
       const lengthFt = (before + quantity) / perFoot;
-      const amount = shown.quantity(quantity, unit);
+      const amount = format.quantity(quantity, unit);
       const part = shownSign(loadSize - quantity) > 0;
       return {
         number: index + 1,
         quantity: part ? words.distance.partLoad(amount) : amount,
-        fromStart: shown.feet(lengthFt),
-        end: endText(startFt + sign * lengthFt),
+        fromStart: format.feet(lengthFt),
+        end: endText(stationAlong(startFt, sign, lengthFt)),
       };
     },
   };

@@ -1,3 +1,4 @@
+import { format } from '@/calculation/domain/format';
 import {
   earlier,
   given,
@@ -5,9 +6,8 @@ import {
   spreadSteps,
   squareYardsStep,
   term,
-} from '@/calculation/domain/mix-working';
+} from '@/calculation/domain/material/working';
 import type { Step, Term } from '@/calculation/domain/outcome';
-import { shown } from '@/calculation/domain/shown';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { fixed, shownSign } from '@/roadway/rounding';
@@ -37,18 +37,18 @@ function coverSteps(estimate: Estimate, perFoot: Term, width: Term): Step[] {
     loadCount !== null && {
       label: text.available,
       ...term`${given(names.loads, loadCount)} × ${given(names.loadSize, loadSize ?? 0)}`,
-      result: shown.quantity(available, unit),
+      result: format.quantity(available, unit),
     },
     {
       label: text.length,
       ...term`${given(names.available, available)} ÷ (${perFoot})`,
-      result: shown.feet(lengthFt),
+      result: format.feet(lengthFt),
     },
     endFt !== null &&
       !isPastZero(endFt) && {
         label: names.endStation,
         ...(sign > 0 ? term`${start} + ${length}` : term`${start} − ${length}`),
-        result: shown.feet(endFt),
+        result: format.feet(endFt),
       },
     squareYardsStep(term`${length} × ${width}`, areaSf),
   ]);
@@ -81,12 +81,12 @@ function targetSteps(estimate: Estimate, perFoot: Term): Step[] {
     {
       label: text.targetLength,
       ...term`${high} − ${low}`,
-      result: shown.feet(targetLengthFt),
+      result: format.feet(targetLengthFt),
     },
     {
       label: text.needed,
       ...term`${given(names.length, targetLengthFt)} × ${perFoot}`,
-      result: shown.quantity(needed, unit),
+      result: format.quantity(needed, unit),
     },
     loadSize !== null && {
       label: names.loadsUnrounded,
@@ -96,24 +96,24 @@ function targetSteps(estimate: Estimate, perFoot: Term): Step[] {
     short !== null && {
       label: isShort ? text.short : text.leftOver,
       ...(isShort ? term`${need} − ${have}` : term`${have} − ${need}`),
-      result: shown.quantity(Math.abs(short), unit),
+      result: format.quantity(Math.abs(short), unit),
     },
   ]);
 }
 
 export function workingOf(estimate: Estimate): Step[] {
-  const { mix, widthFt, perFoot, unit } = estimate;
-  if (mix === null || widthFt === null || perFoot === null) return [];
+  const { params, widthFt, perFoot, unit } = estimate;
+  if (params === null || widthFt === null || perFoot === null) return [];
   const width = given(names.width, widthFt);
   // One foot of road has as many square feet as it is wide.
-  const onOneFoot = quantityTerm(mix, estimate, width);
+  const onOneFoot = quantityTerm(params, estimate, width);
   return [
-    ...spreadSteps(mix, estimate),
+    ...spreadSteps(params, estimate),
     ...coverSteps(estimate, onOneFoot, width),
     {
       label: text.feetPer,
       ...term`1 ÷ (${onOneFoot})`,
-      result: shown.feetPer(1 / perFoot, unit),
+      result: format.feetPer(1 / perFoot, unit),
     },
     ...targetSteps(estimate, onOneFoot),
   ];

@@ -1,5 +1,10 @@
-import { basisOf, mixNotes } from '@/calculation/domain/mix-notes';
-import { readDepth, readMix } from '@/calculation/domain/mix-reading';
+import {
+  createParser,
+  type FieldParser,
+} from '@/calculation/domain/field-parser';
+import { format } from '@/calculation/domain/format';
+import { basisOf, materialNotes } from '@/calculation/domain/material/notes';
+import { readDepth, readMaterial } from '@/calculation/domain/material/read';
 import {
   earlier,
   given,
@@ -7,40 +12,44 @@ import {
   spreadSteps,
   squareYardsStep,
   term,
-} from '@/calculation/domain/mix-working';
+} from '@/calculation/domain/material/working';
 import type { Outcome, Step } from '@/calculation/domain/outcome';
-import { createReader, type Reader } from '@/calculation/domain/reader';
-import { shown } from '@/calculation/domain/shown';
-import type { Work } from '@/calculation/domain/typed';
+import type { Inputs } from '@/calculation/domain/tool';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import {
-  type Mix,
+  type MaterialParams,
   quantityPerSquareFoot,
   SF_PER_SY,
   unitOf,
 } from '@/roadway/materials';
 
+import { TURNOUT_FIELDS, type TurnoutValues } from './fields';
 import { areaOf, openingOf, type Shape } from './shape';
+import type { TurnoutTypes } from './tool';
 
 const text = words.turnout;
 
-export function readShape(reader: Reader): Shape | null {
-  const { geometry } = reader.work.typed;
-  const widthFt = reader.number('width');
-  const lengthFt = reader.number('length');
+function readShape(parser: FieldParser<TurnoutValues>): Shape | null {
+  const geometry = parser.value('geometry');
+  const widthFt = parser.number('width');
+  const lengthFt = parser.number('length');
   const side = geometry === 'radius' ? 'radius' : 'flareLength';
-  const flareOffset = geometry === 'flare' ? reader.number('flareOffset') : 0;
-  const setbackFt = geometry === 'rect' ? 0 : reader.number(side);
+  const flareOffset = geometry === 'flare' ? parser.number('flareOffset') : 0;
+  const setbackFt = geometry === 'rect' ? 0 : parser.number(side);
   const offsetFt = geometry === 'radius' ? setbackFt : flareOffset;
 
   if (lengthFt === null || setbackFt === null) return null;
   if (setbackFt > lengthFt) {
-    const message = text.longerThanL(shown.input(lengthFt, words.units.ft));
+    const feet = (value: number): string => format.input(value, words.units.ft);
     // While L is being typed, another digit may still make room.
-    if (reader.work.typing === 'length')
-      reader.rejectOnLeaving('length', message);
-    else reader.reject(side, message);
+    if (parser.typing === 'length') {
+      const symbol = text.symbols[geometry === 'radius' ? 'radius' : 'flare'];
+      parser.rejectOnLeaving(
+        'length',
+        text.shorterThan(symbol, feet(setbackFt))
+      );
+    } else parser.reject(side, text.longerThanL(feet(lengthFt)));
     return null;
   }
   return widthFt === null || offsetFt === null
@@ -67,24 +76,29 @@ function shapeSteps(shape: Shape): Step[] {
     },
   }[shape.geometry];
   return [
-    { label: text.areaSf, ...area, result: shown.squareFeet(areaOf(shape)) },
+    { label: text.areaSf, ...area, result: format.squareFeet(areaOf(shape)) },
     squareYardsStep(
       earlier(words.working.names.area, areaOf(shape)),
       areaOf(shape)
     ),
-    { label: text.opening, ...opening, result: shown.feet(openingOf(shape)) },
+    { label: text.opening, ...opening, result: format.feet(openingOf(shape)) },
   ];
 }
 
-export function describeTurnout(work: Work): Outcome {
-  const reader = createReader(work);
-  const mix = readMix(reader);
-  const shape = readShape(reader);
-  const depthIn = readDepth(reader);
+export function describeTurnout(
+  inputs: Inputs<TurnoutTypes>
+): Outcome<Shape | null> {
+  const parser = createParser(TURNOUT_FIELDS, inputs);
+  const params = readMaterial(parser);
+  const shape = readShape(parser);
+  const depthIn = readDepth(parser, 'depth');
   const areaSf = shape && areaOf(shape);
   const openingFt = shape && openingOf(shape);
 
-  const quantityWith = (other: Mix | null, extraDepthIn = 0): number | null => {
+  const quantityWith = (
+    other: MaterialParams | null,
+    extraDepthIn = 0
+  ): number | null => {
     const each =
       other &&
       quantityPerSquareFoot(other, {
@@ -93,22 +107,22 @@ export function describeTurnout(work: Work): Outcome {
     return each && areaSf && each * areaSf;
   };
   const amount = (value: number | null): string =>
-    shown.quantity(value, unitOf(work.typed.material));
-  const quantity = quantityWith(mix);
-  const area = shown.squareFeet(areaSf);
-  const caption = text.openingIs(shown.feet(openingFt));
-  const { geometry } = words.choices;
+    format.quantity(value, unitOf(inputs.values.material));
+  const quantity = quantityWith(params);
+  const area = format.squareFeet(areaSf);
+  const caption = text.openingIs(format.feet(openingFt));
 
   return {
-    order: reader.order,
-    issues: reader.issues,
+    numbers: shape,
+    fields: parser.fields,
+    issues: parser.issues,
     headline:
       shape &&
       (quantity === null
         ? { figure: area, rest: text.ofArea, caption }
         : {
             figure: amount(quantity),
-            rest: present([text.forArea(area), basisOf(mix)]).join(' '),
+            rest: present([text.forArea(area), basisOf(params)]).join(' '),
             caption,
           }),
     groups: [
@@ -121,13 +135,13 @@ export function describeTurnout(work: Work): Outcome {
           {
             key: 'area-sy',
             label: words.working.areaInYards,
-            text: shown.squareYards(areaSf),
+            text: format.squareYards(areaSf),
           },
-          { key: 'opening', label: text.opening, text: shown.feet(openingFt) },
+          { key: 'opening', label: text.opening, text: format.feet(openingFt) },
         ],
       },
     ],
-    notes: mixNotes(reader, mix, {
+    notes: materialNotes(parser, params, {
       resultWith: (other) =>
         quantity ? text.effect.quantity(amount(quantityWith(other))) : null,
       changeWith: (other, extra) =>
@@ -137,16 +151,15 @@ export function describeTurnout(work: Work): Outcome {
             )
           : null,
     }),
-    choices: [{ label: geometry.label, text: geometry[work.typed.geometry] }],
     working: () => [
       ...(shape ? shapeSteps(shape) : []),
-      ...(mix && areaSf && quantity
+      ...(params && areaSf && quantity
         ? [
-            ...spreadSteps(mix, { depthIn }),
+            ...spreadSteps(params, { depthIn }),
             {
               label: text.quantity,
               ...quantityTerm(
-                mix,
+                params,
                 { depthIn },
                 earlier(words.working.names.area, areaSf)
               ),

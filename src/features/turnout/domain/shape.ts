@@ -1,4 +1,4 @@
-import type { Typed } from '@/calculation/domain/typed';
+import type { TurnoutValues } from './fields';
 
 /**
  * A turnout in plan. Each side spreads `offsetFt` along the road edge and runs
@@ -6,7 +6,7 @@ import type { Typed } from '@/calculation/domain/typed';
  * a rectangle.
  */
 export interface Shape {
-  readonly geometry: Typed['geometry'];
+  readonly geometry: TurnoutValues['geometry'];
   readonly widthFt: number;
   readonly lengthFt: number;
   readonly offsetFt: number;

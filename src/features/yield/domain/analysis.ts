@@ -1,12 +1,19 @@
-import { readMix } from '@/calculation/domain/mix-reading';
-import { createReader, type Reader } from '@/calculation/domain/reader';
-import { shown } from '@/calculation/domain/shown';
-import type { Work } from '@/calculation/domain/typed';
+import {
+  createParser,
+  type FieldParser,
+} from '@/calculation/domain/field-parser';
+import { format } from '@/calculation/domain/format';
+import { readMaterial } from '@/calculation/domain/material/read';
 import { words } from '@/core/words';
-import { type Mix, type QuantityUnit, unitOf } from '@/roadway/materials';
+import {
+  type MaterialParams,
+  type QuantityUnit,
+  unitOf,
+} from '@/roadway/materials';
 
 import type { Comparison } from './comparison';
-import { type Placed, readPlaced, tallyOf, usesTickets } from './placed';
+import { YIELD_FIELDS, type YieldValues } from './fields';
+import { type Placed, readPlaced } from './placed';
 import {
   isSound,
   placeChecks,
@@ -15,22 +22,23 @@ import {
 } from './running-checks';
 import {
   areaOf,
-  type Piece,
+  planOf,
+  type PlanQuantities,
   readSection,
-  type Theory,
-  theoryOf,
+  type Run,
 } from './section';
 import { readToFinish, type ToFinish } from './to-finish';
+import type { YieldInputs } from './tool';
 
 /** Every number in a Yield check, before rounding and wording. */
 export interface Analysis {
-  readonly work: Work;
-  readonly reader: Reader;
+  readonly inputs: YieldInputs;
+  readonly parser: FieldParser<YieldValues>;
   readonly unit: QuantityUnit;
   readonly asphalt: boolean;
-  readonly mix: Mix | null;
-  readonly pieces: readonly Piece[];
-  readonly theory: Theory | null;
+  readonly params: MaterialParams | null;
+  readonly runs: readonly Run[];
+  readonly plan: PlanQuantities | null;
   readonly placed: Placed;
   readonly whole: Comparison;
   readonly checks: readonly PlacedCheck[];
@@ -39,47 +47,38 @@ export interface Analysis {
   readonly toFinish: ToFinish | null;
 }
 
-function calculate(work: Work): Analysis {
-  const { typed, rows } = work;
-  const reader = createReader(work);
-  const mix = readMix(reader);
-  const pieces = readSection(reader);
-  const theory = theoryOf(pieces, mix);
-  const placed = readPlaced(reader);
+export function analyse(inputs: YieldInputs): Analysis {
+  const { values, rows } = inputs;
+  const parser = createParser(YIELD_FIELDS, inputs);
+  const params = readMaterial(parser);
+  const runs = readSection(parser, rows.segment);
+  const plan = planOf(runs, params);
+  const placed = readPlaced(parser, rows);
 
-  const byTicket = usesTickets(typed);
-  const tally = tallyOf(rows.ticket, rows.deduction, byTicket);
-  const total = byTicket || work.typing === 'total' ? null : placed.gross;
-  const checks = placeChecks(rows.check, pieces, tally, total);
+  const total =
+    placed.totals.byTicket || inputs.typing === 'total' ? null : placed.gross;
+  const checks = placeChecks(rows.check, runs, placed.totals, total);
   const last = checks.at(-1);
-  if (last?.flaw && pieces.length > 0 && !typed.finished) {
-    reader.report({
+  if (last?.flaw && runs.length > 0 && !values.finished) {
+    parser.report({
       kind: 'invalid',
-      label: words.checks.at(shown.station(last.check.stationFt)),
+      label: words.checks.at(format.station(last.check.stationFt)),
       message: words.checks.flaws[last.flaw],
       row: { kind: 'check', id: last.check.id },
     });
   }
-  const latest = last && isSound(last) && !placed.overdrawn ? last : null;
+  const latest =
+    last && isSound(last) && !placed.totals.overdrawn ? last : null;
   const { gross, net } = placed;
 
   return {
-    ...{ work, reader, mix, pieces, theory, placed, checks, latest },
-    unit: unitOf(typed.material),
-    asphalt: typed.material === 'asphalt',
-    whole: { areaSf: areaOf(pieces), theoretical: theory?.total ?? null, net },
+    ...{ inputs, parser, params, runs, plan, placed, checks, latest },
+    unit: unitOf(values.material),
+    asphalt: values.material === 'asphalt',
+    whole: { areaSf: areaOf(runs), theoretical: plan?.total ?? null, net },
     toFinish:
-      typed.finishOpen && last
-        ? readToFinish(reader, { pieces, theory, latest, gross, net })
+      values.finishOpen && last
+        ? readToFinish(parser, { runs, plan, latest, gross, net })
         : null,
   };
-}
-
-const analyses = new WeakMap<Work, Analysis>();
-
-/** Calculated once for each state of the work, however many parts ask. */
-export function analyse(work: Work): Analysis {
-  const analysis = analyses.get(work) ?? calculate(work);
-  analyses.set(work, analysis);
-  return analysis;
 }

@@ -1,20 +1,24 @@
 import memoizeOne from 'memoize-one';
 
+import type { FieldParser } from '@/calculation/domain/field-parser';
+import { format } from '@/calculation/domain/format';
 import { heavyWarning } from '@/calculation/domain/load-size';
-import type { Reader } from '@/calculation/domain/reader';
-import type { Deduction, Ticket } from '@/calculation/domain/rows';
-import { shown } from '@/calculation/domain/shown';
-import type { Typed } from '@/calculation/domain/typed';
 import { middleOf } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { type QuantityUnit, unitOf } from '@/roadway/materials';
 import { exactSum } from '@/roadway/rounding';
 
+import type { Deduction } from '../rows/deduction/domain/schema';
+import { numberKey } from '../rows/ticket/domain/numbers';
+import type { Ticket } from '../rows/ticket/domain/schema';
+import type { YieldValues } from './fields';
+import type { YieldRows } from './rows';
+
 /** A slipped point makes a load a tenth of the usual. Part loads are larger. */
 const LIGHT_SHARE = 0.125;
 
 /** What follows from the lists of tickets and deductions alone. */
-export interface Tally {
+export interface LoadTotals {
   readonly byTicket: boolean;
   /** In Total mode the tickets are hidden, with the deductions tied to them. */
   readonly tickets: readonly Ticket[];
@@ -29,31 +33,27 @@ export interface Tally {
   readonly overdrawn: Ticket | undefined;
 }
 
-export interface Placed extends Tally {
+export interface Placed {
+  readonly totals: LoadTotals;
   readonly gross: number | null;
   /** Null when nothing is placed yet, or the deductions cannot stand. */
   readonly net: number | null;
 }
 
-export function usesTickets({ material, mode }: Typed): boolean {
+export function usesTickets({ material, mode }: YieldValues): boolean {
   return mode === 'tickets' && material !== 'soil';
-}
-
-/** A ticket number as it is compared with others. */
-export function numberKey(ticketNo: string): string {
-  return ticketNo.trim().toUpperCase();
 }
 
 function sumOf(rows: readonly { readonly quantity: number }[]): number {
   return exactSum(rows.map(({ quantity }) => quantity));
 }
 
-export const tallyOf = memoizeOne(
+const loadTotalsOf = memoizeOne(
   (
     allTickets: readonly Ticket[],
     allDeductions: readonly Deduction[],
     byTicket: boolean
-  ): Tally => {
+  ): LoadTotals => {
     const tickets = byTicket ? allTickets : [];
     const deductions = allDeductions.filter(
       ({ ticketId }) => byTicket || ticketId === null
@@ -90,7 +90,7 @@ export const tallyOf = memoizeOne(
 
 export function ticketWarning(
   { ticketNo, quantity }: Ticket,
-  { timesUsed, usual }: Tally,
+  { timesUsed, usual }: LoadTotals,
   unit: QuantityUnit
 ): string | null {
   if ((timesUsed.get(numberKey(ticketNo)) ?? 0) > 1)
@@ -99,12 +99,15 @@ export function ticketWarning(
   return light ? words.suspect.light : heavyWarning(quantity, unit);
 }
 
-function readGross(reader: Reader, tally: Tally): number | null {
-  if (!usesTickets(reader.work.typed)) return reader.number('total');
-  if (tally.tickets.length > 0 || tally.deductions.length > 0) {
-    return tally.ticketed;
+function readGross(
+  parser: FieldParser<YieldValues>,
+  totals: LoadTotals
+): number | null {
+  if (!usesTickets(parser.values)) return parser.number('total');
+  if (totals.tickets.length > 0 || totals.deductions.length > 0) {
+    return totals.ticketed;
   }
-  reader.report({
+  parser.report({
     kind: 'needed',
     label: words.yield.aTicket,
     message: words.rows.noneYet,
@@ -113,33 +116,37 @@ function readGross(reader: Reader, tally: Tally): number | null {
   return null;
 }
 
-export function readPlaced(reader: Reader): Placed {
-  const { rows, typed } = reader.work;
-  const unit = unitOf(typed.material);
-  const tally = tallyOf(rows.ticket, rows.deduction, usesTickets(typed));
-  const gross = readGross(reader, tally);
-  const net = gross === null ? null : exactSum([gross, -tally.deducted]);
-  const { overdrawn, deductions, deducted } = tally;
+export function readPlaced(
+  parser: FieldParser<YieldValues>,
+  rows: YieldRows
+): Placed {
+  const { values } = parser;
+  if (values.material !== 'soil') parser.value('mode');
+  const unit = unitOf(values.material);
+  const totals = loadTotalsOf(rows.ticket, rows.deduction, usesTickets(values));
+  const gross = readGross(parser, totals);
+  const net = gross === null ? null : exactSum([gross, -totals.deducted]);
+  const { overdrawn, deductions, deducted } = totals;
 
   if (gross !== null && net !== null && net < 0) {
-    reader.report({
+    parser.report({
       kind: 'invalid',
       label: words.yield.deductions,
       message: words.yield.negativeNet(
-        shown.entered(deducted, unit),
-        shown.entered(gross, unit)
+        format.entered(deducted, unit),
+        format.entered(gross, unit)
       ),
       row: { kind: 'deduction', id: deductions.at(-1)?.id ?? null },
     });
   } else if (overdrawn) {
-    reader.report({
+    parser.report({
       kind: 'invalid',
-      label: tally.nameOf.get(overdrawn.id) ?? '',
-      message: words.yield.overTicket(shown.entered(overdrawn.quantity, unit)),
+      label: totals.nameOf.get(overdrawn.id) ?? '',
+      message: words.yield.overTicket(format.entered(overdrawn.quantity, unit)),
       row: { kind: 'ticket', id: overdrawn.id },
     });
   } else {
-    return { ...tally, gross, net };
+    return { totals, gross, net };
   }
-  return { ...tally, gross, net: null };
+  return { totals, gross, net: null };
 }

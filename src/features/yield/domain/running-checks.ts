@@ -1,25 +1,25 @@
 import memoizeOne from 'memoize-one';
 
-import type { Check } from '@/calculation/domain/rows';
 import type { words } from '@/core/words';
 import { exactSum } from '@/roadway/rounding';
 import { holds } from '@/roadway/sections';
 
+import type { Check } from '../rows/check/domain/schema';
 import type { Comparison } from './comparison';
-import type { Tally } from './placed';
+import type { LoadTotals } from './placed';
 import {
   isBehind,
-  type Piece,
+  type PlanQuantities,
+  type Position,
+  positionIn,
   quantityTo,
-  type Spot,
-  spotIn,
-  type Theory,
+  type Run,
 } from './section';
 
 type Flaw = keyof typeof words.checks.flaws;
 
 interface Mark {
-  readonly spot: Spot;
+  readonly position: Position;
   readonly net: number | null;
 }
 
@@ -34,7 +34,7 @@ export type SoundCheck = Extract<PlacedCheck, { flaw: null }>;
 /** The net placed at each check. A linked deduction counts with its ticket. */
 function netsAt(
   checks: readonly Check[],
-  { tickets, deductions, byTicket }: Tally
+  { tickets, deductions, byTicket }: LoadTotals
 ): (number | null)[] {
   const ticketOrder = new Map(tickets.map(({ id, order }) => [id, order]));
   const changes = [
@@ -62,27 +62,27 @@ function netsAt(
 export const placeChecks = memoizeOne(
   (
     checks: readonly Check[],
-    pieces: readonly Piece[],
-    tally: Tally,
+    runs: readonly Run[],
+    totals: LoadTotals,
     total: number | null
   ): readonly PlacedCheck[] => {
-    const byId = new Map(pieces.map((piece) => [piece.segment.id, piece]));
-    const nets = netsAt(checks, tally);
+    const byId = new Map(runs.map((run) => [run.segment.id, run]));
+    const nets = netsAt(checks, totals);
     let previous: Mark | null = null;
     let lastTotal = 0;
 
     return checks.map((check, index): PlacedCheck => {
-      const piece = byId.get(check.segmentId);
+      const run = byId.get(check.segmentId);
       const net = nets[index] ?? null;
-      if (!piece) return { check, flaw: 'noSegment' };
-      if (!holds(piece.segment, check.stationFt)) {
+      if (!run) return { check, flaw: 'noSegment' };
+      if (!holds(run.segment, check.stationFt)) {
         return { check, flaw: 'outside' };
       }
-      const spot = spotIn(piece, check.stationFt);
-      if (isBehind(spot, previous?.spot ?? null)) {
+      const position = positionIn(run, check.stationFt);
+      if (isBehind(position, previous?.position ?? null)) {
         return { check, flaw: 'outOfOrder' };
       }
-      if (!tally.byTicket) {
+      if (!totals.byTicket) {
         const { runningTotal } = check;
         if (runningTotal === null) return { check, flaw: 'noTotal' };
         if (runningTotal > (total ?? Infinity))
@@ -92,8 +92,8 @@ export const placeChecks = memoizeOne(
       }
       if (net !== null && net < 0) return { check, flaw: 'negative' };
 
-      const sound = { check, flaw: null, spot, net, previous };
-      previous = { spot, net };
+      const sound = { check, flaw: null, position, net, previous };
+      previous = { position, net };
       return sound;
     });
   }
@@ -104,26 +104,27 @@ export function isSound(placed: PlacedCheck): placed is SoundCheck {
 }
 
 export function soFarAt(
-  { spot, net }: Mark,
-  theory: Theory | null
+  { position, net }: Mark,
+  plan: PlanQuantities | null
 ): Comparison {
-  const theoretical = theory && quantityTo(theory, spot);
-  return { areaSf: spot.areaSf, theoretical, net };
+  const theoretical = plan && quantityTo(plan, position);
+  return { areaSf: position.areaSf, theoretical, net };
 }
 
 export function sinceLastAt(
   check: SoundCheck,
-  theory: Theory | null
+  plan: PlanQuantities | null
 ): Comparison {
-  const { spot, net, previous } = check;
-  if (previous === null) return soFarAt(check, theory);
-  // Two pieces meet at one place, whose sums can differ in the last bit.
-  const moved = spot.progressFt > previous.spot.progressFt ? 1 : 0;
+  const { position, net, previous } = check;
+  if (previous === null) return soFarAt(check, plan);
+  // Two runs meet at one place, whose sums can differ in the last bit.
+  const moved = position.progressFt > previous.position.progressFt ? 1 : 0;
   return {
-    areaSf: moved * (spot.areaSf - previous.spot.areaSf),
+    areaSf: moved * (position.areaSf - previous.position.areaSf),
     theoretical:
-      theory &&
-      moved * (quantityTo(theory, spot) - quantityTo(theory, previous.spot)),
+      plan &&
+      moved *
+        (quantityTo(plan, position) - quantityTo(plan, previous.position)),
     net: net === null ? null : net - (previous.net ?? 0),
   };
 }

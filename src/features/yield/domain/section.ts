@@ -1,10 +1,13 @@
 import memoizeOne from 'memoize-one';
 
-import { readDepth } from '@/calculation/domain/mix-reading';
-import type { Reader } from '@/calculation/domain/reader';
-import type { Segment } from '@/calculation/domain/rows';
+import type { FieldParser, NameIn } from '@/calculation/domain/field-parser';
+import { readDepth } from '@/calculation/domain/material/read';
 import { words } from '@/core/words';
-import { methodOf, type Mix, quantityPerSquareFoot } from '@/roadway/materials';
+import {
+  type MaterialParams,
+  methodOf,
+  quantityPerSquareFoot,
+} from '@/roadway/materials';
 import {
   areaAlong,
   distanceBetween,
@@ -12,11 +15,14 @@ import {
   lengthOf,
 } from '@/roadway/sections';
 
+import type { Segment } from '../rows/segment/domain/schema';
+import type { YieldValues } from './fields';
+
 /** The Constant run's id. The segment made from it keeps it, and its checks. */
 const CONSTANT_RUN = '00000000-0000-0000-0000-000000000000';
 
 /** A segment in its place: after the ones before it in the list. */
-export interface Piece {
+export interface Run {
   readonly segment: Segment;
   readonly index: number;
   readonly name: string;
@@ -26,16 +32,16 @@ export interface Piece {
   readonly beforeSf: number;
 }
 
-/** A station within a piece, and how much of the section lies behind it. */
-export interface Spot {
-  readonly piece: Piece;
+/** A station within a run, and how much of the section lies behind it. */
+export interface Position {
+  readonly run: Run;
   readonly stationFt: number;
   readonly progressFt: number;
   readonly areaSf: number;
 }
 
 /** Theoretical quantities along a section. */
-export interface Theory {
+export interface PlanQuantities {
   readonly total: number;
   readonly perSquareFoot: readonly number[];
   readonly before: readonly number[];
@@ -45,14 +51,14 @@ function segmentName({ label }: Segment, index: number): string {
   return label || words.rows.numbered(words.rows.name.segment, index + 1);
 }
 
-const layOut = memoizeOne((segments: readonly Segment[]): readonly Piece[] => {
+const layOut = memoizeOne((segments: readonly Segment[]): readonly Run[] => {
   let beforeFt = 0;
   let beforeSf = 0;
   return segments.map((segment, index) => {
     const lengthFt = lengthOf(segment);
     const areaSf = areaAlong(segment, lengthFt);
     const name = segmentName(segment, index);
-    const piece = {
+    const run = {
       segment,
       index,
       name,
@@ -63,7 +69,7 @@ const layOut = memoizeOne((segments: readonly Segment[]): readonly Piece[] => {
     };
     beforeFt += lengthFt;
     beforeSf += areaSf;
-    return piece;
+    return run;
   });
 });
 
@@ -82,72 +88,81 @@ const constantRun = memoizeOne(
 );
 
 /** A start and an end station that differ. */
-export function readStations(
-  reader: Reader,
-  prefix: '' | 'segment-'
-): readonly [number, number] | null {
-  const start = reader.station(`${prefix}start`);
-  const end = reader.station(`${prefix}end`);
-  if (start === null || end === null) return null;
-  if (start !== end) return [start, end];
-  reader.rejectOnLeaving(`${prefix}end`, words.misread.zeroLength);
+export function readStations<Values>(
+  parser: FieldParser<Values>,
+  start: NameIn<Values>,
+  end: NameIn<Values>
+): Pick<Segment, 'startStaFt' | 'endStaFt'> | null {
+  const startStaFt = parser.number(start);
+  const endStaFt = parser.number(end);
+  if (startStaFt === null || endStaFt === null) return null;
+  if (startStaFt !== endStaFt) return { startStaFt, endStaFt };
+  parser.rejectOnLeaving(end, words.misread.zeroLength);
   return null;
 }
 
-function readSegments(reader: Reader): readonly Piece[] {
-  const { rows, typed } = reader.work;
-  const pieces = layOut(rows.segment);
+function readSegments(
+  parser: FieldParser<YieldValues>,
+  segments: readonly Segment[]
+): readonly Run[] {
+  const { values } = parser;
+  const runs = layOut(segments);
   const lacking =
-    methodOf(typed) !== 'spreadRate' &&
-    pieces.find(({ segment }) => segment.depthIn === null);
+    methodOf(values) !== 'spreadRate' &&
+    runs.find(({ segment }) => segment.depthIn === null);
 
-  if (pieces.length === 0) {
-    reader.report({
+  if (runs.length === 0) {
+    parser.report({
       kind: 'needed',
       label: words.yield.aSegment,
       message: words.rows.noneYet,
       row: { kind: 'segment', id: null },
     });
   } else if (lacking) {
-    reader.report({
+    parser.report({
       kind: 'invalid',
       label: lacking.name,
       message: words.yield.noDepth,
+      field: 'segment-depth',
       row: { kind: 'segment', id: lacking.segment.id },
     });
   }
-  return pieces;
+  return runs;
 }
 
-/** The section's pieces in list order. Empty until its plan is complete. */
-export function readSection(reader: Reader): readonly Piece[] {
-  if (reader.work.typed.section === 'segments') return readSegments(reader);
-  const stations = readStations(reader, '');
-  const width = reader.number('width');
-  const depth = readDepth(reader);
+/** The section's runs in list order. Empty until its plan is complete. */
+export function readSection(
+  parser: FieldParser<YieldValues>,
+  segments: readonly Segment[]
+): readonly Run[] {
+  if (parser.value('section') === 'segments')
+    return readSegments(parser, segments);
+  const stations = readStations(parser, 'start', 'end');
+  const width = parser.number('width');
+  const depth = readDepth(parser, 'depth');
   return stations && width !== null
-    ? layOut(constantRun(...stations, width, depth))
+    ? layOut(constantRun(stations.startStaFt, stations.endStaFt, width, depth))
     : [];
 }
 
-export function areaOf(pieces: readonly Piece[]): number | null {
-  const last = pieces.at(-1);
+export function areaOf(runs: readonly Run[]): number | null {
+  const last = runs.at(-1);
   return last ? last.beforeSf + last.areaSf : null;
 }
 
-/** Null unless every piece can be worked out: none is ever left out. */
-export function theoryOf(
-  pieces: readonly Piece[],
-  mix: Mix | null,
+/** Null unless every run can be worked out: none is ever left out. */
+export function planOf(
+  runs: readonly Run[],
+  params: MaterialParams | null,
   extraDepthIn = 0
-): Theory | null {
-  if (mix === null || pieces.length === 0) return null;
+): PlanQuantities | null {
+  if (params === null || runs.length === 0) return null;
   const perSquareFoot: number[] = [];
   const before: number[] = [];
   let total = 0;
-  for (const { segment, areaSf } of pieces) {
+  for (const { segment, areaSf } of runs) {
     const { depthIn, spreadRateLbSy } = segment;
-    const each = quantityPerSquareFoot(mix, {
+    const each = quantityPerSquareFoot(params, {
       depthIn: depthIn && depthIn + extraDepthIn,
       spreadRateLbSy,
     });
@@ -159,47 +174,53 @@ export function theoryOf(
   return { total, perSquareFoot, before };
 }
 
-export function quantityOf(theory: Theory, piece: Piece): number {
-  return piece.areaSf * (theory.perSquareFoot[piece.index] ?? 0);
+export function quantityOf(plan: PlanQuantities, run: Run): number {
+  return run.areaSf * (plan.perSquareFoot[run.index] ?? 0);
 }
 
-/** The theoretical quantity from the section's start to a spot. */
-export function quantityTo(theory: Theory, { piece, areaSf }: Spot): number {
-  const each = theory.perSquareFoot[piece.index] ?? 0;
-  return (theory.before[piece.index] ?? 0) + (areaSf - piece.beforeSf) * each;
+/** The theoretical quantity from the section's start to a position. */
+export function quantityTo(
+  plan: PlanQuantities,
+  { run, areaSf }: Position
+): number {
+  const each = plan.perSquareFoot[run.index] ?? 0;
+  return (plan.before[run.index] ?? 0) + (areaSf - run.beforeSf) * each;
 }
 
-export function spotIn(piece: Piece, stationFt: number): Spot {
-  const alongFt = distanceBetween(piece.segment.startStaFt, stationFt);
+export function positionIn(run: Run, stationFt: number): Position {
+  const alongFt = distanceBetween(run.segment.startStaFt, stationFt);
   return {
-    piece,
+    run,
     stationFt,
-    progressFt: piece.beforeFt + alongFt,
-    areaSf: piece.beforeSf + areaAlong(piece.segment, alongFt),
+    progressFt: run.beforeFt + alongFt,
+    areaSf: run.beforeSf + areaAlong(run.segment, alongFt),
   };
 }
 
 /** Every place in the section that has this station: one for each lane. */
-export function spotsAt(pieces: readonly Piece[], stationFt: number): Spot[] {
-  return pieces
+export function positionsAt(
+  runs: readonly Run[],
+  stationFt: number
+): Position[] {
+  return runs
     .filter(({ segment }) => holds(segment, stationFt))
-    .map((piece) => spotIn(piece, stationFt));
+    .map((run) => positionIn(run, stationFt));
 }
 
-export function isBehind(spot: Spot, other: Spot | null): boolean {
-  return other !== null && spot.progressFt < other.progressFt;
+export function isBehind(position: Position, other: Position | null): boolean {
+  return other !== null && position.progressFt < other.progressFt;
 }
 
-/** The chosen segment's spot, or else the first that is not behind `last`. */
-export function chooseSpot(
-  spots: readonly Spot[],
+/** The chosen segment's position, or else the first that is not behind `last`. */
+export function choosePosition(
+  positions: readonly Position[],
   chosenId: string,
-  last: Spot | null
-): Spot | null {
+  last: Position | null
+): Position | null {
   return (
-    spots.find(({ piece }) => piece.segment.id === chosenId) ??
-    spots.find((spot) => !isBehind(spot, last)) ??
-    spots.at(-1) ??
+    positions.find(({ run }) => run.segment.id === chosenId) ??
+    positions.find((position) => !isBehind(position, last)) ??
+    positions.at(-1) ??
     null
   );
 }

@@ -1,20 +1,22 @@
+import type { FieldParser } from '@/calculation/domain/field-parser';
 import { readLoad } from '@/calculation/domain/load-size';
-import type { Reader } from '@/calculation/domain/reader';
 import { words } from '@/core/words';
+import { parseNumber } from '@/roadway/numbers';
 import { exactSum, loadsToOrder } from '@/roadway/rounding';
 import { stationAtArea } from '@/roadway/sections';
 
 import { yieldOf } from './comparison';
+import type { YieldValues } from './fields';
 import { soFarAt, type SoundCheck } from './running-checks';
 import {
-  chooseSpot,
-  type Piece,
+  choosePosition,
+  type PlanQuantities,
+  type Position,
+  positionIn,
+  positionsAt,
   quantityOf,
   quantityTo,
-  type Spot,
-  spotIn,
-  spotsAt,
-  type Theory,
+  type Run,
 } from './section';
 
 /** The answer at one rate: the plan's, or the rate so far. */
@@ -26,14 +28,14 @@ export interface Forecast {
   /** How far what is coming goes, and where it ends within the section. */
   readonly reach: {
     readonly lengthFt: number;
-    readonly spot: Spot | null;
+    readonly position: Position | null;
   } | null;
 }
 
 export interface ToFinish {
   readonly from: SoundCheck;
-  readonly to: Spot;
-  readonly theory: Theory;
+  readonly to: Position;
+  readonly plan: PlanQuantities;
   /** Entered after the check, so it already covers road ahead of it. */
   readonly sinceCheck: number | null;
   readonly onTheWay: number | null;
@@ -44,64 +46,70 @@ export interface ToFinish {
 }
 
 interface Standing {
-  readonly pieces: readonly Piece[];
-  readonly theory: Theory | null;
+  readonly runs: readonly Run[];
+  readonly plan: PlanQuantities | null;
   readonly latest: SoundCheck | null;
   readonly gross: number | null;
   readonly net: number | null;
 }
 
 /** Where the section has taken a theoretical quantity. Null beyond its end. */
-function spotAfter(
-  pieces: readonly Piece[],
-  theory: Theory,
+function positionAfter(
+  runs: readonly Run[],
+  plan: PlanQuantities,
   quantity: number
-): Spot | null {
-  for (const piece of pieces) {
+): Position | null {
+  for (const run of runs) {
     const share =
-      (quantity - (theory.before[piece.index] ?? 0)) /
-      quantityOf(theory, piece);
+      (quantity - (plan.before[run.index] ?? 0)) / quantityOf(plan, run);
     if (share <= 1) {
-      return spotIn(piece, stationAtArea(piece.segment, share * piece.areaSf));
+      return positionIn(run, stationAtArea(run.segment, share * run.areaSf));
     }
   }
   return null;
 }
 
-function readTarget(reader: Reader, { pieces, latest }: Standing): Spot | null {
-  const station = reader.station('finish-station', { optional: true });
-  const last = pieces.at(-1);
+function readTarget(
+  parser: FieldParser<YieldValues>,
+  { runs, latest }: Standing
+): Position | null {
+  const station = parser.number('finish-station', { optional: true });
+  const last = runs.at(-1);
   if (!last || !latest) return null;
   if (station === null) {
-    return reader.isBlank('finish-station')
-      ? spotIn(last, last.segment.endStaFt)
+    return parser.isBlank('finish-station')
+      ? positionIn(last, last.segment.endStaFt)
       : null;
   }
-  const chosen = reader.work.typed['finish-segment'];
-  const spot = chooseSpot(spotsAt(pieces, station), chosen, latest.spot);
-  if (spot === null) {
-    reader.rejectOnLeaving('finish-station', words.checks.nowhere);
-  } else if (spot.progressFt <= latest.spot.progressFt) {
+  const chosen = parser.values['finish-segment'];
+  const position = choosePosition(
+    positionsAt(runs, station),
+    chosen,
+    latest.position
+  );
+  if (position === null) {
+    parser.rejectOnLeaving('finish-station', words.checks.nowhere);
+  } else if (position.progressFt <= latest.position.progressFt) {
     // The paver gets there in the normal run of a shift, so it is no error.
-    reader.warnOnLeaving('finish-station', words.finish.alreadyThere);
+    parser.warnOnLeaving('finish-station', words.finish.alreadyThere);
   } else {
-    return spot;
+    return position;
   }
   return null;
 }
 
 /** Trucks that were on the way are not counted again once they are ticketed. */
 function readOnTheWay(
-  reader: Reader,
+  parser: FieldParser<YieldValues>,
   gross: number | null
 ): Pick<ToFinish, 'onTheWay' | 'arrived'> {
-  const typed = reader.number('finish-onTheWay', { optional: true });
+  const typed = parser.number('finish-onTheWay', { optional: true });
   if (typed === null)
     return {
-      onTheWay: reader.isBlank('finish-onTheWay') ? 0 : null,
+      onTheWay: parser.isBlank('finish-onTheWay') ? 0 : null,
       arrived: 0,
     };
-  const then = reader.work.typed.grossWhenAsked;
+  const then = parseNumber(parser.values.grossWhenAsked).unwrapOr(null);
   const grown = gross === null || then === null ? 0 : exactSum([gross, -then]);
   const arrived = Math.min(typed, Math.max(0, grown));
   return { onTheWay: exactSum([typed, -arrived]), arrived };
@@ -109,44 +117,45 @@ function readOnTheWay(
 
 /** How much more it takes from the latest check, less what is coming. */
 export function readToFinish(
-  reader: Reader,
+  parser: FieldParser<YieldValues>,
   standing: Standing
 ): ToFinish | null {
-  const { pieces, theory, latest: from, net } = standing;
-  const to = readTarget(reader, standing);
-  const { onTheWay, arrived } = readOnTheWay(reader, standing.gross);
-  const loadSize = readLoad(reader, 'finish-loadSize', { optional: true });
-  if (!from || !to || !theory) return null;
+  const { runs, plan, latest: from, net } = standing;
+  const to = readTarget(parser, standing);
+  const { onTheWay, arrived } = readOnTheWay(parser, standing.gross);
+  const loadSize = readLoad(parser, 'finish-loadSize', { optional: true });
+  if (!from || !to || !plan) return null;
 
-  const done = quantityTo(theory, from.spot);
+  const done = quantityTo(plan, from.position);
   const sinceCheck =
     net === null && from.net !== null
       ? null
       : Math.max(0, (net ?? 0) - (from.net ?? 0));
   const coming =
     onTheWay === null || sinceCheck === null ? null : onTheWay + sinceCheck;
-  const last = pieces.at(-1);
+  const last = runs.at(-1);
   const sectionFt = last ? last.beforeFt + last.lengthFt : 0;
 
   const forecast = (ratio: number): Forecast => {
-    const needed = (quantityTo(theory, to) - done) * ratio;
+    const needed = (quantityTo(plan, to) - done) * ratio;
     const toOrder = coming === null ? null : needed - coming;
-    const spot = coming
-      ? spotAfter(pieces, theory, done + coming / ratio)
+    const position = coming
+      ? positionAfter(runs, plan, done + coming / ratio)
       : null;
-    const lengthFt = (spot?.progressFt ?? sectionFt) - from.spot.progressFt;
+    const lengthFt =
+      (position?.progressFt ?? sectionFt) - from.position.progressFt;
     return {
       needed,
       toOrder,
       loads:
         toOrder === null || !loadSize ? null : loadsToOrder(toOrder, loadSize),
-      reach: coming ? { lengthFt, spot } : null,
+      reach: coming ? { lengthFt, position } : null,
     };
   };
 
-  const percent = yieldOf(soFarAt(from, theory));
+  const percent = yieldOf(soFarAt(from, plan));
   return {
-    ...{ from, to, theory, sinceCheck, onTheWay, arrived },
+    ...{ from, to, plan, sinceCheck, onTheWay, arrived },
     atPlan: forecast(1),
     atActual: percent ? forecast(percent / 100) : null,
   };

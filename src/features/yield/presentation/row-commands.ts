@@ -1,54 +1,67 @@
-import { holdsTyping } from '@/calculation/domain/draft';
+import type { Bar } from '@/calculation/domain/draft';
 import { type Issue, problemsOf } from '@/calculation/domain/outcome';
-import type { RowAddress, RowKind, Rows } from '@/calculation/domain/rows';
-import type { Editor } from '@/calculation/presentation/editor/editor';
+import type { RowEntry } from '@/calculation/presentation/editor/editor';
 import { newId } from '@/core/helpers/new-id';
-import { keysOf, recordOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
-import { MOST_ROWS } from '@/roadway/limits';
 
-import { analyse } from '../domain/analysis';
-import { readBar } from '../domain/entry/bar-reading';
-import { BLANK_BAR, type Opened, openedBar } from '../domain/entry/prefill';
-import { overfullKind, reverted, without } from '../domain/entry/row-changes';
+import { kindOf, openedBar, readBar } from '../domain/bar';
 import { usesTickets } from '../domain/placed';
+import { overfullKind, reverted, without } from '../domain/row-changes';
+import type { RowTarget } from '../domain/row-kind';
+import { ROW_FORMS } from '../domain/row-kinds';
+import {
+  ROW_TABLES,
+  type RowAddress,
+  type RowKind,
+  type YieldRows,
+} from '../domain/rows';
+import type { YieldTypes } from '../domain/tool';
+import { analysisOf, type YieldEditor } from './use-yield';
 
 const { rows: text } = words;
 
-const FIRST_FIELD = {
-  segment: 'segment-start',
-  ticket: 'ticket-quantity',
-  deduction: 'deduction-quantity',
-  check: 'check-station',
-} as const;
+let lastOrder = 0;
 
-function rowsOf(editor: Editor): Rows {
-  return editor.store.getState().work.rows;
+/** The next place in the log. None is reused, so Undo finds its own free. */
+export function takeOrder(editor: YieldEditor): number {
+  const { ticket, deduction, check } = rowsOf(editor);
+  const newest = [ticket, deduction, check].map(
+    (list) => list.at(-1)?.order ?? 0
+  );
+  return (lastOrder = Math.max(lastOrder, ...newest) + 1);
 }
 
-function shut(editor: Editor): void {
-  editor.edit({ bar: null, typed: BLANK_BAR });
+function rowsOf(editor: YieldEditor): YieldRows {
+  return editor.store.getState().rows;
+}
+
+function shut(editor: YieldEditor): void {
+  editor.edit({ bar: null });
   editor.pad.close();
 }
 
-function sayFull(editor: Editor, kind: RowKind): void {
+function fullMessage(kind: RowKind): string {
+  return text.full(ROW_TABLES[kind].most, text.noun[kind]);
+}
+
+function sayFull(editor: YieldEditor, kind: RowKind): void {
   editor.feedback.toast({
     tone: 'error',
-    title: text.full(MOST_ROWS[kind], text.noun[kind]),
+    title: fullMessage(kind),
     message: text.fullAdvice,
   });
 }
 
-function offerUndo(editor: Editor, title: string, run: () => void): void {
+function offerUndo(editor: YieldEditor, title: string, run: () => void): void {
   const action = { label: words.common.undo, run };
   editor.feedback.toast({ tone: 'done', title, action });
 }
 
 /** Says what became of the rows since `before`, and offers to take it back. */
 export function announceChange(
-  editor: Editor,
+  editor: YieldEditor,
   title: string,
-  before: Rows
+  before: YieldRows
 ): void {
   const after = rowsOf(editor);
   offerUndo(editor, title, () => {
@@ -61,56 +74,65 @@ export function announceChange(
 }
 
 /** Puts the bar's row into its list, or returns why it cannot go there. */
-function commit(editor: Editor): Issue | null {
-  const { bar, work, typed } = editor.store.getState();
-  if (bar === null) return null;
-  const reading = readBar({ ...work, typed, typing: null }, bar, analyse(work));
-  const now = new Date().toISOString();
+function commit(editor: YieldEditor, bar: Bar): Issue | null {
+  const kind = kindOf(bar);
+  const reading = readBar(
+    analysisOf(editor),
+    bar,
+    editor.barForm.getValues(),
+    null
+  );
   const change = reading.apply?.({
     id: newId(),
-    order: editor.takeOrder(),
-    now,
+    order: takeOrder(editor),
+    now: new Date().toISOString(),
   });
   if (!change) {
-    editor.edit({ bar: { ...bar, insisted: true } });
+    editor.edit({ bar: { ...bar, submitted: true } });
     return problemsOf(reading)[0] ?? null;
   }
-  if (overfullKind({ ...work.rows, ...change.rows })) {
-    sayFull(editor, bar.kind);
-    const message = text.full(MOST_ROWS[bar.kind], text.noun[bar.kind]);
-    return { kind: 'invalid', label: text.heading[bar.kind], message };
+  if (overfullKind({ ...rowsOf(editor), ...change.rows })) {
+    sayFull(editor, kind);
+    return {
+      kind: 'invalid',
+      label: text.heading[kind],
+      message: fullMessage(kind),
+    };
   }
   editor.edit(change);
   return null;
 }
 
-function fillBar(editor: Editor, opened: Opened): void {
-  editor.edit(openedBar(editor.store.getState().work, opened));
+function fillBar(editor: YieldEditor, target: RowTarget): void {
+  editor.edit(openedBar(analysisOf(editor), target));
+}
+
+function focusBar(editor: YieldEditor, target: RowTarget): void {
+  editor.pad.focus(
+    ROW_FORMS[target.kind].firstField(analysisOf(editor), target)
+  );
 }
 
 /** Brings an untouched bar up to date with rows that changed beneath it. */
-export function refreshBar(editor: Editor): void {
-  const { bar, typed, work } = editor.store.getState();
-  if (bar === null || holdsTyping(bar, typed)) return;
-  const { kind, rowId } = bar;
+export function refreshBar(editor: YieldEditor): void {
+  const { bar, barEdited, rows } = editor.store.getState();
+  if (bar === null || barEdited) return;
+  const kind = kindOf(bar);
   const gone =
-    rowId !== null && !work.rows[kind].some(({ id }) => id === rowId);
+    bar.rowId !== null && !rows[kind].some(({ id }) => id === bar.rowId);
   if (gone) shut(editor);
-  else fillBar(editor, { kind, id: rowId });
+  else fillBar(editor, { kind, id: bar.rowId });
 }
 
 /** Adds a row that was typed but not added. Returns why not, if it cannot. */
-export function settleRow(editor: Editor): Issue | null {
-  const { bar, typed } = editor.store.getState();
-  if (bar === null || !holdsTyping(bar, typed)) return null;
-  const problem = commit(editor);
+function commitOpenRow(editor: YieldEditor): Issue | null {
+  const { bar, barEdited } = editor.store.getState();
+  if (bar === null || !barEdited) return null;
+  const problem = commit(editor, bar);
   if (problem) {
-    const label = text.notAdded(text.name[bar.kind]);
-    return {
-      ...problem,
-      label,
-      message: words.common.named(problem.label, problem.message),
-    };
+    const label = text.notAdded(text.name[kindOf(bar)]);
+    const message = words.common.named(problem.label, problem.message);
+    return { ...problem, label, message };
   }
   if (bar.kind === 'ticket' && bar.rowId === null)
     fillBar(editor, { kind: 'ticket' });
@@ -118,9 +140,9 @@ export function settleRow(editor: Editor): Issue | null {
   return null;
 }
 
-/** Settles the bar before something else takes its place. False if it cannot. */
-export function mayMoveOn(editor: Editor): boolean {
-  const problem = settleRow(editor);
+/** Commits the bar before something else takes its place. False if it cannot. */
+export function mayMoveOn(editor: YieldEditor): boolean {
+  const problem = commitOpenRow(editor);
   if (problem === null) return true;
   editor.feedback.toast({
     tone: 'error',
@@ -131,62 +153,71 @@ export function mayMoveOn(editor: Editor): boolean {
   return false;
 }
 
-/** Closes the bar before a toggle changes what its fields would mean. */
-export function mayCloseBar(editor: Editor): boolean {
-  if (!mayMoveOn(editor)) return false;
-  if (editor.store.getState().bar) shut(editor);
-  return true;
-}
-
-export function openRow(editor: Editor, opened: Opened): void {
+export function openRow(editor: YieldEditor, target: RowTarget): void {
   if (!mayMoveOn(editor)) return;
-  const { kind, id } = opened;
-  const count = rowsOf(editor)[kind].length;
-  if (!id && count >= MOST_ROWS[kind]) return sayFull(editor, kind);
-
-  editor.store.setState({ panel: null, expanded: false });
-  fillBar(editor, opened);
-  const followsOn = kind === 'segment' && !id && count > 0;
-  editor.pad.focus(followsOn ? 'segment-end' : FIRST_FIELD[kind]);
+  const { kind, id } = target;
+  if (!id && rowsOf(editor)[kind].length >= ROW_TABLES[kind].most)
+    return sayFull(editor, kind);
+  editor.view.showForm();
+  fillBar(editor, target);
+  focusBar(editor, target);
 }
 
 /** Done. A new ticket or check leads on to the next ticket; others close. */
-export function finishRow(editor: Editor): void {
-  const { bar, work, typed } = editor.store.getState();
+export function finishRow(editor: YieldEditor): void {
+  const { bar, barEdited, rows } = editor.store.getState();
   if (bar === null) return;
-  const problem = commit(editor);
-  if (problem) return editor.pad.focus(problem.field ?? FIRST_FIELD[bar.kind]);
+  const kind = kindOf(bar);
+  const problem = commit(editor, bar);
+  if (problem)
+    return problem.field
+      ? editor.pad.focus(problem.field)
+      : focusBar(editor, { kind });
 
   const onward =
     bar.rowId === null &&
-    (bar.kind === 'ticket' || bar.kind === 'check') &&
-    usesTickets(typed);
+    (kind === 'ticket' || kind === 'check') &&
+    usesTickets(editor.form.getValues());
   if (onward) {
     fillBar(editor, { kind: 'ticket' });
-    editor.pad.focus(FIRST_FIELD.ticket);
+    focusBar(editor, { kind: 'ticket' });
   } else {
     shut(editor);
   }
-  if (bar.rowId !== null && holdsTyping(bar, typed)) {
-    announceChange(editor, text.changed(text.name[bar.kind]), work.rows);
-  }
+  if (bar.rowId !== null && barEdited)
+    announceChange(editor, text.changed(text.name[kind]), rows);
 }
 
 /** Closes the bar without adding. What was typed can be brought back. */
-export function dismissRow(editor: Editor): void {
-  const { bar, typed } = editor.store.getState();
+export function dismissRow(editor: YieldEditor): void {
+  const { bar, barEdited } = editor.store.getState();
+  const barValues = editor.barForm.getValues();
   shut(editor);
-  if (bar === null || !holdsTyping(bar, typed)) return;
-  offerUndo(editor, text.dropped(text.name[bar.kind]), () => {
-    if (!mayMoveOn(editor)) return;
-    const values = recordOf(keysOf(BLANK_BAR), (name) => typed[name]);
-    editor.edit({ bar, typed: { ...values, reason: typed.reason } });
+  if (bar === null || !barEdited) return;
+  offerUndo(editor, text.dropped(text.name[kindOf(bar)]), () => {
+    if (mayMoveOn(editor)) editor.edit({ bar, barValues });
   });
 }
 
-export function removeRow(editor: Editor, row: RowAddress): void {
+export function removeRow(editor: YieldEditor, row: RowAddress): void {
   const before = rowsOf(editor);
   shut(editor);
   editor.edit({ rows: without(before, row) });
   announceChange(editor, text.removed(text.name[row.kind]), before);
 }
+
+export const ROW_ENTRY: RowEntry<YieldTypes> = {
+  validate: ({ barForm, pad }, bar, { numbers }) =>
+    readBar(numbers, bar, barForm.getValues(), pad.store.getState().active),
+  open(editor, { row, field }) {
+    if (row) openRow(editor, { kind: kindOf(row), id: row.id });
+    if (field) editor.pad.focus(field);
+  },
+  submit: finishRow,
+  commit: commitOpenRow,
+  close(editor) {
+    if (!mayMoveOn(editor)) return false;
+    if (editor.store.getState().bar) shut(editor);
+    return true;
+  },
+};

@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 
-import {
-  useEditor,
-  useEditorState,
-} from '@/calculation/presentation/editor/editor';
+import { fieldIn } from '@/calculation/presentation/editor/editor';
 import { Button } from '@/core/components/button';
 import { words } from '@/core/words';
 import { parseStation } from '@/roadway/stations';
 
-import { analyse } from '../domain/analysis';
-import { chooseSpot, type Spot, spotsAt } from '../domain/section';
+import { choosePosition, type Position, positionsAt } from '../domain/section';
+import { useAnalysis, useBarValues, useYieldEditor } from './use-yield';
 
 interface SegmentChoiceProps {
   readonly of: 'check' | 'finish';
   /** The suggestion is the first segment with the station ahead of this. */
-  readonly after: Spot | null;
+  readonly after: Position | null;
   readonly style?: ViewStyle;
 }
 
@@ -25,32 +22,35 @@ export function SegmentChoice({
   after,
   style,
 }: SegmentChoiceProps): ReactNode {
-  const editor = useEditor();
-  const work = useEditorState((state) => state.work);
-  const keys = useEditorState(({ typed }) => typed[`${of}-station`]);
-  const chosen = useEditorState(({ typed }) => typed[`${of}-segment`]);
-  if (work.typed.section === 'constant') return null;
+  const editor = useYieldEditor();
+  const { inputs, runs } = useAnalysis((analysis) => analysis);
+  const barValues = useBarValues((values) => values[`check-station`]);
+  const keys = of === 'check' ? barValues : inputs.values['finish-station'];
+  const inBar = useBarValues((values) => values['check-segment']);
+  const chosen = of === 'check' ? inBar : inputs.values['finish-segment'];
+  if (inputs.values.section === 'constant') return null;
 
-  const spots = parseStation(keys, work.stationStyle)
-    .map((station) => spotsAt(analyse(work).pieces, station))
-    .unwrapOr<Spot[]>([]);
-  const spot = chooseSpot(spots, chosen, after);
-  const following = spot && spots[(spots.indexOf(spot) + 1) % spots.length];
+  const positions = parseStation(keys, inputs.stationStyle)
+    .map((station) => positionsAt(runs, station))
+    .unwrapOr<Position[]>([]);
+  const position = choosePosition(positions, chosen, after);
+  const following =
+    position && positions[(positions.indexOf(position) + 1) % positions.length];
   const { inSegment, change, segment } = words.checks;
-  const named = spot ? inSegment(spot.piece.name) : segment;
+  const named = position ? inSegment(position.run.name) : segment;
 
   return (
     <Button
       testID={`${of}-segment`}
-      label={spots.length > 1 ? change(named) : named}
-      look={spots.length > 1 ? 'tinted' : 'bare'}
+      label={positions.length > 1 ? change(named) : named}
+      look={positions.length > 1 ? 'tinted' : 'bare'}
       pinned
       style={style}
       disabled={!following}
       onPress={() =>
-        editor.edit({
-          typed: { [`${of}-segment`]: following?.piece.segment.id },
-        })
+        fieldIn(editor, `${of}-segment`).setValue(
+          following?.run.segment.id ?? ''
+        )
       }
     />
   );

@@ -8,7 +8,7 @@ import { words } from '@/core/words';
 
 import { problemsOf } from '../../../domain/outcome';
 import { useEditor, useEditorState } from '../../editor/editor';
-import { goTo } from '../../editor/moves';
+import { goTo } from '../../editor/focus';
 import { FigureList } from '../../form/figure-list';
 import { NoteCard } from '../../form/note-card';
 import { HandOver } from '../_hand-over';

@@ -10,7 +10,7 @@ import { words } from '@/core/words';
 
 import { type Headline, problemsOf } from '../../../domain/outcome';
 import { useEditor, useEditorState } from '../../editor/editor';
-import { goTo } from '../../editor/moves';
+import { goTo } from '../../editor/focus';
 import { RatioBar } from './_ratio-bar';
 
 /** The largest type holds this many characters on a phone's line. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 
-import { shown } from '../../../domain/shown';
+import { format } from '../../../domain/format';
 
 /** The track ends at this multiple of theoretical, or at what was placed. */
 const TRACK_ENDS_AT = 1.25;
@@ -17,7 +17,7 @@ export function RatioBar({ ratio }: { readonly ratio: number }): ReactNode {
     <View
       testID="ratio-bar"
       role="img"
-      aria-label={words.yield.placedBar(shown.percent(ratio * 100))}
+      aria-label={words.yield.placedBar(format.percent(ratio * 100))}
       style={styles.track}
     >
       <View style={[styles.placed, { width: `${ratio * perUnit}%` }]} />

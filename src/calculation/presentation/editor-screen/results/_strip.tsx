@@ -6,12 +6,11 @@ import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import { useEditor, useEditorState } from '../../editor/editor';
-import { useKeeper } from '../../editor/keeper';
-import { setExpanded } from '../../editor/moves';
+import { useSaver } from '../../editor/saver';
 import { Lead } from './_lead';
 
 function SaveButton(): ReactNode {
-  const keeper = useKeeper();
+  const saver = useSaver();
   const saved = useEditorState(
     ({ dirty, identity }) => !dirty && identity.savedAt !== null
   );
@@ -22,7 +21,7 @@ function SaveButton(): ReactNode {
       look={saved ? 'plain' : 'primary'}
       pinned
       style={useStyles().button}
-      onPress={() => void keeper.save()}
+      onPress={() => void saver.save()}
     />
   );
 }
@@ -40,7 +39,7 @@ export const Strip = memo(function Strip({
   const styles = useStyles();
   const editor = useEditor();
   const toggle =
-    expanded === null ? undefined : () => setExpanded(editor, !expanded);
+    expanded === null ? undefined : () => editor.view.setExpanded(!expanded);
 
   return (
     <View style={[styles.strip, !compact && styles.roomy]}>

@@ -7,12 +7,13 @@ import { VStack } from '@/core/components/layout';
 import { words } from '@/core/words';
 import { methodOf } from '@/roadway/materials';
 
-import { constantsOf } from '../../../domain/mix-working';
-import { useSettled } from '../../editor/use-settled';
+import { constantsOf } from '../../../domain/material/working';
+import { useEditor } from '../../editor/editor';
+import { useDebouncedOutcome } from '../../editor/use-debounced-outcome';
 
 function Steps(): ReactNode {
-  const { work, outcome } = useSettled();
-  const steps = outcome.working();
+  const editor = useEditor();
+  const steps = useDebouncedOutcome(editor).working();
   return (
     <VStack testID="working">
       {steps.map(({ label, formula, numbers, result }, index) => (
@@ -31,7 +32,7 @@ function Steps(): ReactNode {
       ))}
       <Label size="small" tone="muted">
         {steps.length > 0
-          ? constantsOf(methodOf(work.typed))
+          ? constantsOf(methodOf(editor.form.getValues()))
           : words.editor.nothingYet}
       </Label>
     </VStack>

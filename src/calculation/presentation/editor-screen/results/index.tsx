@@ -17,7 +17,6 @@ import { tokenStyles, useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import { useEditor, useEditorState } from '../../editor/editor';
-import { setExpanded } from '../../editor/moves';
 import { Details } from './_details';
 import { Strip } from './_strip';
 
@@ -32,7 +31,7 @@ export function ResultsSheet(): ReactNode {
   const styles = useStyles();
   const editor = useEditor();
   const { height: screen, short } = useViewport();
-  const expanded = useEditorState((state) => state.expanded);
+  const expanded = useStore(editor.view.store, (view) => view.expanded);
   const barOpen = useEditorState(({ bar }) => bar !== null);
   const typing = useStore(editor.pad.store, ({ active }) => active !== null);
   const height = useSharedValue(0);
@@ -43,7 +42,7 @@ export function ResultsSheet(): ReactNode {
   const stop = expanded ? screen : 0;
 
   useEffect(() => height.set(withSpring(stop, SPRING)), [height, stop]);
-  useBackPress(expanded, () => setExpanded(editor, false));
+  useBackPress(expanded, () => editor.view.setExpanded(false));
 
   const drag = Gesture.Pan()
     .runOnJS(true)
@@ -58,7 +57,7 @@ export function ResultsSheet(): ReactNode {
         return height.set(withSpring(stop, SPRING));
       }
       tick();
-      setExpanded(editor, !expanded);
+      editor.view.setExpanded(!expanded);
     });
 
   return (

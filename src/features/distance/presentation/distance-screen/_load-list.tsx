@@ -2,25 +2,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useEditor } from '@/calculation/presentation/editor/editor';
-import {
-  ListPanel,
-  showPanel,
-} from '@/calculation/presentation/form/editor-panel';
 import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
+import { ListPanel } from '@/core/components/list-panel';
 import { Notice } from '@/core/components/notice';
 import { TimelineRow } from '@/core/components/timeline-row';
-import { dotted } from '@/core/helpers/lists';
+import { dotted, indexesTo } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import type { LoadPlan } from '../../domain/loads';
 
 const LOADS_IN_FORM = 10;
 const text = words.distance;
-
-function indexesTo(count: number): number[] {
-  return [...Array(count).keys()];
-}
 
 function loadRow(plan: LoadPlan, index: number, count: number): ReactElement {
   const { number, end, quantity, fromStart } = plan.load(index);
@@ -43,6 +36,7 @@ export function LoadList({ plan }: { readonly plan: LoadPlan }): ReactNode {
   const cut = plan.cut === null ? undefined : <Notice text={plan.cut} />;
   const allLoads = (
     <ListPanel
+      onClose={editor.view.showForm}
       title={text.loadList}
       header={cut}
       items={indexesTo(plan.listed)}
@@ -67,7 +61,7 @@ export function LoadList({ plan }: { readonly plan: LoadPlan }): ReactNode {
               : words.common.showAll(plan.listed)
           }
           glyph="list"
-          onPress={() => showPanel(editor, allLoads)}
+          onPress={() => editor.view.showPanel(allLoads)}
         />
       )}
       {cut}

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
-import { shown } from '@/calculation/domain/shown';
+import { format } from '@/calculation/domain/format';
 import { Drawing, DrawnText, drawnWidth } from '@/core/components/drawing';
 import { present } from '@/core/helpers/lists';
 import { useTokens } from '@/core/tokens';
 import { words } from '@/core/words';
+import { stationAlong } from '@/roadway/sections';
 import { shortStation } from '@/roadway/stations';
 
 import type { Estimate } from '../../domain/estimate';
@@ -35,11 +36,11 @@ export function RoadStrip({
   const { color } = useTokens();
   const { lengthFt, targetLengthFt, targetFt, sign } = estimate;
   const spanFt = Math.max(lengthFt ?? 0, targetLengthFt ?? 0);
-  const farFt = startFt + sign * spanFt;
+  const farFt = stationAlong(startFt, sign, spanFt);
   const target =
     targetFt === null ? null : text.targetAt(shortStation(targetFt));
   const parts = present([
-    lengthFt !== null && text.covered(shown.feet(lengthFt)),
+    lengthFt !== null && text.covered(format.feet(lengthFt)),
     plan && text.loads(plan.count),
     target,
   ]);
@@ -47,7 +48,7 @@ export function RoadStrip({
   return (
     <Drawing
       testID="road-strip"
-      description={text.strip(shown.station(startFt), parts.join(', '))}
+      description={text.strip(format.station(startFt), parts.join(', '))}
       height={HEIGHT}
     >
       {(width) => {

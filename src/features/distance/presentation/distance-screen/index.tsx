@@ -1,33 +1,34 @@
 import type { ReactNode } from 'react';
 
-import { type Tool, useTyped } from '@/calculation/presentation/editor/editor';
-import { useSettled } from '@/calculation/presentation/editor/use-settled';
+import { useEditorOf } from '@/calculation/presentation/editor/editor';
+import { useFormValues } from '@/calculation/presentation/editor/form';
+import { useDebouncedOutcome } from '@/calculation/presentation/editor/use-debounced-outcome';
 import { EditorScreen } from '@/calculation/presentation/editor-screen';
 import { Choice } from '@/calculation/presentation/form/choice';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
-import { useWithDepth } from '@/calculation/presentation/form/material-fields';
+import { OPTIONAL } from '@/calculation/presentation/form/form-field';
+import { MaterialFields } from '@/calculation/presentation/form/material-fields';
 import { TopicLine } from '@/calculation/presentation/form/topic-line';
 import { Section } from '@/core/components/layout';
 import { words } from '@/core/words';
 
-import { describeDistance } from '../../domain/describe';
-import { estimateOf } from '../../domain/estimate';
 import { loadPlanOf } from '../../domain/loads';
+import { DISTANCE_TOOL } from '../../domain/tool';
 import { LoadList } from './_load-list';
 import { RoadStrip } from './_road-strip';
 
-const DISTANCE_TOOL: Tool = { id: 'distance', evaluate: describeDistance };
-const OPTIONAL = { placeholder: words.common.optional };
-
 function Fields(): ReactNode {
-  const byLoads = useTyped('availableAs') === 'loads';
+  const byLoads = useFormValues(
+    useEditorOf(DISTANCE_TOOL).form,
+    ({ availableAs }) => availableAs === 'loads'
+  );
   return (
     <>
       <Section title={words.distance.run}>
         <Choice name="availableAs" />
         {byLoads && <FieldRow names={['loadCount', 'loadSize']} />}
-        <FieldRow names={byLoads ? ['start'] : ['available', 'start']} />
-        <FieldRow names={useWithDepth(['width'])} />
+        <FieldRow names={['available', 'start']} />
+        <FieldRow names={['width', 'depth']} />
         <Choice name="direction" />
         <TopicLine topic="distance" />
       </Section>
@@ -43,7 +44,7 @@ function Fields(): ReactNode {
 }
 
 function AlongTheRoad(): ReactNode {
-  const estimate = estimateOf(useSettled().work);
+  const estimate = useDebouncedOutcome(useEditorOf(DISTANCE_TOOL)).numbers;
   const { startFt, lengthFt, targetLengthFt } = estimate;
   if (startFt === null || (lengthFt ?? targetLengthFt) === null) return null;
   const plan = loadPlanOf(estimate);
@@ -58,6 +59,7 @@ function AlongTheRoad(): ReactNode {
 export function DistanceScreen(): ReactNode {
   return (
     <EditorScreen tool={DISTANCE_TOOL}>
+      <MaterialFields />
       <Fields />
       <AlongTheRoad />
     </EditorScreen>

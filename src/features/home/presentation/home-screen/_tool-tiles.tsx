@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TOOLS } from '@/calculation/domain/fields';
+import { useServices } from '@/calculation/presentation/services';
 import { Button } from '@/core/components/button';
 import { Glyph } from '@/core/components/glyph';
 import { GlyphCircle } from '@/core/components/glyph-circle';
@@ -29,7 +29,7 @@ export const HomeTitle = memo(function HomeTitle(): ReactNode {
 
 export const ToolTiles = memo(function ToolTiles(): ReactNode {
   const styles = useStyles();
-  return TOOLS.map((tool) => (
+  return useServices().tools.map(({ id: tool }) => (
     <Tappable
       key={tool}
       testID={`new-${tool}`}

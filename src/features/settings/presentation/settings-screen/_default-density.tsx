@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { explain } from '@/calculation/domain/reader';
-import { shown } from '@/calculation/domain/shown';
+import { explain } from '@/calculation/domain/field-parser';
+import { format } from '@/calculation/domain/format';
 import { useServices } from '@/calculation/presentation/services';
 import { Field } from '@/core/components/field';
 import { FieldMessage } from '@/core/components/field/field-message';
@@ -58,7 +58,7 @@ export function DefaultDensity(): ReactNode {
           <FieldMessage
             id={ID}
             kind="error"
-            text={`${explain(misread, units.percent)} ${settings.stillUsing(shown.input(before, units.percent))}`}
+            text={`${explain(misread, units.percent)} ${settings.stillUsing(format.input(before, units.percent))}`}
           />
         )}
       </KeptInView>

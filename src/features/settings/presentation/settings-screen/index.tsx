@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { shown } from '@/calculation/domain/shown';
+import { format } from '@/calculation/domain/format';
 import { Disclaimer } from '@/calculation/presentation/disclaimer';
 import { useServices } from '@/calculation/presentation/services';
 import { Button } from '@/core/components/button';
@@ -65,7 +65,7 @@ export function SettingsScreen(): ReactNode {
             <Label size="small" tone="muted">
               {settings.water}
             </Label>
-            <Label strong>{shown.input(WATER_PCF, settings.waterUnit)}</Label>
+            <Label strong>{format.input(WATER_PCF, settings.waterUnit)}</Label>
           </Plate>
         </Section>
         <Disclaimer />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Line, Path, Rect } from 'react-native-svg';
 
-import { shown } from '@/calculation/domain/shown';
+import { format } from '@/calculation/domain/format';
 import { Drawing, DrawnText, drawnWidth } from '@/core/components/drawing';
 import { dotted } from '@/core/helpers/lists';
 import { useTokens } from '@/core/tokens';
@@ -21,7 +21,7 @@ const text = words.turnout;
 function dimension(symbol: keyof typeof text.symbols, feet: number): string {
   return text.dimension(
     text.symbols[symbol],
-    shown.input(feet, words.units.ft)
+    format.input(feet, words.units.ft)
   );
 }
 
@@ -39,7 +39,7 @@ function labelsOf(
     length: dimension('length', shape.lengthFt),
     offset: geometry === 'flare' ? dimension('offset', offsetFt) : '',
     side: sides[geometry],
-    opening: text.openingIs(shown.feet(openingOf(shape))),
+    opening: text.openingIs(format.feet(openingOf(shape))),
   };
 }
 

@@ -1,9 +1,9 @@
+import { format } from '@/calculation/domain/format';
 import {
   type Figure,
   type FigureGroup,
   groupOf,
 } from '@/calculation/domain/outcome';
-import { shown } from '@/calculation/domain/shown';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
@@ -32,38 +32,38 @@ function figuresOf(
     {
       key: 'theoretical',
       label: text.theoretical,
-      text: shown.quantity(theoretical, unit),
+      text: format.quantity(theoretical, unit),
     },
     ...beforeNet,
-    { key: 'net', label: text.net, text: shown.quantity(net, unit) },
+    { key: 'net', label: text.net, text: format.quantity(net, unit) },
     {
       key: 'difference',
       label: text.difference,
-      text: shown.difference(differenceOf(comparison), unit),
+      text: format.difference(differenceOf(comparison), unit),
     },
     {
       key: 'yield',
       label: text.percent,
-      text: shown.percent(percent),
+      text: format.percent(percent),
       remark:
         percent === null ? undefined : text.meaning[verdictOf(comparison)],
     },
     asphalt && {
       key: 'theoretical-spread',
       label: text.theoreticalSpread,
-      text: shown.spread(spreadOver(comparison, theoretical)),
+      text: format.spread(spreadOver(comparison, theoretical)),
     },
     asphalt && {
       key: 'actual-spread',
       label: text.actualSpread,
-      text: shown.spread(spreadOver(comparison, net)),
+      text: format.spread(spreadOver(comparison, net)),
     },
-    { key: 'area-sy', label: text.area, text: shown.squareYards(areaSf) },
+    { key: 'area-sy', label: text.area, text: format.squareYards(areaSf) },
   ]);
 }
 
 function checkGroups(analysis: Analysis): FigureGroup[] {
-  const { checks, latest, theory } = analysis;
+  const { checks, latest, plan } = analysis;
   const last = checks.at(-1);
   if (!last) return [];
   const group = (
@@ -71,13 +71,13 @@ function checkGroups(analysis: Analysis): FigureGroup[] {
     title: string,
     of: Comparison | null
   ): FigureGroup => groupOf(key, title, figuresOf(of ?? UNKNOWN, analysis));
-  const soFar = words.checks.soFarTo(shown.station(last.check.stationFt));
+  const soFar = words.checks.soFarTo(format.station(last.check.stationFt));
   return [
-    group('so-far', soFar, latest && soFarAt(latest, theory)),
+    group('so-far', soFar, latest && soFarAt(latest, plan)),
     group(
       'since-last',
       words.checks.sinceLast,
-      latest && sinceLastAt(latest, theory)
+      latest && sinceLastAt(latest, plan)
     ),
   ];
 }
@@ -91,12 +91,12 @@ export function groupsOf(analysis: Analysis): FigureGroup[] {
       {
         key: 'gross',
         label: text.gross,
-        text: shown.quantity(placed.gross, unit),
+        text: format.quantity(placed.gross, unit),
       },
       {
         key: 'deductions',
         label: text.deductions,
-        text: shown.quantity(placed.deducted, unit),
+        text: format.quantity(placed.totals.deducted, unit),
       },
     ]),
   };

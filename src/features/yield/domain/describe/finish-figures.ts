@@ -1,9 +1,9 @@
+import { format } from '@/calculation/domain/format';
 import {
   type Figure,
   type FigureGroup,
   groupOf,
 } from '@/calculation/domain/outcome';
-import { shown } from '@/calculation/domain/shown';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import type { QuantityUnit } from '@/roadway/materials';
@@ -30,39 +30,39 @@ function forecastFigures(
     {
       key: 'needed',
       label: finish.needed,
-      text: shown.quantity(needed, unit),
+      text: format.quantity(needed, unit),
       remark: finish.between(
-        shown.station(from.spot.stationFt),
-        shown.station(to.stationFt)
+        format.station(from.position.stationFt),
+        format.station(to.stationFt)
       ),
     },
     sinceCheck !== 0 && {
       key: 'since-check',
       label: finish.sinceCheck,
-      text: shown.quantity(sinceCheck, unit),
+      text: format.quantity(sinceCheck, unit),
     },
     arrived > 0 && {
       key: 'on-the-way',
       label: finish.stillOnTheWay,
-      text: shown.quantity(onTheWay, unit),
-      remark: finish.arrived(shown.quantity(arrived, unit)),
+      text: format.quantity(onTheWay, unit),
+      remark: finish.arrived(format.quantity(arrived, unit)),
     },
     reach !== null && {
       key: 'order',
       label: finish[balanceLabel(forecast)],
-      text: shown.quantity(toOrder && Math.abs(toOrder), unit),
+      text: format.quantity(toOrder && Math.abs(toOrder), unit),
     },
     loads !== null && {
       key: 'loads',
       label: finish.loads,
-      text: shown.loads(loads),
+      text: format.loads(loads),
     },
     reach !== null && {
       key: 'reach',
       label: sinceCheck ? finish.bothReach : finish.reaches,
-      text: shown.feet(reach.lengthFt),
-      remark: reach.spot
-        ? finish.reachesTo(shown.station(reach.spot.stationFt))
+      text: format.feet(reach.lengthFt),
+      remark: reach.position
+        ? finish.reachesTo(format.station(reach.position.stationFt))
         : finish.reachesEnd,
     },
   ]);

@@ -1,6 +1,6 @@
-import { basisOf } from '@/calculation/domain/mix-notes';
+import { format } from '@/calculation/domain/format';
+import { basisOf } from '@/calculation/domain/material/notes';
 import type { Headline } from '@/calculation/domain/outcome';
-import { shown } from '@/calculation/domain/shown';
 import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { shownSign } from '@/roadway/rounding';
@@ -12,8 +12,8 @@ import { soFarAt, type SoundCheck } from '../running-checks';
 const text = words.yield;
 
 /** The check whose "so far" leads, until the section is finished. */
-export function leadingCheck({ latest, work }: Analysis): SoundCheck | null {
-  return work.typed.finished ? null : latest;
+export function leadingCheck({ latest, inputs }: Analysis): SoundCheck | null {
+  return inputs.values.finished ? null : latest;
 }
 
 export function verdictOf(comparison: Comparison): keyof typeof text.meaning {
@@ -30,19 +30,19 @@ function caveatOf(
   const since = whole.net - check.net;
   return shownSign(since) === 0
     ? undefined
-    : words.checks.enteredSince(shown.difference(since, unit));
+    : words.checks.enteredSince(format.difference(since, unit));
 }
 
 export function headlineOf(analysis: Analysis): Headline | null {
-  const { unit, theory, whole, mix, checks } = analysis;
+  const { unit, plan, whole, params, checks } = analysis;
   const check = leadingCheck(analysis);
-  const lead = check ? soFarAt(check, theory) : whole;
+  const lead = check ? soFarAt(check, plan) : whole;
   const difference = differenceOf(lead);
   const percent = yieldOf(lead);
   const withBasis = (rest: string): string =>
-    present([rest, basisOf(mix)]).join(' ');
+    present([rest, basisOf(params)]).join(' ');
 
-  const station = check && shown.station(check.spot.stationFt);
+  const station = check && format.station(check.position.stationFt);
   const scope = station
     ? words.checks.soFarTo(station)
     : checks.length > 0
@@ -53,20 +53,20 @@ export function headlineOf(analysis: Analysis): Headline | null {
 
   if (difference !== null && percent !== null) {
     const verdict = verdictOf(lead);
-    const amount = shown.quantity(Math.abs(difference), unit);
+    const amount = format.quantity(Math.abs(difference), unit);
     const same = verdict === 'same';
     return {
       figure: same ? text.same : text[verdict](amount),
       rest: withBasis(same ? text.asTheoretical : text.thanTheoretical),
       caption: station
-        ? words.checks.soFarLead(shown.percent(percent), station)
-        : dotted([text.yieldIs(shown.percent(percent)), scope]),
+        ? words.checks.soFarLead(format.percent(percent), station)
+        : dotted([text.yieldIs(format.percent(percent)), scope]),
       caveat,
       ratio: percent / 100,
     };
   }
   if (lead.theoretical !== null) {
-    const figure = shown.quantity(lead.theoretical, unit);
+    const figure = format.quantity(lead.theoretical, unit);
     return {
       figure,
       rest: withBasis(text.isTheoretical),
@@ -75,9 +75,9 @@ export function headlineOf(analysis: Analysis): Headline | null {
     };
   }
   if (whole.net !== null) {
-    return { figure: shown.quantity(whole.net, unit), rest: text.isNet };
+    return { figure: format.quantity(whole.net, unit), rest: text.isNet };
   }
   return whole.areaSf === null
     ? null
-    : { figure: shown.squareYards(whole.areaSf), rest: text.isArea };
+    : { figure: format.squareYards(whole.areaSf), rest: text.isArea };
 }

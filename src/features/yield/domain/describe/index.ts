@@ -1,37 +1,25 @@
-import type { Line, Outcome } from '@/calculation/domain/outcome';
-import type { Work } from '@/calculation/domain/typed';
-import { words } from '@/core/words';
+import type { Outcome } from '@/calculation/domain/outcome';
 import { SF_PER_SY } from '@/roadway/materials';
 
-import { analyse } from '../analysis';
+import { type Analysis } from '../analysis';
 import { spreadOver, yieldOf } from '../comparison';
-import { usesTickets } from '../placed';
+import { ROW_TEXTS } from '../row-kinds';
 import { groupsOf } from './figures';
 import { headlineOf } from './headline';
 import { notesOf } from './notes';
-import { tablesOf } from './tables';
 import { workingOf } from './working';
 
-function choicesOf({ typed }: Work): Line[] {
-  const { section, mode } = words.choices;
-  return [
-    { label: section.label, text: section[typed.section] },
-    { label: mode.label, text: usesTickets(typed) ? mode.tickets : mode.total },
-  ];
-}
-
-export function describeYield(work: Work): Outcome {
-  const analysis = analyse(work);
-  const { reader, whole, asphalt } = analysis;
+export function describeYield(analysis: Analysis): Outcome<Analysis> {
+  const { parser, whole, asphalt } = analysis;
   return {
-    order: reader.order,
-    issues: reader.issues,
+    numbers: analysis,
+    fields: parser.fields,
+    issues: parser.issues,
     headline: headlineOf(analysis),
     groups: groupsOf(analysis),
     notes: notesOf(analysis),
-    choices: choicesOf(work),
     working: () => workingOf(analysis),
-    tables: () => tablesOf(analysis),
+    tables: () => Object.values(ROW_TEXTS).map(({ table }) => table(analysis)),
     result: {
       areaSf: whole.areaSf,
       areaSy: whole.areaSf && whole.areaSf / SF_PER_SY,

@@ -1,23 +1,20 @@
 import memoizeOne from 'memoize-one';
 
-import { mixNotes } from '@/calculation/domain/mix-notes';
-import { isSuspectDepth } from '@/calculation/domain/mix-reading';
+import { format } from '@/calculation/domain/format';
+import { materialNotes } from '@/calculation/domain/material/notes';
 import type { Note } from '@/calculation/domain/outcome';
-import type { Segment } from '@/calculation/domain/rows';
-import { shown } from '@/calculation/domain/shown';
-import type { Typed } from '@/calculation/domain/typed';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import { isSuspect, LIMITS } from '@/roadway/limits';
-import { methodOf, type Mix, type QuantityUnit } from '@/roadway/materials';
+import { type MaterialParams, type QuantityUnit } from '@/roadway/materials';
 import { fixed } from '@/roadway/rounding';
 import { highEnd, isBackward, lowEnd } from '@/roadway/sections';
 
+import { segmentWarning } from '../../rows/segment/domain/texts';
 import type { Analysis } from '../analysis';
 import { type Comparison, yieldOf } from '../comparison';
-import { type Tally, tallyOf, ticketWarning, usesTickets } from '../placed';
+import { type LoadTotals, ticketWarning } from '../placed';
 import { sinceLastAt, soFarAt } from '../running-checks';
-import { type Piece, theoryOf } from '../section';
+import { planOf, type Run } from '../section';
 import { leadingCheck } from './headline';
 
 const { notes, rows, choices } = words;
@@ -27,18 +24,9 @@ const HELD_BACK = { tons: 8, cy: 1 } as const;
 /** A stretch is short when what is held back moves its yield this much. */
 const SHORT_FROM_POINTS = 4;
 
-export function segmentWarning(segment: Segment, typed: Typed): string | null {
-  if (methodOf(typed) === 'spreadRate') {
-    const low = isSuspect(segment.spreadRateLbSy ?? 0, LIMITS.rate);
-    return low ? words.suspect.rate : null;
-  }
-  const thin = isSuspectDepth(segment.depthIn ?? 0, typed.material);
-  return thin ? words.suspect.depth : null;
-}
-
 /** Lanes overlap by design, so only like or missing labels are suspect. */
-const overlapOf = memoizeOne((pieces: readonly Piece[]): string | null => {
-  const spans = pieces.map(({ segment, name }) => ({
+const overlapOf = memoizeOne((runs: readonly Run[]): string | null => {
+  const spans = runs.map(({ segment, name }) => ({
     name,
     label: segment.label.toLowerCase(),
     low: lowEnd(segment),
@@ -50,7 +38,7 @@ const overlapOf = memoizeOne((pieces: readonly Piece[]): string | null => {
         Math.min(one.high, other.high) - Math.max(one.low, other.low);
       const alike = one.label === other.label || !one.label || !other.label;
       if (shared > 0 && alike) {
-        return notes.overlap(one.name, other.name, shown.feet(shared));
+        return notes.overlap(one.name, other.name, format.feet(shared));
       }
     }
   }
@@ -58,43 +46,46 @@ const overlapOf = memoizeOne((pieces: readonly Piece[]): string | null => {
 });
 
 const countFlaggedTickets = memoizeOne(
-  (tally: Tally, unit: QuantityUnit): number =>
-    tally.tickets.filter((ticket) => ticketWarning(ticket, tally, unit)).length
+  (totals: LoadTotals, unit: QuantityUnit): number =>
+    totals.tickets.filter((ticket) => ticketWarning(ticket, totals, unit))
+      .length
 );
 
-function backwardNote({ pieces, work }: Analysis): string | null {
-  const [first, ...others] = pieces.filter(({ segment }) =>
-    isBackward(segment)
-  );
+function backwardNote({ runs, inputs }: Analysis): string | null {
+  const [first, ...others] = runs.filter(({ segment }) => isBackward(segment));
   if (!first) return null;
   if (others.length > 0) return notes.backwardMany(others.length + 1);
-  const constant = work.typed.section === 'constant';
+  const constant = inputs.values.section === 'constant';
   return notes.backward(constant ? words.yield.theSection : first.name);
 }
 
 function shortCheckNote(analysis: Analysis): string | null {
-  const { unit, theory } = analysis;
+  const { unit, plan } = analysis;
   const check = leadingCheck(analysis);
-  const theoretical = check && sinceLastAt(check, theory).theoretical;
+  const theoretical = check && sinceLastAt(check, plan).theoretical;
   const points = theoretical ? (HELD_BACK[unit] / theoretical) * 100 : 0;
-  const held = shown.input(HELD_BACK[unit], words.units[unit]);
+  const held = format.input(HELD_BACK[unit], words.units[unit]);
   return points < SHORT_FROM_POINTS
     ? null
     : notes.shortCheck(held, fixed(points, 1));
 }
 
 function fitNotes(analysis: Analysis): Note[] {
-  const { reader, mix, pieces, whole, unit } = analysis;
+  const { parser, params, runs, whole, unit } = analysis;
   const check = leadingCheck(analysis);
-  const leadWith = (other: Mix | null, extraDepthIn = 0): Comparison => {
-    const theory = theoryOf(pieces, other, extraDepthIn);
+  const leadWith = (
+    other: MaterialParams | null,
+    extraDepthIn = 0
+  ): Comparison => {
+    const plan = planOf(runs, other, extraDepthIn);
     return check
-      ? soFarAt(check, theory)
-      : { ...whole, theoretical: theory?.total ?? null };
+      ? soFarAt(check, plan)
+      : { ...whole, theoretical: plan?.total ?? null };
   };
   const theoretical = words.yield.effect[check ? 'soFar' : 'whole'];
 
-  return mixNotes(reader, mix, {
+  return materialNotes(parser, params, {
+    concreteCaveat: notes.concreteYield,
     resultWith(other) {
       const lead = leadWith(other);
       const percent = yieldOf(lead);
@@ -102,18 +93,18 @@ function fitNotes(analysis: Analysis): Note[] {
         ? null
         : words.yield.effect.is(
             theoretical,
-            shown.quantity(lead.theoretical, unit),
-            percent === null ? null : shown.percent(percent)
+            format.quantity(lead.theoretical, unit),
+            percent === null ? null : format.percent(percent)
           );
     },
     changeWith(other, extraDepthIn) {
-      const now = leadWith(mix).theoretical;
+      const now = leadWith(params).theoretical;
       const then = leadWith(other, extraDepthIn).theoretical;
       return now === null || then === null
         ? null
         : words.yield.effect.adds(
             theoretical,
-            shown.quantity(then - now, unit)
+            format.quantity(then - now, unit)
           );
     },
   });
@@ -129,23 +120,23 @@ function asNotes(
 }
 
 /** Rows that a toggle hides. They are kept, but count for nothing. */
-export function hiddenRowNotes({ work, placed }: Analysis): Note[] {
-  const { typed, rows: all } = work;
+export function hiddenRowNotes({ inputs, placed }: Analysis): Note[] {
+  const { values, rows: all } = inputs;
   const hidden = (count: number, noun: string, mode: string): string | false =>
     count > 0 && notes.notCounted(count, noun, mode);
   const total =
-    typed.material === 'soil' ? choices.material.soil : choices.mode.total;
+    values.material === 'soil' ? choices.material.soil : choices.mode.total;
   return asNotes('warning', {
     'hidden-segments':
-      typed.section === 'constant' &&
+      values.section === 'constant' &&
       hidden(all.segment.length, rows.noun.segment, choices.section.constant),
     'hidden-tickets': hidden(
-      all.ticket.length - placed.tickets.length,
+      all.ticket.length - placed.totals.tickets.length,
       rows.noun.ticket,
       total
     ),
     'hidden-deductions': hidden(
-      all.deduction.length - placed.deductions.length,
+      all.deduction.length - placed.totals.deductions.length,
       rows.linkedDeduction,
       total
     ),
@@ -153,31 +144,26 @@ export function hiddenRowNotes({ work, placed }: Analysis): Note[] {
 }
 
 export function notesOf(analysis: Analysis): Note[] {
-  const { work, pieces, checks, unit } = analysis;
-  const { typed } = work;
-  const tally = tallyOf(
-    work.rows.ticket,
-    work.rows.deduction,
-    usesTickets(typed)
-  );
+  const { inputs, runs, checks, unit } = analysis;
+  const { values } = inputs;
+  const { totals } = analysis.placed;
   const flagged = (count: number, noun: string): string | false =>
     count > 0 && notes.flagged(count, noun);
-  const flawed =
-    pieces.length > 0 ? checks.filter(({ flaw }) => flaw).length : 0;
+  const flawed = runs.length > 0 ? checks.filter(({ flaw }) => flaw).length : 0;
 
   return [
     ...hiddenRowNotes(analysis),
     ...fitNotes(analysis),
     ...asNotes('warning', {
       checks: flawed > 0 && words.checks.flawed(flawed),
-      tickets: flagged(countFlaggedTickets(tally, unit), rows.noun.ticket),
+      tickets: flagged(countFlaggedTickets(totals, unit), rows.noun.ticket),
       segments:
-        typed.section === 'segments' &&
+        values.section === 'segments' &&
         flagged(
-          pieces.filter(({ segment }) => segmentWarning(segment, typed)).length,
+          runs.filter(({ segment }) => segmentWarning(segment, values)).length,
           rows.noun.segment
         ),
-      overlap: overlapOf(pieces),
+      overlap: overlapOf(runs),
     }),
     ...asNotes('note', {
       'short-check': shortCheckNote(analysis),

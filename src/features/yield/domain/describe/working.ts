@@ -1,3 +1,4 @@
+import { format } from '@/calculation/domain/format';
 import {
   earlier,
   given,
@@ -5,12 +6,15 @@ import {
   spreadSteps,
   squareYardsStep,
   term,
-} from '@/calculation/domain/mix-working';
+} from '@/calculation/domain/material/working';
 import type { Step, Term } from '@/calculation/domain/outcome';
-import { shown } from '@/calculation/domain/shown';
 import { present, total } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import { LB_PER_TON, type Mix, SF_PER_SY } from '@/roadway/materials';
+import {
+  LB_PER_TON,
+  type MaterialParams,
+  SF_PER_SY,
+} from '@/roadway/materials';
 import { carried } from '@/roadway/rounding';
 import { highEnd, lowEnd } from '@/roadway/sections';
 
@@ -21,7 +25,7 @@ import {
   spreadOver,
   yieldOf,
 } from '../comparison';
-import { type Piece, quantityOf, type Theory } from '../section';
+import { type PlanQuantities, quantityOf, type Run } from '../section';
 import { runningSteps } from './running-working';
 
 const text = words.yield;
@@ -32,7 +36,7 @@ function sumOf(formula: string, values: readonly number[]): Term {
   return { formula, numbers: values.map(carried).join(' + ') };
 }
 
-function areaStep({ segment, areaSf }: Piece, label: string): Step {
+function areaStep({ segment, areaSf }: Run, label: string): Step {
   const high = given(names.highStation, highEnd(segment));
   const low = given(names.lowStation, lowEnd(segment));
   const start = given(names.width, segment.widthFt);
@@ -43,39 +47,42 @@ function areaStep({ segment, areaSf }: Piece, label: string): Step {
   return {
     label,
     ...term`(${high} − ${low}) × ${width}`,
-    result: shown.squareFeet(areaSf),
+    result: format.squareFeet(areaSf),
   };
 }
 
-function areaSteps({ pieces, whole: { areaSf } }: Analysis): Step[] {
+function areaSteps({ runs, whole: { areaSf } }: Analysis): Step[] {
   if (areaSf === null) return [];
-  const several = pieces.length > 1;
+  const several = runs.length > 1;
   return present([
-    ...pieces.map((piece) =>
-      areaStep(piece, several ? math.areaOf(piece.name) : text.area)
+    ...runs.map((run) =>
+      areaStep(run, several ? math.areaOf(run.name) : text.area)
     ),
     several && {
       label: text.area,
       ...sumOf(
         math.sumOfAreas,
-        pieces.map((piece) => piece.areaSf)
+        runs.map((run) => run.areaSf)
       ),
-      result: shown.squareFeet(areaSf),
+      result: format.squareFeet(areaSf),
     },
     squareYardsStep(earlier(names.area, areaSf), areaSf),
   ]);
 }
 
-/** Pieces grouped by their depth or rate, which names each group. */
-function byLift(pieces: readonly Piece[], mix: Mix): Map<string, Piece[]> {
-  const lifts = new Map<string, Piece[]>();
-  for (const piece of pieces) {
-    const { depthIn, spreadRateLbSy } = piece.segment;
+/** Runs grouped by their depth or rate, which names each group. */
+function byLift(
+  runs: readonly Run[],
+  params: MaterialParams
+): Map<string, Run[]> {
+  const lifts = new Map<string, Run[]>();
+  for (const run of runs) {
+    const { depthIn, spreadRateLbSy } = run.segment;
     const lift =
-      mix.method === 'spreadRate'
-        ? shown.input(spreadRateLbSy ?? mix.rateLbSy, words.units.lbSy)
-        : shown.input(depthIn ?? 0, words.units.in);
-    lifts.set(lift, [...(lifts.get(lift) ?? []), piece]);
+      params.method === 'spreadRate'
+        ? format.input(spreadRateLbSy ?? params.rateLbSy, words.units.lbSy)
+        : format.input(depthIn ?? 0, words.units.in);
+    lifts.set(lift, [...(lifts.get(lift) ?? []), run]);
   }
   return lifts;
 }
@@ -86,23 +93,23 @@ function spreadTerm(tons: Term, areaSf: number): Term {
 
 function theoreticalSteps(
   analysis: Analysis,
-  mix: Mix,
-  theory: Theory
+  params: MaterialParams,
+  plan: PlanQuantities
 ): Step[] {
-  const { pieces, unit, asphalt, whole } = analysis;
-  const lifts = [...byLift(pieces, mix)];
-  const quantityIn = (group: readonly Piece[]): number =>
-    total(group.map((piece) => quantityOf(theory, piece)));
+  const { runs, unit, asphalt, whole } = analysis;
+  const lifts = [...byLift(runs, params)];
+  const quantityIn = (group: readonly Run[]): number =>
+    total(group.map((run) => quantityOf(plan, run)));
 
   const steps = lifts.flatMap(([lift, group]) => {
     const segment = group[0]?.segment ?? { depthIn: null };
     const area = earlier(names.area, total(group.map(({ areaSf }) => areaSf)));
     const step = {
       label: text.theoretical,
-      ...quantityTerm(mix, segment, area),
-      result: shown.quantity(quantityIn(group), unit),
+      ...quantityTerm(params, segment, area),
+      result: format.quantity(quantityIn(group), unit),
     };
-    return [...spreadSteps(mix, segment), step].map((one) =>
+    return [...spreadSteps(params, segment), step].map((one) =>
       lifts.length > 1 ? { ...one, label: math.at(one.label, lift) } : one
     );
   });
@@ -116,21 +123,18 @@ function theoreticalSteps(
         math.sumOfParts,
         lifts.map(([, group]) => quantityIn(group))
       ),
-      result: shown.quantity(theory.total, unit),
+      result: format.quantity(plan.total, unit),
     },
     asphalt && {
       label: text.theoreticalSpread,
-      ...spreadTerm(
-        earlier(names.theoretical, theory.total),
-        whole.areaSf ?? 0
-      ),
-      result: shown.spread(spreadOver(whole, theory.total)),
+      ...spreadTerm(earlier(names.theoretical, plan.total), whole.areaSf ?? 0),
+      result: format.spread(spreadOver(whole, plan.total)),
     },
   ]);
 }
 
 function comparisonSteps(analysis: Analysis, whole: Comparison): Step[] {
-  const { placed, unit, asphalt, pieces, mix } = analysis;
+  const { placed, unit, asphalt, runs, params } = analysis;
   const { areaSf, theoretical: planned, net: placedNet } = whole;
   if (placedNet === null || placed.gross === null) return [];
 
@@ -138,46 +142,45 @@ function comparisonSteps(analysis: Analysis, whole: Comparison): Step[] {
   const steps: Step[] = [
     {
       label: text.net,
-      ...term`${given(names.gross, placed.gross)} − ${given(names.deductions, placed.deducted)}`,
-      result: shown.quantity(placedNet, unit),
+      ...term`${given(names.gross, placed.gross)} − ${given(names.deductions, placed.totals.deducted)}`,
+      result: format.quantity(placedNet, unit),
     },
   ];
   if (planned === null || areaSf === null) return steps;
 
   const theoretical = earlier(names.theoretical, planned);
   const depthIn =
-    total(pieces.map((piece) => piece.areaSf * (piece.segment.depthIn ?? 0))) /
-    areaSf;
+    total(runs.map((run) => run.areaSf * (run.segment.depthIn ?? 0))) / areaSf;
   return present([
     ...steps,
     {
       label: text.difference,
       ...term`${net} − ${theoretical}`,
-      result: shown.difference(differenceOf(whole), unit),
+      result: format.difference(differenceOf(whole), unit),
     },
     {
       label: text.percent,
       ...term`${net} ÷ ${theoretical} × 100`,
-      result: shown.percent(yieldOf(whole)),
+      result: format.percent(yieldOf(whole)),
     },
     asphalt && {
       label: math.impliedRate,
       ...spreadTerm(net, areaSf),
-      result: shown.spread(spreadOver(whole, placedNet)),
+      result: format.spread(spreadOver(whole, placedNet)),
     },
-    mix?.method !== 'spreadRate' && {
+    params?.method !== 'spreadRate' && {
       label: math.impliedDepth,
       ...term`${earlier(names.planDepth, depthIn)} × ${net} ÷ ${theoretical}`,
-      result: shown.inches((depthIn * placedNet) / planned),
+      result: format.inches((depthIn * placedNet) / planned),
     },
   ]);
 }
 
 export function workingOf(analysis: Analysis): Step[] {
-  const { mix, theory, whole } = analysis;
+  const { params, plan, whole } = analysis;
   return [
     ...areaSteps(analysis),
-    ...(mix && theory ? theoreticalSteps(analysis, mix, theory) : []),
+    ...(params && plan ? theoreticalSteps(analysis, params, plan) : []),
     ...comparisonSteps(analysis, whole),
     ...runningSteps(analysis),
   ];

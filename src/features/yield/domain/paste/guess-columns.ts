@@ -1,7 +1,7 @@
 import { FULL_TRUCK } from '@/roadway/limits';
 import type { QuantityUnit } from '@/roadway/materials';
+import { looksLikePounds } from '@/roadway/typos';
 
-import { looksLikePounds } from '../slips';
 import { hasDecimals } from './cells';
 import type { Column, ListShape } from './list-shape';
 import { mostly } from './split-lines';

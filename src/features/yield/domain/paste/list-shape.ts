@@ -1,15 +1,15 @@
 import { err, ok, type Result } from 'neverthrow';
 
 import { middleOf } from '@/core/helpers/lists';
-import { MOST_ROWS } from '@/roadway/limits';
 
+import { TICKETS } from '../../rows/ticket/domain/schema';
 import { amountIn, isNumeric, unitOnLine } from './cells';
-import { TOTAL } from './names';
 import {
   isNamed,
   type ListUnit,
   type Role,
   roleOf,
+  TOTAL,
   unitNamedIn,
 } from './names';
 import { asRunOfLoads } from './run-of-loads';
@@ -22,7 +22,7 @@ import {
 
 const MOST_CHARACTERS = 1_000_000;
 /** Far more lines than 500 tickets with their titles and blank rows. */
-const MOST_LINES = MOST_ROWS.ticket * 8;
+const MOST_LINES = TICKETS.most * 8;
 const MOST_COLUMNS = 100;
 /** What a chat app puts before a copied message: `[1/6/27, 9:15 PM] Joe: `. */
 const CHAT_PREFIX = /^\[[^\]]{0,30}\d:\d\d[^\]]{0,20}\] [^:]{1,40}: /;

@@ -4,8 +4,8 @@ import { words } from '@/core/words';
 import { FULL_TRUCK } from '@/roadway/limits';
 import { type QuantityUnit } from '@/roadway/materials';
 import { exactSum } from '@/roadway/rounding';
+import { looksLikePounds } from '@/roadway/typos';
 
-import { looksLikePounds } from '../slips';
 import { guessColumn } from './guess-columns';
 import type { Column, ListShape } from './list-shape';
 import {

@@ -1,11 +1,11 @@
 import { err, ok, type Result } from 'neverthrow';
 
-import type { Ticket } from '@/calculation/domain/rows';
 import { words } from '@/core/words';
 import { isWithin, LIMITS, MOST_CHARACTERS } from '@/roadway/limits';
 import type { QuantityUnit } from '@/roadway/materials';
+import { poundsAsTons } from '@/roadway/typos';
 
-import { poundsAsTons } from '../slips';
+import type { Ticket } from '../../rows/ticket/domain/schema';
 import { amountIn, hasDecimals, isNumeric, unitOnLine } from './cells';
 import { ticketColumn } from './guess-columns';
 import { type Column, isHeading, type ListShape } from './list-shape';

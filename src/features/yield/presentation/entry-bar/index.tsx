@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import type { RowKind } from '@/calculation/domain/rows';
 import { useEditorState } from '@/calculation/presentation/editor/editor';
 import { VStack } from '@/core/components/layout';
 import { useColumnStyle } from '@/core/components/page';
@@ -8,10 +7,12 @@ import { RevealScroll } from '@/core/components/reveal-scroll';
 import { KEEPS_FOCUS } from '@/core/helpers/keeps-focus';
 import { tokenStyles, useViewport } from '@/core/tokens';
 
-import { CheckFields } from './_check-fields';
-import { DeductionFields } from './_deduction-fields';
-import { SegmentFields } from './_segment-fields';
-import { TicketFields } from './_ticket-fields';
+import { kindOf } from '../../domain/bar';
+import type { RowKind } from '../../domain/rows';
+import { CheckFields } from '../../rows/check/presentation/bar';
+import { DeductionFields } from '../../rows/deduction/presentation/bar';
+import { SegmentFields } from '../../rows/segment/presentation/bar';
+import { TicketFields } from '../../rows/ticket/presentation/bar';
 
 const FIELDS = {
   segment: SegmentFields,
@@ -25,7 +26,7 @@ export function EntryBar(): ReactNode {
   const styles = useStyles();
   const column = useColumnStyle();
   const { largeText } = useViewport();
-  const kind = useEditorState(({ bar }) => bar?.kind);
+  const kind = useEditorState(({ bar }) => (bar ? kindOf(bar) : undefined));
   if (kind === undefined || largeText) return null;
   const Fields = FIELDS[kind];
   return (

@@ -1,10 +1,5 @@
 import type { ReactNode } from 'react';
 
-import {
-  useEditor,
-  useEditorState,
-  useTyped,
-} from '@/calculation/presentation/editor/editor';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { FigureList } from '@/calculation/presentation/form/figure-list';
 import { TopicLine } from '@/calculation/presentation/form/topic-line';
@@ -12,40 +7,50 @@ import { Button } from '@/core/components/button';
 import { HStack, Section } from '@/core/components/layout';
 import { words } from '@/core/words';
 
-import { analyse } from '../../domain/analysis';
 import { finishGroups } from '../../domain/describe/finish-figures';
 import { EntryBarInForm } from '../entry-bar';
 import { SegmentChoice } from '../segment-choice';
-import { useLive, useSettledAnalysis } from '../use-analysis';
+import {
+  analysisOf,
+  useAnalysis,
+  useDebouncedAnalysis,
+  useYieldEditor,
+} from '../use-yield';
 import { AddRow, RowList } from './_row-list';
 import { StretchChart } from './_stretch-chart';
 
 const { checks, finish, common } = words;
 
 function FinishAnswer(): ReactNode {
-  return finishGroups(useSettledAnalysis()).map((group) => (
+  return finishGroups(useDebouncedAnalysis()).map((group) => (
     <FigureList key={group.key} group={group} prefix="answer" />
   ));
 }
 
 function FinishSegment(): ReactNode {
-  const asked = useEditorState(({ typed }) => typed['finish-station'] !== '');
-  const after = useLive(({ latest }) => latest?.spot ?? null);
+  const asked = useAnalysis(
+    ({ inputs: { values } }) => values['finish-station'] !== ''
+  );
+  const after = useAnalysis(({ latest }) => latest?.position ?? null);
   return asked && <SegmentChoice of="finish" after={after} />;
 }
 
 function AfterFirstCheck(): ReactNode {
-  const editor = useEditor();
-  const finished = useTyped('finished');
-  const finishOpen = useTyped('finishOpen');
+  const editor = useYieldEditor();
+  const finished = useAnalysis(({ inputs }) => inputs.values.finished);
+  const finishOpen = useAnalysis(({ inputs }) => inputs.values.finishOpen);
   const options = {
     'finish-station': { placeholder: finish.toEnd },
     'finish-loadSize': { placeholder: common.optional },
     'finish-onTheWay': {
       placeholder: common.optional,
-      alongside: () => ({
-        grossWhenAsked: analyse(editor.store.getState().work).placed.gross,
-      }),
+      onChange: (keys: string) =>
+        editor.edit({
+          values: {
+            'finish-onTheWay': keys,
+            grossWhenAsked: String(analysisOf(editor).placed.gross ?? ''),
+          },
+        }),
     },
   };
   return (
@@ -57,7 +62,7 @@ function AfterFirstCheck(): ReactNode {
           glyph="finish"
           grow
           onPress={() =>
-            editor.edit({ typed: { finished: !finished, finishOpen: false } })
+            editor.edit({ values: { finished: !finished, finishOpen: false } })
           }
         />
         <Button
@@ -66,7 +71,7 @@ function AfterFirstCheck(): ReactNode {
           glyph="order"
           grow
           aria-expanded={finishOpen}
-          onPress={() => editor.edit({ typed: { finishOpen: !finishOpen } })}
+          onPress={() => editor.edit({ values: { finishOpen: !finishOpen } })}
         />
       </HStack>
       {finishOpen && (
@@ -88,7 +93,7 @@ function AfterFirstCheck(): ReactNode {
 }
 
 export function ChecksPart(): ReactNode {
-  const any = useEditorState(({ work }) => work.rows.check.length > 0);
+  const any = useAnalysis(({ inputs }) => inputs.rows.check.length > 0);
   return (
     <Section title={words.rows.heading.check}>
       <TopicLine topic="checks" />

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Notice } from '@/core/components/notice';
 
 import { hiddenRowNotes } from '../../domain/describe/notes';
-import { useLive } from '../use-analysis';
+import { useAnalysis } from '../use-yield';
 
 /** Says, beside the toggle that hides them, that some rows are not counted. */
 export function HiddenRows({
@@ -11,7 +11,7 @@ export function HiddenRows({
 }: {
   readonly of: 'segments' | 'tickets' | 'deductions';
 }): ReactNode {
-  const text = useLive(
+  const text = useAnalysis(
     (analysis) =>
       hiddenRowNotes(analysis).find(({ key }) => key === `hidden-${of}`)?.text
   );

@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { shown } from '@/calculation/domain/shown';
-import {
-  useEditor,
-  useEditorState,
-} from '@/calculation/presentation/editor/editor';
+import { format } from '@/calculation/domain/format';
 import { Choice } from '@/calculation/presentation/form/choice';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { TopicLine } from '@/calculation/presentation/form/topic-line';
@@ -15,16 +11,15 @@ import { words } from '@/core/words';
 
 import { usesTickets } from '../../domain/placed';
 import { EntryBarInForm } from '../entry-bar';
-import { pasteTickets } from '../paste-panel';
-import { mayCloseBar } from '../row-commands';
-import { useLive } from '../use-analysis';
+import { pasteTickets } from '../paste-tickets';
+import { useAnalysis, useYieldEditor } from '../use-yield';
 import { HiddenRows } from './_hidden-rows';
 import { AddRow, RowList } from './_row-list';
 
 const { rows } = words;
 
 function TicketList(): ReactNode {
-  const editor = useEditor();
+  const editor = useYieldEditor();
   return (
     <>
       <HStack>
@@ -46,27 +41,24 @@ function TicketList(): ReactNode {
 const TICKETS = <TicketList />;
 
 export function PlacedPart(): ReactNode {
-  const editor = useEditor();
-  const byTicket = useEditorState(({ typed }) => usesTickets(typed));
-  const totalOnly = useEditorState(({ typed }) => typed.material === 'soil');
-  const aside = useLive(({ placed: { tickets, ticketed }, unit }) =>
-    tickets.length > 0
-      ? dotted([
-          rows.count(tickets.length, rows.noun.ticket),
-          shown.quantity(ticketed, unit),
-        ])
-      : null
+  const byTicket = useAnalysis(({ inputs: { values } }) => usesTickets(values));
+  const aside = useAnalysis(
+    ({
+      placed: {
+        totals: { tickets, ticketed },
+      },
+      unit,
+    }) =>
+      tickets.length > 0
+        ? dotted([
+            rows.count(tickets.length, rows.noun.ticket),
+            format.quantity(ticketed, unit),
+          ])
+        : null
   );
   return (
     <Section title={words.choices.mode.label} aside={aside}>
-      {!totalOnly && (
-        <Choice
-          name="mode"
-          onChange={(mode) =>
-            mayCloseBar(editor) && editor.edit({ typed: { mode } })
-          }
-        />
-      )}
+      <Choice name="mode" />
       <HiddenRows of="tickets" />
       {byTicket ? TICKETS : <FieldRow names={['total']} />}
       <TopicLine topic="yield" />
@@ -75,8 +67,13 @@ export function PlacedPart(): ReactNode {
 }
 
 export function DeductionsPart(): ReactNode {
-  const aside = useLive(({ placed: { deducted }, unit }) =>
-    deducted > 0 ? shown.quantity(deducted, unit) : null
+  const aside = useAnalysis(
+    ({
+      placed: {
+        totals: { deducted },
+      },
+      unit,
+    }) => (deducted > 0 ? format.quantity(deducted, unit) : null)
   );
   return (
     <Section title={rows.heading.deduction} aside={aside}>

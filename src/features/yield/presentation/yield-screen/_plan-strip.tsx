@@ -7,44 +7,44 @@ import { words } from '@/core/words';
 import { highEnd, lowEnd } from '@/roadway/sections';
 import { shortStation } from '@/roadway/stations';
 
-import type { Piece, Spot } from '../../domain/section';
+import type { Position, Run } from '../../domain/section';
 
 const LANE_HEIGHT = 18;
 const LANES_HEIGHT = 90;
 const MARGIN = 6;
 
-/** Each piece goes in the first lane where it overlaps nothing. */
-function lanesOf(pieces: readonly Piece[]): number[] {
-  const lanes: Piece[][] = [];
-  return pieces.map((piece) => {
-    const clear = ({ segment }: Piece): boolean =>
-      highEnd(segment) <= lowEnd(piece.segment) ||
-      lowEnd(segment) >= highEnd(piece.segment);
+/** Each run goes in the first lane where it overlaps nothing. */
+function lanesOf(runs: readonly Run[]): number[] {
+  const lanes: Run[][] = [];
+  return runs.map((run) => {
+    const clear = ({ segment }: Run): boolean =>
+      highEnd(segment) <= lowEnd(run.segment) ||
+      lowEnd(segment) >= highEnd(run.segment);
     const free = lanes.findIndex((lane) => lane.every(clear));
     const lane = free < 0 ? lanes.length : free;
-    (lanes[lane] ??= []).push(piece);
+    (lanes[lane] ??= []).push(run);
     return lane;
   });
 }
 
 interface PlanStripProps {
-  readonly pieces: readonly Piece[];
-  readonly paver: Spot | null;
+  readonly runs: readonly Run[];
+  readonly paver: Position | null;
 }
 
 /** The segments by station, seen from above, with a dot at the latest check. */
 export const PlanStrip = memo(function PlanStrip({
-  pieces,
+  runs,
   paver,
 }: PlanStripProps): ReactNode {
   const { color } = useTokens();
-  const segments = pieces.map(({ segment }) => segment);
+  const segments = runs.map(({ segment }) => segment);
   const low = Math.min(...segments.map(lowEnd));
   const high = Math.max(...segments.map(highEnd));
   const widest = Math.max(
     ...segments.map((one) => Math.max(one.widthFt, one.endWidthFt ?? 0))
   );
-  const lanes = lanesOf(pieces);
+  const lanes = lanesOf(runs);
   const laneCount = Math.max(...lanes) + 1;
   const laneHeight = Math.min(LANE_HEIGHT, LANES_HEIGHT / laneCount);
   const labelY = MARGIN + laneCount * laneHeight + DRAWN_TEXT_SIZE + 2;
@@ -55,7 +55,7 @@ export const PlanStrip = memo(function PlanStrip({
     <Drawing
       testID="plan-strip"
       description={words.yield.planStrip(
-        pieces.length,
+        runs.length,
         shortStation(low),
         shortStation(high)
       )}
@@ -81,7 +81,7 @@ export const PlanStrip = memo(function PlanStrip({
             {paver && (
               <Circle
                 cx={x(paver.stationFt)}
-                cy={topOf(paver.piece.index) + laneHeight * 0.42}
+                cy={topOf(paver.run.index) + laneHeight * 0.42}
                 r={MARGIN - 1}
                 fill={color.text}
               />

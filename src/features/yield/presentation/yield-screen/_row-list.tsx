@@ -1,23 +1,19 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { RowKind } from '@/calculation/domain/rows';
-import {
-  useEditor,
-  useEditorState,
-} from '@/calculation/presentation/editor/editor';
-import {
-  ListPanel,
-  showPanel,
-} from '@/calculation/presentation/form/editor-panel';
+import { useEditorState } from '@/calculation/presentation/editor/editor';
 import { Button } from '@/core/components/button';
+import { ListPanel } from '@/core/components/list-panel';
 import { KeptInView } from '@/core/components/reveal-scroll';
+import { indexesTo } from '@/core/helpers/lists';
 import { useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
+import { ROW_TEXTS } from '../../domain/row-kinds';
+import type { RowKind } from '../../domain/rows';
 import { openRow } from '../row-commands';
-import { useSettledAnalysis } from '../use-analysis';
-import { countOf, EntryRow, lookOf } from './_rows';
+import { useDebouncedAnalysis, useYieldEditor } from '../use-yield';
+import { EntryRow, lookOf } from './_rows';
 
 /** The form shows this many of each. "Show all" has the rest. */
 export const ROWS_IN_FORM = {
@@ -33,16 +29,18 @@ interface ListProps {
 
 /** Segments stand in paving order, and everything else newest first. */
 function indexesOf(kind: RowKind, count: number): number[] {
-  const indexes = [...Array(count).keys()];
+  const indexes = indexesTo(count);
   return kind === 'segment' ? indexes : indexes.reverse();
 }
 
 function AllRows({ kind }: ListProps): ReactNode {
-  const analysis = useSettledAnalysis(kind);
+  const editor = useYieldEditor();
+  const analysis = useDebouncedAnalysis();
   return (
     <ListPanel
+      onClose={editor.view.showForm}
       title={words.rows.heading[kind]}
-      items={indexesOf(kind, countOf(kind, analysis))}
+      items={indexesOf(kind, ROW_TEXTS[kind].count(analysis))}
       renderItem={(index) => {
         const look = lookOf(kind, analysis, index);
         return look ? <EntryRow {...look} /> : <View />;
@@ -55,21 +53,21 @@ export function ShowAll({
   kind,
   count,
 }: ListProps & { readonly count: number }): ReactNode {
-  const editor = useEditor();
+  const editor = useYieldEditor();
   return (
     count > ROWS_IN_FORM[kind] && (
       <Button
         testID={`all-${kind}s`}
         label={words.common.showAll(count)}
         glyph="list"
-        onPress={() => showPanel(editor, <AllRows kind={kind} />)}
+        onPress={() => editor.view.showPanel(<AllRows kind={kind} />)}
       />
     )
   );
 }
 
 export function AddRow({ kind }: ListProps): ReactNode {
-  const editor = useEditor();
+  const editor = useYieldEditor();
   // The ticket bar has its own "Paver is at", and an id must be unique.
   const inBar = useEditorState(
     ({ bar }) =>
@@ -89,12 +87,12 @@ export function AddRow({ kind }: ListProps): ReactNode {
 
 /** The newest rows. The one being edited, or the very newest, stays in view. */
 export function RowList({ kind }: ListProps): ReactNode {
-  const analysis = useSettledAnalysis(kind);
+  const analysis = useDebouncedAnalysis();
   const open = useEditorState(({ bar }) =>
     bar?.kind === kind ? bar.rowId : undefined
   );
   const { largeText } = useViewport();
-  const count = countOf(kind, analysis);
+  const count = ROW_TEXTS[kind].count(analysis);
   if (count === 0) return null;
 
   const looks = indexesOf(kind, count)

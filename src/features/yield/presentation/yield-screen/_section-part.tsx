@@ -1,47 +1,38 @@
 import type { ReactNode } from 'react';
 
 import { problemsOf } from '@/calculation/domain/outcome';
-import type { Typed } from '@/calculation/domain/typed';
-import {
-  type Editor,
-  useEditor,
-  useEditorState,
-  useTyped,
-} from '@/calculation/presentation/editor/editor';
 import { Choice } from '@/calculation/presentation/form/choice';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
-import { useWithDepth } from '@/calculation/presentation/form/material-fields';
 import { TopicLine } from '@/calculation/presentation/form/topic-line';
 import { Label } from '@/core/components/label';
 import { Section } from '@/core/components/layout';
 import { words } from '@/core/words';
 
-import { analyse } from '../../domain/analysis';
-import { runText } from '../../domain/describe/row-texts';
+import { lengthText } from '../../rows/segment/domain/texts';
 import { EntryBarInForm } from '../entry-bar';
-import { mayCloseBar } from '../row-commands';
+import { useAnalysis, useYieldEditor, type YieldEditor } from '../use-yield';
 import { HiddenRows } from './_hidden-rows';
 import { AddRow } from './_row-list';
 import { SegmentList } from './_segment-list';
 
 /** The first switch to Segments makes a row of complete Constant values. */
-function changeSection(editor: Editor, section: Typed['section']): void {
-  if (!mayCloseBar(editor)) return;
-  const { work, outcome } = editor.store.getState();
-  const [run] = analyse(work).pieces;
+function changeSection(editor: YieldEditor, chosen: string): void {
+  const section = chosen === 'segments' ? chosen : 'constant';
+  const { rows, outcome } = editor.store.getState();
+  const [run] = outcome.numbers.runs;
   const carried =
     section === 'segments' &&
-    work.rows.segment.length === 0 &&
+    rows.segment.length === 0 &&
     !problemsOf(outcome).some(({ field }) => field === 'depth');
   editor.edit({
-    typed: { section },
+    values: { section },
     rows: carried && run ? { segment: [run.segment] } : undefined,
   });
 }
 
 function RunLength(): ReactNode {
-  const text = useEditorState(({ typed, work }) =>
-    runText(typed.start, typed.end, work.stationStyle)
+  const text = useAnalysis(({ inputs: { values, stationStyle } }) =>
+    lengthText(values.start, values.end, stationStyle)
   );
   return (
     text !== null && (
@@ -58,14 +49,15 @@ function ConstantFields(): ReactNode {
       <FieldRow names={['start', 'end']}>
         <RunLength />
       </FieldRow>
-      <FieldRow names={useWithDepth(['width'])} />
+      <FieldRow names={['width', 'depth']} />
     </>
   );
 }
 
 export function SectionPart(): ReactNode {
-  const editor = useEditor();
-  const constant = useTyped('section') === 'constant';
+  const editor = useYieldEditor();
+  const constant =
+    useAnalysis(({ inputs }) => inputs.values.section) === 'constant';
   return (
     <Section title={words.choices.section.label}>
       <Choice

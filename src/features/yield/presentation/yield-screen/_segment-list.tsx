@@ -1,16 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import Sortable from 'react-native-sortables';
 
-import {
-  useEditor,
-  useEditorState,
-} from '@/calculation/presentation/editor/editor';
+import { useEditorState } from '@/calculation/presentation/editor/editor';
 import { Label } from '@/core/components/label';
 import { tick } from '@/core/helpers/tick';
 import { words } from '@/core/words';
 
-import { moved } from '../../domain/entry/row-changes';
-import { useSettledAnalysis } from '../use-analysis';
+import { moved } from '../../domain/row-changes';
+import { useDebouncedAnalysis, useYieldEditor } from '../use-yield';
 import { PlanStrip } from './_plan-strip';
 import { ROWS_IN_FORM, ShowAll } from './_row-list';
 import { EntryRow, lookOf, type RowLook } from './_rows';
@@ -26,29 +23,26 @@ function renderSegment({ item }: { readonly item: RowLook }): ReactNode {
  * holds a window: the last few, or those around the one last opened.
  */
 export function SegmentList(): ReactNode {
-  const editor = useEditor();
-  const analysis = useSettledAnalysis('segment');
-  const { pieces } = analysis;
+  const editor = useYieldEditor();
+  const analysis = useDebouncedAnalysis();
+  const { runs } = analysis;
   const opened = useEditorState(({ bar }) =>
     bar?.kind === 'segment' ? bar.rowId : undefined
   );
   const [centreId, setCentreId] = useState<string | null>(null);
   if (opened !== undefined && opened !== centreId) setCentreId(opened);
-  if (pieces.length === 0) return null;
+  if (runs.length === 0) return null;
 
   const centre =
-    pieces.find(({ segment }) => segment.id === centreId)?.index ?? Infinity;
-  const first = Math.max(
-    0,
-    Math.min(centre - SHOWN / 2, pieces.length - SHOWN)
-  );
-  const looks = pieces
+    runs.find(({ segment }) => segment.id === centreId)?.index ?? Infinity;
+  const first = Math.max(0, Math.min(centre - SHOWN / 2, runs.length - SHOWN));
+  const looks = runs
     .slice(first, first + SHOWN)
     .flatMap(({ index }) => lookOf('segment', analysis, index) ?? []);
 
   return (
     <>
-      <PlanStrip pieces={pieces} paver={analysis.latest?.spot ?? null} />
+      <PlanStrip runs={runs} paver={analysis.latest?.position ?? null} />
       <Sortable.Grid
         columns={1}
         data={looks}
@@ -60,7 +54,7 @@ export function SegmentList(): ReactNode {
         onDragStart={tick}
         onDragEnd={({ fromIndex, toIndex }) => {
           if (fromIndex === toIndex) return;
-          const { segment } = editor.store.getState().work.rows;
+          const { segment } = editor.store.getState().rows;
           editor.edit({
             rows: {
               segment: moved(segment, first + fromIndex, first + toIndex),
@@ -68,12 +62,12 @@ export function SegmentList(): ReactNode {
           });
         }}
       />
-      {pieces.length > 1 && (
+      {runs.length > 1 && (
         <Label size="caption" tone="muted">
           {words.rows.reorder}
         </Label>
       )}
-      <ShowAll kind="segment" count={pieces.length} />
+      <ShowAll kind="segment" count={runs.length} />
     </>
   );
 }

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { Line, Path } from 'react-native-svg';
 
-import { shown } from '@/calculation/domain/shown';
+import { format } from '@/calculation/domain/format';
 import { Drawing, DRAWN_TEXT_SIZE, DrawnText } from '@/core/components/drawing';
 import { useTokens } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import { yieldOf } from '../../domain/comparison';
 import { isSound, sinceLastAt } from '../../domain/running-checks';
-import { useSettledAnalysis } from '../use-analysis';
+import { useDebouncedAnalysis } from '../use-yield';
 
 const HEIGHT = 140;
 const AXIS_WIDTH = 64;
@@ -19,11 +19,13 @@ const AXIS_STEP = 5;
 /** Each stretch as a bar above or below theoretical, as wide as it is long. */
 export function StretchChart(): ReactNode {
   const { color } = useTokens();
-  const { checks, theory } = useSettledAnalysis();
+  const { checks, plan } = useDebouncedAnalysis();
   const bars = checks.filter(isSound).flatMap((check) => {
-    const percent = yieldOf(sinceLastAt(check, theory));
-    const from = check.previous?.spot.progressFt ?? 0;
-    return percent === null ? [] : { percent, from, to: check.spot.progressFt };
+    const percent = yieldOf(sinceLastAt(check, plan));
+    const from = check.previous?.position.progressFt ?? 0;
+    return percent === null
+      ? []
+      : { percent, from, to: check.position.progressFt };
   });
   const last = bars.at(-1);
   if (!last) return null;
@@ -40,8 +42,8 @@ export function StretchChart(): ReactNode {
       testID="stretch-chart"
       description={words.checks.chart(
         bars.length,
-        shown.percent(lowest),
-        shown.percent(highest)
+        format.percent(lowest),
+        format.percent(highest)
       )}
       height={HEIGHT}
     >
@@ -78,7 +80,7 @@ export function StretchChart(): ReactNode {
                   y={y(level) + 4}
                   textAnchor="end"
                 >
-                  {shown.input(level, words.units.percent)}
+                  {format.input(level, words.units.percent)}
                 </DrawnText>
               ))}
             <DrawnText x={AXIS_WIDTH} y={HEIGHT - 6} fill={color.muted}>

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 
-import { useEditor } from '@/calculation/presentation/editor/editor';
 import { EditorScreen } from '@/calculation/presentation/editor-screen';
+import { MaterialFields } from '@/calculation/presentation/form/material-fields';
 import { useSecondFrame } from '@/core/helpers/use-second-frame';
 
+import { YIELD_TOOL } from '../../domain/tool';
 import { EntryBar } from '../entry-bar';
-import { YIELD_TOOL } from '../yield-tool';
+import { ROW_ENTRY } from '../row-commands';
+import { useYieldEditor } from '../use-yield';
 import { ChecksPart } from './_checks-part';
+import { NewFromThis } from './_new-from-this';
 import { DeductionsPart, PlacedPart } from './_placed-part';
 import { SectionPart } from './_section-part';
 
@@ -14,7 +17,7 @@ import { SectionPart } from './_section-part';
 const MANY_ROWS = 100;
 
 function Parts(): ReactNode {
-  const { rows } = useEditor().store.getState().work;
+  const { rows } = useYieldEditor().store.getState();
   const many = rows.ticket.length + rows.segment.length > MANY_ROWS;
   return (
     useSecondFrame(many) && (
@@ -30,7 +33,13 @@ function Parts(): ReactNode {
 
 export function YieldScreen(): ReactNode {
   return (
-    <EditorScreen tool={YIELD_TOOL} entryBar={<EntryBar />}>
+    <EditorScreen
+      tool={YIELD_TOOL}
+      rowEntry={ROW_ENTRY}
+      actions={<NewFromThis />}
+      entryBar={<EntryBar />}
+    >
+      <MaterialFields />
       <Parts />
     </EditorScreen>
   );

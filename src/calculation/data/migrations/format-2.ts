@@ -1,0 +1,35 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+// Format 1 kept every tool's fields and the entry bar's in one `typed` object.
+// Names that a tool does not declare are dropped when its draft is read.
+const DRAFTS = `
+  UPDATE Draft SET body = json_object(
+    'savedAt', body ->> 'savedAt',
+    'stationStyle', body ->> 'stationStyle',
+    'values', body -> 'typed',
+    'rows', body -> 'rows',
+    'barValues', json(iif(body ->> 'bar' IS NULL, '{}', ${barValues('$.typed')})),
+    'bar', json(iif(body ->> 'bar' IS NULL, NULL, json_object(
+      'kind', body ->> '$.bar.kind',
+      'rowId', body ->> '$.bar.rowId',
+      'submitted', body -> '$.bar.insisted',
+      'prefill', json(${barValues('$.bar.opened')})
+    )))
+  ) WHERE json_valid(body);
+`;
+
+/** SQL for the entry bar's values within the object at a path. */
+function barValues(path: string): string {
+  return `json_set(
+    (SELECT json_group_object(key, value) FROM json_each(body, '${path}')
+     WHERE key = 'reason' OR key GLOB 'segment-*' OR key GLOB 'ticket-*'
+        OR key GLOB 'deduction-*' OR key GLOB 'check-*'),
+    '$."deduction-ticket"', coalesce(body ->> '$.bar.ticketId', '')
+  )`;
+}
+
+export async function convertToFormat2(
+  database: SQLiteDatabase
+): Promise<void> {
+  await database.execAsync(DRAFTS);
+}

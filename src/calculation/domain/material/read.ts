@@ -1,0 +1,79 @@
+import { words } from '@/core/words';
+import { isSuspect, LIMITS } from '@/roadway/limits';
+import {
+  type Material,
+  type MaterialParams,
+  methodOf,
+} from '@/roadway/materials';
+
+import type { CommonValues } from '../common-fields';
+import type { FieldParser, NameIn, ParseOptions } from '../field-parser';
+
+/** A thin lift is normal for asphalt, and a slip for anything else. */
+export function isSuspectDepth(depthIn: number, material: Material): boolean {
+  return material !== 'asphalt' && isSuspect(depthIn, LIMITS.depth);
+}
+
+/** Null under the spread-rate method, which asks for no depth. */
+export function readDepth<Values extends CommonValues>(
+  parser: FieldParser<Values>,
+  name: NameIn<Values>,
+  options?: ParseOptions
+): number | null {
+  const { values } = parser;
+  if (methodOf(values) === 'spreadRate') return null;
+  const depth = parser.number(name, options);
+  if (depth !== null && isSuspectDepth(depth, values.material)) {
+    parser.warnOnLeaving(name, words.suspect.depth);
+  }
+  return depth;
+}
+
+export function readRate<Values extends CommonValues>(
+  parser: FieldParser<Values>,
+  name: NameIn<Values>,
+  options?: ParseOptions
+): number | null {
+  const rate = parser.number(name, options);
+  if (rate !== null && isSuspect(rate, LIMITS.rate)) {
+    parser.warnOnLeaving(name, words.suspect.rate);
+  }
+  return rate;
+}
+
+function readLimerock(parser: FieldParser): MaterialParams | null {
+  const mddPcf = parser.number('mdd');
+  const compactionPct = parser.number('compaction');
+  const moisturePct = parser.number('moisture', { optional: true });
+  if (moisturePct === null) {
+    if (!parser.isBlank('moisture')) return null;
+  } else if (isSuspect(moisturePct, LIMITS.moisture)) {
+    parser.warnOnLeaving('moisture', words.suspect.moisture);
+  }
+  return mddPcf === null || compactionPct === null
+    ? null
+    : { method: 'limerock', mddPcf, compactionPct, moisturePct };
+}
+
+/** The material's method fields. Null until they are all valid. */
+export function readMaterial(parser: FieldParser): MaterialParams | null {
+  if (parser.value('material') === 'asphalt') parser.value('method');
+  const method = methodOf(parser.values);
+  switch (method) {
+    case 'spreadRate': {
+      const rateLbSy = readRate(parser, 'rate');
+      return rateLbSy === null ? null : { method, rateLbSy };
+    }
+    case 'thicknessGmm': {
+      const gmm = parser.number('gmm');
+      const densityPct = parser.number('density');
+      return gmm === null || densityPct === null
+        ? null
+        : { method, gmm, densityPct };
+    }
+    case 'limerock':
+      return readLimerock(parser);
+    default:
+      return { method };
+  }
+}

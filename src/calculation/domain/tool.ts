@@ -1,0 +1,67 @@
+import type * as z from 'zod/mini';
+
+import type { words } from '@/core/words';
+import type { StationStyle } from '@/roadway/stations';
+
+import type { StoredValues } from './calculation';
+import type { CommonValues } from './common-fields';
+import type { Fields, StoredField } from './fields';
+import type { Outcome } from './outcome';
+
+export type ToolId = keyof typeof words.common.tools;
+
+export type FormValues = CommonValues &
+  Readonly<Record<string, string | boolean>>;
+
+export interface Row {
+  readonly id: string;
+}
+
+export type Rows = Readonly<Record<string, readonly Row[]>>;
+
+/** The types that differ from tool to tool. Shared code sees only these. */
+export interface ToolTypes {
+  readonly values: FormValues;
+  readonly barValues: Readonly<Record<string, string>>;
+  readonly rows: Rows;
+  readonly numbers: unknown;
+}
+
+/** Everything that a tool calculates from. */
+export interface Inputs<Types extends ToolTypes = ToolTypes> {
+  readonly values: Types['values'];
+  readonly rows: Types['rows'];
+  readonly stationStyle: StationStyle;
+  /** The field being typed in, whose unfinished text is not yet an error. */
+  readonly typing: string | null;
+}
+
+/** What a new calculation starts with, where it is not blank. */
+export interface Template<Types extends ToolTypes = ToolTypes> {
+  readonly values: StoredValues;
+  readonly rows?: Partial<Types['rows']>;
+}
+
+/** Where a kind of row is stored. The table has a column for each key. */
+export interface RowTable<One extends Row = Row> {
+  readonly table: string;
+  readonly schema: z.ZodMiniType<One>;
+  /** The key that holds tons or yards, which a change of unit asks about. */
+  readonly quantityAt?: string;
+}
+
+/** A tool's fields, its rows, how both are stored, and its calculation. */
+export interface Tool<Types extends ToolTypes = ToolTypes> {
+  readonly id: ToolId;
+  readonly fields: Readonly<Record<string, StoredField>>;
+  readonly rowTables: Readonly<Record<string, RowTable>>;
+  /** The entry bar's fields, which become a row when it is finished. */
+  readonly barFields: Fields;
+  evaluate(inputs: Inputs<Types>): Outcome<Types['numbers']>;
+}
+
+export function toolWithId(tools: readonly Tool[], id: unknown): Tool {
+  const tool = tools.find((one) => one.id === id);
+  if (tool === undefined) throw new Error(`No tool is named ${String(id)}`);
+  return tool;
+}

@@ -1,0 +1,76 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { createFormControl, type FieldError } from 'react-hook-form';
+
+import type { Issue } from '../../domain/outcome';
+
+type AnyValues = Record<string, string | boolean>;
+
+/** A react-hook-form form: the one home of its fields' text and messages. */
+export interface Form<Values extends AnyValues = AnyValues> {
+  getValues(): Values;
+  getValue(name: string): string | boolean | undefined;
+  setValues(values: Partial<Values>): void;
+  /** Its `type` is the kind of issue. */
+  getError(name: string): FieldError | undefined;
+  /** Marks each issue's field, and clears the rest. The first for a field wins. */
+  setErrors(issues: readonly Issue[]): void;
+  /** Follows one field, or all of them. */
+  subscribe(listener: () => void, name?: string): () => void;
+}
+
+export function createForm<Values extends AnyValues>(
+  defaultValues: Values
+): Form<Values> {
+  const form = createFormControl<AnyValues>({ defaultValues });
+  // A form that no `useForm` owns only reports its values once subscribed to.
+  form.subscribe({ formState: {}, callback: () => {} });
+  const getError = (name: string): FieldError | undefined =>
+    form.getFieldState(name).error;
+
+  return {
+    getError,
+    getValues: () => ({ ...defaultValues, ...form.getValues() }),
+    getValue: (name) => form.getValues(name),
+    setValues(values) {
+      for (const [name, value] of Object.entries(values)) {
+        if (value !== undefined) form.setValue(name, value);
+      }
+    },
+    setErrors(issues) {
+      for (const name of Object.keys(defaultValues)) {
+        const issue = issues.find(({ field }) => field === name);
+        if (issue?.message === getError(name)?.message) continue;
+        if (!issue) form.clearErrors(name);
+        else form.setError(name, { type: issue.kind, message: issue.message });
+      }
+    },
+    subscribe: (callback, name) =>
+      form.subscribe({
+        name,
+        exact: true,
+        formState: { values: true, errors: true },
+        callback,
+      }),
+  };
+}
+
+/** Something about one field, re-rendering only when that changes. */
+export function useField<Value>(
+  form: Form,
+  name: string,
+  select: () => Value
+): Value {
+  const subscribe = useCallback(
+    (listener: () => void) => form.subscribe(listener, name),
+    [form, name]
+  );
+  return useSyncExternalStore(subscribe, select);
+}
+
+/** A value derived from a form's values, re-rendering only when it changes. */
+export function useFormValues<Values extends AnyValues, Value>(
+  form: Form<Values>,
+  select: (values: Values) => Value
+): Value {
+  return useSyncExternalStore(form.subscribe, () => select(form.getValues()));
+}

@@ -1,0 +1,136 @@
+import { okAsync, type ResultAsync } from 'neverthrow';
+
+import type { Fault } from '@/core/faults';
+import { dateAndTimeOf } from '@/core/helpers/dates';
+import { newId } from '@/core/helpers/new-id';
+import { mapValues } from '@/core/helpers/records';
+import { words } from '@/core/words';
+
+import type { Bar, Draft } from '../../domain/draft';
+import { formValuesOf, inputsOf } from '../../domain/form-values';
+import {
+  type Inputs,
+  type Template,
+  type Tool,
+  type ToolId,
+  toolWithId,
+} from '../../domain/tool';
+import type { Services } from '../services';
+import type { Identity } from './editor';
+
+/** An editor's route parameters. With none, it starts blank. */
+export type EditorParams = {
+  readonly id?: string;
+  readonly draft?: string;
+  readonly template?: string;
+};
+
+/** Where an editor starts from. */
+export interface InitialState {
+  readonly toolId: ToolId;
+  readonly identity: Identity;
+  readonly inputs: Inputs;
+  readonly bar: Bar | null;
+  readonly barValues: Draft['body']['barValues'];
+  readonly draftId: string;
+  /** The inputs come from a draft, so they are unsaved from the start. */
+  readonly resumed: boolean;
+  readonly notice: string | null;
+}
+
+function startingOn(toolId: ToolId, inputs: Inputs): InitialState {
+  const createdAt = new Date().toISOString();
+  return {
+    toolId,
+    identity: { id: newId(), createdAt, savedAt: null },
+    inputs,
+    bar: null,
+    barValues: {},
+    draftId: newId(),
+    resumed: false,
+    notice: null,
+  };
+}
+
+function startNew(
+  { preferences }: Services,
+  tool: Tool,
+  template: Template | null
+): InitialState {
+  const { defaultDensityPct, lastMaterial, stationEntryMode } =
+    preferences.store.getState();
+  const record = {
+    inputs: {
+      material: lastMaterial,
+      density: defaultDensityPct,
+      ...template?.values,
+    },
+    rows: mapValues(tool.rowTables, (_, kind) => template?.rows?.[kind] ?? []),
+  };
+  return startingOn(tool.id, inputsOf(tool, record, stationEntryMode));
+}
+
+function openSaved(
+  { repository, preferences, tools }: Services,
+  id: string
+): ResultAsync<InitialState, Fault> {
+  const style = preferences.store.getState().stationEntryMode;
+  return repository.load(id).andThen((record) =>
+    repository.listDrafts().map((drafts) => {
+      const tool = toolWithId(tools, record.tool);
+      const draft = drafts.find(({ summary }) => summary?.calcId === id);
+      return {
+        ...startingOn(tool.id, inputsOf(tool, record, style)),
+        identity: {
+          id,
+          createdAt: record.createdAt,
+          savedAt: record.updatedAt,
+        },
+        notice: draft?.summary
+          ? words.editor.olderDraft(dateAndTimeOf(draft.summary.updatedAt))
+          : null,
+      };
+    })
+  );
+}
+
+/** Edits to a record that has been saved again since must not overwrite it. */
+function resume(
+  { repository, tools }: Services,
+  draftId: string
+): ResultAsync<InitialState, Fault> {
+  return repository.loadDraft(draftId).andThen((draft) => {
+    const { bar, barValues, savedAt, rows, stationStyle } = draft.body;
+    const { fields } = toolWithId(tools, draft.tool);
+    const values = formValuesOf(fields, draft.body.values, stationStyle);
+    return repository
+      .load(draft.calcId)
+      .map(({ updatedAt }) => updatedAt !== savedAt)
+      .orElse((fault) => okAsync(fault.kind !== 'recordMissing'))
+      .map((asCopy) => ({
+        toolId: draft.tool,
+        identity: {
+          id: asCopy ? newId() : draft.calcId,
+          createdAt: draft.createdAt,
+          savedAt: asCopy ? null : savedAt,
+        },
+        inputs: { values, rows, stationStyle, typing: null },
+        bar,
+        barValues,
+        draftId,
+        resumed: true,
+        notice: asCopy ? words.editor.resumedAsCopy : null,
+      }));
+  });
+}
+
+export function loadInitialState(
+  services: Services,
+  tool: Tool,
+  params: EditorParams
+): ResultAsync<InitialState, Fault> {
+  if (params.id) return openSaved(services, params.id);
+  if (params.draft) return resume(services, params.draft);
+  const { template } = services.handoff.getState();
+  return okAsync(startNew(services, tool, params.template ? template : null));
+}

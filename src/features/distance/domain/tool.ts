@@ -1,0 +1,19 @@
+import type { Tool, ToolTypes } from '@/calculation/domain/tool';
+
+import { describeDistance } from './describe';
+import type { Estimate } from './estimate';
+import { DISTANCE_FIELDS, type DistanceValues } from './fields';
+
+export interface DistanceTypes extends ToolTypes {
+  readonly values: DistanceValues;
+  readonly numbers: Estimate;
+}
+
+export const DISTANCE_TOOL: Tool<DistanceTypes> = {
+  id: 'distance',
+  fields: DISTANCE_FIELDS,
+  rowTables: {},
+  barFields: {},
+  // Wrapped, so that Home starts without loading the calculation.
+  evaluate: (inputs) => describeDistance(inputs),
+};

@@ -1,0 +1,58 @@
+import type { Bar } from '@/calculation/domain/draft';
+import { createParser } from '@/calculation/domain/field-parser';
+import { formValueOf } from '@/calculation/domain/form-values';
+import { problemsOf, type Validation } from '@/calculation/domain/outcome';
+import { mapValues } from '@/core/helpers/records';
+
+import type { Analysis } from './analysis';
+import type { RowForm, RowTarget } from './row-kind';
+import { ROW_FORMS } from './row-kinds';
+import { BAR_FIELDS, type BarValues, isRowKind, type RowKind } from './rows';
+
+export interface BarReading extends Validation {
+  /** Null until the bar's fields make a valid row. */
+  readonly apply: ReturnType<RowForm['read']>;
+}
+
+export function kindOf({ kind }: Pick<Bar, 'kind'>): RowKind {
+  if (!isRowKind(kind)) throw new Error(`No kind of row is named ${kind}`);
+  return kind;
+}
+
+/** The bar as it opens on a row, and the values that its fields start with. */
+export function openedBar(
+  analysis: Analysis,
+  target: RowTarget
+): { readonly bar: Bar; readonly barValues: Partial<BarValues> } {
+  const { kind, id = null, given } = target;
+  const values = ROW_FORMS[kind].prefill(analysis, target);
+  const prefill: Bar['prefill'] = mapValues(BAR_FIELDS, (field, name) =>
+    String(formValueOf(field, values[name], analysis.inputs.stationStyle))
+  );
+  return {
+    bar: { kind, rowId: id, prefill, submitted: false },
+    barValues: { ...prefill, ...given },
+  };
+}
+
+export function readBar(
+  analysis: Analysis,
+  bar: Bar,
+  barValues: BarValues,
+  typing: string | null
+): BarReading {
+  const { values, stationStyle } = analysis.inputs;
+  const parser = createParser(BAR_FIELDS, {
+    values: { ...values, ...barValues },
+    stationStyle,
+    typing,
+  });
+  const { read, skipped = [] } = ROW_FORMS[kindOf(bar)];
+  const apply = read(parser, analysis, bar.rowId);
+  return {
+    fields: parser.fields,
+    issues: parser.issues,
+    skipped: bar.prefill['check-total'] ? [...skipped, 'check-total'] : skipped,
+    apply: problemsOf(parser).length === 0 ? apply : null,
+  };
+}

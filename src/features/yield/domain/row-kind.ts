@@ -1,0 +1,78 @@
+import type { FieldParser } from '@/calculation/domain/field-parser';
+import type { Table } from '@/calculation/domain/outcome';
+import { words } from '@/core/words';
+
+import type { Analysis } from './analysis';
+import type { YieldValues } from './fields';
+import type { BarValues, RowKind, YieldRows } from './rows';
+
+/** Which row the bar opens on: a new one, unless it has an id. */
+export interface RowTarget {
+  readonly kind: RowKind;
+  readonly id?: string | null;
+  /** Values that the user has already given, by the tap that opens the bar. */
+  readonly given?: Partial<BarValues>;
+}
+
+export type BarParser = FieldParser<YieldValues & BarValues>;
+
+/** What only the moment of adding can give a row. */
+export interface NewRow {
+  readonly id: string;
+  readonly order: number;
+  readonly now: string;
+}
+
+export interface RowChange {
+  readonly rows: Partial<YieldRows>;
+  readonly values?: Partial<YieldValues>;
+}
+
+/** How one kind of row is typed in the entry bar. */
+export interface RowForm {
+  /** Numbers are written as their keys. */
+  prefill(
+    analysis: Analysis,
+    target: RowTarget
+  ): Partial<Record<keyof BarValues, string | number | null>>;
+  firstField(analysis: Analysis, target: RowTarget): keyof BarValues;
+  /** Optional fields: Next finishes the row without visiting them. */
+  readonly skipped?: readonly (keyof BarValues)[];
+  /** Reads the bar. Null where it makes no row. */
+  read(
+    parser: BarParser,
+    analysis: Analysis,
+    rowId: string | null
+  ): ((fresh: NewRow) => RowChange) | null;
+}
+
+/** A row in a list on screen. */
+export interface RowText {
+  readonly id: string;
+  readonly mark: number | 'minus' | 'check' | 'error';
+  readonly tint?: 'blue' | 'grey';
+  readonly title: string;
+  readonly detail?: string;
+  readonly warning?: string | null;
+  readonly error?: string | null;
+  readonly between?: string | null;
+}
+
+/** How one kind of row is written, on screen and in a report. */
+export interface RowTexts {
+  count(analysis: Analysis): number;
+  listText(analysis: Analysis, index: number): RowText | undefined;
+  table(analysis: Analysis): Table;
+}
+
+export function numberedTable(
+  kind: RowKind,
+  columns: readonly string[],
+  rows: readonly (readonly string[])[]
+): Table {
+  return {
+    title: words.rows.heading[kind],
+    columns: [words.report.number, ...columns],
+    rows: rows.map((cells, index) => [String(index + 1), ...cells]),
+  };
+}

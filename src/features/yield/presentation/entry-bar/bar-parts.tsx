@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useEditorState } from '@/calculation/presentation/editor/editor';
+import { Button } from '@/core/components/button';
+import { Label } from '@/core/components/label';
+import { tokenStyles } from '@/core/tokens';
+import { words } from '@/core/words';
+
+import type { RowKind } from '../../domain/rows';
+import { dismissRow, finishRow, removeRow } from '../row-commands';
+import { useYieldEditor } from '../use-yield';
+
+export function useRowId(): string | null {
+  return useEditorState(({ bar }) => bar?.rowId ?? null);
+}
+
+interface BarHeadProps {
+  readonly kind: RowKind;
+  readonly title?: string;
+  readonly detail?: string;
+  readonly children?: ReactNode;
+}
+
+/** The bar's first line: what it edits, its actions, Remove and Close. */
+export function BarHead({
+  kind,
+  title,
+  detail,
+  children,
+}: BarHeadProps): ReactNode {
+  const styles = useStyles();
+  const editor = useYieldEditor();
+  const id = useRowId();
+  const { name, noun, fresh, remove } = words.rows;
+  return (
+    <View style={styles.head}>
+      <View testID="bar-status" role="status" style={styles.title}>
+        <Label size="pinnedSmall" strong>
+          {title ?? (id ? name[kind] : fresh(noun[kind]))}
+        </Label>
+        {detail ? <Label size="pinnedCaption">{detail}</Label> : null}
+      </View>
+      {children}
+      {id && (
+        <Button
+          testID={`${kind}-remove`}
+          label={remove}
+          glyph="remove"
+          look="destructive"
+          round
+          onPress={() => removeRow(editor, { kind, id })}
+        />
+      )}
+      <Button
+        testID="close-bar"
+        label={words.common.close}
+        glyph="close"
+        look="bare"
+        round
+        onPress={() => dismissRow(editor)}
+      />
+    </View>
+  );
+}
+
+export function DoneButton({ kind }: { readonly kind: RowKind }): ReactNode {
+  const editor = useYieldEditor();
+  return (
+    <Button
+      testID={`${kind}-done`}
+      label={words.rows.done}
+      glyph="tickMark"
+      look="primary"
+      round
+      style={useStyles().done}
+      onPress={() => finishRow(editor)}
+    />
+  );
+}
+
+const useStyles = tokenStyles(({ corner, space }) => ({
+  head: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  title: { flex: 1 },
+  done: { borderRadius: corner.field },
+}));

@@ -1,0 +1,42 @@
+import { useStore } from 'zustand';
+
+import {
+  type Editor,
+  useEditorOf,
+} from '@/calculation/presentation/editor/editor';
+import { useFormValues } from '@/calculation/presentation/editor/form';
+import { useDebouncedOutcome } from '@/calculation/presentation/editor/use-debounced-outcome';
+
+import type { Analysis } from '../domain/analysis';
+import type { BarValues } from '../domain/rows';
+import { YIELD_TOOL, type YieldTypes } from '../domain/tool';
+
+export type YieldEditor = Editor<YieldTypes>;
+
+export function useYieldEditor(): YieldEditor {
+  return useEditorOf(YIELD_TOOL);
+}
+
+export function analysisOf(editor: YieldEditor): Analysis {
+  return editor.store.getState().outcome.numbers;
+}
+
+/** One value of the analysis, on every key. */
+export function useAnalysis<Value>(
+  select: (analysis: Analysis) => Value
+): Value {
+  return useStore(useYieldEditor().store, ({ outcome }) =>
+    select(outcome.numbers)
+  );
+}
+
+/** The whole analysis, once typing pauses. */
+export function useDebouncedAnalysis(): Analysis {
+  return useDebouncedOutcome(useYieldEditor()).numbers;
+}
+
+export function useBarValues<Value>(
+  select: (values: BarValues) => Value
+): Value {
+  return useFormValues(useYieldEditor().barForm, select);
+}

@@ -1,0 +1,32 @@
+import * as z from 'zod/mini';
+
+import { timestamp } from '@/calculation/domain/calculation';
+import { quantityField } from '@/calculation/domain/common-fields';
+import { field } from '@/calculation/domain/fields';
+import { words } from '@/core/words';
+
+import { aboveZero, logged, zeroOrMore } from '../../../domain/columns';
+
+const { fields: labels } = words;
+
+const schema = z.object({
+  ...logged,
+  segmentId: z.string(),
+  stationFt: zeroOrMore,
+  runningTotal: z.nullable(aboveZero),
+  loggedAt: timestamp,
+});
+export type Check = Readonly<z.infer<typeof schema>>;
+
+export const CHECKS = {
+  table: 'RunningCheck',
+  schema,
+  most: 200,
+  quantityAt: 'runningTotal',
+};
+
+export const CHECK_FIELDS = {
+  'check-station': field.station(labels.checkStation),
+  'check-total': quantityField(labels.runningTotal),
+  'check-segment': field.hidden(),
+};

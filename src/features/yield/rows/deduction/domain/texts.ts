@@ -1,0 +1,40 @@
+import { format } from '@/calculation/domain/format';
+import { dotted } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+
+import type { Analysis } from '../../../domain/analysis';
+import { numberedTable, type RowTexts } from '../../../domain/row-kind';
+import type { Deduction } from './schema';
+
+const { columns } = words.rows;
+
+function cellsOf(
+  row: Deduction,
+  { placed, unit }: Analysis
+): [reason: string, quantity: string, ticket: string, note: string] {
+  return [
+    words.choices.reason[row.reason],
+    format.entered(row.quantity, unit),
+    placed.totals.nameOf.get(row.ticketId ?? '') ?? '',
+    row.note,
+  ];
+}
+
+export const DEDUCTION_TEXTS: RowTexts = {
+  count: ({ placed }) => placed.totals.deductions.length,
+
+  listText(analysis, index) {
+    const row = analysis.placed.totals.deductions[index];
+    if (!row) return undefined;
+    const [reason, title, ticket, note] = cellsOf(row, analysis);
+    const detail = dotted([reason, ticket, note]);
+    return { id: row.id, mark: 'minus', tint: 'grey', title, detail };
+  },
+
+  table: (analysis) =>
+    numberedTable(
+      'deduction',
+      [columns.reason, columns.quantity, columns.from, columns.note],
+      analysis.placed.totals.deductions.map((row) => cellsOf(row, analysis))
+    ),
+};

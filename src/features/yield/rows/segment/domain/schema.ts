@@ -1,0 +1,39 @@
+import * as z from 'zod/mini';
+
+import {
+  COMMON_FIELDS,
+  DEPTH,
+  START,
+  WIDTH,
+} from '@/calculation/domain/common-fields';
+import { field } from '@/calculation/domain/fields';
+import { words } from '@/core/words';
+import { LIMITS, MOST_CHARACTERS } from '@/roadway/limits';
+
+import { aboveZero, zeroOrMore } from '../../../domain/columns';
+
+const { fields: labels } = words;
+
+const schema = z.object({
+  id: z.string(),
+  startStaFt: zeroOrMore,
+  endStaFt: zeroOrMore,
+  widthFt: zeroOrMore,
+  endWidthFt: z.nullable(zeroOrMore),
+  depthIn: z.nullable(aboveZero),
+  spreadRateLbSy: z.nullable(aboveZero),
+  label: z.string(),
+});
+export type Segment = Readonly<z.infer<typeof schema>>;
+
+export const SEGMENTS = { table: 'Segment', schema, most: 200 };
+
+export const SEGMENT_FIELDS = {
+  'segment-start': START,
+  'segment-end': field.station(labels.end),
+  'segment-width': WIDTH,
+  'segment-depth': DEPTH,
+  'segment-endWidth': field.number(labels.endWidth, LIMITS.taperWidth, 'ft'),
+  'segment-rate': { ...COMMON_FIELDS.rate, label: labels.ownRate },
+  'segment-label': field.text(labels.label, MOST_CHARACTERS.label),
+};
