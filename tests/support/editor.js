@@ -15,7 +15,7 @@ import { TOOLS } from '@/wiring/tools';
 
 import { recordOf, valueOf } from './records';
 
-export const memoryRepository = () => createMemoryRepository(TOOLS);
+const memoryRepository = () => createMemoryRepository(TOOLS);
 
 /** An editor with no screen, driven by the commands that its buttons call. */
 export async function open(repository, params = {}, tool = YIELD_TOOL) {

@@ -38,6 +38,7 @@ export interface Inputs<Types extends ToolTypes = ToolTypes> {
 
 /** What a new calculation starts with, where it is not blank. */
 export interface Template<Types extends ToolTypes = ToolTypes> {
+  /** As they are stored, so a station is feet. */
   readonly values: StoredValues;
   readonly rows?: Partial<Types['rows']>;
 }

@@ -1,18 +1,10 @@
 import { words } from '@/core/words';
 import { isSuspect, LIMITS } from '@/roadway/limits';
-import {
-  type Material,
-  type MaterialParams,
-  methodOf,
-} from '@/roadway/materials';
+import { type MaterialParams, methodOf } from '@/roadway/materials';
 
 import type { CommonValues } from '../common-fields';
 import type { FieldParser, NameIn, ParseOptions } from '../field-parser';
-
-/** A thin lift is normal for asphalt, and a slip for anything else. */
-export function isSuspectDepth(depthIn: number, material: Material): boolean {
-  return material !== 'asphalt' && isSuspect(depthIn, LIMITS.depth);
-}
+import { isSuspectDepth, needsDepth } from './lift';
 
 /** Null under the spread-rate method, which asks for no depth. */
 export function readDepth<Values extends CommonValues>(
@@ -21,9 +13,9 @@ export function readDepth<Values extends CommonValues>(
   options?: ParseOptions
 ): number | null {
   const { values } = parser;
-  if (methodOf(values) === 'spreadRate') return null;
+  if (!needsDepth(values)) return null;
   const depth = parser.number(name, options);
-  if (depth !== null && isSuspectDepth(depth, values.material)) {
+  if (depth !== null && isSuspectDepth(depth, values)) {
     parser.warnOnLeaving(name, words.suspect.depth);
   }
   return depth;

@@ -1,11 +1,11 @@
 import memoizeOne from 'memoize-one';
 
 import type { FieldParser, NameIn } from '@/calculation/domain/field-parser';
+import { needsDepth } from '@/calculation/domain/material/lift';
 import { readDepth } from '@/calculation/domain/material/read';
 import { words } from '@/core/words';
 import {
   type MaterialParams,
-  methodOf,
   quantityPerSquareFoot,
 } from '@/roadway/materials';
 import {
@@ -108,8 +108,7 @@ function readSegments(
   const { values } = parser;
   const runs = layOut(segments);
   const lacking =
-    methodOf(values) !== 'spreadRate' &&
-    runs.find(({ segment }) => segment.depthIn === null);
+    needsDepth(values) && runs.find(({ segment }) => segment.depthIn === null);
 
   if (runs.length === 0) {
     parser.report({

@@ -1,6 +1,7 @@
 import memoizeOne from 'memoize-one';
 
 import { format } from '@/calculation/domain/format';
+import { liftWarning } from '@/calculation/domain/material/lift';
 import { materialNotes } from '@/calculation/domain/material/notes';
 import type { Note } from '@/calculation/domain/outcome';
 import { present } from '@/core/helpers/lists';
@@ -9,7 +10,6 @@ import { type MaterialParams, type QuantityUnit } from '@/roadway/materials';
 import { fixed } from '@/roadway/rounding';
 import { highEnd, isBackward, lowEnd } from '@/roadway/sections';
 
-import { segmentWarning } from '../../rows/segment/domain/texts';
 import type { Analysis } from '../analysis';
 import { type Comparison, yieldOf } from '../comparison';
 import { type LoadTotals, ticketWarning } from '../placed';
@@ -160,7 +160,7 @@ export function notesOf(analysis: Analysis): Note[] {
       segments:
         values.section === 'segments' &&
         flagged(
-          runs.filter(({ segment }) => segmentWarning(segment, values)).length,
+          runs.filter(({ segment }) => liftWarning(segment, values)).length,
           rows.noun.segment
         ),
       overlap: overlapOf(runs),

@@ -1,7 +1,7 @@
+import { takesRate } from '@/calculation/domain/material/lift';
 import { readDepth, readRate } from '@/calculation/domain/material/read';
 import { words } from '@/core/words';
 import { LIMITS } from '@/roadway/limits';
-import { methodOf } from '@/roadway/materials';
 
 import { rowWithId, upsert } from '../../../domain/row-changes';
 import type { RowForm } from '../../../domain/row-kind';
@@ -44,10 +44,9 @@ export const SEGMENT_FORM: RowForm = {
     });
     // The field that the method hides keeps the value it had.
     const depthIn = readDepth(parser, 'segment-depth') ?? old?.depthIn ?? null;
-    const spreadRateLbSy =
-      methodOf(values) === 'spreadRate'
-        ? readRate(parser, 'segment-rate', { optional: true })
-        : (old?.spreadRateLbSy ?? null);
+    const spreadRateLbSy = takesRate(values)
+      ? readRate(parser, 'segment-rate', { optional: true })
+      : (old?.spreadRateLbSy ?? null);
     const endWidthFt = parser.number('segment-endWidth', { optional: true });
     if (widthFt === 0 && endWidthFt === 0) {
       parser.rejectOnLeaving('segment-endWidth', words.misread.noWidth);

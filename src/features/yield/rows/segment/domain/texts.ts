@@ -1,35 +1,23 @@
 import { Result } from 'neverthrow';
 
 import { format } from '@/calculation/domain/format';
-import { isSuspectDepth } from '@/calculation/domain/material/read';
+import {
+  liftText,
+  liftWarning,
+  needsDepth,
+} from '@/calculation/domain/material/lift';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import { isSuspect, LIMITS } from '@/roadway/limits';
-import { methodOf } from '@/roadway/materials';
 import { inFull } from '@/roadway/rounding';
 import { distanceBetween } from '@/roadway/sections';
 import { parseStation, type StationStyle } from '@/roadway/stations';
 
 import type { Analysis } from '../../../domain/analysis';
-import type { YieldValues } from '../../../domain/fields';
 import { numberedTable, type RowTexts } from '../../../domain/row-kind';
 import { quantityOf, type Run } from '../../../domain/section';
-import type { Segment } from './schema';
 
 const { units, common } = words;
 const { columns } = words.rows;
-
-export function segmentWarning(
-  segment: Segment,
-  values: YieldValues
-): string | null {
-  if (methodOf(values) === 'spreadRate') {
-    const low = isSuspect(segment.spreadRateLbSy ?? 0, LIMITS.rate);
-    return low ? words.suspect.rate : null;
-  }
-  const thin = isSuspectDepth(segment.depthIn ?? 0, values.material);
-  return thin ? words.suspect.depth : null;
-}
 
 /** The length between two typed stations, so that a slipped digit shows. */
 export function lengthText(
@@ -52,9 +40,7 @@ export function lengthText(
 
 function partsOf(run: Run, { inputs, plan, unit }: Analysis) {
   const { segment } = run;
-  const { widthFt, endWidthFt, depthIn, spreadRateLbSy } = segment;
-  const byRate = methodOf(inputs.values) === 'spreadRate';
-  const lift = byRate ? spreadRateLbSy : depthIn;
+  const { widthFt, endWidthFt } = segment;
   return {
     label: segment.label,
     stations: common.span(
@@ -65,11 +51,10 @@ function partsOf(run: Run, { inputs, plan, unit }: Analysis) {
       endWidthFt === null
         ? format.input(widthFt, units.ft)
         : common.span(inFull(widthFt), format.input(endWidthFt, units.ft)),
-    lift:
-      lift === null ? '' : format.input(lift, byRate ? units.lbSy : units.in),
+    lift: liftText(segment, inputs.values),
     area: format.squareYards(run.areaSf),
     quantity: plan ? format.quantity(quantityOf(plan, run), unit) : '',
-    warning: segmentWarning(segment, inputs.values) ?? '',
+    warning: liftWarning(segment, inputs.values) ?? '',
   };
 }
 
@@ -84,7 +69,7 @@ export const SEGMENT_TEXTS: RowTexts = {
       analysis
     );
     const lacksDepth =
-      !lift && methodOf(analysis.inputs.values) !== 'spreadRate';
+      run.segment.depthIn === null && needsDepth(analysis.inputs.values);
     return {
       id: run.segment.id,
       mark: index + 1,
@@ -98,8 +83,7 @@ export const SEGMENT_TEXTS: RowTexts = {
 
   table(analysis) {
     const { values } = analysis.inputs;
-    const lift =
-      methodOf(values) === 'spreadRate' ? columns.rate : columns.depth;
+    const lift = needsDepth(values) ? columns.depth : columns.rate;
     return numberedTable(
       'segment',
       [
