@@ -56,3 +56,16 @@ export function loadsToCarry(quantity: number, loadSize: number): number {
 export function loadsToOrder(quantity: number, loadSize: number): number {
   return loadsToCarry(Math.max(0, Number(fixed(quantity, 2))), loadSize);
 }
+
+/** A quantity as it is ordered: full loads, then a part load. */
+export function orderOf(
+  quantity: number,
+  loadSize: number
+): { readonly fullLoads: number; readonly remainder: number } {
+  const shown = new Big(fixed(Math.max(0, quantity), 2));
+  const remainder = shown.mod(loadSize);
+  return {
+    fullLoads: shown.minus(remainder).div(loadSize).toNumber(),
+    remainder: remainder.toNumber(),
+  };
+}

@@ -1,7 +1,7 @@
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { type QuantityUnit, SF_PER_SY } from '@/roadway/materials';
-import { fixed, inFull, signed } from '@/roadway/rounding';
+import { fixed, inFull, orderOf, signed } from '@/roadway/rounding';
 import { formatStation } from '@/roadway/stations';
 
 const { units } = words;
@@ -11,6 +11,14 @@ type Maybe = number | null;
 
 function rounded(value: Maybe, places: number, unit: string): string {
   return value === null ? dash : `${fixed(value, places)} ${unit}`;
+}
+
+function order(quantity: number, loadSize: number, unit: QuantityUnit): string {
+  const { fullLoads, remainder } = orderOf(quantity, loadSize);
+  const part = `${inFull(remainder, 2)} ${units[unit]}`;
+  if (fullLoads === 0) return part;
+  const loads = words.distance.fullLoads(fullLoads);
+  return remainder === 0 ? loads : words.distance.loadsAnd(loads, part);
 }
 
 /** Figures as the user reads them: rounded, with their unit, or a dash. */
@@ -34,6 +42,8 @@ export const format = {
     feet === null ? dash : formatStation(feet),
   loads: (count: Maybe): string =>
     count === null ? dash : words.distance.loads(count),
+  /** As it is said to the plant: "1 full load and 0.26 cy". */
+  order,
   /** An input, never rounded. */
   input: (value: number, unit: string): string =>
     present([inFull(value), unit]).join(' '),

@@ -17,6 +17,8 @@ export const distance = {
   short: 'Short',
   leftOver: 'Left over',
   moreLoads: 'More loads to order',
+  fullLoads: (count: number): string => counted(count, 'full load'),
+  loadsAnd: (loads: string, part: string): string => `${loads} and ${part}`,
   loads: (count: number): string => counted(count, 'load'),
 
   endsAt: (station: string): string => `to ${station}`,
