@@ -47,16 +47,6 @@ export function exactProduct(left: number, right: number): number {
   return new Big(left).times(right).toNumber();
 }
 
-/** Whole loads that carry a quantity: exactly five stays five. */
-export function loadsToCarry(quantity: number, loadSize: number): number {
-  return new Big(quantity).div(loadSize).round(0, Big.roundUp).toNumber();
-}
-
-/** Whole loads to order for a computed quantity, taken as it is shown. */
-export function loadsToOrder(quantity: number, loadSize: number): number {
-  return loadsToCarry(Math.max(0, Number(fixed(quantity, 2))), loadSize);
-}
-
 /** A quantity as it is ordered: full loads, then a part load. */
 export function orderOf(
   quantity: number,
@@ -68,4 +58,10 @@ export function orderOf(
     fullLoads: shown.minus(remainder).div(loadSize).toNumber(),
     remainder: remainder.toNumber(),
   };
+}
+
+/** The trucks that an order takes: exactly five loads stays five. */
+export function loadsToOrder(quantity: number, loadSize: number): number {
+  const { fullLoads, remainder } = orderOf(quantity, loadSize);
+  return fullLoads + Math.sign(remainder);
 }

@@ -6,7 +6,7 @@ import { fixed, inFull } from './rounding';
 export const STATION_STYLES = ['autoPlus', 'explicit'] as const;
 export type StationStyle = (typeof STATION_STYLES)[number];
 
-const LAST_STATION_FT = 9_999_999.99;
+export const LAST_STATION_FT = 9_999_999.99;
 const PREFIX = /^sta(tion)?\b\.?\s*|^sta(?=\d)/i;
 const PLAIN_FEET = /^\d*(\.\d*)?$/;
 

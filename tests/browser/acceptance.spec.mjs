@@ -100,7 +100,9 @@ test.describe('on a phone', () => {
 
     await app.tap('new-distance', 'mdd');
     await app.keys('120 98  100 1000 24 8');
-    await expect(app.id('headline')).toContainText('106.29 ft to 11+06.29');
+    await expect(app.id('headline')).toContainText(
+      '11+06.29 ending station, after 106.29 ft'
+    );
     await expect(app.id('headline')).toBeInViewport();
     await app.tap('results-toggle');
     await expectFigures(app, { length: '106.29', 'end-station': '11+06.29' });

@@ -47,7 +47,9 @@ test('a target needs no available quantity, and exactly five loads stays five', 
     needed: '110.00',
     'loads-needed': '5',
   });
-  expect(figuresOf({ ...values, target: '2101' })['loads-needed']).toBe('6');
+  expect(outcomeOf({ ...values, target: '2101' }).headline.caption).toBe(
+    '5 full loads and 0.10 tons'
+  );
   expect(problemsOf(outcomeOf(values))).toEqual([]);
 });
 
@@ -67,6 +69,48 @@ test('a target behind the start is an error that leaves the length alone', () =>
   expect(figuresOf(values)).toMatchObject({ length: '100.00' });
   expect(figuresOf(values).needed).toBeUndefined();
   expect(figuresOf({ ...values, direction: 'down' }).needed).toBe('50.00');
+});
+
+test('orders are said as they are placed, and add up', () => {
+  const { groups, headline } = outcomeOf({
+    ...LANE,
+    target: '2620',
+    available: '112',
+    loadSize: '22',
+  });
+  const said = groups
+    .flatMap(({ figures }) => figures)
+    .filter(({ key }) => key.includes('loads'));
+  expect(said.map(({ text }) => text)).toEqual([
+    '5 full loads and 2.00 tons',
+    '7 full loads and 8.00 tons',
+    '2 full loads and 6.00 tons',
+  ]);
+  expect(headline.caption).toBe('2 full loads and 6.00 tons short of 26+20.00');
+});
+
+test('a crumb over five loads is no sixth load', () => {
+  const { rows } = loadsOf({ ...LANE, available: '100.001', loadSize: '20' });
+  expect(rows).toHaveLength(5);
+  expect(rows.at(-1)).toEqual(['5', '20+00.01', '20.00 tons', '1000.01 ft']);
+});
+
+test('the ending station leads, with the length beside it', () => {
+  expect(outcomeOf({ ...LANE, available: '25' }).headline).toMatchObject({
+    figure: '12+50.00',
+    rest: 'ending station, after 250.00 ft',
+  });
+});
+
+test('a run past the last station says so, and names no such station', () => {
+  const values = { ...LANE, start: '9999899.99', available: '10' };
+  expect(outcomeOf(values).headline.figure).toBe('99999+99.99');
+  const past = outcomeOf({ ...values, available: '15' });
+  expect(past.headline).toMatchObject({
+    figure: '150.00 ft',
+    rest: 'ending 50.00 ft past the last station',
+  });
+  expect(past.result.endStaFt).toBeNull();
 });
 
 test('a run past 0+00 keeps its length and shows no negative station', () => {

@@ -9,23 +9,24 @@ export const distance = {
   area: 'Area',
   available: 'Available',
   feetPer: 'Coverage',
-  loadsAvailable: 'Loads',
+  loadsAvailable: 'Available, in loads',
   toTarget: (station: string): string => `To reach ${station}`,
   targetLength: 'Length to the target',
   needed: 'Quantity needed',
-  loadsNeeded: 'Loads needed, rounded up',
+  loadsNeeded: 'Needed, in loads',
   short: 'Short',
   leftOver: 'Left over',
-  moreLoads: 'More loads to order',
+  moreLoads: 'Still to order',
   fullLoads: (count: number): string => counted(count, 'full load'),
   loadsAnd: (loads: string, part: string): string => `${loads} and ${part}`,
   loads: (count: number): string => counted(count, 'load'),
 
-  endsAt: (station: string): string => `to ${station}`,
+  isEnd: (length: string): string => `ending station, after ${length}`,
+  pastLast: (length: string): string => `${length} past the last station`,
   pastZero: (length: string): string => `${length} past 0+00`,
   ends: (where: string): string => `ending ${where}`,
-  pastZeroNote: (length: string): string =>
-    `Going down-station, this runs ${length} past 0+00, so it has no ending station.`,
+  overrun: (past: string): string =>
+    `This runs ${past}, so it has no ending station. Stations go from 0+00 to 99999+99.99.`,
   reaches: (station: string): string => `needed to reach ${station}`,
   shortOf: (quantity: string, station: string): string =>
     `${quantity} short of ${station}`,
@@ -65,6 +66,5 @@ export const distance = {
     start: 'start',
     needed: 'needed',
     endStation: 'Ending station, in feet',
-    loadsUnrounded: 'Loads, before rounding up',
   },
 };

@@ -1,6 +1,7 @@
 import { format } from '@/calculation/domain/format';
 import { basisOf, materialNotes } from '@/calculation/domain/material/notes';
 import type {
+  Figure,
   FigureGroup,
   Headline,
   Note,
@@ -8,142 +9,118 @@ import type {
   Table,
 } from '@/calculation/domain/outcome';
 import type { Inputs } from '@/calculation/domain/tool';
-import { dotted, present } from '@/core/helpers/lists';
+import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { SF_PER_SY } from '@/roadway/materials';
 import { shownSign } from '@/roadway/rounding';
 
 import { type Estimate, estimateOf, figuresFor } from './estimate';
-import { endText, isPastZero, loadPlanOf } from './loads';
+import { loadPlanOf } from './loads';
+import { endStationOf, endText, overrunOf } from './run-end';
 import type { DistanceTypes } from './tool';
 import { workingOf } from './working';
 
 const text = words.distance;
 
-function balanceOf({ short, targetFt, unit }: Estimate): string | null {
+function balanceOf(estimate: Estimate): string | null {
+  const { short, targetFt, unit } = estimate;
   if (short === null) return null;
   const target = format.station(targetFt);
   const amount = format.quantity(Math.abs(short), unit);
   const sign = shownSign(short);
   if (sign === 0) return text.justReaches(target);
-  return sign > 0 ? text.shortOf(amount, target) : text.leftAt(amount, target);
+  return sign > 0
+    ? text.shortOf(inLoads(short, estimate) ?? amount, target)
+    : text.leftAt(amount, target);
+}
+
+/** A quantity as it is ordered, once there is a load size. */
+function inLoads(
+  quantity: number | null,
+  { loadSize, unit }: Estimate
+): string | null {
+  return quantity === null || loadSize === null
+    ? null
+    : format.order(quantity, loadSize, unit);
+}
+
+/** The ending station leads, since that is what is painted on the road. */
+function reachOf({ lengthFt, endFt }: Estimate): Headline {
+  const length = format.feet(lengthFt);
+  if (endFt === null) return { figure: length, rest: '' };
+  const overrun = overrunOf(endFt);
+  return overrun === null
+    ? { figure: format.station(endFt), rest: text.isEnd(length) }
+    : { figure: length, rest: text.ends(overrun) };
 }
 
 function headlineOf(estimate: Estimate): Headline | null {
-  const { lengthFt, endFt, needed, perFoot, unit, params, loadsNeeded } =
-    estimate;
-  const rest = (lead: string | null): string =>
+  const { lengthFt, needed, perFoot, unit, params } = estimate;
+  const withBasis = (lead: string | null): string =>
     present([lead, basisOf(params)]).join(' ');
   const coverage = format.feetPer(perFoot && 1 / perFoot, unit);
 
   if (lengthFt !== null) {
-    const end =
-      endFt === null
-        ? null
-        : isPastZero(endFt)
-          ? text.ends(endText(endFt))
-          : text.endsAt(endText(endFt));
-    return {
-      figure: format.feet(lengthFt),
-      rest: rest(end),
-      caption: balanceOf(estimate) ?? coverage,
-    };
+    const { figure, rest } = reachOf(estimate);
+    const caption = balanceOf(estimate) ?? coverage;
+    return { figure, rest: withBasis(rest), caption };
   }
   if (needed !== null) {
     return {
       figure: format.quantity(needed, unit),
-      rest: rest(text.reaches(format.station(estimate.targetFt))),
-      caption: dotted([
-        loadsNeeded !== null && format.loads(loadsNeeded),
-        coverage,
-      ]),
+      rest: withBasis(text.reaches(format.station(estimate.targetFt))),
+      caption: inLoads(needed, estimate) ?? coverage,
     };
   }
-  return perFoot === null ? null : { figure: coverage, rest: rest(null) };
+  return perFoot === null ? null : { figure: coverage, rest: withBasis(null) };
+}
+
+function figure(
+  key: string,
+  label: string,
+  shown: string | null
+): Figure | null {
+  return shown === null ? null : { key, label, text: shown };
 }
 
 function runGroup(estimate: Estimate): FigureGroup {
-  const {
-    lengthFt,
-    endFt,
-    areaSf,
-    perFoot,
-    available,
-    loadCount,
-    loadsAvailable,
-    unit,
-  } = estimate;
+  const { lengthFt, endFt, areaSf, perFoot, available, loadCount, unit } =
+    estimate;
+  const end = endFt === null ? words.common.dash : endText(endFt);
   return {
     key: 'run',
     title: text.run,
     figures: present([
-      { key: 'length', label: text.length, text: format.feet(lengthFt) },
-      {
-        key: 'end-station',
-        label: text.endStation,
-        text: endFt === null ? words.common.dash : endText(endFt),
-      },
-      { key: 'area-sy', label: text.area, text: format.squareYards(areaSf) },
-      {
-        key: 'feet-per',
-        label: text.feetPer,
-        text: format.feetPer(perFoot && 1 / perFoot, unit),
-      },
-      loadCount !== null && {
-        key: 'available',
-        label: text.available,
-        text: format.quantity(available, unit),
-      },
-      loadsAvailable !== null && {
-        key: 'loads',
-        label: text.loadsAvailable,
-        text: format.loads(loadsAvailable),
-      },
+      figure('end-station', text.endStation, end),
+      figure('length', text.length, format.feet(lengthFt)),
+      figure('area-sy', text.area, format.squareYards(areaSf)),
+      figure(
+        'feet-per',
+        text.feetPer,
+        format.feetPer(perFoot && 1 / perFoot, unit)
+      ),
+      loadCount !== null &&
+        figure('available', text.available, format.quantity(available, unit)),
+      figure('loads', text.loadsAvailable, inLoads(available, estimate)),
     ]),
   };
 }
 
 function targetGroup(estimate: Estimate): FigureGroup | null {
-  const {
-    targetFt,
-    targetLengthFt,
-    needed,
-    loadsNeeded,
-    short,
-    moreLoads,
-    unit,
-  } = estimate;
+  const { targetFt, targetLengthFt, needed, short, unit } = estimate;
   if (targetFt === null) return null;
   const balance = shownSign(short ?? 0) > 0 ? 'short' : 'leftOver';
   return {
     key: 'target',
     title: text.toTarget(format.station(targetFt)),
     figures: present([
-      {
-        key: 'target-length',
-        label: text.targetLength,
-        text: format.feet(targetLengthFt),
-      },
-      {
-        key: 'needed',
-        label: text.needed,
-        text: format.quantity(needed, unit),
-      },
-      loadsNeeded !== null && {
-        key: 'loads-needed',
-        label: text.loadsNeeded,
-        text: format.loads(loadsNeeded),
-      },
-      short !== null && {
-        key: balance,
-        label: text[balance],
-        text: format.quantity(Math.abs(short), unit),
-      },
-      (moreLoads ?? 0) > 0 && {
-        key: 'more-loads',
-        label: text.moreLoads,
-        text: format.loads(moreLoads),
-      },
+      figure('target-length', text.targetLength, format.feet(targetLengthFt)),
+      figure('needed', text.needed, format.quantity(needed, unit)),
+      figure('loads-needed', text.loadsNeeded, inLoads(needed, estimate)),
+      short !== null &&
+        figure(balance, text[balance], format.quantity(Math.abs(short), unit)),
+      balance === 'short' &&
+        figure('more-loads', text.moreLoads, inLoads(short, estimate)),
     ]),
   };
 }
@@ -151,6 +128,7 @@ function targetGroup(estimate: Estimate): FigureGroup | null {
 function notesOf(estimate: Estimate): Note[] {
   const { parser, params, unit, lengthFt, needed, depthIn, endFt } = estimate;
   const { effect } = text;
+  const overrun = endFt === null ? null : overrunOf(endFt);
   const fit = materialNotes(parser, params, {
     resultWith(other) {
       const then = figuresFor({ ...estimate, params: other });
@@ -174,12 +152,11 @@ function notesOf(estimate: Estimate): Note[] {
     },
   });
   return present<Note>([
-    endFt !== null &&
-      isPastZero(endFt) && {
-        key: 'past-zero',
-        kind: 'warning',
-        text: text.pastZeroNote(format.feet(-endFt)),
-      },
+    overrun !== null && {
+      key: 'overrun',
+      kind: 'warning',
+      text: text.overrun(overrun),
+    },
     ...fit,
     (lengthFt ?? needed) !== null && {
       key: 'waste',
@@ -229,7 +206,7 @@ export function describeDistance(
       areaSf,
       areaSy: areaSf && areaSf / SF_PER_SY,
       lengthFt,
-      endStaFt: endFt === null || isPastZero(endFt) ? null : endFt,
+      endStaFt: endStationOf(endFt),
     },
   };
 }

@@ -13,7 +13,7 @@ import {
   type QuantityUnit,
   unitOf,
 } from '@/roadway/materials';
-import { exactProduct, loadsToCarry, loadsToOrder } from '@/roadway/rounding';
+import { exactProduct } from '@/roadway/rounding';
 import {
   distanceBetween,
   type Sign,
@@ -43,15 +43,12 @@ interface Figures {
   readonly perFoot: Maybe;
   readonly lengthFt: Maybe;
   readonly areaSf: Maybe;
-  /** Negative where a down-station run goes past 0+00. */
+  /** It may lie before 0+00, or after the last station. */
   readonly endFt: Maybe;
-  readonly loadsAvailable: Maybe;
   readonly targetLengthFt: Maybe;
   readonly needed: Maybe;
-  readonly loadsNeeded: Maybe;
   /** Needed less available: negative is left over. */
   readonly short: Maybe;
-  readonly moreLoads: Maybe;
 }
 
 /** Every number in a Distance estimate. Null is not known yet. */
@@ -126,8 +123,7 @@ function readGiven(parser: FieldParser<DistanceValues>): Given {
 }
 
 export function figuresFor(given: Given): Figures {
-  const { params, available, loadSize, startFt, widthFt, targetFt, sign } =
-    given;
+  const { params, available, startFt, widthFt, targetFt, sign } = given;
   const perSquareFoot = params && quantityPerSquareFoot(params, given);
   const perFoot = both(perSquareFoot, widthFt, (each, width) => each * width);
   const lengthFt = both(available, perFoot, (all, each) => all / each);
@@ -140,9 +136,6 @@ export function figuresFor(given: Given): Figures {
     endFt: both(startFt, lengthFt, (start, length) =>
       stationAlong(start, sign, length)
     ),
-    loadsAvailable: both(available, loadSize, loadsToCarry),
-    loadsNeeded: both(needed, loadSize, loadsToOrder),
-    moreLoads: both(short, loadSize, loadsToOrder),
   };
 }
 

@@ -1,9 +1,15 @@
 import { format } from '@/calculation/domain/format';
 import { words } from '@/core/words';
-import { exactProduct, exactSum, shownSign } from '@/roadway/rounding';
+import {
+  exactProduct,
+  exactSum,
+  loadsToOrder,
+  shownSign,
+} from '@/roadway/rounding';
 import { stationAlong } from '@/roadway/sections';
 
 import type { Estimate } from './estimate';
+import { endText } from './run-end';
 
 const MOST_LOADS_LISTED = 500;
 
@@ -25,24 +31,12 @@ export interface LoadPlan {
   load(index: number): Load;
 }
 
-export function isPastZero(stationFt: number): boolean {
-  return shownSign(stationFt) < 0;
-}
-
-/** A station, or how far past 0+00 it would be. Never a negative station. */
-export function endText(stationFt: number): string {
-  return isPastZero(stationFt)
-    ? words.distance.pastZero(format.feet(-stationFt))
-    : format.station(stationFt);
-}
-
 export function loadPlanOf(estimate: Estimate): LoadPlan | null {
-  const { loadSize, perFoot, startFt, sign, unit, available } = estimate;
-  const whole = available ?? estimate.needed;
-  const count =
-    available === null ? estimate.loadsNeeded : estimate.loadsAvailable;
-  if (!whole || !count || !loadSize || !perFoot || startFt === null)
-    return null;
+  const { loadSize, perFoot, startFt, sign, unit } = estimate;
+  const whole = estimate.available ?? estimate.needed;
+  if (!whole || !loadSize || !perFoot || startFt === null) return null;
+  const count = loadsToOrder(whole, loadSize);
+  if (count === 0) return null;
 
   const listed = Math.min(count, MOST_LOADS_LISTED);
   return {
@@ -52,7 +46,9 @@ export function loadPlanOf(estimate: Estimate): LoadPlan | null {
     cut: listed < count ? words.distance.cut(listed, count) : null,
     load(index) {
       const before = exactProduct(index, loadSize);
-      const quantity = Math.min(loadSize, exactSum([whole, -before]));
+      // The last load takes all that is left, so it ends where the run does.
+      const quantity =
+        index < count - 1 ? loadSize : exactSum([whole, -before]);
       const lengthFt = (before + quantity) / perFoot;
       const amount = format.quantity(quantity, unit);
       const part = shownSign(loadSize - quantity) > 0;

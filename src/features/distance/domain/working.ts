@@ -13,7 +13,7 @@ import { words } from '@/core/words';
 import { fixed, shownSign } from '@/roadway/rounding';
 
 import type { Estimate } from './estimate';
-import { isPastZero } from './loads';
+import { endStationOf } from './run-end';
 
 const text = words.distance;
 const names = { ...words.working.names, ...text.math };
@@ -44,12 +44,11 @@ function coverSteps(estimate: Estimate, perFoot: Term, width: Term): Step[] {
       ...term`${given(names.available, available)} ÷ (${perFoot})`,
       result: format.feet(lengthFt),
     },
-    endFt !== null &&
-      !isPastZero(endFt) && {
-        label: names.endStation,
-        ...(sign > 0 ? term`${start} + ${length}` : term`${start} − ${length}`),
-        result: format.feet(endFt),
-      },
+    endStationOf(endFt) !== null && {
+      label: names.endStation,
+      ...(sign > 0 ? term`${start} + ${length}` : term`${start} − ${length}`),
+      result: format.feet(endFt),
+    },
     squareYardsStep(term`${length} × ${width}`, areaSf),
   ]);
 }
@@ -89,7 +88,7 @@ function targetSteps(estimate: Estimate, perFoot: Term): Step[] {
       result: format.quantity(needed, unit),
     },
     loadSize !== null && {
-      label: names.loadsUnrounded,
+      label: text.loadsNeeded,
       ...term`${need} ÷ ${given(names.loadSize, loadSize)}`,
       result: `${fixed(needed / loadSize, 2)} ${words.units.loads}`,
     },
