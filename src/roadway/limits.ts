@@ -21,6 +21,8 @@ export const LIMITS = {
   compaction: { min: 80, max: 110 },
   moisture: { min: 0, max: 30, suspectBelow: 1 },
   rate: { ...positive(5500), suspectBelow: 30 },
+  ratePerInch: { min: 80, max: 150 },
+  unitWeight: { min: 105, max: 200 },
   quantity: positive(1_000_000),
   quantityOrNone: { min: 0, max: 1_000_000 },
   turnout: positive(1000),

@@ -4,6 +4,16 @@ export type Material = (typeof MATERIALS)[number];
 export const ASPHALT_METHODS = ['spreadRate', 'thicknessGmm'] as const;
 type AsphaltMethod = (typeof ASPHALT_METHODS)[number];
 
+/** How the plans give a spread rate: whole, for each inch, or by the cubic foot. */
+export const RATE_BASES = ['perSy', 'perInch', 'pcf'] as const;
+export type RateBasis = (typeof RATE_BASES)[number];
+
+const RATE_METHODS = {
+  perSy: 'spreadRate',
+  perInch: 'ratePerInch',
+  pcf: 'unitWeight',
+} as const;
+
 export type QuantityUnit = 'tons' | 'cy';
 
 /** Unit weight of water, lb/ft³, as roadway specifications round it. */
@@ -22,6 +32,8 @@ export const COMPACTED_MAT_PCT = 92.5;
 /** A material, its method, and the figures that the method needs. */
 export type MaterialParams =
   | { readonly method: 'spreadRate'; readonly rateLbSy: number }
+  | { readonly method: 'ratePerInch'; readonly lbSyPerInch: number }
+  | { readonly method: 'unitWeight'; readonly pcf: number }
   | {
       readonly method: 'thicknessGmm';
       readonly gmm: number;
@@ -37,17 +49,33 @@ export type MaterialParams =
 
 export type Method = MaterialParams['method'];
 
-/** How thick a layer goes down: a depth, or a rate in place of the mix's. */
+/** How thick a layer goes down: a depth, or a rate of its own. */
 export interface Lift {
   readonly depthIn: number | null;
+  /** Always for the whole lift, however the plans give the common rate. */
   readonly spreadRateLbSy?: number | null;
 }
 
 export function methodOf(choice: {
   readonly material: Material;
   readonly method: AsphaltMethod;
+  readonly rateBasis: RateBasis;
 }): Method {
-  return choice.material === 'asphalt' ? choice.method : choice.material;
+  if (choice.material !== 'asphalt') return choice.material;
+  return choice.method === 'spreadRate'
+    ? RATE_METHODS[choice.rateBasis]
+    : choice.method;
+}
+
+/** Whether a method is the spread-rate method, in any of its forms. */
+export function isByRate(method: Method): boolean {
+  return Object.values<Method>(RATE_METHODS).includes(method);
+}
+
+/** The lb/sy that a lift is given outright. Null where its depth decides. */
+export function givenRateOf(params: MaterialParams, lift: Lift): number | null {
+  const own = isByRate(params.method) ? lift.spreadRateLbSy : null;
+  return own ?? (params.method === 'spreadRate' ? params.rateLbSy : null);
 }
 
 export function unitOf(material: Material): QuantityUnit {
@@ -62,13 +90,16 @@ export function quantityPerSquareFoot(
   params: MaterialParams,
   lift: Lift
 ): number | null {
-  if (params.method === 'spreadRate') {
-    return (lift.spreadRateLbSy ?? params.rateLbSy) / SF_PER_SY / LB_PER_TON;
-  }
+  const rateLbSy = givenRateOf(params, lift);
+  if (rateLbSy !== null) return rateLbSy / SF_PER_SY / LB_PER_TON;
   if (lift.depthIn === null) return null;
 
   const cubicFeet = lift.depthIn / IN_PER_FT;
   switch (params.method) {
+    case 'ratePerInch':
+      return (lift.depthIn * params.lbSyPerInch) / SF_PER_SY / LB_PER_TON;
+    case 'unitWeight':
+      return (cubicFeet * params.pcf) / LB_PER_TON;
     case 'thicknessGmm':
       return (
         (cubicFeet * params.gmm * WATER_PCF * params.densityPct) /

@@ -22,6 +22,8 @@ export const MIXES = [
   { material: 'limerock', mdd: '116.3', compaction: '98' },
   { material: 'limerock', mdd: '116.3', compaction: '98', moisture: '11.2' },
   { material: 'soil' },
+  { material: 'asphalt', rateBasis: 'perInch', rate: '112.5' },
+  { material: 'asphalt', rateBasis: 'pcf', rate: '146.3' },
 ];
 
 const feet = (station) => Number(station.replace('+', ''));

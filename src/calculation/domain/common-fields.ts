@@ -1,6 +1,6 @@
 import { words } from '@/core/words';
 import { LIMITS, MOST_CHARACTERS } from '@/roadway/limits';
-import { ASPHALT_METHODS, MATERIALS } from '@/roadway/materials';
+import { ASPHALT_METHODS, MATERIALS, RATE_BASES } from '@/roadway/materials';
 
 import { field, stored, type ValuesOf } from './fields';
 
@@ -8,6 +8,8 @@ const { choices, fields: labels } = words;
 
 export const WIDTH = field.number(labels.width, LIMITS.width, 'ft');
 export const DEPTH = field.number(labels.depth, LIMITS.depth, 'in');
+/** A part's own rate is for its whole lift, whatever the common rate's basis. */
+export const OWN_RATE = field.number(labels.ownRate, LIMITS.rate, 'lbSy');
 export const START = field.station(labels.start);
 export const DIRECTION = field.choice(choices.direction, ['up', 'down']);
 
@@ -30,7 +32,11 @@ export const COMMON_FIELDS = {
   ),
   rate: stored(
     'materialParams.spreadRateLbSy',
-    field.number(labels.rate, LIMITS.rate, 'lbSy')
+    field.number(labels.rate, LIMITS.rate, 'rate')
+  ),
+  rateBasis: stored(
+    'materialParams.rateBasis',
+    field.choice(choices.rateBasis, RATE_BASES)
   ),
   gmm: stored('materialParams.gmm', field.number(labels.gmm, LIMITS.gmm, null)),
   density: stored(

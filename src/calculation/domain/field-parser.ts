@@ -83,7 +83,7 @@ export function createParser<Values extends CommonValues>(
         : parseStation(text, stationStyle);
     if (parsed.isOk()) return parsed.value;
 
-    const message = explain(parsed.error, unitLabelOf(field, values.material));
+    const message = explain(parsed.error, unitLabelOf(field, values));
     if (parsed.error.mendable) rejectOnLeaving(name, message);
     else flag('invalid', name, message);
     return null;

@@ -1,8 +1,10 @@
 import { words } from '@/core/words';
 import { type Limit, MOST_CHARACTERS } from '@/roadway/limits';
-import { type Material, unitOf } from '@/roadway/materials';
+import { type Material, type RateBasis, unitOf } from '@/roadway/materials';
 
-type Unit = 'ft' | 'in' | 'sy' | 'lbSy' | 'pcf' | 'percent' | 'quantity' | null;
+/** A quantity's unit follows the material, and a rate's follows its basis. */
+type Unit =
+  'ft' | 'in' | 'sy' | 'lbSy' | 'pcf' | 'percent' | 'quantity' | 'rate' | null;
 
 interface NumberField {
   readonly kind: 'number';
@@ -101,9 +103,16 @@ export function labelOf(declared: Field): string {
   return declared.kind === 'hidden' ? '' : declared.label;
 }
 
-export function unitLabelOf(declared: Field, material: Material): string {
+export function unitLabelOf(
+  declared: Field,
+  {
+    material,
+    rateBasis,
+  }: { readonly material: Material; readonly rateBasis: RateBasis }
+): string {
   if (declared.kind !== 'number' || declared.unit === null) return '';
   const { unit } = declared;
+  if (unit === 'rate') return words.units.rate[rateBasis];
   return words.units[unit === 'quantity' ? unitOf(material) : unit];
 }
 

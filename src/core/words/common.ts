@@ -25,6 +25,7 @@ export const units = {
   pcf: 'pcf',
   percent: '%',
   loads: 'loads',
+  rate: { perSy: 'lb/sy', perInch: 'lb/sy/in', pcf: 'pcf' },
   feetPer: { tons: 'ft per ton', cy: 'ft per cy' },
   spelled: { tons: 'tons', cy: 'cubic yards', lb: 'pounds' },
 };

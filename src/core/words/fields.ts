@@ -47,6 +47,12 @@ export const choices = {
     spreadRate: 'Spread rate',
     thicknessGmm: 'Thickness and Gmm',
   },
+  rateBasis: {
+    label: 'Rate is in',
+    perSy: 'lb/sy',
+    perInch: 'lb/sy per inch',
+    pcf: 'pcf',
+  },
   section: { label: 'Section', constant: 'Constant', segments: 'Segments' },
   mode: { label: 'Placed', total: 'Total', tickets: 'Tickets' },
   direction: { label: 'Direction', up: 'Up-station', down: 'Down-station' },
@@ -95,6 +101,8 @@ export const suspect = {
   depth: 'Under 1 in. Did you type feet? Depth is in inches.',
   moisture: 'Under 1 %. For 11 % type 11, not 0.11.',
   rate: 'Under 30 lb/sy. Is this per square foot? The rate is per square yard.',
+  ownRate:
+    'An own rate is lb/sy for the whole lift. Depth does not multiply it.',
   heavy: {
     tons: (full: string): string =>
       `Over ${full}. A missing point, pounds, or a running total?`,

@@ -25,6 +25,12 @@ export const disclaimer = {
   full: 'Results depend on the inputs and assumptions entered. You must confirm that the method fits your project. This app does not decide contract acceptance or payment quantities. The contract documents and the project’s own measurements govern.',
 };
 
+const LOOSE_DEPTH =
+  'Loose depth behind the screed, which is about 25 % thicker.';
+const PLAN_DEPTH = 'Depth: the compacted thickness on the typical section.';
+const OWN_RATE =
+  'A segment or area goes by its depth. If you give it a rate of its own, that is lb/sy for its whole lift.';
+
 export const topics = {
   yield: {
     title: 'Yield',
@@ -81,13 +87,39 @@ export const topics = {
       'Any mix with a rate from the plans or the engineer, open-graded mixes included.',
     ],
     misfits: [
-      'A rate per inch. Multiply it by the thickness first: 110 per inch at 1.5 in is 165 lb/sy.',
+      'A rate per inch, or pcf. Choose that unit beside the rate: 110 typed for a whole 2 in lift reads 200 %.',
       'Levelling or overbuild, except as an average.',
     ],
-    assumes: ['The same rate everywhere, unless a segment has its own.'],
+    assumes: [
+      'The same rate everywhere, unless a segment or area has its own.',
+    ],
     inputs: [
       'Spread rate is the pounds of mix on one square yard. Look on the typical section, or ask the engineer.',
     ],
+  },
+  ratePerInch: {
+    title: 'Asphalt by rate per inch',
+    line: 'Pounds per square yard for each inch of compacted depth, often 110.',
+    fits: ['Plans that give a weight for each inch: 110 at 2 in is 220 lb/sy.'],
+    misfits: [
+      'A mix much heavier or lighter than the rule of thumb. Mixes run from about 105 to 120.',
+      LOOSE_DEPTH,
+    ],
+    assumes: [OWN_RATE],
+    inputs: ['Rate: the plans’ basis of estimate.', PLAN_DEPTH],
+  },
+  unitWeight: {
+    title: 'Asphalt by unit weight',
+    line: 'Pounds in a cubic foot of compacted mat, often about 145.',
+    fits: [
+      'Plans that give a compacted unit weight. 146.67 pcf is the same as 110 lb/sy per inch.',
+    ],
+    misfits: [
+      'A mix much heavier or lighter than the rule of thumb. Mixes run from about 140 to 160 pcf.',
+      LOOSE_DEPTH,
+    ],
+    assumes: [OWN_RATE],
+    inputs: ['Unit weight: the plans, or cores from this mix.', PLAN_DEPTH],
   },
   thicknessGmm: {
     title: 'Asphalt by thickness and Gmm',
@@ -96,7 +128,7 @@ export const topics = {
       'Dense-graded mix at an even compacted depth, with density given as a percent of Gmm.',
     ],
     misfits: [
-      'Loose depth behind the screed, which is about 25 % thicker.',
+      LOOSE_DEPTH,
       'Density stated against a lab sample or a control strip.',
       'Open-graded mix. Florida has set FC-5 by thickness × Gsb × 40.5. Enter that as a spread rate.',
     ],
@@ -107,7 +139,7 @@ export const topics = {
     inputs: [
       'Gmm is how heavy the mix is with no air in it, against water. Take it from the approved mix design, where it may be called the Rice value.',
       'Density: the project’s target, as a percent of Gmm.',
-      'Depth: the compacted thickness on the typical section.',
+      PLAN_DEPTH,
     ],
   },
   concrete: {

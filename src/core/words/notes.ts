@@ -28,5 +28,12 @@ export const notes = {
     `${counted(count, noun)} not counted while ${mode} is chosen.`,
   flagged: (count: number, noun: string): string =>
     `${counted(count, noun)} marked in the list for a second look.`,
+  basisChange: {
+    title: (rate: string, basis: string): string => `Read ${rate} as ${basis}?`,
+    message: (before: string): string =>
+      `You typed it as ${before}, and it is not converted.`,
+    retype: 'Type a new rate',
+    keep: (rate: string, basis: string): string => `Yes, ${rate} ${basis}`,
+  },
   noWaste: 'No waste is included.',
 };

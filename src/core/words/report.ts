@@ -26,6 +26,8 @@ export const working = {
     depth: 'depth',
     spread: 'spread',
     rate: 'spread rate',
+    ratePerInch: 'rate per inch',
+    unitWeight: 'unit weight',
     gmm: 'Gmm',
     density: 'density',
     mdd: 'MDD',
@@ -41,9 +43,9 @@ export const working = {
     planDepth: 'average plan depth',
   },
   constants: {
-    spreadRate: '9 square feet make a square yard, and 2000 pounds a ton.',
-    thicknessGmm:
-      '62.4 is the weight of a cubic foot of water, in pounds. 0.75 is the cubic feet in a square yard one inch deep. 9 square feet make a square yard, and 2000 pounds a ton.',
+    water: '62.4 is the weight of a cubic foot of water, in pounds.',
+    inchDeep: '0.75 is the cubic feet in a square yard one inch deep.',
+    tons: '9 square feet make a square yard, and 2000 pounds a ton.',
     volume: '12 inches make a foot, and 27 cubic feet a cubic yard.',
     limerock: '12 inches make a foot, and 2000 pounds a ton.',
   },

@@ -1,12 +1,15 @@
-import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { isSuspect, LIMITS } from '@/roadway/limits';
-import { type Lift, methodOf } from '@/roadway/materials';
+import { isByRate, type Lift, methodOf } from '@/roadway/materials';
+import { parseNumber } from '@/roadway/numbers';
 
 import type { CommonValues } from '../common-fields';
 import { format } from '../format';
 
 const { units, suspect } = words;
+
+/** An own rate this near the rate per inch was likely meant as one too. */
+const LIKE_SHARE = 0.15;
 
 export function needsDepth(values: CommonValues): boolean {
   return methodOf(values) !== 'spreadRate';
@@ -14,7 +17,18 @@ export function needsDepth(values: CommonValues): boolean {
 
 /** Whether a part of the work may have a rate of its own. */
 export function takesRate(values: CommonValues): boolean {
-  return methodOf(values) === 'spreadRate';
+  return isByRate(methodOf(values));
+}
+
+function ownRateOf(lift: Lift, values: CommonValues): number | null {
+  return (takesRate(values) && lift.spreadRateLbSy) || null;
+}
+
+/** A lift with a rate of its own can do without a depth. */
+export function lacksDepth(lift: Lift, values: CommonValues): boolean {
+  return (
+    needsDepth(values) && (ownRateOf(lift, values) ?? lift.depthIn) === null
+  );
 }
 
 /** A thin lift is normal for asphalt, and a typo for anything else. */
@@ -25,26 +39,25 @@ export function isSuspectDepth(
   return material !== 'asphalt' && isSuspect(depthIn, LIMITS.depth);
 }
 
-/** A lift's own depth and rate, as far as the method uses them. */
-export function liftText(
-  { depthIn, spreadRateLbSy }: Lift,
-  values: CommonValues
-): string {
-  return present([
-    needsDepth(values) && depthIn !== null && format.input(depthIn, units.in),
-    takesRate(values) &&
-      !!spreadRateLbSy &&
-      format.input(spreadRateLbSy, units.lbSy),
-  ]).join(', ');
+/** A lift's own rate or its depth, whichever the method goes by. */
+export function liftText(lift: Lift, values: CommonValues): string {
+  const own = ownRateOf(lift, values);
+  if (own !== null) return format.input(own, units.lbSy);
+  return needsDepth(values) && lift.depthIn !== null
+    ? format.input(lift.depthIn, units.in)
+    : '';
 }
 
-export function liftWarning(
-  { depthIn, spreadRateLbSy }: Lift,
-  values: CommonValues
-): string | null {
-  if (takesRate(values) && isSuspect(spreadRateLbSy ?? 0, LIMITS.rate))
-    return suspect.rate;
-  return needsDepth(values) && isSuspectDepth(depthIn ?? 0, values)
-    ? suspect.depth
+export function liftWarning(lift: Lift, values: CommonValues): string | null {
+  const own = ownRateOf(lift, values);
+  if (own === null) {
+    return needsDepth(values) && isSuspectDepth(lift.depthIn ?? 0, values)
+      ? suspect.depth
+      : null;
+  }
+  if (isSuspect(own, LIMITS.rate)) return suspect.rate;
+  const common = parseNumber(values.rate).unwrapOr(0);
+  return needsDepth(values) && Math.abs(own - common) < common * LIKE_SHARE
+    ? suspect.ownRate
     : null;
 }

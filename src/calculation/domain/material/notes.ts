@@ -87,7 +87,7 @@ function methodNote(
     }
     case 'soil':
       return note('soil', [notes.soil]);
-    case 'spreadRate':
+    default:
       return null;
   }
 }

@@ -1,12 +1,12 @@
 import { words } from '@/core/words';
 import { isSuspect, LIMITS } from '@/roadway/limits';
-import { type MaterialParams, methodOf } from '@/roadway/materials';
+import { isByRate, type MaterialParams, methodOf } from '@/roadway/materials';
 
 import type { CommonValues } from '../common-fields';
 import type { FieldParser, NameIn, ParseOptions } from '../field-parser';
 import { isSuspectDepth, needsDepth } from './lift';
 
-/** Null under the spread-rate method, which asks for no depth. */
+/** Null for a rate in lb/sy, which asks for no depth. */
 export function readDepth<Values extends CommonValues>(
   parser: FieldParser<Values>,
   name: NameIn<Values>,
@@ -21,6 +21,7 @@ export function readDepth<Values extends CommonValues>(
   return depth;
 }
 
+/** A rate in lb/sy for a whole lift. */
 export function readRate<Values extends CommonValues>(
   parser: FieldParser<Values>,
   name: NameIn<Values>,
@@ -51,10 +52,19 @@ function readLimerock(parser: FieldParser): MaterialParams | null {
 export function readMaterial(parser: FieldParser): MaterialParams | null {
   if (parser.value('material') === 'asphalt') parser.value('method');
   const method = methodOf(parser.values);
+  if (isByRate(method)) parser.value('rateBasis');
   switch (method) {
     case 'spreadRate': {
       const rateLbSy = readRate(parser, 'rate');
       return rateLbSy === null ? null : { method, rateLbSy };
+    }
+    case 'ratePerInch': {
+      const lbSyPerInch = parser.number('rate', { limit: LIMITS.ratePerInch });
+      return lbSyPerInch === null ? null : { method, lbSyPerInch };
+    }
+    case 'unitWeight': {
+      const pcf = parser.number('rate', { limit: LIMITS.unitWeight });
+      return pcf === null ? null : { method, pcf };
     }
     case 'thicknessGmm': {
       const gmm = parser.number('gmm');

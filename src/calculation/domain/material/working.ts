@@ -2,6 +2,7 @@ import { words } from '@/core/words';
 import {
   CF_PER_CY,
   CF_PER_SY_INCH,
+  givenRateOf,
   IN_PER_FT,
   LB_PER_TON,
   type Lift,
@@ -47,19 +48,37 @@ function spreadOfLift(params: MaterialParams, lift: Lift): number {
   return spreadOf(quantityPerSquareFoot(params, lift) ?? 0, 1);
 }
 
+function spreadTerm(params: MaterialParams, depth: Term): Term | null {
+  switch (params.method) {
+    case 'ratePerInch':
+      return term`${depth} × ${given(names.ratePerInch, params.lbSyPerInch)}`;
+    case 'unitWeight':
+      return term`${depth} × ${given(names.unitWeight, params.pcf)} × ${CF_PER_SY_INCH}`;
+    case 'thicknessGmm': {
+      const gmm = given(names.gmm, params.gmm);
+      const density = given(names.density, params.densityPct);
+      return term`${depth} × ${gmm} × ${WATER_PCF} × ${CF_PER_SY_INCH} × ${density} ÷ 100`;
+    }
+    default:
+      return null;
+  }
+}
+
 /** The spread that a depth gives, where the method works one out. */
 export function spreadSteps(params: MaterialParams, lift: Lift): Step[] {
-  if (params.method !== 'thicknessGmm' || lift.depthIn === null) return [];
-  const depth = given(names.depth, lift.depthIn);
-  const gmm = given(names.gmm, params.gmm);
-  const density = given(names.density, params.densityPct);
-  return [
-    {
-      label: working.spread,
-      ...term`${depth} × ${gmm} × ${WATER_PCF} × ${CF_PER_SY_INCH} × ${density} ÷ 100`,
-      result: format.spread(spreadOfLift(params, lift)),
-    },
-  ];
+  if (lift.depthIn === null || givenRateOf(params, lift) !== null) return [];
+  const spread = spreadTerm(params, given(names.depth, lift.depthIn));
+  if (spread === null) return [];
+  const result = format.spread(spreadOfLift(params, lift));
+  return [{ label: working.spread, ...spread, result }];
+}
+
+/** The rate or depth that sets a lift apart from others in the working. */
+export function liftName(params: MaterialParams, lift: Lift): string {
+  const rateLbSy = givenRateOf(params, lift);
+  return rateLbSy === null
+    ? format.input(lift.depthIn ?? 0, words.units.in)
+    : format.input(rateLbSy, words.units.lbSy);
 }
 
 /** The quantity on an area in square feet, written out for checking by hand. */
@@ -71,22 +90,23 @@ export function quantityTerm(
   const depth = given(names.depth, lift.depthIn ?? 0);
   const volume = term`${area} × ${depth} ÷ ${IN_PER_FT}`;
   switch (params.method) {
-    case 'spreadRate':
-    case 'thicknessGmm': {
-      const spread =
-        params.method === 'spreadRate'
-          ? given(names.rate, lift.spreadRateLbSy ?? params.rateLbSy)
-          : earlier(names.spread, spreadOfLift(params, lift));
-      return term`${area} ÷ ${SF_PER_SY} × ${spread} ÷ ${LB_PER_TON}`;
-    }
+    case 'concrete':
+    case 'soil':
+      return term`${volume} ÷ ${CF_PER_CY}`;
     case 'limerock': {
       const mdd = given(names.mdd, params.mddPcf);
       const compaction = given(names.compaction, params.compactionPct);
       const moisture = given(names.moisture, params.moisturePct ?? 0);
       return term`${volume} × ${mdd} × ${compaction} ÷ 100 × (1 + ${moisture} ÷ 100) ÷ ${LB_PER_TON}`;
     }
-    default:
-      return term`${volume} ÷ ${CF_PER_CY}`;
+    default: {
+      const rateLbSy = givenRateOf(params, lift);
+      const spread =
+        rateLbSy === null
+          ? earlier(names.spread, spreadOfLift(params, lift))
+          : given(names.rate, rateLbSy);
+      return term`${area} ÷ ${SF_PER_SY} × ${spread} ÷ ${LB_PER_TON}`;
+    }
   }
 }
 
@@ -100,6 +120,14 @@ export function squareYardsStep(areaSf: Term, valueSf: number): Step {
 
 /** What the constants in a method's formulas stand for. */
 export function constantsOf(method: Method): string {
-  const volume = method === 'concrete' || method === 'soil';
-  return working.constants[volume ? 'volume' : method];
+  const { water, inchDeep, tons, volume, limerock } = working.constants;
+  return {
+    spreadRate: [tons],
+    ratePerInch: [tons],
+    unitWeight: [inchDeep, tons],
+    thicknessGmm: [water, inchDeep, tons],
+    concrete: [volume],
+    soil: [volume],
+    limerock: [limerock],
+  }[method].join(' ');
 }

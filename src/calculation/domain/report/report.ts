@@ -75,7 +75,7 @@ function inputLines({ tool, inputs, outcome }: Subject): Line[] {
     const text =
       field.kind === 'station'
         ? parseStation(keys, stationStyle).map(formatStation).unwrapOr(keys)
-        : present([keys, unitLabelOf(field, values.material)]).join(' ');
+        : present([keys, unitLabelOf(field, values)]).join(' ');
     typed.push({ label, text: keys ? text : report.blank });
   }
   return [...choices, ...typed];

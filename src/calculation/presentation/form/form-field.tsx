@@ -13,7 +13,7 @@ import {
 } from '@/roadway/stations';
 
 import { labelOf, maxLengthOf, unitLabelOf } from '../../domain/fields';
-import { fieldIn, useEditor } from '../editor/editor';
+import { fieldIn, useEditor, useEditorState } from '../editor/editor';
 import { focusNext } from '../editor/focus';
 import { useField } from '../editor/form';
 
@@ -60,8 +60,8 @@ export function FormField({
     name,
     () => (form.getError(name)?.type ?? 'warning') !== 'warning'
   );
-  const unit = useField(editor.form, 'material', () =>
-    unitLabelOf(field, editor.form.getValues().material)
+  const unit = useEditorState(() =>
+    unitLabelOf(field, editor.form.getValues())
   );
   const { kind } = field;
   const { stationStyle } = editor;

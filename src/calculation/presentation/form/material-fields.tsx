@@ -12,6 +12,7 @@ import { Choice } from './choice';
 import { FieldRow } from './field-row';
 import { OPTIONAL } from './form-field';
 import { NoteCard } from './note-card';
+import { RateRow } from './rate-row';
 import { TopicLine } from './topic-line';
 
 function holdsQuantities(editor: Editor): boolean {
@@ -74,7 +75,7 @@ export function MaterialFields(): ReactNode {
       />
       <Choice name="method" />
       <TopicLine topic={method} />
-      <FieldRow names={['rate']} />
+      <RateRow />
       <FieldRow names={['gmm', 'density']} />
       <FieldRow names={['mdd', 'compaction']} />
       <FieldRow names={['moisture']} options={{ moisture: OPTIONAL }} />

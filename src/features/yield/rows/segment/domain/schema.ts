@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
 
 import {
-  COMMON_FIELDS,
   DEPTH,
+  OWN_RATE,
   START,
   WIDTH,
 } from '@/calculation/domain/common-fields';
@@ -34,6 +34,6 @@ export const SEGMENT_FIELDS = {
   'segment-width': WIDTH,
   'segment-depth': DEPTH,
   'segment-endWidth': field.number(labels.endWidth, LIMITS.taperWidth, 'ft'),
-  'segment-rate': { ...COMMON_FIELDS.rate, label: labels.ownRate },
+  'segment-rate': OWN_RATE,
   'segment-label': field.text(labels.label, MOST_CHARACTERS.label),
 };

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { tokenStyles } from '@/core/tokens';
+import { words } from '@/core/words';
+import { RATE_BASES } from '@/roadway/materials';
+
+import { type Editor, useEditor } from '../editor/editor';
+import { Choice } from './choice';
+import { FieldRow } from './field-row';
+
+/** A rate that is already typed is never read in another unit unasked. */
+async function changeBasis(editor: Editor, chosen: string): Promise<void> {
+  const { rate, rateBasis: before } = editor.form.getValues();
+  const rateBasis = RATE_BASES.find((one) => one === chosen) ?? before;
+  if (rateBasis === before) return;
+  if (rate.trim() === '') {
+    editor.edit({ values: { rateBasis } });
+    return editor.pad.focus('rate');
+  }
+
+  const { basisChange } = words.notes;
+  const named = words.choices.rateBasis;
+  const answer = await editor.feedback.ask({
+    title: basisChange.title(rate, named[rateBasis]),
+    message: basisChange.message(named[before]),
+    answers: [
+      { id: 'dialog-confirm', label: basisChange.keep(rate, named[rateBasis]) },
+      { id: 'retype-rate', label: basisChange.retype },
+      { id: 'dialog-cancel', label: words.common.cancel },
+    ],
+  });
+  if (answer === 'dialog-confirm') editor.edit({ values: { rateBasis } });
+  if (answer === 'retype-rate') {
+    editor.edit({ values: { rateBasis, rate: '' } });
+    editor.pad.focus('rate');
+  }
+}
+
+/** The spread rate, with its unit beside it. */
+export function RateRow(): ReactNode {
+  const editor = useEditor();
+  const styles = useStyles();
+  return (
+    <FieldRow
+      names={['rate']}
+      trailing={
+        <View style={styles.basis}>
+          <Choice
+            name="rateBasis"
+            picker
+            onChange={(basis) => changeBasis(editor, basis)}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const useStyles = tokenStyles(() => ({ basis: { flex: 1.2 } }));
