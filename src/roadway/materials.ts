@@ -26,6 +26,8 @@ export const SF_PER_SY = 9;
 export const CF_PER_CY = 27;
 export const IN_PER_FT = 12;
 
+/** A mat with no air voids, as a percent of Gmm: where the density starts. */
+export const SOLID_MAT_PCT = 100;
 /** Florida's thickness × Gmm × 43.3, as a percent of Gmm: 43.3 ÷ 46.8. */
 export const COMPACTED_MAT_PCT = 92.5;
 

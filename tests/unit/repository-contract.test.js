@@ -108,7 +108,7 @@ describe.each([
   });
 
   test('the default density ships at 100 and can be changed', async () => {
-    expect(await valueOf(repository.loadDefaultDensity())).toBe(100);
+    expect(await valueOf(repository.loadDefaultDensity())).toBeNull();
     await repository.saveDefaultDensity(92.5);
     expect(await valueOf(repository.loadDefaultDensity())).toBe(92.5);
   });

@@ -2,7 +2,7 @@ import { errAsync, okAsync, ResultAsync } from 'neverthrow';
 
 import { type Fault, faultFrom, type FaultKind } from '@/core/faults';
 
-import { type Repository, SHIPPED_DENSITY_PCT } from '../domain/repository';
+import type { Repository } from '../domain/repository';
 import { type Tool, toolWithId } from '../domain/tool';
 import {
   calculationRow,
@@ -35,7 +35,7 @@ export function createMemoryRepository(
   const calculations = new Map<string, TableRow>();
   const drafts = new Map<string, TableRow>();
   const children = new Map<string, ChildRows>();
-  let density = SHIPPED_DENSITY_PCT;
+  let density: number | null = null;
   let throwing = false;
 
   function write(

@@ -17,7 +17,8 @@ const smallValuesSchema = z.object({
 type SmallValues = Readonly<z.infer<typeof smallValuesSchema>>;
 
 interface Values extends SmallValues {
-  readonly defaultDensityPct: number;
+  /** Null until the user has chosen one. */
+  readonly defaultDensityPct: number | null;
 }
 
 /** What new calculations start from. Saved ones never read it. */
@@ -27,7 +28,7 @@ export interface Preferences {
     key: Key,
     value: SmallValues[Key]
   ): ResultAsync<void, Fault>;
-  setDefaultDensity(percent: number): ResultAsync<void, Fault>;
+  setDefaultDensity(percent: number | null): ResultAsync<void, Fault>;
 }
 
 function createPreferences(

@@ -3,7 +3,7 @@ import { err, ResultAsync } from 'neverthrow';
 
 import { type Fault, faultFrom, type FaultKind } from '@/core/faults';
 
-import { type Repository, SHIPPED_DENSITY_PCT } from '../domain/repository';
+import type { Repository } from '../domain/repository';
 import { type Tool, toolWithId } from '../domain/tool';
 import {
   calculationRow,
@@ -166,9 +166,7 @@ export function createSqliteRepository(
           'SELECT value FROM Settings WHERE key = ?',
           [DENSITY_KEY]
         )
-      ).map((row) =>
-        typeof row?.value === 'number' ? row.value : SHIPPED_DENSITY_PCT
-      ),
+      ).map((row) => (typeof row?.value === 'number' ? row.value : null)),
 
     saveDefaultDensity: (value) =>
       write('settingFailed', () =>

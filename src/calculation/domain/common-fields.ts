@@ -43,6 +43,7 @@ export const COMMON_FIELDS = {
     'materialParams.densityPct',
     field.number(labels.density, LIMITS.density, 'percent')
   ),
+  densityUnchosen: stored('materialParams.densityUnchosen', field.flag()),
   mdd: stored(
     'materialParams.limerockMddPcf',
     field.number(labels.mdd, LIMITS.mdd, 'pcf')

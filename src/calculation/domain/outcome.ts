@@ -64,6 +64,17 @@ export interface Headline {
   readonly ratio?: number;
 }
 
+/** A result in a few words, short enough to stand beside another. */
+export interface Reading {
+  readonly figure: string;
+  readonly detail?: string;
+}
+
+export interface DensityReading extends Reading {
+  readonly key: string;
+  readonly densityPct: number;
+}
+
 export interface Note {
   readonly key: string;
   readonly kind: 'note' | 'warning';
@@ -107,6 +118,8 @@ export interface Outcome<Numbers = unknown> extends Validation {
   /** Unrounded, for drawings and tables, which never read the form again. */
   readonly numbers: Numbers;
   readonly headline: Headline | null;
+  /** They stand with the headline until a density is chosen. */
+  readonly densityReadings?: readonly DensityReading[];
   readonly groups: readonly FigureGroup[];
   /** The most important first. */
   readonly notes: readonly Note[];

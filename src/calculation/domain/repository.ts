@@ -5,8 +5,6 @@ import type { Fault } from '@/core/faults';
 import type { Calculation, Summary } from './calculation';
 import type { Draft, DraftSummary } from './draft';
 
-export const SHIPPED_DENSITY_PCT = 100;
-
 /** A listed record. The summary is null where it is damaged. */
 export interface Listed<Readable> {
   readonly id: string;
@@ -28,6 +26,7 @@ export interface Repository {
   saveDraft(draft: Draft): ResultAsync<void, Fault>;
   removeDraft(id: string): ResultAsync<void, Fault>;
 
-  loadDefaultDensity(): ResultAsync<number, Fault>;
-  saveDefaultDensity(percent: number): ResultAsync<void, Fault>;
+  /** Null until the user has chosen one. */
+  loadDefaultDensity(): ResultAsync<number | null, Fault>;
+  saveDefaultDensity(percent: number | null): ResultAsync<void, Fault>;
 }

@@ -9,6 +9,15 @@ export const notes = {
   atCompacted: (percent: string, effect: string): string =>
     `At ${percent} ${effect}.`,
   useDensity: (percent: string): string => `Use ${percent}`,
+  noDensityChosen: 'No density was chosen, so both readings are given.',
+  readingAt: (percent: string, reading: string): string =>
+    `At ${percent} density: ${reading}`,
+  whichDensity: 'Which density applies?',
+  newDefault: {
+    title: (percent: string): string =>
+      `${percent} is now your default density`,
+    message: 'New calculations start with it. Change it in Settings.',
+  },
   dry: 'Moisture is blank, so these are dry tons. Scale tickets include water.',
   eachPercent: (effect: string): string => `Each 1 % of moisture ${effect}.`,
   soil: 'These are compacted yards, in place. Loose truck yards are larger: 100 bank yards can be 125 loose and 88 compacted.',

@@ -4,12 +4,13 @@ import {
   COMPACTED_MAT_PCT,
   type MaterialParams,
   methodOf,
+  SOLID_MAT_PCT,
 } from '@/roadway/materials';
 import { parseNumber } from '@/roadway/numbers';
 
 import type { FieldParser } from '../field-parser';
-import { format } from '../format';
 import type { Note } from '../outcome';
+import { chosenDensity, densityText } from './density';
 
 const { notes } = words;
 const EIGHTH_INCH = 0.125;
@@ -25,14 +26,10 @@ interface Effects {
   ) => string | null;
 }
 
-function percent(value: number): string {
-  return format.input(value, words.units.percent);
-}
-
 /** The assumption that a headline states: the density used, or dry tons. */
 export function basisOf(params: MaterialParams | null): string | null {
   if (params?.method === 'thicknessGmm') {
-    return notes.atDensity(percent(params.densityPct));
+    return notes.atDensity(densityText(params.densityPct));
   }
   return params?.method === 'limerock' && params.moisturePct === null
     ? notes.dryTons
@@ -54,8 +51,9 @@ function methodNote(
   const { values } = parser;
   switch (methodOf(values)) {
     case 'thicknessGmm': {
-      if (parseNumber(values.density).unwrapOr(null) !== 100) return null;
-      const compacted = percent(COMPACTED_MAT_PCT);
+      if (parseNumber(values.density).unwrapOr(null) !== SOLID_MAT_PCT)
+        return null;
+      const compacted = densityText(COMPACTED_MAT_PCT);
       const effect =
         params?.method === 'thicknessGmm' &&
         effects.resultWith({ ...params, densityPct: COMPACTED_MAT_PCT });
@@ -66,7 +64,7 @@ function methodNote(
         ]),
         offer: {
           label: notes.useDensity(compacted),
-          values: { density: String(COMPACTED_MAT_PCT) },
+          values: chosenDensity(String(COMPACTED_MAT_PCT)),
         },
       };
     }

@@ -6,6 +6,7 @@ import { formatStation, parseStation } from '@/roadway/stations';
 
 import { titleOf } from '../calculation';
 import { fieldNamed, labelOf, unitLabelOf } from '../fields';
+import { readingLines } from '../material/density';
 import { constantsOf } from '../material/working';
 import {
   type Issue,
@@ -99,7 +100,7 @@ function paragraphs(title: string, items: readonly string[]): Block {
 }
 
 function headlineOf(
-  { headline }: Outcome,
+  { headline, densityReadings }: Outcome,
   problems: readonly Issue[]
 ): string[] {
   if (problems.some(({ kind }) => kind === 'invalid')) {
@@ -110,6 +111,7 @@ function headlineOf(
         `${headline.figure} ${headline.rest}`.trim(),
         headline.caption,
         headline.caveat,
+        ...readingLines(densityReadings),
       ])
     : [words.editor.nothingYet];
 }

@@ -9,6 +9,7 @@ import { PadContext } from '@/core/pad/pad-store';
 import type { Tool } from '../../domain/tool';
 import { createEditor } from '../editor/create-editor';
 import { EditorContext, type RowEntry } from '../editor/editor';
+import { watchFirstDensity } from '../editor/first-density';
 import type { InitialState } from '../editor/initial-state';
 import { createSaver, SaverContext } from '../editor/saver';
 import { useServices } from '../services';
@@ -30,7 +31,7 @@ export function Frame({
 }: EditorScreenProps & { readonly initial: InitialState }): ReactNode {
   const [slots] = useState(given);
   const feedback = useFeedback();
-  const { repository } = useServices();
+  const { repository, preferences } = useServices();
   const [editor] = useState(() =>
     createEditor({ tool, rowEntry }, initial, feedback)
   );
@@ -39,6 +40,11 @@ export function Frame({
   );
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  useEffect(
+    () => watchFirstDensity(editor, preferences),
+    [editor, preferences]
+  );
 
   useEffect(() => {
     const stopSaving = saver.watch();

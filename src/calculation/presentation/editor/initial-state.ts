@@ -5,6 +5,7 @@ import { dateAndTimeOf } from '@/core/helpers/dates';
 import { newId } from '@/core/helpers/new-id';
 import { mapValues } from '@/core/helpers/records';
 import { words } from '@/core/words';
+import { SOLID_MAT_PCT } from '@/roadway/materials';
 
 import type { Bar, Draft } from '../../domain/draft';
 import { formValuesOf, inputsOf } from '../../domain/form-values';
@@ -59,12 +60,16 @@ function startNew(
 ): InitialState {
   const { defaultDensityPct, lastMaterial, stationEntryMode } =
     preferences.store.getState();
+  const inputs = {
+    material: lastMaterial,
+    density: defaultDensityPct ?? SOLID_MAT_PCT,
+    ...template?.values,
+  };
+  // A 100 that is carried over was no more chosen than the one shipped.
+  const densityUnchosen =
+    defaultDensityPct === null && Number(inputs.density) === SOLID_MAT_PCT;
   const record = {
-    inputs: {
-      material: lastMaterial,
-      density: defaultDensityPct,
-      ...template?.values,
-    },
+    inputs: { ...inputs, densityUnchosen },
     rows: mapValues(tool.rowTables, (_, kind) => template?.rows?.[kind] ?? []),
   };
   return startingOn(tool.id, inputsOf(tool, record, stationEntryMode));

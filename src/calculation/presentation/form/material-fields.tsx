@@ -5,6 +5,7 @@ import { words } from '@/core/words';
 import { MATERIALS, methodOf, unitOf } from '@/roadway/materials';
 
 import type { Preferences } from '../../data/preferences';
+import { chosenDensity } from '../../domain/material/density';
 import { type Editor, useEditor, useEditorState } from '../editor/editor';
 import { useFormValues } from '../editor/form';
 import { useServices } from '../services';
@@ -76,7 +77,14 @@ export function MaterialFields(): ReactNode {
       <Choice name="method" />
       <TopicLine topic={method} />
       <RateRow />
-      <FieldRow names={['gmm', 'density']} />
+      <FieldRow
+        names={['gmm', 'density']}
+        options={{
+          density: {
+            onChange: (keys) => editor.edit({ values: chosenDensity(keys) }),
+          },
+        }}
+      />
       <FieldRow names={['mdd', 'compaction']} />
       <FieldRow names={['moisture']} options={{ moisture: OPTIONAL }} />
       <FieldNote />

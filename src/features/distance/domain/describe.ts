@@ -1,4 +1,5 @@
 import { format } from '@/calculation/domain/format';
+import { densityReadingsOf } from '@/calculation/domain/material/density';
 import { basisOf, materialNotes } from '@/calculation/domain/material/notes';
 import type {
   Figure,
@@ -6,6 +7,7 @@ import type {
   Headline,
   Note,
   Outcome,
+  Reading,
   Table,
 } from '@/calculation/domain/outcome';
 import type { Inputs } from '@/calculation/domain/tool';
@@ -73,6 +75,13 @@ function headlineOf(estimate: Estimate): Headline | null {
     };
   }
   return perFoot === null ? null : { figure: coverage, rest: withBasis(null) };
+}
+
+function readingOf(estimate: Estimate): Reading | null {
+  const lead = headlineOf(estimate);
+  const reaches = endStationOf(estimate.endFt) !== null;
+  const detail = reaches ? format.feet(estimate.lengthFt) : undefined;
+  return lead && { figure: lead.figure, detail };
 }
 
 function figure(
@@ -198,6 +207,12 @@ export function describeDistance(
     fields: parser.fields,
     issues: parser.issues,
     headline: headlineOf(estimate),
+    densityReadings: densityReadingsOf(
+      inputs.values,
+      estimate.params,
+      (params) =>
+        readingOf({ ...estimate, ...figuresFor({ ...estimate, params }) })
+    ),
     groups: lengthFt === null ? groups.reverse() : groups,
     notes: notesOf(estimate),
     working: () => workingOf(estimate),

@@ -12,6 +12,7 @@ import { useFeedback } from '@/core/feedback/feedback-store';
 import { usePad } from '@/core/pad/pad-store';
 import { words } from '@/core/words';
 import { LIMITS } from '@/roadway/limits';
+import { SOLID_MAT_PCT } from '@/roadway/materials';
 import { parseWithin } from '@/roadway/numbers';
 import { inFull } from '@/roadway/rounding';
 
@@ -26,10 +27,11 @@ export function DefaultDensity(): ReactNode {
   const [before, setBefore] = useState(
     preferences.store.getState().defaultDensityPct
   );
-  const [keys, setKeys] = useState(inFull(before));
+  const standing = before ?? SOLID_MAT_PCT;
+  const [keys, setKeys] = useState(inFull(standing));
   const parsed = parseWithin(keys, LIMITS.density);
   // A good value, once left, is what the next bad one falls back to.
-  if (!active && parsed.isOk() && parsed.value !== before)
+  if (!active && parsed.isOk() && parsed.value !== standing)
     setBefore(parsed.value);
   const misread =
     parsed.isErr() && !(active && parsed.error.mendable) ? parsed.error : null;
@@ -58,7 +60,7 @@ export function DefaultDensity(): ReactNode {
           <FieldMessage
             id={ID}
             kind="error"
-            text={`${explain(misread, units.percent)} ${settings.stillUsing(format.input(before, units.percent))}`}
+            text={`${explain(misread, units.percent)} ${settings.stillUsing(format.input(standing, units.percent))}`}
           />
         )}
       </KeptInView>
