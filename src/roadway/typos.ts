@@ -10,6 +10,17 @@ export function poundsAsTons(pounds: number): number {
   return exactProduct(pounds, 1 / LB_PER_TON);
 }
 
+/** What `12` means to someone who meant station 12+00. */
+export function stationsAsFeet(stations: number): number {
+  return exactProduct(stations, 100);
+}
+
+/** What plans give for each inch, and for a cubic foot, of ordinary mix. */
+export const USUAL_RATES = [
+  { rateBasis: 'perInch', min: 100, max: 120 },
+  { rateBasis: 'pcf', min: 140, max: 160 },
+] as const;
+
 interface Correction {
   readonly typo: 'point' | 'pounds';
   readonly quantity: number;

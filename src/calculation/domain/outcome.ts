@@ -1,4 +1,5 @@
 import type { words } from '@/core/words';
+import type { Lift } from '@/roadway/materials';
 
 import type { FormValues } from './tool';
 
@@ -75,6 +76,23 @@ export interface DensityReading extends Reading {
   readonly densityPct: number;
 }
 
+/** A wrong unit that would explain a result that is far off, and its mend. */
+export interface Slip {
+  readonly text: string;
+  /** The mend's button, and what is said once it is made. */
+  readonly label: string;
+  readonly done: string;
+  readonly values: Partial<FormValues>;
+}
+
+/** A place on the road, and the layer that was going down there. */
+export interface PavingPoint extends Lift {
+  readonly stationFt: number;
+  readonly direction: 'up' | 'down';
+  readonly widthFt: number;
+  readonly label: string;
+}
+
 export interface Note {
   readonly key: string;
   readonly kind: 'note' | 'warning';
@@ -120,6 +138,7 @@ export interface Outcome<Numbers = unknown> extends Validation {
   readonly headline: Headline | null;
   /** They stand with the headline until a density is chosen. */
   readonly densityReadings?: readonly DensityReading[];
+  readonly slip?: Slip | null;
   readonly groups: readonly FigureGroup[];
   /** The most important first. */
   readonly notes: readonly Note[];
@@ -127,6 +146,8 @@ export interface Outcome<Numbers = unknown> extends Validation {
   readonly result: Readonly<Record<string, number | null>>;
   readonly working: () => readonly Step[];
   readonly tables: () => readonly Table[];
+  /** Where paving stopped, for another tool to carry on from. */
+  readonly stoppedAt?: () => PavingPoint | null;
 }
 
 /** What keeps a calculation from being complete, invalid inputs first. */

@@ -39,6 +39,9 @@ export const distance = {
   },
   tooMuch: 'Loads times load size must be no more than 1000000.',
 
+  carryOn: (title: string): string => `Carry on from ${title}`,
+  filledFrom: (title: string): string => `Filled in from ${title}`,
+
   loadList: 'Where each load ends',
   load: 'Load',
   partLoad: (quantity: string): string => `${quantity}, a part load`,

@@ -9,6 +9,7 @@ import { notes } from './notes';
 import { paste } from './paste';
 import { report, working } from './report';
 import { rows } from './rows';
+import { slips } from './slips';
 import { turnout } from './turnout';
 import { yieldCheck } from './yield';
 
@@ -34,6 +35,7 @@ export const words = {
   report,
   rows,
   settings,
+  slips,
   suspect,
   topics,
   turnout,

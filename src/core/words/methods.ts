@@ -1,11 +1,11 @@
-interface Topic {
+export interface TopicText {
   readonly title: string;
   /** The one line beside the choice. */
   readonly line: string;
   readonly fits: readonly string[];
   readonly misfits: readonly string[];
   readonly assumes: readonly string[];
-  readonly inputs: readonly string[];
+  readonly inputs?: readonly string[];
 }
 
 export const guide = {
@@ -134,7 +134,7 @@ export const topics = {
     ],
     assumes: [
       'The mat reaches the density you enter. 100 % of Gmm has no air voids, and mats are rolled to about 92 to 93 %.',
-      'Florida’s target of thickness × Gmm × 43.3 is 92.5 % here. Leave density at 100 and a mat laid exactly on that target reads 92.5 % yield.',
+      'Florida’s target of thickness × Gmm × 43.3 is 92.5 % here. At 100, a mat laid exactly on that target reads 92.5 % yield, so you see both until you choose.',
     ],
     inputs: [
       'Gmm is how heavy the mix is with no air in it, against water. Take it from the approved mix design, where it may be called the Rice value.',
@@ -199,17 +199,53 @@ export const topics = {
   },
   checks: {
     title: 'Running checks',
-    line: 'Log where the paver is to see the yield so far, and since the last check.',
+    line: 'Log how far the work has got to see the yield so far, and since the last check.',
     fits: ['Material that is on the road when you log the check.'],
     misfits: [
       'Material still in a truck, the hopper or a transfer vehicle. 8 tons moves a five-truck check by about 7 points.',
     ],
     assumes: [
-      'Segments are paved in list order, each from its start station.',
-      'A check counts the tickets entered before it.',
+      'Each run is paved from its start station.',
+      'A check counts up to the load that it shows. Step that earlier or later if a ticket came out of order.',
     ],
     inputs: [
       'Station: where the screed is when the last ticket’s load is down.',
     ],
   },
-} as const satisfies Record<string, Topic>;
+  openRuns: {
+    title: 'Open and unfinished runs',
+    line: 'Only what was paved counts. A run with no end station ends at its latest check.',
+    fits: [
+      'A night whose end you do not know yet, or a lane that stops short.',
+    ],
+    misfits: [
+      'Loads laid since the last check. They have no area until you log another.',
+    ],
+    assumes: [
+      'A run stopped where you say it did. You are asked once, and can change the answer.',
+      'A run that was never reached counts for nothing.',
+    ],
+  },
+  areas: {
+    title: 'Extra areas',
+    line: 'Driveways, turn lanes, gores and lots paved from the same trucks.',
+    fits: ['Work off the run. Left out, it makes the run look heavy.'],
+    misfits: [
+      'Material that you have already deducted as diverted. Do one or the other.',
+    ],
+    assumes: [
+      'The run’s depth or rate, unless the area has its own.',
+      'It was paved where it stands in the log, so it counts toward the next check.',
+    ],
+  },
+  job: {
+    title: 'Job totals',
+    line: 'Checks with the same job name and material add up.',
+    fits: ['One mix over many days. Name each mix or lift as its own job.'],
+    misfits: ['Pay quantities, and days kept on another phone.'],
+    assumes: [
+      'Quantities are added and then divided. Percents are never averaged.',
+      'An unfinished day counts to its latest check. A day with invalid inputs holds up the total until you mend it.',
+    ],
+  },
+} as const satisfies Record<string, TopicText>;

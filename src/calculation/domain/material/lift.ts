@@ -20,7 +20,8 @@ export function takesRate(values: CommonValues): boolean {
   return isByRate(methodOf(values));
 }
 
-function ownRateOf(lift: Lift, values: CommonValues): number | null {
+/** A lift's own lb/sy, where the method counts one. */
+export function ownRateOf(lift: Lift, values: CommonValues): number | null {
   return (takesRate(values) && lift.spreadRateLbSy) || null;
 }
 

@@ -100,7 +100,7 @@ function paragraphs(title: string, items: readonly string[]): Block {
 }
 
 function headlineOf(
-  { headline, densityReadings }: Outcome,
+  { headline, densityReadings, slip }: Outcome,
   problems: readonly Issue[]
 ): string[] {
   if (problems.some(({ kind }) => kind === 'invalid')) {
@@ -112,6 +112,7 @@ function headlineOf(
         headline.caption,
         headline.caveat,
         ...readingLines(densityReadings),
+        slip?.text,
       ])
     : [words.editor.nothingYet];
 }

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { VStack } from '@/core/components/layout';
-import { words } from '@/core/words';
-import { MATERIALS, methodOf, unitOf } from '@/roadway/materials';
+import { MATERIALS, methodOf } from '@/roadway/materials';
 
 import type { Preferences } from '../../data/preferences';
 import { chosenDensity } from '../../domain/material/density';
 import { type Editor, useEditor, useEditorState } from '../editor/editor';
 import { useFormValues } from '../editor/form';
+import { agreesToUnitOf } from '../editor/unit-change';
 import { useServices } from '../services';
 import { Choice } from './choice';
 import { FieldRow } from './field-row';
@@ -16,20 +16,6 @@ import { NoteCard } from './note-card';
 import { RateRow } from './rate-row';
 import { TopicLine } from './topic-line';
 
-function holdsQuantities(editor: Editor): boolean {
-  const { tool } = editor;
-  const { values, rows } = editor.getInputs();
-  return (
-    Object.entries(tool.fields).some(
-      ([name, field]) =>
-        field.kind === 'number' && field.unit === 'quantity' && values[name]
-    ) ||
-    Object.entries(tool.rowTables).some(([kind, { quantityAt }]) =>
-      rows[kind]?.some((row) => quantityAt && Reflect.get(row, quantityAt))
-    )
-  );
-}
-
 async function changeMaterial(
   editor: Editor,
   preferences: Preferences,
@@ -37,17 +23,7 @@ async function changeMaterial(
 ): Promise<void> {
   const { material: before } = editor.form.getValues();
   const material = MATERIALS.find((one) => one === chosen) ?? before;
-  const from = words.units.spelled[unitOf(before)];
-  const to = words.units.spelled[unitOf(material)];
-  if (from !== to && holdsQuantities(editor)) {
-    const { title, message, confirm } = words.editor.unitChange;
-    const agreed = await editor.feedback.confirm({
-      title: title(to),
-      message: message(from, to),
-      confirm,
-    });
-    if (!agreed) return;
-  }
+  if (!(await agreesToUnitOf(editor, material))) return;
   editor.edit({ values: { material } });
   await preferences
     .remember('lastMaterial', material)

@@ -7,6 +7,7 @@ import { Plate, Section } from '@/core/components/layout';
 import { Page } from '@/core/components/page';
 import { keysOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
+import type { TopicText } from '@/core/words/methods';
 
 import type { Topic } from '../../domain/outcome';
 import { Disclaimer } from '../disclaimer';
@@ -15,16 +16,16 @@ const TOPICS = keysOf(words.topics);
 const PARTS = ['fits', 'misfits', 'assumes', 'inputs'] as const;
 
 function TopicSection({ topic }: { readonly topic: Topic }): ReactNode {
-  const text = words.topics[topic];
+  const text: TopicText = words.topics[topic];
   return (
     <Section testID={`topic-${topic}`} title={text.title}>
       <Label>{text.line}</Label>
-      {PARTS.map((part) => (
+      {PARTS.filter((part) => text[part]).map((part) => (
         <Plate key={part}>
           <Label role="heading" aria-level={3} size="row" strong>
             {words.guide[part]}
           </Label>
-          {text[part].map((sentence) => (
+          {text[part]?.map((sentence) => (
             <Label key={sentence} size="row">
               {sentence}
             </Label>

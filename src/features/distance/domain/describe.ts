@@ -19,6 +19,7 @@ import { shownSign } from '@/roadway/rounding';
 import { type Estimate, estimateOf, figuresFor } from './estimate';
 import { loadPlanOf } from './loads';
 import { endStationOf, endText, overrunOf } from './run-end';
+import { slipOf } from './slips';
 import type { DistanceTypes } from './tool';
 import { workingOf } from './working';
 
@@ -213,6 +214,7 @@ export function describeDistance(
       (params) =>
         readingOf({ ...estimate, ...figuresFor({ ...estimate, params }) })
     ),
+    slip: slipOf(estimate),
     groups: lengthFt === null ? groups.reverse() : groups,
     notes: notesOf(estimate),
     working: () => workingOf(estimate),

@@ -14,6 +14,7 @@ import { words } from '@/core/words';
 
 import { loadPlanOf } from '../../domain/loads';
 import { DISTANCE_TOOL } from '../../domain/tool';
+import { FromYield } from './_from-yield';
 import { LoadList } from './_load-list';
 import { RoadStrip } from './_road-strip';
 
@@ -59,6 +60,7 @@ function AlongTheRoad(): ReactNode {
 export function DistanceScreen(): ReactNode {
   return (
     <EditorScreen tool={DISTANCE_TOOL}>
+      <FromYield />
       <MaterialFields />
       <Fields />
       <AlongTheRoad />

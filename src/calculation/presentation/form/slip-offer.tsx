@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/core/components/button';
+import { Label } from '@/core/components/label';
+import { useAnnouncement } from '@/core/helpers/use-announcement';
+import { tokenStyles } from '@/core/tokens';
+
+import { problemsOf, type Slip } from '../../domain/outcome';
+import { type Editor, useEditor, useEditorState } from '../editor/editor';
+import { goTo } from '../editor/focus';
+import { editWithUndo } from '../editor/undoable';
+
+function mend(editor: Editor, { values, done }: Slip): void {
+  editor.pad.close();
+  editWithUndo(editor, values, done);
+  // A rate per inch needs a depth, which only the user knows.
+  const [problem] = problemsOf(editor.store.getState().outcome);
+  if (problem) goTo(editor, problem);
+}
+
+/** The unit slip that would explain the result, and one tap to mend it. */
+export function SlipOffer(): ReactNode {
+  const styles = useStyles();
+  const editor = useEditor();
+  // An open row needs the room.
+  const slip = useEditorState(
+    ({ outcome, bar }) => bar === null && outcome.slip
+  );
+  useAnnouncement(slip ? slip.text : '');
+  if (!slip) return null;
+  return (
+    <View testID="slip" style={styles.slip}>
+      <Label size="pinnedCaption" strong style={styles.text}>
+        {slip.text}
+      </Label>
+      <Button
+        testID="slip-mend"
+        label={slip.label}
+        look="raised"
+        pinned
+        style={styles.button}
+        onPress={() => mend(editor, slip)}
+      />
+    </View>
+  );
+}
+
+const useStyles = tokenStyles(({ color, corner, space }) => ({
+  slip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    marginHorizontal: space.gutter,
+    marginBottom: space.s,
+    padding: space.xs,
+    paddingLeft: space.s,
+    borderRadius: corner.plate,
+    backgroundColor: color.warningTint,
+  },
+  text: { flex: 1 },
+  button: { maxWidth: '55%', paddingHorizontal: space.s },
+}));

@@ -1,0 +1,81 @@
+import { okAsync, type ResultAsync } from 'neverthrow';
+
+import { type Calculation, titleOf } from '@/calculation/domain/calculation';
+import { materialValuesOf } from '@/calculation/domain/common-fields';
+import { formValueOf, inputsOf } from '@/calculation/domain/form-values';
+import { format } from '@/calculation/domain/format';
+import { liftText, ownRateOf } from '@/calculation/domain/material/lift';
+import type { Repository } from '@/calculation/domain/repository';
+import { type Tool, toolWithId } from '@/calculation/domain/tool';
+import type { Fault } from '@/core/faults';
+import { dotted } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import type { Material } from '@/roadway/materials';
+import { inFull } from '@/roadway/rounding';
+import { shortStation, type StationStyle } from '@/roadway/stations';
+
+import { DISTANCE_FIELDS, type DistanceValues } from './fields';
+
+/** A check further down Home's list than this is no longer recent. */
+const RECENT_RECORDS = 100;
+
+/** What an estimate can take from a Yield check, and how to name it. */
+export interface CarryOver {
+  readonly title: string;
+  readonly detail: string;
+  readonly material: Material;
+  readonly values: Partial<DistanceValues>;
+}
+
+function carryOverOf(
+  tool: Tool,
+  record: Calculation,
+  style: StationStyle
+): CarryOver | null {
+  const inputs = inputsOf(tool, record, style);
+  const point = tool.evaluate(inputs).stoppedAt?.();
+  if (!point) return null;
+  const { values } = inputs;
+  const { stationFt, direction, widthFt, depthIn, label } = point;
+  const ownRate = ownRateOf(point, values);
+  const keys = (
+    name: 'start' | 'width' | 'depth',
+    value: number | null
+  ): string => String(formValueOf(DISTANCE_FIELDS[name], value, style));
+  return {
+    title: titleOf({ ...record, ...values }),
+    detail: dotted([
+      words.choices.material[values.material],
+      label,
+      `${shortStation(stationFt)} ${words.choices.direction[direction].toLowerCase()}`,
+      format.input(widthFt, words.units.ft),
+      liftText(point, values),
+    ]),
+    material: values.material,
+    values: {
+      ...materialValuesOf(values),
+      ...(ownRate !== null && { rateBasis: 'perSy', rate: inFull(ownRate) }),
+      start: keys('start', stationFt),
+      width: keys('width', widthFt),
+      depth: keys('depth', depthIn),
+      direction,
+    },
+  };
+}
+
+/** From the Yield check that was saved last. Null if it has paved nothing. */
+export function loadCarryOver(
+  repository: Repository,
+  tools: readonly Tool[],
+  style: StationStyle
+): ResultAsync<CarryOver | null, Fault> {
+  const tool = toolWithId(tools, 'yield');
+  return repository.list(RECENT_RECORDS).andThen((listed) => {
+    const latest = listed.find(({ summary }) => summary?.tool === tool.id);
+    return latest
+      ? repository
+          .load(latest.id)
+          .map((record) => carryOverOf(tool, record, style))
+      : okAsync(null);
+  });
+}

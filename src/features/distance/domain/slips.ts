@@ -1,0 +1,40 @@
+import type { Slip } from '@/calculation/domain/outcome';
+import { poundsSlip, stationSlip } from '@/calculation/domain/slips';
+
+import type { Estimate } from './estimate';
+
+/** Ten tons in pounds. As tons, it is a thousand trucks. */
+const POUNDS_FROM = 20_000;
+/** Material that goes this many times as far as its target is far off. */
+const FAR_OFF = 20;
+/** A target within this many times the reach, or half a mile, is believable. */
+const BELIEVABLE = { times: 5, feet: 2640 };
+
+function poundsIn(estimate: Estimate): Slip | null {
+  const { unit, loadSize, loadCount, available, needed } = estimate;
+  if (unit !== 'tons') return null;
+  if (loadSize !== null && loadSize >= POUNDS_FROM) {
+    return poundsSlip('loadSize', loadSize);
+  }
+  const least = Math.max(POUNDS_FROM, FAR_OFF * (needed ?? 0));
+  return loadCount === null && available !== null && available >= least
+    ? poundsSlip('available', available)
+    : null;
+}
+
+function bareTarget(estimate: Estimate): Slip | null {
+  const { parser, startFt, lengthFt, targetLengthFt, sign } = estimate;
+  const reachFt = lengthFt ?? 0;
+  // With a target typed, there is no length only where it was refused.
+  const farOff = targetLengthFt === null || reachFt > FAR_OFF * targetLengthFt;
+  if (startFt === null || !farOff) return null;
+  const mostFt = Math.max(BELIEVABLE.feet, BELIEVABLE.times * reachFt);
+  return stationSlip(parser, ['start', 'target'], startFt, (fromFt, toFt) => {
+    const aheadFt = (toFt - fromFt) * sign;
+    return aheadFt > 0 && aheadFt <= mostFt;
+  });
+}
+
+export function slipOf(estimate: Estimate): Slip | null {
+  return poundsIn(estimate) ?? bareTarget(estimate);
+}
