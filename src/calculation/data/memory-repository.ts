@@ -9,6 +9,7 @@ import {
   type ChildRows,
   childRows,
   draftRow,
+  fetchedCalculation,
   listedCalculation,
   listedDraft,
   readCalculation,
@@ -82,6 +83,31 @@ export function createMemoryRepository(
           if (calcId === id) drafts.delete(draftId);
         }
       }),
+    listJobNames: () =>
+      okAsync([
+        ...new Set(
+          newestFirst(calculations).flatMap(({ job }) =>
+            job ? [String(job)] : []
+          )
+        ),
+      ]),
+    listIdsInJobs: (names, material) =>
+      okAsync(
+        [...calculations]
+          .filter(
+            ([, row]) =>
+              row.material === material && names.includes(String(row.job))
+          )
+          .map(([id]) => id)
+      ),
+    loadMany: (ids) =>
+      okAsync(
+        [...calculations]
+          .filter(([id]) => ids.includes(id))
+          .map(([id, row]) =>
+            fetchedCalculation(tools, row, children.get(id) ?? {})
+          )
+      ),
     listDrafts: () => okAsync(newestFirst(drafts).map(listedDraft)),
     loadDraft: (id) => find(drafts, id).andThen((row) => readDraft(tools, row)),
     saveDraft: (draft) =>

@@ -12,6 +12,7 @@ import type { Repository } from '../domain/repository';
 const smallValuesSchema = z.object({
   stationEntryMode: z.catch(z.enum(STATION_STYLES), 'autoPlus'),
   lastMaterial: z.catch(z.enum(MATERIALS), 'asphalt'),
+  preparedBy: z.catch(z.string(), ''),
 });
 
 type SmallValues = Readonly<z.infer<typeof smallValuesSchema>>;

@@ -3,22 +3,23 @@ import { err, ResultAsync } from 'neverthrow';
 
 import { type Fault, faultFrom, type FaultKind } from '@/core/faults';
 
-import type { Repository } from '../domain/repository';
+import type { Fetched, Repository } from '../domain/repository';
 import { type Tool, toolWithId } from '../domain/tool';
 import {
   calculationRow,
   childRows,
   childTablesOf,
   draftRow,
+  fetchedCalculation,
   listedCalculation,
   listedDraft,
-  readCalculation,
   readDraft,
   type TableRow,
 } from './tables';
 
 const DENSITY_KEY = 'defaultDensityPct';
 const HEADING = 'id, tool, title, material, createdAt, updatedAt';
+const IN_LIST = 'IN (SELECT value FROM json_each(?))';
 
 function quoted(columns: readonly string[]): string {
   return columns.map((column) => `"${column}"`).join(', ');
@@ -86,11 +87,38 @@ export function createSqliteRepository(
     }
   }
 
-  function children(table: string, calcId: string): Promise<TableRow[]> {
-    return database.getAllAsync<TableRow>(
-      `SELECT * FROM ${table} WHERE calcId = ? ORDER BY "order"`,
-      [calcId]
+  /** One query for each table, however many records there are. */
+  async function fetchAll(ids: readonly string[]): Promise<Fetched[]> {
+    const list = [JSON.stringify(ids)];
+    const records = await database.getAllAsync<TableRow>(
+      `SELECT * FROM Calculation WHERE id ${IN_LIST}`,
+      list
     );
+    const owners = tools.filter(({ id }) =>
+      records.some(({ tool }) => tool === id)
+    );
+    const children = new Map<unknown, Record<string, TableRow[]>>(
+      records.map(({ id }) => [id, {}])
+    );
+    for (const table of childTablesOf(owners)) {
+      const rows = await database.getAllAsync<TableRow>(
+        `SELECT * FROM ${table} WHERE calcId ${IN_LIST} ORDER BY "order"`,
+        list
+      );
+      for (const row of rows) {
+        const own = children.get(row.calcId);
+        if (own) (own[table] ??= []).push(row);
+      }
+    }
+    return records.map((row) =>
+      fetchedCalculation(tools, row, children.get(row.id) ?? {})
+    );
+  }
+
+  function column(sql: string, params: string[]): ResultAsync<string[], Fault> {
+    return queued('readFailed', () =>
+      database.getAllAsync<TableRow>(sql, params)
+    ).map((rows) => rows.flatMap(Object.values).map(String));
   }
 
   function byId(table: string, id: string): Promise<TableRow | null> {
@@ -105,23 +133,34 @@ export function createSqliteRepository(
     list: (limit) =>
       queued('readFailed', () =>
         database.getAllAsync<TableRow>(
-          `SELECT ${HEADING}, result FROM Calculation
+          `SELECT ${HEADING}, job, pavingDate, result FROM Calculation
            ORDER BY updatedAt DESC, id LIMIT ?`,
           [limit]
         )
       ).map((rows) => rows.map(listedCalculation)),
 
     load: (id) =>
-      queued('readFailed', async () => {
-        const row = await byId('Calculation', id);
-        if (row === null) return err<never, Fault>({ kind: 'recordMissing' });
-        const rows: Record<string, TableRow[]> = {};
-        const owners = tools.filter((tool) => tool.id === row.tool);
-        for (const table of childTablesOf(owners)) {
-          rows[table] = await children(table, id);
-        }
-        return readCalculation(tools, row, rows);
-      }).andThen((read) => read),
+      queued('readFailed', () => fetchAll([id])).andThen(
+        ([record]) =>
+          record?.read() ?? err<never, Fault>({ kind: 'recordMissing' })
+      ),
+
+    loadMany: (ids) => queued('readFailed', () => fetchAll(ids)),
+
+    // `job <> ''` lets these two use the index, which holds only such records.
+    listJobNames: () =>
+      column(
+        `SELECT job FROM Calculation WHERE job <> ''
+         GROUP BY job ORDER BY max(updatedAt) DESC`,
+        []
+      ),
+
+    listIdsInJobs: (names, material) =>
+      column(
+        `SELECT id FROM Calculation
+         WHERE job <> '' AND job ${IN_LIST} AND material = ?`,
+        [JSON.stringify(names), material]
+      ),
 
     save: (calculation, draftId) =>
       write('saveFailed', async () => {

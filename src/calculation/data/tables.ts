@@ -18,7 +18,7 @@ import {
   draftSummarySchema,
 } from '../domain/draft';
 import type { StoredField } from '../domain/fields';
-import type { Listed } from '../domain/repository';
+import type { Fetched, Listed } from '../domain/repository';
 import { type Rows, type Tool, toolWithId } from '../domain/tool';
 
 export type Cell = string | number | null;
@@ -106,8 +106,8 @@ export function readCalculation(
   children: ChildRows
 ): Result<Calculation, Fault> {
   return orDamaged(() => {
-    const { title: _title, material: _material, ...rest } = parseSummary(row);
-    const tool = toolWithId(tools, rest.tool);
+    const { id, createdAt, updatedAt, result } = parseSummary(row);
+    const tool = toolWithId(tools, row.tool);
     const json: Record<string, Record<string, unknown>> = {};
     const inputs = parseValues(tool, ({ storedAt }) => {
       const [column = storedAt, key] = storedAt.split('.');
@@ -115,7 +115,7 @@ export function readCalculation(
       return (json[column] ??= parseJson(row[column]))[key];
     });
     const rows = parseRows(tool, (table) => children[table]);
-    return { ...rest, inputs, rows };
+    return { id, tool: tool.id, createdAt, updatedAt, result, inputs, rows };
   });
 }
 
@@ -146,6 +146,17 @@ export function readDraft(
 export function listedCalculation(row: TableRow): Listed<Summary> {
   const summary = orDamaged(() => parseSummary(row)).unwrapOr(null);
   return { id: String(row.id), summary };
+}
+
+export function fetchedCalculation(
+  tools: readonly Tool[],
+  row: TableRow,
+  children: ChildRows
+): Fetched {
+  return {
+    ...listedCalculation(row),
+    read: () => readCalculation(tools, row, children),
+  };
 }
 
 export function listedDraft(row: TableRow): Listed<DraftSummary> {

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { dayOf } from '@/core/helpers/dates';
+import { dayOf, noonOn, sortableDateOf } from '@/core/helpers/dates';
 import { keysOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { MATERIALS } from '@/roadway/materials';
@@ -12,6 +12,7 @@ export type StoredValue = string | number | boolean | null;
 export type StoredValues = Readonly<Record<string, StoredValue>>;
 
 export const timestamp = z.iso.datetime();
+const calendarDate = z.iso.date();
 
 /** What names a record or a draft in a list. */
 export const headingSchema = z.object({
@@ -24,26 +25,52 @@ export const headingSchema = z.object({
 });
 
 export const summarySchema = z.extend(headingSchema, {
+  /** Both are blank for a tool that has no such fields. */
+  job: z._default(z.string(), ''),
+  pavingDate: z._default(z.string(), ''),
   /** Cached for Home. Editors and reports always recompute. */
   result: z.looseObject({ complete: z.boolean() }),
 });
 export type Summary = Readonly<z.infer<typeof summarySchema>>;
 
-export interface Calculation extends Omit<Summary, 'title' | 'material'> {
+export interface Calculation extends Pick<
+  Summary,
+  'id' | 'tool' | 'createdAt' | 'updatedAt' | 'result'
+> {
   readonly inputs: StoredValues;
   readonly rows: Rows;
 }
 
+/** A figure of the cached result, written out. Null where it had none. */
+export function cachedText(
+  { result }: Summary,
+  key: string,
+  write: (value: number) => string
+): string | null {
+  const value = result[key];
+  return typeof value === 'number' ? write(value) : null;
+}
+
+interface Dated {
+  readonly createdAt: string;
+  readonly pavingDate?: string | boolean;
+}
+
+/** As `yyyy-MM-dd`. A record that has none dates from the day it was made. */
+export function pavingDateOf({ pavingDate, createdAt }: Dated): string {
+  return calendarDate.safeParse(pavingDate).data ?? sortableDateOf(createdAt);
+}
+
 /** The title as typed or, where it is blank, such as "Asphalt yield, Jan 6". */
 export function titleOf(
-  named: Pick<Summary, 'title' | 'material' | 'tool' | 'createdAt'>
+  named: Pick<Summary, 'title' | 'material' | 'tool'> & Dated
 ): string {
   return (
     named.title.trim() ||
     words.editor.untitled(
       words.choices.material[named.material],
       words.common.tools[named.tool],
-      dayOf(named.createdAt)
+      dayOf(noonOn(pavingDateOf(named)))
     )
   );
 }

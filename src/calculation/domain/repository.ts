@@ -1,4 +1,4 @@
-import type { ResultAsync } from 'neverthrow';
+import type { Result, ResultAsync } from 'neverthrow';
 
 import type { Fault } from '@/core/faults';
 
@@ -11,6 +11,11 @@ export interface Listed<Readable> {
   readonly summary: Readable | null;
 }
 
+/** A record fetched in bulk. Parsing it is left for when there is time. */
+export interface Fetched extends Listed<Summary> {
+  read(): Result<Calculation, Fault>;
+}
+
 /** All storage of records. Each write happens whole or not at all. */
 export interface Repository {
   /** The newest records, by `updatedAt`. */
@@ -20,6 +25,16 @@ export interface Repository {
   save(calculation: Calculation, draftId: string): ResultAsync<void, Fault>;
   /** Deletes a record with its rows and drafts. */
   remove(id: string): ResultAsync<void, Fault>;
+
+  /** Every job name in use, as it was typed, the last saved first. */
+  listJobNames(): ResultAsync<readonly string[], Fault>;
+  /** The records that have one of these job names, and this material. */
+  listIdsInJobs(
+    names: readonly string[],
+    material: Summary['material']
+  ): ResultAsync<readonly string[], Fault>;
+  /** In no set order, and without those that are gone. */
+  loadMany(ids: readonly string[]): ResultAsync<readonly Fetched[], Fault>;
 
   listDrafts(): ResultAsync<readonly Listed<DraftSummary>[], Fault>;
   loadDraft(id: string): ResultAsync<Draft, Fault>;

@@ -3,7 +3,7 @@ import type * as z from 'zod/mini';
 import type { words } from '@/core/words';
 import type { StationStyle } from '@/roadway/stations';
 
-import type { StoredValues } from './calculation';
+import type { StoredValues, Summary } from './calculation';
 import type { CommonValues } from './common-fields';
 import type { Fields, StoredField } from './fields';
 import type { Outcome } from './outcome';
@@ -58,6 +58,10 @@ export interface Tool<Types extends ToolTypes = ToolTypes> {
   readonly rowTables: Readonly<Record<string, RowTable>>;
   /** The entry bar's fields, which become a row when it is finished. */
   readonly barFields: Fields;
+  /** What a calculation made at this time starts with, where it is not blank. */
+  defaults?(createdAt: string): StoredValues;
+  /** The headline figures of a saved record, from its cached result. */
+  summarize(summary: Summary): string;
   evaluate(inputs: Inputs<Types>): Outcome<Types['numbers']>;
 }
 

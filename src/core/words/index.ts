@@ -4,6 +4,7 @@ import { common, editor, keypad, units } from './common';
 import { distance } from './distance';
 import { faultDetails, faults } from './faults';
 import { choices, fields, misread, suspect } from './fields';
+import { job } from './job';
 import { disclaimer, guide, topics } from './methods';
 import { notes } from './notes';
 import { paste } from './paste';
@@ -28,6 +29,7 @@ export const words = {
   finish,
   guide,
   home,
+  job,
   keypad,
   misread,
   notes,

@@ -18,6 +18,16 @@ const DRAFTS = `
   ) WHERE json_valid(body);
 `;
 
+// Home now shows the cached yield, which mid-shift was that of the whole section.
+const JOBS = `
+  ALTER TABLE Calculation ADD COLUMN job TEXT NOT NULL DEFAULT '';
+  ALTER TABLE Calculation ADD COLUMN pavingDate TEXT NOT NULL DEFAULT '';
+  CREATE INDEX CalculationByJob ON Calculation (job, updatedAt) WHERE job <> '';
+  UPDATE Calculation SET result = json_remove(result, '$.yieldPct')
+  WHERE id IN (SELECT calcId FROM RunningCheck) AND json_valid(result)
+    AND iif(json_valid(yieldInput), yieldInput ->> 'finished', 0) IS NOT 1;
+`;
+
 /** SQL for the entry bar's values within the object at a path. */
 function barValues(path: string): string {
   return `json_set(
@@ -32,4 +42,5 @@ export async function convertToFormat2(
   database: SQLiteDatabase
 ): Promise<void> {
   await database.execAsync(DRAFTS);
+  await database.execAsync(JOBS);
 }

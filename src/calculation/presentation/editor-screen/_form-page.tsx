@@ -19,14 +19,10 @@ import { useSlots } from './_slots';
 function TitleAndNotes(): ReactNode {
   const { tool, store, form } = useEditor();
   const { details } = useSlots();
-  const material = useFormValues(form, (values) => values.material);
   const { createdAt } = store.getState().identity;
-  const placeholder = titleOf({
-    title: '',
-    material,
-    tool: tool.id,
-    createdAt,
-  });
+  const placeholder = useFormValues(form, (values) =>
+    titleOf({ ...values, title: '', tool: tool.id, createdAt })
+  );
   return (
     <Section title={words.editor.details}>
       <FieldRow names={['title']} options={{ title: { placeholder } }} />

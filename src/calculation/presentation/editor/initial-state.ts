@@ -63,6 +63,7 @@ function startNew(
   const inputs = {
     material: lastMaterial,
     density: defaultDensityPct ?? SOLID_MAT_PCT,
+    ...tool.defaults?.(new Date().toISOString()),
     ...template?.values,
   };
   // A 100 that is carried over was no more chosen than the one shipped.

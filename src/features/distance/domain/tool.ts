@@ -1,4 +1,7 @@
+import { cachedText } from '@/calculation/domain/calculation';
+import { format } from '@/calculation/domain/format';
 import type { Tool, ToolTypes } from '@/calculation/domain/tool';
+import { dotted } from '@/core/helpers/lists';
 
 import { describeDistance } from './describe';
 import type { Estimate } from './estimate';
@@ -15,5 +18,10 @@ export const DISTANCE_TOOL: Tool<DistanceTypes> = {
   rowTables: {},
   barFields: {},
   // Wrapped, so that Home starts without loading the calculation.
+  summarize: (summary) =>
+    dotted([
+      cachedText(summary, 'lengthFt', format.feet),
+      cachedText(summary, 'endStaFt', format.station),
+    ]),
   evaluate: (inputs) => describeDistance(inputs),
 };

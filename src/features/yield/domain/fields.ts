@@ -9,10 +9,13 @@ import { field, stored, type ValuesOf } from '@/calculation/domain/fields';
 import { words } from '@/core/words';
 import { LIMITS } from '@/roadway/limits';
 
+import { JOB_FIELDS } from '../job/domain/fields';
+
 const { choices, fields: labels } = words;
 
 export const YIELD_FIELDS = {
   ...COMMON_FIELDS,
+  ...JOB_FIELDS,
   section: stored(
     'yieldInput.sectionType',
     field.choice(choices.section, ['constant', 'segments'])

@@ -1,5 +1,7 @@
 import type { Inputs, Tool, ToolTypes } from '@/calculation/domain/tool';
 
+import { jobDefaults } from '../job/domain/fields';
+import { summarize } from '../job/domain/summary';
 import { analyse, type Analysis } from './analysis';
 import { describeYield } from './describe';
 import { YIELD_FIELDS, type YieldValues } from './fields';
@@ -19,5 +21,7 @@ export const YIELD_TOOL: Tool<YieldTypes> = {
   fields: YIELD_FIELDS,
   rowTables: ROW_TABLES,
   barFields: BAR_FIELDS,
+  defaults: jobDefaults,
+  summarize,
   evaluate: (inputs) => describeYield(analyse(inputs)),
 };

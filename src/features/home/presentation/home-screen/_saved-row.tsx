@@ -5,27 +5,40 @@ import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { type Summary, titleOf } from '@/calculation/domain/calculation';
+import {
+  pavingDateOf,
+  type Summary,
+  titleOf,
+} from '@/calculation/domain/calculation';
 import type { Listed } from '@/calculation/domain/repository';
+import { type Tool, toolWithId } from '@/calculation/domain/tool';
 import { useServices } from '@/calculation/presentation/services';
 import { Button } from '@/core/components/button';
 import { Glyph } from '@/core/components/glyph';
 import { Row } from '@/core/components/row';
 import { useFeedback } from '@/core/feedback/feedback-store';
-import { dateAndTimeOf } from '@/core/helpers/dates';
-import { dotted } from '@/core/helpers/lists';
+import { dateAndTimeOf, dateOf, noonOn } from '@/core/helpers/dates';
+import { dotted, present } from '@/core/helpers/lists';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 
 const { home } = words;
 
-function detailOf({ tool, material, updatedAt, result }: Summary): string {
+/** A day of a job goes by its paving date, and the rest by their last Save. */
+function detailOf(summary: Summary, tools: readonly Tool[]): string {
+  const { tool, material, updatedAt, result } = summary;
+  const job = summary.job.trim();
   const kind = dotted([
     words.common.tools[tool],
     words.choices.material[material],
     !result.complete && home.incomplete,
   ]);
-  return `${kind}\n${dateAndTimeOf(updatedAt)}`;
+  return present([
+    job,
+    toolWithId(tools, tool).summarize(summary),
+    kind,
+    job ? dateOf(noonOn(pavingDateOf(summary))) : dateAndTimeOf(updatedAt),
+  ]).join('\n');
 }
 
 interface SavedRowProps {
@@ -38,7 +51,7 @@ export function SavedRow({
   onChange,
 }: SavedRowProps): ReactNode {
   const styles = useStyles();
-  const { repository } = useServices();
+  const { repository, tools } = useServices();
   const feedback = useFeedback();
   const swipeable = useRef<SwipeableMethods>(null);
   const title = summary ? titleOf(summary) : home.damaged;
@@ -79,7 +92,7 @@ export function SavedRow({
             mark={summary?.tool ?? 'error'}
             tint={summary ? 'green' : 'error'}
             title={title}
-            detail={summary ? detailOf(summary) : home.damagedDetail}
+            detail={summary ? detailOf(summary, tools) : home.damagedDetail}
             undivided
             onPress={open}
           />

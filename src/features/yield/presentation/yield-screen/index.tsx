@@ -5,6 +5,8 @@ import { MaterialFields } from '@/calculation/presentation/form/material-fields'
 import { useSecondFrame } from '@/core/helpers/use-second-frame';
 
 import { YIELD_TOOL } from '../../domain/tool';
+import { JobName } from '../../job/presentation/job-name';
+import { PavingDate } from '../../job/presentation/paving-date';
 import { EntryBar } from '../entry-bar';
 import { ROW_ENTRY } from '../row-commands';
 import { useYieldEditor } from '../use-yield';
@@ -36,6 +38,12 @@ export function YieldScreen(): ReactNode {
     <EditorScreen
       tool={YIELD_TOOL}
       rowEntry={ROW_ENTRY}
+      details={
+        <>
+          <JobName />
+          <PavingDate />
+        </>
+      }
       actions={<NewFromThis />}
       entryBar={<EntryBar />}
     >

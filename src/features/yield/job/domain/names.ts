@@ -1,0 +1,17 @@
+/** Names that differ only in case or spacing have one key. Blank is no job. */
+export function jobKeyOf(name: string): string {
+  return name.normalize().replace(/\s/g, '').toLowerCase();
+}
+
+/** The used names that hold what is typed, one for each job, in their order. */
+export function namesToOffer(used: readonly string[], typed: string): string[] {
+  const part = jobKeyOf(typed);
+  const byKey = new Map<string, string>();
+  for (const name of used) {
+    const key = jobKeyOf(name);
+    if (key && key.includes(part) && !byKey.has(key))
+      byKey.set(key, name.trim());
+  }
+  byKey.delete(part);
+  return [...byKey.values()];
+}
