@@ -124,6 +124,7 @@ export function reportOf(values) {
     outcome: outcomeOf(values),
     ...{
       unadded: null,
+      toDate: [],
       createdAt: NOW,
       savedAt: null,
       unsaved: true,

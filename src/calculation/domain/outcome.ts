@@ -125,6 +125,8 @@ export interface Table {
   readonly columns: readonly string[];
   readonly rows: readonly (readonly string[])[];
   readonly footnote?: string;
+  /** It stands with the results on a report's first page. */
+  readonly leading?: boolean;
 }
 
 /**

@@ -1,16 +1,19 @@
 import { useIsFocused } from 'expo-router';
+import type { ResultAsync } from 'neverthrow';
 import { type ReactNode, useRef } from 'react';
 
 import { Button } from '@/core/components/button';
 import { HStack } from '@/core/components/layout';
+import type { Fault } from '@/core/faults';
 import { type Feedback, useFeedback } from '@/core/feedback/feedback-store';
 import { words } from '@/core/words';
 
 import { copyText } from '../data/clipboard';
 import { sharePdf, shareText } from '../data/sharing';
-import type { Report } from '../domain/report/report';
+import { type Report, signedBy } from '../domain/report/report';
 import { reportHtml } from '../domain/report/report-html';
 import { reportText } from '../domain/report/report-text';
+import { useServices } from './services';
 
 type Send = (report: Report, feedback: Feedback) => Promise<void>;
 
@@ -46,7 +49,7 @@ const WAYS = [
 ] as const;
 
 interface ReportActionsProps {
-  readonly makeReport: () => Report;
+  readonly makeReport: () => ResultAsync<Report, Fault>;
   readonly pinned?: boolean;
   readonly children?: ReactNode;
 }
@@ -58,15 +61,19 @@ export function ReportActions({
   children,
 }: ReportActionsProps): ReactNode {
   const feedback = useFeedback();
+  const { preferences } = useServices();
   const onTop = useIsFocused();
   // A PDF takes seconds, and Android refuses a second while one is under way.
   const printing = useRef(false);
 
   async function run(send: Send): Promise<void> {
     if (printing.current) return;
-    const report = makeReport();
     printing.current = send === pdf;
-    await send(report, feedback);
+    const { preparedBy } = preferences.store.getState();
+    await makeReport().match(
+      (report) => send(signedBy(preparedBy, report), feedback),
+      feedback.showFault
+    );
     if (send === pdf) printing.current = false;
   }
 

@@ -36,6 +36,7 @@ export const settings = {
   densityHint:
     'New calculations start with this. Saved ones keep their own. Mats are rolled to about 92 to 93 %.',
   stillUsing: (percent: string): string => `The default stays ${percent}.`,
+  reports: 'Reports',
   water: 'Unit weight of water',
   waterUnit: 'lb/ft³',
 };

@@ -1,75 +1,167 @@
 import escapeHtml from 'escape-html';
 
-import type { Block, Report } from './report';
+import { dotted, total } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+
+import type { Block, Cells } from './blocks';
+import { type Flow, paginate, type Piece } from './pages';
+import { columnWidths, heightOf, PAPER } from './paper';
+import type { Report } from './report';
+
+const FONT = { h1: 16, h2: 11, lead: 13 };
+const GAP = { p: 3, row: 3, h2: 12, box: 26 };
+const BOX_WIDTH = PAPER.width - 20;
+const LINE_WIDTHS = [0.38 * PAPER.width, 0.62 * PAPER.width];
+const FIGURE = /^([+-]?\d+\.\d+( [a-z/%]+)?|—|)$/;
 
 const STYLE = `
 @page { size: letter; margin: 0.6in; }
-body { margin: 0; font: 10pt/1.35 -apple-system, Roboto, Arial, sans-serif; color: #000; }
-h1 { margin: 0 0 4pt; font-size: 18pt; }
-h2 { margin: 14pt 0 4pt; font-size: 12pt; break-after: avoid; }
-h1, p, td { white-space: pre-wrap; overflow-wrap: break-word; }
-p { margin: 0 0 4pt; break-inside: avoid; }
-header p { margin: 0; color: #47474c; }
-.headline { margin-top: 10pt; padding: 8pt 10pt 4pt; border: 1pt solid #000; border-radius: 6pt; }
-.headline p:first-child { font-size: 14pt; font-weight: bold; }
-table { width: 100%; border-collapse: collapse; margin-bottom: 4pt; }
-thead { display: table-header-group; }
-tr { break-inside: avoid; page-break-inside: avoid; }
-th, td { padding: 2pt 8pt 2pt 0; border-bottom: 0.5pt solid #bbb; text-align: left; vertical-align: top; }
-td { max-width: 3in; }
-thead th { border-bottom: 1pt solid #000; }
-tbody th { width: 38%; font-weight: normal; }
+body { margin: 0; font: ${PAPER.font}pt/${PAPER.lineHeight} Arial, Roboto, sans-serif; color: #000; -webkit-text-size-adjust: none; }
+section + section { break-before: page; page-break-before: always; }
+h1 { margin: 0; font-size: ${FONT.h1}pt; }
+h2 { margin: 0; padding: ${GAP.h2 - 2}pt 0 2pt; font-size: ${FONT.h2}pt; }
+h1, h2, p, th, td { white-space: pre-wrap; overflow-wrap: break-word; }
+p { margin: 0 0 ${GAP.p}pt; min-height: 1em; }
+table + p { margin: ${GAP.p}pt 0 0; }
+.quiet p { color: #47474c; }
+.headline { margin-top: 8pt; padding: 8pt 9pt 5pt; border: 1pt solid #000; border-radius: 6pt; }
+.headline p:first-child { font-size: ${FONT.lead}pt; font-weight: bold; }
+table { width: 100%; table-layout: fixed; border-collapse: collapse; }
+th, td { padding: 1pt ${PAPER.cellGap / 2}pt; border-bottom: 0.5pt solid #bbb; text-align: left; vertical-align: top; }
+th { border-bottom: 1pt solid #000; vertical-align: bottom; }
+.figure { text-align: right; }
 `;
 
 /** Every piece of text reaches the page through here, escaped. */
-function tag(name: string, text: string): string {
-  return `<${name}>${escapeHtml(text)}</${name}>`;
+function tag(name: string, text: string, attributes = ''): string {
+  return `<${name}${attributes}>${escapeHtml(text)}</${name}>`;
 }
 
-function each(name: string, texts: readonly string[]): string {
-  return texts.map((text) => tag(name, text)).join('');
+function joined(pieces: readonly Piece[]): Piece {
+  return {
+    html: pieces.map(({ html }) => html).join(''),
+    height: total(pieces.map(({ height }) => height)),
+  };
 }
 
-function bodyOf(block: Block): string {
-  switch (block.kind) {
-    case 'lines': {
-      const rows = block.items.map(
-        ({ label, text }) => `<tr>${tag('th', label)}${tag('td', text)}</tr>`
-      );
-      return `<table><tbody>${rows.join('')}</tbody></table>`;
-    }
-    case 'steps':
-      return block.items
-        .map(
-          ({ label, formula, numbers, result }) =>
-            `<p>${tag('b', label)}${escapeHtml(` = ${formula}\n= ${numbers} = `)}${tag('b', result)}</p>`
+function paragraph(text: string, width?: number, font?: number): Piece {
+  return { html: tag('p', text), height: heightOf(text, width, font) + GAP.p };
+}
+
+type Body = Pick<Flow, 'rows' | 'frameHeight'> & {
+  readonly wrap: (rows: string) => string;
+};
+
+function prose(rows: readonly Piece[]): Body {
+  return { rows, frameHeight: 0, wrap: (html) => html };
+}
+
+/** With no column names, it is a list of labels and values. */
+function table(columns: Cells, items: readonly Cells[]): Body {
+  const headed = columns.length > 0;
+  const widths = headed ? columnWidths(columns, items) : LINE_WIDTHS;
+  const aligned = columns.map((_name, index) =>
+    index > 0 && items.every((cells) => FIGURE.test(cells[index] ?? ''))
+      ? ' class="figure"'
+      : ''
+  );
+  const row = (name: string, cells: Cells): Piece => ({
+    html: `<tr>${cells.map((cell, index) => tag(name, cell, aligned[index])).join('')}</tr>`,
+    height:
+      GAP.row +
+      Math.max(
+        ...widths.map((width, index) =>
+          heightOf(cells[index] ?? '', width - PAPER.cellGap)
         )
-        .join('');
+      ),
+  });
+  const head = headed ? row('th', columns) : joined([]);
+  const sizes = widths.map(
+    (width) =>
+      `<col style="width:${((100 * width) / PAPER.width).toFixed(2)}%">`
+  );
+  return {
+    rows: items.map((cells) => row('td', cells)),
+    frameHeight: head.height,
+    wrap: (html) =>
+      `<table>${sizes.join('')}<thead>${head.html}</thead><tbody>${html}</tbody></table>`,
+  };
+}
+
+function bodyOf(block: Block): Body {
+  switch (block.kind) {
+    case 'lines':
+      return table(
+        [],
+        block.items.map(({ label, text }) => [label, text])
+      );
+    case 'steps':
+      return prose(
+        block.items.map(({ label, formula, numbers, result }) => {
+          const middle = ` = ${formula}\n= ${numbers} = `;
+          return {
+            ...paragraph(label + middle + result),
+            html: `<p>${tag('b', label)}${escapeHtml(middle)}${tag('b', result)}</p>`,
+          };
+        })
+      );
     case 'paragraphs':
-      return each('p', block.items);
-    case 'table': {
-      const head = `<thead><tr>${each('th', block.columns)}</tr></thead>`;
-      const rows = block.items.map((row) => `<tr>${each('td', row)}</tr>`);
-      return `<table>${head}<tbody>${rows.join('')}</tbody></table>`;
-    }
+      return prose(block.items.map((text) => paragraph(text)));
+    case 'table':
+      return table(block.columns, block.items);
   }
 }
 
-/** A US Letter page that needs no font, image or script from elsewhere. */
-export function reportHtml(report: Report): string {
-  const blocks = report.blocks.map(
-    (block) =>
-      tag('h2', block.title) +
-      bodyOf(block) +
-      (block.footnote ? tag('p', block.footnote) : '')
+function flowOf(block: Block): Flow {
+  const { title, footnote } = block;
+  const { rows, wrap, frameHeight } = bodyOf(block);
+  const again = words.report.continued(title);
+  return {
+    rows,
+    frame: (html, continued) =>
+      tag('h2', continued ? again : title) + wrap(html),
+    frameHeight: frameHeight + GAP.h2 + heightOf(again, undefined, FONT.h2),
+    footnote: footnote ? paragraph(footnote) : joined([]),
+  };
+}
+
+function openingOf({ title, subject, origin, headline }: Report): Piece {
+  const about = joined(subject.map((line) => paragraph(line)));
+  const made = paragraph(dotted(origin));
+  const box = joined(
+    headline.map((line, index) =>
+      paragraph(line, BOX_WIDTH, index === 0 ? FONT.lead : undefined)
+    )
   );
+  return {
+    html: `${tag('h1', title)}${about.html}<div class="quiet">${made.html}</div><div class="headline">${box.html}</div>`,
+    height:
+      heightOf(title, undefined, FONT.h1) +
+      joined([about, made, box]).height +
+      GAP.box,
+  };
+}
+
+/** US Letter pages that need no font, image or script from elsewhere. */
+export function reportHtml(report: Report): string {
+  const opening = openingOf(report);
+  const header = (page: number, count: number): Piece =>
+    paragraph(dotted([report.shortTitle, words.report.page(page, count)]));
+  const pages = paginate(report.blocks.map(flowOf), {
+    first: opening.height,
+    later: header(999, 999).height,
+  });
   return [
     '<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">',
     tag('title', report.fileName.replace(/\.pdf$/, '')),
     `<style>${STYLE}</style></head><body>`,
-    `<header>${tag('h1', report.title)}${each('p', report.byline)}</header>`,
-    `<div class="headline">${each('p', report.headline)}</div>`,
-    ...blocks,
+    ...pages.map((page, index) => {
+      const top =
+        index === 0
+          ? opening.html
+          : `<div class="quiet">${header(index + 1, pages.length).html}</div>`;
+      return `<section>${top}${page}</section>`;
+    }),
     '</body></html>',
   ].join('\n');
 }

@@ -1,7 +1,8 @@
 import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
-import type { Block, Report } from './report';
+import type { Block } from './blocks';
+import type { Report } from './report';
 
 // Messages use a proportional font, so nothing is lined up with spaces.
 function linesOf(block: Block): readonly string[] {
@@ -18,12 +19,14 @@ function linesOf(block: Block): readonly string[] {
     case 'paragraphs':
       return block.items;
     case 'table':
-      return block.items.map(([number, ...cells]) => {
+      return block.items.map(([first = '', ...cells]) => {
         const named = cells.map(
           (cell, index) =>
             cell && `${block.columns[index + 1]} ${dotted(cell.split('\n'))}`
         );
-        return `${number}. ${dotted(named)}`;
+        return block.columns[0] === words.report.number
+          ? `${first}. ${dotted(named)}`
+          : words.common.named(first, dotted(named));
       });
   }
 }
@@ -31,11 +34,13 @@ function linesOf(block: Block): readonly string[] {
 /** The report's paragraphs, each of one or more lines. */
 export function reportParts(report: Report): string[][] {
   return [
-    [report.title, ...report.byline],
+    [report.title, ...report.subject, ...report.origin],
     [...report.headline],
-    ...report.blocks.map((block) =>
-      present([block.title.toUpperCase(), ...linesOf(block), block.footnote])
-    ),
+    ...report.blocks.map((block) => [
+      block.title.toUpperCase(),
+      ...linesOf(block),
+      ...present([block.footnote]),
+    ]),
   ];
 }
 

@@ -1,39 +1,34 @@
-import { dateAndTimeOf, sortableDateOf } from '@/core/helpers/dates';
+import { dateAndTimeOf, dateOf, noonOn } from '@/core/helpers/dates';
 import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { methodOf } from '@/roadway/materials';
 import { formatStation, parseStation } from '@/roadway/stations';
 
-import { titleOf } from '../calculation';
+import { pavingDateOf, titleOf } from '../calculation';
 import { fieldNamed, labelOf, unitLabelOf } from '../fields';
 import { readingLines } from '../material/density';
 import { constantsOf } from '../material/working';
-import {
-  type Issue,
-  type Line,
-  type Outcome,
-  problemsOf,
-  type Step,
-  type Table,
-} from '../outcome';
+import { type Issue, type Line, type Outcome, problemsOf } from '../outcome';
 import type { Inputs, Tool } from '../tool';
-
-export type Block = { readonly title: string; readonly footnote?: string } & (
-  | { readonly kind: 'lines'; readonly items: readonly Line[] }
-  | { readonly kind: 'steps'; readonly items: readonly Step[] }
-  | { readonly kind: 'paragraphs'; readonly items: readonly string[] }
-  | {
-      readonly kind: 'table';
-      readonly columns: readonly string[];
-      readonly items: Table['rows'];
-    }
-);
+import {
+  type Block,
+  groupBlock,
+  lines,
+  paragraphs,
+  tableBlock,
+} from './blocks';
+import { fileNameOf } from './file-name';
 
 /** A whole report, ready to be written as text or as HTML. */
 export interface Report {
   readonly title: string;
+  /** Heads each later page. */
+  readonly shortTitle: string;
   readonly fileName: string;
-  readonly byline: readonly string[];
+  /** The job, the paving date and the author. */
+  readonly subject: readonly string[];
+  /** What made it, and when. */
+  readonly origin: readonly string[];
   readonly headline: readonly string[];
   readonly blocks: readonly Block[];
 }
@@ -44,6 +39,8 @@ interface Subject {
   readonly outcome: Outcome;
   /** A row that was typed but could not be added. */
   readonly unadded: Issue | null;
+  /** What the job's other records add, to follow the results. */
+  readonly toDate: readonly Block[];
   readonly createdAt: string;
   readonly savedAt: string | null;
   readonly unsaved: boolean;
@@ -51,14 +48,6 @@ interface Subject {
 }
 
 const { report, common } = words;
-const MOST_NAME_CHARACTERS = 50;
-
-/** Letters and digits of the title, so no file system or link can object. */
-function fileNameOf(title: string, date: string): string {
-  const plain = title.replace(/[^\p{L}\p{N}+]+/gu, ' ').trim();
-  const name = [...plain].slice(0, MOST_NAME_CHARACTERS).join('').trim();
-  return `${name || report.title} ${sortableDateOf(date)}.pdf`;
-}
 
 /** The inputs that counted, as typed: the choices, then the rest. */
 function inputLines({ tool, inputs, outcome }: Subject): Line[] {
@@ -82,23 +71,6 @@ function inputLines({ tool, inputs, outcome }: Subject): Line[] {
   return [...choices, ...typed];
 }
 
-/** Leaves out the columns that are blank in every row. */
-function tableBlock({ columns, rows, ...rest }: Table): Block {
-  const used = (_cell: string, index: number): boolean =>
-    rows.some((row) => row[index]);
-  const kept = columns.map(used);
-  return {
-    ...rest,
-    kind: 'table',
-    columns: columns.filter((_column, index) => kept[index]),
-    items: rows.map((row) => row.filter((_cell, index) => kept[index])),
-  };
-}
-
-function paragraphs(title: string, items: readonly string[]): Block {
-  return { kind: 'paragraphs', title, items };
-}
-
 function headlineOf(
   { headline, densityReadings, slip }: Outcome,
   problems: readonly Issue[]
@@ -117,6 +89,11 @@ function headlineOf(
     : [words.editor.nothingYet];
 }
 
+/** Line by line, so that a page can end within them. */
+function notesOf(notes: string): string[] {
+  return notes.trim() ? notes.trim().split('\n') : [];
+}
+
 export function buildReport(subject: Subject): Report {
   const { inputs, outcome, createdAt, savedAt, now } = subject;
   const { values } = inputs;
@@ -126,61 +103,67 @@ export function buildReport(subject: Subject): Report {
   const problems = problemsOf(outcome);
   const material = words.choices.material[values.material];
 
+  const tables = outcome.tables();
+  const date = pavingDateOf({ ...values, createdAt });
+  const job = String(values.job ?? '').trim();
+  const paved =
+    'pavingDate' in values &&
+    common.named(words.job.date(values.material), dateOf(noonOn(date)));
+
   const blocks: Block[] = [
-    {
-      kind: 'lines',
-      title: report.problems,
-      items: present([...problems, subject.unadded]).map(
-        ({ label, message }) => ({ label, text: message })
-      ),
-    },
-    ...outcome.groups.map((group): Block => ({
-      kind: 'lines',
-      title: group.title,
-      items: group.figures.map(({ label, text, remark }) => ({
+    lines(
+      report.problems,
+      present([...problems, subject.unadded]).map(({ label, message }) => ({
         label,
-        text: dotted([text, remark]),
-      })),
-    })),
-    {
-      kind: 'lines',
-      title: report.inputs,
-      items: inputLines(subject),
-    },
-    {
-      kind: 'lines',
-      title: report.method,
-      items: [words.topics[method], words.topics[tool]].map((topic) => ({
+        text: message,
+      }))
+    ),
+    paragraphs(
+      words.notes.title,
+      outcome.notes.map(({ text }) => text)
+    ),
+    ...outcome.groups.map(groupBlock),
+    ...subject.toDate,
+    ...tables.filter(({ leading }) => leading).map(tableBlock),
+    paragraphs(report.userNotes, notesOf(values.notes)),
+    lines(report.inputs, inputLines(subject)),
+    ...tables.filter(({ leading }) => !leading).map(tableBlock),
+    // With the method after it, it can never have a page to itself.
+    paragraphs(words.disclaimer.title, [words.disclaimer.full]),
+    lines(
+      report.method,
+      [words.topics[method], words.topics[tool]].map((topic) => ({
         label: topic.title,
         text: topic.line,
-      })),
-    },
+      }))
+    ),
     {
       kind: 'steps',
       title: report.working,
       items: outcome.working(),
       footnote: constantsOf(method),
     },
-    ...outcome.tables().map(tableBlock),
-    paragraphs(
-      words.notes.title,
-      outcome.notes.map(({ text }) => text)
-    ),
-    paragraphs(report.userNotes, present([values.notes.trim()])),
-    paragraphs(words.disclaimer.title, [words.disclaimer.full]),
   ];
 
   return {
     title,
-    fileName: fileNameOf(title, createdAt),
-    byline: present([
+    shortTitle: dotted([title, job, paved]),
+    fileName: fileNameOf(dotted([job, title]), date, 'pdf'),
+    subject: present([job && common.named(words.job.label, job), paved]),
+    origin: present([
       dotted([common.tools[tool], material, report.maker]),
       common.named(report.created, dateAndTimeOf(createdAt)),
       savedAt && common.named(report.saved, dateAndTimeOf(savedAt)),
       common.named(report.made, dateAndTimeOf(now)),
       savedAt && subject.unsaved && report.unsaved,
     ]),
-    headline: headlineOf(outcome, problems),
+    headline: [...headlineOf(outcome, problems), words.disclaimer.short],
     blocks: blocks.filter(({ items }) => items.length > 0),
   };
+}
+
+/** The report with its author's name, where one is given. */
+export function signedBy(name: string, unsigned: Report): Report {
+  const line = name.trim() && common.named(report.preparedBy, name.trim());
+  return { ...unsigned, subject: present([...unsigned.subject, line]) };
 }

@@ -1,6 +1,12 @@
+import type { ResultAsync } from 'neverthrow';
 import type { ReactNode } from 'react';
 
+import type { Fault } from '@/core/faults';
 import { requiredContext } from '@/core/helpers/required-context';
+
+import type { Outcome } from '../../domain/outcome';
+import type { Block } from '../../domain/report/blocks';
+import type { Identity } from '../editor/editor';
 
 /** The parts of an editor's screen that its tool supplies. */
 export interface Slots {
@@ -10,6 +16,13 @@ export interface Slots {
   readonly entryBar?: ReactNode;
   /** More fields beside the title and notes. */
   readonly details?: ReactNode;
+  /** More figures, under the calculation's own. */
+  readonly results?: ReactNode;
+  /** The job's totals for a report, once its other records are read. */
+  toDate?(
+    outcome: Outcome,
+    identity: Identity
+  ): ResultAsync<readonly Block[], Fault>;
   /** More buttons beside the reports. */
   readonly actions?: ReactNode;
 }

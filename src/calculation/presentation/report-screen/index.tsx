@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { okAsync } from 'neverthrow';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -7,35 +8,44 @@ import { Label } from '@/core/components/label';
 import { Plate } from '@/core/components/layout';
 import { HomeBarRoom, Page, useColumnStyle } from '@/core/components/page';
 import { useSecondFrame } from '@/core/helpers/use-second-frame';
+import { createPad, PadContext } from '@/core/pad/pad-store';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 
+import { signedBy } from '../../domain/report/report';
 import { reportParts } from '../../domain/report/report-text';
 import { ReportActions } from '../report-actions';
 import { useServices } from '../services';
+import { PreparedBy } from './prepared-by';
 
 const LONG_REPORT_LINES = 300;
-/** The heading, the results and the inputs: more than a screenful. */
+/** The heading and the results: more than a screenful. */
 const FIRST_PARTS = 6;
 
 /** The text report just as it is shared, with the ways to send it. */
 export function ReportScreen(): ReactNode {
   const styles = useStyles();
   const column = useColumnStyle();
-  const report = useStore(useServices().handoff, (state) => state.report);
-  const parts = report ? reportParts(report) : [];
+  const { handoff, preferences } = useServices();
+  const [pad] = useState(createPad);
+  const report = useStore(handoff, (state) => state.report);
+  const author = useStore(preferences.store, (values) => values.preparedBy);
+  const parts = report ? reportParts(signedBy(author, report)) : [];
   const whole = useSecondFrame(parts.flat().length > LONG_REPORT_LINES);
   if (report === null) return <Redirect href="/" />;
 
   const footer = (
     <View style={[column, styles.footer]}>
-      <ReportActions makeReport={() => report} pinned />
+      <ReportActions makeReport={() => okAsync(report)} pinned />
       <HomeBarRoom />
     </View>
   );
 
   return (
     <Page title={words.report.title} footer={footer}>
+      <PadContext value={pad}>
+        <PreparedBy />
+      </PadContext>
       <Plate testID="report-text" style={styles.paper}>
         {(whole ? parts : parts.slice(0, FIRST_PARTS)).map(
           ([heading, ...lines], index) => (

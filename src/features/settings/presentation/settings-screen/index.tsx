@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { format } from '@/calculation/domain/format';
 import { Disclaimer } from '@/calculation/presentation/disclaimer';
+import { PreparedBy } from '@/calculation/presentation/report-screen/prepared-by';
 import { useServices } from '@/calculation/presentation/services';
 import { Button } from '@/core/components/button';
 import { Keypad } from '@/core/components/keypad';
@@ -67,6 +68,9 @@ export function SettingsScreen(): ReactNode {
             </Label>
             <Label strong>{format.input(WATER_PCF, settings.waterUnit)}</Label>
           </Plate>
+        </Section>
+        <Section title={settings.reports}>
+          <PreparedBy />
         </Section>
         <Disclaimer />
         <Button
