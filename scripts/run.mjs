@@ -1,14 +1,14 @@
 import { spawnSync } from 'node:child_process';
 import { statSync } from 'node:fs';
 
-// Expo's command line then works with no network, and reports to no one.
-process.env.EXPO_OFFLINE ??= '1';
-process.env.EXPO_NO_TELEMETRY ??= '1';
-
-/** Runs a command line, and stops the script if it fails. */
-export function run(command) {
+/**
+ * Runs a command line, and stops the script if it fails. Expo's command line
+ * reports to no one and, unless given other `settings`, uses no network.
+ */
+export function run(command, settings = { EXPO_OFFLINE: '1' }) {
+  const env = { EXPO_NO_TELEMETRY: '1', ...settings, ...process.env };
   console.log(`\n> ${command}`);
-  const { status } = spawnSync(command, { shell: true, stdio: 'inherit' });
+  const { status } = spawnSync(command, { shell: true, stdio: 'inherit', env });
   if (status !== 0) process.exit(status ?? 1);
 }
 

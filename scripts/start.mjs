@@ -1,4 +1,8 @@
 import { installIfStale, run } from './run.mjs';
 
 installIfStale();
-run(['npx expo start --web', ...process.argv.slice(2)].join(' '));
+// Not offline, which would stop Expo Go on an iPhone. With the version check
+// off, a browser still needs no network.
+run(['npx expo start --web', ...process.argv.slice(2)].join(' '), {
+  EXPO_NO_DEPENDENCY_VALIDATION: '1',
+});
