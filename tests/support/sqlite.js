@@ -8,6 +8,8 @@ export const disk = {
   database: null,
   statements: 0,
   failAt: null,
+  /** Every write fails, until this is unset. */
+  full: false,
   unopenable: false,
 };
 
@@ -18,6 +20,7 @@ export async function resetDisk(sql = '') {
     database: new Database(),
     statements: 0,
     failAt: null,
+    full: false,
     unopenable: false,
   });
   disk.database.run(sql);
@@ -36,16 +39,16 @@ export function failStatement(nth) {
   disk.failAt = disk.statements + nth;
 }
 
-async function step(run) {
+async function step(run, writes = false) {
   await Promise.resolve();
-  if (++disk.statements === disk.failAt)
+  if (++disk.statements === disk.failAt || (writes && disk.full))
     throw new Error('database or disk is full');
   return run();
 }
 
 const connection = {
   execAsync: (sql) => step(() => void disk.database.run(sql)),
-  runAsync: (sql, params) => step(() => query(sql, params)),
+  runAsync: (sql, params) => step(() => query(sql, params), true),
   getAllAsync: (sql, params) => step(() => query(sql, params)),
   getFirstAsync: (sql, params) => step(() => query(sql, params)[0] ?? null),
   async withTransactionAsync(task) {

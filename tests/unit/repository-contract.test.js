@@ -75,7 +75,7 @@ describe.each([
     expect(await faultOf(repository.loadDraft('other'))).toBe('recordMissing');
   });
 
-  test('deleting takes the record’s drafts and nothing else', async () => {
+  test('deleting takes the record, and leaves unsaved work', async () => {
     for (const id of ['a', 'b']) {
       await repository.save(recordOf(id, shift), 'none');
       await repository.saveDraft(draftOf(`draft-${id}`, id, {}));
@@ -83,7 +83,10 @@ describe.each([
     await valueOf(repository.remove('a'));
     expect(await faultOf(repository.load('a'))).toBe('recordMissing');
     expect(await valueOf(repository.load('b'))).toEqual(recordOf('b', shift));
-    expect(await ids(repository.listDrafts())).toEqual(['draft-b']);
+    expect((await ids(repository.listDrafts())).sort()).toEqual([
+      'draft-a',
+      'draft-b',
+    ]);
   });
 
   test('overlapping writes land in the order asked', async () => {

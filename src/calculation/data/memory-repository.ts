@@ -79,9 +79,6 @@ export function createMemoryRepository(
       write('deleteFailed', () => {
         calculations.delete(id);
         children.delete(id);
-        for (const [draftId, { calcId }] of drafts) {
-          if (calcId === id) drafts.delete(draftId);
-        }
       }),
     listJobNames: () =>
       okAsync([

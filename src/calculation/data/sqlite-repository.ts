@@ -176,7 +176,6 @@ export function createSqliteRepository(
     remove: (id) =>
       write('deleteFailed', async () => {
         await removeChildren(childTablesOf(tools), id);
-        await database.runAsync('DELETE FROM Draft WHERE calcId = ?', [id]);
         await database.runAsync('DELETE FROM Calculation WHERE id = ?', [id]);
       }),
 

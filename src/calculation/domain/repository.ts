@@ -23,7 +23,7 @@ export interface Repository {
   load(id: string): ResultAsync<Calculation, Fault>;
   /** Inserts or replaces, and clears the draft that it supersedes. */
   save(calculation: Calculation, draftId: string): ResultAsync<void, Fault>;
-  /** Deletes a record with its rows and drafts. */
+  /** Deletes a record with its rows. Its drafts stay, as unsaved work. */
   remove(id: string): ResultAsync<void, Fault>;
 
   /** Every job name in use, as it was typed, the last saved first. */

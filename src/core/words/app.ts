@@ -15,6 +15,7 @@ export const home = {
   removeNamed: (title: string): string => `Delete ${title}`,
   removeTitle: 'Delete this calculation?',
   removeMessage: (title: string): string => `“${title}” will be gone for good.`,
+  editsStay: 'Its unsaved edits stay, under Resume.',
   draft: (time: string): string => `Unsaved work from ${time}`,
   resume: 'Resume',
   discard: 'Discard',

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { useBrowserGuard } from '@/core/helpers/browser-guard';
 import { words } from '@/core/words';
@@ -31,7 +32,15 @@ export function LeaveGuard(): ReactNode {
   const saver = useSaver();
   const navigation = useNavigation();
   const dirty = useEditorState((state) => state.dirty);
+  const covered = useStore(editor.view.store, ({ panel }) => panel !== null);
   useBrowserGuard(dirty);
+
+  // A panel looks like a screen, but iOS's swipe would leave the whole editor.
+  useEffect(() => {
+    if (!covered) return;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [covered, navigation]);
 
   usePreventRemove(dirty, async ({ data }) => {
     if (await mayLeave(editor, saver)) navigation.dispatch(data.action);

@@ -111,21 +111,23 @@ function resume(
     const values = formValuesOf(fields, draft.body.values, stationStyle);
     return repository
       .load(draft.calcId)
-      .map(({ updatedAt }) => updatedAt !== savedAt)
-      .orElse((fault) => okAsync(fault.kind !== 'recordMissing'))
-      .map((asCopy) => ({
+      .map(({ updatedAt }) => (updatedAt === savedAt ? 'same' : 'changed'))
+      .orElse(({ kind }) =>
+        okAsync(kind === 'recordMissing' ? 'none' : 'changed')
+      )
+      .map((record) => ({
         toolId: draft.tool,
         identity: {
-          id: asCopy ? newId() : draft.calcId,
+          id: record === 'changed' ? newId() : draft.calcId,
           createdAt: draft.createdAt,
-          savedAt: asCopy ? null : savedAt,
+          savedAt: record === 'same' ? savedAt : null,
         },
         inputs: { values, rows, stationStyle, typing: null },
         bar,
         barValues,
         draftId,
         resumed: true,
-        notice: asCopy ? words.editor.resumedAsCopy : null,
+        notice: record === 'changed' ? words.editor.resumedAsCopy : null,
       }));
   });
 }

@@ -62,8 +62,8 @@ export function createSaver(
 
     void written.match(
       () => (faultShown = false),
-      () => {
-        if (!faultShown && dirty) feedback.showFault({ kind: 'draftFailed' });
+      (fault) => {
+        if (!faultShown && dirty) feedback.showFault(fault);
         faultShown = true;
       }
     );

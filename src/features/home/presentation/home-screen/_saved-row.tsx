@@ -43,11 +43,13 @@ function detailOf(summary: Summary, tools: readonly Tool[]): string {
 
 interface SavedRowProps {
   readonly record: Listed<Summary>;
+  readonly hasDraft: boolean;
   readonly onChange: () => void;
 }
 
 export function SavedRow({
   record: { id, summary },
+  hasDraft,
   onChange,
 }: SavedRowProps): ReactNode {
   const styles = useStyles();
@@ -62,7 +64,10 @@ export function SavedRow({
   async function remove(): Promise<void> {
     const agreed = await feedback.confirm({
       title: home.removeTitle,
-      message: home.removeMessage(title),
+      message: present([
+        home.removeMessage(title),
+        hasDraft && home.editsStay,
+      ]).join(' '),
       confirm: home.remove,
     });
     swipeable.current?.close();

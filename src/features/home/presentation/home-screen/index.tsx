@@ -28,6 +28,7 @@ export function HomeScreen(): ReactNode {
   );
   const state = useStore(store);
   const loaded = state.status === 'loaded' ? state : null;
+  const drafted = loaded?.drafts.map(({ summary }) => summary?.calcId) ?? [];
   useFocusEffect(refresh);
 
   const header = (
@@ -70,7 +71,11 @@ export function HomeScreen(): ReactNode {
         ListFooterComponent={HomeBarRoom}
         renderItem={({ item }) => (
           <View style={column}>
-            <SavedRow record={item} onChange={refresh} />
+            <SavedRow
+              record={item}
+              hasDraft={drafted.includes(item.id)}
+              onChange={refresh}
+            />
           </View>
         )}
       />
