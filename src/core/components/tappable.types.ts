@@ -13,3 +13,12 @@ export interface TappableProps extends Omit<
   readonly style?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
 }
+
+/** What a control takes on to keep the rule for double taps. */
+export interface PressProps extends Pick<
+  PressableProps,
+  'onPress' | 'onTouchStart' | 'onTouchCancel'
+> {
+  /** A browser's `data-` attributes. */
+  readonly dataSet?: object;
+}

@@ -1,36 +1,67 @@
-import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import type { KeyboardEvent, ReactNode } from 'react';
+import { type GestureResponderEvent, View } from 'react-native';
 
 import { KEEPS_FOCUS } from '../helpers/keeps-focus';
 import { usePress } from '../taps/use-press';
-import { tokenStyles } from '../tokens';
+import { SCALES } from '../tokens';
 import type { TappableProps } from './tappable.types';
 
-/** Whatever can be tapped. CSS fades it, which costs no script per frame. */
+// `Pressable` renders again at each hover, press and release, which was a third
+// of a key's time. The browser shows a press with no script at all.
+document.head.append(
+  Object.assign(document.createElement('style'), {
+    textContent: `
+      [data-tappable=true] {
+        cursor: pointer;
+        touch-action: manipulation;
+        -webkit-user-select: none;
+        user-select: none;
+        transition: opacity ${SCALES.time.fade}ms;
+      }
+      [data-tappable=true]:active {
+        opacity: ${SCALES.fadedOpacity};
+        transition: none;
+      }
+      /* A fading key would repaint all through the next one's frame. */
+      [data-tappable=true][data-repeats] {
+        transition: none;
+      }`,
+  })
+);
+
+/** Only a real button clicks itself from the keyboard. */
+function clickByKey(event: KeyboardEvent<HTMLElement>): void {
+  const { currentTarget, key, repeat, target } = event;
+  if (target !== currentTarget || (key !== 'Enter' && key !== ' ')) return;
+  event.preventDefault();
+  if (!repeat) currentTarget.click();
+}
+
+/** Whatever can be tapped. It fades while pressed. */
 export function Tappable({
-  style,
+  role = 'button',
+  disabled,
+  onPress,
   repeats,
   ...rest
 }: TappableProps): ReactNode {
-  const styles = useStyles();
-  const press = usePress({ ...rest, repeats });
+  const { dataSet } = usePress({ ...rest, repeats });
+  const browserProps = {
+    ...KEEPS_FOCUS,
+    dataSet: { ...dataSet, tappable: !disabled },
+    onKeyDown: role === 'button' ? undefined : clickByKey,
+    onClick(event: GestureResponderEvent): void {
+      event.stopPropagation();
+      if (!disabled) onPress?.(event);
+    },
+  };
   return (
-    <Pressable
-      role="button"
-      {...KEEPS_FOCUS}
+    <View
+      role={role}
+      aria-disabled={disabled ?? undefined}
+      tabIndex={disabled ? -1 : 0}
+      {...browserProps}
       {...rest}
-      {...press}
-      style={({ pressed }) => [styles.rest, style, pressed && styles.pressed]}
     />
   );
 }
-
-const useStyles = tokenStyles(({ fadedOpacity, time }) => ({
-  rest: {
-    opacity: 1,
-    userSelect: 'none',
-    transitionProperty: 'opacity',
-    transitionDuration: `${time.fade}ms`,
-  },
-  pressed: { opacity: fadedOpacity, transitionDuration: '0ms' },
-}));

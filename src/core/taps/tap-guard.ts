@@ -1,13 +1,14 @@
 import { useRef } from 'react';
-import type { PressableProps, ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 
+import type { PressProps } from '../components/tappable.types';
 import { isSecondTap, rememberTap, type Tap } from './second-tap';
 
 /** Props for a `Pressable` that ignores the second half of a double tap. */
 export function useGuardedPress(
-  onPress: PressableProps['onPress'],
+  onPress: PressProps['onPress'],
   repeats: Tap['repeats']
-): Pick<PressableProps, 'onPress' | 'onTouchStart' | 'onTouchCancel'> {
+): PressProps {
   const down = useRef<Tap | null>(null);
   return {
     onTouchStart: ({ nativeEvent }) =>

@@ -1,6 +1,7 @@
 // In a browser one set of listeners guards the whole page, inputs included.
-import type { PressableProps, ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 
+import type { PressProps } from '../components/tappable.types';
 import { isSecondTap, rememberTap, type Tap } from './second-tap';
 
 /** A pointer that travels further than this was dragging, not clicking. */
@@ -47,9 +48,9 @@ for (const typing of ['keydown', 'input'])
   window.addEventListener(typing, () => rememberTap(null), FIRST);
 
 export function useGuardedPress(
-  onPress: PressableProps['onPress'],
+  onPress: PressProps['onPress'],
   repeats: Tap['repeats']
-): Pick<PressableProps, 'onPress'> & { readonly dataSet: object } {
+): PressProps {
   return { onPress, dataSet: { repeats } };
 }
 

@@ -1,7 +1,6 @@
 import { useId } from 'react';
-import type { PressableProps } from 'react-native';
 
-import type { TappableProps } from '../components/tappable.types';
+import type { PressProps, TappableProps } from '../components/tappable.types';
 import { useGuardedPress } from './tap-guard';
 
 /** A control's press handlers, under the rule for double taps. */
@@ -10,7 +9,7 @@ export function usePress({
   repeats,
   testID,
   'aria-label': label,
-}: TappableProps): PressableProps {
+}: TappableProps): PressProps {
   // A control that is given another job is no longer the one first tapped.
   const control = [useId(), testID, label].join();
   return useGuardedPress(

@@ -4,7 +4,7 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { BROWSER_TEXT_SCALE } from './browser-text-scale';
 import { type Palette, PALETTES } from './palettes';
 
-const SCALES = {
+export const SCALES = {
   space: { xs: 4, s: 8, m: 12, gutter: 14, l: 16, xl: 24, xxl: 44 },
   corner: { button: 8, field: 10, plate: 12, prompt: 18, sheet: 30, round: 99 },
   size: {
