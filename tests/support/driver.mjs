@@ -12,7 +12,14 @@ const DOUBLE_TAP_MS = 350;
 
 /** Runs in the page. The app cancels a click that it takes for a double tap. */
 function watchClicks() {
-  addEventListener('click', (click) => (window.lastClick = click), true);
+  let last = null;
+  addEventListener('click', (click) => (last = click), true);
+  // A click that is kept would keep its whole screen in memory.
+  window.takeSwallowed = () => {
+    const swallowed = last?.defaultPrevented;
+    last = null;
+    return swallowed;
+  };
 }
 
 /** Uses the app through its test ids, and counts the taps that it makes. */
@@ -20,7 +27,7 @@ export function drive(page, origin) {
   const watching = page.addInitScript(watchClicks);
   const isKey = (id) => typeof id === 'string' && id.startsWith('key-');
   const swallowed = () =>
-    page.evaluate(() => window.lastClick?.defaultPrevented).catch(() => false);
+    page.evaluate(() => window.takeSwallowed()).catch(() => false);
   let lastTapped = null;
 
   const app = {
@@ -47,6 +54,7 @@ export function drive(page, origin) {
         if (!(isKey(id) && isKey(lastTapped)) && (await swallowed())) {
           await page.waitForTimeout(DOUBLE_TAP_MS);
           await control.click();
+          await swallowed();
         }
         lastTapped = id;
       }
