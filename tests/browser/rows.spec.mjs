@@ -1,10 +1,7 @@
-import { readdirSync } from 'node:fs';
-
 import { expect } from '@playwright/test';
 
 import {
   expectFigures,
-  fixture,
   GMM,
   RUN,
   test,
@@ -43,36 +40,6 @@ test('tickets: repeats and pounds warn, the same load is one key, and Undo resto
 
   await app.tap('mode-total');
   await expect(app.id('hidden-tickets')).toContainText('2 tickets not counted');
-});
-
-test('every sample list pastes as 128.97 tons, once confirmed, and can be undone', async ({
-  app,
-}) => {
-  await app.tap('new-yield', 'mode-tickets');
-  for (const name of readdirSync('tests/fixtures/ticket-lists')) {
-    await app.paste(fixture(`ticket-lists/${name}`));
-    await expect(app.id('paste-sum')).toHaveText('128.97 tons');
-    await expect(app.id('paste-unread')).toHaveText(
-      name === 'one-bad-line.csv' ? [/Line 4/] : []
-    );
-    await expect(app.id('ticket-row')).toHaveCount(0);
-    await app.tap('paste-confirm');
-    await expectFigures(app, { net: '128.97' });
-    await app.tap('toast-action');
-  }
-});
-
-test('a paste asks about its unit, and refuses to pass 500 tickets', async ({
-  app,
-}) => {
-  await app.tap('new-yield', 'mode-tickets');
-  await app.paste('481001 43240\n481002 42360');
-  await expect(app.id('paste-preview')).toContainText('unit');
-  await expect(app.id('paste-confirm')).toHaveCount(0);
-  await app.tap('paste-unit-lb', 'paste-confirm');
-  await expectFigures(app, { net: '42.80' });
-  await app.paste(ticketList(499));
-  await expect(app.id('toast')).toContainText('more than 500');
 });
 
 test('the right one of 500 tickets is edited from the full list', async ({

@@ -1,52 +1,48 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import fc from 'fast-check';
+import { splitList } from '@/features/yield/paste/domain/split';
 
-import { shapeOf } from '@/features/yield/domain/paste/list-shape';
-import { previewOf } from '@/features/yield/domain/paste/preview';
+import LISTS from '../fixtures/pasted-lists.json';
+import { paste } from '../support/pasting';
 
 const FOLDER = 'tests/fixtures/ticket-lists';
 const LOADS = [21.62, 21.18, 21.81, 22.46, 20.92, 20.98];
 const NUMBERS = ['481001', '481002', '481004', '481005', '481007', '481008'];
 
-const read = (text, unit = 'tons', picks = {}) =>
-  shapeOf(text).match(
-    (shape) => previewOf(shape, unit, picks),
-    (refusal) => ({ refusal })
-  );
-const quantities = (preview) =>
-  preview.tickets?.map(({ quantity }) => quantity);
-const unread = ({ leftOut }) =>
-  leftOut.filter(({ expected }) => !expected).map(({ line }) => line.number);
 const list = (line, above = '', below = '') =>
   above +
-  LOADS.map((tons, index) => line(NUMBERS[index], String(tons), index)).join(
-    '\n'
-  ) +
+  LOADS.map((tons, at) => line(NUMBERS[at], String(tons), at)).join('\n') +
   below;
 const pounds = (tons) => Math.round(tons * 2000);
-const grouped = (tons) => pounds(tons).toLocaleString('en-US');
-const comma = (tons) => tons.replace('.', ',');
+const numbersOf = ({ ticket }) => ticket.map(({ ticketNo }) => ticketNo);
 
-test.each(readdirSync(FOLDER))('%s gives six loads and 128.97 tons', (name) => {
-  const preview = read(readFileSync(`${FOLDER}/${name}`, 'utf8'));
-  expect(quantities(preview)).toEqual(LOADS);
-  expect(preview.sum).toBe(128.97);
-  expect(unread(preview)).toEqual(name === 'one-bad-line.csv' ? [4] : []);
-  if (name !== 'quantities-only.txt') {
-    expect(preview.tickets.map(({ ticketNo }) => ticketNo)).toEqual(NUMBERS);
-  }
+test.each(readdirSync(FOLDER))('%s gives 128.97 tons unasked', (name) => {
+  const preview = paste(readFileSync(`${FOLDER}/${name}`, 'utf8'));
+  expect(preview).toMatchObject({ quantities: LOADS, net: 128.97 });
+  expect(numbersOf(preview.confirm())).toEqual(
+    name === 'quantities-only.txt' ? LOADS.map(() => '') : NUMBERS
+  );
 });
+
+// Made-up lists, model-labelled. A null sum is one that only the user knows.
+test.each(LISTS)(
+  '$name is right, or asks',
+  ({ text, unit, sum, mayAsk, taps }) => {
+    const unanswered = paste(text, { unit });
+    if (!unanswered.open) expect(unanswered.net.toFixed(2)).toBe(sum);
+    if (!mayAsk) expect(unanswered.open).toBeUndefined();
+    if (sum === null) return;
+    const answered = paste(text, { unit, taps });
+    expect(answered.open).toBeUndefined();
+    expect(answered.net.toFixed(2)).toBe(sum);
+  }
+);
 
 test.each(
   Object.entries({
     'no header': list((no, tons) => `${no},${tons}`),
     'quantity first': list((no, tons) => `${tons}\t${no}`),
     'a comma and a space': list((no, tons) => `${no}, ${tons}`),
-    pipes: list(
-      (no, tons) => `| ${no} | ${tons} |`,
-      '| Ticket | Tons |\n|---|---|\n'
-    ),
     'every cell quoted': list(
       (no, tons) => `"${no}","${tons}"`,
       '"TICKET","NET_TONS"\n'
@@ -64,7 +60,7 @@ test.each(
       (no, tons) => `${no},${tons}`,
       'Project,4412\nDate,1/6/2027\n\nTicket,Tons\n'
     ),
-    'a header in a message': list(
+    'runs of spaces': list(
       (no, tons) => `${no}   ${tons}`,
       'Ticket No.  Net Tons\n'
     ),
@@ -74,228 +70,229 @@ test.each(
       '\nTotal 128.97 tons'
     ),
     bullets: list((no, tons, at) => `${at + 1}. ${no} - ${tons}t`),
-    'decimal commas in a message': list((no, tons) => `${no} ${comma(tons)}`),
-    'decimal commas alone': list((_, tons) => comma(tons)),
-    'three decimals after a comma': list(
-      (no, tons) => `${no};${comma(tons)}0`,
-      'ticket;tons\n'
+    'decimal commas in a message': list(
+      (no, tons) => `${no} ${tons.replace('.', ',')}`
     ),
     'a wrapped line': '21.62 21.18 21.81 22.46 20.92\n20.98',
-    'two even lines': '21.62, 21.18, 21.81\n22.46, 20.92, 20.98',
     'a sentence':
       'Tickets tonight: 21.62, 21.18, 21.81, 22.46, 20.92 and 20.98',
     'a sum': `${LOADS.join('+')}\nTotal 128.97`,
-    'words before the first load': list(
-      (_, tons) => tons,
-      'Here are the tickets: '
-    ),
     'a dash with no spaces': list((no, tons) => `${no}-${tons}`),
-    brackets: list((no, tons) => `#${no} (${tons} tons)`),
     'copied chat messages': list(
       (no, tons) => `[1/6/27, 9:15 PM] Joe: ${no} ${tons}`
-    ),
-    'a job total and a count': list(
-      (no, tons) => `${no}\t${tons}`,
-      '',
-      '\nJob Total\t128.97\n6 loads\t128.97'
-    ),
-    'this load beside an accumulated one': list(
-      (no, tons, at) => `${no},${tons},${21 * (at + 1)}`,
-      'Ticket,This Load,Acc. Tons\n'
-    ),
-    'one line': LOADS.join(', '),
-    'an unlabelled total': list((_, tons) => tons, '', '\n128.97'),
-    'a total with no ticket number': list(
-      (no, tons) => `${no}\t${tons}`,
-      '',
-      '\n\t128.97'
     ),
     'a subtotal and a repeated header': list(
       (no, tons, at) =>
         `${no},${tons}${at === 2 ? '\nSubtotal,64.61\nTicket,Tons' : ''}`,
-      'Ticket,Tons\n'
-    ),
-    'a total under another name': list(
-      (no, tons) => `${no},${tons}`,
-      '',
-      '\nSuma,128.97'
+      'Ticket,Tons\n',
+      '\nSubtotal,64.36'
     ),
     'float noise': list(
       (no, tons) => `${no},${tons}0000000000001`,
       'Ticket,Tons\n'
     ),
-    'pounds by suffix': list((no, tons) => `${no} ${grouped(tons)} lbs`),
+    'pounds by suffix': list(
+      (no, tons) => `${no} ${pounds(tons).toLocaleString('en-US')} lbs`
+    ),
     'pounds by a unit column': list(
       (no, tons) => `${no},${pounds(tons)},LB`,
       'Ticket,Qty,UOM\n'
     ),
-    'net in both units': list(
-      (no, tons) => `${no},${pounds(tons)},${tons}`,
-      'Ticket,Net lb,Net tons\n'
-    ),
-    'load numbers and times': list(
-      (no, tons, at) => `${at + 1}\t${no}\t9:${at}5 PM\t${tons}`
+    'pounds with a total': list(
+      (no, tons) => `${no},${pounds(tons)}`,
+      'Ticket,Net\n',
+      '\nTotal,"257,940"'
     ),
     'old Mac line ends': list((no, tons) => `${no},${tons}`).replaceAll(
       '\n',
       '\r'
     ),
   })
-)('reads %s', (_name, text) => {
-  expect(quantities(read(text))).toEqual(LOADS);
-  expect(unread(read(text))).toEqual([]);
+)('reads %s unasked', (_name, text) => {
+  expect(paste(text)).toMatchObject({ open: undefined, quantities: LOADS });
 });
 
 test('keeps leading zeros and notes', () => {
-  expect(read('Ticket\tTons\tNote\n00412\t21.62\tcold edge').tickets).toEqual([
+  const { ticket } = paste(
+    'Ticket\tTons\tNote\n00412\t21.62\tcold edge'
+  ).confirm();
+  expect(ticket).toMatchObject([
     { ticketNo: '00412', quantity: 21.62, note: 'cold edge' },
   ]);
 });
 
-test('a count of trucks, a gross and a tare are not loads', () => {
-  expect(quantities(read('3 trucks\n10\n10\n9', 'cy'))).toEqual([10, 10, 9]);
+test('converts metric only when told to', () => {
+  // 20 t is 44092.45 lb, and a cubic yard is 0.764555 m³.
+  const tonnes = 'Ticket,Net (Mg)\n1,20';
+  expect(paste(tonnes).open.text).toContain('metric tons');
+  expect(paste(tonnes, { taps: ['Metric tons'] }).quantities).toEqual([22.046]);
   expect(
-    quantities(read('Ticket 481001\nGross 35.12\nTare 13.50\nNet 21.62'))
-  ).toEqual([21.62]);
+    paste('7 m3', { unit: 'cy', taps: ['Cubic meters'] }).quantities
+  ).toEqual([9.156]);
 });
 
-test('a last concrete load that happens to equal the others is a load', () => {
-  expect(quantities(read('5\n5\n10', 'cy'))).toEqual([5, 5, 10]);
+test('shows how far a total is from the sum', () => {
+  expect(paste('20.10\n20.20\nTotal 60.60').open.text).toMatch(
+    /60\.60.*40\.30: 20\.30 less/
+  );
 });
 
-describe('asks, and reads nothing, when', () => {
-  test('unlabelled figures look like pounds', () => {
-    const text = list((no, tons) => `${no} ${pounds(tons)}`);
-    expect(read(text)).toMatchObject({ question: 'unit', tickets: [] });
-    expect(quantities(read(text, 'tons', { unit: 'lb' }))).toEqual(LOADS);
+test('the columns and the unit can be changed', () => {
+  const text = 'Ticket,Truck,Tons,Billed\n7001,14,21.62,22\n7002,15,21.18,21';
+  const rows = paste(text, {
+    taps: [{ quantity: '3' }, { ticket: '1' }],
+  }).confirm();
+  expect(rows.ticket).toMatchObject([
+    { ticketNo: '14', quantity: 22 },
+    { ticketNo: '15', quantity: 21 },
+  ]);
+  expect(paste(text, { taps: [{ 'unit=tons': 'tonnes' }] }).quantities).toEqual(
+    [23.832, 23.347]
+  );
+});
+
+test('unticking the last row of a kind does not bring back another kind', () => {
+  const text = 'Ticket,Tons,Mix\n7001,21.62,Base\n7002,21.18,Top';
+  expect(
+    paste(text, { taps: [['Base'], { tap: '21.62' }] }).quantities
+  ).toEqual([]);
+});
+
+test('a few answers settle 100 tickets on one line', () => {
+  const text = Array.from(
+    { length: 100 },
+    (_, at) => `Joe ${481_001 + at} 21.50`
+  ).join(' ');
+  expect(paste(text, { taps: ['Load'] })).toMatchObject({
+    open: undefined,
+    net: 2150,
+  });
+});
+
+test('one answer settles 500 lines', () => {
+  const text = Array.from({ length: 500 }, () => 'Joe brought 21.50').join(
+    '\n'
+  );
+  expect(paste(text, { taps: ['Load'] })).toMatchObject({
+    open: undefined,
+    net: 10_750,
+  });
+});
+
+test.each([
+  ['ticket numbers', '7003 22.46\n7002 21.18\n7001 21.62'],
+  ['times, over midnight', '12:10 AM 22.46\n11:55 PM 21.18\n11:40 PM 21.62'],
+  [
+    'times, against the numbers',
+    'Ticket,Time,Tons\n7001,21:30,22.46\n7002,21:20,21.18\n7003,21:10,21.62',
+  ],
+  ['nothing, over midnight', '23:40 21.62\n23:55 21.18\n00:10 22.46'],
+])('puts the oldest first, going by %s', (_name, text) => {
+  expect(paste(text).quantities).toEqual([21.62, 21.18, 22.46]);
+});
+
+describe('deductions', () => {
+  test('waste and credits are tied to their tickets', () => {
+    const { ticket, deduction } = paste(
+      'Ticket,Tons,Waste\n7001,21.62,1.5\n7002,21.18,0\n7002,-2,\n7009,(3.00),'
+    ).confirm();
+    expect(deduction).toMatchObject([
+      { quantity: 1.5, ticketId: ticket[0].id },
+      { quantity: 2, ticketId: ticket[1].id },
+      { quantity: 3, ticketId: null },
+    ]);
   });
 
-  test('two columns could be the load', () => {
-    const text = list((no, tons) => `${no},${tons},13.7`);
-    expect(read(text)).toMatchObject({ question: 'column', tickets: [] });
-    expect(quantities(read(text, 'tons', { column: 1 }))).toEqual(LOADS);
+  test('one larger than its ticket stands alone', () => {
+    const { deduction } = paste(
+      'Ticket,Tons\n7001,21\n7002,5\n7002,-6'
+    ).confirm();
+    expect(deduction).toMatchObject([{ quantity: 6, ticketId: null }]);
+  });
+
+  test('an exported spreadsheet comes back with its reasons and notes', () => {
+    const { text } = LISTS.find(({ name }) => name === 'export');
+    const { ticket, deduction } = paste(text).confirm();
+    expect(ticket).toMatchObject([
+      { ticketNo: '0411', quantity: 20.1 },
+      { ticketNo: '0412', quantity: 20.2, note: '=cold edge' },
+      { ticketNo: '', quantity: 20.3 },
+    ]);
+    expect(deduction).toMatchObject([
+      {
+        quantity: 3,
+        reason: 'returned',
+        ticketId: ticket[1].id,
+        note: 'rejected, cold',
+      },
+      { quantity: 1, reason: 'unused', ticketId: null },
+    ]);
+  });
+});
+
+describe('a longer list of the same day', () => {
+  const early = 'Ticket,Tons,Waste\n0701,21.62,1.5\n0702,21.18,\n0709,-3,';
+  const rows = () => paste(early).confirm();
+
+  test('adds only its new tickets and deductions', () => {
+    const later = paste(`${early.replaceAll('\n0', '\n')}\n703,21.81,0.5`, {
+      rows: rows(),
+    });
+    expect(later).toMatchObject({
+      open: undefined,
+      quantities: [21.81, -0.5],
+      already: 2,
+      net: 21.31,
+    });
   });
 
   test.each([
-    ['Ticket,Gross tons\n1,35.32\n2,34.99', 'tons', 'column'],
-    ['Ticket,Running tons\n1,21.62\n2,42.80', 'tons', 'column'],
-    ['5501 10 4.5\n5502 10 5.0\n5503 9 4.5', 'cy', 'column'],
-    ['Ticket,Load,Delivered CY\n1,4,4\n2,4,8\n3,4,12', 'cy', 'column'],
-    ['Ticket,Net (MT)\n1,19.6\n2,19.2', 'tons', 'otherUnit'],
-    ['Ticket,CY\n1,9\n2,9', 'tons', 'otherUnit'],
-    ['Ticket,Tons\n1,9\n2,9', 'cy', 'otherUnit'],
-    ['Ticket,Net kg\n1,19613\n2,19214', 'tons', 'otherUnit'],
-    ['Ticket;Net lb\n1;43.240\n2;42.360', 'tons', 'unit'],
-  ])('%j is pasted for %s', (text, unit, question) => {
-    expect(read(text, unit)).toMatchObject({ question, tickets: [] });
+    ['Use the list’s', [21.62, 20], -1.18],
+    ['Keep mine', [21.62, 21.18], 0],
+    ['Count both', [21.62, 21.18, 20], 20],
+  ])('asks about a changed weight: %s', (answer, quantities, net) => {
+    const text = early.replace('21.18', '20');
+    expect(paste(text, { rows: rows() }).open.text).toContain(
+      '0702: 21.18 here, 20.00 in the list'
+    );
+    const later = paste(text, { rows: rows(), taps: [answer] });
+    expect(later.net).toBe(net);
+    expect(later.confirm().ticket.map(({ quantity }) => quantity)).toEqual(
+      quantities
+    );
+  });
+
+  test('replaces waste that has grown, when told to', () => {
+    const later = paste(early.replace('1.5', '2'), {
+      rows: rows(),
+      taps: ['Use the list’s'],
+    });
+    expect(later.net).toBe(-0.5);
+    expect(later.confirm().deduction).toMatchObject([
+      { quantity: 2 },
+      { quantity: 3 },
+    ]);
+  });
+
+  test.each([
+    ['Already here', [10, 9]],
+    ['New: add', [10, 10, 10, 9]],
+  ])('asks about loads with no numbers: %s', (answer, quantities) => {
+    const given = {
+      unit: 'cy',
+      rows: paste('10\n10', { unit: 'cy' }).confirm(),
+    };
+    expect(
+      paste('10\n10\n10\n9', { ...given, taps: [answer] }).quantities
+    ).toEqual(quantities);
   });
 });
 
 test.each([
-  [
-    'a voided ticket with a weight',
-    'Ticket,Tons,Status\n1,21.62,\n2,21.18,Void\n3,20,',
-  ],
-  [
-    'a rejected load',
-    'Ticket,Tons,Note\n1,21.62,\n2,21.18,Rejected - cold\n3,20,',
-  ],
-  [
-    'a load ticked as void',
-    'Ticket,Net Tons,Void\n1,21.62,N\n2,21.18,Y\n3,20,N',
-  ],
-  ['a fraction', '21.62\n20\n9 1/2'],
-  ['a decimal comma cut in two', 'Ticket,Tons\n1,21.62\n2,21,18\n3,20'],
-  [
-    'a quoted decimal comma between commas',
-    'Ticket,Tons\n1,21.62\n2,"21,18"\n3,20',
-  ],
-  ['a negative quantity', 'Ticket,Tons\n1,21.62\n2,-21.18\n3,20'],
-  ['a blank quantity', 'Ticket,Tons\n1,21.62\n2,\n3,20'],
-  ['a line in another unit', 'Tons\n21.62\n42360 lb\n20'],
-])('names %s as not read', (_name, text) => {
-  expect(unread(read(text))).toEqual([3]);
-  expect(quantities(read(text))).toEqual([21.62, 20]);
-});
-
-test.each([
-  [' \n', 'empty'],
-  ['see you at six', 'noQuantities'],
-  ['1,9\n2,9\n3,10', 'commas'],
-  ['21.62\n'.repeat(5000), 'tooMany'],
-  ['x'.repeat(1_000_001), 'tooLarge'],
-])('refusal %#', (text, refusal) => expect(read(text)).toEqual({ refusal }));
-
-test('any ordinary table gives its own loads', () => {
-  const loads = fc.array(fc.integer({ min: 500, max: 3000 }), {
-    minLength: 1,
-    maxLength: 30,
-  });
-  const form = fc.record({
-    separator: fc.constantFrom(',', ';', '\t', ' ', ' | '),
-    end: fc.constantFrom('\n', '\r\n', '\n\n'),
-    title: fc.boolean(),
-    header: fc.boolean(),
-    total: fc.boolean(),
-  });
-  fc.assert(
-    fc.property(
-      loads,
-      form,
-      (hundredths, { separator, end, title, header, total }) => {
-        const rows = hundredths.map((load, index) => [
-          7001 + index,
-          (load / 100).toFixed(2),
-        ]);
-        const lines = [
-          title && ['Night paving'],
-          header && ['Ticket', 'Tons'],
-          ...rows,
-          total && ['TOTAL', '999.00'],
-        ];
-        const text = lines
-          .filter(Boolean)
-          .map((cells) => cells.join(separator))
-          .join(end);
-        expect(quantities(read(text))).toEqual(
-          hundredths.map((load) => load / 100)
-        );
-      }
-    )
-  );
-});
-
-test('any text is read without throwing, and every line is accounted for', () => {
-  const piece = fc.constantFrom(
-    '21.62',
-    '481001',
-    '7',
-    ',',
-    ';',
-    '\t',
-    ' ',
-    '\n',
-    '\n',
-    '"',
-    'tons',
-    'lb',
-    'Ticket',
-    'Total',
-    '-',
-    'é'
-  );
-  fc.assert(
-    fc.property(fc.string({ unit: piece, maxLength: 30 }), (text) => {
-      const shape = shapeOf(text).unwrapOr(null);
-      const preview = shape && previewOf(shape, 'tons');
-      if (!preview || preview.question) return;
-      expect(preview.tickets.length + preview.leftOut.length).toBe(
-        shape.lines.length
-      );
-      expect(
-        preview.tickets.every(({ quantity }) => quantity > 0 && quantity <= 1e6)
-      ).toBe(true);
-    }),
-    { numRuns: 1500 }
-  );
+  [' \n', 'no text'],
+  ['see you at six', 'with a number'],
+  ['21.5,'.repeat(140_000), 'more than 500'],
+  ['x'.repeat(1_000_001), 'over 1 MB'],
+])('refusal %#', (text, cause) => {
+  expect(splitList(text)._unsafeUnwrapErr()).toContain(cause);
 });

@@ -28,3 +28,26 @@ export function middleOf(values: readonly number[]): number | null {
 export function indexesTo(count: number): number[] {
   return [...Array(count).keys()];
 }
+
+/** Whether more than half of the items pass. */
+export function mostly<Item>(
+  items: readonly Item[],
+  test: (item: Item) => unknown
+): boolean {
+  return items.filter(test).length > items.length / 2;
+}
+
+/** The items under each key, in order. Hermes has no `Map.groupBy`. */
+export function grouped<Item, Key>(
+  items: readonly Item[],
+  keyOf: (item: Item) => Key
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key) ?? [];
+    group.push(item);
+    groups.set(key, group);
+  }
+  return groups;
+}
