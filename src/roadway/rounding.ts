@@ -42,6 +42,12 @@ export function exactSum(values: readonly number[]): number {
   return values.reduce((sum, value) => sum.plus(value), new Big(0)).toNumber();
 }
 
+/** The exact sum after each value. */
+export function runningTotals(values: readonly number[]): number[] {
+  let sum = new Big(0);
+  return values.map((value) => (sum = sum.plus(value)).toNumber());
+}
+
 /** Multiplies in decimal. */
 export function exactProduct(left: number, right: number): number {
   return new Big(left).times(right).toNumber();

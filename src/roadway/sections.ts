@@ -29,24 +29,22 @@ export function distanceBetween(fromFt: number, toFt: number): number {
   return Math.abs(exactSum([toFt, -fromFt]));
 }
 
-export function lengthOf(run: RunGeometry): number {
+function lengthOf(run: RunGeometry): number {
   return distanceBetween(run.startStaFt, run.endStaFt);
 }
 
-export function isBackward(run: RunGeometry): boolean {
+function isBackward(run: RunGeometry): boolean {
   return run.endStaFt < run.startStaFt;
 }
 
-export function lowEnd(run: RunGeometry): number {
+type Stations = Pick<RunGeometry, 'startStaFt' | 'endStaFt'>;
+
+export function lowEnd(run: Stations): number {
   return Math.min(run.startStaFt, run.endStaFt);
 }
 
-export function highEnd(run: RunGeometry): number {
+export function highEnd(run: Stations): number {
   return Math.max(run.startStaFt, run.endStaFt);
-}
-
-export function holds(run: RunGeometry, stationFt: number): boolean {
-  return stationFt >= lowEnd(run) && stationFt <= highEnd(run);
 }
 
 /** Feet of width gained for each foot along the run. */
@@ -54,6 +52,10 @@ function flareOf(run: RunGeometry): number {
   return run.endWidthFt === null
     ? 0
     : (run.endWidthFt - run.widthFt) / lengthOf(run);
+}
+
+export function widthAlong(run: RunGeometry, alongFt: number): number {
+  return run.widthFt + flareOf(run) * alongFt;
 }
 
 /** Square feet from the run's start to a distance along it. */

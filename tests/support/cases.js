@@ -29,12 +29,19 @@ export const MIXES = [
 const feet = (station) => Number(station.replace('+', ''));
 const optional = (text) => (text === undefined ? null : Number(text));
 
-function rowsOf({ segments = [], tickets = [], deductions = [], checks = [] }) {
+function rowsOf({
+  segments = [],
+  tickets = [],
+  deductions = [],
+  checks = [],
+  areas = [],
+  runEnds = [],
+}) {
   return {
     segment: segments.map((one, index) => ({
       id: `s${index + 1}`,
       startStaFt: feet(one.start),
-      endStaFt: feet(one.end),
+      endStaFt: one.end ? feet(one.end) : null,
       widthFt: Number(one.width),
       endWidthFt: optional(one.endWidth),
       depthIn: optional(one.depth),
@@ -47,6 +54,7 @@ function rowsOf({ segments = [], tickets = [], deductions = [], checks = [] }) {
       ticketNo: String(481001 + index),
       quantity: Number(quantity),
       note: '',
+      source: 'typed',
     })),
     // A linked deduction is entered last here, yet must count with its ticket.
     deduction: deductions.map((one, index) => ({
@@ -56,6 +64,21 @@ function rowsOf({ segments = [], tickets = [], deductions = [], checks = [] }) {
       quantity: Number(one.quantity),
       ticketId: one.ticket ? `t${one.ticket}` : null,
       note: one.note ?? '',
+    })),
+    area: areas.map((one, index) => ({
+      id: `a${index + 1}`,
+      order: (one.afterTicket ?? 0) * 10 + 2,
+      label: one.label ?? '',
+      areaSy: optional(one.sy),
+      lengthFt: optional(one.length),
+      widthFt: optional(one.width),
+      depthIn: optional(one.depth),
+      spreadRateLbSy: optional(one.rate),
+    })),
+    runEnd: runEnds.map(({ segment, at, station }) => ({
+      id: `s${segment}`,
+      at,
+      stationFt: station ? feet(station) : null,
     })),
     check: checks.map((one, index) => ({
       id: `c${index + 1}`,
@@ -135,6 +158,9 @@ export function reportOf(values) {
 
 export function prefixed(prefix, figures) {
   return Object.fromEntries(
-    Object.entries(figures).map(([key, text]) => [`${prefix}-${key}`, text])
+    Object.entries(figures).map(([key, text]) => [
+      `${prefix}-${key}`.replace('since-last-actual-', 'since-last-'),
+      text,
+    ])
   );
 }

@@ -88,7 +88,7 @@ export function drive(page, origin) {
 
     async addSegment({ label, endWidth, rate, ...size }) {
       await app.tap('add-segment');
-      if (label ?? endWidth ?? rate) await app.tap('segment-more');
+      if (endWidth ?? rate) await app.tap('segment-more');
       for (const [name, text] of Object.entries({
         label,
         endWidth,
@@ -167,7 +167,7 @@ export async function enterNightShift(app, shift, atCheck = async () => {}) {
 
   for (const [index, segment] of shift.segments.entries()) {
     const { start, end, width, depth, label, endWidth } = segment;
-    await app.tap('add-segment', 'segment-more');
+    await app.tap('add-segment');
     if (start !== shift.segments[index - 1]?.end) {
       if (index > 0) await app.tap('segment-start');
       await app.keys(`${digits(start)} `);
@@ -176,7 +176,7 @@ export async function enterNightShift(app, shift, atCheck = async () => {}) {
       index === 0 ? `${digits(end)} ${width} ${depth}` : digits(end)
     );
     if (endWidth) {
-      await app.tap('segment-endWidth');
+      await app.tap('segment-more', 'segment-endWidth');
       await app.keys(endWidth);
     }
     await app.tap('segment-label');
@@ -187,7 +187,8 @@ export async function enterNightShift(app, shift, atCheck = async () => {}) {
   await app.tap('mode-tickets', 'add-ticket', 'ticket-number');
   await app.keys(`${shift.firstTicketNo} `);
   for (const [index, quantity] of shift.tickets.entries()) {
-    await app.keys(`${quantity} `);
+    // After two tickets the point is implied.
+    await app.keys(`${index < 2 ? quantity : quantity.replace('.', '')} `);
     const rejected = shift.deductions.find(
       ({ ticket }) => ticket === index + 1
     );
@@ -206,6 +207,9 @@ export async function enterNightShift(app, shift, atCheck = async () => {}) {
     if (check) {
       await app.tap('add-check');
       await app.keys(`${digits(check.station)} `);
+      const previous = shift.checks[shift.checks.indexOf(check) - 1];
+      if (previous?.segment === 1 && check.segment === 2)
+        await app.tap('run-end-planned');
       await atCheck(check, shift.checks.indexOf(check) + 1);
     }
   }
@@ -213,5 +217,5 @@ export async function enterNightShift(app, shift, atCheck = async () => {}) {
   const unused = shift.deductions.find(({ afterCheck }) => afterCheck);
   await app.tap('add-deduction', `reason-${unused.reason}`);
   await app.keys(`${unused.quantity} `);
-  await app.tap('section-finished');
+  await app.tap('section-finished', 'run-end-planned');
 }

@@ -13,6 +13,7 @@ import {
 } from '@/features/yield/presentation/row-commands';
 import { TOOLS } from '@/wiring/tools';
 
+import { figuresIn } from './cases';
 import { recordOf, valueOf } from './records';
 
 const memoryRepository = () => createMemoryRepository(TOOLS);
@@ -42,6 +43,15 @@ export async function open(repository, params = {}, tool = YIELD_TOOL) {
       ...editor.store.getState(),
       typed: { ...editor.form.getValues(), ...editor.barForm.getValues() },
     }),
+    /** Answers the open question, and waits for whatever follows from it. */
+    async answer(id) {
+      const { answers, reply } = editor.feedback.store.getState().question;
+      expect(answers.map((one) => one.id)).toContain(id);
+      reply(id);
+      for (let turn = 0; turn < 10; turn++) await Promise.resolve();
+    },
+    question: () => editor.feedback.store.getState().question,
+    figures: () => figuresIn({ tool, ...editor.getInputs() }),
     undo: () => toast().action.run(),
     quantities: (kind) =>
       editor.store.getState().rows[kind].map(({ quantity }) => quantity),

@@ -51,7 +51,8 @@ test.each(TOOLS)(
         async (values, rows) => {
           const repository = await sqliteRepository();
           const first = await open(repository, {}, tool);
-          first.editor.edit({ values, rows });
+          first.editor.edit({ rows });
+          first.editor.edit({ values });
           first.saver.flush();
 
           const [draft] = await valueOf(repository.listDrafts());

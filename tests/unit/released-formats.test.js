@@ -32,8 +32,9 @@ describe('a database of format 1', () => {
       { ...shift.expect, ...prefixed('since-last', shift.checks[7].sinceLast) },
     ],
     ['constant', { theoretical: '156.00', net: '156.00' }],
-    // 150 needed, less 22 placed since the check and 22 still on the way.
-    ['how much more', { 'atPlan-order': '106.00', 'atPlan-loads': '5' }],
+    // 150 needed, less 22 placed since the check and 22 still on the way:
+    // 4 full loads and 18 tons.
+    ['how much more', { 'to-order': '106.00', 'atPlan-loads': '4' }],
     ['loads', { 'end-station': '23+40.00', short: '34.00' }],
   ])('opens "%s" with its figures', async (id, figures) => {
     expect(figuresIn(await open(id))).toMatchObject(figures);

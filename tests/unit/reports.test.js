@@ -30,7 +30,7 @@ const TOOLS = {
       { afterTicket: 1, station: '2000', runningTotal: '101.4' },
       { afterTicket: 2, segment: 2, station: '2800', runningTotal: '230.9' },
     ],
-    finishOpen: true,
+    runEnds: [{ segment: 1, at: 'planned' }],
     'finish-onTheWay': '44',
     'finish-loadSize': '22',
   },
@@ -143,7 +143,7 @@ describe.each(Object.entries(TOOLS))('%s', (_name, inputs) => {
 
 test('the night shift’s report has results first, then every row', () => {
   const text = reportText(
-    reportOf({ ...shift, notes: 'Cold joint at the bridge' })
+    reportOf({ ...shift, finished: true, notes: 'Cold joint at the bridge' })
   );
   const headings = text
     .split('\n')
@@ -156,7 +156,7 @@ test('the night shift’s report has results first, then every row', () => {
     'DISCLAIMER',
     'FORMULAS',
   ];
-  expect(headings[0]).toBe('METHOD NOTES');
+  expect(headings[0]).toBe('WHOLE SECTION');
   expect(headings.filter((one) => order.includes(one))).toEqual(order);
   expect(text).toContain('7. Ticket 481007 · Quantity 22.90 tons');
   expect(text).toContain('From Ticket 481017 · Note rejected, cold');

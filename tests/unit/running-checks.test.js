@@ -28,7 +28,9 @@ test.each(shift.checks.map((check, index) => [index + 1, check]))(
 
 test('so far leads until the section is finished', () => {
   expect(outcomeOf(upTo(3)).headline).toMatchObject({
-    figure: '9.79 tons more',
+    lead: 'Last 5 loads',
+    figure: '173.5 lb/sy,',
+    rest: 'target 160.0 at 93 % density',
     caption: '103.1 % so far, to 129+50.00',
   });
   expect(outcomeOf(upTo(3)).groups[0].key).toBe('so-far');
@@ -91,17 +93,15 @@ test('a running total that contradicts the others is marked', () => {
   ).toEqual([null, 'totalDown']);
 });
 
-test('"so far" says what was entered after it', () => {
+test('between checks the strip says where the loads should reach', () => {
   const values = {
     ...LANE,
     tickets: ['20', '22'],
     checks: [{ afterTicket: 1, station: '200' }],
   };
-  expect(outcomeOf(values).headline.caveat).toMatch(
-    '+22.00 tons entered after'
-  );
+  expect(outcomeOf(values).headline.detail).toBe('Loads should reach 4+20.00');
   expect(
-    outcomeOf({ ...values, tickets: ['20'] }).headline.caveat
+    outcomeOf({ ...values, tickets: ['20'] }).headline.detail
   ).toBeUndefined();
 });
 
@@ -110,7 +110,7 @@ test('no advance gives a dash', () => {
   expect(figuresOf({ ...LANE, tickets: ['20', '20'], checks })).toMatchObject({
     'so-far-yield': '200.0',
     'since-last-yield': '—',
-    'since-last-actual-spread': '—',
+    'since-last-spread': '—',
   });
 });
 
@@ -159,87 +159,4 @@ test('a short stretch says what the hopper could do to it', () => {
   expect(
     outcomeOf(upTo(1)).notes.find(({ key }) => key === 'short-check').text
   ).toMatch('7.5 points');
-});
-
-describe('how much more', () => {
-  const { toFinish } = shift;
-  const asked = {
-    ...upTo(toFinish.afterCheck),
-    tickets: shift.tickets.slice(0, 15),
-    deductions: [],
-    finishOpen: true,
-    'finish-station': toFinish.station,
-    'finish-onTheWay': toFinish.onTheWay,
-    'finish-loadSize': toFinish.loadSize,
-  };
-
-  test('matches the night shift', () => {
-    expect(figuresOf(asked)).toMatchObject({
-      'atPlan-needed': toFinish.expect.atPlan,
-      'atActual-needed': toFinish.expect.atActual,
-      'atPlan-order': toFinish.expect.toOrderAtPlan,
-      'atActual-order': toFinish.expect.toOrderAtActual,
-      'atActual-loads': String(toFinish.expect.loadsAtActual),
-      'atPlan-reach': toFinish.expect.onTheWayReachesFtAtPlan,
-      'atActual-reach': toFinish.expect.onTheWayReachesFtAtActual,
-    });
-  });
-
-  test('does not order again what was placed since the check', () => {
-    // 67.97 − 21.02
-    expect(
-      figuresOf({ ...asked, tickets: shift.tickets.slice(0, 16) })[
-        'atPlan-order'
-      ]
-    ).toBe('46.95');
-  });
-
-  test('does not count a truck as on the way once it is ticketed', () => {
-    const later = {
-      ...asked,
-      grossWhenAsked: 324.36,
-      tickets: shift.tickets.slice(0, 16),
-    };
-    // 44 − 21.02 is still coming, so the order stands.
-    expect(figuresOf(later)).toMatchObject({
-      'atPlan-on-the-way': '22.98',
-      'atPlan-order': '67.97',
-    });
-  });
-
-  test('runs to the end of the section by default', () => {
-    // 837.08 − 314.57
-    expect(figuresOf({ ...asked, 'finish-station': '' })['atPlan-needed']).toBe(
-      '522.51'
-    );
-  });
-
-  test('says surplus when more is coming than is needed', () => {
-    const figures = outcomeOf({
-      ...asked,
-      'finish-onTheWay': '120',
-    }).groups.flatMap((group) => group.figures);
-    expect(figures.find(({ key }) => key === 'atPlan-order')).toMatchObject({
-      label: 'Surplus',
-      text: '8.03 tons',
-    });
-  });
-
-  test('reaches into a taper by its area', () => {
-    // The first 150 ft of the taper is 150 sy, which at 160 lb/sy is 12 tons.
-    const taper = {
-      rate: '160',
-      segments: [
-        { start: '0', end: '100', width: '12' },
-        { start: '100', end: '400', width: '12', endWidth: '0' },
-      ],
-      tickets: ['10'],
-      checks: [{ afterTicket: 1, station: '100' }],
-    };
-    expect(
-      figuresOf({ ...taper, finishOpen: true, 'finish-onTheWay': '12' })[
-        'atPlan-reach'
-      ]
-    ).toBe('150.00');
-  });
 });

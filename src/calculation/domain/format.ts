@@ -37,6 +37,8 @@ export const format = {
   squareYards: (areaSf: Maybe): string =>
     rounded(areaSf === null ? null : areaSf / SF_PER_SY, 2, units.sy),
   spread: (value: Maybe): string => rounded(value, 1, units.lbSy),
+  /** A spread whose unit stands nearby. */
+  tenths: (value: Maybe): string => (value === null ? dash : fixed(value, 1)),
   percent: (value: Maybe): string => rounded(value, 1, units.percent),
   station: (feet: Maybe): string =>
     feet === null ? dash : formatStation(feet),

@@ -39,6 +39,9 @@ export interface FigureGroup {
   readonly key: string;
   readonly title: string;
   readonly figures: readonly Figure[];
+  /** On screen, groups that name the same table are its columns. */
+  readonly column?: { readonly table: string; readonly heading: string };
+  readonly footnote?: string;
 }
 
 /** A group whose key starts each figure's, so that like figures stay apart. */
@@ -55,10 +58,14 @@ export function groupOf(
 }
 
 export interface Headline {
+  /** Reads on into the figure. */
+  readonly lead?: string;
   readonly figure: string;
   /** Reads on from the figure. */
   readonly rest: string;
   readonly caption?: string;
+  /** A second line, like the caption. */
+  readonly detail?: string;
   /** What the figure leaves out. There is no room for it while typing. */
   readonly caveat?: string;
   /** Placed ÷ theoretical, for the small bar. */
@@ -138,6 +145,13 @@ export interface Outcome<Numbers = unknown> extends Validation {
   /** Unrounded, for drawings and tables, which never read the form again. */
   readonly numbers: Numbers;
   readonly headline: Headline | null;
+  /** Takes its place, where it gives one, while the entry bar is open. */
+  readonly barHeadline?: () => Headline | null;
+  /** A side question, asked in the entry bar's place and answered in the strip. */
+  readonly drawer?: {
+    readonly fields: readonly string[];
+    readonly headline: () => Headline | null;
+  };
   /** They stand with the headline until a density is chosen. */
   readonly densityReadings?: readonly DensityReading[];
   readonly slip?: Slip | null;

@@ -23,10 +23,10 @@ import Flag from 'lucide-react-native/icons/flag';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Info from 'lucide-react-native/icons/info';
 import KeyboardOff from 'lucide-react-native/icons/keyboard-off';
+import LandPlot from 'lucide-react-native/icons/land-plot';
 import List from 'lucide-react-native/icons/list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Minus from 'lucide-react-native/icons/minus';
-import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scale from 'lucide-react-native/icons/scale';
@@ -36,6 +36,7 @@ import Sigma from 'lucide-react-native/icons/sigma';
 import Split from 'lucide-react-native/icons/split';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Truck from 'lucide-react-native/icons/truck';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 
@@ -44,6 +45,7 @@ import type { Tone } from './label';
 
 const GLYPHS = {
   add: Plus,
+  area: LandPlot,
   back: ChevronLeft,
   check: MapPin,
   close: X,
@@ -70,7 +72,7 @@ const GLYPHS = {
   newFrom: CopyPlus,
   note: Info,
   onward: ChevronRight,
-  order: PackagePlus,
+
   paste: ClipboardPaste,
   pdf: FileText,
   remove: Trash,
@@ -78,6 +80,7 @@ const GLYPHS = {
   settings: Settings,
   share: Share,
   tickMark: Check,
+  truck: Truck,
   turnout: Split,
   up: ArrowUp,
   warning: TriangleAlert,

@@ -13,6 +13,8 @@ const LEAST_TEXT_WIDTH =
 
 export interface RowProps extends CircleProps {
   readonly title: string;
+  /** Stands at the title's right. */
+  readonly aside?: string;
   readonly detail?: string;
   /** Takes the place of the circle's tint, and adds a line. */
   readonly warning?: string | null;
@@ -27,6 +29,7 @@ export interface RowProps extends CircleProps {
 /** A circle, a title and a line of detail, over a hairline. */
 export function Row({
   title,
+  aside,
   detail,
   warning,
   error,
@@ -47,9 +50,16 @@ export function Row({
     >
       <GlyphCircle {...circle} tint={flag ?? circle.tint} />
       <View style={styles.text}>
-        <Label size="row" strong>
-          {title}
-        </Label>
+        <View style={styles.titleLine}>
+          <Label size="row" strong style={styles.title}>
+            {title}
+          </Label>
+          {aside ? (
+            <Label size="small" tone="muted">
+              {aside}
+            </Label>
+          ) : null}
+        </View>
         {detail ? (
           <Label size="small" tone="muted">
             {detail}
@@ -79,5 +89,13 @@ const useStyles = tokenStyles(({ color, space }) => ({
     borderColor: color.hairline,
   },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_TEXT_WIDTH },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+  },
+  title: { flexShrink: 1 },
   trailing: { marginLeft: 'auto' },
 }));

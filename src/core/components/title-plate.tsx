@@ -9,6 +9,8 @@ import { Label } from './label';
 
 interface TitlePlateProps {
   readonly title: string;
+  /** Stands under the title, which is then set smaller. */
+  readonly subtitle?: string;
   readonly onBack?: () => void;
   readonly backID?: string;
   /** A round action at the right. */
@@ -18,6 +20,7 @@ interface TitlePlateProps {
 /** A screen's title on its plate, with the round back button inside. */
 export function TitlePlate({
   title,
+  subtitle,
   onBack,
   backID = 'back',
   children,
@@ -37,9 +40,16 @@ export function TitlePlate({
           onPress={onBack}
         />
       )}
-      <Label role="heading" size="title" strong style={styles.title}>
-        {title}
-      </Label>
+      <View style={styles.title}>
+        <Label role="heading" size={subtitle ? 'heading' : 'title'} strong>
+          {title}
+        </Label>
+        {subtitle ? (
+          <Label size="small" strong>
+            {subtitle}
+          </Label>
+        ) : null}
+      </View>
       {children}
     </View>
   );

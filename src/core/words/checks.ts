@@ -3,14 +3,57 @@ import { counted } from './counted';
 export const checks = {
   soFar: 'So far',
   soFarTo: (station: string): string => `So far, to ${station}`,
+  percentSoFar: (percent: string): string => `${percent} so far`,
+  ofStretch: (percent: string): string => `Stretch ${percent}`,
+  lastLoads: (count: number): string =>
+    count === 1 ? 'Last load' : `Last ${count} loads`,
+  lastStretch: 'Last stretch',
+  target: (rate: string): string => `target ${rate}`,
+  ahead: 'At the plan rate',
+  shouldReachLabel: 'Loads should reach',
+  shouldReach: (station: string): string => `Loads should reach ${station}`,
+  loadsShouldReach: (count: number): string =>
+    `${counted(count, 'load')} should reach`,
+  going: {
+    up: 'at the plan rate, up-station',
+    down: 'at the plan rate, down-station',
+  },
+  placed: (net: string): string => `${net} placed`,
+  placedOf: (net: string, planned: string): string =>
+    `${net} of ${planned} placed`,
+  stationIn: (station: string, name: string): string => `${station} in ${name}`,
+  /** The button, then its field. Only asphalt has a paver. */
+  prompts: {
+    asphalt: ['Paver at', 'Paver is at station'],
+    concrete: ['Poured to', 'Poured to station'],
+    limerock: ['Spread to', 'Spread to station'],
+    soil: ['Placed to', 'Placed to station'],
+  } as const,
+  newRun: 'New lane or width',
+  newRunTitle: 'New lane or width',
+  switchTo: (name: string): string => `Use ${name}`,
+  resumed: 'Paving resumed',
+  pastedThrough: (ticket: string): string => `The list runs to ${ticket}`,
+  pastEnd: (station: string): string =>
+    `That is past the planned end, ${station}.`,
+  extend: (station: string): string => `Extend to ${station}`,
+  noRun: 'Enter the start station and width first.',
+  lastLoad: 'Last load',
+  whichLoad: 'Say which load was the last on the road.',
+  chooseLoad: 'Choose the last load',
+  through: (ticket: string): string => `Through ${ticket}`,
+  noLoads: 'Before any load',
+  counts: (count: number, total: string): string =>
+    `${counted(count, 'load')}, ${total}`,
+  earlierLoad: 'Count one load fewer',
+  laterLoad: 'Count one load more',
   soFarLead: (percent: string, station: string): string =>
     `${percent} so far, to ${station}`,
   sinceLast: 'Since the last check',
   stretch: 'This stretch',
   at: (station: string): string => `Check at ${station}`,
   finished: 'Section finished',
-  reopen: 'Back to “so far”',
-  segment: 'Segment',
+  reopen: 'Resume paving',
   inSegment: (name: string): string => `In ${name}`,
   change: (named: string): string => `${named} · change`,
   nowhere: 'No part of the section holds that station.',
@@ -31,14 +74,14 @@ export const checks = {
   comparison: (net: string, theoretical: string): string =>
     `Net ${net}, theoretical ${theoretical}`,
   spread: (rate: string): string => `Spread ${rate}`,
-  enteredSince: (quantity: string): string =>
-    `${quantity} entered after this check is not in it.`,
   nothingBefore: 'No ticket was entered before this check.',
   math: {
     theoreticalLabel: 'Theoretical so far',
     yieldLabel: 'Yield so far',
     sinceLastLabel: 'Yield since the last check',
     earlierSegments: 'earlier segments',
+    extraAreas: 'extra areas',
+    theoreticalHere: 'theoretical up to here',
     areaToStation: 'area up to the station',
     theoretical: 'theoretical so far',
     theoreticalBefore: 'theoretical at the check before',
@@ -55,25 +98,47 @@ export const checks = {
     `Chart of ${counted(count, 'check')} against theoretical. Stretches run from ${lowest} to ${highest}.`,
 };
 
+export const runEnd = {
+  theRun: 'The run',
+  question: (name: string): string => `${name}: where did it stop?`,
+  why: 'Only what was paved counts. You can change this in the log.',
+  needed: 'Say where it stopped.',
+  atCheck: (station: string): string => `At its last check, ${station}`,
+  atPlanned: (station: string): string => `At its planned end, ${station}`,
+  atNext: (station: string): string => `Where the next starts, ${station}`,
+  atOther: 'At another station',
+  notPaved: 'It was not paved',
+  impossible: 'That is behind its last check, or outside the run.',
+  stopped: (station: string): string => `Stopped at ${station}`,
+  asPlanned: (station: string): string => `Reached its planned end, ${station}`,
+  unreached: 'Not reached, so not counted',
+  unreachedNote: (count: number): string =>
+    `${counted(count, 'segment')} not reached, and not counted. Tap one in the log to change that.`,
+};
+
 export const finish = {
   title: 'How much more',
-  hide: 'Hide “How much more”',
   heading: (basis: string): string => `How much more, ${basis}`,
+  columns: { atPlan: 'Plan rate', atActual: 'Rate so far' },
   between: (from: string, to: string): string => `From ${from} to ${to}.`,
-  toEnd: 'Section end',
-  alreadyThere: 'The paver is already at or beyond that station.',
+  lessPlaced: (quantity: string): string =>
+    `The order allows for ${quantity} already placed.`,
+  lessOnTheWay: (quantity: string): string => `${quantity} is on the way.`,
+  toEnd: 'The end',
+  toStation: (station: string): string => `To ${station}`,
+  notAhead: 'No road ahead has that station.',
   atPlan: 'at the plan rate',
   atActual: 'at the rate so far',
   needed: 'Still needed',
-  sinceCheck: 'Placed since the check',
-  stillOnTheWay: 'Still on the way',
-  arrived: (quantity: string): string =>
-    `${quantity} arrived since you typed it.`,
-  bothReach: 'Placed since and on the way cover',
+  order: 'Order',
   toOrder: 'To order',
   surplus: 'Surplus',
-  loads: 'Loads to order',
-  reaches: 'On the way covers',
-  reachesTo: (station: string): string => `To ${station}.`,
-  reachesEnd: 'To the end of the section.',
+  loads: 'In loads',
+  reaches: 'Will reach',
+  trucksReach: (count: number): string =>
+    `${counted(count, 'truck')} will reach`,
+  quantityReaches: (quantity: string): string => `${quantity} will reach`,
+  past: (station: string): string => `past ${station}`,
+  noEnd: 'How many trucks?',
+  noEndAdvice: 'Or give a station to reach.',
 };

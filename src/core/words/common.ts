@@ -51,6 +51,7 @@ export const editor = {
   hideResults: 'Hide the results',
   checkInputs: 'Check inputs',
   enter: (label: string): string => `Missing: ${label}`,
+  openRow: 'The open row is not counted yet',
   nothingYet: 'No result yet',
   needed: 'Missing',
   showMath: 'Show the math',

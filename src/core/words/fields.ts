@@ -22,7 +22,13 @@ export const fields = {
   flareOffset: 'Flare offset F',
   flareLength: 'Flare length Lf',
   'finish-station': 'Up to station',
-  'finish-onTheWay': 'On the way',
+  'finish-trucks': 'Trucks on the way',
+  'finish-onTheWay': 'Or quantity',
+  area: 'Area',
+  areaLength: 'Or length',
+  ownDepth: 'Own depth',
+  stoppedAt: 'Stopped at station',
+  open: 'Open',
   endWidth: 'End width',
   ownRate: 'Own rate',
   label: 'Label',
@@ -30,7 +36,7 @@ export const fields = {
   quantity: 'Quantity',
   quantityIn: (unit: string): string => `Qty, ${unit}`,
   note: 'Note',
-  checkStation: 'Paver is at station',
+  checkStation: 'Station',
   runningTotal: 'Running total',
 };
 

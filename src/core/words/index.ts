@@ -1,5 +1,5 @@
 import { about, home, settings } from './app';
-import { checks, finish } from './checks';
+import { checks, finish, runEnd } from './checks';
 import { common, editor, keypad, units } from './common';
 import { distance } from './distance';
 import { faultDetails, faults } from './faults';
@@ -36,6 +36,7 @@ export const words = {
   paste,
   report,
   rows,
+  runEnd,
   settings,
   slips,
   suspect,

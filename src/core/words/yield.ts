@@ -2,6 +2,9 @@ import { counted } from './counted';
 
 export const yieldCheck = {
   whole: 'Whole section',
+  wholePlan: 'Whole plan',
+  unfinished:
+    'The section is unfinished. The whole plan includes road that is not paved yet, so its percent is progress, not yield.',
   area: 'Area',
   theoretical: 'Theoretical',
   gross: 'Gross',
@@ -34,6 +37,7 @@ export const yieldCheck = {
   aTicket: 'a ticket',
   theSection: 'The section',
   noDepth: 'It has no depth, which this method needs.',
+  noEnd: 'Give it an end station, or log a check.',
   negativeNet: (deducted: string, gross: string): string =>
     `The net is negative: ${deducted} deducted from ${gross}.`,
   overTicket: (ticket: string): string =>
@@ -53,7 +57,8 @@ export const yieldCheck = {
 
   math: {
     areaOf: (name: string): string => `Area of ${name}`,
-    sumOfAreas: 'sum of the segments’ areas',
+    sumOfAreas: 'sum of the areas',
+    squareYards: 'square yards',
     at: (label: string, lift: string): string => `${label} at ${lift}`,
     sumOfParts: 'sum of the parts',
     impliedRate: 'Actual spread (calculated, not measured)',

@@ -1,5 +1,7 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
+import { convertShifts } from './format-2-shifts';
+
 // Format 1 kept every tool's fields and the entry bar's in one `typed` object.
 // Names that a tool does not declare are dropped when its draft is read.
 const DRAFTS = `
@@ -38,9 +40,53 @@ function barValues(path: string): string {
   )`;
 }
 
+// A segment's end may now be blank, and SQLite cannot drop a NOT NULL.
+const TABLES = `
+  ALTER TABLE Segment RENAME TO OldSegment;
+  CREATE TABLE Segment (
+    calcId TEXT NOT NULL,
+    id TEXT NOT NULL,
+    "order" INTEGER NOT NULL,
+    startStaFt REAL NOT NULL,
+    endStaFt REAL,
+    widthFt REAL NOT NULL,
+    endWidthFt REAL,
+    depthIn REAL,
+    spreadRateLbSy REAL,
+    label TEXT NOT NULL,
+    PRIMARY KEY (calcId, id)
+  );
+  INSERT INTO Segment SELECT * FROM OldSegment;
+  DROP TABLE OldSegment;
+
+  ALTER TABLE Ticket ADD COLUMN source TEXT NOT NULL DEFAULT 'typed';
+  CREATE TABLE ExtraArea (
+    calcId TEXT NOT NULL,
+    id TEXT NOT NULL,
+    "order" INTEGER NOT NULL,
+    label TEXT NOT NULL,
+    areaSy REAL,
+    lengthFt REAL,
+    widthFt REAL,
+    depthIn REAL,
+    spreadRateLbSy REAL,
+    PRIMARY KEY (calcId, id)
+  );
+  CREATE TABLE RunEnd (
+    calcId TEXT NOT NULL,
+    id TEXT NOT NULL,
+    "order" INTEGER NOT NULL,
+    at TEXT NOT NULL,
+    stationFt REAL,
+    PRIMARY KEY (calcId, id)
+  );
+`;
+
 export async function convertToFormat2(
   database: SQLiteDatabase
 ): Promise<void> {
+  await database.execAsync(TABLES);
   await database.execAsync(DRAFTS);
   await database.execAsync(JOBS);
+  await convertShifts(database);
 }

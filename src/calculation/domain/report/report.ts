@@ -58,6 +58,7 @@ function inputLines({ tool, inputs, outcome }: Subject): Line[] {
     const field = fieldNamed(tool.fields, name);
     const label = labelOf(field);
     const keys = String(values[name]).trim();
+    if (keys === '' && outcome.skipped?.includes(name)) continue;
     if (field.kind === 'choice') {
       choices.push({ label, text: field.labels[keys] ?? keys });
       continue;
@@ -80,8 +81,9 @@ function headlineOf(
   }
   return headline
     ? present([
-        `${headline.figure} ${headline.rest}`.trim(),
+        present([headline.lead, headline.figure, headline.rest]).join(' '),
         headline.caption,
+        headline.detail,
         headline.caveat,
         ...readingLines(densityReadings),
         slip?.text,

@@ -11,7 +11,7 @@ import { words } from '@/core/words';
 
 import { titleOf } from '../../domain/calculation';
 import { useEditor, useEditorState } from '../editor/editor';
-import { useFormValues } from '../editor/form';
+import { useField, useFormValues } from '../editor/form';
 import { FieldRow } from '../form/field-row';
 import { HandOver } from './_hand-over';
 import { useSlots } from './_slots';
@@ -48,16 +48,23 @@ function NoticeUntilSaved({ text }: { readonly text: string }): ReactNode {
   return current && <Notice testID="opening-notice" text={text} />;
 }
 
+/** The calculation's own title, once it has one. */
+function Title(): ReactNode {
+  const { tool, form } = useEditor();
+  const title = useField(form, 'title', () => form.getValues().title.trim());
+  const name = words.common.tools[tool.id];
+  return <TitlePlate title={name} subtitle={title} onBack={goBack} />;
+}
+
 export function FormPage({
   notice,
 }: {
   readonly notice: string | null;
 }): ReactNode {
-  const { tool } = useEditor();
   const { children } = useSlots();
   return (
     <PageScroll>
-      <TitlePlate title={words.common.tools[tool.id]} onBack={goBack} />
+      <Title />
       {notice && <NoticeUntilSaved text={notice} />}
       {children}
       <TitleAndNotes />

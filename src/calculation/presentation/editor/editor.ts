@@ -26,6 +26,8 @@ export interface RowEntry<Types extends ToolTypes = ToolTypes> {
   commit(editor: Editor<Types>): Issue | null;
   /** Commits and closes the bar, or says why it cannot and returns false. */
   close(editor: Editor<Types>): boolean;
+  /** The form's values that follow from a change of rows. */
+  followRows(inputs: Inputs<Types>): Partial<Types['values']>;
 }
 
 /** Which record the editor works on. */

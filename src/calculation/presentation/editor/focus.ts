@@ -21,7 +21,9 @@ export function focusNext(editor: Editor, from: string): void {
 
 /** Takes the user to the field or row that an issue names. */
 export function goTo(editor: Editor, issue: Issue): void {
-  editor.view.showForm();
+  const { drawer } = editor.store.getState().outcome;
+  if (drawer?.fields.includes(issue.field ?? '')) editor.view.openDrawer();
+  else editor.view.showForm();
   if (issue.row) editor.rowEntry?.open(editor, issue);
   else if (issue.field) editor.pad.focus(issue.field);
 }

@@ -4,6 +4,8 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Pad } from '@/core/pad/pad-store';
 
 interface ViewState {
+  /** The tool's side question is open in the entry bar's place. */
+  readonly drawerOpen: boolean;
   /** The results sheet is open over the form. */
   readonly expanded: boolean;
   /** A view that covers the whole editor, such as a long list. */
@@ -15,15 +17,19 @@ export interface EditorView {
   readonly store: StoreApi<ViewState>;
   setExpanded(expanded: boolean): void;
   showPanel(panel: ReactElement): void;
-  /** Closes the sheet and any panel. */
+  openDrawer(): void;
+  /** Closes the sheet, the drawer and any panel. */
   showForm(): void;
 }
 
+const FORM_ONLY: ViewState = {
+  drawerOpen: false,
+  expanded: false,
+  panel: null,
+};
+
 export function createView(pad: Pad): EditorView {
-  const store = createStore<ViewState>(() => ({
-    expanded: false,
-    panel: null,
-  }));
+  const store = createStore<ViewState>(() => FORM_ONLY);
   return {
     store,
     setExpanded(expanded) {
@@ -34,6 +40,7 @@ export function createView(pad: Pad): EditorView {
       pad.close();
       store.setState({ panel });
     },
-    showForm: () => store.setState({ expanded: false, panel: null }),
+    openDrawer: () => store.setState({ ...FORM_ONLY, drawerOpen: true }),
+    showForm: () => store.setState(FORM_ONLY),
   };
 }

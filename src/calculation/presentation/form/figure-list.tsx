@@ -53,6 +53,11 @@ export function FigureList({ group, prefix }: FigureListProps): ReactNode {
       {group.figures.map(({ key, ...figure }) => (
         <FigureLine key={key} id={`${prefix}-${key}`} {...figure} />
       ))}
+      {group.footnote ? (
+        <Label size="small" tone="muted" style={styles.line}>
+          {group.footnote}
+        </Label>
+      ) : null}
     </View>
   );
 }

@@ -33,6 +33,9 @@ function stationMask(style: StationStyle): Mask {
 }
 
 export interface FieldOptions {
+  /** Takes the place of the field's own. */
+  readonly label?: string;
+  readonly mask?: Mask;
   readonly placeholder?: string;
   readonly spareKey?: SpareKey;
   /** Takes the place of simply storing the keys. */
@@ -50,6 +53,8 @@ export function FormField({
   spareKey,
   unitAbove,
   onChange,
+  label,
+  mask: ownMask,
   ...options
 }: FieldOptions & { readonly name: string }): ReactNode {
   const editor = useEditor();
@@ -85,13 +90,15 @@ export function FormField({
     <Field
       {...options}
       id={name}
-      label={unitAbove ? words.fields.quantityIn(unit) : labelOf(field)}
+      label={
+        unitAbove ? words.fields.quantityIn(unit) : (label ?? labelOf(field))
+      }
       unit={unitAbove ? undefined : unit}
       keys={keys}
       invalid={invalid}
       keypad={kind !== 'text' || typing === 'digits'}
       spareKey={mask ? PLUS : typing === 'digits' ? LETTERS : spareKey}
-      mask={mask}
+      mask={mask ?? ownMask}
       multiline={typing === 'multiline'}
       onChange={change}
       onNext={() => focusNext(editor, name)}

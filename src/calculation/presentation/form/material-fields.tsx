@@ -12,9 +12,18 @@ import { useServices } from '../services';
 import { Choice } from './choice';
 import { FieldRow } from './field-row';
 import { OPTIONAL } from './form-field';
+import { HelpLine } from './help-line';
 import { NoteCard } from './note-card';
 import { RateRow } from './rate-row';
-import { TopicLine } from './topic-line';
+
+const METHOD_FIELDS = [
+  'rate',
+  'gmm',
+  'density',
+  'mdd',
+  'compaction',
+  'moisture',
+];
 
 async function changeMaterial(
   editor: Editor,
@@ -51,7 +60,7 @@ export function MaterialFields(): ReactNode {
         onChange={(material) => changeMaterial(editor, preferences, material)}
       />
       <Choice name="method" />
-      <TopicLine topic={method} />
+      <HelpLine topic={method} names={METHOD_FIELDS} />
       <RateRow />
       <FieldRow
         names={['gmm', 'density']}

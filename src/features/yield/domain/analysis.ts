@@ -4,31 +4,38 @@ import {
 } from '@/calculation/domain/field-parser';
 import { format } from '@/calculation/domain/format';
 import { readMaterial } from '@/calculation/domain/material/read';
+import { total } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import {
   type MaterialParams,
   type QuantityUnit,
   unitOf,
 } from '@/roadway/materials';
+import { signOf } from '@/roadway/sections';
 
-import type { Comparison } from './comparison';
+import { type PlacedArea, readAreas } from '../rows/area/domain/layout';
+import { readToFinish, type ToFinish } from '../to-finish/domain/forecast';
+import { type Comparison, UNKNOWN, yieldOf } from './comparison';
 import { YIELD_FIELDS, type YieldValues } from './fields';
+import { type LastPaved, lastPavedOf } from './last-paved';
 import { type Placed, readPlaced } from './placed';
+import { planOf, type PlanQuantities, wholeQuantity } from './plan';
 import {
   isSound,
   placeChecks,
   type PlacedCheck,
+  soFarAt,
   type SoundCheck,
 } from './running-checks';
-import {
-  areaOf,
-  planOf,
-  type PlanQuantities,
-  readSection,
-  type Run,
-} from './section';
-import { readToFinish, type ToFinish } from './to-finish';
+import { layOut, type Run } from './runs';
+import { readSection } from './section';
 import type { YieldInputs } from './tool';
+
+/**
+ * With no check to go by, tickets that come to less than this share of the
+ * plan are a shift in progress, until the user says that it is finished.
+ */
+const IN_PROGRESS_BELOW_PCT = 90;
 
 /** Every number in a Yield check, before rounding and wording. */
 export interface Analysis {
@@ -38,47 +45,121 @@ export interface Analysis {
   readonly asphalt: boolean;
   readonly params: MaterialParams | null;
   readonly runs: readonly Run[];
+  readonly areas: readonly PlacedArea[];
+  /** Null while the material, the section or where a run stopped is unknown. */
   readonly plan: PlanQuantities | null;
   readonly placed: Placed;
+  /** The section with its extra areas. Mid-shift it includes the road ahead. */
   readonly whole: Comparison;
   readonly checks: readonly PlacedCheck[];
   /** The last check, if it is sound. An earlier one never stands in for it. */
   readonly latest: SoundCheck | null;
+  /** Paving is still going on, so `whole` gives no yield. */
+  readonly unfinished: boolean;
+  /** What stands so far: the whole or, mid-shift, up to the latest check. */
+  readonly counted: Comparison | null;
+  readonly lastPaved: LastPaved | null;
   readonly toFinish: ToFinish | null;
+}
+
+/** Reports the first run whose end only the user can give. True if there is one. */
+function reportUnknownEnd(
+  parser: FieldParser<YieldValues>,
+  runs: readonly Run[]
+): boolean {
+  const run = runs.find(({ extent }) => extent === 'unknown');
+  if (!run) return false;
+  parser.report({
+    kind: 'needed',
+    filled: true,
+    label:
+      parser.values.section === 'constant' ? words.yield.theSection : run.name,
+    message: words.runEnd.needed,
+    row: { kind: 'runEnd', id: run.segment.id },
+  });
+  return true;
+}
+
+function reportFlaw(
+  parser: FieldParser<YieldValues>,
+  last: PlacedCheck | undefined
+): void {
+  if (!last?.flaw) return;
+  parser.report({
+    kind: 'invalid',
+    label: words.checks.at(format.station(last.check.stationFt)),
+    message: words.checks.flaws[last.flaw],
+    row: { kind: 'check', id: last.check.id },
+  });
 }
 
 export function analyse(inputs: YieldInputs): Analysis {
   const { values, rows } = inputs;
+  const { finished } = values;
   const parser = createParser(YIELD_FIELDS, inputs);
   const params = readMaterial(parser);
-  const runs = readSection(parser, rows.segment);
-  const plan = planOf(runs, params);
+  const section = readSection(parser, rows);
+  const layout = layOut(
+    section.segments,
+    rows.check,
+    rows.runEnd,
+    finished,
+    signOf(values.direction)
+  );
+  const { runs } = layout;
+  const areas = readAreas(parser, rows, section, layout);
   const placed = readPlaced(parser, rows);
+  const { totals, gross, net } = placed;
 
-  const total =
-    placed.totals.byTicket || inputs.typing === 'total' ? null : placed.gross;
-  const checks = placeChecks(rows.check, runs, placed.totals, total);
+  const known =
+    !reportUnknownEnd(parser, runs) && (runs.length > 0 || section.areasOnly);
+  const plan = known ? planOf({ runs, areas }, params) : null;
+  const checks = placeChecks(
+    rows.check,
+    layout,
+    areas,
+    totals,
+    totals.byTicket || inputs.typing === 'total' ? null : gross
+  );
   const last = checks.at(-1);
-  if (last?.flaw && runs.length > 0 && !values.finished) {
-    parser.report({
-      kind: 'invalid',
-      label: words.checks.at(format.station(last.check.stationFt)),
-      message: words.checks.flaws[last.flaw],
-      row: { kind: 'check', id: last.check.id },
-    });
-  }
+  if (runs.length > 0 && !finished) reportFlaw(parser, last);
   const latest =
-    last && isSound(last) && !placed.totals.overdrawn ? last : null;
-  const { gross, net } = placed;
+    known && last && isSound(last) && !totals.overdrawn ? last : null;
 
+  const endless =
+    checks.length === 0 && runs.some(({ extent }) => extent === 'open');
+  if (endless && net !== null && runs[0]?.extent === 'open')
+    parser.value('direction');
+  const whole =
+    !known || endless
+      ? { ...UNKNOWN, net }
+      : {
+          areaSf: total([...runs, ...areas].map(({ areaSf }) => areaSf)),
+          theoretical: plan && wholeQuantity(plan),
+          net,
+        };
+  const farShort =
+    totals.byTicket &&
+    runs.length > 0 &&
+    (yieldOf(whole) ?? Infinity) < IN_PROGRESS_BELOW_PCT;
+  const unfinished = !finished && (checks.length > 0 || endless || farShort);
+
+  const numbers = {
+    runs,
+    areas,
+    plan,
+    placed,
+    checks,
+    latest,
+    whole,
+    unfinished,
+  };
   return {
-    ...{ inputs, parser, params, runs, plan, placed, checks, latest },
+    ...{ inputs, parser, params, ...numbers },
     unit: unitOf(values.material),
     asphalt: values.material === 'asphalt',
-    whole: { areaSf: areaOf(runs), theoretical: plan?.total ?? null, net },
-    toFinish:
-      values.finishOpen && last
-        ? readToFinish(parser, { runs, plan, latest, gross, net })
-        : null,
+    counted: unfinished ? latest && soFarAt(latest, plan) : whole,
+    lastPaved: lastPavedOf(numbers),
+    toFinish: finished ? null : readToFinish(parser, numbers),
   };
 }

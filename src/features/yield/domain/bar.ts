@@ -24,8 +24,8 @@ export function openedBar(
   analysis: Analysis,
   target: RowTarget
 ): { readonly bar: Bar; readonly barValues: Partial<BarValues> } {
-  const { kind, id = null, given } = target;
-  const values = ROW_FORMS[kind].prefill(analysis, target);
+  const { kind, id = null, given, preset } = target;
+  const values = { ...ROW_FORMS[kind].prefill(analysis, target), ...preset };
   const prefill: Bar['prefill'] = mapValues(BAR_FIELDS, (field, name) =>
     String(formValueOf(field, values[name], analysis.inputs.stationStyle))
   );
@@ -42,17 +42,22 @@ export function readBar(
   typing: string | null
 ): BarReading {
   const { values, stationStyle } = analysis.inputs;
+  const { read, skipped, interpret } = ROW_FORMS[kindOf(bar)];
   const parser = createParser(BAR_FIELDS, {
-    values: { ...values, ...barValues },
+    values: {
+      ...values,
+      ...barValues,
+      ...interpret?.(barValues, analysis, bar.prefill),
+    },
     stationStyle,
     typing,
   });
-  const { read, skipped = [] } = ROW_FORMS[kindOf(bar)];
+
   const apply = read(parser, analysis, bar.rowId);
   return {
     fields: parser.fields,
     issues: parser.issues,
-    skipped: bar.prefill['check-total'] ? [...skipped, 'check-total'] : skipped,
+    skipped: skipped?.(barValues, bar.prefill),
     apply: problemsOf(parser).length === 0 ? apply : null,
   };
 }

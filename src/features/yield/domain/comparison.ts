@@ -7,6 +7,12 @@ export interface Comparison {
   readonly net: number | null;
 }
 
+export const UNKNOWN: Comparison = {
+  areaSf: null,
+  theoretical: null,
+  net: null,
+};
+
 export function differenceOf({ net, theoretical }: Comparison): number | null {
   return net === null || theoretical === null ? null : net - theoretical;
 }

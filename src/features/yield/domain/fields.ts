@@ -1,6 +1,7 @@
 import {
   COMMON_FIELDS,
   DEPTH,
+  DIRECTION,
   quantityField,
   START,
   WIDTH,
@@ -22,6 +23,8 @@ export const YIELD_FIELDS = {
   ),
   start: stored('yieldInput.startStaFt', START),
   end: stored('yieldInput.endStaFt', field.station(labels.end)),
+  /** Which way an open run goes, until its first check says. */
+  direction: stored('yieldInput.direction', DIRECTION),
   width: stored('yieldInput.widthFt', WIDTH),
   depth: stored('yieldInput.depthIn', DEPTH),
   mode: stored(
@@ -30,7 +33,6 @@ export const YIELD_FIELDS = {
   ),
   total: stored('yieldInput.totalQty', quantityField(labels.total)),
   finished: stored('yieldInput.finished', field.flag()),
-  finishOpen: stored('yieldInput.finishOpen', field.flag()),
   'finish-station': stored(
     'yieldInput.finishStaFt',
     field.station(labels['finish-station'])
@@ -40,7 +42,13 @@ export const YIELD_FIELDS = {
     'yieldInput.onTheWayQty',
     field.number(labels['finish-onTheWay'], LIMITS.quantityOrNone, 'quantity')
   ),
-  grossWhenAsked: stored('yieldInput.grossWhenAsked', field.hidden()),
+  'finish-trucks': stored(
+    'yieldInput.onTheWayTrucks',
+    field.number(labels['finish-trucks'], { min: 0, max: 500 }, null)
+  ),
+  /** What was typed as on the way, and the newest row's `order` at the time. */
+  'finish-askedFor': stored('yieldInput.onTheWayTyped', field.hidden()),
+  'finish-askedAfter': stored('yieldInput.onTheWayAfter', field.hidden()),
   'finish-loadSize': stored(
     'yieldInput.loadSize',
     quantityField(labels.loadSize)

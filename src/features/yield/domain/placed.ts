@@ -2,11 +2,10 @@ import memoizeOne from 'memoize-one';
 
 import type { FieldParser } from '@/calculation/domain/field-parser';
 import { format } from '@/calculation/domain/format';
-import { heavyWarning } from '@/calculation/domain/load-size';
 import { middleOf } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import { type QuantityUnit, unitOf } from '@/roadway/materials';
-import { exactSum } from '@/roadway/rounding';
+import { unitOf } from '@/roadway/materials';
+import { exactSum, runningTotals } from '@/roadway/rounding';
 
 import type { Deduction } from '../rows/deduction/domain/schema';
 import { numberKey } from '../rows/ticket/domain/numbers';
@@ -14,20 +13,18 @@ import type { Ticket } from '../rows/ticket/domain/schema';
 import type { YieldValues } from './fields';
 import type { YieldRows } from './rows';
 
-/** A slipped point makes a load a tenth of the usual. Part loads are larger. */
-const LIGHT_SHARE = 0.125;
-
 /** What follows from the lists of tickets and deductions alone. */
 export interface LoadTotals {
   readonly byTicket: boolean;
   /** In Total mode the tickets are hidden, with the deductions tied to them. */
   readonly tickets: readonly Ticket[];
   readonly deductions: readonly Deduction[];
+  /** The gross after each ticket, as the plant prints it. */
+  readonly running: readonly number[];
   readonly ticketed: number;
   readonly deducted: number;
   readonly deductedFrom: ReadonlyMap<string, number>;
   readonly timesUsed: ReadonlyMap<string, number>;
-  readonly nameOf: ReadonlyMap<string, string>;
   /** The middle ticket's quantity. */
   readonly usual: number | null;
   readonly overdrawn: Ticket | undefined;
@@ -44,8 +41,17 @@ export function usesTickets({ material, mode }: YieldValues): boolean {
   return mode === 'tickets' && material !== 'soil';
 }
 
-function sumOf(rows: readonly { readonly quantity: number }[]): number {
-  return exactSum(rows.map(({ quantity }) => quantity));
+/** "Ticket 5008" or, with no number, "Load 8". Blank for an unknown id. */
+export function ticketName(
+  { tickets }: LoadTotals,
+  id: string | null | undefined
+): string {
+  const index = id ? tickets.findIndex((one) => one.id === id) : -1;
+  const ticketNo = tickets[index]?.ticketNo;
+  if (ticketNo === undefined) return '';
+  return ticketNo
+    ? words.rows.numbered(words.rows.name.ticket, ticketNo)
+    : words.rows.unnumbered(index + 1);
 }
 
 const loadTotalsOf = memoizeOne(
@@ -61,26 +67,23 @@ const loadTotalsOf = memoizeOne(
     const deductedFrom = new Map<string, number>();
     for (const { ticketId, quantity } of deductions) {
       if (ticketId === null) continue;
-      const before = deductedFrom.get(ticketId) ?? 0;
-      deductedFrom.set(ticketId, exactSum([before, quantity]));
-    }
-    const timesUsed = new Map<string, number>();
-    const nameOf = new Map<string, string>();
-    for (const [index, { id, ticketNo }] of tickets.entries()) {
-      const key = numberKey(ticketNo);
-      if (key) timesUsed.set(key, (timesUsed.get(key) ?? 0) + 1);
-      nameOf.set(
-        id,
-        key
-          ? words.rows.numbered(words.rows.name.ticket, ticketNo)
-          : words.rows.unnumbered(index + 1)
+      deductedFrom.set(
+        ticketId,
+        exactSum([deductedFrom.get(ticketId) ?? 0, quantity])
       );
     }
+    const timesUsed = new Map<string, number>();
+    for (const { ticketNo } of tickets) {
+      const key = numberKey(ticketNo);
+      if (key) timesUsed.set(key, (timesUsed.get(key) ?? 0) + 1);
+    }
+    const quantities = tickets.map(({ quantity }) => quantity);
+    const running = runningTotals(quantities);
     return {
-      ...{ byTicket, tickets, deductions, deductedFrom, timesUsed, nameOf },
-      ticketed: sumOf(tickets),
-      deducted: sumOf(deductions),
-      usual: middleOf(tickets.map(({ quantity }) => quantity)),
+      ...{ byTicket, tickets, deductions, running, deductedFrom, timesUsed },
+      ticketed: running.at(-1) ?? 0,
+      deducted: exactSum(deductions.map(({ quantity }) => quantity)),
+      usual: middleOf(quantities),
       overdrawn: tickets.find(
         ({ id, quantity }) => (deductedFrom.get(id) ?? 0) > quantity
       ),
@@ -88,25 +91,13 @@ const loadTotalsOf = memoizeOne(
   }
 );
 
-export function ticketWarning(
-  { ticketNo, quantity }: Ticket,
-  { timesUsed, usual }: LoadTotals,
-  unit: QuantityUnit
-): string | null {
-  if ((timesUsed.get(numberKey(ticketNo)) ?? 0) > 1)
-    return words.suspect.repeated(ticketNo);
-  const light = usual !== null && quantity < usual * LIGHT_SHARE;
-  return light ? words.suspect.light : heavyWarning(quantity, unit);
-}
-
 function readGross(
   parser: FieldParser<YieldValues>,
   totals: LoadTotals
 ): number | null {
-  if (!usesTickets(parser.values)) return parser.number('total');
-  if (totals.tickets.length > 0 || totals.deductions.length > 0) {
+  if (!totals.byTicket) return parser.number('total');
+  if (totals.tickets.length + totals.deductions.length > 0)
     return totals.ticketed;
-  }
   parser.report({
     kind: 'needed',
     label: words.yield.aTicket,
@@ -124,9 +115,9 @@ export function readPlaced(
   if (values.material !== 'soil') parser.value('mode');
   const unit = unitOf(values.material);
   const totals = loadTotalsOf(rows.ticket, rows.deduction, usesTickets(values));
-  const gross = readGross(parser, totals);
-  const net = gross === null ? null : exactSum([gross, -totals.deducted]);
   const { overdrawn, deductions, deducted } = totals;
+  const gross = readGross(parser, totals);
+  const net = gross === null ? null : exactSum([gross, -deducted]);
 
   if (gross !== null && net !== null && net < 0) {
     parser.report({
@@ -141,7 +132,7 @@ export function readPlaced(
   } else if (overdrawn) {
     parser.report({
       kind: 'invalid',
-      label: totals.nameOf.get(overdrawn.id) ?? '',
+      label: ticketName(totals, overdrawn.id),
       message: words.yield.overTicket(format.entered(overdrawn.quantity, unit)),
       row: { kind: 'ticket', id: overdrawn.id },
     });

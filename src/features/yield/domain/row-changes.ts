@@ -1,5 +1,6 @@
 import type { Row } from '@/calculation/domain/tool';
 
+import { inLogOrder } from './log';
 import {
   ROW_KINDS,
   ROW_TABLES,
@@ -7,6 +8,7 @@ import {
   type RowKind,
   type YieldRows,
 } from './rows';
+import { CONSTANT_RUN } from './section';
 
 export function rowWithId<One extends Row>(
   rows: readonly One[],
@@ -21,15 +23,24 @@ export function upsert<One extends Row>(rows: readonly One[], row: One): One[] {
     : [...rows, row];
 }
 
-/** A linked deduction goes with its ticket. */
+/** A linked deduction goes with its ticket, and a run's end with its segment. */
 function withoutOrphans(rows: YieldRows): YieldRows {
-  const tickets = new Set(rows.ticket.map(({ id }) => id));
-  const deduction = rows.deduction.filter(
-    ({ ticketId }) => ticketId === null || tickets.has(ticketId)
-  );
-  return deduction.length < rows.deduction.length
-    ? { ...rows, deduction }
-    : rows;
+  const ids = new Set([
+    CONSTANT_RUN,
+    ...[...rows.ticket, ...rows.segment].map(({ id }) => id),
+  ]);
+  const kept = <One>(
+    list: readonly One[],
+    ownerOf: (row: One) => string | null
+  ): readonly One[] => {
+    const owned = list.filter((row) => ids.has(ownerOf(row) ?? CONSTANT_RUN));
+    return owned.length < list.length ? owned : list;
+  };
+  return {
+    ...rows,
+    deduction: kept(rows.deduction, ({ ticketId }) => ticketId),
+    runEnd: kept(rows.runEnd, ({ id }) => id),
+  };
 }
 
 export function without(rows: YieldRows, { kind, id }: RowAddress): YieldRows {
@@ -55,6 +66,7 @@ function revertList<One extends Row>(
   after: readonly One[]
 ): readonly One[] {
   if (before === after) return now;
+  if (now === after) return before;
   const old = new Map(before.map((row) => [row.id, row]));
   const made = new Map(after.map((row) => [row.id, row]));
   const result = now.flatMap((row) =>
@@ -77,7 +89,7 @@ export function reverted(
     kind,
     revertList<Row>(now[kind], before[kind], after[kind]),
   ]);
-  return withoutOrphans({ ...now, ...Object.fromEntries(lists) });
+  return inLogOrder(withoutOrphans({ ...now, ...Object.fromEntries(lists) }));
 }
 
 export function overfullKind(rows: YieldRows): RowKind | undefined {

@@ -1,3 +1,4 @@
+import type { Bar } from '@/calculation/domain/draft';
 import type { FieldParser } from '@/calculation/domain/field-parser';
 import type { Table } from '@/calculation/domain/outcome';
 import { words } from '@/core/words';
@@ -12,6 +13,8 @@ export interface RowTarget {
   readonly id?: string | null;
   /** Values that the user has already given, by the tap that opens the bar. */
   readonly given?: Partial<BarValues>;
+  /** Values to start with that, like a prefill, do not count as typed. */
+  readonly preset?: Partial<BarValues>;
 }
 
 export type BarParser = FieldParser<YieldValues & BarValues>;
@@ -28,6 +31,16 @@ export interface RowChange {
   readonly values?: Partial<YieldValues>;
 }
 
+export interface RowQuestion {
+  readonly title: string;
+  readonly message: string;
+  readonly answers: readonly {
+    readonly id: string;
+    readonly label: string;
+    readonly given: Partial<BarValues>;
+  }[];
+}
+
 /** How one kind of row is typed in the entry bar. */
 export interface RowForm {
   /** Numbers are written as their keys. */
@@ -37,7 +50,22 @@ export interface RowForm {
   ): Partial<Record<keyof BarValues, string | number | null>>;
   firstField(analysis: Analysis, target: RowTarget): keyof BarValues;
   /** Optional fields: Next finishes the row without visiting them. */
-  readonly skipped?: readonly (keyof BarValues)[];
+  skipped?(
+    values: BarValues,
+    prefill: Bar['prefill']
+  ): readonly (keyof BarValues)[];
+  /** What the keys pressed stand for, where that is not just their text. */
+  interpret?(
+    values: BarValues,
+    analysis: Analysis,
+    prefill: Bar['prefill']
+  ): Partial<BarValues>;
+  /** What must be answered before a valid row is added. */
+  question?(
+    values: BarValues,
+    analysis: Analysis,
+    rowId: string | null
+  ): RowQuestion | undefined;
   /** Reads the bar. Null where it makes no row. */
   read(
     parser: BarParser,
@@ -49,18 +77,20 @@ export interface RowForm {
 /** A row in a list on screen. */
 export interface RowText {
   readonly id: string;
-  readonly mark: number | 'minus' | 'check' | 'error';
+  readonly mark: number | 'minus' | 'area' | 'check' | 'finish' | 'error';
   readonly tint?: 'blue' | 'grey';
   readonly title: string;
   readonly detail?: string;
   readonly warning?: string | null;
   readonly error?: string | null;
-  readonly between?: string | null;
+  /** Stands at the title's right. */
+  readonly aside?: string;
 }
 
 /** How one kind of row is written, on screen and in a report. */
 export interface RowTexts {
-  count(analysis: Analysis): number;
+  /** Where each row stands in the log, or in its own list. */
+  places(analysis: Analysis): readonly number[];
   listText(analysis: Analysis, index: number): RowText | undefined;
   table(analysis: Analysis): Table;
 }

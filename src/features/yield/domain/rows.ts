@@ -3,8 +3,10 @@ import type * as z from 'zod/mini';
 import type { ValuesOf } from '@/calculation/domain/fields';
 import { keysOf } from '@/core/helpers/records';
 
+import { AREA_FIELDS, AREAS } from '../rows/area/domain/schema';
 import { CHECK_FIELDS, CHECKS } from '../rows/check/domain/schema';
 import { DEDUCTION_FIELDS, DEDUCTIONS } from '../rows/deduction/domain/schema';
+import { RUN_END_FIELDS, RUN_ENDS } from '../rows/run-end/domain/schema';
 import { SEGMENT_FIELDS, SEGMENTS } from '../rows/segment/domain/schema';
 import { TICKET_FIELDS, TICKETS } from '../rows/ticket/domain/schema';
 
@@ -13,14 +15,18 @@ export const ROW_TABLES = {
   segment: SEGMENTS,
   ticket: TICKETS,
   deduction: DEDUCTIONS,
+  area: AREAS,
   check: CHECKS,
+  runEnd: RUN_ENDS,
 };
 
 export const BAR_FIELDS = {
   ...SEGMENT_FIELDS,
   ...TICKET_FIELDS,
   ...DEDUCTION_FIELDS,
+  ...AREA_FIELDS,
   ...CHECK_FIELDS,
+  ...RUN_END_FIELDS,
 };
 
 export const ROW_KINDS = keysOf(ROW_TABLES);

@@ -1,99 +1,85 @@
 import memoizeOne from 'memoize-one';
 
+import { total as sum } from '@/core/helpers/lists';
 import type { words } from '@/core/words';
-import { exactSum } from '@/roadway/rounding';
-import { holds } from '@/roadway/sections';
+import { exactSum, runningTotals } from '@/roadway/rounding';
 
+import type { PlacedArea } from '../rows/area/domain/layout';
 import type { Check } from '../rows/check/domain/schema';
 import type { Comparison } from './comparison';
+import { countBefore, orderedDeductions } from './log';
 import type { LoadTotals } from './placed';
-import {
-  isBehind,
-  type PlanQuantities,
-  type Position,
-  positionIn,
-  quantityTo,
-  type Run,
-} from './section';
+import { type PlanQuantities, quantityOnAreas, quantityTo } from './plan';
+import type { Layout, Position } from './runs';
 
 type Flaw = keyof typeof words.checks.flaws;
 
-interface Mark {
+/** Where the work stood at a check, and what it counts. */
+export interface Progress {
   readonly position: Position;
   readonly net: number | null;
+  /** How many tickets and extra areas stand before it in the log. */
+  readonly loads: number;
+  readonly areas: number;
+  readonly extraSf: number;
 }
 
 /** A check that is sound, with the sound one before it, or why it is not. */
 export type PlacedCheck = { readonly check: Check } & (
   | { readonly flaw: Flaw }
-  | (Mark & { readonly flaw: null; readonly previous: Mark | null })
+  | (Progress & { readonly flaw: null; readonly previous: Progress | null })
 );
 
 export type SoundCheck = Extract<PlacedCheck, { flaw: null }>;
 
-/** The net placed at each check. A linked deduction counts with its ticket. */
-function netsAt(
-  checks: readonly Check[],
-  { tickets, deductions, byTicket }: LoadTotals
-): (number | null)[] {
-  const ticketOrder = new Map(tickets.map(({ id, order }) => [id, order]));
-  const changes = [
-    ...tickets,
-    ...deductions.map(({ ticketId, order, quantity }) => ({
-      order: ticketOrder.get(ticketId ?? '') ?? order,
-      quantity: -quantity,
-    })),
-  ].sort((a, b) => b.order - a.order);
-
-  let running = 0;
-  return checks.map(({ order, runningTotal }) => {
-    const since = [running];
-    while ((changes.at(-1)?.order ?? Infinity) < order) {
-      since.push(changes.pop()?.quantity ?? 0);
-    }
-    running = exactSum(since);
-    if (byTicket)
-      return (tickets[0]?.order ?? Infinity) < order ? running : null;
-    return runningTotal === null ? null : exactSum([runningTotal, running]);
-  });
+function totalFlaw(
+  runningTotal: number | null,
+  before: number,
+  total: number | null
+): Flaw | null {
+  if (runningTotal === null) return 'noTotal';
+  if (runningTotal > (total ?? Infinity)) return 'overTotal';
+  return runningTotal < before ? 'totalDown' : null;
 }
 
-/** Everything about the checks that does not depend on the mix. */
+/** Everything about the checks that does not depend on the material. */
 export const placeChecks = memoizeOne(
   (
     checks: readonly Check[],
-    runs: readonly Run[],
+    { positions }: Layout,
+    placedAreas: readonly PlacedArea[],
     totals: LoadTotals,
     total: number | null
   ): readonly PlacedCheck[] => {
-    const byId = new Map(runs.map((run) => [run.segment.id, run]));
-    const nets = netsAt(checks, totals);
-    let previous: Mark | null = null;
+    const deductions = orderedDeductions(totals);
+    const deducted = runningTotals(deductions.map(({ quantity }) => quantity));
+    let previous: Progress | null = null;
     let lastTotal = 0;
 
     return checks.map((check, index): PlacedCheck => {
-      const run = byId.get(check.segmentId);
-      const net = nets[index] ?? null;
-      if (!run) return { check, flaw: 'noSegment' };
-      if (!holds(run.segment, check.stationFt)) {
-        return { check, flaw: 'outside' };
-      }
-      const position = positionIn(run, check.stationFt);
-      if (isBehind(position, previous?.position ?? null)) {
-        return { check, flaw: 'outOfOrder' };
-      }
+      const { order, runningTotal } = check;
+      const position = positions[index] ?? 'noSegment';
+      if (typeof position === 'string') return { check, flaw: position };
       if (!totals.byTicket) {
-        const { runningTotal } = check;
-        if (runningTotal === null) return { check, flaw: 'noTotal' };
-        if (runningTotal > (total ?? Infinity))
-          return { check, flaw: 'overTotal' };
-        if (runningTotal < lastTotal) return { check, flaw: 'totalDown' };
-        lastTotal = runningTotal;
+        const flaw = totalFlaw(runningTotal, lastTotal, total);
+        if (flaw) return { check, flaw };
+        lastTotal = runningTotal ?? 0;
       }
+
+      const loads = countBefore(totals.tickets, order);
+      const gross = totals.byTicket ? totals.running[loads - 1] : lastTotal;
+      const less = deducted[countBefore(deductions, order) - 1];
+      const net =
+        gross === undefined ? null : less ? exactSum([gross, -less]) : gross;
       if (net !== null && net < 0) return { check, flaw: 'negative' };
 
-      const sound = { check, flaw: null, position, net, previous };
-      previous = { position, net };
+      const areas = countBefore(placedAreas, order);
+      const added = placedAreas.slice(previous?.areas ?? 0, areas);
+      const extraSf =
+        (previous?.extraSf ?? 0) + sum(added.map(({ areaSf }) => areaSf));
+      const progress = { position, net, loads, areas, extraSf };
+      const sound = { ...progress, check, flaw: null, previous };
+      previous = progress;
       return sound;
     });
   }
@@ -104,27 +90,41 @@ export function isSound(placed: PlacedCheck): placed is SoundCheck {
 }
 
 export function soFarAt(
-  { position, net }: Mark,
+  { position, net, areas, extraSf }: Progress,
   plan: PlanQuantities | null
 ): Comparison {
-  const theoretical = plan && quantityTo(plan, position);
-  return { areaSf: position.areaSf, theoretical, net };
+  return {
+    areaSf: position.areaSf + extraSf,
+    theoretical:
+      plan && quantityTo(plan, position) + quantityOnAreas(plan, 0, areas),
+    net,
+  };
+}
+
+/** What lies between two states of the work. */
+export function between(
+  before: Comparison | null,
+  after: Comparison
+): Comparison {
+  const less = (key: keyof Comparison): number | null => {
+    const value = after[key];
+    const change = value === null ? null : value - (before?.[key] ?? 0);
+    // Two runs meet at one place, whose sums can differ in the last bit.
+    return change !== null && Math.abs(change) < 1e-7 ? 0 : change;
+  };
+  return {
+    areaSf: less('areaSf'),
+    theoretical: less('theoretical'),
+    net: less('net'),
+  };
 }
 
 export function sinceLastAt(
   check: SoundCheck,
   plan: PlanQuantities | null
 ): Comparison {
-  const { position, net, previous } = check;
-  if (previous === null) return soFarAt(check, plan);
-  // Two runs meet at one place, whose sums can differ in the last bit.
-  const moved = position.progressFt > previous.position.progressFt ? 1 : 0;
-  return {
-    areaSf: moved * (position.areaSf - previous.position.areaSf),
-    theoretical:
-      plan &&
-      moved *
-        (quantityTo(plan, position) - quantityTo(plan, previous.position)),
-    net: net === null ? null : net - (previous.net ?? 0),
-  };
+  return between(
+    check.previous && soFarAt(check.previous, plan),
+    soFarAt(check, plan)
+  );
 }

@@ -1,82 +1,38 @@
 import memoizeOne from 'memoize-one';
 
 import type { FieldParser, NameIn } from '@/calculation/domain/field-parser';
-import { needsDepth } from '@/calculation/domain/material/lift';
+import { lacksDepth } from '@/calculation/domain/material/lift';
 import { readDepth } from '@/calculation/domain/material/read';
 import { words } from '@/core/words';
-import {
-  type MaterialParams,
-  quantityPerSquareFoot,
-} from '@/roadway/materials';
-import {
-  areaAlong,
-  distanceBetween,
-  holds,
-  lengthOf,
-} from '@/roadway/sections';
 
 import type { Segment } from '../rows/segment/domain/schema';
 import type { YieldValues } from './fields';
+import { usesTickets } from './placed';
+import type { YieldRows } from './rows';
 
 /** The Constant run's id. The segment made from it keeps it, and its checks. */
-const CONSTANT_RUN = '00000000-0000-0000-0000-000000000000';
+export const CONSTANT_RUN = '00000000-0000-0000-0000-000000000000';
 
-/** A segment in its place: after the ones before it in the list. */
-export interface Run {
-  readonly segment: Segment;
-  readonly index: number;
-  readonly name: string;
-  readonly lengthFt: number;
-  readonly areaSf: number;
-  readonly beforeFt: number;
-  readonly beforeSf: number;
+const NO_SEGMENTS: readonly Segment[] = [];
+
+/** The section as planned, before any check says what was paved. */
+export interface Section {
+  /** Empty until the Constant fields are complete. */
+  readonly segments: readonly Segment[];
+  /** The Constant depth, which extra areas take even with no run. */
+  readonly depthIn: number | null;
+  /** There is no run, and none is missing: extra areas are the whole of it. */
+  readonly areasOnly: boolean;
 }
 
-/** A station within a run, and how much of the section lies behind it. */
-export interface Position {
-  readonly run: Run;
-  readonly stationFt: number;
-  readonly progressFt: number;
-  readonly areaSf: number;
-}
-
-/** Theoretical quantities along a section. */
-export interface PlanQuantities {
-  readonly total: number;
-  readonly perSquareFoot: readonly number[];
-  readonly before: readonly number[];
-}
-
-function segmentName({ label }: Segment, index: number): string {
+export function segmentName({ label }: Segment, index: number): string {
   return label || words.rows.numbered(words.rows.name.segment, index + 1);
 }
-
-const layOut = memoizeOne((segments: readonly Segment[]): readonly Run[] => {
-  let beforeFt = 0;
-  let beforeSf = 0;
-  return segments.map((segment, index) => {
-    const lengthFt = lengthOf(segment);
-    const areaSf = areaAlong(segment, lengthFt);
-    const name = segmentName(segment, index);
-    const run = {
-      segment,
-      index,
-      name,
-      lengthFt,
-      areaSf,
-      beforeFt,
-      beforeSf,
-    };
-    beforeFt += lengthFt;
-    beforeSf += areaSf;
-    return run;
-  });
-});
 
 const constantRun = memoizeOne(
   (
     startStaFt: number,
-    endStaFt: number,
+    endStaFt: number | null,
     widthFt: number,
     depthIn: number | null
   ): readonly Segment[] => [
@@ -87,15 +43,17 @@ const constantRun = memoizeOne(
   ]
 );
 
-/** A start and an end station that differ. */
+/** A start station, and an end that differs from it or is blank. */
 export function readStations<Values>(
   parser: FieldParser<Values>,
   start: NameIn<Values>,
-  end: NameIn<Values>
+  end: NameIn<Values>,
+  optional: { readonly start?: boolean; readonly end: boolean }
 ): Pick<Segment, 'startStaFt' | 'endStaFt'> | null {
-  const startStaFt = parser.number(start);
-  const endStaFt = parser.number(end);
-  if (startStaFt === null || endStaFt === null) return null;
+  const startStaFt = parser.number(start, { optional: optional.start });
+  const endStaFt = parser.number(end, { optional: optional.end });
+  if (startStaFt === null || (endStaFt === null && !parser.isBlank(end)))
+    return null;
   if (startStaFt !== endStaFt) return { startStaFt, endStaFt };
   parser.rejectOnLeaving(end, words.misread.zeroLength);
   return null;
@@ -103,123 +61,70 @@ export function readStations<Values>(
 
 function readSegments(
   parser: FieldParser<YieldValues>,
-  segments: readonly Segment[]
-): readonly Run[] {
-  const { values } = parser;
-  const runs = layOut(segments);
-  const lacking =
-    needsDepth(values) && runs.find(({ segment }) => segment.depthIn === null);
+  rows: YieldRows,
+  mayBeOpen: boolean
+): Section {
+  const segments = rows.segment;
+  const areasOnly = segments.length === 0 && rows.area.length > 0;
+  const flag = (
+    kind: 'needed' | 'invalid',
+    field: string,
+    message: string,
+    lacks: (segment: Segment) => boolean
+  ): void => {
+    const segment = segments.find(lacks);
+    if (!segment) return;
+    const label = segmentName(segment, segments.indexOf(segment));
+    const row = { kind: 'segment', id: segment.id };
+    parser.report({ kind, field, label, message, row, filled: true });
+  };
 
-  if (runs.length === 0) {
+  if (segments.length === 0 && !areasOnly) {
     parser.report({
       kind: 'needed',
       label: words.yield.aSegment,
       message: words.rows.noneYet,
       row: { kind: 'segment', id: null },
     });
-  } else if (lacking) {
-    parser.report({
-      kind: 'invalid',
-      label: lacking.name,
-      message: words.yield.noDepth,
-      field: 'segment-depth',
-      row: { kind: 'segment', id: lacking.segment.id },
-    });
   }
-  return runs;
+  flag('invalid', 'segment-depth', words.yield.noDepth, (segment) =>
+    lacksDepth(segment, parser.values)
+  );
+  if (!mayBeOpen) {
+    flag(
+      'needed',
+      'segment-end',
+      words.yield.noEnd,
+      ({ endStaFt }) => endStaFt === null
+    );
+  }
+  return { segments, depthIn: null, areasOnly };
 }
 
-/** The section's runs in list order. Empty until its plan is complete. */
 export function readSection(
   parser: FieldParser<YieldValues>,
-  segments: readonly Segment[]
-): readonly Run[] {
+  rows: YieldRows
+): Section {
+  const mayBeOpen =
+    usesTickets(parser.values) || rows.check.length + rows.runEnd.length > 0;
   if (parser.value('section') === 'segments')
-    return readSegments(parser, segments);
-  const stations = readStations(parser, 'start', 'end');
-  const width = parser.number('width');
-  const depth = readDepth(parser, 'depth');
-  return stations && width !== null
-    ? layOut(constantRun(stations.startStaFt, stations.endStaFt, width, depth))
-    : [];
-}
+    return readSegments(parser, rows, mayBeOpen);
 
-export function areaOf(runs: readonly Run[]): number | null {
-  const last = runs.at(-1);
-  return last ? last.beforeSf + last.areaSf : null;
-}
-
-/** Null unless every run can be worked out: none is ever left out. */
-export function planOf(
-  runs: readonly Run[],
-  params: MaterialParams | null,
-  extraDepthIn = 0
-): PlanQuantities | null {
-  if (params === null || runs.length === 0) return null;
-  const perSquareFoot: number[] = [];
-  const before: number[] = [];
-  let total = 0;
-  for (const { segment, areaSf } of runs) {
-    const { depthIn, spreadRateLbSy } = segment;
-    const each = quantityPerSquareFoot(params, {
-      depthIn: depthIn && depthIn + extraDepthIn,
-      spreadRateLbSy,
-    });
-    if (each === null) return null;
-    perSquareFoot.push(each);
-    before.push(total);
-    total += each * areaSf;
-  }
-  return { total, perSquareFoot, before };
-}
-
-export function quantityOf(plan: PlanQuantities, run: Run): number {
-  return run.areaSf * (plan.perSquareFoot[run.index] ?? 0);
-}
-
-/** The theoretical quantity from the section's start to a position. */
-export function quantityTo(
-  plan: PlanQuantities,
-  { run, areaSf }: Position
-): number {
-  const each = plan.perSquareFoot[run.index] ?? 0;
-  return (plan.before[run.index] ?? 0) + (areaSf - run.beforeSf) * each;
-}
-
-export function positionIn(run: Run, stationFt: number): Position {
-  const alongFt = distanceBetween(run.segment.startStaFt, stationFt);
-  return {
-    run,
-    stationFt,
-    progressFt: run.beforeFt + alongFt,
-    areaSf: run.beforeSf + areaAlong(run.segment, alongFt),
-  };
-}
-
-/** Every place in the section that has this station: one for each lane. */
-export function positionsAt(
-  runs: readonly Run[],
-  stationFt: number
-): Position[] {
-  return runs
-    .filter(({ segment }) => holds(segment, stationFt))
-    .map((run) => positionIn(run, stationFt));
-}
-
-export function isBehind(position: Position, other: Position | null): boolean {
-  return other !== null && position.progressFt < other.progressFt;
-}
-
-/** The chosen segment's position, or else the first that is not behind `last`. */
-export function choosePosition(
-  positions: readonly Position[],
-  chosenId: string,
-  last: Position | null
-): Position | null {
-  return (
-    positions.find(({ run }) => run.segment.id === chosenId) ??
-    positions.find((position) => !isBehind(position, last)) ??
-    positions.at(-1) ??
-    null
-  );
+  const areasOnly =
+    rows.area.length > 0 &&
+    (['start', 'end', 'width'] as const).every(parser.isBlank);
+  const stations = readStations(parser, 'start', 'end', {
+    start: areasOnly,
+    end: areasOnly || mayBeOpen,
+  });
+  const widthFt = parser.number('width', { optional: areasOnly });
+  const depthIn = readDepth(parser, 'depth', {
+    optional:
+      areasOnly && rows.area.every((area) => !lacksDepth(area, parser.values)),
+  });
+  const segments =
+    stations && widthFt !== null
+      ? constantRun(stations.startStaFt, stations.endStaFt, widthFt, depthIn)
+      : NO_SEGMENTS;
+  return { segments, depthIn, areasOnly };
 }

@@ -10,12 +10,7 @@ import type { Changes } from '../paste/domain/repeats';
 import { splitList } from '../paste/domain/split';
 import { PastePanel } from '../paste/presentation/paste-panel';
 import { summaryOf } from '../paste/presentation/summary';
-import {
-  announceChange,
-  mayMoveOn,
-  refreshBar,
-  takeOrder,
-} from './row-commands';
+import { changeRows, mayMoveOn, takeOrder } from './bar-commands';
 import type { YieldEditor } from './use-yield';
 
 const { paste } = words;
@@ -32,10 +27,12 @@ function refusalOf(rows: YieldRows, changes: Changes): string | null {
 function apply(editor: YieldEditor, changes: Changes): void {
   const before = editor.store.getState().rows;
   const next = () => ({ id: newId(), order: takeOrder(editor) });
-  editor.edit({ rows: withPasted(before, changes, next) });
-  refreshBar(editor);
   editor.view.showForm();
-  announceChange(editor, paste.added(summaryOf(changes)), before);
+  changeRows(
+    editor,
+    { rows: withPasted(before, changes, next) },
+    paste.added(summaryOf(changes))
+  );
 }
 
 /** Reads the clipboard and shows what it would add. Nothing is added yet. */

@@ -40,3 +40,25 @@ export function useBarValues<Value>(
 ): Value {
   return useFormValues(useYieldEditor().barForm, select);
 }
+
+/** Whether the bar for a new ticket is on screen, with its own buttons. */
+export function useTicketBarShown(): boolean {
+  const { store, view } = useYieldEditor();
+  const open = useStore(
+    store,
+    ({ bar }) => bar?.kind === 'ticket' && bar.rowId === null
+  );
+  return (
+    useStore(
+      view.store,
+      ({ drawerOpen, expanded }) => !drawerOpen && !expanded
+    ) && open
+  );
+}
+
+/** Whether a shift is under way: there are tickets that count, or checks. */
+export function useHasLoads(): boolean {
+  return useAnalysis(
+    ({ placed, checks }) => placed.totals.tickets.length + checks.length > 0
+  );
+}

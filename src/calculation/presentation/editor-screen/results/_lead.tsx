@@ -1,15 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Label } from '@/core/components/label';
 import { Tappable } from '@/core/components/tappable';
-import { dotted } from '@/core/helpers/lists';
+import { dotted, present } from '@/core/helpers/lists';
 import { useAnnouncement } from '@/core/helpers/use-announcement';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 
-import { type Headline, problemsOf } from '../../../domain/outcome';
-import { useEditor, useEditorState } from '../../editor/editor';
+import { type Headline, type Issue, problemsOf } from '../../../domain/outcome';
+import {
+  barProblemOf,
+  type EditorState,
+  useEditor,
+  useEditorState,
+} from '../../editor/editor';
 import { goTo } from '../../editor/focus';
 import { RatioBar } from './_ratio-bar';
 
@@ -18,52 +25,112 @@ const DISPLAY_CHARACTERS = 13;
 
 const NOTHING: Headline = { figure: words.editor.nothingYet, rest: '' };
 
+interface Shown extends Headline {
+  readonly problem?: Issue['kind'];
+}
+
+function firstProblem(state: EditorState): Issue | undefined {
+  return barProblemOf(state) ?? problemsOf(state.outcome)[0];
+}
+
+/** What the strip says: the answer, with whatever it lacks or leaves out. */
+function shownFor(
+  state: EditorState,
+  drawerOpen: boolean,
+  typing: boolean
+): Shown {
+  const { outcome, bar, barEdited } = state;
+  const problem = firstProblem(state);
+  const cause = problem && words.common.named(problem.label, problem.message);
+  if (cause && problem.kind === 'invalid') {
+    return {
+      figure: words.editor.checkInputs,
+      rest: cause,
+      problem: 'invalid',
+    };
+  }
+  const own = drawerOpen
+    ? outcome.drawer?.headline()
+    : bar && outcome.barHeadline?.();
+  const headline = own ?? outcome.headline ?? NOTHING;
+  // That a row is not counted while it is first being typed goes without saying.
+  const uncounted = barEdited && (!typing || bar?.rowId !== null);
+  const needed =
+    problem &&
+    !(own && drawerOpen && problem.row) &&
+    (problem.filled ? cause : words.editor.enter(problem.label));
+  return {
+    ...headline,
+    ...(needed && { caption: needed, problem: 'needed' }),
+    ...(uncounted && { detail: words.editor.openRow }),
+  };
+}
+
 interface LeadProps {
   readonly compact: boolean;
+  readonly typing: boolean;
   readonly onToggle: (() => void) | undefined;
+  readonly children?: ReactNode;
 }
 
 /** The answer in words or, in its place, the first thing to mend. */
-export function Lead({ compact, onToggle }: LeadProps): ReactNode {
+export function Lead({
+  compact,
+  typing,
+  onToggle,
+  children,
+}: LeadProps): ReactNode {
   const styles = useStyles();
   const editor = useEditor();
-  const outcome = useEditorState((state) => state.outcome);
-  const [problem] = problemsOf(outcome);
-  const invalid = problem?.kind === 'invalid';
+  const drawerOpen = useStore(editor.view.store, (view) => view.drawerOpen);
+  const { lead, figure, rest, caption, detail, caveat, ratio, problem } =
+    useEditorState(useShallow((state) => shownFor(state, drawerOpen, typing)));
+  useAnnouncement(
+    dotted([present([lead, figure, rest]).join(' '), caption, detail])
+  );
 
-  const { figure, rest, caption, caveat, ratio }: Headline = invalid
-    ? {
-        figure: words.editor.checkInputs,
-        rest: words.common.named(problem.label, problem.message),
-      }
-    : (outcome.headline ?? NOTHING);
-  const needed = problem && !invalid ? words.editor.enter(problem.label) : null;
-  const below = needed ?? caption;
-  useAnnouncement(dotted([`${figure} ${rest}`, below]));
-
-  const large = figure.length > DISPLAY_CHARACTERS ? 'title' : 'display';
+  const large =
+    figure.length > DISPLAY_CHARACTERS || lead ? 'title' : 'display';
   const small = compact ? 'pinnedCaption' : 'pinnedSmall';
-  const onPress = problem ? () => goTo(editor, problem) : onToggle;
-  const Frame = onPress ? Tappable : View;
+  function onPress(): void {
+    const first = firstProblem(editor.store.getState());
+    if (problem && first) goTo(editor, first);
+    else onToggle?.();
+  }
+  const Frame = problem || onToggle ? Tappable : View;
 
   return (
     <Frame
-      testID={invalid ? 'results-error' : needed ? 'results-needed' : undefined}
-      {...(onPress && { onPress })}
+      testID={
+        problem && (problem === 'invalid' ? 'results-error' : 'results-needed')
+      }
+      {...(Frame === Tappable && { onPress })}
       style={styles.lead}
     >
       <View testID="headline" role="status">
-        <Label
-          size={compact ? 'pinnedHeading' : large}
-          tone={invalid ? 'error' : 'text'}
-          strong
-        >
-          {rest ? `${figure} ` : figure}
-        </Label>
-        {rest ? <Label size={small}>{rest}</Label> : null}
-        {below ? (
+        <View style={lead ? styles.sentence : undefined}>
+          {lead ? <Label size={small}>{`${lead} `}</Label> : null}
+          <Label
+            size={compact ? 'pinnedHeading' : large}
+            tone={problem === 'invalid' ? 'error' : 'text'}
+            strong
+          >
+            {rest ? `${figure} ` : figure}
+          </Label>
+          {rest ? (
+            <Label size={small} style={styles.rest}>
+              {rest}
+            </Label>
+          ) : null}
+        </View>
+        {caption ? (
           <Label size={small} tone="blue" strong>
-            {below}
+            {caption}
+          </Label>
+        ) : null}
+        {detail ? (
+          <Label size={small} strong>
+            {detail}
           </Label>
         ) : null}
       </View>
@@ -73,13 +140,18 @@ export function Lead({ compact, onToggle }: LeadProps): ReactNode {
         </Label>
       ) : null}
       {!compact && ratio !== undefined && <RatioBar ratio={ratio} />}
-      <Label testID="disclaimer" size="pinnedCaption" tone="muted">
-        {words.disclaimer.short}
-      </Label>
+      {children}
     </Frame>
   );
 }
 
-const useStyles = tokenStyles(({ space }) => ({
-  lead: { flex: 1, justifyContent: 'center', paddingTop: space.s },
+const useStyles = tokenStyles(({ size, space }) => ({
+  lead: {
+    flex: 1,
+    minHeight: size.target,
+    justifyContent: 'center',
+    paddingTop: space.s,
+  },
+  sentence: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
+  rest: { flexShrink: 1 },
 }));

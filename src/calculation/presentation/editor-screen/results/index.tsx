@@ -72,6 +72,7 @@ export function ResultsSheet(): ReactNode {
           <View style={styles.grip} />
           <Strip
             compact={typing || (short && !expanded) || (barOpen && !expanded)}
+            typing={typing}
             expanded={expanded}
           />
         </View>
@@ -97,7 +98,7 @@ export function ResultsColumn(): ReactNode {
       aria-label={words.editor.results}
       style={styles.column}
     >
-      <Strip compact={false} expanded={null} />
+      <Strip compact={false} typing={false} expanded={null} />
       <Details />
       <HomeBarRoom />
     </View>

@@ -7,24 +7,30 @@ import {
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
+import { finishGroups } from '../../to-finish/domain/figures';
 import type { Analysis } from '../analysis';
 import {
   type Comparison,
   differenceOf,
   spreadOver,
+  UNKNOWN,
   yieldOf,
 } from '../comparison';
 import { sinceLastAt, soFarAt } from '../running-checks';
-import { finishGroups } from './finish-figures';
-import { leadingCheck, verdictOf } from './headline';
+import { shouldReachText, verdictOf } from './headline';
 
 const text = words.yield;
-const UNKNOWN: Comparison = { areaSf: null, theoretical: null, net: null };
+const { checks } = words;
 
-function figuresOf(
+interface Variation {
+  readonly beforeNet?: readonly Figure[];
+  readonly spreadKey?: string;
+}
+
+export function figuresOf(
   comparison: Comparison,
-  { unit, asphalt }: Analysis,
-  beforeNet: readonly Figure[] = []
+  { unit, asphalt }: Pick<Analysis, 'unit' | 'asphalt'>,
+  { beforeNet = [], spreadKey = 'actual-spread' }: Variation = {}
 ): Figure[] {
   const { areaSf, theoretical, net } = comparison;
   const percent = yieldOf(comparison);
@@ -54,7 +60,7 @@ function figuresOf(
       text: format.spread(spreadOver(comparison, theoretical)),
     },
     asphalt && {
-      key: 'actual-spread',
+      key: spreadKey,
       label: text.actualSpread,
       text: format.spread(spreadOver(comparison, net)),
     },
@@ -62,32 +68,40 @@ function figuresOf(
   ]);
 }
 
+function column(heading: string): FigureGroup['column'] {
+  return { table: words.editor.results, heading };
+}
+
 function checkGroups(analysis: Analysis): FigureGroup[] {
-  const { checks, latest, plan } = analysis;
-  const last = checks.at(-1);
+  const { latest, plan } = analysis;
+  const last = analysis.checks.at(-1);
   if (!last) return [];
-  const group = (
-    key: string,
-    title: string,
-    of: Comparison | null
-  ): FigureGroup => groupOf(key, title, figuresOf(of ?? UNKNOWN, analysis));
-  const soFar = words.checks.soFarTo(format.station(last.check.stationFt));
+  const soFar = figuresOf(latest ? soFarAt(latest, plan) : UNKNOWN, analysis);
+  const stretch = figuresOf(
+    latest ? sinceLastAt(latest, plan) : UNKNOWN,
+    analysis,
+    { spreadKey: 'spread' }
+  );
   return [
-    group('so-far', soFar, latest && soFarAt(latest, plan)),
-    group(
-      'since-last',
-      words.checks.sinceLast,
-      latest && sinceLastAt(latest, plan)
-    ),
+    {
+      ...groupOf(
+        'so-far',
+        checks.soFarTo(format.station(last.check.stationFt)),
+        soFar
+      ),
+      column: column(checks.soFar),
+    },
+    {
+      ...groupOf('since-last', checks.sinceLast, stretch),
+      column: column(checks.lastStretch),
+    },
   ];
 }
 
-export function groupsOf(analysis: Analysis): FigureGroup[] {
-  const { placed, unit, whole } = analysis;
-  const section: FigureGroup = {
-    key: 'whole',
-    title: text.whole,
-    figures: figuresOf(whole, analysis, [
+function wholeGroup(analysis: Analysis): FigureGroup {
+  const { placed, unit, whole, unfinished } = analysis;
+  const figures = figuresOf(whole, analysis, {
+    beforeNet: [
       {
         key: 'gross',
         label: text.gross,
@@ -98,11 +112,42 @@ export function groupsOf(analysis: Analysis): FigureGroup[] {
         label: text.deductions,
         text: format.quantity(placed.totals.deducted, unit),
       },
-    ]),
+    ],
+  });
+  return unfinished
+    ? {
+        key: 'whole',
+        title: text.wholePlan,
+        column: column(text.wholePlan),
+        figures: figures.map(({ remark: _verdict, ...figure }) => figure),
+        footnote: text.unfinished,
+      }
+    : { key: 'whole', title: text.whole, column: column(text.whole), figures };
+}
+
+/** Where the loads should reach and how much more it takes, during a shift. */
+function aheadGroups(analysis: Analysis): FigureGroup[] {
+  const { unfinished, toFinish } = analysis;
+  if (!unfinished && !toFinish?.onTheWay) return [];
+  const reach = shouldReachText(analysis);
+  const figure = {
+    key: 'should-reach',
+    label: checks.shouldReachLabel,
+    text: reach ?? '',
   };
+  return [
+    ...(reach === null
+      ? []
+      : [{ key: 'ahead', title: checks.ahead, figures: [figure] }]),
+    ...finishGroups(analysis),
+  ];
+}
+
+export function groupsOf(analysis: Analysis): FigureGroup[] {
+  const whole = wholeGroup(analysis);
   const running = checkGroups(analysis);
   return [
-    ...(leadingCheck(analysis) ? [...running, section] : [section, ...running]),
-    ...finishGroups(analysis),
+    ...(analysis.unfinished ? [...running, whole] : [whole, ...running]),
+    ...aheadGroups(analysis),
   ];
 }

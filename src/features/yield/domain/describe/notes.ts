@@ -8,13 +8,15 @@ import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { type MaterialParams, type QuantityUnit } from '@/roadway/materials';
 import { fixed } from '@/roadway/rounding';
-import { highEnd, isBackward, lowEnd } from '@/roadway/sections';
+import { highEnd, lowEnd } from '@/roadway/sections';
 
+import { ticketWarning } from '../../rows/ticket/domain/quantity';
 import type { Analysis } from '../analysis';
 import { type Comparison, yieldOf } from '../comparison';
-import { type LoadTotals, ticketWarning } from '../placed';
+import { type LoadTotals } from '../placed';
+import { planOf, wholeQuantity } from '../plan';
 import { sinceLastAt, soFarAt } from '../running-checks';
-import { planOf, type Run } from '../section';
+import type { Run } from '../runs';
 import { leadingCheck } from './headline';
 
 const { notes, rows, choices } = words;
@@ -26,12 +28,14 @@ const SHORT_FROM_POINTS = 4;
 
 /** Lanes overlap by design, so only like or missing labels are suspect. */
 const overlapOf = memoizeOne((runs: readonly Run[]): string | null => {
-  const spans = runs.map(({ segment, name }) => ({
-    name,
-    label: segment.label.toLowerCase(),
-    low: lowEnd(segment),
-    high: highEnd(segment),
-  }));
+  const spans = runs.map(
+    ({ segment: { label, startStaFt }, name, endStaFt }) => ({
+      name,
+      label: label.toLowerCase(),
+      low: lowEnd({ startStaFt, endStaFt }),
+      high: highEnd({ startStaFt, endStaFt }),
+    })
+  );
   for (const [index, one] of spans.entries()) {
     for (const other of spans.slice(index + 1)) {
       const shared =
@@ -52,7 +56,10 @@ const countFlaggedTickets = memoizeOne(
 );
 
 function backwardNote({ runs, inputs }: Analysis): string | null {
-  const [first, ...others] = runs.filter(({ segment }) => isBackward(segment));
+  const [first, ...others] = runs.filter(
+    ({ segment }) =>
+      segment.endStaFt !== null && segment.endStaFt < segment.startStaFt
+  );
   if (!first) return null;
   if (others.length > 0) return notes.backwardMany(others.length + 1);
   const constant = inputs.values.section === 'constant';
@@ -71,16 +78,20 @@ function shortCheckNote(analysis: Analysis): string | null {
 }
 
 function fitNotes(analysis: Analysis): Note[] {
-  const { parser, params, runs, whole, unit } = analysis;
+  const { parser, params, whole, unit } = analysis;
   const check = leadingCheck(analysis);
   const leadWith = (
     other: MaterialParams | null,
     extraDepthIn = 0
   ): Comparison => {
-    const plan = planOf(runs, other, extraDepthIn);
+    const plan = analysis.plan && planOf(analysis, other, extraDepthIn);
     return check
       ? soFarAt(check, plan)
-      : { ...whole, theoretical: plan?.total ?? null };
+      : {
+          ...whole,
+          theoretical: whole.theoretical && plan && wholeQuantity(plan),
+          net: analysis.unfinished ? null : whole.net,
+        };
   };
   const theoretical = words.yield.effect[check ? 'soFar' : 'whole'];
 
@@ -149,6 +160,7 @@ export function notesOf(analysis: Analysis): Note[] {
   const { totals } = analysis.placed;
   const flagged = (count: number, noun: string): string | false =>
     count > 0 && notes.flagged(count, noun);
+  const unreached = runs.filter(({ extent }) => extent === 'unreached').length;
   const flawed = runs.length > 0 ? checks.filter(({ flaw }) => flaw).length : 0;
 
   return [
@@ -163,6 +175,7 @@ export function notesOf(analysis: Analysis): Note[] {
           runs.filter(({ segment }) => liftWarning(segment, values)).length,
           rows.noun.segment
         ),
+      unreached: unreached > 0 && words.runEnd.unreachedNote(unreached),
       overlap: overlapOf(runs),
     }),
     ...asNotes('note', {

@@ -10,12 +10,11 @@ import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import type { MaterialParams, QuantityUnit } from '@/roadway/materials';
 
+import { BASES, isSurplus } from '../../to-finish/domain/figures';
 import type { Analysis } from '../analysis';
 import { yieldOf } from '../comparison';
+import { type PlanQuantities, quantityOnAreas, quantityTo } from '../plan';
 import { sinceLastAt, soFarAt, type SoundCheck } from '../running-checks';
-import { type PlanQuantities, quantityTo } from '../section';
-import type { ToFinish } from '../to-finish';
-import { balanceLabel, BASES } from './finish-figures';
 
 const { finish } = words;
 const names = words.checks.math;
@@ -27,62 +26,80 @@ interface Known {
 }
 
 function checkSteps(check: SoundCheck, { params, plan, unit }: Known): Step[] {
-  const { position, previous } = check;
+  const { position, previous, areas } = check;
   const { run } = position;
-  const before = earlier(names.earlierSegments, plan.before[run.index] ?? 0);
-  const area = earlier(names.areaToStation, position.areaSf - run.beforeSf);
-  const here = quantityTerm(params, run.segment, area);
-  const theoretical = earlier(names.theoretical, quantityTo(plan, position));
+  const soFar = soFarAt(check, plan);
+  const theoretical = earlier(names.theoretical, soFar.theoretical ?? 0);
   const net = given(names.net, check.net ?? 0);
-  const soFar = yieldOf(soFarAt(check, plan));
   const sinceLast = yieldOf(sinceLastAt(check, plan));
+
+  let sum = quantityTerm(
+    params,
+    run.segment,
+    earlier(names.areaToStation, position.areaSf - run.beforeSf)
+  );
+  if (run.index > 0)
+    sum = term`${earlier(names.earlierSegments, plan.before[run.index] ?? 0)} + ${sum}`;
+  if (areas > 0)
+    sum = term`${sum} + ${earlier(names.extraAreas, quantityOnAreas(plan, 0, areas))}`;
 
   return present([
     {
       label: names.theoreticalLabel,
-      ...(run.index === 0 ? here : term`${before} + ${here}`),
-      result: format.quantity(quantityTo(plan, position), unit),
+      ...sum,
+      result: format.quantity(soFar.theoretical, unit),
     },
-    soFar !== null && {
+    yieldOf(soFar) !== null && {
       label: names.yieldLabel,
       ...term`${net} ÷ ${theoretical} × 100`,
-      result: format.percent(soFar),
+      result: format.percent(yieldOf(soFar)),
     },
     previous !== null &&
       sinceLast !== null && {
         label: names.sinceLastLabel,
-        ...term`(${net} − ${given(names.netBefore, previous.net ?? 0)}) ÷ (${theoretical} − ${earlier(names.theoreticalBefore, quantityTo(plan, previous.position))}) × 100`,
+        ...term`(${net} − ${given(names.netBefore, previous.net ?? 0)}) ÷ (${theoretical} − ${earlier(names.theoreticalBefore, soFarAt(previous, plan).theoretical ?? 0)}) × 100`,
         result: format.percent(sinceLast),
       },
   ]);
 }
 
-function finishSteps(toFinish: ToFinish, unit: QuantityUnit): Step[] {
-  const { from, to, plan, atPlan, sinceCheck, onTheWay } = toFinish;
-  const done = earlier(names.theoretical, quantityTo(plan, from.position));
+function finishSteps(
+  { toFinish, latest }: Analysis,
+  { plan, unit }: Known
+): Step[] {
+  if (!toFinish?.to) return [];
+  const { from, to, atPlan, sinceCheck, onAreas, onTheWay } = toFinish;
+  const road = term`${earlier(names.theoreticalThere, quantityTo(plan, to))} − ${earlier(names.theoreticalHere, quantityTo(plan, from))}`;
+  const done = earlier(
+    names.theoretical,
+    (latest && soFarAt(latest, plan).theoretical) ?? 0
+  );
   const formulas = {
-    atPlan: term`${earlier(names.theoreticalThere, quantityTo(plan, to))} − ${done}`,
-    atActual: term`${earlier(names.neededAtPlan, atPlan.needed)} × ${given(names.net, from.net ?? 0)} ÷ ${done}`,
+    atPlan:
+      onAreas > 0
+        ? term`${road} + ${earlier(names.extraAreas, onAreas)}`
+        : road,
+    atActual: term`${earlier(names.neededAtPlan, atPlan.needed ?? 0)} × ${given(names.net, latest?.net ?? 0)} ÷ ${done}`,
   };
-  const coming = term`(${earlier(names.sinceCheck, sinceCheck ?? 0)} + ${given(names.onTheWay, onTheWay ?? 0)})`;
+  const coming = term`(${earlier(names.sinceCheck, sinceCheck)} + ${given(names.onTheWay, onTheWay ?? 0)})`;
 
   return BASES.flatMap((key) => {
     const forecast = toFinish[key];
     if (forecast === null) return [];
-    const needed = earlier(names.needed, forecast.needed);
-    const balance = balanceLabel(forecast);
+    const needed = earlier(names.needed, forecast.needed ?? 0);
+    const surplus = isSurplus(forecast);
     return present([
       {
         label: `${finish.needed} ${finish[key]}`,
         ...formulas[key],
         result: format.quantity(forecast.needed, unit),
       },
-      forecast.reach !== null && {
-        label: `${finish[balance]} ${finish[key]}`,
-        ...(balance === 'surplus'
+      forecast.toOrder !== null && {
+        label: `${surplus ? finish.surplus : finish.toOrder} ${finish[key]}`,
+        ...(surplus
           ? term`${coming} − ${needed}`
           : term`${needed} − ${coming}`),
-        result: format.quantity(Math.abs(forecast.toOrder ?? 0), unit),
+        result: format.quantity(Math.abs(forecast.toOrder), unit),
       },
     ]);
   });
@@ -90,10 +107,11 @@ function finishSteps(toFinish: ToFinish, unit: QuantityUnit): Step[] {
 
 /** The math of the latest check, and of how much more it takes. */
 export function runningSteps(analysis: Analysis): Step[] {
-  const { latest, params, plan, toFinish, unit } = analysis;
-  if (!latest || !params || !plan) return [];
+  const { latest, params, plan, unit, unfinished } = analysis;
+  if (!params || !plan) return [];
+  const known = { params, plan, unit };
   return [
-    ...checkSteps(latest, { params, plan, unit }),
-    ...(toFinish ? finishSteps(toFinish, unit) : []),
+    ...(latest ? checkSteps(latest, known) : []),
+    ...(unfinished ? finishSteps(analysis, known) : []),
   ];
 }

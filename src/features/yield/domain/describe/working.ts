@@ -1,4 +1,5 @@
 import { format } from '@/calculation/domain/format';
+import { liftText } from '@/calculation/domain/material/lift';
 import {
   earlier,
   given,
@@ -12,20 +13,18 @@ import { present, total } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import {
   LB_PER_TON,
+  type Lift,
   type MaterialParams,
+  quantityPerSquareFoot,
   SF_PER_SY,
 } from '@/roadway/materials';
 import { carried } from '@/roadway/rounding';
-import { highEnd, lowEnd } from '@/roadway/sections';
+import { highEnd, lowEnd, widthAlong } from '@/roadway/sections';
 
+import type { PlacedArea } from '../../rows/area/domain/layout';
 import type { Analysis } from '../analysis';
-import {
-  type Comparison,
-  differenceOf,
-  spreadOver,
-  yieldOf,
-} from '../comparison';
-import { type PlanQuantities, quantityOf, type Run } from '../section';
+import { differenceOf, spreadOver, yieldOf } from '../comparison';
+import type { Run } from '../runs';
 import { runningSteps } from './running-working';
 
 const text = words.yield;
@@ -36,33 +35,66 @@ function sumOf(formula: string, values: readonly number[]): Term {
   return { formula, numbers: values.map(carried).join(' + ') };
 }
 
-function areaStep({ segment, areaSf }: Run, label: string): Step {
-  const high = given(names.highStation, highEnd(segment));
-  const low = given(names.lowStation, lowEnd(segment));
+/** A run that counts, or an extra area. */
+interface Part {
+  readonly name: string;
+  readonly areaSf: number;
+  readonly lift: Lift;
+  readonly area: Term;
+}
+
+function runPart({
+  name,
+  segment,
+  geometry,
+  endStaFt,
+  lengthFt,
+  areaSf,
+}: Run): Part {
+  const stations = { startStaFt: segment.startStaFt, endStaFt };
+  const high = given(names.highStation, highEnd(stations));
+  const low = given(names.lowStation, lowEnd(stations));
   const start = given(names.width, segment.widthFt);
   const width =
     segment.endWidthFt === null
       ? start
-      : term`(${start} + ${given(names.endWidth, segment.endWidthFt)}) ÷ 2`;
+      : term`(${start} + ${earlier(names.endWidth, widthAlong(geometry, lengthFt))}) ÷ 2`;
   return {
-    label,
-    ...term`(${high} − ${low}) × ${width}`,
-    result: format.squareFeet(areaSf),
+    name,
+    areaSf,
+    lift: segment,
+    area: term`(${high} − ${low}) × ${width}`,
   };
 }
 
-function areaSteps({ runs, whole: { areaSf } }: Analysis): Step[] {
-  if (areaSf === null) return [];
-  const several = runs.length > 1;
+function areaPart({ name, areaSf, lift, area }: PlacedArea): Part {
+  const size =
+    area.areaSy === null
+      ? term`${given(names.length, area.lengthFt ?? 0)} × ${given(names.width, area.widthFt ?? 0)}`
+      : term`${given(math.squareYards, area.areaSy)} × ${SF_PER_SY}`;
+  return { name, areaSf, lift, area: size };
+}
+
+function partsOf({ runs, areas }: Analysis): Part[] {
+  return [
+    ...runs.filter(({ lengthFt }) => lengthFt > 0).map(runPart),
+    ...areas.map(areaPart),
+  ];
+}
+
+function areaSteps(parts: readonly Part[], areaSf: number): Step[] {
+  const several = parts.length > 1;
   return present([
-    ...runs.map((run) =>
-      areaStep(run, several ? math.areaOf(run.name) : text.area)
-    ),
+    ...parts.map((part) => ({
+      label: several ? math.areaOf(part.name) : text.area,
+      ...part.area,
+      result: format.squareFeet(part.areaSf),
+    })),
     several && {
       label: text.area,
       ...sumOf(
         math.sumOfAreas,
-        runs.map((run) => run.areaSf)
+        parts.map((part) => part.areaSf)
       ),
       result: format.squareFeet(areaSf),
     },
@@ -70,19 +102,19 @@ function areaSteps({ runs, whole: { areaSf } }: Analysis): Step[] {
   ]);
 }
 
-/** Runs grouped by their depth or rate, which names each group. */
+/** The parts grouped by their depth or rate, which names each group. */
 function byLift(
-  runs: readonly Run[],
-  params: MaterialParams
-): Map<string, Run[]> {
-  const lifts = new Map<string, Run[]>();
-  for (const run of runs) {
-    const { depthIn, spreadRateLbSy } = run.segment;
-    const lift =
-      params.method === 'spreadRate'
-        ? format.input(spreadRateLbSy ?? params.rateLbSy, words.units.lbSy)
-        : format.input(depthIn ?? 0, words.units.in);
-    lifts.set(lift, [...(lifts.get(lift) ?? []), run]);
+  parts: readonly Part[],
+  { inputs: { values }, params }: Analysis
+): Map<string, Part[]> {
+  const usual = params?.method === 'spreadRate' ? params.rateLbSy : null;
+  const lifts = new Map<string, Part[]>();
+  for (const part of parts) {
+    const lift = liftText(
+      { ...part.lift, spreadRateLbSy: part.lift.spreadRateLbSy ?? usual },
+      values
+    );
+    lifts.set(lift, [...(lifts.get(lift) ?? []), part]);
   }
   return lifts;
 }
@@ -94,26 +126,31 @@ function spreadTerm(tons: Term, areaSf: number): Term {
 function theoreticalSteps(
   analysis: Analysis,
   params: MaterialParams,
-  plan: PlanQuantities
+  parts: readonly Part[]
 ): Step[] {
-  const { runs, unit, asphalt, whole } = analysis;
-  const lifts = [...byLift(runs, params)];
-  const quantityIn = (group: readonly Run[]): number =>
-    total(group.map((run) => quantityOf(plan, run)));
+  const { unit, asphalt, whole } = analysis;
+  const lifts = [...byLift(parts, analysis)];
+  const quantityIn = (group: readonly Part[]): number =>
+    total(
+      group.map(
+        ({ lift, areaSf }) =>
+          areaSf * (quantityPerSquareFoot(params, lift) ?? 0)
+      )
+    );
 
-  const steps = lifts.flatMap(([lift, group]) => {
-    const segment = group[0]?.segment ?? { depthIn: null };
+  const steps = lifts.flatMap(([name, group]) => {
+    const lift = group[0]?.lift ?? { depthIn: null };
     const area = earlier(names.area, total(group.map(({ areaSf }) => areaSf)));
     const step = {
       label: text.theoretical,
-      ...quantityTerm(params, segment, area),
+      ...quantityTerm(params, lift, area),
       result: format.quantity(quantityIn(group), unit),
     };
-    return [...spreadSteps(params, segment), step].map((one) =>
-      lifts.length > 1 ? { ...one, label: math.at(one.label, lift) } : one
+    return [...spreadSteps(params, lift), step].map((one) =>
+      lifts.length > 1 ? { ...one, label: math.at(one.label, name) } : one
     );
   });
-  if (lifts.length === 1) return steps;
+  if (lifts.length <= 1) return steps;
 
   return present([
     ...steps,
@@ -123,18 +160,21 @@ function theoreticalSteps(
         math.sumOfParts,
         lifts.map(([, group]) => quantityIn(group))
       ),
-      result: format.quantity(plan.total, unit),
+      result: format.quantity(whole.theoretical ?? 0, unit),
     },
     asphalt && {
       label: text.theoreticalSpread,
-      ...spreadTerm(earlier(names.theoretical, plan.total), whole.areaSf ?? 0),
-      result: format.spread(spreadOver(whole, plan.total)),
+      ...spreadTerm(
+        earlier(names.theoretical, whole.theoretical ?? 0),
+        whole.areaSf ?? 0
+      ),
+      result: format.spread(spreadOver(whole, whole.theoretical ?? 0)),
     },
   ]);
 }
 
-function comparisonSteps(analysis: Analysis, whole: Comparison): Step[] {
-  const { placed, unit, asphalt, runs, params } = analysis;
+function comparisonSteps(analysis: Analysis, parts: readonly Part[]): Step[] {
+  const { placed, unit, asphalt, whole, params } = analysis;
   const { areaSf, theoretical: planned, net: placedNet } = whole;
   if (placedNet === null || placed.gross === null) return [];
 
@@ -146,11 +186,11 @@ function comparisonSteps(analysis: Analysis, whole: Comparison): Step[] {
       result: format.quantity(placedNet, unit),
     },
   ];
-  if (planned === null || areaSf === null) return steps;
+  if (!planned || !areaSf || analysis.unfinished) return steps;
 
   const theoretical = earlier(names.theoretical, planned);
   const depthIn =
-    total(runs.map((run) => run.areaSf * (run.segment.depthIn ?? 0))) / areaSf;
+    total(parts.map((part) => part.areaSf * (part.lift.depthIn ?? 0))) / areaSf;
   return present([
     ...steps,
     {
@@ -177,11 +217,14 @@ function comparisonSteps(analysis: Analysis, whole: Comparison): Step[] {
 }
 
 export function workingOf(analysis: Analysis): Step[] {
-  const { params, plan, whole } = analysis;
+  const { params, whole } = analysis;
+  const parts = partsOf(analysis);
   return [
-    ...areaSteps(analysis),
-    ...(params && plan ? theoreticalSteps(analysis, params, plan) : []),
-    ...comparisonSteps(analysis, whole),
+    ...(whole.areaSf === null ? [] : areaSteps(parts, whole.areaSf)),
+    ...(params && whole.theoretical !== null
+      ? theoreticalSteps(analysis, params, parts)
+      : []),
+    ...comparisonSteps(analysis, parts),
     ...runningSteps(analysis),
   ];
 }

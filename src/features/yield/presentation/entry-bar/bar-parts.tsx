@@ -42,7 +42,7 @@ export function BarHead({
         {detail ? <Label size="pinnedCaption">{detail}</Label> : null}
       </View>
       {children}
-      {id && (
+      {id && kind !== 'runEnd' && (
         <Button
           testID={`${kind}-remove`}
           label={remove}
@@ -64,17 +64,36 @@ export function BarHead({
   );
 }
 
-export function DoneButton({ kind }: { readonly kind: RowKind }): ReactNode {
+export function DoneButton({ testID }: { readonly testID: string }): ReactNode {
   const editor = useYieldEditor();
   return (
     <Button
-      testID={`${kind}-done`}
+      testID={testID}
       label={words.rows.done}
       glyph="tickMark"
       look="primary"
       round
       style={useStyles().done}
       onPress={() => finishRow(editor)}
+    />
+  );
+}
+
+/** Reveals a row's optional fields. */
+export function MoreButton({
+  testID,
+  onPress,
+}: {
+  readonly testID: string;
+  readonly onPress: () => void;
+}): ReactNode {
+  return (
+    <Button
+      testID={testID}
+      label={words.rows.more}
+      glyph="more"
+      round
+      onPress={onPress}
     />
   );
 }

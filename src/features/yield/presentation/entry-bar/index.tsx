@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
-import { useEditorState } from '@/calculation/presentation/editor/editor';
+import {
+  useEditor,
+  useEditorState,
+} from '@/calculation/presentation/editor/editor';
 import { VStack } from '@/core/components/layout';
 import { useColumnStyle } from '@/core/components/page';
 import { RevealScroll } from '@/core/components/reveal-scroll';
@@ -9,26 +13,37 @@ import { tokenStyles, useViewport } from '@/core/tokens';
 
 import { kindOf } from '../../domain/bar';
 import type { RowKind } from '../../domain/rows';
-import { CheckFields } from '../../rows/check/presentation/bar';
-import { DeductionFields } from '../../rows/deduction/presentation/bar';
-import { SegmentFields } from '../../rows/segment/presentation/bar';
-import { TicketFields } from '../../rows/ticket/presentation/bar';
+import { AreaBar } from '../../rows/area/presentation/bar';
+import { CheckBar } from '../../rows/check/presentation/bar';
+import { DeductionBar } from '../../rows/deduction/presentation/bar';
+import { RunEndBar } from '../../rows/run-end/presentation/bar';
+import { SegmentBar } from '../../rows/segment/presentation/bar';
+import { TicketBar } from '../../rows/ticket/presentation/bar';
+import { ToFinishDrawer } from '../../to-finish/presentation/drawer';
 
-const FIELDS = {
-  segment: SegmentFields,
-  ticket: TicketFields,
-  deduction: DeductionFields,
-  check: CheckFields,
+const BARS: Record<RowKind, ReactNode> = {
+  segment: <SegmentBar />,
+  ticket: <TicketBar />,
+  deduction: <DeductionBar />,
+  area: <AreaBar />,
+  check: <CheckBar />,
+  runEnd: <RunEndBar />,
 };
+
+/** What the bar holds: "How much more", an open row, or nothing. */
+function useContents(): ReactNode {
+  const asking = useStore(useEditor().view.store, (view) => view.drawerOpen);
+  const kind = useEditorState(({ bar }) => bar && kindOf(bar));
+  return asking ? <ToFinishDrawer /> : kind && BARS[kind];
+}
 
 /** Edits one row at a time, so that a key never re-renders a list. */
 export function EntryBar(): ReactNode {
   const styles = useStyles();
   const column = useColumnStyle();
   const { largeText } = useViewport();
-  const kind = useEditorState(({ bar }) => (bar ? kindOf(bar) : undefined));
-  if (kind === undefined || largeText) return null;
-  const Fields = FIELDS[kind];
+  const contents = useContents();
+  if (!contents || largeText) return null;
   return (
     <RevealScroll
       testID="entry-bar"
@@ -36,27 +51,17 @@ export function EntryBar(): ReactNode {
       style={styles.bar}
       contentContainerStyle={[column, styles.content]}
     >
-      <Fields />
+      {contents}
     </RevealScroll>
   );
 }
 
-/** With large text there is no room to pin the bar, so it stands by its list. */
-export function EntryBarInForm({
-  kind,
-}: {
-  readonly kind: RowKind;
-}): ReactNode {
+/** With large text there is no room to pin the bar, so it stands above the log. */
+export function EntryBarInForm(): ReactNode {
   const { largeText } = useViewport();
-  const open = useEditorState(({ bar }) => bar?.kind === kind);
-  const Fields = FIELDS[kind];
+  const contents = useContents();
   return (
-    open &&
-    largeText && (
-      <VStack testID="entry-bar">
-        <Fields />
-      </VStack>
-    )
+    contents && largeText && <VStack testID="entry-bar">{contents}</VStack>
   );
 }
 

@@ -4,22 +4,26 @@ import { Circle, Path } from 'react-native-svg';
 import { Drawing, DRAWN_TEXT_SIZE, DrawnText } from '@/core/components/drawing';
 import { useTokens } from '@/core/tokens';
 import { words } from '@/core/words';
-import { highEnd, lowEnd } from '@/roadway/sections';
+import { highEnd, lowEnd, type RunGeometry } from '@/roadway/sections';
 import { shortStation } from '@/roadway/stations';
 
-import type { Position, Run } from '../../domain/section';
+import type { Position, Run } from '../../domain/runs';
 
 const LANE_HEIGHT = 18;
 const LANES_HEIGHT = 90;
 const MARGIN = 6;
 
+/** A run as planned or, with no planned end, as far as it has come. */
+function outlineOf({ segment, endStaFt }: Run): RunGeometry {
+  return { ...segment, endStaFt: segment.endStaFt ?? endStaFt };
+}
+
 /** Each run goes in the first lane where it overlaps nothing. */
-function lanesOf(runs: readonly Run[]): number[] {
-  const lanes: Run[][] = [];
+function lanesOf(runs: readonly RunGeometry[]): number[] {
+  const lanes: RunGeometry[][] = [];
   return runs.map((run) => {
-    const clear = ({ segment }: Run): boolean =>
-      highEnd(segment) <= lowEnd(run.segment) ||
-      lowEnd(segment) >= highEnd(run.segment);
+    const clear = (segment: RunGeometry): boolean =>
+      highEnd(segment) <= lowEnd(run) || lowEnd(segment) >= highEnd(run);
     const free = lanes.findIndex((lane) => lane.every(clear));
     const lane = free < 0 ? lanes.length : free;
     (lanes[lane] ??= []).push(run);
@@ -38,13 +42,13 @@ export const PlanStrip = memo(function PlanStrip({
   paver,
 }: PlanStripProps): ReactNode {
   const { color } = useTokens();
-  const segments = runs.map(({ segment }) => segment);
+  const segments = runs.map(outlineOf);
   const low = Math.min(...segments.map(lowEnd));
   const high = Math.max(...segments.map(highEnd));
   const widest = Math.max(
     ...segments.map((one) => Math.max(one.widthFt, one.endWidthFt ?? 0))
   );
-  const lanes = lanesOf(runs);
+  const lanes = lanesOf(segments);
   const laneCount = Math.max(...lanes) + 1;
   const laneHeight = Math.min(LANE_HEIGHT, LANES_HEIGHT / laneCount);
   const labelY = MARGIN + laneCount * laneHeight + DRAWN_TEXT_SIZE + 2;
@@ -63,7 +67,7 @@ export const PlanStrip = memo(function PlanStrip({
     >
       {(width) => {
         const x = (feet: number): number =>
-          MARGIN + ((feet - low) / (high - low)) * (width - 2 * MARGIN);
+          MARGIN + ((feet - low) / (high - low || 1)) * (width - 2 * MARGIN);
         const outlines = segments.map(
           ({ startStaFt, endStaFt, widthFt, endWidthFt }, index) => {
             const y = (feet: number): number =>

@@ -1,34 +1,20 @@
 import type { ReactNode } from 'react';
 
-import { problemsOf } from '@/calculation/domain/outcome';
 import { Choice } from '@/calculation/presentation/form/choice';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
-import { TopicLine } from '@/calculation/presentation/form/topic-line';
+import { HelpLine } from '@/calculation/presentation/form/help-line';
 import { Label } from '@/core/components/label';
 import { Section } from '@/core/components/layout';
 import { words } from '@/core/words';
 
 import { lengthText } from '../../rows/segment/domain/texts';
-import { EntryBarInForm } from '../entry-bar';
-import { useAnalysis, useYieldEditor, type YieldEditor } from '../use-yield';
+import { changeSection } from '../section-commands';
+import { useAnalysis, useYieldEditor } from '../use-yield';
 import { HiddenRows } from './_hidden-rows';
-import { AddRow } from './_row-list';
+import { AddRow } from './_log-actions';
 import { SegmentList } from './_segment-list';
 
-/** The first switch to Segments makes a row of complete Constant values. */
-function changeSection(editor: YieldEditor, chosen: string): void {
-  const section = chosen === 'segments' ? chosen : 'constant';
-  const { rows, outcome } = editor.store.getState();
-  const [run] = outcome.numbers.runs;
-  const carried =
-    section === 'segments' &&
-    rows.segment.length === 0 &&
-    !problemsOf(outcome).some(({ field }) => field === 'depth');
-  editor.edit({
-    values: { section },
-    rows: carried && run ? { segment: [run.segment] } : undefined,
-  });
-}
+const OPEN_END = { end: { placeholder: words.fields.open } };
 
 function RunLength(): ReactNode {
   const text = useAnalysis(({ inputs: { values, stationStyle } }) =>
@@ -43,21 +29,17 @@ function RunLength(): ReactNode {
   );
 }
 
-function ConstantFields(): ReactNode {
-  return (
-    <>
-      <FieldRow names={['start', 'end']}>
-        <RunLength />
-      </FieldRow>
-      <FieldRow names={['width', 'depth']} />
-    </>
-  );
-}
-
 export function SectionPart(): ReactNode {
   const editor = useYieldEditor();
-  const constant =
-    useAnalysis(({ inputs }) => inputs.values.section) === 'constant';
+  const constant = useAnalysis(
+    ({ inputs }) => inputs.values.section === 'constant'
+  );
+  const mayBeOpen = useAnalysis(
+    ({ placed, checks }) => placed.totals.byTicket || checks.length > 0
+  );
+  const anySegment = useAnalysis(
+    ({ inputs }) => inputs.rows.segment.length > 0
+  );
   return (
     <Section title={words.choices.section.label}>
       <Choice
@@ -65,16 +47,18 @@ export function SectionPart(): ReactNode {
         onChange={(section) => changeSection(editor, section)}
       />
       <HiddenRows of="segments" />
-      {constant ? (
-        <ConstantFields />
-      ) : (
-        <>
-          <SegmentList />
-          <AddRow kind="segment" />
-          <EntryBarInForm kind="segment" />
-        </>
+      <FieldRow
+        names={['start', 'end']}
+        options={mayBeOpen ? OPEN_END : undefined}
+      >
+        <RunLength />
+      </FieldRow>
+      <FieldRow names={['width', 'depth']} />
+      {!constant && <SegmentList />}
+      {!constant && <AddRow kind="segment" main />}
+      {(constant || !anySegment) && (
+        <HelpLine topic="stations" names={['start']} />
       )}
-      <TopicLine topic="stations" />
     </Section>
   );
 }

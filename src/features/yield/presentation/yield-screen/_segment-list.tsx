@@ -6,15 +6,20 @@ import { Label } from '@/core/components/label';
 import { tick } from '@/core/helpers/tick';
 import { words } from '@/core/words';
 
-import { moved } from '../../domain/row-changes';
+import type { Analysis } from '../../domain/analysis';
+import { moveSegment } from '../section-commands';
 import { useDebouncedAnalysis, useYieldEditor } from '../use-yield';
+import { EntryRow, type ListedRow, listedRow } from './_entry-row';
+import { ShowAll } from './_log';
 import { PlanStrip } from './_plan-strip';
-import { ROWS_IN_FORM, ShowAll } from './_row-list';
-import { EntryRow, lookOf, type RowLook } from './_rows';
 
-const SHOWN = ROWS_IN_FORM.segment;
+const SHOWN = 10;
 
-function renderSegment({ item }: { readonly item: RowLook }): ReactNode {
+function allSegments({ runs }: Analysis): { kind: 'segment'; index: number }[] {
+  return runs.map(({ index }) => ({ kind: 'segment', index }));
+}
+
+function renderSegment({ item }: { readonly item: ListedRow }): ReactNode {
   return <EntryRow {...item} draggable />;
 }
 
@@ -36,16 +41,16 @@ export function SegmentList(): ReactNode {
   const centre =
     runs.find(({ segment }) => segment.id === centreId)?.index ?? Infinity;
   const first = Math.max(0, Math.min(centre - SHOWN / 2, runs.length - SHOWN));
-  const looks = runs
+  const listed = runs
     .slice(first, first + SHOWN)
-    .flatMap(({ index }) => lookOf('segment', analysis, index) ?? []);
+    .flatMap(({ index }) => listedRow('segment', analysis, index) ?? []);
 
   return (
     <>
       <PlanStrip runs={runs} paver={analysis.latest?.position ?? null} />
       <Sortable.Grid
         columns={1}
-        data={looks}
+        data={listed}
         renderItem={renderSegment}
         overDrag="vertical"
         activeItemScale={1.02}
@@ -53,13 +58,8 @@ export function SegmentList(): ReactNode {
         itemExiting={null}
         onDragStart={tick}
         onDragEnd={({ fromIndex, toIndex }) => {
-          if (fromIndex === toIndex) return;
-          const { segment } = editor.store.getState().rows;
-          editor.edit({
-            rows: {
-              segment: moved(segment, first + fromIndex, first + toIndex),
-            },
-          });
+          if (fromIndex !== toIndex)
+            moveSegment(editor, first + fromIndex, first + toIndex);
         }}
       />
       {runs.length > 1 && (
@@ -67,7 +67,14 @@ export function SegmentList(): ReactNode {
           {words.rows.reorder}
         </Label>
       )}
-      <ShowAll kind="segment" count={runs.length} />
+      {runs.length > SHOWN && (
+        <ShowAll
+          testID="all-segments"
+          count={runs.length}
+          title={words.rows.heading.segment}
+          entriesOf={allSegments}
+        />
+      )}
     </>
   );
 }

@@ -1,31 +1,44 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Line, Path } from 'react-native-svg';
 
 import { format } from '@/calculation/domain/format';
-import { Drawing, DRAWN_TEXT_SIZE, DrawnText } from '@/core/components/drawing';
+import {
+  Drawing,
+  DRAWN_TEXT_SIZE,
+  DrawnText,
+  drawnWidth,
+} from '@/core/components/drawing';
 import { useTokens } from '@/core/tokens';
 import { words } from '@/core/words';
+import { shortStation } from '@/roadway/stations';
 
+import type { Analysis } from '../../domain/analysis';
 import { yieldOf } from '../../domain/comparison';
 import { isSound, sinceLastAt } from '../../domain/running-checks';
-import { useDebouncedAnalysis } from '../use-yield';
 
-const HEIGHT = 140;
+const HEIGHT = 160;
 const AXIS_WIDTH = 64;
 const HALF_HEIGHT = 50;
 /** The axis reaches a multiple of this many points either side of 100 %. */
 const AXIS_STEP = 5;
 
 /** Each stretch as a bar above or below theoretical, as wide as it is long. */
-export function StretchChart(): ReactNode {
+export const StretchChart = memo(function StretchChart({
+  checks,
+  plan,
+}: Pick<Analysis, 'checks' | 'plan'>): ReactNode {
   const { color } = useTokens();
-  const { checks, plan } = useDebouncedAnalysis();
   const bars = checks.filter(isSound).flatMap((check) => {
     const percent = yieldOf(sinceLastAt(check, plan));
     const from = check.previous?.position.progressFt ?? 0;
     return percent === null
       ? []
-      : { percent, from, to: check.position.progressFt };
+      : {
+          percent,
+          from,
+          to: check.position.progressFt,
+          station: shortStation(Math.round(check.position.stationFt)),
+        };
   });
   const last = bars.at(-1);
   if (!last) return null;
@@ -54,6 +67,16 @@ export function StretchChart(): ReactNode {
           const gap = Math.min(3, (x(to) - x(from)) / 4);
           return `M${x(from) + gap} ${y(100)}V${y(percent)}H${x(to)}V${y(100)}Z`;
         });
+        // From the right, each station that clears the one after it.
+        let room = width;
+        const stations = [...bars].reverse().filter(({ to, station }) => {
+          const fits =
+            x(to) <= room + 0.5 &&
+            x(to) - drawnWidth(station) >= AXIS_WIDTH / 2;
+          if (fits) room = x(to) - drawnWidth(station) - DRAWN_TEXT_SIZE / 2;
+          return fits;
+        });
+        const foot = y(100 - reach);
         const levels = [100 + reach, 100, Math.max(0, 100 - reach)];
         return (
           <>
@@ -83,6 +106,15 @@ export function StretchChart(): ReactNode {
                   {format.input(level, words.units.percent)}
                 </DrawnText>
               ))}
+            <Path
+              d={stations.map(({ to }) => `M${x(to) - 0.5} ${foot}v6`).join('')}
+              stroke={color.text}
+            />
+            {stations.map(({ to, station }) => (
+              <DrawnText key={to} x={x(to)} y={foot + 20} textAnchor="end">
+                {station}
+              </DrawnText>
+            ))}
             <DrawnText x={AXIS_WIDTH} y={HEIGHT - 6} fill={color.muted}>
               {words.checks.chartCaption}
             </DrawnText>
@@ -91,4 +123,4 @@ export function StretchChart(): ReactNode {
       }}
     </Drawing>
   );
-}
+});

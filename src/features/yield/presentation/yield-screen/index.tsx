@@ -1,37 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { EditorScreen } from '@/calculation/presentation/editor-screen';
-import { MaterialFields } from '@/calculation/presentation/form/material-fields';
-import { useSecondFrame } from '@/core/helpers/use-second-frame';
+import { Choice } from '@/calculation/presentation/form/choice';
 
 import { YIELD_TOOL } from '../../domain/tool';
 import { JobName } from '../../job/presentation/job-name';
 import { PavingDate } from '../../job/presentation/paving-date';
-import { EntryBar } from '../entry-bar';
+import { EntryBar, EntryBarInForm } from '../entry-bar';
 import { ROW_ENTRY } from '../row-commands';
-import { useYieldEditor } from '../use-yield';
-import { ChecksPart } from './_checks-part';
+import { Log } from './_log';
+import { LogActions } from './_log-actions';
 import { NewFromThis } from './_new-from-this';
-import { DeductionsPart, PlacedPart } from './_placed-part';
-import { SectionPart } from './_section-part';
-
-/** With more rows than this, the result is shown a frame before the lists. */
-const MANY_ROWS = 100;
-
-function Parts(): ReactNode {
-  const { rows } = useYieldEditor().store.getState();
-  const many = rows.ticket.length + rows.segment.length > MANY_ROWS;
-  return (
-    useSecondFrame(many) && (
-      <>
-        <SectionPart />
-        <PlacedPart />
-        <DeductionsPart />
-        <ChecksPart />
-      </>
-    )
-  );
-}
+import { SetUp } from './_set-up';
 
 export function YieldScreen(): ReactNode {
   return (
@@ -47,8 +27,11 @@ export function YieldScreen(): ReactNode {
       actions={<NewFromThis />}
       entryBar={<EntryBar />}
     >
-      <MaterialFields />
-      <Parts />
+      <SetUp />
+      <LogActions />
+      <Choice name="direction" />
+      <EntryBarInForm />
+      <Log />
     </EditorScreen>
   );
 }

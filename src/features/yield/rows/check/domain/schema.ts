@@ -29,4 +29,8 @@ export const CHECK_FIELDS = {
   'check-station': field.station(labels.checkStation),
   'check-total': quantityField(labels.runningTotal),
   'check-segment': field.hidden(),
+  /** How many loads it counts, once the user has said. */
+  'check-through': field.hidden(),
+  /** The station that the user has agreed to extend the run to. */
+  'check-extend': field.hidden(),
 };

@@ -2,6 +2,7 @@ import { format } from '@/calculation/domain/format';
 import { timeOf } from '@/core/helpers/dates';
 import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
+import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../../../domain/analysis';
 import {
@@ -11,7 +12,11 @@ import {
   yieldOf,
 } from '../../../domain/comparison';
 import { numberedTable, type RowTexts } from '../../../domain/row-kind';
-import { sinceLastAt, soFarAt } from '../../../domain/running-checks';
+import {
+  sinceLastAt,
+  soFarAt,
+  type SoundCheck,
+} from '../../../domain/running-checks';
 
 const { columns } = words.rows;
 const text = words.checks;
@@ -32,58 +37,61 @@ function comparisonText(
   ]).join('\n');
 }
 
+function placeText({ position }: SoundCheck, { inputs }: Analysis): string {
+  return dotted([
+    format.station(position.stationFt),
+    inputs.values.section === 'segments' && position.run.name,
+  ]);
+}
+
 export const CHECK_TEXTS: RowTexts = {
-  count: ({ checks }) => checks.length,
+  places: ({ checks }) => checks.map(({ check }) => check.order),
 
   listText(analysis, index) {
-    const { checks, plan, inputs } = analysis;
+    const { checks, plan, asphalt } = analysis;
     const row = checks[index];
     if (!row) return undefined;
     const { id, stationFt, loggedAt } = row.check;
-    const title = dotted([format.station(stationFt), timeOf(loggedAt)]);
-    if (row.flaw !== null) {
-      const error = text.flaws[row.flaw];
+    const aside = timeOf(loggedAt);
+    if (row.flaw !== null)
       return {
         id,
         mark: 'error',
-        title,
-        error,
-        between: index > 0 ? '' : null,
+        title: format.station(stationFt),
+        aside,
+        error: text.flaws[row.flaw],
       };
-    }
-    const { named } = words.common;
     const stretch = sinceLastAt(row, plan);
+    const figure = asphalt
+      ? format.spread(spreadOver(stretch, stretch.net))
+      : text.ofStretch(format.percent(yieldOf(stretch)));
     return {
-      ...{ id, title, mark: 'check', tint: 'blue' },
-      detail: present([
-        inputs.values.section === 'segments' && row.position.run.name,
-        named(text.soFar, comparisonText(soFarAt(row, plan), analysis)),
-      ]).join('\n'),
-      between:
-        index > 0
-          ? named(
-              stretch.areaSf ? text.stretch : text.noAdvance,
-              comparisonText(stretch, analysis)
-            )
-          : null,
+      ...{ id, mark: 'check', tint: 'blue', aside },
+      title: dotted([shortStation(stationFt), row.position.run.segment.label]),
+      detail: dotted([
+        stretch.areaSf ? figure : text.noAdvance,
+        text.percentSoFar(format.percent(yieldOf(soFarAt(row, plan)))),
+      ]),
     };
   },
 
   table(analysis) {
-    const { checks, plan, inputs } = analysis;
+    const { checks, plan } = analysis;
     return numberedTable(
       'check',
       [columns.station, columns.time, text.soFar, text.stretch, columns.remark],
       checks.map((one) => {
-        const station = format.station(one.check.stationFt);
         const time = timeOf(one.check.loggedAt);
         if (one.flaw !== null)
-          return [station, time, '', '', text.flaws[one.flaw]];
+          return [
+            format.station(one.check.stationFt),
+            time,
+            '',
+            '',
+            text.flaws[one.flaw],
+          ];
         return [
-          dotted([
-            station,
-            inputs.values.section === 'segments' && one.position.run.name,
-          ]),
+          placeText(one, analysis),
           time,
           comparisonText(soFarAt(one, plan), analysis),
           comparisonText(sinceLastAt(one, plan), analysis),

@@ -1,30 +1,106 @@
 import type { ReactNode } from 'react';
 
 import { FieldRow } from '@/calculation/presentation/form/field-row';
+import { Button } from '@/core/components/button';
+import { HStack } from '@/core/components/layout';
+import { words } from '@/core/words';
+import { inFull } from '@/roadway/rounding';
+import { parseStation, shortStation } from '@/roadway/stations';
 
 import {
   BarHead,
   DoneButton,
   useRowId,
 } from '../../../presentation/entry-bar/bar-parts';
-import { SegmentChoice } from '../../../presentation/segment-choice';
-import { useAnalysis } from '../../../presentation/use-yield';
-import { positionBefore } from '../domain/form';
+import { finishRow } from '../../../presentation/row-commands';
+import { RunChoice } from '../../../presentation/run-choice';
+import { startNewRun } from '../../../presentation/section-commands';
+import {
+  useAnalysis,
+  useBarValues,
+  useYieldEditor,
+} from '../../../presentation/use-yield';
+import { chooseRun } from '../domain/choose-run';
+import { LastLoad } from './_last-load';
 
-const NARROW = { flexShrink: 1, maxWidth: '62%' } as const;
+const text = words.checks;
 
-export function CheckFields(): ReactNode {
+/** The run that the station is in, and the offer to extend one that it is past. */
+function WhichRun(): ReactNode {
+  const editor = useYieldEditor();
+  const analysis = useAnalysis((all) => all);
   const rowId = useRowId();
-  const after = useAnalysis((analysis) => positionBefore(analysis, rowId));
+  const keys = useBarValues((values) => values['check-station']);
+  const chosen = useBarValues((values) => values['check-segment']);
+  const stationFt = parseStation(keys, editor.stationStyle).unwrapOr(null);
+  const choice =
+    stationFt === null ? null : chooseRun(analysis, rowId, stationFt, chosen);
+  // Longer, a taper would be another shape.
+  const extendable =
+    stationFt !== null && choice?.overrun?.segment.endWidthFt === null;
+  if (analysis.runs.length < 2 && !extendable) return null;
+
+  function extend(toFt: number): void {
+    editor.edit({ barValues: { 'check-extend': inFull(toFt) } });
+    finishRow(editor, true);
+  }
+
+  return (
+    <HStack>
+      {extendable && (
+        <Button
+          testID="run-extend"
+          label={text.extend(shortStation(stationFt))}
+          look="tinted"
+          pinned
+          grow
+          onPress={() => extend(stationFt)}
+        />
+      )}
+      {analysis.runs.length > 1 && (
+        <RunChoice
+          testID="check-segment"
+          run={
+            choice
+              ? choice.run
+              : (analysis.runs.find(({ segment }) => segment.id === chosen) ??
+                analysis.lastPaved?.run ??
+                null)
+          }
+          options={choice?.options ?? analysis.runs}
+          onChange={(id) => editor.edit({ barValues: { 'check-segment': id } })}
+        />
+      )}
+    </HStack>
+  );
+}
+
+export function CheckBar(): ReactNode {
+  const editor = useYieldEditor();
+  const isNew = useRowId() === null;
+  const [, label] = useAnalysis(
+    ({ inputs }) => text.prompts[inputs.values.material]
+  );
   return (
     <>
       <BarHead kind="check">
-        <SegmentChoice of="check" after={after} style={NARROW} />
+        {isNew && (
+          <Button
+            testID="new-run"
+            label={text.newRun}
+            pinned
+            onPress={() => startNewRun(editor)}
+          />
+        )}
       </BarHead>
+      <LastLoad />
       <FieldRow
         names={['check-station', 'check-total']}
-        trailing={<DoneButton kind="check" />}
-      />
+        options={{ 'check-station': { label } }}
+        trailing={<DoneButton testID="check-done" />}
+      >
+        <WhichRun />
+      </FieldRow>
     </>
   );
 }

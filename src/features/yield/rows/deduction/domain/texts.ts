@@ -3,6 +3,8 @@ import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import type { Analysis } from '../../../domain/analysis';
+import { orderedDeductions } from '../../../domain/log';
+import { ticketName } from '../../../domain/placed';
 import { numberedTable, type RowTexts } from '../../../domain/row-kind';
 import type { Deduction } from './schema';
 
@@ -15,13 +17,18 @@ function cellsOf(
   return [
     words.choices.reason[row.reason],
     format.entered(row.quantity, unit),
-    placed.totals.nameOf.get(row.ticketId ?? '') ?? '',
+    ticketName(placed.totals, row.ticketId),
     row.note,
   ];
 }
 
 export const DEDUCTION_TEXTS: RowTexts = {
-  count: ({ placed }) => placed.totals.deductions.length,
+  places({ placed: { totals } }) {
+    const orders = new Map(
+      orderedDeductions(totals).map(({ id, order }) => [id, order])
+    );
+    return totals.deductions.map(({ id }) => orders.get(id) ?? 0);
+  },
 
   listText(analysis, index) {
     const row = analysis.placed.totals.deductions[index];

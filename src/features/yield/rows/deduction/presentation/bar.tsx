@@ -4,25 +4,30 @@ import { Choice } from '@/calculation/presentation/form/choice';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { words } from '@/core/words';
 
+import { ticketName } from '../../../domain/placed';
 import { BarHead, DoneButton } from '../../../presentation/entry-bar/bar-parts';
+import { MoveAcross } from '../../../presentation/entry-bar/move-across';
 import { useAnalysis, useBarValues } from '../../../presentation/use-yield';
 
-export function DeductionFields(): ReactNode {
+export function DeductionBar(): ReactNode {
   const ticketId = useBarValues((values) => values['deduction-ticket']);
   const ticket = useAnalysis(({ placed }) =>
-    placed.totals.nameOf.get(ticketId)
+    ticketName(placed.totals, ticketId)
   );
   return (
     <>
       <BarHead
         kind="deduction"
-        title={ticket && words.rows.notPlacedFrom(ticket)}
+        title={ticket ? words.rows.notPlacedFrom(ticket) : undefined}
+        detail={words.rows.reasons}
       />
       <Choice name="reason" />
       <FieldRow
         names={['deduction-quantity', 'deduction-note']}
-        trailing={<DoneButton kind="deduction" />}
+        trailing={<DoneButton testID="deduction-done" />}
       />
+      {/* One that is tied to a ticket goes where its ticket goes. */}
+      {!ticket && <MoveAcross kind="deduction" />}
     </>
   );
 }

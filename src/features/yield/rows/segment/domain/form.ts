@@ -3,16 +3,16 @@ import { readDepth, readRate } from '@/calculation/domain/material/read';
 import { words } from '@/core/words';
 import { LIMITS } from '@/roadway/limits';
 
-import { rowWithId, upsert } from '../../../domain/row-changes';
+import { moved, rowWithId, upsert } from '../../../domain/row-changes';
 import type { RowForm } from '../../../domain/row-kind';
 import { readStations } from '../../../domain/section';
 
 export const SEGMENT_FORM: RowForm = {
-  skipped: ['segment-endWidth', 'segment-rate'],
+  skipped: () => ['segment-endWidth', 'segment-rate'],
 
-  prefill({ inputs: { rows } }, { id }) {
+  prefill({ inputs: { rows }, runs, lastPaved }, { id, preset }) {
     const row = rowWithId(rows.segment, id);
-    const last = rows.segment.at(-1);
+
     if (row) {
       return {
         'segment-start': row.startStaFt,
@@ -25,19 +25,29 @@ export const SEGMENT_FORM: RowForm = {
       };
     }
     // An own rate is that segment's alone, so the next does not take it.
+    const midShift = preset?.['segment-after'] ? lastPaved : null;
+    const last = midShift?.run ?? runs.at(-1);
     return {
-      'segment-start': last?.endStaFt,
-      'segment-width': last?.endWidthFt || last?.widthFt,
-      'segment-depth': last?.depthIn,
+      'segment-start': midShift
+        ? midShift.stationFt
+        : (last?.segment.endStaFt ?? last?.checkedFt),
+      'segment-width':
+        midShift?.widthFt ??
+        (last?.segment.endWidthFt || last?.segment.widthFt),
+      'segment-depth': last?.segment.depthIn,
     };
   },
 
-  firstField: ({ inputs }, { id }) =>
-    !id && inputs.rows.segment.length > 0 ? 'segment-end' : 'segment-start',
+  firstField: ({ inputs }, { id, preset }) =>
+    !id && !preset && inputs.rows.segment.at(-1)?.endStaFt != null
+      ? 'segment-end'
+      : 'segment-start',
 
   read(parser, { inputs: { rows, values } }, rowId) {
     const old = rowWithId(rows.segment, rowId);
-    const stations = readStations(parser, 'segment-start', 'segment-end');
+    const stations = readStations(parser, 'segment-start', 'segment-end', {
+      end: parser.isBlank('segment-endWidth'),
+    });
     const widthFt = parser.number('segment-width', {
       limit:
         LIMITS[parser.isBlank('segment-endWidth') ? 'width' : 'taperWidth'],
@@ -53,15 +63,22 @@ export const SEGMENT_FORM: RowForm = {
     }
     if (stations === null || widthFt === null) return null;
 
-    return ({ id }) => ({
-      rows: {
-        segment: upsert(rows.segment, {
-          id: old?.id ?? id,
-          ...stations,
-          ...{ widthFt, endWidthFt, depthIn, spreadRateLbSy },
-          label: parser.values['segment-label'].trim(),
-        }),
-      },
-    });
+    return ({ id }) => {
+      const segment = upsert(rows.segment, {
+        id: old?.id ?? id,
+        ...stations,
+        ...{ widthFt, endWidthFt, depthIn, spreadRateLbSy },
+        label: parser.values['segment-label'].trim(),
+      });
+      const after = segment.findIndex(
+        (one) => one.id === parser.values['segment-after']
+      );
+      return {
+        rows: {
+          segment:
+            after < 0 ? segment : moved(segment, segment.length - 1, after + 1),
+        },
+      };
+    };
   },
 };

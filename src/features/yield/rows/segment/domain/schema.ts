@@ -17,7 +17,9 @@ const { fields: labels } = words;
 const schema = z.object({
   id: z.string(),
   startStaFt: zeroOrMore,
-  endStaFt: zeroOrMore,
+
+  /** Null is an open run, which ends at its latest check. */
+  endStaFt: z.nullable(zeroOrMore),
   widthFt: zeroOrMore,
   endWidthFt: z.nullable(zeroOrMore),
   depthIn: z.nullable(aboveZero),
@@ -36,4 +38,6 @@ export const SEGMENT_FIELDS = {
   'segment-endWidth': field.number(labels.endWidth, LIMITS.taperWidth, 'ft'),
   'segment-rate': OWN_RATE,
   'segment-label': field.text(labels.label, MOST_CHARACTERS.label),
+  /** Set for a lane begun mid-shift: the run that it follows in the list. */
+  'segment-after': field.hidden(),
 };

@@ -2,19 +2,21 @@ import { Result } from 'neverthrow';
 
 import { format } from '@/calculation/domain/format';
 import {
+  lacksDepth,
   liftText,
   liftWarning,
   needsDepth,
 } from '@/calculation/domain/material/lift';
-import { dotted } from '@/core/helpers/lists';
+import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { inFull } from '@/roadway/rounding';
 import { distanceBetween } from '@/roadway/sections';
 import { parseStation, type StationStyle } from '@/roadway/stations';
 
 import type { Analysis } from '../../../domain/analysis';
+import { quantityOf } from '../../../domain/plan';
 import { numberedTable, type RowTexts } from '../../../domain/row-kind';
-import { quantityOf, type Run } from '../../../domain/section';
+import type { Run } from '../../../domain/runs';
 
 const { units, common } = words;
 const { columns } = words.rows;
@@ -43,10 +45,13 @@ function partsOf(run: Run, { inputs, plan, unit }: Analysis) {
   const { widthFt, endWidthFt } = segment;
   return {
     label: segment.label,
-    stations: common.span(
-      format.station(segment.startStaFt),
-      format.station(segment.endStaFt)
-    ),
+    stations:
+      segment.endStaFt === null
+        ? words.rows.openFrom(format.station(segment.startStaFt))
+        : common.span(
+            format.station(segment.startStaFt),
+            format.station(segment.endStaFt)
+          ),
     width:
       endWidthFt === null
         ? format.input(widthFt, units.ft)
@@ -54,30 +59,38 @@ function partsOf(run: Run, { inputs, plan, unit }: Analysis) {
     lift: liftText(segment, inputs.values),
     area: format.squareYards(run.areaSf),
     quantity: plan ? format.quantity(quantityOf(plan, run), unit) : '',
+    paved:
+      run.extent === 'unreached'
+        ? words.runEnd.unreached
+        : run.endStaFt === segment.endStaFt || !run.lengthFt
+          ? ''
+          : words.rows.pavedTo(format.station(run.endStaFt)),
     warning: liftWarning(segment, inputs.values) ?? '',
   };
 }
 
 export const SEGMENT_TEXTS: RowTexts = {
-  count: ({ runs }) => runs.length,
+  places: ({ runs }) => runs.map(({ index }) => index),
 
   listText(analysis, index) {
     const run = analysis.runs[index];
     if (!run) return undefined;
-    const { label, stations, width, lift, area, quantity, warning } = partsOf(
-      run,
-      analysis
-    );
-    const lacksDepth =
-      run.segment.depthIn === null && needsDepth(analysis.inputs.values);
+    const { label, stations, width, lift, area, quantity, paved, warning } =
+      partsOf(run, analysis);
     return {
       id: run.segment.id,
       mark: index + 1,
       tint: 'blue',
-      title: stations,
-      detail: `${dotted([label, width, lift])}\n${dotted([area, quantity])}`,
+      title: label || stations,
+      detail: present([
+        label && stations,
+        dotted([width, lift, area, quantity]),
+        paved,
+      ]).join('\n'),
       warning,
-      error: lacksDepth ? words.yield.noDepth : null,
+      error: lacksDepth(run.segment, analysis.inputs.values)
+        ? words.yield.noDepth
+        : null,
     };
   },
 
@@ -93,6 +106,7 @@ export const SEGMENT_TEXTS: RowTexts = {
         lift,
         columns.area,
         columns.theoretical,
+        columns.paved,
         columns.remark,
       ],
       (values.section === 'segments' ? analysis.runs : []).map((run) =>

@@ -1,16 +1,18 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
-import { useEditorState } from '@/calculation/presentation/editor/editor';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { Button } from '@/core/components/button';
+import { useTokens } from '@/core/tokens';
 import { words } from '@/core/words';
 
-import { moved } from '../../../domain/row-changes';
 import {
   BarHead,
   DoneButton,
+  MoreButton,
   useRowId,
 } from '../../../presentation/entry-bar/bar-parts';
+import { moveSegment } from '../../../presentation/section-commands';
 import {
   useAnalysis,
   useBarValues,
@@ -19,34 +21,35 @@ import {
 import { lengthText } from '../domain/texts';
 
 const { rows } = words;
-const EXTRAS = ['segment-label', 'segment-endWidth', 'segment-rate'];
+const OPEN_END = { 'segment-end': { placeholder: words.fields.open } };
 
+/** Each arrow keeps its place, so that one never turns into the other. */
 function MoveButtons({ index }: { readonly index: number }): ReactNode {
   const editor = useYieldEditor();
-  const segments = useAnalysis(({ inputs }) => inputs.rows.segment);
+  const width = useTokens().size.target;
+  const count = useAnalysis(({ inputs }) => inputs.rows.segment.length);
+  if (count < 2) return null;
   return (
     [
       ['up', index - 1, rows.moveUp],
       ['down', index + 1, rows.moveDown],
     ] as const
-  ).map(
-    ([way, to, label]) =>
-      segments[to] && (
+  ).map(([way, to, label]) => (
+    <View key={way} style={{ width }}>
+      {to >= 0 && to < count && (
         <Button
-          key={way}
           testID={`segment-${way}`}
           label={label}
           glyph={way}
           round
-          onPress={() =>
-            editor.edit({ rows: { segment: moved(segments, index, to) } })
-          }
+          onPress={() => moveSegment(editor, index, to)}
         />
-      )
-  );
+      )}
+    </View>
+  ));
 }
 
-function Head(): ReactNode {
+function Head({ children }: { readonly children: ReactNode }): ReactNode {
   const { stationStyle } = useYieldEditor();
   const id = useRowId();
   const index = useAnalysis(({ inputs }) =>
@@ -55,44 +58,36 @@ function Head(): ReactNode {
   const length = useBarValues((values) =>
     lengthText(values['segment-start'], values['segment-end'], stationStyle)
   );
+  const midShift = useBarValues((values) => values['segment-after'] !== '');
+  const fresh = midShift ? words.checks.newRunTitle : undefined;
   return (
     <BarHead
       kind="segment"
-      title={id ? rows.numbered(rows.name.segment, index + 1) : undefined}
+      title={id ? rows.numbered(rows.name.segment, index + 1) : fresh}
       detail={length ?? undefined}
     >
       {id && <MoveButtons index={index} />}
+      {children}
     </BarHead>
   );
 }
 
-export function SegmentFields(): ReactNode {
+export function SegmentBar(): ReactNode {
   const [asked, setAsked] = useState(false);
-  const more = useEditorState(
-    ({ bar }) => asked || EXTRAS.some((name) => bar?.prefill[name])
-  );
+  const more = useRowId() !== null || asked;
   return (
     <>
-      <Head />
+      <Head>
+        {!more && (
+          <MoreButton testID="segment-more" onPress={() => setAsked(true)} />
+        )}
+      </Head>
+      <FieldRow names={['segment-start', 'segment-end']} options={OPEN_END} />
       <FieldRow
-        names={['segment-start', 'segment-end']}
-        trailing={
-          !more && (
-            <Button
-              testID="segment-more"
-              label={rows.more}
-              glyph="more"
-              round
-              onPress={() => setAsked(true)}
-            />
-          )
-        }
+        names={['segment-label', 'segment-width', 'segment-depth']}
+        trailing={<DoneButton testID="segment-done" />}
       />
-      <FieldRow
-        names={['segment-width', 'segment-depth']}
-        trailing={<DoneButton kind="segment" />}
-      />
-      {more && <FieldRow names={EXTRAS} />}
+      {more && <FieldRow names={['segment-endWidth', 'segment-rate']} />}
     </>
   );
 }

@@ -2,39 +2,87 @@ import { format } from '@/calculation/domain/format';
 import { readLoad } from '@/calculation/domain/load-size';
 import { words } from '@/core/words';
 
-import { rowWithId, upsert } from '../../../domain/row-changes';
+import type { Analysis } from '../../../domain/analysis';
+import { rowWithId, upsert, without } from '../../../domain/row-changes';
 import type { RowForm } from '../../../domain/row-kind';
-import { nextTicketNumber, numberKey } from './numbers';
+import { numberKey, offeredNumber } from './numbers';
+import { withImpliedPoint } from './quantity';
+import type { Ticket } from './schema';
+
+const text = words.rows.repeat;
+
+/** Another ticket that has the number which this one is being given. */
+function namesake(
+  ticketNo: string,
+  { placed: { totals } }: Analysis,
+  rowId: string | null
+): Ticket | undefined {
+  const key = numberKey(ticketNo);
+  if (!totals.timesUsed.has(key)) return undefined;
+  const same = totals.tickets.filter((one) => numberKey(one.ticketNo) === key);
+  return same.some(({ id }) => id === rowId) ? undefined : same[0];
+}
 
 export const TICKET_FORM: RowForm = {
-  prefill(
-    {
-      placed: {
-        totals: { tickets },
-      },
-    },
-    { id }
-  ) {
-    const row = rowWithId(tickets, id);
+  prefill({ placed: { totals } }, { id }) {
+    const row = rowWithId(totals.tickets, id);
     return row
       ? {
           'ticket-number': row.ticketNo,
           'ticket-quantity': row.quantity,
           'ticket-note': row.note,
         }
-      : { 'ticket-number': nextTicketNumber(tickets.at(-1)?.ticketNo ?? '') };
+      : { 'ticket-number': offeredNumber(totals.tickets) };
   },
 
   firstField: () => 'ticket-quantity',
 
-  read(parser, { inputs: { rows }, placed, unit }, rowId) {
-    const old = rowWithId(rows.ticket, rowId);
+  interpret: (values, { placed }, prefill) =>
+    values['ticket-quantity'] === prefill['ticket-quantity']
+      ? {}
+      : {
+          'ticket-quantity': withImpliedPoint(
+            values['ticket-quantity'],
+            placed.totals
+          ),
+        },
+
+  question(values, analysis, rowId) {
+    const other = values['ticket-repeat']
+      ? undefined
+      : namesake(values['ticket-number'], analysis, rowId);
+    return (
+      other && {
+        title: text.title(other.ticketNo),
+        message: text.message(format.entered(other.quantity, analysis.unit)),
+        answers: [
+          {
+            id: 'ticket-replace',
+            label: text.replace,
+            given: { 'ticket-repeat': 'replace' },
+          },
+          {
+            id: 'ticket-another',
+            label: text.another,
+            given: { 'ticket-repeat': 'another' },
+          },
+        ],
+      }
+    );
+  },
+
+  read(parser, analysis, rowId) {
+    const {
+      inputs: { rows },
+      placed,
+      unit,
+    } = analysis;
     const ticketNo = parser.value('ticket-number').trim();
-    const key = numberKey(ticketNo);
-    const own = old && numberKey(old.ticketNo) === key ? 1 : 0;
-    if ((placed.totals.timesUsed.get(key) ?? 0) > own) {
-      parser.warn('ticket-number', words.suspect.repeated(ticketNo));
-    }
+    const other = namesake(ticketNo, analysis, rowId);
+    if (other) parser.warnOnLeaving('ticket-number', text.title(ticketNo));
+    const replaced =
+      parser.values['ticket-repeat'] === 'replace' ? other : undefined;
+    const old = replaced ?? rowWithId(rows.ticket, rowId);
 
     const quantity = readLoad(parser, 'ticket-quantity');
     if (quantity === null) return null;
@@ -44,18 +92,25 @@ export const TICKET_FORM: RowForm = {
       parser.rejectOnLeaving('ticket-quantity', message);
     }
 
-    const note = parser.values['ticket-note'].trim();
-    return ({ id, order }) => ({
-      rows: {
-        ticket: upsert(rows.ticket, {
-          id,
-          order,
-          ...old,
-          ticketNo,
-          quantity,
-          note,
-        }),
-      },
-    });
+    const note = parser.values['ticket-note'].trim() || (replaced?.note ?? '');
+    return ({ id, order }) => {
+      // An old ticket that takes another's number and place is no longer two loads.
+      const kept =
+        replaced && rowId ? without(rows, { kind: 'ticket', id: rowId }) : rows;
+      return {
+        rows: {
+          ...kept,
+          ticket: upsert(kept.ticket, {
+            id,
+            order,
+            source: 'typed',
+            ...old,
+            ticketNo,
+            quantity,
+            note,
+          }),
+        },
+      };
+    };
   },
 };

@@ -14,6 +14,7 @@ const schema = z.object({
   ticketNo: z.string(),
   quantity: aboveZero,
   note: z.string(),
+  source: z.enum(['typed', 'pasted']),
 });
 export type Ticket = Readonly<z.infer<typeof schema>>;
 
@@ -32,4 +33,6 @@ export const TICKET_FIELDS = {
   ),
   'ticket-quantity': quantityField(labels.quantity),
   'ticket-note': field.text(labels.note, MOST_CHARACTERS.rowNote),
+  /** The answer to a number that is in the list already. */
+  'ticket-repeat': field.hidden(),
 };

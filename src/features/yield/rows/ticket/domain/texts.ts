@@ -3,8 +3,8 @@ import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import type { Analysis } from '../../../domain/analysis';
-import { ticketWarning } from '../../../domain/placed';
 import { numberedTable, type RowTexts } from '../../../domain/row-kind';
+import { ticketWarning } from './quantity';
 import type { Ticket } from './schema';
 
 const { columns } = words.rows;
@@ -17,7 +17,7 @@ function notPlacedText({ id }: Ticket, { placed, unit }: Analysis): string {
 }
 
 export const TICKET_TEXTS: RowTexts = {
-  count: ({ placed }) => placed.totals.tickets.length,
+  places: ({ placed }) => placed.totals.tickets.map(({ order }) => order),
 
   listText(analysis, index) {
     const { placed, unit } = analysis;
@@ -27,8 +27,12 @@ export const TICKET_TEXTS: RowTexts = {
         id: row.id,
         mark: index + 1,
         title: format.entered(row.quantity, unit),
+        aside: words.rows.runningTotal(
+          format.amount(placed.totals.running[index] ?? null)
+        ),
         detail: dotted([
-          placed.totals.nameOf.get(row.id),
+          row.ticketNo &&
+            words.rows.numbered(words.rows.name.ticket, row.ticketNo),
           notPlacedText(row, analysis),
           row.note,
         ]),

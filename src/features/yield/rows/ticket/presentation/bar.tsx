@@ -5,23 +5,29 @@ import { format } from '@/calculation/domain/format';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { Button } from '@/core/components/button';
 import { dotted } from '@/core/helpers/lists';
+import type { Mask } from '@/core/pad/masked-keys';
 import { words } from '@/core/words';
-import { unitOf } from '@/roadway/materials';
-import { parseNumber } from '@/roadway/numbers';
 import { inFull } from '@/roadway/rounding';
-import { correctionsFor } from '@/roadway/typos';
 
+import { ticketName } from '../../../domain/placed';
 import {
   BarHead,
   DoneButton,
   useRowId,
 } from '../../../presentation/entry-bar/bar-parts';
+import { MoveAcross } from '../../../presentation/entry-bar/move-across';
 import { openRow } from '../../../presentation/row-commands';
 import {
+  analysisOf,
   useAnalysis,
   useBarValues,
   useYieldEditor,
+  type YieldEditor,
 } from '../../../presentation/use-yield';
+import { ToFinishButton } from '../../../to-finish/presentation/drawer';
+import { AddCheck } from '../../check/presentation/add-check';
+import { withImpliedPoint } from '../domain/quantity';
+import { Corrections, LateTicket } from './_offers';
 
 const { rows } = words;
 const NUMBERS = ['ticket-number', 'ticket-quantity'] as const;
@@ -34,74 +40,41 @@ const SHARES = {
 const DIGITS_BESIDE_NOTE = 6;
 const NOTING = { flex: 3 };
 
-/** One tap to what a load far too heavy for a truck was probably meant to be. */
-function Mends(): ReactNode {
-  const editor = useYieldEditor();
-  const unit = useAnalysis(({ inputs: { values } }) => unitOf(values.material));
-  const quantity = useBarValues((values) =>
-    parseNumber(values['ticket-quantity']).unwrapOr(0)
-  );
-  return correctionsFor(quantity, unit).map((mend) => (
-    <Button
-      key={mend.typo}
-      testID={mend.typo === 'pounds' ? 'ticket-convert' : 'ticket-point'}
-      label={rows.mend[mend.typo](format.entered(mend.quantity, unit))}
-      look="tinted"
-      pinned
-      onPress={() =>
-        editor.edit({
-          barValues: { 'ticket-quantity': inFull(mend.quantity, 2) },
-        })
-      }
-    />
-  ));
+function pointMask(editor: YieldEditor): Mask {
+  return {
+    show: (keys) =>
+      keys === editor.store.getState().bar?.prefill['ticket-quantity']
+        ? keys
+        : withImpliedPoint(keys, analysisOf(editor).placed.totals),
+    adopt: (pasted) => pasted,
+  };
 }
 
 function NewTicketHead(): ReactNode {
-  const editor = useYieldEditor();
-  const title = useAnalysis(
-    ({
-      placed: {
-        totals: { tickets },
-        net,
-      },
-      unit,
-    }) =>
-      tickets.length > 0 ? rows.net(format.quantity(net, unit)) : undefined
-  );
-  const detail = useAnalysis(
-    ({
-      placed: {
-        totals: { tickets },
-      },
-    }) => {
-      const last = tickets.at(-1);
-      return (
+  const { totals, net } = useAnalysis(({ placed }) => placed);
+  const unit = useAnalysis((analysis) => analysis.unit);
+  const last = totals.tickets.at(-1);
+  return (
+    <BarHead
+      kind="ticket"
+      title={last && rows.net(format.quantity(net, unit))}
+      detail={
         last &&
         dotted([
-          rows.count(tickets.length, rows.noun.ticket),
+          rows.count(totals.tickets.length, rows.noun.ticket),
           rows.last(inFull(last.quantity, 2)),
         ])
-      );
-    }
-  );
-  return (
-    <BarHead kind="ticket" title={title} detail={detail}>
-      <Button
-        testID="add-check"
-        aria-label={rows.add.check}
-        label={rows.paverAt}
-        look="tinted"
-        pinned
-        onPress={() => openRow(editor, { kind: 'check' })}
-      />
+      }
+    >
+      <AddCheck inBar />
+      <ToFinishButton inBar />
     </BarHead>
   );
 }
 
 function OldTicketHead({ id }: { readonly id: string }): ReactNode {
   const editor = useYieldEditor();
-  const name = useAnalysis(({ placed }) => placed.totals.nameOf.get(id));
+  const name = useAnalysis(({ placed }) => ticketName(placed.totals, id));
   return (
     <BarHead kind="ticket" title={name}>
       <Button
@@ -120,10 +93,11 @@ function OldTicketHead({ id }: { readonly id: string }): ReactNode {
   );
 }
 
-export function TicketFields(): ReactNode {
+export function TicketBar(): ReactNode {
+  const editor = useYieldEditor();
   const id = useRowId();
   const noting = useStore(
-    useYieldEditor().pad.store,
+    editor.pad.store,
     ({ active }) => active === 'ticket-note'
   );
   const longNumber = useBarValues(
@@ -133,6 +107,7 @@ export function TicketFields(): ReactNode {
   const lastQuantity = useAnalysis(
     ({ placed }) => placed.totals.tickets.at(-1)?.quantity
   );
+  const mask = useMemo(() => pointMask(editor), [editor]);
   const spareKey = useMemo(
     () =>
       lastQuantity === undefined || id !== null
@@ -146,6 +121,7 @@ export function TicketFields(): ReactNode {
   );
   return (
     <>
+      <LateTicket id={id} />
       {id ? <OldTicketHead id={id} /> : <NewTicketHead />}
       <FieldRow
         names={noteBelow ? NUMBERS : [...NUMBERS, 'ticket-note']}
@@ -154,15 +130,17 @@ export function TicketFields(): ReactNode {
           'ticket-quantity': {
             style: SHARES.quantity,
             spareKey,
+            mask,
             unitAbove: !id,
           },
           'ticket-note': { style: noting ? NOTING : SHARES.note },
         }}
-        trailing={<DoneButton kind="ticket" />}
+        trailing={<DoneButton testID="ticket-done" />}
       >
-        <Mends />
+        <Corrections />
       </FieldRow>
       {noteBelow && <FieldRow names={['ticket-note']} />}
+      {id && <MoveAcross kind="ticket" />}
     </>
   );
 }

@@ -1,0 +1,148 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Label } from '@/core/components/label';
+import { present } from '@/core/helpers/lists';
+import { tokenStyles } from '@/core/tokens';
+import { words } from '@/core/words';
+
+import type { Figure, FigureGroup } from '../../domain/outcome';
+
+const WITH_UNIT = /^([+-]?[\d.]+) (\S+)$/;
+
+interface TableRow {
+  readonly label: string;
+  readonly cells: readonly (Figure | undefined)[];
+}
+
+/** A row for each label, in the order of the group that has the most. */
+function rowsOf(groups: readonly FigureGroup[]): TableRow[] {
+  const longest = [...groups].sort(
+    (a, b) => b.figures.length - a.figures.length
+  );
+  const labels = new Set(
+    longest.flatMap(({ figures }) => figures.map(({ label }) => label))
+  );
+  return [...labels].map((label) => ({
+    label,
+    cells: groups.map(({ figures }) =>
+      figures.find((figure) => figure.label === label)
+    ),
+  }));
+}
+
+const Cell = memo(function Cell({
+  id,
+  text,
+}: {
+  readonly id?: string;
+  readonly text: string;
+}): ReactNode {
+  return (
+    <Label testID={id} size="pinnedSmall" strong style={useStyles().cell}>
+      {text}
+    </Label>
+  );
+});
+
+interface FigureTableProps {
+  readonly groups: readonly FigureGroup[];
+  /** Starts each figure's `testID`. */
+  readonly prefix: string;
+  /** For a pinned part of the screen: no plate, and close lines. */
+  readonly dense?: boolean;
+}
+
+/** Like groups of figures side by side. With three or more, units go with the labels. */
+export function FigureTable({
+  groups,
+  prefix,
+  dense,
+}: FigureTableProps): ReactNode {
+  const styles = useStyles();
+  const narrow = groups.length > 2;
+  const row = [styles.row, !dense && styles.roomy];
+  const footnotes = new Set(present(groups.map(({ footnote }) => footnote)));
+  const remark = groups[0]?.figures.find((figure) => figure.remark)?.remark;
+  return (
+    <View style={!dense && styles.plate}>
+      <View style={[row, styles.head]}>
+        <Label
+          size="pinnedCaption"
+          strong
+          style={[styles.label, dense && styles.shortLabel]}
+        >
+          {narrow || dense ? '' : groups[0]?.column?.table}
+        </Label>
+        {groups.map(({ key, column }) => (
+          <Label
+            key={key}
+            size="pinnedCaption"
+            tone="muted"
+            style={styles.cell}
+          >
+            {column?.heading}
+          </Label>
+        ))}
+      </View>
+      {rowsOf(groups).map(({ label, cells }) => {
+        const unit =
+          narrow &&
+          cells
+            .map((cell) => WITH_UNIT.exec(cell?.text ?? '')?.[2])
+            .find(Boolean);
+        return (
+          <View key={label} style={row}>
+            <Label
+              size="pinnedCaption"
+              style={[styles.label, dense && styles.shortLabel]}
+            >
+              {present([label, unit]).join(', ')}
+            </Label>
+            {cells.map((cell, index) => (
+              <Cell
+                key={index}
+                id={cell && `${prefix}-${cell.key}`}
+                text={
+                  (unit ? cell?.text.replace(WITH_UNIT, '$1') : cell?.text) ??
+                  ''
+                }
+              />
+            ))}
+          </View>
+        );
+      })}
+      {present([
+        !dense &&
+          remark &&
+          words.common.named(groups[0]?.column?.heading ?? '', remark),
+        ...footnotes,
+      ]).map((text) => (
+        <Label key={text} size="caption" tone="muted" style={styles.footnote}>
+          {text}
+        </Label>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = tokenStyles(({ color, corner, space }) => ({
+  plate: {
+    paddingHorizontal: space.s,
+    borderRadius: corner.plate,
+    backgroundColor: color.plate,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: color.hairline,
+  },
+  roomy: { paddingVertical: space.s },
+  head: { borderTopWidth: 0 },
+  label: { flex: 1.1 },
+  shortLabel: { flex: 0.55 },
+  cell: { flex: 1, textAlign: 'right' },
+  footnote: { paddingBottom: space.s },
+}));

@@ -1,0 +1,127 @@
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { format } from '@/calculation/domain/format';
+import { useEditorState } from '@/calculation/presentation/editor/editor';
+import { Button } from '@/core/components/button';
+import { Section } from '@/core/components/layout';
+import { ListPanel } from '@/core/components/list-panel';
+import { KeptInView } from '@/core/components/reveal-scroll';
+import { dotted } from '@/core/helpers/lists';
+import { useViewport } from '@/core/tokens';
+import { words } from '@/core/words';
+
+import type { Analysis } from '../../domain/analysis';
+import { logEntriesOf, type LogEntry } from '../../domain/log-entries';
+import { useDebouncedAnalysis, useYieldEditor } from '../use-yield';
+import { EntryRow, type ListedRow, listedRow } from './_entry-row';
+import { StretchChart } from './_stretch-chart';
+
+/** The form shows the newest entries, then only checks. "Show all" has the rest. */
+const NEWEST_IN_FORM = 15;
+const CHECKS_IN_FORM = 8;
+const { rows } = words;
+
+interface AllRowsProps {
+  readonly title: string;
+  readonly entriesOf: (
+    analysis: Analysis
+  ) => readonly Pick<LogEntry, 'kind' | 'index'>[];
+}
+
+function AllRows({ title, entriesOf }: AllRowsProps): ReactNode {
+  const { view } = useYieldEditor();
+  const analysis = useDebouncedAnalysis();
+  return (
+    <ListPanel
+      title={title}
+      onClose={view.showForm}
+      items={entriesOf(analysis)}
+      renderItem={({ kind, index }) => {
+        const row = listedRow(kind, analysis, index);
+        return row ? <EntryRow {...row} /> : <View />;
+      }}
+    />
+  );
+}
+
+export function ShowAll({
+  testID,
+  count,
+  ...list
+}: AllRowsProps & {
+  readonly testID: string;
+  readonly count: number;
+}): ReactNode {
+  const { view } = useYieldEditor();
+  return (
+    <Button
+      testID={testID}
+      label={words.common.showAll(count)}
+      glyph="list"
+      onPress={() => view.showPanel(<AllRows {...list} />)}
+    />
+  );
+}
+
+const LogRow = memo(function LogRow({
+  followed,
+  ...row
+}: ListedRow & { readonly followed: boolean }): ReactNode {
+  return (
+    <KeptInView when={followed}>
+      <EntryRow {...row} />
+    </KeptInView>
+  );
+});
+
+/** Tickets, checks, deductions and areas. The open row, or the newest, stays in view. */
+export function Log(): ReactNode {
+  const analysis = useDebouncedAnalysis();
+  const open = useEditorState(({ bar }) =>
+    bar && bar.kind !== 'segment' ? bar.rowId : undefined
+  );
+  const { largeText } = useViewport();
+  const entries = logEntriesOf(analysis);
+  if (entries.length === 0) return null;
+
+  const { tickets, ticketed } = analysis.placed.totals;
+  const firstCheck = analysis.checks.length - CHECKS_IN_FORM;
+  const listed = entries
+    .filter(
+      ({ kind, index }, at) =>
+        at < NEWEST_IN_FORM || (kind === 'check' && index >= firstCheck)
+    )
+    .flatMap(({ kind, index }) => listedRow(kind, analysis, index) ?? []);
+  const followed = largeText ? undefined : open === null ? listed[0]?.id : open;
+  const aside =
+    tickets.length > 0
+      ? dotted([
+          rows.count(tickets.length, rows.noun.ticket),
+          format.quantity(ticketed, analysis.unit),
+        ])
+      : null;
+
+  return (
+    <Section title={rows.log} aside={aside}>
+      <View>
+        {listed.map((row) => (
+          <LogRow
+            key={`${row.kind}-${row.id}`}
+            {...row}
+            followed={row.id === followed}
+          />
+        ))}
+      </View>
+      {listed.length < entries.length && (
+        <ShowAll
+          testID="all-tickets"
+          count={entries.length}
+          title={rows.log}
+          entriesOf={logEntriesOf}
+        />
+      )}
+      <StretchChart checks={analysis.checks} plan={analysis.plan} />
+    </Section>
+  );
+}

@@ -1,0 +1,92 @@
+import type { Analysis } from '../../../domain/analysis';
+import { rowWithId } from '../../../domain/row-changes';
+import { isSound, type SoundCheck } from '../../../domain/running-checks';
+import { alongRun, holds, laneFrom, type Run } from '../../../domain/runs';
+
+export interface RunChoice {
+  /** Null where the station is in no run, or past the end of the lane. */
+  readonly run: Run | null;
+  /** Every run that has the station. */
+  readonly options: readonly Run[];
+  /** The run whose planned end the station is past. */
+  readonly overrun: Run | null;
+  readonly behind: boolean;
+}
+
+/** The last sound check before a check, which is a new one where it has no id. */
+export function checkBefore(
+  { checks, inputs }: Analysis,
+  rowId: string | null
+): SoundCheck | null {
+  const order = rowWithId(inputs.rows.check, rowId)?.order ?? Infinity;
+  return (
+    checks
+      .filter(isSound)
+      .filter(({ check }) => check.order < order)
+      .at(-1) ?? null
+  );
+}
+
+/** A new width on an open run: the next run, with its label, starts on the way. */
+function widthChange(
+  current: Run,
+  fromFt: number,
+  stationFt: number,
+  options: readonly Run[]
+): Run | undefined {
+  const next = options.find(({ index }) => index === current.index + 1);
+  if (
+    !next ||
+    current.segment.endStaFt !== null ||
+    next.segment.label !== current.segment.label
+  )
+    return undefined;
+  const start = alongRun(current, next.segment.startStaFt);
+  return start >= alongRun(current, fromFt) &&
+    start < alongRun(current, stationFt)
+    ? next
+    : undefined;
+}
+
+/** The run that a check's station is in. It never leaves the lane unasked for a station ahead. */
+export function chooseRun(
+  analysis: Analysis,
+  rowId: string | null,
+  stationFt: number,
+  chosenId: string
+): RunChoice {
+  const { runs, inputs } = analysis;
+  const last = checkBefore(analysis, rowId)?.position;
+  const undirected = ({ segment }: Run): boolean =>
+    segment.endStaFt === null &&
+    (inputs.rows.check.find(({ segmentId }) => segmentId === segment.id)?.id ??
+      rowId) === rowId;
+  const options = runs.filter(
+    (run) => holds(run, stationFt) || undirected(run)
+  );
+  const current = last?.run ?? runs[0];
+  if (!current) return { run: null, options, overrun: null, behind: false };
+
+  const isBehind = (run: Run): boolean =>
+    last !== undefined &&
+    (run === current
+      ? alongRun(run, stationFt) < alongRun(run, last.stationFt)
+      : run.index < current.index && run.checkedFt !== null);
+  const lane = laneFrom(runs, current);
+  const end = lane.at(-1) ?? current;
+  const onward =
+    options.find(({ segment }) => segment.id === chosenId) ??
+    (last && widthChange(current, last.stationFt, stationFt, options)) ??
+    lane.find((run) => options.includes(run) && !isBehind(run));
+  const past =
+    !onward && alongRun(end, stationFt) > 0 && !holds(end, stationFt);
+  if (past) return { run: null, options, overrun: end, behind: false };
+
+  const run =
+    onward ??
+    options.find(({ index }) => index > current.index) ??
+    options.find((one) => !isBehind(one)) ??
+    options.at(-1) ??
+    null;
+  return { run, options, overrun: null, behind: run !== null && isBehind(run) };
+}

@@ -1,0 +1,132 @@
+import { format } from '@/calculation/domain/format';
+import { present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+
+import type { Analysis } from '../../../domain/analysis';
+import { alongRun, holds, laneFrom, type Run } from '../../../domain/runs';
+import type { RunEnd } from './schema';
+
+const text = words.runEnd;
+
+interface RunEndAnswer {
+  readonly id:
+    'run-end-check' | 'run-end-none' | 'run-end-planned' | 'run-end-other';
+  readonly label: string;
+  /** Every run's end once this is chosen. Null where a station must be typed. */
+  readonly ends: readonly RunEnd[] | null;
+}
+
+export function runWithId(
+  { runs }: Analysis,
+  id: string | null | undefined
+): Run | undefined {
+  return runs.find(({ segment }) => segment.id === id);
+}
+
+export function runName(run: Run, { inputs }: Analysis): string {
+  return inputs.values.section === 'constant' ? text.theRun : run.name;
+}
+
+/** A run and the unchecked ones that carry on from it, which one answer covers. */
+export function laneOf(run: Run, { runs }: Analysis): Run[] {
+  const lane = laneFrom(runs, run);
+  const checked = lane.findIndex(
+    (one) => one !== run && one.checkedFt !== null
+  );
+  return checked < 0 ? lane : lane.slice(0, checked);
+}
+
+function endOf(
+  { segment }: Run,
+  at: RunEnd['at'],
+  stationFt: number | null = null
+): RunEnd {
+  return { id: segment.id, at, stationFt };
+}
+
+function replacing(
+  lane: readonly Run[],
+  ends: readonly RunEnd[],
+  { inputs }: Analysis
+): RunEnd[] {
+  const ids = new Set(lane.map(({ segment }) => segment.id));
+  return [...inputs.rows.runEnd.filter(({ id }) => !ids.has(id)), ...ends];
+}
+
+/** Every run's end once a lane has stopped at a station. Null if it cannot have. */
+export function endsStoppingAt(
+  first: Run,
+  stationFt: number,
+  analysis: Analysis
+): RunEnd[] | null {
+  const lane = laneOf(first, analysis);
+  const undirected =
+    first.segment.endStaFt === null && first.checkedFt === null;
+  const ahead =
+    alongRun(first, stationFt) >=
+    alongRun(first, first.checkedFt ?? first.segment.startStaFt);
+  // Past the plan the last run simply went on, which a taper cannot.
+  const last = lane.find((run) => holds(run, stationFt)) ?? lane.at(-1);
+  if (
+    !last ||
+    !(ahead || undirected) ||
+    (last.segment.endWidthFt !== null && !holds(last, stationFt))
+  )
+    return null;
+  const passed = lane
+    .slice(0, lane.indexOf(last))
+    .map((run) => endOf(run, 'planned'));
+  return replacing(
+    lane,
+    [...passed, endOf(last, 'station', stationFt)],
+    analysis
+  );
+}
+
+export function answersFor(run: Run, analysis: Analysis): RunEndAnswer[] {
+  const lane = laneOf(run, analysis);
+  const { checkedFt } = run;
+  const plannedFt =
+    run.segment.endStaFt === null
+      ? null
+      : (lane.at(-1)?.segment.endStaFt ?? run.segment.endStaFt);
+  const next = analysis.runs[run.index + 1]?.segment;
+  // An open run that gave way to a new width most likely ran up to it.
+  const meets =
+    plannedFt === null &&
+    checkedFt !== null &&
+    next?.label === run.segment.label &&
+    next.startStaFt !== checkedFt &&
+    endsStoppingAt(run, next.startStaFt, analysis);
+  const only = (at: RunEnd['at']): RunEnd[] =>
+    replacing(lane, [endOf(run, at)], analysis);
+
+  return present<RunEndAnswer>([
+    checkedFt !== null && {
+      id: 'run-end-check',
+      label: text.atCheck(format.station(checkedFt)),
+      ends: only('check'),
+    },
+    plannedFt !== null && {
+      id: 'run-end-planned',
+      label: text.atPlanned(format.station(plannedFt)),
+      ends: replacing(
+        lane,
+        lane.map((one) => endOf(one, 'planned')),
+        analysis
+      ),
+    },
+    meets && {
+      id: 'run-end-planned',
+      label: text.atNext(format.station(next.startStaFt)),
+      ends: meets,
+    },
+    { id: 'run-end-other', label: text.atOther, ends: null },
+    checkedFt === null &&
+      analysis.runs.length > 1 && {
+        id: 'run-end-none',
+        label: text.notPaved,
+        ends: only('none'),
+      },
+  ]);
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { FieldRow } from '@/calculation/presentation/form/field-row';
+
+import {
+  BarHead,
+  DoneButton,
+  useRowId,
+} from '../../../presentation/entry-bar/bar-parts';
+import { useAnalysis } from '../../../presentation/use-yield';
+import { runName, runWithId } from '../domain/answers';
+
+export function RunEndBar(): ReactNode {
+  const id = useRowId();
+  const name = useAnalysis((analysis) => {
+    const run = runWithId(analysis, id);
+    return run && runName(run, analysis);
+  });
+  return (
+    <>
+      <BarHead kind="runEnd" title={name} />
+      <FieldRow
+        names={['run-end-station']}
+        trailing={<DoneButton testID="run-end-done" />}
+      />
+    </>
+  );
+}

@@ -1,0 +1,177 @@
+import { problemsOf } from '@/calculation/domain/outcome';
+import { barProblemOf } from '@/calculation/presentation/editor/editor';
+import { goTo } from '@/calculation/presentation/editor/focus';
+import {
+  finishRow,
+  openRow,
+  removeRow,
+} from '@/features/yield/presentation/row-commands';
+
+import { outcomeOf } from '../support/cases';
+import { open, openCase } from '../support/editor';
+import { valueOf } from '../support/records';
+
+const RUN = { start: '0', end: '600', width: '12' };
+
+test('a segment’s own rate is not copied into the next', async () => {
+  const app = await openCase({ rate: '165', segments: [RUN] });
+  app.add({ kind: 'segment' }, { 'segment-end': '900', 'segment-rate': '220' });
+  app.add({ kind: 'segment' }, { 'segment-end': '1500' });
+  expect(app.figures().theoretical).toBe('176.00');
+});
+
+test.each([
+  [{ id: 's1' }, { 'segment-width': '1400' }],
+  [{}, { 'segment-end': '30+5' }],
+])(
+  'an open row that is invalid is a problem for the results',
+  async (target, typed) => {
+    const app = await openCase({ rate: '165', segments: [RUN] });
+    openRow(app.editor, { kind: 'segment', ...target });
+    app.type(typed);
+    expect(barProblemOf(app.state())).toMatchObject({
+      field: Object.keys(typed)[0],
+    });
+  }
+);
+
+describe('every change to a row is announced, and can be undone', () => {
+  const TICKETS = { tickets: ['20', '21'] };
+
+  test('an edit left by tapping another row', async () => {
+    const app = await openCase(TICKETS);
+    openRow(app.editor, { kind: 'ticket', id: 't1' });
+    app.type({ 'ticket-quantity': '5' });
+    openRow(app.editor, { kind: 'ticket', id: 't2' });
+    expect(app.toast()).toMatchObject({
+      title: 'Ticket changed',
+      message: 'Net 26.00 tons',
+    });
+    app.undo();
+    expect(app.quantities('ticket')).toEqual([20, 21]);
+  });
+
+  test('"Not placed", left as it opened', async () => {
+    const app = await openCase(TICKETS);
+    openRow(app.editor, {
+      kind: 'deduction',
+      given: { 'deduction-ticket': 't1' },
+    });
+    openRow(app.editor, { kind: 'ticket' });
+    expect(app.toast()).toMatchObject({
+      title: 'Deduction added',
+      message: 'Net 21.00 tons',
+    });
+    app.undo();
+    expect(app.quantities('deduction')).toEqual([]);
+  });
+
+  test('a ticket that takes its deduction with it', async () => {
+    const app = await openCase({
+      ...TICKETS,
+      deductions: [{ ticket: 1, quantity: '3' }],
+    });
+    removeRow(app.editor, { kind: 'ticket', id: 't1' });
+    expect(app.toast().message).toBe('Its deduction went too.');
+  });
+});
+
+test('a segment with no depth opens at its depth', async () => {
+  const app = await openCase({ material: 'concrete', segments: [RUN] });
+  const focus = jest.spyOn(app.editor.pad, 'focus');
+  goTo(app.editor, problemsOf(app.state().outcome)[0]);
+  expect(focus).toHaveBeenLastCalledWith('segment-depth');
+});
+
+test.each([
+  ['ticket-replace', [22, 21]],
+  ['ticket-another', [20, 21, 22]],
+  ['dialog-cancel', [20, 21]],
+])(
+  'a ticket number typed again asks, and %s gives %j',
+  async (answer, quantities) => {
+    const app = await openCase({ tickets: ['20', '21'] });
+    app.add(
+      { kind: 'ticket' },
+      { 'ticket-number': ' 481001', 'ticket-quantity': '22' }
+    );
+    expect(app.quantities('ticket')).toEqual([20, 21]);
+    await app.answer(answer);
+    expect(app.quantities('ticket')).toEqual(quantities);
+  }
+);
+
+test.each([
+  [['21.62', '21.18'], '2162', 21.62],
+  [['21.62'], '2162', 2162],
+  [['22', '21.5'], '2162', 2162],
+  [['21.62', '21.18'], '4324', 4324],
+  [['21.62', '21.18'], '2162.', 2162],
+])('after %j, %s is %d', async (tickets, keys, quantity) => {
+  const app = await openCase({ tickets });
+  openRow(app.editor, { kind: 'ticket' });
+  app.type({ 'ticket-quantity': keys });
+  finishRow(app.editor);
+  expect(app.quantities('ticket').at(-1)).toBe(quantity);
+});
+
+test.each([
+  [
+    {
+      tool: 'turnout',
+      width: '24',
+      radius: '30',
+      length: '20',
+      typing: 'length',
+    },
+    /less than R, 30 ft/,
+  ],
+  [
+    {
+      tool: 'distance',
+      start: '1000',
+      width: '12',
+      target: '5',
+      typing: 'target',
+    },
+    /below the start/,
+  ],
+])('a filled field is not called missing', (values, cause) => {
+  expect(problemsOf(outcomeOf({ rate: '165', ...values }))[0]).toMatchObject({
+    filled: true,
+    message: expect.stringMatching(cause),
+  });
+});
+
+test('stations refused for want of a plus are still refused under Auto-plus', async () => {
+  const app = await openCase({
+    stationStyle: 'explicit',
+    rate: '165',
+    start: '100',
+    end: '110',
+    width: '12',
+    total: '114',
+  });
+  expect(app.preferences.store.getState().stationEntryMode).toBe('autoPlus');
+  expect(problemsOf(app.state().outcome).map(({ message }) => message)).toEqual(
+    Array(2).fill('Type the plus, as in 12+50.')
+  );
+  expect(app.figures().yield).toBe('—');
+});
+
+test('Save leaves an untouched record as it is', async () => {
+  const app = await openCase({ total: '5' });
+  const before = await valueOf(app.repository.load('a'));
+  await app.saver.save();
+  expect(await valueOf(app.repository.load('a'))).toEqual(before);
+});
+
+test('a ticket is in the draft at once, and only once', async () => {
+  const app = await openCase({ tickets: ['20'] });
+  app.add({ kind: 'ticket' }, { 'ticket-quantity': '21' });
+  await Promise.resolve();
+  const [{ id }] = await valueOf(app.repository.listDrafts());
+  const resumed = await open(app.repository, { draft: id });
+  await resumed.saver.save();
+  expect(resumed.quantities('ticket')).toEqual([20, 21]);
+});

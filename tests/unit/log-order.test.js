@@ -1,0 +1,173 @@
+import fc from 'fast-check';
+
+import { stretchesOf } from '@/features/yield/domain/stretches';
+import {
+  changeRows,
+  takeOrder,
+} from '@/features/yield/presentation/bar-commands';
+import { moveAcross } from '@/features/yield/presentation/entry-bar/move-across';
+import { finishRow } from '@/features/yield/presentation/row-commands';
+import { checkAround } from '@/features/yield/rows/ticket/domain/numbers';
+
+import { openCase } from '../support/editor';
+
+// 12 ft at 150 lb/sy is 0.1 ton for each foot.
+const LANE = {
+  rate: '150',
+  mode: 'tickets',
+  segments: [{ start: '0', end: '9000', width: '12' }],
+};
+
+const ticket = (app, quantity, number = '') =>
+  app.add(
+    { kind: 'ticket' },
+    { 'ticket-number': number, 'ticket-quantity': quantity }
+  );
+
+test('a late ticket is offered to its stretch, with Undo, and the numbers go on', async () => {
+  const app = await openCase(LANE);
+  for (const number of ['5007', '5009']) ticket(app, '20', number);
+  app.add({ kind: 'check' }, { 'check-station': '600' });
+  ticket(app, '20', '5008');
+  expect(app.state().typed['ticket-number']).toBe('5010');
+
+  const { ticket: tickets, check: checks } = app.state().rows;
+  expect(checkAround(tickets[1], tickets, checks)).toBeUndefined();
+  moveAcross(
+    app.editor,
+    'ticket',
+    tickets[2].id,
+    checkAround(tickets[2], tickets, checks).id
+  );
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+  app.undo();
+  expect(app.figures()['so-far-yield']).toBe('66.7');
+});
+
+test('a check steps to another last load, and keeps its time', async () => {
+  const app = await openCase({
+    ...LANE,
+    tickets: ['20', '20', '20'],
+    checks: [{ afterTicket: 1, station: '400' }],
+  });
+  const [{ loggedAt }] = app.state().rows.check;
+  app.add({ kind: 'check', id: 'c1' }, { 'check-through': '2' });
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+  expect(app.state().rows.check[0].loggedAt).toBe(loggedAt);
+});
+
+test('after a paste, a check waits to be told its last load', async () => {
+  const app = await openCase(LANE);
+  const pasted = ['a', 'b', 'c'].map((id) => ({
+    id,
+    order: takeOrder(app.editor),
+    ticketNo: '',
+    quantity: 20,
+    note: '',
+    source: 'pasted',
+  }));
+  changeRows(app.editor, { rows: { ticket: pasted } }, 'Pasted');
+  app.add({ kind: 'check' }, { 'check-station': '200' });
+  expect(app.state().rows.check).toEqual([]);
+  app.type({ 'check-through': '1' });
+  finishRow(app.editor);
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+});
+
+const hundredths = (min, max) =>
+  fc
+    .integer({ min: min * 100, max: max * 100 })
+    .map((value) => (value / 100).toFixed(2));
+const anyRow = fc.record({
+  typed: fc.oneof(
+    {
+      weight: 4,
+      arbitrary: hundredths(15, 25).map((tons) => [
+        'ticket',
+        'ticket-quantity',
+        tons,
+      ]),
+    },
+    hundredths(5, 200).map((sy) => ['area', 'area-size', sy]),
+    hundredths(1, 2).map((tons) => ['deduction', 'deduction-quantity', tons])
+  ),
+  /** How many checks later it is entered than it belongs, or earlier. */
+  lateBy: fc.constantFrom(0, 0, 0, 1, 2, -1),
+});
+const anyNight = fc.array(
+  fc.record({
+    feet: fc.integer({ min: 50, max: 900 }),
+    rows: fc.array(anyRow, { maxLength: 4 }),
+  }),
+  { minLength: 2, maxLength: 5 }
+);
+
+/** Enters the stretches, the last with no check, then moves each row to its own. */
+async function enter(night, outOfOrder) {
+  const app = await openCase({ ...LANE, tickets: ['30'] });
+  const entered = [];
+  let station = 0;
+  for (const [index, { feet }] of night.entries()) {
+    for (const [home, { rows }] of night.entries()) {
+      for (const {
+        typed: [kind, field, keys],
+        lateBy,
+      } of rows) {
+        const at = outOfOrder
+          ? Math.max(0, Math.min(night.length - 1, home + lateBy))
+          : home;
+        if (at !== index) continue;
+        app.add(
+          { kind },
+          { [field]: keys, ...(kind === 'ticket' && { 'ticket-number': '' }) }
+        );
+        entered.push({ kind, home, at, id: app.state().rows[kind].at(-1).id });
+      }
+    }
+    if (index < night.length - 1)
+      app.add(
+        { kind: 'check' },
+        { 'check-station': String((station += feet)) }
+      );
+  }
+  const checks = app.state().rows.check;
+  for (const { kind, id, home, at } of entered) {
+    for (let now = at; now !== home; now += Math.sign(home - at)) {
+      moveAcross(app.editor, kind, id, checks[home > at ? now : now - 1].id);
+    }
+  }
+  return app.state().outcome.numbers;
+}
+
+test('a night entered out of order and mended is the same night, and its stretches add up', () =>
+  fc.assert(
+    fc.asyncProperty(anyNight, async (night) => {
+      const sumOf = (rows, wanted) =>
+        rows.reduce(
+          (sum, { typed: [kind, , keys] }) =>
+            sum + (kind === wanted ? Number(keys) : 0),
+          0
+        );
+      for (const outOfOrder of [false, true]) {
+        const analysis = await enter(night, outOfOrder);
+        const stretches = stretchesOf(analysis);
+        for (const [index, { feet, rows }] of night.slice(0, -1).entries()) {
+          expect(stretches[index].net).toBeCloseTo(
+            (index ? 0 : 30) + sumOf(rows, 'ticket') - sumOf(rows, 'deduction'),
+            6
+          );
+          expect(stretches[index].theoretical).toBeCloseTo(
+            feet * 0.1 + sumOf(rows, 'area') * 0.075,
+            6
+          );
+        }
+        for (const key of ['areaSf', 'theoretical', 'net']) {
+          expect(stretches.reduce((sum, one) => sum + one[key], 0)).toBeCloseTo(
+            analysis.whole[key],
+            6
+          );
+        }
+      }
+    }),
+    { numRuns: 40 }
+  ));
