@@ -85,7 +85,8 @@ const useStyles = tokenStyles(({ color, corner, size, space }) => ({
     borderRadius: corner.button,
   },
   round: { borderRadius: corner.round },
-  grow: { flexGrow: 1 },
+  // Its share of the row is its padding, so more buttons fit on one line.
+  grow: { flexGrow: 1, paddingHorizontal: space.xs },
   label: { flexShrink: 1 },
   plain: { backgroundColor: color.plate },
   destructive: { backgroundColor: color.plate },

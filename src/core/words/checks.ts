@@ -8,6 +8,7 @@ export const checks = {
   lastLoads: (count: number): string =>
     count === 1 ? 'Last load' : `Last ${count} loads`,
   lastStretch: 'Last stretch',
+  stretchColumn: 'Stretch',
   target: (rate: string): string => `target ${rate}`,
   ahead: 'At the plan rate',
   shouldReachLabel: 'Loads should reach',
@@ -125,7 +126,7 @@ export const finish = {
     `The order allows for ${quantity} already placed.`,
   lessOnTheWay: (quantity: string): string => `${quantity} is on the way.`,
   toEnd: 'The end',
-  toStation: (station: string): string => `To ${station}`,
+  toStation: (station: string): string => `to ${station}, at the plan rate`,
   notAhead: 'No road ahead has that station.',
   atPlan: 'at the plan rate',
   atActual: 'at the rate so far',

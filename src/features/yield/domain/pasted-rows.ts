@@ -61,7 +61,12 @@ export function withPasted(
   );
   for (const { entry, row } of placed.filter((one) => one.entry.quantity > 0)) {
     const ticketNo = asText(entry.ticketNo, MOST_CHARACTERS.ticketNumber);
-    const one = { ...row, ticketNo, quantity: entry.quantity };
+    const one: Ticket = {
+      ...row,
+      ticketNo,
+      quantity: entry.quantity,
+      source: 'pasted',
+    };
     ticket.push(one);
     owners.set(keyOf(entry), one);
   }

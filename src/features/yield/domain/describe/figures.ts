@@ -93,7 +93,7 @@ function checkGroups(analysis: Analysis): FigureGroup[] {
     },
     {
       ...groupOf('since-last', checks.sinceLast, stretch),
-      column: column(checks.lastStretch),
+      column: column(checks.stretchColumn),
     },
   ];
 }

@@ -46,10 +46,10 @@ export function MoveAcross({ kind }: { readonly kind: LoggedKind }): ReactNode {
     <HStack>
       {(
         [
-          ['before', 'down', next - 1],
-          ['after', 'up', next],
+          ['before', next - 1],
+          ['after', next],
         ] as const
-      ).map(([side, glyph, index]) => {
+      ).map(([side, index]) => {
         const check = rows.check[index];
         return (
           <View key={side} style={HALF}>
@@ -57,7 +57,7 @@ export function MoveAcross({ kind }: { readonly kind: LoggedKind }): ReactNode {
               <Button
                 testID={`move-${side}-check`}
                 label={words.rows[side](shortStation(check.stationFt))}
-                glyph={glyph}
+
                 pinned
                 onPress={() => moveAcross(editor, kind, row.id, check.id)}
               />

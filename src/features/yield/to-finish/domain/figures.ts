@@ -4,7 +4,7 @@ import type {
   FigureGroup,
   Headline,
 } from '@/calculation/domain/outcome';
-import { dotted, present } from '@/core/helpers/lists';
+import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { shownSign } from '@/roadway/rounding';
 
@@ -119,11 +119,8 @@ export function finishHeadline(analysis: Analysis): Headline | null {
   return {
     lead: surplus ? finish.surplus : finish.order,
     figure: format.quantity(Math.abs(atPlan.toOrder), unit),
-    rest: finish.atPlan,
-    caption: dotted([
-      finish.toStation(positionText(to, analysis)),
-      !surplus && orderText(atPlan, toFinish, analysis),
-    ]),
+    rest: finish.toStation(positionText(to, analysis)),
+    caption: (!surplus && orderText(atPlan, toFinish, analysis)) || undefined,
     detail: onTheWay ? `${reaches} ${reach}` : undefined,
   };
 }
