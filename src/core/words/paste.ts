@@ -93,6 +93,7 @@ export const paste = {
     text: `${doubted ? `${unitDoubt(unit, stated)} ` : ''}Which unit is the list in?`,
     options: UNIT_CHOICES[unit],
   }),
+  timed: 'With a time',
   roles,
   number: (text = '', count: number, doubts: number): Omit<Asked, 'id'> => ({
     text: `How does ${cut(text)} count?${count > 1 ? ` The answer also goes for ${count - 1} more like it.` : ''}`,

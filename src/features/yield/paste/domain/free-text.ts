@@ -52,12 +52,12 @@ function isSerial(one?: Labelled): boolean {
   return one?.role === 'ticket' && !has(one.label, 'ticket', 'number');
 }
 
-/** Reads lines that are no table's rows. A number with no role is in doubt. */
-export function readText(texts: Line[], context: Context): Line[] {
-  const lines = texts.map((line) => scan(line, context));
+/** Reads lines that are no table's rows. Those `odd` in a table are in doubt. */
+export function readText(texts: Line[], given: Context, odd: boolean): Line[] {
+  const lines = texts.map((line) => scan(line, given));
   const all = lines.flatMap(({ loads }) => loads);
   const near = nearMiddle(all);
-  const weighed = context.unit === 'tons' && !mostly(all, (one) => one.whole);
+  const weighed = given.unit === 'tons' && !mostly(all, (one) => one.whole);
   const pounds = all.every(({ value }) => looksLikePounds(value));
   const serials = lines.flatMap(({ cells }) => cells.filter(isSerial));
   const scaled = fromScale(serials.map(({ value }) => value));
@@ -71,11 +71,9 @@ export function readText(texts: Line[], context: Context): Line[] {
     const commas = loads.slice(1).every(({ gap }) => /[,+]|and/.test(gap));
     const lone = commas && length === all.length && length === cells.length;
     const paired = length === 2 && (weighed || !lone);
+    const few = paired || (length === 1 && has(senses, 'plural'));
     const isPlain = (one: Labelled): boolean => {
-      const counted = length === 1 && has(one.label, 'plural');
-      if (one.whole && (counted || paired)) return false;
-      if (one.negative || one.count !== 1) return false;
-      if (!only(one.label, ...BESIDE)) return false;
+      if (one.negative || one.count !== 1 || (one.whole && few)) return false;
       if (looksLikePounds(one.value) !== pounds) return false;
       // An unlike load is the short last one, or has a line or a run to itself.
       const last = one === all.at(-1) && !one.whole && commas && !lone;
@@ -83,16 +81,17 @@ export function readText(texts: Line[], context: Context): Line[] {
       const exact = !weighed || /[.,]\d\d/.test(one.text);
       return near(one) || last || (apart && exact);
     };
-    const worded = has(senses, 'word') || !only(tail, ...BESIDE);
+    const beside = [...loads.flatMap(({ label }) => label), ...tail];
+    const worded = has(senses, 'word') || !only(beside, ...BESIDE);
     const warned = has(senses, 'void', 'deduction');
     const under = has(heading, 'measure', 'deduction') || (dashed && !bulleted);
     // A long number that cannot be the ticket's may be the load, in pounds.
-    const spare = cells.filter(isSerial).length > (scaled ? 0 : length);
-    const heavy =
-      spare ||
-      cells.some((one, at) => isSerial(one) && isSerial(cells[at + 1] ?? one));
-    const plain = !(worded || warned || under || heavy) && loads.every(isPlain);
-    const long = cells.length > MOST_FIELDS;
+    const long = cells.map(isSerial);
+    const spare = long.filter(Boolean).length > (scaled ? 0 : length);
+    const heavy = spare || long.some((one, at) => one && (long[at + 1] ?? one));
+    const doubted = odd || worded || warned || under || heavy;
+    const plain = !doubted && loads.every(isPlain);
+
     const inRun = nearMiddle(cells);
     const run = cells.filter(inRun).length >= Math.max(3, cells.length - 1);
     const shape = new Set(labels.map((label) => [...new Set(label)].join()));
@@ -101,8 +100,8 @@ export function readText(texts: Line[], context: Context): Line[] {
       const alone = length === 0 && !has(one.label, 'measure', 'total');
       const unsure = (alone || heavy) && (warned || isSerial(one) || near(one));
       const role = (one.role === 'load' ? plain : !unsure) ? one.role : null;
-      const spot = long ? [one.whole, near(one)] : [index, cells.length];
-      const place = run && inRun(one) ? 'run' : spot;
+      const spot = cells[MOST_FIELDS] ? [one.whole, near(one)] : index;
+      const place = run && inRun(one) ? 'run' : [spot, cells.length];
       const form = [place, worded && one.whole, one.negative, dashed, role];
       return { ...one, group: [...shape, form].join('|'), role };
     });

@@ -6,7 +6,7 @@ import { readText } from './free-text';
 import { type Cell, cellId, type Context, counts, type Line } from './list';
 import type { List, Table } from './split';
 import { readTable } from './table';
-import { has, sensesOf } from './vocabulary';
+import { has, sensesOf, unitIn } from './vocabulary';
 
 const { paste } = words;
 const ROLES = keysOf(paste.roles);
@@ -17,8 +17,8 @@ const HEADING = /^\W*[a-z]\S*( \S+){0,3}\s*$|:(?!\d)/i;
 
 /** Rows with no header may be a message, a run of loads, or `21,62`. */
 function layoutOf({ header, rows }: Table): string | undefined {
-  const text = rows.map(({ fields }) => fields.join()).join('\n');
   if (header) return 'table';
+  const text = rows.map(({ fields }) => fields.join()).join('\n');
   if (/^\d\d?,\d\d?$/m.test(text)) return undefined;
   const message = /[\w:] \d+(\.\d|,|$)|(^| )\d\d,\d{3}( |$)/im.test(text);
   return message || !/(?<![.\d])\d{3}|[a-z:]/i.test(text) ? 'text' : 'table';
@@ -32,10 +32,7 @@ function guessLines({ texts, table }: List, context: Context): Line[] {
   const rest = texts
     .map((text, at): Line => ({ number: at + 1, text, cells: [], kinds: [] }))
     .filter(({ text, number }) => /[^\s,;|-]/.test(text) && !taken.has(number));
-  const read = readText(rest, context).map((line) => {
-    const unsure = (one: Cell) => (counts(one) ? { ...one, role: null } : one);
-    return rows.length > 0 ? { ...line, cells: line.cells.map(unsure) } : line;
-  });
+  const read = readText(rest, context, rows.length > 0);
   return [...rows, ...read].sort((a, b) => a.number - b.number);
 }
 
@@ -66,6 +63,13 @@ function chooseRoles(lines: Line[], { answers, ask }: Context): Line[] {
   return withRoles(lines, (cell) => said(cell) ?? cell.role ?? rest);
 }
 
+/** Whether a kind counts without a question when every row is of it. */
+function isUsual(name: string, value = ''): boolean {
+  if (has(sensesOf(name), 'void')) return /^(n|no|false|0|)$/i.test(value);
+  if (/^(uom|units?)\b/i.test(name)) return !value || !!unitIn(sensesOf(value));
+  return !has(sensesOf(value), 'void');
+}
+
 /** Leaves out the mixes, statuses and headings that the user has not ticked. */
 function chooseKinds(lines: Line[], { answers, ask }: Context): Line[] {
   let [heading, above] = ['', ''];
@@ -81,7 +85,7 @@ function chooseKinds(lines: Line[], { answers, ask }: Context): Line[] {
   const out = new Set<Line>();
   for (const [name, all] of grouped(kinds, (kind) => kind.name)) {
     const values = new Set(all.flatMap((one) => (one.load ? one.value : [])));
-    if (values.size < 2 && !has(sensesOf([...values][0]), 'void')) continue;
+    if (values.size < 2 && isUsual(name, [...values][0])) continue;
     const id = `kind:${values.size}:${name}`;
     ask({ id, ...paste.kinds(name, [...values]) });
     for (const { value, line } of all)

@@ -51,7 +51,6 @@ export function compare(all: Entry[], { ask, known }: Context): Changes {
   for (const { one } of both.flat()) left.set(one, '');
   const added = kept.filter((one) => left.has(one));
   const changed = weights === 'replace' ? other : [];
-
   const gained = [...added, ...changed].map(({ quantity }) => quantity);
   const net = exactSum([...gained, ...changed.map(({ row }) => -row.quantity)]);
   const already = kept.filter((one) => one.quantity > 0 && !left.has(one));

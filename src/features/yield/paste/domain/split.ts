@@ -41,9 +41,8 @@ function splitBy(lines: readonly string[], delimiter: string): Row[] {
     const figures = fields.map((field) => {
       const bare = field.replace(/^'?\+?|\.$/g, '');
       const [one] = /^,.*,\d\d$/.test(delimiter + bare) ? [] : figuresIn(bare);
-      return one?.text === bare && !one.marked && one.count === 1
-        ? one
-        : undefined;
+      const fills = one?.text === bare && !one.marked && one.count === 1;
+      return fills ? one : undefined;
     });
     next += raw.join().split('\n').length;
     return { number, fields, figures };
@@ -94,6 +93,6 @@ export function splitList(text: string): Result<List, string> {
   if (!/\d/.test(text)) return err(refusals.noNumbers);
   if (texts.length + pieces > MOST.pieces) return err(refusals.tooLong);
   const marks = MARKS.filter((mark) => text.includes(mark));
-  const found = present(marks.map((mark) => tableBy(texts, mark)));
+  const found = marks.flatMap((mark) => tableBy(texts, mark) ?? []);
   return ok({ texts, table: found.find(({ header }) => header) ?? found[0] });
 }

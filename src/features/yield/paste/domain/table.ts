@@ -1,4 +1,4 @@
-import { middleOf, mostly, present } from '@/core/helpers/lists';
+import { indexesTo, middleOf, mostly, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { FULL_TRUCK } from '@/roadway/limits';
 import { agree, fromScale, isLoadInPounds } from '@/roadway/weights';
@@ -8,7 +8,9 @@ import type { Cell, Context, Line } from './list';
 import type { Table } from './split';
 import { has, LOAD, only, sensesOf, unitIn } from './vocabulary';
 
+const { paste } = words;
 const FEW_KINDS = 8;
+const WORDS = /^\D*$|^\w+3$/;
 const SERIAL = /^[\w#-]{0,9}\d{4}\w?$/;
 const SUMS = ['total', 'measure', 'plural'] as const;
 
@@ -17,13 +19,12 @@ function contentOf(name: string, fields: string[], numeric: boolean) {
   const said = sensesOf(name);
   const most = (form: RegExp) => mostly(fields, (field) => form.test(field));
   const weighs = numeric && has(said, ...LOAD);
-  if (has(said, 'measure', 'total')) return 'other';
+  if (has(said, 'measure', 'total') || most(/^t-?\d\d?$/i)) return 'other';
   if (numeric && has(said, 'deduction')) return 'waste';
   if (weighs) return has(said, 'void') ? 'waste' : 'load';
   if (has(said, 'note')) return 'note';
-  if (has(said, 'kind', 'void', 'deduction')) return 'kind';
+  if (has(said, 'kind', 'void', 'deduction') || most(TIME)) return 'kind';
   if (has(said, 'name', 'number') && !has(said, 'ticket')) return 'other';
-  if (most(TIME) || most(/^t-?\d{1,3}$/i)) return 'other';
   if (name ? has(said, 'ticket') : most(SERIAL)) return 'ticket';
   if (!name && !numeric && most(/^[^\d ]+ \D+$/)) return 'note';
   const few = numeric ? most(/^[01]$/) : new Set(fields).size <= FEW_KINDS;
@@ -64,12 +65,11 @@ function guessLoads(all: Column[], headed: boolean, { unit }: Context) {
 
 /** Reads the rows that are shaped like the rest. */
 export function readTable(table: Table, context: Context): Line[] {
-  const { header, rows, width } = table;
-  const all = Array.from({ length: width }, (_one, at) => columnOf(table, at));
+  const all = indexesTo(table.width).map((index) => columnOf(table, index));
   const choose = (id: 'quantity' | 'ticket', of: Column[], usual?: unknown) =>
-    all[Number(context.ask(words.paste.columns(id, of), usual?.toString()))];
+    all[Number(context.ask(paste.columns(id, of), usual?.toString()))];
   const numeric = all.filter((one) => one.numeric);
-  const guess = guessLoads(numeric, !!header, context);
+  const guess = guessLoads(numeric, !!table.header, context);
   const loads = choose('quantity', numeric, guess);
   const others = all.filter((one) => one !== loads);
   const holding = (content: Column['holds']) =>
@@ -78,11 +78,10 @@ export function readTable(table: Table, context: Context): Line[] {
   const coded = others.filter((one) => one.coded && one !== notes);
   const ticket = choose('ticket', others, numbers?.index ?? 'none');
 
-  return rows.flatMap(({ number, fields, figures }): Line | [] => {
+  return table.rows.flatMap(({ number, fields, figures }): Line | [] => {
     const field = (column?: Column) => fields[column?.index ?? -1] ?? '';
     const [figure, text] = [figures[loads?.index ?? -1], fields.join(' ')];
-    const worded = others.map(field).filter((one) => !/\d\d/.test(one));
-    const said = worded.map(sensesOf);
+    const said = others.map((one) => sensesOf(WORDS.exec(field(one))?.[0]));
     const summary = said.some((one) => has(one, ...SUMS) && !has(one, 'word'));
     const unlike = coded.some((one) => /^\D+$/.test(fields[one.index] ?? '-'));
     const cut = figures[notes?.index ?? -1] ?? present(fields).length < 2;
@@ -102,10 +101,11 @@ export function readTable(table: Table, context: Context): Line[] {
       if (waste?.value)
         cells.push({ unit: own, ...waste, group: name, role: 'deduction' });
     }
-    const kinds = holding('kind').map((one) => ({
-      name: words.paste.column(one),
-      value: DATE.exec(field(one))?.[0] ?? field(one).replace(TIME, ''),
-    }));
+    const kinds = holding('kind').map((one) => {
+      const kind = TIME.test(field(one)) ? paste.timed : field(one);
+      const value = DATE.exec(field(one))?.[0] ?? kind;
+      return { name: paste.column(one), value };
+    });
     const row = { ticketNo: field(ticket), note: field(notes), fields };
     return { number, text, cells, kinds, row };
   });

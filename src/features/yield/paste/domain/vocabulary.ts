@@ -6,7 +6,7 @@ export type ListUnit = (typeof UNITS)[number];
 
 const VOCABULARY = {
   kg: 'kg kilo kilogram',
-  m3: 'm3 m³ meter metre',
+  m3: 'm3 m³ cm cbm meter metre',
   tonnes: 'tonne metric mt mg',
   lb: 'lb pound',
   cy: 'cy cuyd yd yd3 yd³ yard',
@@ -25,7 +25,7 @@ const VOCABULARY = {
     remaining balance average avg count price cost rate $ % temp temperature
     slump water air moisture depth width target max`,
   kind: `mix material product jmf status kind type uom unit date day shift job
-    project contract customer plant`,
+    project contract customer plant item code phase lot grade`,
   note: 'note comment remark memo',
   stretch: 'station stretch segment area yield theoretical',
   plural: 'tickets loads',
