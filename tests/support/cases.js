@@ -36,6 +36,7 @@ function rowsOf({
   checks = [],
   areas = [],
   runEnds = [],
+  firstTicketNo = 481001,
 }) {
   return {
     segment: segments.map((one, index) => ({
@@ -51,7 +52,7 @@ function rowsOf({
     ticket: tickets.map((quantity, index) => ({
       id: `t${index + 1}`,
       order: (index + 1) * 10,
-      ticketNo: String(481001 + index),
+      ticketNo: String(Number(firstTicketNo) + index),
       quantity: Number(quantity),
       note: '',
       source: 'typed',

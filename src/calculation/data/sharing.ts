@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
-import { shareAsync } from 'expo-sharing';
+import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { ResultAsync } from 'neverthrow';
 import { Share } from 'react-native';
 
@@ -14,14 +14,17 @@ const MARGINS = { top: 43, right: 43, bottom: 43, left: 43 };
 // character, through a buffer of 1 MB.
 const MOST_MESSAGE_CHARACTERS = 50_000;
 
-async function shareTextFile(title: string, text: string): Promise<void> {
-  const file = new File(Paths.cache, words.report.textFileName);
+const PLAIN = { mimeType: 'text/plain', UTI: 'public.plain-text' };
+const CSV = { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' };
+
+async function shareAsFile(
+  fileName: string,
+  text: string,
+  options: SharingOptions
+): Promise<void> {
+  const file = new File(Paths.cache, fileName);
   file.write(text);
-  await shareAsync(file.uri, {
-    mimeType: 'text/plain',
-    UTI: 'public.plain-text',
-    dialogTitle: title,
-  });
+  await shareAsync(file.uri, options);
 }
 
 /**
@@ -35,10 +38,23 @@ export function shareText(
 ): ResultAsync<'shared' | 'copied', Fault> {
   return ResultAsync.fromPromise<unknown, Fault>(
     message.length > MOST_MESSAGE_CHARACTERS
-      ? shareTextFile(title, message)
+      ? shareAsFile(words.report.textFileName, message, {
+          ...PLAIN,
+          dialogTitle: title,
+        })
       : Share.share({ title, message }, { subject: title }),
     faultFrom('shareFailed')
   ).map(() => 'shared' as const);
+}
+
+export function shareCsv(
+  fileName: string,
+  csv: string
+): ResultAsync<void, Fault> {
+  return ResultAsync.fromPromise(
+    shareAsFile(fileName, csv, { ...CSV, dialogTitle: fileName }),
+    faultFrom('shareFailed')
+  );
 }
 
 export function sharePdf(

@@ -25,6 +25,20 @@ export function shareText(
     .map(() => 'shared' as const);
 }
 
+/** A browser takes the file as a download. */
+export function shareCsv(
+  fileName: string,
+  csv: string
+): ResultAsync<void, Fault> {
+  return ResultAsync.fromThrowable(async () => {
+    const link = document.createElement('a');
+    link.download = fileName;
+    link.href = URL.createObjectURL(new Blob([csv], { type: 'text/csv' }));
+    link.click();
+    URL.revokeObjectURL(link.href);
+  }, faultFrom('shareFailed'))();
+}
+
 /** expo-print would print the app's own page, so a frame prints the report. */
 export function sharePdf(
   _fileName: string,

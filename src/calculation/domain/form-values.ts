@@ -10,7 +10,7 @@ import {
 import type { Calculation, StoredValue, StoredValues } from './calculation';
 import { COMMON_FIELDS } from './common-fields';
 import type { Field, Fields } from './fields';
-import type { FormValues, Inputs, Tool } from './tool';
+import type { FormValues, Inputs, Tool, ToolTypes } from './tool';
 
 /** The form's value for a stored one, or the field's default for none. */
 export function formValueOf(
@@ -59,15 +59,23 @@ export function storedValuesOf(
   });
 }
 
+function isInputsOf<Types extends ToolTypes>(
+  { rowTables }: Tool<Types>,
+  inputs: Inputs
+): inputs is Inputs<Types> {
+  return Object.keys(rowTables).every((kind) => kind in inputs.rows);
+}
+
 /**
  * A saved record as its tool reads it. Plain digits kept as a station's text
  * were refused for want of a plus, and no setting may turn them into feet.
  */
-export function inputsOf(
-  { fields }: Tool,
+export function inputsOf<Types extends ToolTypes>(
+  tool: Tool<Types>,
   { inputs, rows }: Pick<Calculation, 'inputs' | 'rows'>,
   preferred: StationStyle
-): Inputs {
+): Inputs<Types> {
+  const { fields } = tool;
   const refused = Object.entries(inputs).some(
     ([name, text]) =>
       fields[name]?.kind === 'station' &&
@@ -76,5 +84,7 @@ export function inputsOf(
   );
   const stationStyle = refused ? 'explicit' : preferred;
   const values = formValuesOf(fields, inputs, stationStyle);
-  return { values, rows, stationStyle, typing: null };
+  const read = { values, rows, stationStyle, typing: null };
+  if (!isInputsOf(tool, read)) throw new Error(`Not a ${tool.id} record`);
+  return read;
 }

@@ -33,6 +33,8 @@ export interface Figure {
   /** The rounded value with its unit, or a dash. */
   readonly text: string;
   readonly remark?: string;
+  /** It shows progress only, so a report leaves it out. */
+  readonly provisional?: boolean;
 }
 
 export interface FigureGroup {
@@ -155,6 +157,8 @@ export interface Outcome<Numbers = unknown> extends Validation {
   /** They stand with the headline until a density is chosen. */
   readonly densityReadings?: readonly DensityReading[];
   readonly slip?: Slip | null;
+  /** Says, at the top of a report, that the work is still going on. */
+  readonly unfinished?: string;
   readonly groups: readonly FigureGroup[];
   /** The most important first. */
   readonly notes: readonly Note[];

@@ -1,6 +1,8 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -18,6 +20,7 @@ import Delete from 'lucide-react-native/icons/delete';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import FileClock from 'lucide-react-native/icons/file-clock';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
@@ -34,6 +37,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Split from 'lucide-react-native/icons/split';
+import Table from 'lucide-react-native/icons/table';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
@@ -51,6 +55,8 @@ const GLYPHS = {
   close: X,
   collapse: ChevronDown,
   copy: Copy,
+  csv: FileSpreadsheet,
+  day: Calendar,
   distance: Ruler,
   done: CircleCheck,
   down: ArrowDown,
@@ -70,6 +76,7 @@ const GLYPHS = {
   minus: Minus,
   more: Ellipsis,
   newFrom: CopyPlus,
+  nextDay: CalendarPlus,
   note: Info,
   onward: ChevronRight,
 
@@ -79,6 +86,7 @@ const GLYPHS = {
   report: Eye,
   settings: Settings,
   share: Share,
+  table: Table,
   tickMark: Check,
   truck: Truck,
   turnout: Split,

@@ -4,7 +4,7 @@ import { common, editor, keypad, units } from './common';
 import { distance } from './distance';
 import { faultDetails, faults } from './faults';
 import { choices, fields, misread, suspect } from './fields';
-import { job } from './job';
+import { job, spreadsheet } from './job';
 import { disclaimer, guide, topics } from './methods';
 import { notes } from './notes';
 import { paste } from './paste';
@@ -39,6 +39,7 @@ export const words = {
   runEnd,
   settings,
   slips,
+  spreadsheet,
   suspect,
   topics,
   turnout,

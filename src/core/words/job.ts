@@ -1,3 +1,5 @@
+import { counted } from './counted';
+
 export const job = {
   label: 'Job',
   placeholder: 'Name it to add up its days',
@@ -10,4 +12,70 @@ export const job = {
     'week-later': 'A week later',
   },
   soFar: (percent: string): string => `${percent} so far`,
+  nextDay: 'Next day',
+  toDate: 'Job to date',
+  toDateOver: (days: number): string => `Job to date, ${counted(days, 'day')}`,
+  totals: {
+    previous: 'Previous',
+    today: 'Today',
+    'to-date': 'To date',
+    'whole-job': 'All days',
+  },
+  adding: 'Adding up the job’s days…',
+  unread: 'The job’s other days could not be read, so there is no total.',
+  noTotal:
+    'There is no total until each day named here is mended or leaves the job.',
+  damaged: 'Its record is damaged. It can be deleted on Home.',
+  days: 'Days',
+  showDays: (count: number): string =>
+    `Show the job’s ${counted(count, 'day')}`,
+  thisDay: 'The day that is open',
+  laterDay: 'Later, so not in the open day’s “To date”',
+  nothingCounted: 'Nothing counted',
+  noCheck: 'Unfinished, with no check to count to.',
+  countedTo: (station: string): string =>
+    `Unfinished, and counted to ${station}.`,
+  leftOut: (quantity: string): string => `That leaves out ${quantity}.`,
+  moreUnfinished: (count: number): string =>
+    `Also unfinished: ${counted(count, 'earlier day')}.`,
+  mixedBases: (bases: readonly string[]): string =>
+    `The days are not all figured alike. Only some have their theoretical ${bases.join(' or ')}.`,
+};
+
+export const spreadsheet = {
+  day: { copy: 'Copy for spreadsheet', file: 'CSV' },
+  job: { copy: 'Copy all days', file: 'CSV of all days' },
+  copied: 'Copied for a spreadsheet',
+  refused: 'Check inputs first',
+  jobFile: (name: string): string => `${name} to`,
+  stretches: 'Stretches',
+  date: 'Date',
+  kind: 'Kind',
+  delivered: 'Delivered',
+  columns: {
+    lane: 'Lane',
+    from: 'From station',
+    to: 'To station',
+    loads: 'Loads',
+    length: 'Length',
+    width: 'Width',
+    area: 'Area',
+    net: 'Net',
+    theoretical: 'Theoretical',
+    target: 'Target spread',
+    actual: 'Actual spread',
+    yield: 'Yield',
+  },
+  withUnit: (name: string, unit: string): string => `${name} (${unit})`,
+  extraArea: 'Extra area.',
+  extraAreas: 'Extra areas',
+  afterLastCheck: 'After the last check',
+  averageWidth: 'The width is an average.',
+  sharedWith: (count: number): string =>
+    `What was placed also covers the ${counted(count, 'extra area')} below.`,
+  sharedFootnote:
+    'An extra area has its stretch’s number. That stretch’s net and yield cover it too.',
+  undivided: 'With no checks, the net is known only for the whole.',
+  nothingPlaced: 'Nothing is placed yet.',
+  basis: (basis: string): string => `Theoretical ${basis}.`,
 };

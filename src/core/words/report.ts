@@ -9,6 +9,7 @@ export const report = {
   preparedBy: 'Prepared by',
   page: (page: number, count: number): string => `Page ${page} of ${count}`,
   continued: (title: string): string => `${title}, continued`,
+  unfinished: 'The section is unfinished, so it has no yield as a whole yet.',
   problems: 'Inputs to check',
   inputs: 'Inputs',
   method: 'Method',

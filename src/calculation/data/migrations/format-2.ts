@@ -26,8 +26,9 @@ const JOBS = `
   ALTER TABLE Calculation ADD COLUMN pavingDate TEXT NOT NULL DEFAULT '';
   CREATE INDEX CalculationByJob ON Calculation (job, updatedAt) WHERE job <> '';
   UPDATE Calculation SET result = json_remove(result, '$.yieldPct')
-  WHERE id IN (SELECT calcId FROM RunningCheck) AND json_valid(result)
-    AND iif(json_valid(yieldInput), yieldInput ->> 'finished', 0) IS NOT 1;
+  WHERE iif(json_valid(result) AND json_valid(yieldInput),
+    yieldInput ->> 'finished' IS NOT 1 AND (id IN (SELECT calcId FROM RunningCheck)
+      OR yieldInput ->> 'quantityMode' = 'tickets' AND result ->> 'yieldPct' < 90), 0);
 `;
 
 /** SQL for the entry bar's values within the object at a path. */

@@ -1,11 +1,18 @@
-import { dotted } from '@/core/helpers/lists';
+import { dotted, present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
 
+import { rowsOf, tablesOf } from '../figure-tables';
 import type { FigureGroup, Line, Step, Table } from '../outcome';
 
 export type Cells = readonly string[];
 
 /** A titled part of a report. */
-export type Block = { readonly title: string; readonly footnote?: string } & (
+export type Block = {
+  readonly title: string;
+  readonly footnote?: string;
+  /** Takes its place in plain text, where columns do not line up. */
+  readonly asText?: readonly Block[];
+} & (
   | { readonly kind: 'lines'; readonly items: readonly Line[] }
   | { readonly kind: 'steps'; readonly items: readonly Step[] }
   | { readonly kind: 'paragraphs'; readonly items: readonly string[] }
@@ -24,13 +31,45 @@ export function paragraphs(title: string, items: readonly string[]): Block {
   return { kind: 'paragraphs', title, items };
 }
 
-export function groupBlock({ title, figures }: FigureGroup): Block {
-  return lines(
-    title,
-    figures.map(({ label, text, remark }) => ({
+/** A group's footnote explains its provisional figures, and goes with them. */
+function settled(group: FigureGroup): FigureGroup {
+  const figures = group.figures.filter(({ provisional }) => !provisional);
+  return figures.length < group.figures.length
+    ? { ...group, figures, footnote: undefined }
+    : group;
+}
+
+function groupBlock({ title, figures, footnote }: FigureGroup): Block {
+  const items = figures.map(({ label, text, remark }) => ({
+    label,
+    text: dotted([text, remark]),
+  }));
+  return { ...lines(title, items), footnote };
+}
+
+function sideBySide(groups: readonly FigureGroup[]): Block {
+  const [first] = groups;
+  const remark = first?.figures.find((figure) => figure.remark)?.remark;
+  return {
+    kind: 'table',
+    title: first?.column?.table ?? '',
+    columns: ['', ...groups.map(({ title }) => title)],
+    items: rowsOf(groups).map(({ label, cells }) => [
       label,
-      text: dotted([text, remark]),
-    }))
+      ...cells.map((cell) => cell?.text ?? ''),
+    ]),
+    footnote: present([
+      first && remark && words.common.named(first.title, remark),
+      ...new Set(groups.map(({ footnote }) => footnote)),
+    ]).join(' '),
+    asText: groups.map(groupBlock),
+  };
+}
+
+/** The results, with like groups side by side as they are on the screen. */
+export function figureBlocks(groups: readonly FigureGroup[]): Block[] {
+  return tablesOf(groups.map(settled)).flatMap((table) =>
+    table.length > 1 ? [sideBySide(table)] : table.map(groupBlock)
   );
 }
 

@@ -8,7 +8,7 @@ export const PAPER = {
   width: 490,
   height: 655,
   font: 9,
-  lineHeight: 1.3,
+  lineHeight: 1.2,
   cellGap: 6,
 } as const;
 

@@ -1,6 +1,6 @@
 import escapeHtml from 'escape-html';
 
-import { dotted, total } from '@/core/helpers/lists';
+import { dotted, present, total } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import type { Block, Cells } from './blocks';
@@ -126,7 +126,9 @@ function flowOf(block: Block): Flow {
 }
 
 function openingOf({ title, subject, origin, headline }: Report): Piece {
-  const about = joined(subject.map((line) => paragraph(line)));
+  const about = joined(
+    present([dotted(subject)]).map((line) => paragraph(line))
+  );
   const made = paragraph(dotted(origin));
   const box = joined(
     headline.map((line, index) =>

@@ -4,6 +4,14 @@ import { words } from '@/core/words';
 import type { Block } from './blocks';
 import type { Report } from './report';
 
+const WITH_UNIT = /^(.+) \((.+)\)$/;
+
+/** A header's unit follows the figure: "Net (tons)" gives "Net 21.62 tons". */
+function cellText(header: string, cell: string): string {
+  const [, name = header, unit] = WITH_UNIT.exec(header) ?? [];
+  return present([name, dotted(cell.split('\n')), unit]).join(' ');
+}
+
 // Messages use a proportional font, so nothing is lined up with spaces.
 function linesOf(block: Block): readonly string[] {
   switch (block.kind) {
@@ -22,7 +30,7 @@ function linesOf(block: Block): readonly string[] {
       return block.items.map(([first = '', ...cells]) => {
         const named = cells.map(
           (cell, index) =>
-            cell && `${block.columns[index + 1]} ${dotted(cell.split('\n'))}`
+            cell && cellText(block.columns[index + 1] ?? '', cell)
         );
         return block.columns[0] === words.report.number
           ? `${first}. ${dotted(named)}`
@@ -36,11 +44,13 @@ export function reportParts(report: Report): string[][] {
   return [
     [report.title, ...report.subject, ...report.origin],
     [...report.headline],
-    ...report.blocks.map((block) => [
-      block.title.toUpperCase(),
-      ...linesOf(block),
-      ...present([block.footnote]),
-    ]),
+    ...report.blocks
+      .flatMap((block) => block.asText ?? [block])
+      .map((block) => [
+        block.title.toUpperCase(),
+        ...linesOf(block),
+        ...present([block.footnote]),
+      ]),
   ];
 }
 

@@ -12,7 +12,7 @@ import { type Issue, type Line, type Outcome, problemsOf } from '../outcome';
 import type { Inputs, Tool } from '../tool';
 import {
   type Block,
-  groupBlock,
+  figureBlocks,
   lines,
   paragraphs,
   tableBlock,
@@ -105,6 +105,7 @@ export function buildReport(subject: Subject): Report {
   const problems = problemsOf(outcome);
   const material = words.choices.material[values.material];
 
+  const results = figureBlocks(outcome.groups);
   const tables = outcome.tables();
   const date = pavingDateOf({ ...values, createdAt });
   const job = String(values.job ?? '').trim();
@@ -124,9 +125,10 @@ export function buildReport(subject: Subject): Report {
       words.notes.title,
       outcome.notes.map(({ text }) => text)
     ),
-    ...outcome.groups.map(groupBlock),
+    ...results.slice(0, 1),
     ...subject.toDate,
     ...tables.filter(({ leading }) => leading).map(tableBlock),
+    ...results.slice(1),
     paragraphs(report.userNotes, notesOf(values.notes)),
     lines(report.inputs, inputLines(subject)),
     ...tables.filter(({ leading }) => !leading).map(tableBlock),
@@ -159,7 +161,11 @@ export function buildReport(subject: Subject): Report {
       common.named(report.made, dateAndTimeOf(now)),
       savedAt && subject.unsaved && report.unsaved,
     ]),
-    headline: [...headlineOf(outcome, problems), words.disclaimer.short],
+    headline: present([
+      ...headlineOf(outcome, problems),
+      outcome.unfinished,
+      words.disclaimer.short,
+    ]),
     blocks: blocks.filter(({ items }) => items.length > 0),
   };
 }

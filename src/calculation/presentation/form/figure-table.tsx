@@ -6,30 +6,10 @@ import { present } from '@/core/helpers/lists';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 
-import type { Figure, FigureGroup } from '../../domain/outcome';
+import { rowsOf } from '../../domain/figure-tables';
+import type { FigureGroup } from '../../domain/outcome';
 
 const WITH_UNIT = /^([+-]?[\d.]+) (\S+)$/;
-
-interface TableRow {
-  readonly label: string;
-  readonly cells: readonly (Figure | undefined)[];
-}
-
-/** A row for each label, in the order of the group that has the most. */
-function rowsOf(groups: readonly FigureGroup[]): TableRow[] {
-  const longest = [...groups].sort(
-    (a, b) => b.figures.length - a.figures.length
-  );
-  const labels = new Set(
-    longest.flatMap(({ figures }) => figures.map(({ label }) => label))
-  );
-  return [...labels].map((label) => ({
-    label,
-    cells: groups.map(({ figures }) =>
-      figures.find((figure) => figure.label === label)
-    ),
-  }));
-}
 
 const Cell = memo(function Cell({
   id,

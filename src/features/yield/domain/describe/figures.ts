@@ -98,6 +98,9 @@ function checkGroups(analysis: Analysis): FigureGroup[] {
   ];
 }
 
+/** Mid-shift, these set the loads against road that is not paved yet. */
+const OF_PROGRESS = ['difference', 'yield', 'actual-spread'];
+
 function wholeGroup(analysis: Analysis): FigureGroup {
   const { placed, unit, whole, unfinished } = analysis;
   const figures = figuresOf(whole, analysis, {
@@ -119,7 +122,10 @@ function wholeGroup(analysis: Analysis): FigureGroup {
         key: 'whole',
         title: text.wholePlan,
         column: column(text.wholePlan),
-        figures: figures.map(({ remark: _verdict, ...figure }) => figure),
+        figures: figures.map(({ remark: _verdict, ...figure }) => ({
+          ...figure,
+          provisional: OF_PROGRESS.includes(figure.key),
+        })),
         footnote: text.unfinished,
       }
     : { key: 'whole', title: text.whole, column: column(text.whole), figures };

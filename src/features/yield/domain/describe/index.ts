@@ -1,6 +1,8 @@
 import type { Outcome } from '@/calculation/domain/outcome';
+import { words } from '@/core/words';
 import { SF_PER_SY } from '@/roadway/materials';
 
+import { stretchTable } from '../../spreadsheet/domain/stretch-table';
 import { finishHeadline } from '../../to-finish/domain/figures';
 import { type Analysis } from '../analysis';
 import { spreadOver, yieldOf } from '../comparison';
@@ -17,7 +19,7 @@ const FINISH_FIELDS = Object.keys(YIELD_FIELDS).filter((name) =>
 );
 
 export function describeYield(analysis: Analysis): Outcome<Analysis> {
-  const { parser, whole, asphalt } = analysis;
+  const { parser, whole, asphalt, unfinished, counted } = analysis;
   return {
     numbers: analysis,
     fields: parser.fields,
@@ -27,16 +29,21 @@ export function describeYield(analysis: Analysis): Outcome<Analysis> {
     barHeadline: () =>
       analysis.placed.totals.byTicket ? reachHeadline(analysis) : null,
     drawer: { fields: FINISH_FIELDS, headline: () => finishHeadline(analysis) },
+    unfinished: unfinished ? words.report.unfinished : undefined,
     groups: groupsOf(analysis),
     notes: notesOf(analysis),
     working: () => workingOf(analysis),
-    tables: () => Object.values(ROW_TEXTS).map(({ table }) => table(analysis)),
+    tables: () => [
+      stretchTable(analysis),
+      ...Object.values(ROW_TEXTS).map(({ table }) => table(analysis)),
+    ],
     result: {
       areaSf: whole.areaSf,
       areaSy: whole.areaSf && whole.areaSf / SF_PER_SY,
       theoreticalQty: whole.theoretical,
       netPlacedQty: whole.net,
-      yieldPct: yieldOf(whole),
+      yieldPct: unfinished ? null : yieldOf(whole),
+      soFarYieldPct: unfinished && counted ? yieldOf(counted) : null,
       theoSpreadLbSy: asphalt ? spreadOver(whole, whole.theoretical) : null,
       actualSpreadLbSy: asphalt ? spreadOver(whole, whole.net) : null,
     },

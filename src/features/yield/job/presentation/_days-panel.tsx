@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+
+import { FigureList } from '@/calculation/presentation/form/figure-list';
+import { Label } from '@/core/components/label';
+import { VStack } from '@/core/components/layout';
+import { ListPanel } from '@/core/components/list-panel';
+import { Notice } from '@/core/components/notice';
+import { dotted } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+
+import { analysisOf, useYieldEditor } from '../../presentation/use-yield';
+import { JobSpreadsheet } from '../../spreadsheet/presentation/job-spreadsheet';
+import { totalGroup } from '../domain/describe';
+import { allDays, type Job, withProblems } from '../domain/totals';
+import { DayRow } from './_day-row';
+import type { JobStore } from './job-store';
+
+interface DaysPanelProps {
+  readonly job: Job;
+  readonly jobs: JobStore;
+}
+
+/** Every day of the job, the newest first. */
+export function DaysPanel({ job, jobs }: DaysPanelProps): ReactNode {
+  const editor = useYieldEditor();
+  const analysis = analysisOf(editor);
+  const { values } = analysis.inputs;
+  const days = allDays(job);
+  const material = words.choices.material[values.material];
+
+  return (
+    <ListPanel
+      title={words.job.days}
+      onClose={() => editor.view.store.setState({ panel: null })}
+      header={
+        <VStack>
+          <Label strong>{dotted([values.job.trim(), material])}</Label>
+          {withProblems(days).length > 0 ? (
+            <Notice kind="error" text={words.job.noTotal} />
+          ) : (
+            job.later.length > 0 && (
+              <FigureList
+                group={totalGroup('whole-job', days, analysis)}
+                prefix="result"
+              />
+            )
+          )}
+        </VStack>
+      }
+      items={[...days].reverse()}
+      renderItem={(day) => (
+        <DayRow testID="day-row" day={day} today={job.today} />
+      )}
+      footer={<JobSpreadsheet jobs={jobs} />}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import type { ReactNode } from 'react';
+
+import { useFormValues } from '@/calculation/presentation/editor/form';
+import { FigureGroups } from '@/calculation/presentation/form/figure-groups';
+import { Button } from '@/core/components/button';
+import { Section } from '@/core/components/layout';
+import { Notice } from '@/core/components/notice';
+import { words } from '@/core/words';
+
+import type { Analysis } from '../../domain/analysis';
+import {
+  analysisOf,
+  useDebouncedAnalysis,
+  useYieldEditor,
+} from '../../presentation/use-yield';
+import { type Day, dayOf } from '../domain/day';
+import { toDateGroups, totalNotes } from '../domain/describe';
+import {
+  allDays,
+  daysToDate,
+  type Job,
+  jobAround,
+  withProblems,
+} from '../domain/totals';
+import { DayRow } from './_day-row';
+import { DaysPanel } from './_days-panel';
+import { type JobStore, keyOf } from './job-store';
+import { useSavedDays } from './use-saved-days';
+
+const text = words.job;
+/** The rest are in the list of days. */
+const MOST_PROBLEMS = 3;
+
+interface TotalsProps {
+  readonly jobs: JobStore;
+  readonly saved: readonly Day[];
+}
+
+function Totals({ jobs, saved }: TotalsProps): ReactNode {
+  const editor = useYieldEditor();
+  const analysis = useDebouncedAnalysis();
+  const jobOf = (of: Analysis): Job =>
+    jobAround(dayOf(of, editor.store.getState().identity), saved);
+  const job = jobOf(analysis);
+  const days = daysToDate(job);
+  const broken = withProblems(days);
+
+  return (
+    <Section
+      testID="to-date"
+      title={text.toDate}
+      aside={analysis.inputs.values.job.trim()}
+    >
+      <FigureGroups groups={toDateGroups(job, analysis)} />
+      {broken.length > 0 ? (
+        <Notice testID="to-date-error" kind="error" text={text.noTotal}>
+          {broken.slice(0, MOST_PROBLEMS).map((day) => (
+            <DayRow
+              key={day.id}
+              testID="day-problem"
+              day={day}
+              today={job.today}
+            />
+          ))}
+        </Notice>
+      ) : (
+        totalNotes(days, analysis.unit).map((note, index) => (
+          <Notice
+            key={index}
+            testID="to-date-note"
+            kind="warning"
+            text={note}
+          />
+        ))
+      )}
+      <Button
+        testID="job-days"
+        label={text.showDays(allDays(job).length)}
+        glyph="list"
+        onPress={() => {
+          editor.rowEntry?.commit(editor);
+          editor.view.showPanel(
+            <DaysPanel job={jobOf(analysisOf(editor))} jobs={jobs} />
+          );
+        }}
+      />
+    </Section>
+  );
+}
+
+/** Previous, today and to date, for a calculation that is in a job. */
+export function ToDate({ jobs }: { readonly jobs: JobStore }): ReactNode {
+  const { form } = useYieldEditor();
+  const inJob = useFormValues(form, (values) => keyOf(values) !== null);
+  const saved = useSavedDays(jobs);
+  if (!inJob) return null;
+  if (!saved) return <Notice testID="to-date-loading" text={text.adding} />;
+  if (saved.isOk()) return <Totals jobs={jobs} saved={saved.value} />;
+  return (
+    <Notice testID="to-date-error" kind="error" text={text.unread}>
+      <Button
+        label={words.common.tryAgain}
+        look="raised"
+        onPress={() => void jobs.load(form.getValues())}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,46 @@
+import job from '../fixtures/real-night.json';
+
+const ticketsOf = ({ events }) =>
+  events
+    .filter((event) => event.do === 'ticket')
+    .sort((a, b) => a.no - b.no)
+    .map(({ quantity }) => quantity);
+
+const SHARED = { job: job.job, rate: job.rate, finished: true };
+
+/** The two nights of `fixtures/real-night.json` as they end, in the form of a case. */
+export const NIGHTS = [
+  {
+    ...SHARED,
+    pavingDate: '2027-01-04',
+    segments: [
+      { label: 'R1', start: '100+00', width: '12' },
+      { label: 'L1', start: '127+00', end: '90+00', width: '11' },
+    ],
+    tickets: ticketsOf(job.nights[0]),
+    deductions: [{ ticket: 17, quantity: '21.91' }],
+    areas: [
+      { afterTicket: 12, label: 'Driveway 121+40', sy: '109.81' },
+      { afterTicket: 12, label: 'Side street', sy: '212.5' },
+    ],
+    checks: [
+      { afterTicket: 5, station: '109+90' },
+      { afterTicket: 10, station: '119+85' },
+      { afterTicket: 15, station: '127+35' },
+      { afterTicket: 20, segment: 2, station: '118+40' },
+      { afterTicket: 25, segment: 2, station: '107+55' },
+    ],
+    runEnds: [{ segment: 2, at: 'check' }],
+  },
+  {
+    ...SHARED,
+    pavingDate: '2027-01-05',
+    firstTicketNo: 5140,
+    segments: [{ label: 'L1', start: '107+55', width: '11' }],
+    tickets: ticketsOf(job.nights[1]),
+    checks: [
+      { afterTicket: 5, station: '97+15' },
+      { afterTicket: 8, station: '90+80' },
+    ],
+  },
+];
