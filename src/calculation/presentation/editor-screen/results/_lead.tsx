@@ -7,7 +7,7 @@ import { Label } from '@/core/components/label';
 import { Tappable } from '@/core/components/tappable';
 import { dotted, present } from '@/core/helpers/lists';
 import { useAnnouncement } from '@/core/helpers/use-announcement';
-import { tokenStyles } from '@/core/tokens';
+import { tokenStyles, useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import { type Headline, type Issue, problemsOf } from '../../../domain/outcome';
@@ -80,6 +80,7 @@ export function Lead({
   onToggle,
   children,
 }: LeadProps): ReactNode {
+  const { largeText } = useViewport();
   const styles = useStyles();
   const editor = useEditor();
   const drawerOpen = useStore(editor.view.store, (view) => view.drawerOpen);
@@ -90,7 +91,9 @@ export function Lead({
   );
 
   const large =
-    figure.length > DISPLAY_CHARACTERS || lead ? 'title' : 'display';
+    largeText || figure.length > DISPLAY_CHARACTERS || lead
+      ? 'title'
+      : 'display';
   const small = compact ? 'pinnedCaption' : 'pinnedSmall';
   function onPress(): void {
     const first = firstProblem(editor.store.getState());

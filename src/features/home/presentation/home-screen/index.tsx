@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -18,6 +18,8 @@ import { SavedRow } from './_saved-row';
 import { HomeTitle, ToolTiles } from './_tool-tiles';
 
 const FROM_THE_TOP = { disabled: true };
+/** As many rows as a phone shows under the tools. */
+const FIRST_ROWS = 5;
 
 export function HomeScreen(): ReactNode {
   const styles = useStyles();
@@ -29,6 +31,8 @@ export function HomeScreen(): ReactNode {
   const state = useStore(store);
   const loaded = state.status === 'loaded' ? state : null;
   const drafted = loaded?.drafts.map(({ summary }) => summary?.calcId) ?? [];
+  // The list would otherwise draw three screens of rows before it shows one.
+  const whole = useDeferredValue(loaded !== null);
   useFocusEffect(refresh);
 
   const header = (
@@ -64,9 +68,9 @@ export function HomeScreen(): ReactNode {
     <Screen>
       {/* Keyed by position, so that screen readers meet the rows in order. */}
       <FlashList
-        data={loaded?.records}
+        data={whole ? loaded?.records : loaded?.records.slice(0, FIRST_ROWS)}
         maintainVisibleContentPosition={FROM_THE_TOP}
-        onEndReached={loadMore}
+        onEndReached={whole ? loadMore : undefined}
         ListHeaderComponent={header}
         ListFooterComponent={HomeBarRoom}
         renderItem={({ item }) => (
