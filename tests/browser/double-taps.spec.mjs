@@ -36,7 +36,7 @@ function watchControls() {
   window.aim = async ([name, block, share]) => {
     const control = window.controls().get(name);
     control.scrollIntoView({ block });
-    await window.idle();
+    await window.idle(1);
     const { left, top, width, height } = control.getBoundingClientRect();
     const point = { x: left + width * share, y: top + height / 2 };
     const hit = document.elementFromPoint(point.x, point.y);
@@ -106,17 +106,22 @@ for (const [width, height] of [
     const draws = fc.sample(fc.nat(), { seed: SEED + width, numRuns: 5000 });
     const anyOf = (items) => items[draws.pop() % items.length];
     const tapped = new Set();
+    let passedOver = new Set();
+    let saving = false;
     const untapped = async () =>
       (await page.evaluate(() => [...window.controls().keys()])).filter(
-        (name) => !tapped.has(name)
+        (name) =>
+          !tapped.has(name) &&
+          !passedOver.has(name) &&
+          (saving || !name.endsWith('save'))
       );
 
     async function doubleTap(name) {
-      tapped.add(name);
       const point = await page.evaluate(
         (aim) => window.aim(aim),
         [name, anyOf(['center', 'end']), anyOf([0.25, 0.5, 0.75])]
       );
+      (point === null ? passedOver : tapped).add(name);
       if (point === null) return;
       await finger.tap(point);
       const afterOne = await page.evaluate(() => window.seen());
@@ -132,19 +137,23 @@ for (const [width, height] of [
       await page.goto(address);
       await page.locator('button:visible').first().waitFor();
       await page.evaluate(() => window.idle());
+      passedOver = new Set();
+      const already = tapped.size;
       let [names, before] = [await untapped(), []];
-      if (names.length === 0) return;
       while (names.length > 0) {
         const staying = names.filter((name) => !name.endsWith(' back'));
         const fresh = staying.filter((name) => !before.includes(name));
         await doubleTap(anyOf([fresh, staying, names].find((some) => some[0])));
         [names, before] = [await untapped(), names];
       }
-      await explore(address);
+      if (tapped.size > already) await explore(address);
     }
 
-    for (const address of [...editors, `${origin}/settings`, origin])
+    // Save waits for the editors that Home opens, so each record reopens whole.
+    for (const address of [...editors, `${origin}/settings`])
       await explore(address);
+    saving = true;
+    await explore(origin);
 
     const ids = [...tapped].map((name) => name.split(' ').at(-1));
     expect(ids).toEqual(

@@ -44,8 +44,8 @@ export function watchWork() {
     attributes: true,
   });
 
-  window.idle = async () => {
-    for (let quiet = 0; quiet < 4; quiet++) {
+  window.idle = async (frames = 4) => {
+    for (let quiet = 0; quiet < frames; quiet++) {
       await new Promise(requestAnimationFrame);
       if (changed || timers.size + calls.size > 0) quiet = -1;
       changed = false;
@@ -60,20 +60,20 @@ export async function fingerOn(page) {
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
   let lifted = 0;
 
-  async function tapAt(point, time) {
+  async function tapAt(point, time, frames) {
     lifted = time + HOLD_SECONDS;
     await Promise.all([
       touch('touchStart', [point], time),
       touch('touchEnd', [], lifted),
     ]);
-    await page.evaluate(() => window.idle());
+    await page.evaluate((count) => window.idle(count), frames);
   }
 
   return {
     /** A tap on its own. */
     tap: (point) => tapAt(point, Math.max(Date.now() / 1000, lifted + 1)),
     /** A tap this long after the last one lifted. */
-    tapAgain: (point, ms = 120) => tapAt(point, lifted + ms / 1000),
+    tapAgain: (point, ms = 120) => tapAt(point, lifted + ms / 1000, 2),
   };
 }
 
