@@ -49,8 +49,11 @@ export function Frame({
   useEffect(() => {
     const stopSaving = saver.watch();
     const appState = AppState.addEventListener('change', saver.flush);
+    // New parameters render the whole navigator, so they are set only once.
+    let named = initial.identity.savedAt !== null && !initial.resumed;
     const stopNaming = editor.store.subscribe(({ identity }, before) => {
-      if (identity === before.identity) return;
+      if (named || identity === before.identity) return;
+      named = true;
       router.setParams({
         id: identity.id,
         draft: undefined,
@@ -64,7 +67,7 @@ export function Frame({
       // An Undo must not outlive the editor that it would change.
       if (feedback.store.getState().toast?.action) feedback.toast(null);
     };
-  }, [editor, feedback, saver]);
+  }, [editor, feedback, initial, saver]);
 
   return (
     <EditorContext value={editor}>
