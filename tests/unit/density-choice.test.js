@@ -1,11 +1,13 @@
 import { createMemoryRepository } from '@/calculation/data/memory-repository';
-import { chosenDensity } from '@/calculation/domain/material/density';
-import { reportText } from '@/calculation/domain/report/report-text';
+import {
+  chosenDensity,
+  isDensityUnchosen,
+} from '@/calculation/domain/material/density';
 import { watchFirstDensity } from '@/calculation/presentation/editor/first-density';
 import { DISTANCE_TOOL } from '@/features/distance/domain/tool';
 import { TOOLS } from '@/wiring/tools';
 
-import { outcomeOf, reportOf } from '../support/cases';
+import { reportOf } from '../support/cases';
 import { open } from '../support/editor';
 import { valueOf } from '../support/records';
 
@@ -21,16 +23,27 @@ test.each([
     '156.00 tons',
     '144.30 tons',
   ],
-])('%j reads %s or %s, in its report too', (work, full, typical) => {
+  [{ start: '0', end: '1000', total: '144.3' }, '11.70 tons less', 'The same'],
+  [
+    {
+      segments: [{ start: '0', end: '3000', width: '12', depth: '2' }],
+      tickets: ['144.3'],
+      checks: [{ station: '1000', afterTicket: 1 }],
+    },
+    'target 234.0',
+    'target 216.5',
+  ],
+])('the report of %j leads with %s and %s', (work, full, typical) => {
   const values = { ...UNCHOSEN, ...work };
-  const { densityReadings } = outcomeOf(values);
-  expect(densityReadings.map(({ figure }) => figure)).toEqual([full, typical]);
-  const report = reportText(reportOf(values));
-  expect(report).toContain(`At 100 % density: ${full}`);
-  expect(report).toContain(`At 92.5 % density: ${typical}`);
+  const { headline } = reportOf(values);
+  expect(headline[0]).toContain(full);
+  expect(headline[0]).toContain('at 100 % density');
+  expect(headline.find((line) => line.includes('at 92.5 % density'))).toContain(
+    typical
+  );
 
-  const chosen = { ...values, densityUnchosen: false };
-  expect(reportText(reportOf(chosen))).not.toContain('both readings');
+  const chosen = reportOf({ ...values, densityUnchosen: false });
+  expect(chosen.headline.join()).not.toContain('92.5 % density');
 });
 
 describe('in an editor', () => {
@@ -41,7 +54,7 @@ describe('in an editor', () => {
     return {
       ...app,
       choose: (keys) => app.editor.edit({ values: chosenDensity(keys) }),
-      isAsked: () => app.state().outcome.densityReadings.length === 2,
+      isAsked: () => isDensityUnchosen(app.editor.form.getValues()),
       storedDefault: () => valueOf(repository.loadDefaultDensity()),
     };
   }

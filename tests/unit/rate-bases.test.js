@@ -79,7 +79,27 @@ describe('segments of 1200 sy', () => {
 
   test('an own rate stays lb/sy for the whole lift', () => {
     expect(figuresOf(withSecond({ rate: '75' })).theoretical).toBe('177.00');
+    const depthless = withSecond({ rate: '75', depth: undefined });
+    expect(figuresOf(depthless).theoretical).toBe('177.00');
   });
+
+  test.each([
+    [{}, '135.00'],
+    [{ depth: '3' }, '198.00'],
+    [{ rate: '100' }, '60.00'],
+  ])(
+    '1200 sy more with %j, beside a run at 225 lb/sy, adds %s',
+    (own, tons) => {
+      const values = {
+        ...PER_INCH,
+        segments: [{ ...first, rate: '225' }],
+        areas: [{ sy: '1200', ...own }],
+      };
+      expect(outcomeOf(values).result.theoreticalQty - 135).toBeCloseTo(
+        Number(tons)
+      );
+    }
+  );
 
   test('an own rate that looks like one per inch is questioned', () => {
     expect(reportText(reportOf(withSecond({ rate: '115' })))).toContain(

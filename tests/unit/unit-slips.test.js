@@ -1,7 +1,89 @@
+import fc from 'fast-check';
+
 import { figuresOf, outcomeOf } from '../support/cases';
 
 const slipOf = (values) => outcomeOf(values).slip;
 const mended = (values) => ({ ...values, ...slipOf(values).values });
+
+describe('Yield', () => {
+  // 12 ft at 150 lb/sy is 0.1 ton for each foot.
+  const RUN = { rate: '150', start: '0', end: '1200', width: '12' };
+  const SHIFT = {
+    rate: '110',
+    segments: [{ start: '0', end: '3000', width: '12' }],
+    tickets: ['22', '22', '22'],
+  };
+
+  test.each([
+    [{ total: '240000' }, 'Is 240000 pounds?', {}],
+    [{ end: '12', total: '120' }, 'Did you mean 12+00?', {}],
+    [{ start: '10', end: '22', total: '120' }, 'mean 10+00 to 22+00?', {}],
+    [{ start: '10000', end: '112', total: '120' }, 'mean 112+00?', {}],
+    [{ rate: '110', total: '176' }, '110 lb/sy per inch?', { depth: '2' }],
+    [{ rate: '145', total: '174' }, '145 pcf?', { depth: '2' }],
+  ])('%j: %s', (typed, question, asked) => {
+    const values = { ...RUN, ...typed };
+    expect(slipOf(values).text).toContain(question);
+    expect(figuresOf({ ...mended(values), ...asked }).yield).toBe('100.0');
+  });
+
+  test('a rate per inch is named at a check, mid-shift', () => {
+    const checks = [{ station: '450', afterTicket: 3 }];
+    const values = { ...SHIFT, checks };
+    expect(slipOf(values).values).toEqual({ rateBasis: 'perInch' });
+  });
+
+  test('segments typed as bare stations are mended together', () => {
+    const segments = [
+      { start: '0', end: '5', width: '12' },
+      { start: '5', end: '12.5', width: '12' },
+    ];
+    const { rows } = slipOf({ rate: '150', segments, total: '125' });
+    expect(rows.segment).toMatchObject([
+      { startStaFt: 0, endStaFt: 500 },
+      { startStaFt: 500, endStaFt: 1250 },
+    ]);
+  });
+
+  test.each([
+    ['a heavy night', { rate: '165', total: '200' }],
+    ['a big day in tons', { end: '25000', total: '2500' }],
+    ['a station half typed', { end: '12', total: '120', typing: 'end' }],
+    ['a typed plus', { end: '0+12', total: '120' }],
+    ['a short slab that ran over', { rate: '165', end: '40', total: '9' }],
+    [
+      'a truck still unloading at the first check',
+      {
+        ...SHIFT,
+        checks: [{ station: '300', afterTicket: 2 }],
+      },
+    ],
+  ])('names no slip for %s', (_name, typed) => {
+    expect(slipOf({ ...RUN, ...typed })).toBeNull();
+  });
+
+  test('names no slip on a run that is merely unfinished', () => {
+    const feet = fc.integer({ min: 0, max: 20000 });
+    const share = fc.integer({ min: 1, max: 100 });
+    fc.assert(
+      fc.property(
+        feet,
+        feet,
+        share,
+        fc.boolean(),
+        (one, other, percent, byTicket) => {
+          // A part total on a backward run can look just like a bare end.
+          fc.pre((byTicket ? Math.abs(other - one) : other - one) > 100);
+          const tons = (Math.abs(one - other) * percent) / 1000;
+          const placed = byTicket ? { tickets: [tons] } : { total: tons };
+          expect(
+            slipOf({ ...RUN, start: one, end: other, ...placed })
+          ).toBeNull();
+        }
+      )
+    );
+  });
+});
 
 describe('Distance', () => {
   // 12 ft at 150 lb/sy is 0.1 ton for each foot.

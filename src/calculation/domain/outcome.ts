@@ -1,7 +1,7 @@
 import type { words } from '@/core/words';
 import type { Lift } from '@/roadway/materials';
 
-import type { FormValues } from './tool';
+import type { FormValues, Rows } from './tool';
 
 export type Topic = keyof typeof words.topics;
 
@@ -70,6 +70,8 @@ export interface Headline {
   readonly detail?: string;
   /** What the figure leaves out. There is no room for it while typing. */
   readonly caveat?: string;
+  /** The gist, where that is more than the figure and its lead. */
+  readonly reading?: Reading;
   /** Placed ÷ theoretical, for the small bar. */
   readonly ratio?: number;
 }
@@ -80,11 +82,6 @@ export interface Reading {
   readonly detail?: string;
 }
 
-export interface DensityReading extends Reading {
-  readonly key: string;
-  readonly densityPct: number;
-}
-
 /** A wrong unit that would explain a result that is far off, and its mend. */
 export interface Slip {
   readonly text: string;
@@ -92,6 +89,7 @@ export interface Slip {
   readonly label: string;
   readonly done: string;
   readonly values: Partial<FormValues>;
+  readonly rows?: Rows;
 }
 
 /** A place on the road, and the layer that was going down there. */
@@ -154,8 +152,6 @@ export interface Outcome<Numbers = unknown> extends Validation {
     readonly fields: readonly string[];
     readonly headline: () => Headline | null;
   };
-  /** They stand with the headline until a density is chosen. */
-  readonly densityReadings?: readonly DensityReading[];
   readonly slip?: Slip | null;
   /** Says, at the top of a report, that the work is still going on. */
   readonly unfinished?: string;

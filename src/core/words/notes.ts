@@ -9,10 +9,12 @@ export const notes = {
   atCompacted: (percent: string, effect: string): string =>
     `At ${percent} ${effect}.`,
   useDensity: (percent: string): string => `Use ${percent}`,
-  noDensityChosen: 'No density was chosen, so both readings are given.',
+  noDensityChosen: (reading: string): string =>
+    `No density was chosen. The other reading: ${reading}`,
+  densityOf: (percent: string): string => `${percent} density`,
   readingAt: (percent: string, reading: string): string =>
     `At ${percent} density: ${reading}`,
-  whichDensity: 'Which density applies?',
+  whichDensity: 'Tap the density that applies.',
   newDefault: {
     title: (percent: string): string =>
       `${percent} is now your default density`,

@@ -6,5 +6,7 @@ export const slips = {
     `${typed} was read as ${read}. Did you mean ${meant}?`,
   use: (mended: string): string => `Use ${mended}`,
   useBoth: 'Use both',
+  mendAll: 'Mend them all',
+  allMended: 'Every segment’s stations changed',
   changedTo: (mended: string): string => `Changed to ${mended}`,
 };

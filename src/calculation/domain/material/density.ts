@@ -1,17 +1,11 @@
-import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import {
-  COMPACTED_MAT_PCT,
-  type MaterialParams,
-  SOLID_MAT_PCT,
-} from '@/roadway/materials';
+import { COMPACTED_MAT_PCT, methodOf } from '@/roadway/materials';
+import { inFull } from '@/roadway/rounding';
 
 import type { CommonValues } from '../common-fields';
 import { format } from '../format';
-import type { DensityReading, Reading } from '../outcome';
-
-const { notes } = words;
-const OFFERED = { full: SOLID_MAT_PCT, typical: COMPACTED_MAT_PCT } as const;
+import type { Headline, Outcome, Reading } from '../outcome';
+import type { Inputs, Tool } from '../tool';
 
 /** The edit that settles the density, whether it is typed or tapped. */
 export function chosenDensity(keys: string): Partial<CommonValues> {
@@ -22,34 +16,23 @@ export function densityText(percent: number): string {
   return format.input(percent, words.units.percent);
 }
 
-/** The result at both densities while nobody has chosen one, or else none. */
-export function densityReadingsOf(
-  { densityUnchosen }: CommonValues,
-  params: MaterialParams | null,
-  readingWith: (params: MaterialParams) => Reading | null
-): DensityReading[] {
-  if (!densityUnchosen || params?.method !== 'thicknessGmm') return [];
-  return present(
-    Object.entries(OFFERED).map(([key, densityPct]) => {
-      const reading = readingWith({ ...params, densityPct });
-      return reading && { key, densityPct, ...reading };
-    })
-  );
+export function isDensityUnchosen(values: CommonValues): boolean {
+  return values.densityUnchosen && methodOf(values) === 'thicknessGmm';
 }
 
-/** One reading as a line: "At 92.5 % density: 144.30 tons". */
-export function readingLine(reading: DensityReading): string {
-  return notes.readingAt(
-    densityText(reading.densityPct),
-    dotted([reading.figure, reading.detail])
-  );
+/** The same calculation for a rolled mat, while nobody has chosen a density. */
+export function typicalOutcomeOf(tool: Tool, inputs: Inputs): Outcome | null {
+  if (!isDensityUnchosen(inputs.values)) return null;
+  const values = { ...inputs.values, density: inFull(COMPACTED_MAT_PCT) };
+  return tool.evaluate({ ...inputs, values });
 }
 
-/** Both readings, to stand under a report's headline. */
-export function readingLines(
-  readings: readonly DensityReading[] = []
-): string[] {
-  return readings.length === 0
-    ? []
-    : [notes.noDensityChosen, ...readings.map(readingLine)];
+export function readingOf({ reading, figure, lead }: Headline): Reading {
+  return reading ?? { figure, detail: lead };
+}
+
+/** False for a headline that density has no part in, such as an area. */
+export function readsDifferently(one: Headline, other: Headline): boolean {
+  const [first, second] = [readingOf(one), readingOf(other)];
+  return first.figure !== second.figure || first.detail !== second.detail;
 }

@@ -6,9 +6,15 @@ import { formatStation, parseStation } from '@/roadway/stations';
 
 import { pavingDateOf, titleOf } from '../calculation';
 import { fieldNamed, labelOf, unitLabelOf } from '../fields';
-import { readingLines } from '../material/density';
+import { readsDifferently, typicalOutcomeOf } from '../material/density';
 import { constantsOf } from '../material/working';
-import { type Issue, type Line, type Outcome, problemsOf } from '../outcome';
+import {
+  type Headline,
+  type Issue,
+  type Line,
+  type Outcome,
+  problemsOf,
+} from '../outcome';
 import type { Inputs, Tool } from '../tool';
 import {
   type Block,
@@ -72,23 +78,33 @@ function inputLines({ tool, inputs, outcome }: Subject): Line[] {
   return [...choices, ...typed];
 }
 
+function sentencesOf({
+  lead,
+  figure,
+  rest,
+  caption,
+  detail,
+}: Headline): string[] {
+  return present([present([lead, figure, rest]).join(' '), caption, detail]);
+}
+
 function headlineOf(
-  { headline, densityReadings, slip }: Outcome,
+  { tool, inputs, outcome: { headline, slip } }: Subject,
   problems: readonly Issue[]
 ): string[] {
   if (problems.some(({ kind }) => kind === 'invalid')) {
     return [words.editor.checkInputs];
   }
-  return headline
-    ? present([
-        present([headline.lead, headline.figure, headline.rest]).join(' '),
-        headline.caption,
-        headline.detail,
-        headline.caveat,
-        ...readingLines(densityReadings),
-        slip?.text,
-      ])
-    : [words.editor.nothingYet];
+  if (headline === null) return [words.editor.nothingYet];
+  const typical = typicalOutcomeOf(tool, inputs)?.headline;
+  return present([
+    ...sentencesOf(headline),
+    headline.caveat,
+    typical &&
+      readsDifferently(headline, typical) &&
+      words.notes.noDensityChosen(dotted(sentencesOf(typical))),
+    slip?.text,
+  ]);
 }
 
 /** Line by line, so that a page can end within them. */
@@ -162,7 +178,7 @@ export function buildReport(subject: Subject): Report {
       savedAt && subject.unsaved && report.unsaved,
     ]),
     headline: present([
-      ...headlineOf(outcome, problems),
+      ...headlineOf(subject, problems),
       outcome.unfinished,
       words.disclaimer.short,
     ]),

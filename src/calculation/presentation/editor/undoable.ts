@@ -1,25 +1,20 @@
 import { mapValues } from '@/core/helpers/records';
 import { words } from '@/core/words';
 
-import type { FormValues } from '../../domain/tool';
-import type { Editor } from './editor';
+import type { Edit, Editor } from './editor';
 
-/** Changes some fields for the user, says so, and offers to take it back. */
+/** Makes an edit for the user, says so, and offers to take it back. */
 export function editWithUndo(
   editor: Editor,
-  values: Partial<FormValues>,
+  { values = {}, rows }: Pick<Edit, 'values' | 'rows'>,
   title: string
 ): void {
-  const before = mapValues(values, (_value, name) =>
-    editor.form.getValue(name)
-  );
-  editor.edit({ values });
-  editor.feedback.toast({
-    tone: 'done',
-    title,
-    action: {
-      label: words.common.undo,
-      run: () => editor.edit({ values: before }),
-    },
-  });
+  const inputs = editor.getInputs();
+  const before = {
+    values: mapValues(values, (_value, name) => inputs.values[name]),
+    rows: rows && mapValues(rows, (_list, kind) => inputs.rows[kind]),
+  };
+  editor.edit({ values, rows });
+  const action = { label: words.common.undo, run: () => editor.edit(before) };
+  editor.feedback.toast({ tone: 'done', title, action });
 }

@@ -3,45 +3,96 @@ import { View } from 'react-native';
 
 import { Label } from '@/core/components/label';
 import { Tappable } from '@/core/components/tappable';
+import { dotted } from '@/core/helpers/lists';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
+import { COMPACTED_MAT_PCT, SOLID_MAT_PCT } from '@/roadway/materials';
 import { inFull } from '@/roadway/rounding';
 
-import { chosenDensity, densityText } from '../../domain/material/density';
-import type { DensityReading } from '../../domain/outcome';
-import { useEditor } from '../editor/editor';
+import {
+  chosenDensity,
+  densityText,
+  isDensityUnchosen,
+  readingOf,
+  readsDifferently,
+  typicalOutcomeOf,
+} from '../../domain/material/density';
+import type { Headline, Reading } from '../../domain/outcome';
+import { type EditorState, useEditor, useEditorState } from '../editor/editor';
+
+const { notes } = words;
+
+const OFFERED = [
+  ['full', SOLID_MAT_PCT],
+  ['typical', COMPACTED_MAT_PCT],
+] as const;
+
+interface Readings {
+  readonly full: Reading;
+  readonly typical: Reading;
+  /** A record that was saved with no choice is not asked again. */
+  readonly asked: boolean;
+}
+
+/** A headline at both densities, while nobody has chosen between them. */
+export function useDensityReadings(
+  headlineIn: (state: EditorState) => Headline
+): Readings | null {
+  const editor = useEditor();
+  const state = useEditorState((now) =>
+    isDensityUnchosen(editor.form.getValues()) ? now : null
+  );
+  const outcome = state && typicalOutcomeOf(editor.tool, editor.getInputs());
+  if (!state || !outcome) return null;
+  const [full, typical] = [
+    headlineIn(state),
+    headlineIn({ ...state, outcome }),
+  ];
+  if (!readsDifferently(full, typical)) return null;
+  return {
+    full: readingOf(full),
+    typical: readingOf(typical),
+    asked: editor.store.getInitialState().identity.savedAt === null,
+  };
+}
+
+/** The second reading as a line, under the first. */
+export function TypicalReading({ typical }: Readings): ReactNode {
+  return (
+    <Label testID="typical-reading" size="pinnedCaption" strong>
+      {notes.readingAt(
+        densityText(COMPACTED_MAT_PCT),
+        dotted([typical.figure, typical.detail])
+      )}
+    </Label>
+  );
+}
 
 /** The result at each density, side by side. A tap chooses one. */
-export function DensityChoice({
-  readings,
-}: {
-  readonly readings: readonly DensityReading[];
-}): ReactNode {
+export function DensityChoice(readings: Readings): ReactNode {
   const styles = useStyles();
   const editor = useEditor();
   return (
-    <View
-      testID="density-choice"
-      role="group"
-      aria-label={words.notes.whichDensity}
-      style={styles.pair}
-    >
-      {readings.map(({ key, densityPct, figure, detail }) => (
+    <View testID="density-choice" style={styles.pair}>
+      {OFFERED.map(([key, percent]) => (
         <Tappable
           key={key}
           testID={`density-choice-${key}`}
+          accessibilityHint={notes.useDensity(densityText(percent))}
           style={styles.reading}
           onPress={() =>
-            editor.edit({ values: chosenDensity(inFull(densityPct)) })
+            editor.edit({ values: chosenDensity(inFull(percent)) })
           }
         >
           <Label size="pinnedCaption" tone="blue" strong>
-            {words.notes.useDensity(densityText(densityPct))}
+            {notes.densityOf(densityText(percent))}
           </Label>
           <Label size="pinnedSmall" strong>
-            {figure}
+            {readings[key].figure}
           </Label>
-          {detail ? <Label size="pinnedCaption">{detail}</Label> : null}
+          {readings[key].detail ? (
+            <Label size="pinnedCaption">{readings[key].detail}</Label>
+          ) : null}
         </Tappable>
       ))}
     </View>
@@ -49,12 +100,14 @@ export function DensityChoice({
 }
 
 const useStyles = tokenStyles(({ color, corner, size, space }) => ({
-  pair: { flexDirection: 'row', gap: space.xs },
+  pair: { flexDirection: 'row', gap: space.xs, marginTop: space.xs },
   reading: {
     flex: 1,
     minHeight: size.target,
-    paddingHorizontal: space.s,
-    paddingVertical: space.xs,
+    paddingHorizontal: space.xs,
+    paddingVertical: space.xs / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: corner.button,
     borderWidth: 1,
     borderColor: color.blue,

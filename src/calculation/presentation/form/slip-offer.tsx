@@ -11,9 +11,9 @@ import { type Editor, useEditor, useEditorState } from '../editor/editor';
 import { goTo } from '../editor/focus';
 import { editWithUndo } from '../editor/undoable';
 
-function mend(editor: Editor, { values, done }: Slip): void {
+function mend(editor: Editor, slip: Slip): void {
   editor.pad.close();
-  editWithUndo(editor, values, done);
+  editWithUndo(editor, slip, slip.done);
   // A rate per inch needs a depth, which only the user knows.
   const [problem] = problemsOf(editor.store.getState().outcome);
   if (problem) goTo(editor, problem);
@@ -51,8 +51,7 @@ const useStyles = tokenStyles(({ color, corner, space }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
-    marginHorizontal: space.gutter,
-    marginBottom: space.s,
+    marginTop: space.xs,
     padding: space.xs,
     paddingLeft: space.s,
     borderRadius: corner.plate,

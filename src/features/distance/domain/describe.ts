@@ -1,5 +1,4 @@
 import { format } from '@/calculation/domain/format';
-import { densityReadingsOf } from '@/calculation/domain/material/density';
 import { basisOf, materialNotes } from '@/calculation/domain/material/notes';
 import type {
   Figure,
@@ -7,7 +6,6 @@ import type {
   Headline,
   Note,
   Outcome,
-  Reading,
   Table,
 } from '@/calculation/domain/outcome';
 import type { Inputs } from '@/calculation/domain/tool';
@@ -52,9 +50,10 @@ function reachOf({ lengthFt, endFt }: Estimate): Headline {
   const length = format.feet(lengthFt);
   if (endFt === null) return { figure: length, rest: '' };
   const overrun = overrunOf(endFt);
-  return overrun === null
-    ? { figure: format.station(endFt), rest: text.isEnd(length) }
-    : { figure: length, rest: text.ends(overrun) };
+  if (overrun !== null) return { figure: length, rest: text.ends(overrun) };
+  const station = format.station(endFt);
+  const reading = { figure: station, detail: length };
+  return { figure: station, rest: text.isEnd(length), reading };
 }
 
 function headlineOf(estimate: Estimate): Headline | null {
@@ -64,9 +63,9 @@ function headlineOf(estimate: Estimate): Headline | null {
   const coverage = format.feetPer(perFoot && 1 / perFoot, unit);
 
   if (lengthFt !== null) {
-    const { figure, rest } = reachOf(estimate);
+    const reach = reachOf(estimate);
     const caption = balanceOf(estimate) ?? coverage;
-    return { figure, rest: withBasis(rest), caption };
+    return { ...reach, rest: withBasis(reach.rest), caption };
   }
   if (needed !== null) {
     return {
@@ -76,13 +75,6 @@ function headlineOf(estimate: Estimate): Headline | null {
     };
   }
   return perFoot === null ? null : { figure: coverage, rest: withBasis(null) };
-}
-
-function readingOf(estimate: Estimate): Reading | null {
-  const lead = headlineOf(estimate);
-  const reaches = endStationOf(estimate.endFt) !== null;
-  const detail = reaches ? format.feet(estimate.lengthFt) : undefined;
-  return lead && { figure: lead.figure, detail };
 }
 
 function figure(
@@ -208,12 +200,6 @@ export function describeDistance(
     fields: parser.fields,
     issues: parser.issues,
     headline: headlineOf(estimate),
-    densityReadings: densityReadingsOf(
-      inputs.values,
-      estimate.params,
-      (params) =>
-        readingOf({ ...estimate, ...figuresFor({ ...estimate, params }) })
-    ),
     slip: slipOf(estimate),
     groups: lengthFt === null ? groups.reverse() : groups,
     notes: notesOf(estimate),

@@ -3,7 +3,6 @@ import {
   type FieldParser,
 } from '@/calculation/domain/field-parser';
 import { format } from '@/calculation/domain/format';
-import { densityReadingsOf } from '@/calculation/domain/material/density';
 import { basisOf, materialNotes } from '@/calculation/domain/material/notes';
 import { readDepth, readMaterial } from '@/calculation/domain/material/read';
 import {
@@ -126,11 +125,6 @@ export function describeTurnout(
             rest: present([text.forArea(area), basisOf(params)]).join(' '),
             caption,
           }),
-    densityReadings: densityReadingsOf(inputs.values, params, (other) =>
-      quantity
-        ? { figure: amount(quantityWith(other)), detail: text.forArea(area) }
-        : null
-    ),
     groups: [
       {
         key: 'turnout',

@@ -1,3 +1,4 @@
+import type { PavingPoint } from '@/calculation/domain/outcome';
 import { distanceBetween, widthAlong } from '@/roadway/sections';
 
 import type { SoundCheck } from './running-checks';
@@ -43,4 +44,13 @@ export function lastPavedOf({
         ? widthFt
         : Math.round(widthThere * 100) / 100 || widthFt,
   };
+}
+
+/** Until a check says otherwise, the latest known station is the run's start. */
+export function stoppedAt(last: LastPaved | null): PavingPoint | null {
+  if (last === null) return null;
+  const { run, direction, widthFt } = last;
+  const { startStaFt, depthIn, spreadRateLbSy, label } = run.segment;
+  const stationFt = last.stationFt ?? startStaFt;
+  return { stationFt, direction, widthFt, depthIn, spreadRateLbSy, label };
 }

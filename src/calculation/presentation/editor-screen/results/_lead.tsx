@@ -18,6 +18,11 @@ import {
   useEditorState,
 } from '../../editor/editor';
 import { goTo } from '../../editor/focus';
+import {
+  DensityChoice,
+  TypicalReading,
+  useDensityReadings,
+} from '../../form/density-choice';
 import { RatioBar } from './_ratio-bar';
 
 /** The largest type holds this many characters on a phone's line. */
@@ -90,6 +95,26 @@ export function Lead({
     dotted([present([lead, figure, rest]).join(' '), caption, detail])
   );
 
+  const readings = useDensityReadings((state) =>
+    shownFor(state, drawerOpen, typing)
+  );
+  if (readings?.asked) {
+    return (
+      <View style={styles.lead}>
+        <DensityChoice {...readings} />
+        <Label size="pinnedCaption" tone="blue" strong>
+          {problem ? caption : words.notes.whichDensity}
+        </Label>
+        {detail === words.editor.openRow && (
+          <Label size="pinnedCaption" strong>
+            {detail}
+          </Label>
+        )}
+        {children}
+      </View>
+    );
+  }
+
   const large =
     largeText || figure.length > DISPLAY_CHARACTERS || lead
       ? 'title'
@@ -137,6 +162,7 @@ export function Lead({
           </Label>
         ) : null}
       </View>
+      {readings && <TypicalReading {...readings} />}
       {!compact && caveat ? (
         <Label testID="caveat" size="pinnedCaption">
           {caveat}

@@ -47,10 +47,13 @@ function differenceHeadline(
     analysis.unit
   );
   const same = verdict === 'same';
+  const figure = same ? text.same : text[verdict](amount);
+  const caption = text.yieldIs(format.percent(percent));
   return {
-    figure: same ? text.same : text[verdict](amount),
+    figure,
     rest: withBasis(same ? text.asTheoretical : text.thanTheoretical, analysis),
-    caption: text.yieldIs(format.percent(percent)),
+    caption,
+    reading: { figure, detail: caption },
     ratio: percent / 100,
   };
 }
@@ -82,9 +85,11 @@ function stretchHeadline(
   const target = checks.target(
     format.tenths(spreadOver(stretch, stretch.theoretical))
   );
+  const spread = format.spread(spreadOver(stretch, stretch.net));
   return {
     lead,
-    figure: `${format.spread(spreadOver(stretch, stretch.net))},`,
+    figure: `${spread},`,
+    reading: { figure: spread, detail: target },
     rest: withBasis(target, analysis),
   };
 }

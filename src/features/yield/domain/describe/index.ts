@@ -7,10 +7,12 @@ import { finishHeadline } from '../../to-finish/domain/figures';
 import { type Analysis } from '../analysis';
 import { spreadOver, yieldOf } from '../comparison';
 import { YIELD_FIELDS } from '../fields';
+import { stoppedAt } from '../last-paved';
 import { ROW_TEXTS } from '../row-kinds';
 import { groupsOf } from './figures';
 import { headlineOf, reachHeadline } from './headline';
 import { notesOf } from './notes';
+import { slipOf } from './slips';
 import { workingOf } from './working';
 
 /** "How much more" has a place of its own, so Next does not lead into it. */
@@ -30,6 +32,8 @@ export function describeYield(analysis: Analysis): Outcome<Analysis> {
       analysis.placed.totals.byTicket ? reachHeadline(analysis) : null,
     drawer: { fields: FINISH_FIELDS, headline: () => finishHeadline(analysis) },
     unfinished: unfinished ? words.report.unfinished : undefined,
+    slip: slipOf(analysis),
+    stoppedAt: () => stoppedAt(analysis.lastPaved),
     groups: groupsOf(analysis),
     notes: notesOf(analysis),
     working: () => workingOf(analysis),

@@ -1,8 +1,8 @@
 import { format } from '@/calculation/domain/format';
-import { liftText } from '@/calculation/domain/material/lift';
 import {
   earlier,
   given,
+  liftName,
   quantityTerm,
   spreadSteps,
   squareYardsStep,
@@ -12,6 +12,7 @@ import type { Step, Term } from '@/calculation/domain/outcome';
 import { present, total } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import {
+  givenRateOf,
   LB_PER_TON,
   type Lift,
   type MaterialParams,
@@ -105,15 +106,11 @@ function areaSteps(parts: readonly Part[], areaSf: number): Step[] {
 /** The parts grouped by their depth or rate, which names each group. */
 function byLift(
   parts: readonly Part[],
-  { inputs: { values }, params }: Analysis
+  params: MaterialParams
 ): Map<string, Part[]> {
-  const usual = params?.method === 'spreadRate' ? params.rateLbSy : null;
   const lifts = new Map<string, Part[]>();
   for (const part of parts) {
-    const lift = liftText(
-      { ...part.lift, spreadRateLbSy: part.lift.spreadRateLbSy ?? usual },
-      values
-    );
+    const lift = liftName(params, part.lift);
     lifts.set(lift, [...(lifts.get(lift) ?? []), part]);
   }
   return lifts;
@@ -129,7 +126,7 @@ function theoreticalSteps(
   parts: readonly Part[]
 ): Step[] {
   const { unit, asphalt, whole } = analysis;
-  const lifts = [...byLift(parts, analysis)];
+  const lifts = [...byLift(parts, params)];
   const quantityIn = (group: readonly Part[]): number =>
     total(
       group.map(
@@ -189,6 +186,8 @@ function comparisonSteps(analysis: Analysis, parts: readonly Part[]): Step[] {
   if (!planned || !areaSf || analysis.unfinished) return steps;
 
   const theoretical = earlier(names.theoretical, planned);
+  const byDepth =
+    params && parts.every(({ lift }) => givenRateOf(params, lift) === null);
   const depthIn =
     total(parts.map((part) => part.areaSf * (part.lift.depthIn ?? 0))) / areaSf;
   return present([
@@ -208,7 +207,7 @@ function comparisonSteps(analysis: Analysis, parts: readonly Part[]): Step[] {
       ...spreadTerm(net, areaSf),
       result: format.spread(spreadOver(whole, placedNet)),
     },
-    params?.method !== 'spreadRate' && {
+    byDepth && {
       label: math.impliedDepth,
       ...term`${earlier(names.planDepth, depthIn)} × ${net} ÷ ${theoretical}`,
       result: format.inches((depthIn * placedNet) / planned),

@@ -1,7 +1,7 @@
 import memoizeOne from 'memoize-one';
 
 import type { FieldParser } from '@/calculation/domain/field-parser';
-import { lacksDepth } from '@/calculation/domain/material/lift';
+import { lacksDepth, needsDepth } from '@/calculation/domain/material/lift';
 import { words } from '@/core/words';
 import { type Lift, SF_PER_SY } from '@/roadway/materials';
 
@@ -28,12 +28,16 @@ const placeAreas = memoizeOne(
     areas: readonly Area[],
     checks: readonly Check[],
     { runs, positions }: Layout,
-    depthIn: number | null
+    depthIn: number | null,
+    byDepth: boolean
   ): readonly PlacedArea[] =>
     areas.map((area, index) => {
       const position =
         positions[countBefore(checks, area.order)] ?? positions.at(-1);
       const run = typeof position === 'object' ? position.run : runs[0];
+      // Its own depth comes before a rate that is only the run's.
+      const runRate =
+        byDepth && area.depthIn ? null : run?.segment.spreadRateLbSy;
       const { areaSy, lengthFt, widthFt } = area;
       return {
         area,
@@ -46,7 +50,7 @@ const placeAreas = memoizeOne(
             : areaSy * SF_PER_SY,
         lift: {
           depthIn: area.depthIn ?? run?.segment.depthIn ?? depthIn,
-          spreadRateLbSy: area.spreadRateLbSy ?? run?.segment.spreadRateLbSy,
+          spreadRateLbSy: area.spreadRateLbSy ?? runRate,
         },
       };
     })
@@ -58,7 +62,13 @@ export function readAreas(
   section: Section,
   layout: Layout
 ): readonly PlacedArea[] {
-  const areas = placeAreas(rows.area, rows.check, layout, section.depthIn);
+  const areas = placeAreas(
+    rows.area,
+    rows.check,
+    layout,
+    section.depthIn,
+    needsDepth(parser.values)
+  );
   // Anywhere else, the missing depth is reported at the run or at its field.
   const alone = section.areasOnly && parser.values.section === 'segments';
   const lacking =

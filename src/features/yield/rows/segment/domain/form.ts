@@ -52,8 +52,10 @@ export const SEGMENT_FORM: RowForm = {
       limit:
         LIMITS[parser.isBlank('segment-endWidth') ? 'width' : 'taperWidth'],
     });
+    const optional = takesRate(values) && !parser.isBlank('segment-rate');
     // The field that the method hides keeps the value it had.
-    const depthIn = readDepth(parser, 'segment-depth') ?? old?.depthIn ?? null;
+    const depthIn =
+      readDepth(parser, 'segment-depth', { optional }) ?? old?.depthIn ?? null;
     const spreadRateLbSy = takesRate(values)
       ? readRate(parser, 'segment-rate', { optional: true })
       : (old?.spreadRateLbSy ?? null);
