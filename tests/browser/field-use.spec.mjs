@@ -15,7 +15,7 @@ async function tour(app, look) {
   await app.tap('section-segments');
   await app.addSegment({
     start: '10000',
-    end: '14000',
+    end: '126050.25',
     width: '12',
     depth: '1.5',
     label: 'Lane 1',
@@ -30,12 +30,19 @@ async function tour(app, look) {
   await app.dismissToast();
   await app.tap('add-check');
   await app.keys('11000');
+  await app.tap('check-through-earlier');
   await look('check bar', 'check-station');
   await app.keys(' 21.62');
   await look('ticket bar', 'ticket-quantity');
-  await app.tap('add-deduction');
+  await app.tap('open-to-finish', 'key-3');
+  await look('how much more', 'finish-trucks');
+  await app.tap('close-bar', 'close-bar', 'add-deduction');
   await look('deduction bar', 'deduction-quantity');
-  await app.tap('close-bar', 'open-to-finish', 'results-toggle', 'show-math');
+  await app.tap('close-bar', 'add-area');
+  await look('area bar', 'area-size');
+  await app.tap('close-bar', 'section-finished');
+  await look('where it stopped');
+  await app.tap('dialog-cancel', 'results-toggle', 'show-math');
   await look('results');
   await app.tap('report');
   await look('report');

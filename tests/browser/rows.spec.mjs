@@ -20,8 +20,10 @@ test('tickets: repeats and pounds warn, the same load is one key, and Undo resto
   await expect(app.id('ticket-number')).toHaveValue('0100');
   await app.tap('ticket-number');
   await app.keys('0099 ');
-  await expect(app.id('ticket-number-warning')).toContainText('more than once');
-  await app.tap('key-same', 'key-next');
+  await expect(app.id('ticket-number-warning')).toContainText(
+    'already in the list'
+  );
+  await app.tap('key-same', 'key-next', 'ticket-another');
   await expect(app.id('bar-status')).toHaveText(
     /Net 43\.24 tons2 tickets · last 21\.62/
   );
@@ -80,6 +82,8 @@ test('segments start from the Constant run, and reorder by drag or by button', a
     y: -110,
     holdMs: 500,
   });
+  // Ramp now comes before the check, so the app asks how much of it was paved.
+  await app.tap('results-needed', 'run-end-planned');
   await expectFigures(app, { 'so-far-area-sy': '1333.33' });
   await expect(app.id('entry-bar')).toHaveCount(0);
   await app.tap(
@@ -101,6 +105,7 @@ test('a check’s segment can be changed, and a displaced check is marked', asyn
   await expect(app.id('check-segment')).toContainText('Lane 1');
   await app.tap('check-segment');
   await app.keys(' 150 ');
+  await app.tap('run-end-planned');
   await expectFigures(app, { 'so-far-yield': '100.0', net: '150.00' });
 
   await app.tap(app.id('segment-row').last());
