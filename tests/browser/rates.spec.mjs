@@ -50,6 +50,17 @@ test.describe('on a small phone', () => {
     await expect(app.id('headline')).toContainText('10+00.00');
   });
 
+  test('both densities follow the tickets as they are typed', async ({
+    app,
+  }) => {
+    await app.start('yield', UNCHOSEN);
+    await app.fill({ ...RUN, end: '3000' });
+    await app.addTickets('14.43');
+    await expect(app.id('density-choice-full')).toContainText('0+92.50');
+    await expect(app.id('density-choice-typical')).toContainText('1+00.00');
+    await expect(app.id('ticket-quantity')).toBeInViewport({ ratio: 1 });
+  });
+
   test('a record saved with no choice is not asked, yet gives both', async ({
     app,
   }) => {

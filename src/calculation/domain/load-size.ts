@@ -6,7 +6,7 @@ import type { CommonValues } from './common-fields';
 import type { FieldParser, NameIn, ParseOptions } from './field-parser';
 import { format } from './format';
 
-export function fullTruck(unit: QuantityUnit): string {
+function fullTruck(unit: QuantityUnit): string {
   return format.input(FULL_TRUCK[unit], words.units[unit]);
 }
 

@@ -78,6 +78,7 @@ export interface Headline {
 
 /** A result in a few words, short enough to stand beside another. */
 export interface Reading {
+  readonly lead?: string;
   readonly figure: string;
   readonly detail?: string;
 }

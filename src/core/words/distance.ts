@@ -39,7 +39,8 @@ export const distance = {
   },
   tooMuch: 'Loads times load size must be no more than 1000000.',
 
-  carryOn: (title: string): string => `Carry on from ${title}`,
+  carryOn: (station: string, direction: string): string =>
+    `${direction} from ${station}`,
   filledFrom: (title: string): string => `Filled in from ${title}`,
 
   loadList: 'Where each load ends',

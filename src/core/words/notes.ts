@@ -13,7 +13,7 @@ export const notes = {
     `No density was chosen. The other reading: ${reading}`,
   densityOf: (percent: string): string => `${percent} density`,
   readingAt: (percent: string, reading: string): string =>
-    `At ${percent} density: ${reading}`,
+    `At ${percent}: ${reading}`,
   whichDensity: 'Tap the density that applies.',
   newDefault: {
     title: (percent: string): string =>

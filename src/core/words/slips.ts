@@ -1,7 +1,7 @@
 export const slips = {
   pounds: (typed: string): string => `Is ${typed} pounds? It was read as tons.`,
   basis: (meant: string): string =>
-    `Do the plans say ${meant}? It was read as lb/sy for the whole lift.`,
+    `Do the plans say ${meant}? It was read as lb/sy.`,
   station: (typed: string, read: string, meant: string): string =>
     `${typed} was read as ${read}. Did you mean ${meant}?`,
   use: (mended: string): string => `Use ${mended}`,

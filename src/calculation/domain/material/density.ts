@@ -1,5 +1,10 @@
+import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import { COMPACTED_MAT_PCT, methodOf } from '@/roadway/materials';
+import {
+  COMPACTED_MAT_PCT,
+  methodOf,
+  SOLID_MAT_PCT,
+} from '@/roadway/materials';
 import { inFull } from '@/roadway/rounding';
 
 import type { CommonValues } from '../common-fields';
@@ -16,8 +21,13 @@ export function densityText(percent: number): string {
   return format.input(percent, words.units.percent);
 }
 
+/** A density other than 100 was chosen by someone, even if it was carried over. */
 export function isDensityUnchosen(values: CommonValues): boolean {
-  return values.densityUnchosen && methodOf(values) === 'thicknessGmm';
+  return (
+    values.densityUnchosen &&
+    Number(values.density) === SOLID_MAT_PCT &&
+    methodOf(values) === 'thicknessGmm'
+  );
 }
 
 /** The same calculation for a rolled mat, while nobody has chosen a density. */
@@ -28,11 +38,14 @@ export function typicalOutcomeOf(tool: Tool, inputs: Inputs): Outcome | null {
 }
 
 export function readingOf({ reading, figure, lead }: Headline): Reading {
-  return reading ?? { figure, detail: lead };
+  return reading ?? { lead, figure };
+}
+
+export function readingText({ lead, figure, detail }: Reading): string {
+  return dotted([present([lead, figure]).join(' '), detail]);
 }
 
 /** False for a headline that density has no part in, such as an area. */
 export function readsDifferently(one: Headline, other: Headline): boolean {
-  const [first, second] = [readingOf(one), readingOf(other)];
-  return first.figure !== second.figure || first.detail !== second.detail;
+  return readingText(readingOf(one)) !== readingText(readingOf(other));
 }

@@ -66,9 +66,8 @@ function startNew(
     ...tool.defaults?.(new Date().toISOString()),
     ...template?.values,
   };
-  // A 100 that is carried over was no more chosen than the one shipped.
   const densityUnchosen =
-    defaultDensityPct === null && Number(inputs.density) === SOLID_MAT_PCT;
+    defaultDensityPct === null || template?.values.densityUnchosen === true;
   const record = {
     inputs: { ...inputs, densityUnchosen },
     rows: mapValues(tool.rowTables, (_, kind) => template?.rows?.[kind] ?? []),

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { Label } from '@/core/components/label';
 import { Tappable } from '@/core/components/tappable';
-import { dotted } from '@/core/helpers/lists';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 import { COMPACTED_MAT_PCT, SOLID_MAT_PCT } from '@/roadway/materials';
@@ -14,6 +13,7 @@ import {
   densityText,
   isDensityUnchosen,
   readingOf,
+  readingText,
   readsDifferently,
   typicalOutcomeOf,
 } from '../../domain/material/density';
@@ -60,11 +60,28 @@ export function useDensityReadings(
 export function TypicalReading({ typical }: Readings): ReactNode {
   return (
     <Label testID="typical-reading" size="pinnedCaption" strong>
-      {notes.readingAt(
-        densityText(COMPACTED_MAT_PCT),
-        dotted([typical.figure, typical.detail])
-      )}
+      {notes.readingAt(densityText(COMPACTED_MAT_PCT), readingText(typical))}
     </Label>
+  );
+}
+
+function ReadingLines({ lead, figure, detail }: Reading): ReactNode {
+  return (
+    <>
+      {lead ? (
+        <Label size="pinnedCaption" centered>
+          {lead}
+        </Label>
+      ) : null}
+      <Label size="pinnedSmall" strong centered>
+        {figure}
+      </Label>
+      {detail ? (
+        <Label size="pinnedCaption" centered>
+          {detail}
+        </Label>
+      ) : null}
+    </>
   );
 }
 
@@ -84,15 +101,10 @@ export function DensityChoice(readings: Readings): ReactNode {
             editor.edit({ values: chosenDensity(inFull(percent)) })
           }
         >
-          <Label size="pinnedCaption" tone="blue" strong>
+          <Label size="pinnedCaption" tone="blue" strong centered>
             {notes.densityOf(densityText(percent))}
           </Label>
-          <Label size="pinnedSmall" strong>
-            {readings[key].figure}
-          </Label>
-          {readings[key].detail ? (
-            <Label size="pinnedCaption">{readings[key].detail}</Label>
-          ) : null}
+          <ReadingLines {...readings[key]} />
         </Tappable>
       ))}
     </View>
@@ -106,7 +118,6 @@ const useStyles = tokenStyles(({ color, corner, size, space }) => ({
     minHeight: size.target,
     paddingHorizontal: space.xs,
     paddingVertical: space.xs / 2,
-    alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.button,
     borderWidth: 1,

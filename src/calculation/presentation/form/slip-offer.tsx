@@ -16,7 +16,10 @@ function mend(editor: Editor, slip: Slip): void {
   editWithUndo(editor, slip, slip.done);
   // A rate per inch needs a depth, which only the user knows.
   const [problem] = problemsOf(editor.store.getState().outcome);
-  if (problem) goTo(editor, problem);
+  if (!problem) return;
+  // The toast would cover the field.
+  editor.feedback.toast(null);
+  goTo(editor, problem);
 }
 
 /** The unit slip that would explain the result, and one tap to mend it. */

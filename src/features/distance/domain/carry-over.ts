@@ -2,8 +2,9 @@ import { okAsync, type ResultAsync } from 'neverthrow';
 
 import { type Calculation, titleOf } from '@/calculation/domain/calculation';
 import { materialValuesOf } from '@/calculation/domain/common-fields';
-import { formValueOf, inputsOf } from '@/calculation/domain/form-values';
+import { inputsOf } from '@/calculation/domain/form-values';
 import { format } from '@/calculation/domain/format';
+import { isDensityUnchosen } from '@/calculation/domain/material/density';
 import { liftText, ownRateOf } from '@/calculation/domain/material/lift';
 import type { Repository } from '@/calculation/domain/repository';
 import { type Tool, toolWithId } from '@/calculation/domain/tool';
@@ -12,9 +13,13 @@ import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import type { Material } from '@/roadway/materials';
 import { inFull } from '@/roadway/rounding';
-import { shortStation, type StationStyle } from '@/roadway/stations';
+import {
+  shortStation,
+  stationKeys,
+  type StationStyle,
+} from '@/roadway/stations';
 
-import { DISTANCE_FIELDS, type DistanceValues } from './fields';
+import type { DistanceValues } from './fields';
 
 /** A check further down Home's list than this is no longer recent. */
 const RECENT_RECORDS = 100;
@@ -22,7 +27,8 @@ const RECENT_RECORDS = 100;
 /** What an estimate can take from a Yield check, and how to name it. */
 export interface CarryOver {
   readonly title: string;
-  readonly detail: string;
+  readonly from: string;
+  readonly layer: string;
   readonly material: Material;
   readonly values: Partial<DistanceValues>;
 }
@@ -33,31 +39,35 @@ function carryOverOf(
   style: StationStyle
 ): CarryOver | null {
   const inputs = inputsOf(tool, record, style);
-  const point = tool.evaluate(inputs).stoppedAt?.();
+  const outcome = tool.evaluate(inputs);
+  const point = outcome.stoppedAt?.();
   if (!point) return null;
   const { values } = inputs;
   const { stationFt, direction, widthFt, depthIn, label } = point;
   const ownRate = ownRateOf(point, values);
-  const keys = (
-    name: 'start' | 'width' | 'depth',
-    value: number | null
-  ): string => String(formValueOf(DISTANCE_FIELDS[name], value, style));
+  // A field that the check hid must not replace a default from Settings.
+  const used = Object.entries(materialValuesOf(values)).filter(([name]) =>
+    outcome.fields.includes(name)
+  );
   return {
     title: titleOf({ ...record, ...values }),
-    detail: dotted([
-      words.choices.material[values.material],
+    from: words.distance.carryOn(
+      shortStation(stationFt),
+      words.choices.direction[direction]
+    ),
+    layer: dotted([
       label,
-      `${shortStation(stationFt)} ${words.choices.direction[direction].toLowerCase()}`,
       format.input(widthFt, words.units.ft),
       liftText(point, values),
     ]),
     material: values.material,
     values: {
-      ...materialValuesOf(values),
+      ...Object.fromEntries(used),
+      ...(isDensityUnchosen(values) && { densityUnchosen: true }),
       ...(ownRate !== null && { rateBasis: 'perSy', rate: inFull(ownRate) }),
-      start: keys('start', stationFt),
-      width: keys('width', widthFt),
-      depth: keys('depth', depthIn),
+      start: stationKeys(stationFt, style),
+      width: inFull(widthFt),
+      ...(depthIn !== null && { depth: inFull(depthIn) }),
       direction,
     },
   };

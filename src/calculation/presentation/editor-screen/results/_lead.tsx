@@ -90,7 +90,17 @@ export function Lead({
   const editor = useEditor();
   const drawerOpen = useStore(editor.view.store, (view) => view.drawerOpen);
   const { lead, figure, rest, caption, detail, caveat, ratio, problem } =
-    useEditorState(useShallow((state) => shownFor(state, drawerOpen, typing)));
+    useEditorState(
+      useShallow((state) => {
+        // The comparison is shallow, and a reading is a new object each time.
+        const { reading: _reading, ...shown } = shownFor(
+          state,
+          drawerOpen,
+          typing
+        );
+        return shown;
+      })
+    );
   useAnnouncement(
     dotted([present([lead, figure, rest]).join(' '), caption, detail])
   );

@@ -6,6 +6,7 @@ import { agreesToUnitOf } from '@/calculation/presentation/editor/unit-change';
 import { useServices } from '@/calculation/presentation/services';
 import { Glyph } from '@/core/components/glyph';
 import { Row } from '@/core/components/row';
+import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import { type CarryOver, loadCarryOver } from '../../domain/carry-over';
@@ -24,7 +25,7 @@ export function FromYield(): ReactNode {
   }, [editor, repository, tools]);
 
   if (offer === null) return null;
-  const { title, detail, material, values } = offer;
+  const { title, from, layer, material, values } = offer;
 
   async function accept(): Promise<void> {
     editor.pad.close();
@@ -40,8 +41,8 @@ export function FromYield(): ReactNode {
       testID="from-yield"
       mark="yield"
       tint="green"
-      title={words.distance.carryOn(title)}
-      detail={detail}
+      title={from}
+      detail={dotted([title, layer])}
       undivided
       onPress={() => void accept()}
     >

@@ -62,12 +62,13 @@ function theoreticalHeadline(
   { theoretical }: Comparison,
   analysis: Analysis
 ): Headline | null {
-  return theoretical === null
-    ? null
-    : {
-        figure: format.quantity(theoretical, analysis.unit),
-        rest: withBasis(text.isTheoretical, analysis),
-      };
+  if (theoretical === null) return null;
+  const figure = format.quantity(theoretical, analysis.unit);
+  return {
+    figure,
+    rest: withBasis(text.isTheoretical, analysis),
+    reading: { figure, detail: text.isTheoretical },
+  };
 }
 
 /** What the crew acts on: the last stretch against its target. */
@@ -136,10 +137,12 @@ export function reachHeadline(analysis: Analysis): Headline | null {
     return null;
   const loads = placed.totals.tickets.length;
   const net = format.quantity(whole.net, unit);
+  const figure = positionText(position, analysis);
   const undirected = runs[position.run.index]?.extent === 'open';
   return {
     lead: loads > 0 ? checks.loadsShouldReach(loads) : checks.shouldReachLabel,
-    figure: positionText(position, analysis),
+    figure,
+    reading: { lead: checks.shouldReachLabel, figure },
     rest: withBasis(
       undirected
         ? checks.going[position.run.sign > 0 ? 'up' : 'down']
