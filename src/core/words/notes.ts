@@ -14,6 +14,7 @@ export const notes = {
   densityOf: (percent: string): string => `${percent} density`,
   readingAt: (percent: string, reading: string): string =>
     `At ${percent}: ${reading}`,
+  shouldReach: 'Should reach',
   whichDensity: 'Tap the density that applies.',
   newDefault: {
     title: (percent: string): string =>

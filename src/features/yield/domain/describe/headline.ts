@@ -16,7 +16,7 @@ import { sinceLastAt, soFarAt, type SoundCheck } from '../running-checks';
 import { positionText, reachText } from './position-text';
 
 const text = words.yield;
-const { checks } = words;
+const { checks, notes } = words;
 
 /** The check whose "so far" leads, until the section is finished. */
 export function leadingCheck({
@@ -142,7 +142,7 @@ export function reachHeadline(analysis: Analysis): Headline | null {
   return {
     lead: loads > 0 ? checks.loadsShouldReach(loads) : checks.shouldReachLabel,
     figure,
-    reading: { lead: checks.shouldReachLabel, figure },
+    reading: { lead: notes.shouldReach, figure },
     rest: withBasis(
       undirected
         ? checks.going[position.run.sign > 0 ? 'up' : 'down']
