@@ -59,7 +59,9 @@ test('segments total, with the material picked from the list', async () => {
 test('Distance and Turnout answer', async () => {
   await launch('/distance');
   await keys('170 66.47 0 26', 'rate');
-  expect(byId('headline')).toHaveTextContent(/270\.69 ft to 2\+70\.69/);
+  expect(byId('headline')).toHaveTextContent(
+    /2\+70\.69 ending station, after 270\.69 ft/
+  );
 
   screen.unmount();
   await launch('/turnout');
