@@ -80,3 +80,14 @@ test('a conversion that fails at any statement leaves the old file whole', async
   expect(nth).toBeGreaterThan(4);
   expect(query('PRAGMA user_version')).toEqual([{ user_version: 2 }]);
 });
+
+test('a format 1 shift that had moved to another lane is not asked where the first stopped', async () => {
+  const repository = await sqliteRepository(`${FORMAT_1}
+    DELETE FROM RunningCheck WHERE id > 'c5';
+    UPDATE Calculation SET yieldInput = json_set(yieldInput, '$.finished', json('false'));`);
+  const record = await valueOf(repository.load('night shift'));
+  const inputs = { tool: TOOLS[0], ...inputsOf(TOOLS[0], record, 'autoPlus') };
+  expect(figuresIn(inputs)).toMatchObject(
+    prefixed('so-far', shift.checks[4].soFar)
+  );
+});

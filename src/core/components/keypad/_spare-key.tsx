@@ -7,7 +7,7 @@ import { words } from '../../words';
 import { Label } from '../label';
 import { Key } from './_key';
 
-/** Plus for a station, ABC for a ticket number, or a value to use again. */
+/** Plus for a station, ABC for a number with letters, or a value to use again. */
 export function SpareKeySlot(): ReactNode {
   const pad = usePad();
   const spare = useStore(pad.store, (state) => state.spareKey);

@@ -32,13 +32,13 @@ export interface RowChange {
 }
 
 export interface RowQuestion {
+  /** Where Cancel leads back to. */
+  readonly field: keyof BarValues;
   readonly title: string;
   readonly message: string;
-  readonly answers: readonly {
-    readonly id: string;
-    readonly label: string;
-    readonly given: Partial<BarValues>;
-  }[];
+  readonly answers: readonly { readonly id: string; readonly label: string }[];
+  /** The hidden field that takes the chosen answer's id. */
+  readonly answeredIn: keyof BarValues;
 }
 
 /** How one kind of row is typed in the entry bar. */

@@ -5,7 +5,7 @@ import { words } from '@/core/words';
 import { kindOf, readBar } from '../domain/bar';
 import { without } from '../domain/row-changes';
 import type { RowQuestion, RowTarget } from '../domain/row-kind';
-import type { RowAddress } from '../domain/rows';
+import { type BarValues, type RowAddress } from '../domain/rows';
 import type { Run } from '../domain/runs';
 import type { YieldTypes } from '../domain/tool';
 import { runWithId } from '../rows/run-end/domain/answers';
@@ -46,10 +46,12 @@ async function answerThenFinish(
       { id: 'dialog-cancel', label: words.common.cancel },
     ],
   });
-  const answer = question.answers.find((one) => one.id === id);
-  if (!answer) return editor.pad.focus('ticket-number');
-  editor.edit({ barValues: answer.given });
+  if (id === null || id === 'dialog-cancel')
+    return editor.pad.focus(question.field);
+  editor.edit({ barValues: { [question.answeredIn]: id } });
   finishRow(editor, true);
+  // Should the row still be refused, the answer is not kept for other values.
+  editor.edit({ barValues: { [question.answeredIn]: '' } });
 }
 
 /** During a shift, the next thing to enter is a ticket. */
@@ -93,7 +95,7 @@ export function finishRow(editor: YieldEditor, announce = false): void {
   const isNew = bar.rowId === null;
   if (!isNew && !barEdited && kind !== 'runEnd') return closeBar(editor);
 
-  const after = editor.barForm.getValues()['segment-after'];
+  const typed = editor.barForm.getValues();
   const committed = commitBar(editor, bar);
   if (committed.status === 'refused') {
     const { problem, question } = committed;
@@ -108,14 +110,15 @@ export function finishRow(editor: YieldEditor, announce = false): void {
     announceRow(editor, bar, committed.undo);
   if (isNew && kind === 'check')
     return void afterNewCheck(editor, bar, committed.undo);
-  closeOrContinue(editor, bar, after);
+  closeOrContinue(editor, bar, typed);
 }
 
 function closeOrContinue(
   editor: YieldEditor,
   bar: Bar,
-  afterRun: string
+  typed: BarValues
 ): void {
+  const afterRun = typed['segment-after'];
   if (bar.kind === 'ticket' && bar.rowId === null) {
     fillBar(editor, { kind: 'ticket' });
     return focusBar(editor, { kind: 'ticket' });
@@ -127,6 +130,7 @@ function closeOrContinue(
     return openBar(editor, {
       kind: 'check',
       preset: { 'check-segment': added?.segment.id },
+      given: { 'check-station': typed['check-station'] },
     });
   }
   closeBar(editor);

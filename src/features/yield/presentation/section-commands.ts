@@ -22,9 +22,13 @@ export function changeSection(editor: YieldEditor, chosen: string): void {
   });
 }
 
-/** From the check bar: a new lane or width, which follows the run being paved. */
+/**
+ * From the check bar: a new lane or width, which follows the run being paved.
+ * A station that was already typed waits for the check bar's return.
+ */
 export function startNewRun(editor: YieldEditor): void {
   const { lastPaved, inputs } = analysisOf(editor);
+  const station = editor.barForm.getValues()['check-station'];
   closeBar(editor);
   if (inputs.values.section === 'constant') {
     // The Constant run is what has been paved, whatever rows the toggle was hiding.
@@ -39,7 +43,10 @@ export function startNewRun(editor: YieldEditor): void {
   }
   openBar(editor, {
     kind: 'segment',
-    preset: { 'segment-after': lastPaved?.run.segment.id },
+    preset: {
+      'segment-after': lastPaved?.run.segment.id,
+      'check-station': station,
+    },
   });
 }
 

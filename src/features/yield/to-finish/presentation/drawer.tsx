@@ -4,6 +4,7 @@ import { format } from '@/calculation/domain/format';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { FigureTable } from '@/calculation/presentation/form/figure-table';
 import { Button } from '@/core/components/button';
+import { useBackPress } from '@/core/helpers/use-back-press';
 import { useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
@@ -100,6 +101,7 @@ function TargetRun(): ReactNode {
 /** What is on the way and where to, under the answers at both rates. */
 export function ToFinishDrawer(): ReactNode {
   const editor = useYieldEditor();
+  useBackPress(true, () => close(editor));
   const average = useAnalysis(({ placed }) => averageLoad(placed));
   const onTheWay = (name: OnTheWayField) => ({
     onChange: (keys: string) =>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useEditorState } from '@/calculation/presentation/editor/editor';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { Button } from '@/core/components/button';
 import { HStack } from '@/core/components/layout';
@@ -25,6 +26,10 @@ import { LastLoad } from './_last-load';
 
 const text = words.checks;
 
+function digitsIn(stationFt: number): number {
+  return String(Math.floor(stationFt)).length;
+}
+
 /** The run that the station is in, and the offer to extend one that it is past. */
 function WhichRun(): ReactNode {
   const editor = useYieldEditor();
@@ -35,9 +40,18 @@ function WhichRun(): ReactNode {
   const stationFt = parseStation(keys, editor.stationStyle).unwrapOr(null);
   const choice =
     stationFt === null ? null : chooseRun(analysis, rowId, stationFt, chosen);
-  // Longer, a taper would be another shape.
+  const submitted = useEditorState(({ bar }) => bar?.submitted);
+  const overrun = choice?.overrun?.segment;
+  // Down-station, a station's first digits are all past the end. And longer, a
+  // taper would be another shape.
   const extendable =
-    stationFt !== null && choice?.overrun?.segment.endWidthFt === null;
+    stationFt !== null &&
+    overrun?.endWidthFt === null &&
+    (submitted || digitsIn(stationFt) >= digitsIn(overrun.startStaFt));
+  const suggested =
+    analysis.runs.find(({ segment }) => segment.id === chosen) ??
+    analysis.lastPaved?.run ??
+    null;
   if (analysis.runs.length < 2 && !extendable) return null;
 
   function extend(toFt: number): void {
@@ -60,13 +74,7 @@ function WhichRun(): ReactNode {
       {analysis.runs.length > 1 && (
         <RunChoice
           testID="check-segment"
-          run={
-            choice
-              ? choice.run
-              : (analysis.runs.find(({ segment }) => segment.id === chosen) ??
-                analysis.lastPaved?.run ??
-                null)
-          }
+          run={choice?.options.length ? choice.run : suggested}
           options={choice?.options ?? analysis.runs}
           onChange={(id) => editor.edit({ barValues: { 'check-segment': id } })}
         />

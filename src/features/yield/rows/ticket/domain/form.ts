@@ -53,20 +53,14 @@ export const TICKET_FORM: RowForm = {
       : namesake(values['ticket-number'], analysis, rowId);
     return (
       other && {
+        field: 'ticket-number',
         title: text.title(other.ticketNo),
         message: text.message(format.entered(other.quantity, analysis.unit)),
         answers: [
-          {
-            id: 'ticket-replace',
-            label: text.replace,
-            given: { 'ticket-repeat': 'replace' },
-          },
-          {
-            id: 'ticket-another',
-            label: text.another,
-            given: { 'ticket-repeat': 'another' },
-          },
+          { id: 'ticket-replace', label: text.replace },
+          { id: 'ticket-another', label: text.another },
         ],
+        answeredIn: 'ticket-repeat',
       }
     );
   },
@@ -81,7 +75,7 @@ export const TICKET_FORM: RowForm = {
     const other = namesake(ticketNo, analysis, rowId);
     if (other) parser.warnOnLeaving('ticket-number', text.title(ticketNo));
     const replaced =
-      parser.values['ticket-repeat'] === 'replace' ? other : undefined;
+      parser.values['ticket-repeat'] === 'ticket-replace' ? other : undefined;
     const old = replaced ?? rowWithId(rows.ticket, rowId);
 
     const quantity = readLoad(parser, 'ticket-quantity');
