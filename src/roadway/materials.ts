@@ -69,9 +69,11 @@ export function methodOf(choice: {
     : choice.method;
 }
 
+const BY_RATE = Object.values<Method>(RATE_METHODS);
+
 /** Whether a method is the spread-rate method, in any of its forms. */
 export function isByRate(method: Method): boolean {
-  return Object.values<Method>(RATE_METHODS).includes(method);
+  return BY_RATE.includes(method);
 }
 
 /** The lb/sy that a lift is given outright. Null where its depth decides. */

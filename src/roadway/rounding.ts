@@ -1,5 +1,13 @@
 import Big from 'big.js';
 
+// Whole numbers of millionths add exactly as floats, and many times quicker than
+// as decimals. The limit keeps each to the 15 digits that a float holds.
+const MILLION = 1e6;
+const MOST_MILLIONTHS = 1e15;
+// Further than this from a tie, float noise cannot change the way a figure rounds.
+const CLEAR_OF_TIE = 0.001;
+const CLEAR_UP_TO = { scaled: 1e9, places: 4 };
+
 /** The decimal a float stands for, without the noise in its last bits. */
 function denoise(value: number): Big {
   return new Big(value).prec(14).round(9);
@@ -7,6 +15,14 @@ function denoise(value: number): Big {
 
 /** Rounds half away from zero, in decimal: 1.005 gives `1.01`. */
 export function fixed(value: number, places: number): string {
+  const scale = 10 ** places;
+  const scaled = value * scale;
+  const nearest = Math.round(scaled);
+  const clear =
+    places <= CLEAR_UP_TO.places &&
+    Math.abs(scaled) < CLEAR_UP_TO.scaled &&
+    Math.abs(scaled - nearest) < 0.5 - CLEAR_OF_TIE;
+  if (clear) return (nearest / scale).toFixed(places);
   const rounded = denoise(value).round(places, Big.roundHalfUp);
   return (rounded.eq(0) ? rounded.abs() : rounded).toFixed(places);
 }
@@ -39,13 +55,31 @@ export function carried(value: number): string {
 
 /** Adds in decimal, so that 20.00 + 20.02 − 40.02 is zero. */
 export function exactSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum.plus(value), new Big(0)).toNumber();
+  return runningTotals(values).at(-1) ?? 0;
+}
+
+/** Null where a value has more decimals, or it or a total is too large. */
+function totalsByMillionths(values: readonly number[]): number[] | null {
+  const totals: number[] = [];
+  let sum = 0;
+  for (const value of values) {
+    const millionths = Math.round(value * MILLION);
+    sum += millionths;
+    const size = Math.abs(millionths) + Math.abs(sum);
+    if (millionths / MILLION !== value || size >= MOST_MILLIONTHS) return null;
+    totals.push(sum / MILLION);
+  }
+  return totals;
+}
+
+function totalsByDecimals(values: readonly number[]): number[] {
+  let sum = new Big(0);
+  return values.map((value) => (sum = sum.plus(value)).toNumber());
 }
 
 /** The exact sum after each value. */
 export function runningTotals(values: readonly number[]): number[] {
-  let sum = new Big(0);
-  return values.map((value) => (sum = sum.plus(value)).toNumber());
+  return totalsByMillionths(values) ?? totalsByDecimals(values);
 }
 
 /** Multiplies in decimal. */

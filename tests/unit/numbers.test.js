@@ -1,3 +1,4 @@
+import Big from 'big.js';
 import fc from 'fast-check';
 
 import { explain } from '@/calculation/domain/field-parser';
@@ -8,6 +9,7 @@ import {
   fixed,
   inFull,
   loadsToOrder,
+  runningTotals,
   signed,
 } from '@/roadway/rounding';
 
@@ -110,6 +112,29 @@ test('quantities add as whole hundredths do', () => {
         );
       }
     )
+  );
+});
+
+test('totals and rounding agree with decimal arithmetic at any size', () => {
+  const decimal = fc
+    .tuple(
+      fc.oneof(fc.integer({ min: -9999, max: 9999 }), fc.integer()),
+      fc.constantFrom('', '5', '499', '501'),
+      fc.integer({ min: -9, max: 3 })
+    )
+    .map(([digits, tail, power]) => new Big(`${digits}${tail}e${power}`));
+  fc.assert(
+    fc.property(fc.array(decimal), fc.nat(6), (values, places) => {
+      let sum = new Big(0);
+      expect(runningTotals(values.map(Number))).toEqual(
+        values.map((value) => Number((sum = sum.plus(value))))
+      );
+      for (const value of values) {
+        const rounded = value.round(places, Big.roundHalfUp);
+        expect(fixed(Number(value), places)).toBe(rounded.toFixed(places));
+      }
+    }),
+    { numRuns: 1000 }
   );
 });
 

@@ -15,6 +15,8 @@ export interface PlanQuantities {
   /** On the runs before each. The last entry is on all of them. */
   readonly before: readonly number[];
   readonly areas: readonly number[];
+  /** On the extra areas before each. The last entry is on all of them. */
+  readonly beforeArea: readonly number[];
 }
 
 /** Null unless every part can be worked out: none is ever left out. */
@@ -39,21 +41,24 @@ export function planOf(
     before.push((before[index] ?? 0) + quantity * areaSf);
     return quantity;
   });
-  const plan = {
-    perSquareFoot,
-    before,
-    areas: areas.map(({ lift, areaSf }) => each(lift) * areaSf),
-  };
+  const beforeArea = [0];
+  const onAreas = areas.map(({ lift, areaSf }, index) => {
+    const quantity = each(lift) * areaSf;
+    beforeArea.push((beforeArea[index] ?? 0) + quantity);
+    return quantity;
+  });
+  const plan = { perSquareFoot, before, areas: onAreas, beforeArea };
   return Number.isNaN(wholeQuantity(plan)) ? null : plan;
 }
 
 /** On the extra areas from one index up to, but not including, another. */
 export function quantityOnAreas(
-  { areas }: PlanQuantities,
+  { areas, beforeArea }: PlanQuantities,
   from = 0,
-  to?: number
+  to = areas.length
 ): number {
-  return total(areas.slice(from, to));
+  // A difference of two totals would bring in float noise.
+  return from === 0 ? (beforeArea[to] ?? 0) : total(areas.slice(from, to));
 }
 
 export function wholeQuantity(plan: PlanQuantities): number {
