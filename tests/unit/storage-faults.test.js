@@ -60,6 +60,36 @@ test.each([
   }
 );
 
+describe('a save of a record that was just read', () => {
+  let repository, record, shorter;
+  beforeEach(async () => {
+    repository = await stocked();
+    record = await valueOf(repository.load('a'));
+    const rows = { ...record.rows, ticket: record.rows.ticket.slice(1) };
+    shorter = { ...record, rows };
+  });
+  const changes = () => query('SELECT total_changes() AS rows')[0].rows;
+
+  test('writes no list that is unchanged', async () => {
+    const before = changes();
+    await valueOf(repository.save(record, 'none'));
+    expect(changes() - before).toBe(1);
+  });
+
+  test.each([
+    [
+      'a save that failed',
+      () => (failStatement(4), repository.save(shorter, 'd')),
+    ],
+    ['a delete', () => repository.remove('a')],
+    ['a copy', () => repository.save({ ...shorter, id: 'b' }, 'd')],
+  ])('is whole after %s', async (_name, meanwhile) => {
+    await meanwhile();
+    await valueOf(repository.save(shorter, 'd'));
+    expect(await valueOf(repository.load('a'))).toEqual(shorter);
+  });
+});
+
 test('a delete leaves no row behind, other than its draft', async () => {
   await (await stocked()).remove('a');
   expect(contents().flat()).toMatchObject([{ id: 'd', calcId: 'a' }]);

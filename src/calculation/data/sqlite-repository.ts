@@ -1,8 +1,9 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
-import { err, ResultAsync } from 'neverthrow';
+import { err, type Result, ResultAsync } from 'neverthrow';
 
 import { type Fault, faultFrom, type FaultKind } from '@/core/faults';
 
+import type { Calculation } from '../domain/calculation';
 import type { Fetched, Repository } from '../domain/repository';
 import { type Tool, toolWithId } from '../domain/tool';
 import {
@@ -32,6 +33,9 @@ export function createSqliteRepository(
   // Overlapping transactions on one connection corrupt each other, so every
   // access waits its turn. The order also keeps a draft from outliving a save.
   let last: Promise<unknown> = Promise.resolve();
+  // The record last read or written. Its lists are never changed in place, so a
+  // save that brings the same list again leaves that table alone.
+  let stored: Calculation | null = null;
 
   function queued<Value>(
     kind: FaultKind,
@@ -100,16 +104,18 @@ export function createSqliteRepository(
     const children = new Map<unknown, Record<string, TableRow[]>>(
       records.map(({ id }) => [id, {}])
     );
-    for (const table of childTablesOf(owners)) {
-      const rows = await database.getAllAsync<TableRow>(
-        `SELECT * FROM ${table} WHERE calcId ${IN_LIST} ORDER BY "order"`,
-        list
-      );
-      for (const row of rows) {
-        const own = children.get(row.calcId);
-        if (own) (own[table] ??= []).push(row);
-      }
-    }
+    await Promise.all(
+      childTablesOf(owners).map(async (table) => {
+        const rows = await database.getAllAsync<TableRow>(
+          `SELECT * FROM ${table} WHERE calcId ${IN_LIST} ORDER BY "order"`,
+          list
+        );
+        for (const row of rows) {
+          const own = children.get(row.calcId);
+          if (own) (own[table] ??= []).push(row);
+        }
+      })
+    );
     return records.map((row) =>
       fetchedCalculation(tools, row, children.get(row.id) ?? {})
     );
@@ -129,6 +135,35 @@ export function createSqliteRepository(
     return database.runAsync('DELETE FROM Draft WHERE id = ?', [id]);
   }
 
+  async function load(id: string): Promise<Result<Calculation, Fault>> {
+    const [record] = await fetchAll([id]);
+    const read = record?.read() ?? err<never, Fault>({ kind: 'recordMissing' });
+    stored = read.unwrapOr(null);
+    return read;
+  }
+
+  async function save(
+    calculation: Calculation,
+    draftId: string
+  ): Promise<void> {
+    const { id } = calculation;
+    const tool = toolWithId(tools, calculation.tool);
+    const changed = childRows(
+      tool,
+      calculation,
+      stored?.id === id ? stored.rows : {}
+    );
+    await database.withTransactionAsync(async () => {
+      await put('Calculation', calculationRow(tool, calculation));
+      for (const [table, rows] of changed) {
+        await removeChildren([table], id);
+        await putChildren(table, id, rows);
+      }
+      await removeDraft(draftId);
+    });
+    stored = calculation;
+  }
+
   return {
     list: (limit) =>
       queued('readFailed', () =>
@@ -139,11 +174,7 @@ export function createSqliteRepository(
         )
       ).map((rows) => rows.map(listedCalculation)),
 
-    load: (id) =>
-      queued('readFailed', () => fetchAll([id])).andThen(
-        ([record]) =>
-          record?.read() ?? err<never, Fault>({ kind: 'recordMissing' })
-      ),
+    load: (id) => queued('readFailed', () => load(id)).andThen((read) => read),
 
     loadMany: (ids) => queued('readFailed', () => fetchAll(ids)),
 
@@ -163,18 +194,11 @@ export function createSqliteRepository(
       ),
 
     save: (calculation, draftId) =>
-      write('saveFailed', async () => {
-        const tool = toolWithId(tools, calculation.tool);
-        await put('Calculation', calculationRow(tool, calculation));
-        await removeChildren(childTablesOf([tool]), calculation.id);
-        for (const [table, rows] of childRows(tool, calculation)) {
-          await putChildren(table, calculation.id, rows);
-        }
-        await removeDraft(draftId);
-      }),
+      queued('saveFailed', () => save(calculation, draftId)),
 
     remove: (id) =>
       write('deleteFailed', async () => {
+        stored = null;
         await removeChildren(childTablesOf(tools), id);
         await database.runAsync('DELETE FROM Calculation WHERE id = ?', [id]);
       }),

@@ -85,15 +85,21 @@ export function calculationRow(
   };
 }
 
-/** A row's `order` is its place in its list, unless it carries its own. */
+/**
+ * The tables whose lists are not `stored` already. A row's `order` is its place
+ * in its list, unless it carries its own.
+ */
 export function childRows(
   { rowTables }: Tool,
-  { rows }: Calculation
+  { rows }: Calculation,
+  stored: Rows = {}
 ): [table: string, rows: TableRow[]][] {
-  return Object.entries(rowTables).map(([kind, { table }]) => [
-    table,
-    (rows[kind] ?? []).map((row, order) => ({ order, ...row })),
-  ]);
+  return Object.entries(rowTables)
+    .filter(([kind]) => !stored[kind] || stored[kind] !== rows[kind])
+    .map(([kind, { table }]) => [
+      table,
+      (rows[kind] ?? []).map((row, order) => ({ order, ...row })),
+    ]);
 }
 
 function parseSummary(row: TableRow): Summary {
