@@ -22,35 +22,53 @@ export function createForm<Values extends AnyValues>(
   defaultValues: Values
 ): Form<Values> {
   const form = createFormControl<AnyValues>({ defaultValues });
-  // A form that no `useForm` owns only reports its values once subscribed to.
-  form.subscribe({ formState: {}, callback: () => {} });
+  // Each of the library's own subscriptions copies the form at every key, so
+  // there is one, and a change is passed on only to those who follow its field.
+  const listeners = new Map<string | undefined, Set<() => void>>();
+  let values: Values | null = null;
+  let marked: readonly Issue[] = [];
+
+  form.subscribe({
+    formState: { values: true, errors: true },
+    callback({ name }) {
+      values = null;
+      for (const key of name ? [name, undefined] : listeners.keys()) {
+        for (const listener of listeners.get(key) ?? []) listener();
+      }
+    },
+  });
+  const getValues = (): Values =>
+    (values ??= { ...defaultValues, ...form.getValues() });
   const getError = (name: string): FieldError | undefined =>
     form.getFieldState(name).error;
 
   return {
     getError,
-    getValues: () => ({ ...defaultValues, ...form.getValues() }),
-    getValue: (name) => form.getValues(name),
-    setValues(values) {
-      for (const [name, value] of Object.entries(values)) {
-        if (value !== undefined) form.setValue(name, value);
+    getValues,
+    getValue: (name) => getValues()[name],
+    setValues(changes) {
+      const before = getValues();
+      for (const [name, value] of Object.entries(changes)) {
+        if (value !== undefined && value !== before[name])
+          form.setValue(name, value);
       }
     },
     setErrors(issues) {
-      for (const name of Object.keys(defaultValues)) {
+      const concerned = [...marked, ...issues];
+      marked = issues;
+      for (const { field: name = '' } of concerned) {
+        if (!(name in defaultValues)) continue;
         const issue = issues.find(({ field }) => field === name);
         if (issue?.message === getError(name)?.message) continue;
         if (!issue) form.clearErrors(name);
         else form.setError(name, { type: issue.kind, message: issue.message });
       }
     },
-    subscribe: (callback, name) =>
-      form.subscribe({
-        name,
-        exact: true,
-        formState: { values: true, errors: true },
-        callback,
-      }),
+    subscribe(listener, name) {
+      const following = listeners.get(name) ?? new Set();
+      listeners.set(name, following.add(listener));
+      return () => following.delete(listener);
+    },
   };
 }
 
