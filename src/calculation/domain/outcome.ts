@@ -140,7 +140,8 @@ export interface Table {
 /**
  * One plain description of a calculation. The results sheet, the text report
  * and the PDF all render it. What only a report or "Show the math" needs is a
- * function, so that a keystroke does not pay for it.
+ * function, and what only the open sheet needs may be a getter, so that a
+ * keystroke pays for neither.
  */
 export interface Outcome<Numbers = unknown> extends Validation {
   /** Unrounded, for drawings and tables, which never read the form again. */
@@ -159,6 +160,8 @@ export interface Outcome<Numbers = unknown> extends Validation {
   readonly groups: readonly FigureGroup[];
   /** The most important first. */
   readonly notes: readonly Note[];
+  /** Those of them that the form shows, where the rest are slow to work out. */
+  readonly materialNotes?: () => readonly Note[];
   /** The figures that are cached with the record. */
   readonly result: Readonly<Record<string, number | null>>;
   readonly working: () => readonly Step[];

@@ -42,7 +42,9 @@ async function changeMaterial(
 /** The note about density or moisture, at the field that it is about. */
 function FieldNote(): ReactNode {
   const note = useEditorState(({ outcome }) =>
-    outcome.notes.find(({ key }) => key === 'density' || key === 'moisture')
+    (outcome.materialNotes?.() ?? outcome.notes).find(
+      ({ key }) => key === 'density' || key === 'moisture'
+    )
   );
   return note && <NoteCard note={note} testID={`hint-${note.key}`} />;
 }

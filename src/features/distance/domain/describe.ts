@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import { format } from '@/calculation/domain/format';
 import { basisOf, materialNotes } from '@/calculation/domain/material/notes';
 import type {
@@ -168,6 +170,11 @@ function notesOf(estimate: Estimate): Note[] {
   ]);
 }
 
+function groupsOf(estimate: Estimate): FigureGroup[] {
+  const groups = present([runGroup(estimate), targetGroup(estimate)]);
+  return estimate.lengthFt === null ? groups.reverse() : groups;
+}
+
 function tablesOf(estimate: Estimate): Table[] {
   const plan = loadPlanOf(estimate);
   if (plan === null) return [];
@@ -194,14 +201,16 @@ export function describeDistance(
 ): Outcome<Estimate> {
   const estimate = estimateOf(inputs);
   const { parser, areaSf, lengthFt, endFt } = estimate;
-  const groups = present([runGroup(estimate), targetGroup(estimate)]);
+  const groups = memoizeOne(groupsOf);
   return {
     numbers: estimate,
     fields: parser.fields,
     issues: parser.issues,
     headline: headlineOf(estimate),
     slip: slipOf(estimate),
-    groups: lengthFt === null ? groups.reverse() : groups,
+    get groups() {
+      return groups(estimate);
+    },
     notes: notesOf(estimate),
     working: () => workingOf(estimate),
     tables: () => tablesOf(estimate),

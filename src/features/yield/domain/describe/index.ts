@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import type { Outcome } from '@/calculation/domain/outcome';
 import { words } from '@/core/words';
 import { SF_PER_SY } from '@/roadway/materials';
@@ -11,7 +13,7 @@ import { stoppedAt } from '../last-paved';
 import { ROW_TEXTS } from '../row-kinds';
 import { groupsOf } from './figures';
 import { headlineOf, reachHeadline } from './headline';
-import { notesOf } from './notes';
+import { fitNotes, notesOf } from './notes';
 import { slipOf } from './slips';
 import { workingOf } from './working';
 
@@ -22,6 +24,9 @@ const FINISH_FIELDS = Object.keys(YIELD_FIELDS).filter((name) =>
 
 export function describeYield(analysis: Analysis): Outcome<Analysis> {
   const { parser, whole, asphalt, unfinished, counted } = analysis;
+  const groups = memoizeOne(groupsOf);
+  const notes = memoizeOne(notesOf);
+  const fit = memoizeOne(fitNotes);
   return {
     numbers: analysis,
     fields: parser.fields,
@@ -34,8 +39,13 @@ export function describeYield(analysis: Analysis): Outcome<Analysis> {
     unfinished: unfinished ? words.report.unfinished : undefined,
     slip: slipOf(analysis),
     stoppedAt: () => stoppedAt(analysis.lastPaved),
-    groups: groupsOf(analysis),
-    notes: notesOf(analysis),
+    get groups() {
+      return groups(analysis);
+    },
+    get notes() {
+      return notes(analysis);
+    },
+    materialNotes: () => fit(analysis),
     working: () => workingOf(analysis),
     tables: () => [
       stretchTable(analysis),

@@ -77,7 +77,8 @@ function shortCheckNote(analysis: Analysis): string | null {
     : notes.shortCheck(held, fixed(points, 1));
 }
 
-function fitNotes(analysis: Analysis): Note[] {
+/** The notes about the material, with their effect on this result. */
+export function fitNotes(analysis: Analysis): Note[] {
   const { parser, params, whole, unit } = analysis;
   const check = leadingCheck(analysis);
   const leadWith = (
