@@ -13,7 +13,7 @@ const INPUTS = {
 for (const [tool, inputs] of Object.entries(INPUTS)) {
   test(`${tool}: the sheet, the preview, the text and the PDF agree`, async ({
     app,
-  }) => {
+  }, info) => {
     await app.start(tool, GMM);
     await app.fill(inputs);
     const copied = await app.copiedReport();
@@ -29,7 +29,9 @@ for (const [tool, inputs] of Object.entries(INPUTS)) {
 
     await app.tap('report');
     const preview = await app.id('report-text').textContent();
-    const printed = (await printedPdf(app)).pages.join(' ');
+    const printed = (
+      await printedPdf(app, info.outputPath('report.pdf'))
+    ).pages.join(' ');
     for (const report of [copied, preview, printed]) {
       for (const text of [
         ...figures,
@@ -81,4 +83,35 @@ test('with 500 tickets the table’s header repeats, and no row splits', async (
   for (const page of pages.filter((one) => rowsOn(one).length > 0)) {
     expect(page).toContain('# Ticket Quantity Note');
   }
+});
+
+test('long and wide text spills no page, and the first has what matters', async ({
+  app,
+}, info) => {
+  const texts = ['WM', 'W M ', 'Peña, WET EDGE. ', '舗装'];
+  const text = (index, length) =>
+    texts[index % texts.length].repeat(length).slice(0, length);
+  await app.start('yield', {
+    material: 'limerock',
+    mdd: '120',
+    compaction: '98',
+  });
+  await app.fill({
+    ...RUN,
+    title: text(0, 120),
+    job: text(1, 120),
+    notes: 'Wet\n'.repeat(90) + text(0, 1600),
+  });
+  await app.tap('mode-tickets');
+  const lines = Array.from(
+    { length: 80 },
+    (_, index) => `${7001 + index}\t21.5\tNote ${text(index, 2 * index + 9)}`
+  );
+  await app.paste(['Ticket\tTons\tNote', ...lines].join('\n'));
+  await app.tap('paste-confirm');
+  const { pages } = await printedPdf(app, info.outputPath('wide.pdf'));
+  expect(pages[0]).toMatch(
+    /dry tons.*Not for acceptance or payment.*Net placed 1720\.00 tons/
+  );
+  expect(pages.join(' ').match(/7\d{3} 21\.50 tons/g)).toHaveLength(80);
 });

@@ -8,6 +8,7 @@ import { byId, launch, shows, tap, wipePhone } from '../support/phone';
 import { recordOf, sqliteRepository } from '../support/records';
 
 const mockMoves = [];
+const mockFiles = {};
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({
     uri: 'file:///cache/Print/1f3a.pdf',
@@ -22,6 +23,9 @@ jest.mock('expo-file-system', () => ({
   File: class {
     constructor(...parts) {
       this.uri = parts.join('/');
+    }
+    write(text) {
+      mockFiles[this.uri] = text;
     }
     async move(to, options) {
       mockMoves.push([this.uri, to.uri, options]);
@@ -84,5 +88,17 @@ test('the preview copies the report that it shows', async () => {
   await tap('copy');
   expect(setStringAsync.mock.calls[0][0]).toMatch(
     /^Ramp "C" \/ lift 2\n.*Net placed: 156\.00 tons/s
+  );
+});
+
+test('CSV writes a named file and opens the share sheet', async () => {
+  await tap('share-csv');
+  const named = 'file:///cache/Ramp C lift 2 2027-01-06.csv';
+  expect(mockFiles[named]).toContain(
+    ',1333.333333,156.00,156.00,234.0,234.0,100.0,'
+  );
+  expect(shareAsync).toHaveBeenCalledWith(
+    named,
+    expect.objectContaining({ mimeType: 'text/csv' })
   );
 });

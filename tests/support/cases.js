@@ -141,14 +141,14 @@ export function figuresIn(inputs) {
   );
 }
 
-export function reportOf(values) {
+export function reportOf(values, toDate = []) {
   return buildReport({
     tool: inputsOf(values).tool,
     inputs: inputsOf(values),
     outcome: outcomeOf(values),
     ...{
       unadded: null,
-      toDate: [],
+      toDate,
       createdAt: NOW,
       savedAt: null,
       unsaved: true,

@@ -19,6 +19,7 @@ import { NOW, outcomeOf } from '../support/cases';
 import { open, openCase } from '../support/editor';
 import { NIGHTS } from '../support/nights';
 import {
+  draftOf,
   faultOf,
   recordOf,
   sqliteRepository,
@@ -268,6 +269,16 @@ test('a long job takes a few queries, not some for each day', async () => {
   const before = disk.statements;
   expect((await seenFrom(repository, SECOND))['previous-net']).toBe('31706.40');
   expect(disk.statements - before).toBeLessThan(30);
+});
+
+test('edits that resume as a copy do not count their day twice', async () => {
+  const repository = await saving([FIRST]);
+  await repository.saveDraft(draftOf('old', 'day 0', FIRST));
+  const copy = await open(repository, { draft: 'old' });
+  await copy.saver.save();
+  expect(await valueOf(repository.list(9))).toHaveLength(2);
+  const later = { ...SECOND, pavingDate: '2027-02-01' };
+  expect((await seenFrom(repository, later))['previous-net']).toBe('528.44');
 });
 
 test('each job is offered once, under the spelling used last', () => {

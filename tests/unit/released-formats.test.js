@@ -91,3 +91,16 @@ test('a format 1 shift that had moved to another lane is not asked where the fir
     prefixed('so-far', shift.checks[4].soFar)
   );
 });
+
+test('Home gives a format 1 record its yield only if the section was finished', async () => {
+  const repository = await sqliteRepository(FORMAT_1);
+  const listed = await valueOf(repository.list(99));
+  const shown = (id) => {
+    const { summary } = listed.find((one) => one.id === id);
+    return toolWithId(TOOLS, summary.tool).summarize(summary);
+  };
+  expect(shown('night shift')).toBe(
+    `${shift.expect.net} tons · ${shift.expect.yield} %`
+  );
+  expect(shown('how much more')).toMatch(/^[\d.]+ tons$/);
+});

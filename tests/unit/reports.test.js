@@ -1,9 +1,12 @@
 import { signedBy } from '@/calculation/domain/report/report';
 import { reportHtml } from '@/calculation/domain/report/report-html';
 import { reportText } from '@/calculation/domain/report/report-text';
+import { dayOf } from '@/features/yield/job/domain/day';
+import { toDateBlock } from '@/features/yield/job/domain/describe';
+import { jobAround } from '@/features/yield/job/domain/totals';
 
 import shift from '../fixtures/night-shift.json';
-import { MIXES, outcomeOf, reportOf } from '../support/cases';
+import { MIXES, NOW, outcomeOf, reportOf } from '../support/cases';
 import { NIGHTS } from '../support/nights';
 
 const SLAB = { width: '12.5', depth: '1.125' };
@@ -129,12 +132,12 @@ describe.each(Object.entries(TOOLS))('%s', (_name, inputs) => {
       .flatMap((group) => group.figures)
       .filter(({ provisional }) => !provisional);
     const html = reportHtml(report);
-    const rows = html.split('<tr>').map(textOfHtml);
+    const tables = html.split('<h2>').map(textOfHtml);
     for (const { label, text } of figures) {
       expect(text).not.toBe('—');
       expect(reportText(report)).toContain(`${label}: ${text}`);
       expect(
-        rows.some((row) => row.startsWith(label) && row.includes(text))
+        tables.some((table) => table.includes(label) && table.includes(text))
       ).toBe(true);
     }
 
@@ -210,6 +213,24 @@ test('the job, its paving date and the author head a report', () => {
   expect(reportText(signedBy('', reportOf({ tool: 'turnout' })))).not.toMatch(
     /Job|Paving date|Prepared/
   );
+});
+
+test('a shift’s stretches are all on the first page, with its job to date', () => {
+  const runEnds = shift.segments.map((_one, at) => ({
+    segment: at + 1,
+    at: 'planned',
+  }));
+  const values = { ...shift, runEnds, finished: true, job: 'SR 50' };
+  const { numbers } = outcomeOf(values);
+  const job = jobAround(dayOf(numbers, { id: 'a', createdAt: NOW }), []);
+  const report = reportOf(values, [toDateBlock(job, numbers)]);
+  const [, first, second] = reportHtml(signedBy('J. Ortiz', report)).split(
+    '<section>'
+  );
+  expect(textOfHtml(first)).toMatch(
+    /Not for acceptance.*To date.*Stretches.*139\+00.00140\+00.00/s
+  );
+  expect(second).not.toContain('Stretches');
 });
 
 test('however long it is, each page has the title, and the disclaimer has company', () => {

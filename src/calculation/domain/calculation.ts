@@ -51,6 +51,11 @@ export function cachedText(
   return typeof value === 'number' ? write(value) : null;
 }
 
+/** Blank where there is none, or the tool has no such field. */
+export function jobOf(values: Partial<StoredValues>): string {
+  return String(values.job ?? '').trim();
+}
+
 interface Dated {
   readonly createdAt: string;
   readonly pavingDate?: string | boolean;

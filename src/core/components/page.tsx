@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '../helpers/go-back';
@@ -59,13 +59,15 @@ interface PageProps {
 /** A titled screen that scrolls. */
 export function Page({ title, children, footer }: PageProps): ReactNode {
   return (
-    <Screen>
-      <PageScroll>
-        <TitlePlate title={title} onBack={goBack} />
-        {children}
-      </PageScroll>
-      {footer ?? <HomeBarRoom />}
-    </Screen>
+    <KeyboardAvoidingView behavior="padding" style={useStyles().fill}>
+      <Screen>
+        <PageScroll>
+          <TitlePlate title={title} onBack={goBack} />
+          {children}
+        </PageScroll>
+        {footer ?? <HomeBarRoom />}
+      </Screen>
+    </KeyboardAvoidingView>
   );
 }
 

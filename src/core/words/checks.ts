@@ -51,7 +51,6 @@ export const checks = {
   soFarLead: (percent: string, station: string): string =>
     `${percent} so far, to ${station}`,
   sinceLast: 'Since the last check',
-  stretch: 'This stretch',
   at: (station: string): string => `Check at ${station}`,
   finished: 'Section finished',
   reopen: 'Resume paving',

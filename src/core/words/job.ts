@@ -19,18 +19,19 @@ export const job = {
     previous: 'Previous',
     today: 'Today',
     'to-date': 'To date',
-    'whole-job': 'All days',
   },
   adding: 'Adding up the job’s days…',
   unread: 'The job’s other days could not be read, so there is no total.',
   noTotal:
     'There is no total until each day named here is mended or leaves the job.',
   damaged: 'Its record is damaged. It can be deleted on Home.',
+  copyLeaves: 'The copy is in no job, so that the day is not counted twice.',
   days: 'Days',
+  allDays: 'All days',
   showDays: (count: number): string =>
     `Show the job’s ${counted(count, 'day')}`,
   thisDay: 'The day that is open',
-  laterDay: 'Later, so not in the open day’s “To date”',
+  laterDay: 'Later, so not in “To date”',
   nothingCounted: 'Nothing counted',
   noCheck: 'Unfinished, with no check to count to.',
   countedTo: (station: string): string =>

@@ -47,29 +47,38 @@ function groupBlock({ title, figures, footnote }: FigureGroup): Block {
   return { ...lines(title, items), footnote };
 }
 
-function sideBySide(groups: readonly FigureGroup[]): Block {
+/** A row for each group. A figure that only one of them has goes underneath. */
+export function groupsTable(groups: readonly FigureGroup[]): Block {
   const [first] = groups;
   const remark = first?.figures.find((figure) => figure.remark)?.remark;
+  const labelled = rowsOf(groups);
+  const shared = labelled.filter(({ cells }) => present(cells).length > 1);
+  const lone = labelled
+    .filter((one) => !shared.includes(one))
+    .flatMap(({ cells }) => present(cells))
+    .map(({ label, text }) => words.common.named(label, `${text}.`));
   return {
     kind: 'table',
     title: first?.column?.table ?? '',
-    columns: ['', ...groups.map(({ title }) => title)],
-    items: rowsOf(groups).map(({ label, cells }) => [
-      label,
-      ...cells.map((cell) => cell?.text ?? ''),
+    columns: ['', ...shared.map(({ label }) => label)],
+    items: groups.map(({ title }, index) => [
+      title,
+      ...shared.map(({ cells }) => cells[index]?.text ?? ''),
     ]),
     footnote: present([
       first && remark && words.common.named(first.title, remark),
+      ...lone,
       ...new Set(groups.map(({ footnote }) => footnote)),
     ]).join(' '),
-    asText: groups.map(groupBlock),
   };
 }
 
-/** The results, with like groups side by side as they are on the screen. */
+/** The results, with like groups in one table, as they are on the screen. */
 export function figureBlocks(groups: readonly FigureGroup[]): Block[] {
   return tablesOf(groups.map(settled)).flatMap((table) =>
-    table.length > 1 ? [sideBySide(table)] : table.map(groupBlock)
+    table.length > 1
+      ? [{ ...groupsTable(table), asText: table.map(groupBlock) }]
+      : table.map(groupBlock)
   );
 }
 

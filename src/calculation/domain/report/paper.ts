@@ -12,6 +12,9 @@ export const PAPER = {
   cellGap: 6,
 } as const;
 
+/** Columns any further apart are hard to read across. */
+const MOST_SPARE = 48;
+
 const NARROW = /[ .,:;'!|·()/fijlrt-]/;
 const PLAIN = /[a-z\d+=×÷−]/;
 const CAPITAL = /[A-Z]/;
@@ -51,7 +54,7 @@ export function heightOf(
   return total(lines) * font * PAPER.lineHeight;
 }
 
-/** Widths that fill the page. Where room is short, the widest columns wrap. */
+/** Where room is short, the widest columns wrap. */
 export function columnWidths(
   columns: readonly string[],
   rows: readonly (readonly string[])[]
@@ -69,6 +72,9 @@ export function columnWidths(
     room -= width;
   }
   const widths = wanted.map((width) => Math.min(width, widest));
-  const spare = (PAPER.width - total(widths)) / widths.length;
+  const spare = Math.min(
+    MOST_SPARE,
+    (PAPER.width - total(widths)) / widths.length
+  );
   return widths.map((width) => width + spare);
 }

@@ -9,7 +9,7 @@ import { columnWidths, heightOf, PAPER } from './paper';
 import type { Report } from './report';
 
 const FONT = { h1: 16, h2: 11, lead: 13 };
-const GAP = { p: 3, row: 3, h2: 12, box: 26 };
+const GAP = { p: 3, row: 3, h2: 12, box: 26, afterFigure: 8 };
 const BOX_WIDTH = PAPER.width - 20;
 const LINE_WIDTHS = [0.38 * PAPER.width, 0.62 * PAPER.width];
 const FIGURE = /^([+-]?\d+\.\d+( [a-z/%]+)?|—|)$/;
@@ -26,10 +26,11 @@ table + p { margin: ${GAP.p}pt 0 0; }
 .quiet p { color: #47474c; }
 .headline { margin-top: 8pt; padding: 8pt 9pt 5pt; border: 1pt solid #000; border-radius: 6pt; }
 .headline p:first-child { font-size: ${FONT.lead}pt; font-weight: bold; }
-table { width: 100%; table-layout: fixed; border-collapse: collapse; }
+table { table-layout: fixed; border-collapse: collapse; }
 th, td { padding: 1pt ${PAPER.cellGap / 2}pt; border-bottom: 0.5pt solid #bbb; text-align: left; vertical-align: top; }
 th { border-bottom: 1pt solid #000; vertical-align: bottom; }
 .figure { text-align: right; }
+.figure + :not(.figure) { padding-left: ${PAPER.cellGap / 2 + GAP.afterFigure}pt; }
 `;
 
 /** Every piece of text reaches the page through here, escaped. */
@@ -46,6 +47,10 @@ function joined(pieces: readonly Piece[]): Piece {
 
 function paragraph(text: string, width?: number, font?: number): Piece {
   return { html: tag('p', text), height: heightOf(text, width, font) + GAP.p };
+}
+
+function sized(part: number, whole: number): string {
+  return ` style="width:${((100 * part) / whole).toFixed(2)}%"`;
 }
 
 type Body = Pick<Flow, 'rows' | 'frameHeight'> & {
@@ -65,26 +70,25 @@ function table(columns: Cells, items: readonly Cells[]): Body {
       ? ' class="figure"'
       : ''
   );
+  const indents = (index: number): number =>
+    aligned[index - 1] && !aligned[index] ? GAP.afterFigure : 0;
   const row = (name: string, cells: Cells): Piece => ({
     html: `<tr>${cells.map((cell, index) => tag(name, cell, aligned[index])).join('')}</tr>`,
     height:
       GAP.row +
       Math.max(
         ...widths.map((width, index) =>
-          heightOf(cells[index] ?? '', width - PAPER.cellGap)
+          heightOf(cells[index] ?? '', width - PAPER.cellGap - indents(index))
         )
       ),
   });
   const head = headed ? row('th', columns) : joined([]);
-  const sizes = widths.map(
-    (width) =>
-      `<col style="width:${((100 * width) / PAPER.width).toFixed(2)}%">`
-  );
+  const sizes = widths.map((width) => `<col${sized(width, total(widths))}>`);
   return {
     rows: items.map((cells) => row('td', cells)),
     frameHeight: head.height,
     wrap: (html) =>
-      `<table>${sizes.join('')}<thead>${head.html}</thead><tbody>${html}</tbody></table>`,
+      `<table${sized(total(widths), PAPER.width)}>${sizes.join('')}<thead>${head.html}</thead><tbody>${html}</tbody></table>`,
   };
 }
 

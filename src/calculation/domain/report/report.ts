@@ -4,7 +4,7 @@ import { words } from '@/core/words';
 import { methodOf } from '@/roadway/materials';
 import { formatStation, parseStation } from '@/roadway/stations';
 
-import { pavingDateOf, titleOf } from '../calculation';
+import { jobOf, pavingDateOf, titleOf } from '../calculation';
 import { fieldNamed, labelOf, unitLabelOf } from '../fields';
 import { readsDifferently, typicalOutcomeOf } from '../material/density';
 import { constantsOf } from '../material/working';
@@ -124,7 +124,7 @@ export function buildReport(subject: Subject): Report {
   const results = figureBlocks(outcome.groups);
   const tables = outcome.tables();
   const date = pavingDateOf({ ...values, createdAt });
-  const job = String(values.job ?? '').trim();
+  const job = jobOf(values);
   const paved =
     'pavingDate' in values &&
     common.named(words.job.date(values.material), dateOf(noonOn(date)));

@@ -5,13 +5,15 @@ import { Section } from '@/core/components/layout';
 import { Notice } from '@/core/components/notice';
 import { PageScroll } from '@/core/components/page';
 import { TitlePlate } from '@/core/components/title-plate';
+import { dayOf, noonOn } from '@/core/helpers/dates';
 import { goBack } from '@/core/helpers/go-back';
+import { dotted } from '@/core/helpers/lists';
 import { useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
-import { titleOf } from '../../domain/calculation';
+import { jobOf, pavingDateOf, titleOf } from '../../domain/calculation';
 import { useEditor, useEditorState } from '../editor/editor';
-import { useField, useFormValues } from '../editor/form';
+import { useFormValues } from '../editor/form';
 import { FieldRow } from '../form/field-row';
 import { HandOver } from './_hand-over';
 import { useSlots } from './_slots';
@@ -48,10 +50,15 @@ function NoticeUntilSaved({ text }: { readonly text: string }): ReactNode {
   return current && <Notice testID="opening-notice" text={text} />;
 }
 
-/** The calculation's own title, once it has one. */
+/** The calculation's own title, once it has one, or else its job and day. */
 function Title(): ReactNode {
-  const { tool, form } = useEditor();
-  const title = useField(form, 'title', () => form.getValues().title.trim());
+  const { tool, form, store } = useEditor();
+  const { createdAt } = store.getState().identity;
+  const title = useFormValues(form, (values) => {
+    const job = jobOf(values);
+    const day = job && dayOf(noonOn(pavingDateOf({ ...values, createdAt })));
+    return values.title.trim() || dotted([job, day]);
+  });
   const name = words.common.tools[tool.id];
   return <TitlePlate title={name} subtitle={title} onBack={goBack} />;
 }

@@ -7,6 +7,7 @@ import { mapValues } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { SOLID_MAT_PCT } from '@/roadway/materials';
 
+import { jobOf } from '../../domain/calculation';
 import type { Bar, Draft } from '../../domain/draft';
 import { formValuesOf, inputsOf } from '../../domain/form-values';
 import {
@@ -99,6 +100,17 @@ function openSaved(
   );
 }
 
+/** In its original's job, a copy would count the same day twice. */
+function outOfItsJob(copy: InitialState): InitialState {
+  const { inputs, notice } = copy;
+  if (jobOf(inputs.values) === '') return copy;
+  return {
+    ...copy,
+    inputs: { ...inputs, values: { ...inputs.values, job: '' } },
+    notice: `${notice} ${words.job.copyLeaves}`,
+  };
+}
+
 /** Edits to a record that has been saved again since must not overwrite it. */
 function resume(
   { repository, tools }: Services,
@@ -127,7 +139,8 @@ function resume(
         draftId,
         resumed: true,
         notice: record === 'changed' ? words.editor.resumedAsCopy : null,
-      }));
+      }))
+      .map((state) => (state.notice === null ? state : outOfItsJob(state)));
   });
 }
 

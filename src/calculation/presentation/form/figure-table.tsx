@@ -11,6 +11,9 @@ import type { FigureGroup } from '../../domain/outcome';
 
 const WITH_UNIT = /^([+-]?[\d.]+) (\S+)$/;
 
+/** A third of a small phone's row holds this many characters beside a label. */
+const MOST_BESIDE_LABEL = 7;
+
 const Cell = memo(function Cell({
   id,
   text,
@@ -41,17 +44,24 @@ export function FigureTable({
 }: FigureTableProps): ReactNode {
   const styles = useStyles();
   const narrow = groups.length > 2;
-  const row = [styles.row, !dense && styles.roomy];
+  // A job's totals run to millions, and then each label takes a line of its own.
+  const stacked =
+    narrow &&
+    groups.some(({ figures }) =>
+      figures.some(
+        ({ text }) => text.replace(WITH_UNIT, '$1').length > MOST_BESIDE_LABEL
+      )
+    );
+  const row = [styles.row, !dense && styles.roomy, stacked && styles.stacked];
+  const labelStyle = stacked
+    ? styles.labelAbove
+    : [styles.label, dense && styles.shortLabel];
   const footnotes = new Set(present(groups.map(({ footnote }) => footnote)));
   const remark = groups[0]?.figures.find((figure) => figure.remark)?.remark;
   return (
     <View style={!dense && styles.plate}>
       <View style={[row, styles.head]}>
-        <Label
-          size="pinnedCaption"
-          strong
-          style={[styles.label, dense && styles.shortLabel]}
-        >
+        <Label size="pinnedCaption" strong style={labelStyle}>
           {narrow || dense ? '' : groups[0]?.column?.table}
         </Label>
         {groups.map(({ key, column }) => (
@@ -73,10 +83,7 @@ export function FigureTable({
             .find(Boolean);
         return (
           <View key={label} style={row}>
-            <Label
-              size="pinnedCaption"
-              style={[styles.label, dense && styles.shortLabel]}
-            >
+            <Label size="pinnedCaption" style={labelStyle}>
               {present([label, unit]).join(', ')}
             </Label>
             {cells.map((cell, index) => (
@@ -122,6 +129,8 @@ const useStyles = tokenStyles(({ color, corner, space }) => ({
   roomy: { minHeight: space.xl + space.m, paddingVertical: space.xs / 2 },
   head: { borderTopWidth: 0 },
   label: { flex: 1.5 },
+  stacked: { flexWrap: 'wrap', rowGap: 0, paddingVertical: space.xs },
+  labelAbove: { width: '100%' },
   shortLabel: { flex: 0.55 },
   cell: { flex: 1, textAlign: 'right' },
   footnote: { paddingBottom: space.s },

@@ -31,13 +31,14 @@ function detailOf(summary: Summary, tools: readonly Tool[]): string {
   const kind = dotted([
     words.common.tools[tool],
     words.choices.material[material],
+    job && dateOf(noonOn(pavingDateOf(summary))),
     !result.complete && home.incomplete,
   ]);
   return present([
     job,
     toolWithId(tools, tool).summarize(summary),
     kind,
-    job ? dateOf(noonOn(pavingDateOf(summary))) : dateAndTimeOf(updatedAt),
+    !job && dateAndTimeOf(updatedAt),
   ]).join('\n');
 }
 

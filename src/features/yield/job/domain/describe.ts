@@ -2,8 +2,8 @@ import { format } from '@/calculation/domain/format';
 import { type FigureGroup, groupOf } from '@/calculation/domain/outcome';
 import {
   type Block,
+  groupsTable,
   paragraphs,
-  tableBlock,
 } from '@/calculation/domain/report/blocks';
 import { dateOf, noonOn } from '@/core/helpers/dates';
 import { dotted, present } from '@/core/helpers/lists';
@@ -12,7 +12,7 @@ import type { QuantityUnit } from '@/roadway/materials';
 import { shownSign } from '@/roadway/rounding';
 
 import type { Analysis } from '../../domain/analysis';
-import { yieldOf } from '../../domain/comparison';
+import { type Comparison, yieldOf } from '../../domain/comparison';
 import { figuresOf } from '../../domain/describe/figures';
 import type { Day } from './day';
 import { daysToDate, type Job, sumOf, withProblems } from './totals';
@@ -31,12 +31,13 @@ export function problemText(day: Day): string {
   return words.common.named(dayName(day), day.problem ?? '');
 }
 
-/** What a day adds to its job. */
+/** What one or more days add to their job. */
 export function countedText(
-  { counted, basis }: Day,
-  unit: QuantityUnit
+  counted: Comparison | null,
+  unit: QuantityUnit,
+  basis: string | null = null
 ): string {
-  if (counted === null) return text.nothingCounted;
+  if (counted === null || counted.net === null) return text.nothingCounted;
   return dotted([
     format.quantity(counted.net, unit),
     present([format.percent(yieldOf(counted)), basis]).join(' '),
@@ -77,7 +78,7 @@ export function totalNotes(days: readonly Day[], unit: QuantityUnit): string[] {
   ]);
 }
 
-export function totalGroup(
+function totalGroup(
   key: keyof typeof text.totals,
   days: readonly Day[],
   measure: Measure
@@ -108,15 +109,6 @@ export function toDateBlock(job: Job, measure: Measure): Block {
   if (broken.length > 0) {
     return paragraphs(title, [text.noTotal, ...broken.map(problemText)]);
   }
-  const groups = toDateGroups(job, measure);
-  const labels = groups[0]?.figures.map(({ label }) => label) ?? [];
-  return tableBlock({
-    title,
-    columns: ['', ...labels],
-    rows: groups.map((group) => [
-      group.title,
-      ...group.figures.map((figure) => figure.text),
-    ]),
-    footnote: totalNotes(days, measure.unit).join('\n'),
-  });
+  const footnote = totalNotes(days, measure.unit).join(' ');
+  return { ...groupsTable(toDateGroups(job, measure)), title, footnote };
 }

@@ -36,7 +36,7 @@ export function DayRow({ day, today, testID }: DayRowProps): ReactNode {
       title={dayName(day)}
       detail={present([
         place === 0 && words.job.thisDay,
-        !day.problem && countedText(day, unit),
+        !day.problem && countedText(day.counted, unit, day.basis),
         place > 0 && words.job.laterDay,
       ]).join('\n')}
       warning={unfinishedText(day, unit)}

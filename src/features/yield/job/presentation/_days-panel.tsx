@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { FigureList } from '@/calculation/presentation/form/figure-list';
 import { Label } from '@/core/components/label';
 import { VStack } from '@/core/components/layout';
 import { ListPanel } from '@/core/components/list-panel';
@@ -10,8 +9,8 @@ import { words } from '@/core/words';
 
 import { analysisOf, useYieldEditor } from '../../presentation/use-yield';
 import { JobSpreadsheet } from '../../spreadsheet/presentation/job-spreadsheet';
-import { totalGroup } from '../domain/describe';
-import { allDays, type Job, withProblems } from '../domain/totals';
+import { countedText } from '../domain/describe';
+import { allDays, type Job, sumOf, withProblems } from '../domain/totals';
 import { DayRow } from './_day-row';
 import type { JobStore } from './job-store';
 
@@ -38,12 +37,12 @@ export function DaysPanel({ job, jobs }: DaysPanelProps): ReactNode {
           {withProblems(days).length > 0 ? (
             <Notice kind="error" text={words.job.noTotal} />
           ) : (
-            job.later.length > 0 && (
-              <FigureList
-                group={totalGroup('whole-job', days, analysis)}
-                prefix="result"
-              />
-            )
+            <Label testID="all-days" size="small">
+              {words.common.named(
+                words.job.allDays,
+                countedText(sumOf(days), analysis.unit)
+              )}
+            </Label>
           )}
         </VStack>
       }

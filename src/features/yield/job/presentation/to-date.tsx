@@ -44,6 +44,7 @@ function Totals({ jobs, saved }: TotalsProps): ReactNode {
   const job = jobOf(analysis);
   const days = daysToDate(job);
   const broken = withProblems(days);
+  const notes = totalNotes(days, analysis.unit).join('\n');
 
   return (
     <Section
@@ -51,8 +52,7 @@ function Totals({ jobs, saved }: TotalsProps): ReactNode {
       title={text.toDate}
       aside={analysis.inputs.values.job.trim()}
     >
-      <FigureGroups groups={toDateGroups(job, analysis)} />
-      {broken.length > 0 ? (
+      {broken.length > 0 && (
         <Notice testID="to-date-error" kind="error" text={text.noTotal}>
           {broken.slice(0, MOST_PROBLEMS).map((day) => (
             <DayRow
@@ -63,15 +63,10 @@ function Totals({ jobs, saved }: TotalsProps): ReactNode {
             />
           ))}
         </Notice>
-      ) : (
-        totalNotes(days, analysis.unit).map((note, index) => (
-          <Notice
-            key={index}
-            testID="to-date-note"
-            kind="warning"
-            text={note}
-          />
-        ))
+      )}
+      <FigureGroups groups={toDateGroups(job, analysis)} />
+      {broken.length === 0 && notes && (
+        <Notice testID="to-date-note" kind="warning" text={notes} />
       )}
       <Button
         testID="job-days"

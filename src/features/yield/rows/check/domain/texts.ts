@@ -1,6 +1,6 @@
 import { format } from '@/calculation/domain/format';
 import { timeOf } from '@/core/helpers/dates';
-import { dotted, present } from '@/core/helpers/lists';
+import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
@@ -21,20 +21,19 @@ import {
 const { columns } = words.rows;
 const text = words.checks;
 
-/** Yield, difference, net against theoretical, and spread, in short lines. */
+/** Yield, difference, net against theoretical, and spread. */
 function comparisonText(
   comparison: Comparison,
   { unit, asphalt }: Analysis
 ): string {
   const { net, theoretical } = comparison;
-  return present([
-    dotted([
-      format.percent(yieldOf(comparison)),
-      format.difference(differenceOf(comparison), unit),
-    ]),
+  return dotted([
+    format.percent(yieldOf(comparison)),
+    format.difference(differenceOf(comparison), unit),
+
     text.comparison(format.amount(net), format.amount(theoretical)),
     asphalt && text.spread(format.spread(spreadOver(comparison, net))),
-  ]).join('\n');
+  ]);
 }
 
 function placeText({ position }: SoundCheck, { inputs }: Analysis): string {
@@ -79,7 +78,7 @@ export const CHECK_TEXTS: RowTexts = {
     const { checks, plan } = analysis;
     return numberedTable(
       'check',
-      [columns.station, columns.time, text.soFar, text.stretch, columns.remark],
+      [columns.station, columns.time, text.soFar, columns.remark],
       checks.map((one) => {
         const time = timeOf(one.check.loggedAt);
         if (one.flaw !== null)
@@ -87,14 +86,12 @@ export const CHECK_TEXTS: RowTexts = {
             format.station(one.check.stationFt),
             time,
             '',
-            '',
             text.flaws[one.flaw],
           ];
         return [
           placeText(one, analysis),
           time,
           comparisonText(soFarAt(one, plan), analysis),
-          comparisonText(sinceLastAt(one, plan), analysis),
           '',
         ];
       })
