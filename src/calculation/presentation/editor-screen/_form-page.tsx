@@ -22,9 +22,15 @@ function TitleAndNotes(): ReactNode {
   const { tool, store, form } = useEditor();
   const { details } = useSlots();
   const { createdAt } = store.getState().identity;
-  const placeholder = useFormValues(form, (values) =>
-    titleOf({ ...values, title: '', tool: tool.id, createdAt })
-  );
+  const material = useFormValues(form, (values) => values.material);
+  const pavingDate = useFormValues(form, () => form.getValue('pavingDate'));
+  const placeholder = titleOf({
+    title: '',
+    tool: tool.id,
+    material,
+    pavingDate,
+    createdAt,
+  });
   return (
     <Section title={words.editor.details}>
       <FieldRow names={['title']} options={{ title: { placeholder } }} />

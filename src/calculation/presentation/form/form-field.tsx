@@ -1,7 +1,11 @@
 import { type ReactNode, useMemo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { Field } from '@/core/components/field';
+import { FieldBox } from '@/core/components/field/field-box';
+import {
+  FieldInput,
+  type FieldProps,
+} from '@/core/components/field/field-input';
 import type { Mask } from '@/core/pad/masked-keys';
 import type { SpareKey } from '@/core/pad/pad-store';
 import { words } from '@/core/words';
@@ -47,6 +51,14 @@ export interface FieldOptions {
 
 export const OPTIONAL: FieldOptions = { placeholder: words.common.optional };
 
+/** Only this follows the text, so a key leaves the box around it alone. */
+function FormInput(props: Omit<FieldProps, 'keys'>): ReactNode {
+  const { id } = props;
+  const { form } = fieldIn(useEditor(), id);
+  const keys = useField(form, id, () => String(form.getValue(id)));
+  return <FieldInput {...props} keys={keys} />;
+}
+
 /** One of the editor's fields, with its label, unit and keypad by its name. */
 export function FormField({
   name,
@@ -55,11 +67,11 @@ export function FormField({
   onChange,
   label,
   mask: ownMask,
-  ...options
+  placeholder,
+  style,
 }: FieldOptions & { readonly name: string }): ReactNode {
   const editor = useEditor();
   const { field, form, setValue } = fieldIn(editor, name);
-  const keys = useField(form, name, () => String(form.getValue(name)));
   const invalid = useField(
     form,
     name,
@@ -86,22 +98,26 @@ export function FormField({
     });
   }
 
+  const box = {
+    id: name,
+    label: unitAbove
+      ? words.fields.quantityIn(unit)
+      : (label ?? labelOf(field)),
+    unit: unitAbove ? undefined : unit,
+    invalid,
+    keypad: kind !== 'text' || typing === 'digits',
+    multiline: typing === 'multiline',
+  };
   return (
-    <Field
-      {...options}
-      id={name}
-      label={
-        unitAbove ? words.fields.quantityIn(unit) : (label ?? labelOf(field))
-      }
-      unit={unitAbove ? undefined : unit}
-      keys={keys}
-      invalid={invalid}
-      keypad={kind !== 'text' || typing === 'digits'}
-      spareKey={mask ? PLUS : typing === 'digits' ? LETTERS : spareKey}
-      mask={mask ?? ownMask}
-      multiline={typing === 'multiline'}
-      onChange={change}
-      onNext={() => focusNext(editor, name)}
-    />
+    <FieldBox {...box} style={style}>
+      <FormInput
+        {...box}
+        placeholder={placeholder}
+        spareKey={mask ? PLUS : typing === 'digits' ? LETTERS : spareKey}
+        mask={mask ?? ownMask}
+        onChange={change}
+        onNext={() => focusNext(editor, name)}
+      />
+    </FieldBox>
   );
 }

@@ -28,12 +28,10 @@ export interface Typing {
 
 interface Wired {
   readonly shown: string;
-  readonly active: boolean;
   readonly systemKeyboard: boolean;
   readonly focus: () => void;
   readonly onFocus: () => void;
   readonly onBlur: () => void;
-  readonly close: () => void;
   readonly onChangeText: (text: string) => void;
 }
 
@@ -125,7 +123,6 @@ export function usePadTarget(
 
   return {
     shown,
-    active,
     systemKeyboard,
     focus,
     // A phone reports focus late. By then a key may be in, and must stay.
@@ -138,7 +135,6 @@ export function usePadTarget(
       refocusing.current = false;
       focus();
     },
-    close: pad.close,
     onChangeText(text) {
       const change = { keys, text, replacing: replacing.current };
       replacing.current = false;
