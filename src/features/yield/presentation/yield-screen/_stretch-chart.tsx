@@ -22,24 +22,38 @@ const HALF_HEIGHT = 50;
 /** The axis reaches a multiple of this many points either side of 100 %. */
 const AXIS_STEP = 5;
 
-/** Each stretch as a bar above or below theoretical, as wide as it is long. */
-export const StretchChart = memo(function StretchChart({
-  checks,
-  plan,
-}: Pick<Analysis, 'checks' | 'plan'>): ReactNode {
+interface Bar {
+  readonly percent: number;
+  readonly from: number;
+  readonly to: number;
+  readonly stationFt: number;
+}
+
+interface BarsProps {
+  readonly bars: readonly Bar[];
+}
+
+function stationOf({ stationFt }: Bar): string {
+  return shortStation(Math.round(stationFt));
+}
+
+function sameBars(before: BarsProps, { bars }: BarsProps): boolean {
+  return (
+    bars.length === before.bars.length &&
+    bars.every(({ percent, from, to, stationFt }, index) => {
+      const old = before.bars[index];
+      return (
+        old?.percent === percent &&
+        old.from === from &&
+        old.to === to &&
+        old.stationFt === stationFt
+      );
+    })
+  );
+}
+
+const Bars = memo(function Bars({ bars }: BarsProps): ReactNode {
   const { color } = useTokens();
-  const bars = checks.filter(isSound).flatMap((check) => {
-    const percent = yieldOf(sinceLastAt(check, plan));
-    const from = check.previous?.position.progressFt ?? 0;
-    return percent === null
-      ? []
-      : {
-          percent,
-          from,
-          to: check.position.progressFt,
-          station: shortStation(Math.round(check.position.stationFt)),
-        };
-  });
   const last = bars.at(-1);
   if (!last) return null;
 
@@ -69,11 +83,11 @@ export const StretchChart = memo(function StretchChart({
         });
         // From the right, each station that clears the one after it.
         let room = width;
-        const stations = [...bars].reverse().filter(({ to, station }) => {
-          const fits =
-            x(to) <= room + 0.5 &&
-            x(to) - drawnWidth(station) >= AXIS_WIDTH / 2;
-          if (fits) room = x(to) - drawnWidth(station) - DRAWN_TEXT_SIZE / 2;
+        const stations = [...bars].reverse().filter((bar) => {
+          if (x(bar.to) > room + 0.5) return false;
+          const left = x(bar.to) - drawnWidth(stationOf(bar));
+          const fits = left >= AXIS_WIDTH / 2;
+          if (fits) room = left - DRAWN_TEXT_SIZE / 2;
           return fits;
         });
         const foot = y(100 - reach);
@@ -81,9 +95,9 @@ export const StretchChart = memo(function StretchChart({
         return (
           <>
             <Path d={outlines.join('')} fill={color.data} />
-            {levels.map((level) => (
+            {levels.map((level, index) => (
               <Line
-                key={level}
+                key={index}
                 x1={AXIS_WIDTH}
                 x2={width}
                 y1={y(level)}
@@ -96,9 +110,9 @@ export const StretchChart = memo(function StretchChart({
                 (level) =>
                   level === 100 || Math.abs(y(level) - y(100)) > DRAWN_TEXT_SIZE
               )
-              .map((level) => (
+              .map((level, index) => (
                 <DrawnText
-                  key={level}
+                  key={index}
                   x={AXIS_WIDTH - 6}
                   y={y(level) + 4}
                   textAnchor="end"
@@ -110,9 +124,14 @@ export const StretchChart = memo(function StretchChart({
               d={stations.map(({ to }) => `M${x(to) - 0.5} ${foot}v6`).join('')}
               stroke={color.text}
             />
-            {stations.map(({ to, station }) => (
-              <DrawnText key={to} x={x(to)} y={foot + 20} textAnchor="end">
-                {station}
+            {stations.map((bar, index) => (
+              <DrawnText
+                key={index}
+                x={x(bar.to)}
+                y={foot + 20}
+                textAnchor="end"
+              >
+                {stationOf(bar)}
               </DrawnText>
             ))}
             <DrawnText x={AXIS_WIDTH} y={HEIGHT - 6} fill={color.muted}>
@@ -123,4 +142,18 @@ export const StretchChart = memo(function StretchChart({
       }}
     </Drawing>
   );
-});
+}, sameBars);
+
+/** Each stretch as a bar above or below theoretical, as wide as it is long. */
+export function StretchChart({
+  checks,
+  plan,
+}: Pick<Analysis, 'checks' | 'plan'>): ReactNode {
+  const bars = checks.filter(isSound).flatMap((check) => {
+    const percent = yieldOf(sinceLastAt(check, plan));
+    const from = check.previous?.position.progressFt ?? 0;
+    const { progressFt: to, stationFt } = check.position;
+    return percent === null ? [] : { percent, from, to, stationFt };
+  });
+  return <Bars bars={bars} />;
+}
