@@ -32,7 +32,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: IDENTIFIER,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
@@ -49,7 +49,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: IDENTIFIER,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: true,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',

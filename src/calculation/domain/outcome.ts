@@ -84,7 +84,7 @@ export interface Reading {
 }
 
 /** A wrong unit that would explain a result that is far off, and its mend. */
-export interface Slip {
+export interface UnitMistake {
   readonly text: string;
   /** The mend's button, and what is said once it is made. */
   readonly label: string;
@@ -154,7 +154,7 @@ export interface Outcome<Numbers = unknown> extends Validation {
     readonly fields: readonly string[];
     readonly headline: () => Headline | null;
   };
-  readonly slip?: Slip | null;
+  readonly mistake?: UnitMistake | null;
   /** Says, at the top of a report, that the work is still going on. */
   readonly unfinished?: string;
   readonly groups: readonly FigureGroup[];

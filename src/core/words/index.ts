@@ -10,8 +10,8 @@ import { notes } from './notes';
 import { paste } from './paste';
 import { report, working } from './report';
 import { rows } from './rows';
-import { slips } from './slips';
 import { turnout } from './turnout';
+import { unitMistakes } from './unit-mistakes';
 import { yieldCheck } from './yield';
 
 /** Every word that the user reads. Figures arrive already formatted. */
@@ -38,7 +38,7 @@ export const words = {
   rows,
   runEnd,
   settings,
-  slips,
+  unitMistakes,
   spreadsheet,
   suspect,
   topics,

@@ -89,7 +89,7 @@ function sentencesOf({
 }
 
 function headlineOf(
-  { tool, inputs, outcome: { headline, slip } }: Subject,
+  { tool, inputs, outcome: { headline, mistake } }: Subject,
   problems: readonly Issue[]
 ): string[] {
   if (problems.some(({ kind }) => kind === 'invalid')) {
@@ -103,7 +103,7 @@ function headlineOf(
     typical &&
       readsDifferently(headline, typical) &&
       words.notes.noDensityChosen(dotted(sentencesOf(typical))),
-    slip?.text,
+    mistake?.text,
   ]);
 }
 

@@ -19,7 +19,7 @@ import { shownSign } from '@/roadway/rounding';
 import { type Estimate, estimateOf, figuresFor } from './estimate';
 import { loadPlanOf } from './loads';
 import { endStationOf, endText, overrunOf } from './run-end';
-import { slipOf } from './slips';
+import { unitMistakeOf } from './unit-mistakes';
 import type { DistanceTypes } from './tool';
 import { workingOf } from './working';
 
@@ -207,7 +207,7 @@ export function describeDistance(
     fields: parser.fields,
     issues: parser.issues,
     headline: headlineOf(estimate),
-    slip: slipOf(estimate),
+    mistake: unitMistakeOf(estimate),
     get groups() {
       return groups(estimate);
     },

@@ -111,7 +111,9 @@ export function Lead({
   if (readings?.asked) {
     return (
       <View style={styles.lead}>
-        <DensityChoice {...readings} />
+        <View testID="headline" role="status">
+          <DensityChoice {...readings} />
+        </View>
         <Label size="pinnedCaption" tone="blue" strong>
           {problem ? caption : words.notes.whichDensity}
         </Label>

@@ -8,7 +8,7 @@ import { words } from '@/core/words';
 
 import { useEditor, useEditorState } from '../../editor/editor';
 import { useSaver } from '../../editor/saver';
-import { SlipOffer } from '../../form/slip-offer';
+import { UnitMistakeOffer } from '../../form/unit-mistake-offer';
 import { Lead } from './_lead';
 
 function SaveButton(): ReactNode {
@@ -79,7 +79,7 @@ export const Strip = memo(function Strip({
           {typing && <SaveButton />}
         </View>
       </View>
-      <SlipOffer />
+      <UnitMistakeOffer />
       {!typing && (
         <View style={[styles.line, styles.footer]}>
           <SaveButton />

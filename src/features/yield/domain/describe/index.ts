@@ -14,7 +14,7 @@ import { ROW_TEXTS } from '../row-kinds';
 import { groupsOf } from './figures';
 import { headlineOf, reachHeadline } from './headline';
 import { fitNotes, notesOf } from './notes';
-import { slipOf } from './slips';
+import { unitMistakeOf } from './unit-mistakes';
 import { workingOf } from './working';
 
 /** "How much more" has a place of its own, so Next does not lead into it. */
@@ -37,7 +37,7 @@ export function describeYield(analysis: Analysis): Outcome<Analysis> {
       analysis.placed.totals.byTicket ? reachHeadline(analysis) : null,
     drawer: { fields: FINISH_FIELDS, headline: () => finishHeadline(analysis) },
     unfinished: unfinished ? words.report.unfinished : undefined,
-    slip: slipOf(analysis),
+    mistake: unitMistakeOf(analysis),
     stoppedAt: () => stoppedAt(analysis.lastPaved),
     get groups() {
       return groups(analysis);

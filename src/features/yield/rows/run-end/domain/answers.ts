@@ -28,7 +28,7 @@ export function runName(run: Run, { inputs }: Analysis): string {
 }
 
 /** A run and the unchecked ones that carry on from it, which one answer covers. */
-export function laneOf(run: Run, { runs }: Analysis): Run[] {
+function laneOf(run: Run, { runs }: Analysis): Run[] {
   const lane = laneFrom(runs, run);
   const checked = lane.findIndex(
     (one) => one !== run && one.checkedFt !== null

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { figuresOf, outcomeOf } from '../support/cases';
 
-const slipOf = (values) => outcomeOf(values).slip;
-const mended = (values) => ({ ...values, ...slipOf(values).values });
+const unitMistakeOf = (values) => outcomeOf(values).mistake;
+const mended = (values) => ({ ...values, ...unitMistakeOf(values).values });
 
 describe('Yield', () => {
   // 12 ft at 150 lb/sy is 0.1 ton for each foot.
@@ -23,14 +23,14 @@ describe('Yield', () => {
     [{ rate: '145', total: '174' }, '145 pcf?', { depth: '2' }],
   ])('%j: %s', (typed, question, asked) => {
     const values = { ...RUN, ...typed };
-    expect(slipOf(values).text).toContain(question);
+    expect(unitMistakeOf(values).text).toContain(question);
     expect(figuresOf({ ...mended(values), ...asked }).yield).toBe('100.0');
   });
 
   test('a rate per inch is named at a check, mid-shift', () => {
     const checks = [{ station: '450', afterTicket: 3 }];
     const values = { ...SHIFT, checks };
-    expect(slipOf(values).values).toEqual({ rateBasis: 'perInch' });
+    expect(unitMistakeOf(values).values).toEqual({ rateBasis: 'perInch' });
   });
 
   test('segments typed as bare stations are mended together', () => {
@@ -38,7 +38,7 @@ describe('Yield', () => {
       { start: '0', end: '5', width: '12' },
       { start: '5', end: '12.5', width: '12' },
     ];
-    const { rows } = slipOf({ rate: '150', segments, total: '125' });
+    const { rows } = unitMistakeOf({ rate: '150', segments, total: '125' });
     expect(rows.segment).toMatchObject([
       { startStaFt: 0, endStaFt: 500 },
       { startStaFt: 500, endStaFt: 1250 },
@@ -58,8 +58,8 @@ describe('Yield', () => {
         checks: [{ station: '300', afterTicket: 2 }],
       },
     ],
-  ])('names no slip for %s', (_name, typed) => {
-    expect(slipOf({ ...RUN, ...typed })).toBeNull();
+  ])('names no mistake for %s', (_name, typed) => {
+    expect(unitMistakeOf({ ...RUN, ...typed })).toBeNull();
   });
 
   test('names no slip on a run that is merely unfinished', () => {
@@ -77,7 +77,7 @@ describe('Yield', () => {
           const tons = (Math.abs(one - other) * percent) / 1000;
           const placed = byTicket ? { tickets: [tons] } : { total: tons };
           expect(
-            slipOf({ ...RUN, start: one, end: other, ...placed })
+            unitMistakeOf({ ...RUN, start: one, end: other, ...placed })
           ).toBeNull();
         }
       )
@@ -104,9 +104,9 @@ describe('Distance', () => {
     ],
   ])('%j: %s', (typed, question, figures) => {
     const values = { ...LANE, ...typed };
-    expect(slipOf(values).text).toContain(question);
+    expect(unitMistakeOf(values).text).toContain(question);
     expect(figuresOf(mended(values))).toMatchObject(figures);
-    expect(slipOf(mended(values))).toBeNull();
+    expect(unitMistakeOf(mended(values))).toBeNull();
   });
 
   test.each([
@@ -121,7 +121,7 @@ describe('Distance', () => {
     ['a forgotten direction', { target: '500', available: '22' }],
     ['a typed plus', { target: '0+22' }],
     ['a station half typed', { target: '22', typing: 'target' }],
-  ])('names no slip for %s', (_name, typed) => {
-    expect(slipOf({ ...LANE, ...typed })).toBeNull();
+  ])('names no mistake for %s', (_name, typed) => {
+    expect(unitMistakeOf({ ...LANE, ...typed })).toBeNull();
   });
 });

@@ -1,5 +1,8 @@
-import type { Slip } from '@/calculation/domain/outcome';
-import { poundsSlip, stationSlip } from '@/calculation/domain/slips';
+import type { UnitMistake } from '@/calculation/domain/outcome';
+import {
+  poundsMistake,
+  stationMistake,
+} from '@/calculation/domain/unit-mistakes';
 
 import type { Estimate } from './estimate';
 
@@ -10,31 +13,36 @@ const FAR_OFF = 20;
 /** A target within this many times the reach, or half a mile, is believable. */
 const BELIEVABLE = { times: 5, feet: 2640 };
 
-function poundsIn(estimate: Estimate): Slip | null {
+function poundsIn(estimate: Estimate): UnitMistake | null {
   const { unit, loadSize, loadCount, available, needed } = estimate;
   if (unit !== 'tons') return null;
   if (loadSize !== null && loadSize >= POUNDS_FROM) {
-    return poundsSlip('loadSize', loadSize);
+    return poundsMistake('loadSize', loadSize);
   }
   const least = Math.max(POUNDS_FROM, FAR_OFF * (needed ?? 0));
   return loadCount === null && available !== null && available >= least
-    ? poundsSlip('available', available)
+    ? poundsMistake('available', available)
     : null;
 }
 
-function bareTarget(estimate: Estimate): Slip | null {
+function bareTarget(estimate: Estimate): UnitMistake | null {
   const { parser, startFt, lengthFt, targetLengthFt, sign } = estimate;
   const reachFt = lengthFt ?? 0;
   // With a target typed, there is no length only where it was refused.
   const farOff = targetLengthFt === null || reachFt > FAR_OFF * targetLengthFt;
   if (startFt === null || !farOff) return null;
   const mostFt = Math.max(BELIEVABLE.feet, BELIEVABLE.times * reachFt);
-  return stationSlip(parser, ['start', 'target'], startFt, (fromFt, toFt) => {
-    const aheadFt = (toFt - fromFt) * sign;
-    return aheadFt > 0 && aheadFt <= mostFt;
-  });
+  return stationMistake(
+    parser,
+    ['start', 'target'],
+    startFt,
+    (fromFt, toFt) => {
+      const aheadFt = (toFt - fromFt) * sign;
+      return aheadFt > 0 && aheadFt <= mostFt;
+    }
+  );
 }
 
-export function slipOf(estimate: Estimate): Slip | null {
+export function unitMistakeOf(estimate: Estimate): UnitMistake | null {
   return poundsIn(estimate) ?? bareTarget(estimate);
 }

@@ -1,4 +1,4 @@
-export const slips = {
+export const unitMistakes = {
   pounds: (typed: string): string => `Is ${typed} pounds? It was read as tons.`,
   basis: (meant: string): string =>
     `Do the plans say ${meant}? It was read as lb/sy.`,

@@ -6,14 +6,14 @@ import { Label } from '@/core/components/label';
 import { useAnnouncement } from '@/core/helpers/use-announcement';
 import { tokenStyles } from '@/core/tokens';
 
-import { problemsOf, type Slip } from '../../domain/outcome';
+import { problemsOf, type UnitMistake } from '../../domain/outcome';
 import { type Editor, useEditor, useEditorState } from '../editor/editor';
 import { goTo } from '../editor/focus';
 import { editWithUndo } from '../editor/undoable';
 
-function mend(editor: Editor, slip: Slip): void {
+function mend(editor: Editor, mistake: UnitMistake): void {
   editor.pad.close();
-  editWithUndo(editor, slip, slip.done);
+  editWithUndo(editor, mistake, mistake.done);
   // A rate per inch needs a depth, which only the user knows.
   const [problem] = problemsOf(editor.store.getState().outcome);
   if (!problem) return;
@@ -23,34 +23,34 @@ function mend(editor: Editor, slip: Slip): void {
 }
 
 /** The unit slip that would explain the result, and one tap to mend it. */
-export function SlipOffer(): ReactNode {
+export function UnitMistakeOffer(): ReactNode {
   const styles = useStyles();
   const editor = useEditor();
   // An open row needs the room.
-  const slip = useEditorState(
-    ({ outcome, bar }) => bar === null && outcome.slip
+  const mistake = useEditorState(
+    ({ outcome, bar }) => bar === null && outcome.mistake
   );
-  useAnnouncement(slip ? slip.text : '');
-  if (!slip) return null;
+  useAnnouncement(mistake ? mistake.text : '');
+  if (!mistake) return null;
   return (
-    <View testID="slip" style={styles.slip}>
+    <View testID="slip" style={styles.mistake}>
       <Label size="pinnedCaption" strong style={styles.text}>
-        {slip.text}
+        {mistake.text}
       </Label>
       <Button
         testID="slip-mend"
-        label={slip.label}
+        label={mistake.label}
         look="raised"
         pinned
         style={styles.button}
-        onPress={() => mend(editor, slip)}
+        onPress={() => mend(editor, mistake)}
       />
     </View>
   );
 }
 
 const useStyles = tokenStyles(({ color, corner, space }) => ({
-  slip: {
+  mistake: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,

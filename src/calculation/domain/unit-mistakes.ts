@@ -9,24 +9,24 @@ import { poundsAsTons, stationsAsFeet, USUAL_RATES } from '@/roadway/typos';
 import type { CommonValues } from './common-fields';
 import type { FieldParser, NameIn } from './field-parser';
 import { format } from './format';
-import type { Slip } from './outcome';
+import type { UnitMistake } from './outcome';
 
-const { slips, units } = words;
+const { unitMistakes, units } = words;
 
 /** A field of tons that holds pounds. */
-export function poundsSlip(name: string, pounds: number): Slip {
+export function poundsMistake(name: string, pounds: number): UnitMistake {
   const tons = poundsAsTons(pounds);
   const mended = format.entered(tons, 'tons');
   return {
-    text: slips.pounds(inFull(pounds)),
-    label: slips.use(mended),
-    done: slips.changedTo(mended),
+    text: unitMistakes.pounds(inFull(pounds)),
+    label: unitMistakes.use(mended),
+    done: unitMistakes.changedTo(mended),
     values: { [name]: inFull(tons) },
   };
 }
 
 /** A whole lift's rate that is a usual rate per inch, or unit weight. */
-export function basisSlip(values: CommonValues): Slip | null {
+export function basisMistake(values: CommonValues): UnitMistake | null {
   if (methodOf(values) !== 'spreadRate') return null;
   const rate = parseNumber(values.rate).unwrapOr(0);
   const usual = USUAL_RATES.find((one) => isWithin(rate, one));
@@ -34,9 +34,9 @@ export function basisSlip(values: CommonValues): Slip | null {
   const { rateBasis } = usual;
   const basis = words.choices.rateBasis[rateBasis];
   return {
-    text: slips.basis(format.input(rate, basis)),
-    label: slips.use(units.rate[rateBasis]),
-    done: slips.changedTo(format.input(rate, basis)),
+    text: unitMistakes.basis(format.input(rate, basis)),
+    label: unitMistakes.use(units.rate[rateBasis]),
+    done: unitMistakes.changedTo(format.input(rate, basis)),
     values: { rateBasis },
   };
 }
@@ -45,12 +45,12 @@ export function basisSlip(values: CommonValues): Slip | null {
  * A run whose end, or both of whose ends, were typed as `12` for 12+00.
  * `explains` is asked about the run that the mend would give.
  */
-export function stationSlip<Values>(
+export function stationMistake<Values>(
   { values, typing }: FieldParser<Values>,
   [start, end]: readonly [NameIn<Values>, NameIn<Values>],
   startFt: number,
   explains: (fromFt: number, toFt: number) => boolean
-): Slip | null {
+): UnitMistake | null {
   // A plus was typed on purpose, and more digits may follow while typing.
   const bare = (name: NameIn<Values>): number =>
     name === typing ? 0 : parseNumber(String(values[name])).unwrapOr(0);
@@ -65,13 +65,13 @@ export function stationSlip<Values>(
   const meant = shortStation(toFt);
   const run = words.common.span(shortStation(fromFt), meant);
   return {
-    text: slips.station(
+    text: unitMistakes.station(
       inFull(bare(end)),
       shortStation(bare(end)),
       fromFt === startFt ? meant : run
     ),
-    label: fromFt === startFt ? slips.use(meant) : slips.useBoth,
-    done: slips.changedTo(run),
+    label: fromFt === startFt ? unitMistakes.use(meant) : unitMistakes.useBoth,
+    done: unitMistakes.changedTo(run),
     values: {
       ...(fromFt !== startFt && { [start]: inFull(fromFt) }),
       [end]: inFull(toFt),

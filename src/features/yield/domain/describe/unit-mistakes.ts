@@ -1,5 +1,9 @@
-import type { Slip } from '@/calculation/domain/outcome';
-import { basisSlip, poundsSlip, stationSlip } from '@/calculation/domain/slips';
+import type { UnitMistake } from '@/calculation/domain/outcome';
+import {
+  basisMistake,
+  poundsMistake,
+  stationMistake,
+} from '@/calculation/domain/unit-mistakes';
 import { total } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { isWithin } from '@/roadway/limits';
@@ -11,7 +15,7 @@ import type { Analysis } from '../analysis';
 import { yieldOf } from '../comparison';
 import { quantityOnAreas } from '../plan';
 
-const { slips } = words;
+const { unitMistakes } = words;
 
 /** Yields, in percent. */
 const ORDINARY_UP_TO = 135;
@@ -35,12 +39,12 @@ function yieldOver(lengthFt: number, { runs, plan, whole }: Analysis): number {
   return yieldOf({ ...whole, theoretical }) ?? NaN;
 }
 
-function bareEnds(percent: number, analysis: Analysis): Slip | null {
+function bareEnds(percent: number, analysis: Analysis): UnitMistake | null {
   const [run] = analysis.runs;
   if (!run) return null;
   const { startStaFt } = run.segment;
   const names = ['start', 'end'] as const;
-  return stationSlip(analysis.parser, names, startStaFt, (fromFt, toFt) => {
+  return stationMistake(analysis.parser, names, startStaFt, (fromFt, toFt) => {
     const mended = yieldOver(Math.abs(toFt - fromFt), analysis);
     if (percent >= FAR_OVER) return mended <= ORDINARY_UP_TO;
     // A low yield may be a part total, so the mend must also turn the run round.
@@ -49,7 +53,7 @@ function bareEnds(percent: number, analysis: Analysis): Slip | null {
   });
 }
 
-function bareSegments(percent: number, analysis: Analysis): Slip | null {
+function bareSegments(percent: number, analysis: Analysis): UnitMistake | null {
   const { runs, inputs } = analysis;
   const lengthFt = stationsAsFeet(total(runs.map((run) => run.lengthFt)));
   const lastFt = Math.max(
@@ -67,15 +71,15 @@ function bareSegments(percent: number, analysis: Analysis): Slip | null {
   }));
   const meant = shortStation(stationsAsFeet(lastFt));
   return {
-    text: slips.station(inFull(lastFt), shortStation(lastFt), meant),
-    label: slips.mendAll,
-    done: slips.allMended,
+    text: unitMistakes.station(inFull(lastFt), shortStation(lastFt), meant),
+    label: unitMistakes.mendAll,
+    done: unitMistakes.allMended,
     values: {},
     rows: { segment },
   };
 }
 
-function bareStations(analysis: Analysis): Slip | null {
+function bareStations(analysis: Analysis): UnitMistake | null {
   const { values, rows } = analysis.inputs;
   const percent = analysis.counted && yieldOf(analysis.counted);
   // A check or a stop holds a station too, which the mend would leave behind.
@@ -86,26 +90,26 @@ function bareStations(analysis: Analysis): Slip | null {
     : bareSegments(percent, analysis);
 }
 
-function totalInPounds({ placed, whole, unit }: Analysis): Slip | null {
+function totalInPounds({ placed, whole, unit }: Analysis): UnitMistake | null {
   const { gross, totals } = placed;
   if (unit !== 'tons' || totals.byTicket || gross === null) return null;
   const mended = yieldOf({ ...whole, net: poundsAsTons(gross) });
   return looksLikePounds(gross) && isWithin(mended ?? 0, POUNDS_MENDED)
-    ? poundsSlip('total', gross)
+    ? poundsMistake('total', gross)
     : null;
 }
 
-function rateForOneInch(analysis: Analysis): Slip | null {
+function rateForOneInch(analysis: Analysis): UnitMistake | null {
   const { counted, unfinished, latest, placed, inputs } = analysis;
   const early =
     unfinished && placed.totals.byTicket && (latest?.loads ?? 0) < LEAST_LOADS;
   return counted && !early && isWithin(yieldOf(counted) ?? 0, THICKER_LIFT)
-    ? basisSlip(inputs.values)
+    ? basisMistake(inputs.values)
     : null;
 }
 
 /** The unit slip that best explains a result that is far off. */
-export function slipOf(analysis: Analysis): Slip | null {
+export function unitMistakeOf(analysis: Analysis): UnitMistake | null {
   return (
     totalInPounds(analysis) ??
     rateForOneInch(analysis) ??
