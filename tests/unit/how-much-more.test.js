@@ -178,3 +178,20 @@ describe('only a new ticket is a truck arriving', () => {
     expect(left).toEqual(['1', '0', '0']);
   });
 });
+
+test('in Total mode, trucks that a new running total may hold are not counted again', async () => {
+  const app = await openCase({
+    ...LANE,
+    total: '100',
+    checks: [{ afterTicket: 1, station: '1000', runningTotal: '100' }],
+  });
+  app.editor.edit({
+    values: typedOnTheWay('finish-onTheWay', '44', app.state().rows),
+  });
+  expect(app.figures()['to-order']).toBe('156.00');
+  app.add({ kind: 'check' }, { 'check-station': '1440', 'check-total': '144' });
+  expect([
+    app.state().typed['finish-onTheWay'],
+    app.figures()['to-order'],
+  ]).toEqual(['', '156.00']);
+});

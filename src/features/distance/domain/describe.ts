@@ -19,8 +19,8 @@ import { shownSign } from '@/roadway/rounding';
 import { type Estimate, estimateOf, figuresFor } from './estimate';
 import { loadPlanOf } from './loads';
 import { endStationOf, endText, overrunOf } from './run-end';
-import { unitMistakeOf } from './unit-mistakes';
 import type { DistanceTypes } from './tool';
+import { unitMistakeOf } from './unit-mistakes';
 import { workingOf } from './working';
 
 const text = words.distance;

@@ -13,6 +13,7 @@ import { tokenStyles, useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import { setUpLine } from '../../domain/describe/set-up-line';
+import { NONE_ON_THE_WAY } from '../../to-finish/domain/on-the-way';
 import { useAnalysis, useHasLoads, useYieldEditor } from '../use-yield';
 import { HiddenRows } from './_hidden-rows';
 import { SectionPart } from './_section-part';
@@ -46,7 +47,7 @@ function SetUpLine({
 
 /** The material and section. On a phone they fold to a line once loads are logged. */
 export function SetUp(): ReactNode {
-  const { pad } = useYieldEditor();
+  const { pad, edit } = useYieldEditor();
   const { wide } = useViewport();
   const foldable = useHasLoads() && !wide;
   const [open, setOpen] = useState(false);
@@ -82,7 +83,15 @@ export function SetUp(): ReactNode {
       )}
       <HiddenRows of="tickets" />
       <HiddenRows of="deductions" />
-      <FieldRow names={['total']} />
+      <FieldRow
+        names={['total']}
+        options={{
+          total: {
+            onChange: (total) =>
+              edit({ values: { total, ...NONE_ON_THE_WAY } }),
+          },
+        }}
+      />
       {!foldable && <HelpLine topic="yield" names={['total']} />}
     </>
   );

@@ -7,6 +7,13 @@ import type { YieldRows } from '../../domain/rows';
 
 export type OnTheWayField = 'finish-trucks' | 'finish-onTheWay';
 
+/** A total does not say which trucks came, so when it changes the question is asked again. */
+export const NONE_ON_THE_WAY = {
+  'finish-trucks': '',
+  'finish-onTheWay': '',
+  'finish-askedFor': '',
+} as const;
+
 /** What is on the way is trucks or a quantity, counted from the newest row. */
 export function typedOnTheWay(
   name: OnTheWayField,
@@ -14,8 +21,7 @@ export function typedOnTheWay(
   rows: YieldRows
 ): Partial<YieldValues> {
   return {
-    'finish-trucks': '',
-    'finish-onTheWay': '',
+    ...NONE_ON_THE_WAY,
     [name]: keys,
     'finish-askedFor': keys,
     'finish-askedAfter': String(newestOrder(rows)),

@@ -8,6 +8,7 @@ import type { Analysis } from '../../../domain/analysis';
 import { rowWithId, upsert } from '../../../domain/row-changes';
 import type { BarParser, RowChange, RowForm } from '../../../domain/row-kind';
 import { laneFrom, type Run } from '../../../domain/runs';
+import { NONE_ON_THE_WAY } from '../../../to-finish/domain/on-the-way';
 import { checkBefore, chooseRun } from './choose-run';
 import { countingLoads, loadRangeOf } from './last-load';
 
@@ -159,7 +160,7 @@ export const CHECK_FORM: RowForm = {
           loads === null ? changed : countingLoads(changed, check.order, loads),
         values: {
           ...extension?.values,
-          ...(follows && { total: inFull(entered) }),
+          ...(follows && { total: inFull(entered), ...NONE_ON_THE_WAY }),
           ...(!old && { finished: false }),
         },
       };
