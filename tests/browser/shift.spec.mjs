@@ -31,7 +31,6 @@ test('a real night, in the order that it happened, on the keypad', async ({
   test.slow();
   const [{ events, expect: atTheEnd }] = realNight.nights;
   let lastCheck = null;
-  let movedOver = false;
 
   const STEPS = {
     async run({ label, start, end, width }) {
@@ -43,8 +42,7 @@ test('a real night, in the order that it happened, on the keypad', async ({
       await app.tap('add-check', 'new-run');
       await app.keys(`${digits(start)} ${digits(end)} ${width}`);
       await app.fill({ 'segment-label': label });
-      await app.tap('segment-done', 'close-bar', 'add-ticket');
-      movedOver = true;
+      await app.tap('segment-done', 'run-end-check', 'close-bar', 'add-ticket');
     },
     async ticket({ no, quantity, expect: figures }) {
       await app.tap('ticket-quantity');
@@ -65,8 +63,7 @@ test('a real night, in the order that it happened, on the keypad', async ({
       await app.tap('add-check');
       await expect(app.id('check-through')).toContainText(throughTicket);
       await app.keys(`${digits(station)} `);
-      if (movedOver) await app.tap('run-end-check');
-      movedOver = false;
+
       await expect(app.id('ticket-quantity')).toBeFocused();
       lastCheck = figures;
       if (note) return;

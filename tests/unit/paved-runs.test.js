@@ -1,5 +1,10 @@
 import { problemsOf } from '@/calculation/domain/outcome';
-import { finishRow, openRow } from '@/features/yield/presentation/row-commands';
+import {
+  dismissRow,
+  finishRow,
+  openRow,
+  removeRow,
+} from '@/features/yield/presentation/row-commands';
 import {
   finishSection,
   resumeSection,
@@ -87,9 +92,9 @@ describe('an open run', () => {
     startNewRun(app.editor);
     app.type({ 'segment-start': '10600', 'segment-width': '24' });
     finishRow(app.editor);
+    await app.answer('run-end-next');
     app.type({ 'check-station': '10700' });
     finishRow(app.editor);
-    await app.answer('run-end-planned');
     expect(app.figures()['since-last-yield']).toBe('100.0');
     expect(app.state().bar.kind).toBe('ticket');
   });
@@ -280,5 +285,169 @@ describe('an extra area', () => {
       yield: '100.0',
     });
     expect(figuresOf({ ...lots, start: '0' }).theoretical).toBe('—');
+  });
+});
+
+describe('a run begun from the check bar', () => {
+  async function begun(typed, answer) {
+    const app = await night({
+      ...RATE,
+      start: '10000',
+      end: '14000',
+      width: '12',
+    });
+    app.load('40');
+    app.check('10400');
+    startNewRun(app.editor);
+    app.type(typed);
+    finishRow(app.editor);
+    await app.answer(answer);
+    dismissRow(app.editor);
+    return app;
+  }
+
+  test('ends the one before it, so a later check and the order follow the new width', async () => {
+    const app = await begun(
+      { 'segment-end': '14000', 'segment-width': '24' },
+      'run-end-check'
+    );
+    expect(app.figures()['to-order']).toBe('720.00');
+    app.load('40');
+    app.check('10600');
+    expect(app.question()).toBeNull();
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+
+  test('is taken back by Cancel', async () => {
+    const app = await begun({ 'segment-width': '24' }, 'dialog-cancel');
+    expect(app.state().rows.segment).toHaveLength(1);
+  });
+
+  test('can be left again for the first lane, which goes on from where it stopped', async () => {
+    const app = await begun(
+      { 'segment-start': '10000', 'segment-label': 'L2' },
+      'run-end-check'
+    );
+    app.load('20');
+    expect(app.figures()['should-reach']).toBe('102+00.00');
+    app.check('10200');
+    app.load('30');
+    app.check('10700', { 'check-segment': app.state().rows.segment[0].id });
+    expect(app.question().title).toMatch('L2');
+    await app.answer('run-end-check');
+    app.load('10');
+    app.check('10800');
+    expect(app.figures()).toMatchObject({
+      'so-far-theoretical': '100.00',
+      'so-far-yield': '100.0',
+      'to-order': '320.00',
+    });
+  });
+});
+
+describe('an answer that no longer fits is asked for again', () => {
+  const needsAnswer = (app) => {
+    expect(app.figures().yield).toBe('—');
+    expect(problemsOf(app.state().outcome)[0].message).toBe(
+      'Say where it stopped.'
+    );
+  };
+
+  test.each([[['1000']], [['400', '1000']]])(
+    'once the last of %j is removed',
+    async (stations) => {
+      const app = await night({
+        ...RATE,
+        start: '0',
+        end: '4000',
+        width: '12',
+        tickets: ['100'],
+      });
+      stations.forEach((station) => app.check(station));
+      app.finish();
+      await app.answer('run-end-check');
+      removeRow(app.editor, {
+        kind: 'check',
+        id: app.state().rows.check.at(-1).id,
+      });
+      needsAnswer(app);
+    }
+  );
+
+  test('when "another station" is never typed', async () => {
+    const app = await night({
+      ...RATE,
+      start: '0',
+      width: '12',
+      tickets: ['100'],
+    });
+    app.check('1000');
+    app.load('40');
+    app.finish();
+    await app.answer('run-end-other');
+    dismissRow(app.editor);
+    needsAnswer(app);
+  });
+});
+
+test.each([
+  ['station-meant', '100.0'],
+  ['station-typed', '10.1'],
+])(
+  'a check typed as 110 on a run from 100+00 asks, and %s reads %s',
+  async (answer, percent) => {
+    const app = await night({
+      ...RATE,
+      start: '10000',
+      width: '12',
+      tickets: ['100'],
+    });
+    app.check('110');
+    await app.answer(answer);
+    expect(app.figures()['so-far-yield']).toBe(percent);
+  }
+);
+
+test('a removed check takes its running total with it', async () => {
+  const app = await night({
+    rate: '150',
+    start: '0',
+    end: '4000',
+    width: '12',
+  });
+  app.check('1000', { 'check-total': '100' });
+  app.check('2200', { 'check-total': '2200' });
+  removeRow(app.editor, { kind: 'check', id: app.state().rows.check[1].id });
+  expect(app.state().typed.total).toBe('100');
+  app.undo();
+  expect(app.state().typed.total).toBe('2200');
+});
+
+test('a check whose segment is gone stops the result, wherever it stands', () => {
+  const checks = [
+    { afterTicket: 1, segment: 9, station: '500' },
+    { afterTicket: 2, station: '500' },
+  ];
+  expect(
+    problemsOf(
+      outcomeOf({
+        ...RATE,
+        segments: [lane('', '0', '1000')],
+        tickets: ['50', '50'],
+        checks,
+      })
+    )[0]
+  ).toMatchObject({ kind: 'invalid' });
+});
+
+test('the first ticket on a lot is no shortfall', () => {
+  const { headline } = outcomeOf({
+    ...RATE,
+    tickets: ['20'],
+    areas: [{ sy: '800' }],
+  });
+  expect(headline).toMatchObject({
+    figure: '20.00 tons',
+    rest: 'placed, of 60.00 tons',
   });
 });

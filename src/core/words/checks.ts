@@ -22,6 +22,7 @@ export const checks = {
   placed: (net: string): string => `${net} placed`,
   placedOf: (net: string, planned: string): string =>
     `${net} of ${planned} placed`,
+  placedOfPlan: (planned: string): string => `placed, of ${planned}`,
   stationIn: (station: string, name: string): string => `${station} in ${name}`,
   /** The button, then its field. Only asphalt has a paver. */
   prompts: {
@@ -37,7 +38,16 @@ export const checks = {
   pastedThrough: (ticket: string): string => `The list runs to ${ticket}`,
   pastEnd: (station: string): string =>
     `That is past the planned end, ${station}.`,
-  extend: (station: string): string => `Extend to ${station}`,
+  extend: (station: string): string => `Extend the run to ${station}`,
+  meant: {
+    title: (station: string): string => `Did you mean ${station}?`,
+    message: (station: string): string =>
+      `What you typed is ${station}, which is a long way from the work.`,
+    use: (station: string): string => `Use ${station}`,
+    keep: (station: string): string => `Keep ${station}`,
+  },
+  stillFinished: 'Section finished. Resume paving?',
+  ofTheoretical: 'of theoretical',
   noRun: 'Enter the start station and width first.',
   lastLoad: 'Last load',
   whichLoad: 'Say which load was the last on the road.',
@@ -139,6 +149,8 @@ export const finish = {
     `${counted(count, 'truck')} will reach`,
   quantityReaches: (quantity: string): string => `${quantity} will reach`,
   past: (station: string): string => `past ${station}`,
+  noLoadSize: 'What load size?',
+  noLoadSizeAdvice: 'There are no tickets to take it from.',
   noEnd: 'How many trucks?',
   noEndAdvice: 'Or give a station to reach.',
 };

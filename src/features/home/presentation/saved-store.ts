@@ -29,6 +29,14 @@ export function createSavedStore(repository: Repository): SavedStore {
   let limit = PAGE;
 
   function refresh(): void {
+    // An editor may have just saved the first, so "none yet" is no longer known.
+    const state = store.getState();
+    if (
+      state.status === 'loaded' &&
+      state.records.length + state.drafts.length === 0
+    )
+      store.setState({ status: 'loading' }, true);
+
     void ResultAsync.combine([
       repository.list(limit),
       repository.listDrafts(),

@@ -73,7 +73,7 @@ function reportUnknownEnd(
     kind: 'needed',
     filled: true,
     label:
-      parser.values.section === 'constant' ? words.yield.theSection : run.name,
+      parser.values.section === 'constant' ? words.runEnd.theRun : run.name,
     message: words.runEnd.needed,
     row: { kind: 'runEnd', id: run.segment.id },
   });
@@ -122,7 +122,10 @@ export function analyse(inputs: YieldInputs): Analysis {
     totals.byTicket || inputs.typing === 'total' ? null : gross
   );
   const last = checks.at(-1);
-  if (runs.length > 0 && !finished) reportFlaw(parser, last);
+  // A check that has lost its segment leaves loads with no road under them.
+  const orphan = checks.find(({ flaw }) => flaw === 'noSegment');
+  if (runs.length > 0 && !finished)
+    reportFlaw(parser, last?.flaw ? last : orphan);
   const latest =
     known && last && isSound(last) && !totals.overdrawn ? last : null;
 
@@ -139,9 +142,7 @@ export function analyse(inputs: YieldInputs): Analysis {
           net,
         };
   const farShort =
-    totals.byTicket &&
-    runs.length > 0 &&
-    (yieldOf(whole) ?? Infinity) < IN_PROGRESS_BELOW_PCT;
+    totals.byTicket && (yieldOf(whole) ?? Infinity) < IN_PROGRESS_BELOW_PCT;
   const unfinished = !finished && (checks.length > 0 || endless || farShort);
 
   const numbers = {

@@ -66,6 +66,8 @@ export interface RowForm {
     analysis: Analysis,
     rowId: string | null
   ): RowQuestion | undefined;
+  /** The form's values that go with a row when it is removed. */
+  onRemove?(analysis: Analysis, rowId: string): Partial<YieldValues>;
   /** Reads the bar. Null where it makes no row. */
   read(
     parser: BarParser,

@@ -128,7 +128,8 @@ function answeredFt(run: CheckedSegment): number | null {
   if (!end) return null;
   const stationFt = {
     planned: segment.endStaFt,
-    check: checkedFt,
+    // The answer was about one check, and does not pass to another.
+    check: (end.stationFt ?? checkedFt) === checkedFt ? checkedFt : null,
     station: end.stationFt,
     none: segment.startStaFt,
   }[end.at];
@@ -160,17 +161,21 @@ function extentOf(run: CheckedSegment, around: Surroundings): Extent {
         ? 'unreached'
         : 'stopped';
   }
+  if (run.end) return 'unknown';
   if (planned !== null && (leadsOn || checkedFt === planned)) return 'whole';
 
   const left = index < current || (finished && current >= 0);
   if (checkedFt !== null)
     return planned === null ? 'open' : left ? 'unknown' : 'whole';
 
-  // With no checks at all, the list's order is all that says what came next.
-  const follows = continues || current < 0;
-  const cutOff =
-    previous && previous.extent !== 'whole' && previous.extent !== 'open';
-  if (follows && cutOff) return 'unreached';
+  const cutOff = previous && previous.extent !== 'whole';
+  const gap =
+    previous &&
+    alongRun(previous, previous.endStaFt) <
+      alongRun(previous, segment.startStaFt);
+  if (continues && gap) return 'unreached';
+  // With no check to go by, what came after a run that stopped short is anyone's guess.
+  if (finished && current < 0 && cutOff) return 'unknown';
   if (left) return continues || index < current ? 'unknown' : 'unreached';
   if (planned === null) return finished ? 'unknown' : 'open';
   return 'whole';

@@ -1,10 +1,10 @@
-import type { Bar } from '@/calculation/domain/draft';
 import type { RowEntry } from '@/calculation/presentation/editor/editor';
 import { words } from '@/core/words';
 
 import { kindOf, readBar } from '../domain/bar';
 import { without } from '../domain/row-changes';
 import type { RowQuestion, RowTarget } from '../domain/row-kind';
+import { ROW_FORMS } from '../domain/row-kinds';
 import { type BarValues, type RowAddress } from '../domain/rows';
 import type { Run } from '../domain/runs';
 import type { YieldTypes } from '../domain/tool';
@@ -71,20 +71,41 @@ function openRunLeft(editor: YieldEditor): Run | undefined {
   return moved && left.extent === 'open' ? left : undefined;
 }
 
-/** A check on another run asks where the last one stopped. Cancel takes the check back. */
-async function afterNewCheck(
+/** After a row that leaves a run, asks where that stopped. Cancel takes the row back. */
+async function askThen(
   editor: YieldEditor,
-  bar: Bar,
-  undo: () => void
+  run: Run | undefined,
+  takeBack: () => void,
+  next: () => void
 ): Promise<void> {
+  const { bar } = editor.store.getState();
   const barValues = editor.barForm.getValues();
-  const run = openRunLeft(editor) ?? unknownRun(editor);
   const asked = run ? await askRunEnds(editor, run) : 'answered';
-  if (asked === 'answered') carryOn(editor);
-  if (asked !== 'cancelled') return;
-  undo();
+  if (asked === 'answered') next();
+  if (asked !== 'cancelled' || bar === null) return;
+  takeBack();
   editor.edit({ bar, barValues });
-  focusBar(editor, { kind: 'check' });
+  focusBar(editor, { kind: kindOf(bar) });
+}
+
+/** A lane begun from the check bar ends the one before it, and leads back to the check. */
+function afterNewRun(
+  editor: YieldEditor,
+  typed: BarValues,
+  takeBack: () => void
+): void {
+  const analysis = analysisOf(editor);
+  const left = runWithId(analysis, typed['segment-after']);
+  const added = left && analysis.runs[left.index + 1];
+  const atItsEnd =
+    left?.checkedFt != null && left.checkedFt === left.segment.endStaFt;
+  void askThen(editor, atItsEnd || left?.end ? undefined : left, takeBack, () =>
+    openBar(editor, {
+      kind: 'check',
+      preset: { 'check-segment': added?.segment.id },
+      given: { 'check-station': typed['check-station'] },
+    })
+  );
 }
 
 /** Done. A new ticket or check leads on to the next ticket; most others close. */
@@ -108,36 +129,21 @@ export function finishRow(editor: YieldEditor, announce = false): void {
   // A new row in its list says enough, but a deduction or a change is easily missed.
   if (announce || !isNew || kind === 'deduction')
     announceRow(editor, bar, committed.undo);
-  if (isNew && kind === 'check')
-    return void afterNewCheck(editor, bar, committed.undo);
-  closeOrContinue(editor, bar, typed);
-}
-
-function closeOrContinue(
-  editor: YieldEditor,
-  bar: Bar,
-  typed: BarValues
-): void {
-  const afterRun = typed['segment-after'];
-  if (bar.kind === 'ticket' && bar.rowId === null) {
-    fillBar(editor, { kind: 'ticket' });
-    return focusBar(editor, { kind: 'ticket' });
+  if (isNew && kind === 'ticket') {
+    fillBar(editor, { kind });
+    focusBar(editor, { kind });
+  } else if (isNew && kind === 'check') {
+    const left = openRunLeft(editor) ?? unknownRun(editor);
+    void askThen(editor, left, committed.undo, () => carryOn(editor));
+  } else if (typed['segment-after']) {
+    afterNewRun(editor, typed, committed.undo);
+  } else if (kind === 'runEnd') {
+    void askRunEnds(editor).then(
+      (asked) => asked === 'answered' && carryOn(editor)
+    );
+  } else {
+    closeBar(editor);
   }
-  if (afterRun) {
-    const { runs } = analysisOf(editor);
-    const added =
-      runs[runs.findIndex(({ segment }) => segment.id === afterRun) + 1];
-    return openBar(editor, {
-      kind: 'check',
-      preset: { 'check-segment': added?.segment.id },
-      given: { 'check-station': typed['check-station'] },
-    });
-  }
-  closeBar(editor);
-  if (bar.kind !== 'runEnd') return;
-  void askRunEnds(editor).then(
-    (asked) => asked === 'answered' && carryOn(editor)
-  );
 }
 
 /** Closes the bar without adding. What was typed can be brought back. */
@@ -159,7 +165,10 @@ export function removeRow(editor: YieldEditor, row: RowAddress): void {
   closeBar(editor);
   changeRows(
     editor,
-    { rows },
+    {
+      rows,
+      values: ROW_FORMS[row.kind].onRemove?.(analysisOf(editor), row.id),
+    },
     text.removed(text.name[row.kind]),
     linked > 0 ? text.withDeductions(linked) : undefined
   );

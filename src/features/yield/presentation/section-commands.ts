@@ -91,8 +91,8 @@ export async function finishSection(editor: YieldEditor): Promise<void> {
 }
 
 /** Paving goes on, so what was said about the end of this run no longer holds. */
-export function resumeSection(editor: YieldEditor): void {
-  if (!mayCloseBar(editor)) return;
+export function resumeSection(editor: YieldEditor): boolean {
+  if (!mayCloseBar(editor)) return false;
   const { runs, latest, inputs } = analysisOf(editor);
   const ahead = new Set(
     runs.slice(latest?.position.run.index).map(({ segment }) => segment.id)
@@ -103,4 +103,5 @@ export function resumeSection(editor: YieldEditor): void {
     { values: { finished: false }, rows: { runEnd } },
     words.checks.resumed
   );
+  return true;
 }

@@ -132,6 +132,10 @@ export function Lead({
       ? 'title'
       : 'display';
   const small = compact ? 'pinnedCaption' : 'pinnedSmall';
+  // Within a sentence, only the number is set large.
+  const spaced = rest ? `${figure} ` : figure;
+  const [, number = spaced, unit] =
+    (lead && /^(\d\S*)( .+)$/.exec(spaced)) || [];
   function onPress(): void {
     const first = firstProblem(editor.store.getState());
     if (problem && first) goTo(editor, first);
@@ -155,7 +159,8 @@ export function Lead({
             tone={problem === 'invalid' ? 'error' : 'text'}
             strong
           >
-            {rest ? `${figure} ` : figure}
+            {number}
+            {unit ? <Label size={small}>{unit}</Label> : null}
           </Label>
           {rest ? (
             <Label size={small} style={styles.rest}>

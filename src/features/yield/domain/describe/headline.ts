@@ -81,8 +81,15 @@ function stretchHeadline(
   const loads = check.loads - (check.previous?.loads ?? 0);
   if (difference === null || !stretch.net) return null;
   const lead = loads > 0 ? checks.lastLoads(loads) : checks.lastStretch;
-  if (!analysis.asphalt)
-    return { lead, figure: difference.figure, rest: difference.rest };
+  if (!analysis.asphalt) {
+    return verdictOf(stretch) === 'same'
+      ? {
+          lead,
+          figure: format.percent(yieldOf(stretch)),
+          rest: withBasis(checks.ofTheoretical, analysis),
+        }
+      : { lead, figure: difference.figure, rest: difference.rest };
+  }
   const target = checks.target(
     format.tenths(spreadOver(stretch, stretch.theoretical))
   );
@@ -133,10 +140,27 @@ export function reachHeadline(analysis: Analysis): Headline | null {
   const { toFinish, placed, whole, unit, runs } = analysis;
   const position = toFinish?.shouldReach;
   const short = whole.theoretical === null || verdictOf(whole) === 'less';
-  if (!position || !whole.net || !short || analysis.checks.length > 0)
+  if (
+    !whole.net ||
+    !short ||
+    analysis.checks.length > 0 ||
+    analysis.inputs.values.finished
+  )
     return null;
   const loads = placed.totals.tickets.length;
   const net = format.quantity(whole.net, unit);
+  if (!position) {
+    const areasOnly = runs.length === 0 && whole.theoretical !== null;
+    return areasOnly
+      ? {
+          figure: net,
+          rest: withBasis(
+            checks.placedOfPlan(format.quantity(whole.theoretical, unit)),
+            analysis
+          ),
+        }
+      : null;
+  }
   const figure = positionText(position, analysis);
   const undirected = runs[position.run.index]?.extent === 'open';
   return {

@@ -110,6 +110,8 @@ export function finishHeadline(analysis: Analysis): Headline | null {
     : finish.quantityReaches(format.quantity(onTheWay, unit));
   const reach = reachText(atPlan.reach, analysis);
 
+  if (trucks && toFinish.loadSize === null)
+    return { figure: finish.noLoadSize, rest: finish.noLoadSizeAdvice };
   if (to === null || atPlan.toOrder === null) {
     return onTheWay
       ? { lead: reaches, figure: reach, rest: finish.atPlan }

@@ -96,12 +96,10 @@ function targetOf(
   from: Position,
   stationFt: number | null
 ): Position | null {
-  if (stationFt === null) {
-    const last = runsAhead(runs, from).at(-1);
-    const toEnd =
-      last && !isEndless(last, runs) && parser.isBlank('finish-station');
-    return toEnd ? positionIn(last, last.endStaFt) : null;
-  }
+  const last = runsAhead(runs, from).at(-1);
+  const end =
+    last && !isEndless(last, runs) ? positionIn(last, last.endStaFt) : null;
+  if (stationFt === null) return parser.isBlank('finish-station') ? end : null;
   const ahead = positionsAhead(runs, from, stationFt);
   const chosen = ahead.find(
     ({ run }) => run.segment.id === parser.values['finish-segment']
@@ -109,7 +107,7 @@ function targetOf(
   // The paver passes it in the normal run of a shift, so that is no error.
   if (ahead.length === 0)
     parser.warnOnLeaving('finish-station', words.finish.notAhead);
-  return chosen ?? ahead[0] ?? null;
+  return chosen ?? ahead[0] ?? end;
 }
 
 function readOnTheWay(
@@ -119,9 +117,7 @@ function readOnTheWay(
   const trucks = parser.number('finish-trucks', { optional: true });
   const quantity = parser.number('finish-onTheWay', { optional: true });
   const average = averageLoad(placed);
-  const typedSize = readLoad(parser, 'finish-loadSize', {
-    optional: !trucks || average !== null,
-  });
+  const typedSize = readLoad(parser, 'finish-loadSize', { optional: true });
   const loadSize = parser.isBlank('finish-loadSize') ? average : typedSize;
   const blank =
     parser.isBlank('finish-trucks') && parser.isBlank('finish-onTheWay');

@@ -27,6 +27,14 @@ export function checkBefore(
   );
 }
 
+/** Whether a station lies beyond where a run is known to have stopped short. */
+export function isPastStop(run: Run, stationFt: number): boolean {
+  const ended =
+    run.extent === 'stopped' ||
+    (run.extent === 'unreached' && run.end !== undefined);
+  return ended && alongRun(run, stationFt) > alongRun(run, run.endStaFt);
+}
+
 /** A new width on an open run: the next run, with its label, starts on the way. */
 function widthChange(
   current: Run,
@@ -61,9 +69,22 @@ export function chooseRun(
     segment.endStaFt === null &&
     (inputs.rows.check.find(({ segmentId }) => segmentId === segment.id)?.id ??
       rowId) === rowId;
+  // A lane that the crew came back to goes on in the later run.
+  const resumed = (run: Run): boolean =>
+    isPastStop(run, stationFt) &&
+    runs.some(
+      ({ index, segment }) =>
+        index > run.index &&
+        segment.startStaFt === run.endStaFt &&
+        segment.label === run.segment.label
+    );
   const options = runs.filter(
-    (run) => holds(run, stationFt) || undirected(run)
+    (run) =>
+      (holds(run, stationFt) || undirected(run)) &&
+      (!resumed(run) || run.segment.id === chosenId)
   );
+  const leftBehind = (run: Run): boolean =>
+    !inputs.values.finished && isPastStop(run, stationFt);
   const current = last?.run ?? runs[0];
   if (!current) return { run: null, options, overrun: null, behind: false };
 
@@ -71,20 +92,27 @@ export function chooseRun(
     last !== undefined &&
     (run === current
       ? alongRun(run, stationFt) < alongRun(run, last.stationFt)
-      : run.index < current.index && run.checkedFt !== null);
+      : run.index < current.index &&
+        run.checkedFt !== null &&
+        !(rowId === null && isPastStop(run, stationFt)));
   const lane = laneFrom(runs, current);
   const end = lane.at(-1) ?? current;
   const onward =
     options.find(({ segment }) => segment.id === chosenId) ??
     (last && widthChange(current, last.stationFt, stationFt, options)) ??
-    lane.find((run) => options.includes(run) && !isBehind(run));
+    lane.find(
+      (run) => options.includes(run) && !isBehind(run) && !leftBehind(run)
+    );
   const past =
-    !onward && alongRun(end, stationFt) > 0 && !holds(end, stationFt);
+    !onward &&
+    !leftBehind(current) &&
+    alongRun(end, stationFt) > 0 &&
+    !holds(end, stationFt);
   if (past) return { run: null, options, overrun: end, behind: false };
 
   const run =
     onward ??
-    options.find(({ index }) => index > current.index) ??
+    options.find((one) => one.index > current.index && !leftBehind(one)) ??
     options.find((one) => !isBehind(one)) ??
     options.at(-1) ??
     null;

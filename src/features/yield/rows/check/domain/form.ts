@@ -2,15 +2,16 @@ import { format } from '@/calculation/domain/format';
 import { words } from '@/core/words';
 import { parseNumber } from '@/roadway/numbers';
 import { inFull } from '@/roadway/rounding';
-import { stationKeys } from '@/roadway/stations';
+import { parseStation, shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../../../domain/analysis';
 import { rowWithId, upsert } from '../../../domain/row-changes';
-import type { BarParser, RowChange, RowForm } from '../../../domain/row-kind';
-import { laneFrom, type Run } from '../../../domain/runs';
+import type { BarParser, RowForm } from '../../../domain/row-kind';
+import { type Run } from '../../../domain/runs';
 import { NONE_ON_THE_WAY } from '../../../to-finish/domain/on-the-way';
 import { checkBefore, chooseRun } from './choose-run';
 import { countingLoads, loadRangeOf } from './last-load';
+import { extending, pavingNow } from './run-changes';
 
 const text = words.checks;
 
@@ -68,44 +69,21 @@ function readLoads(
   return null;
 }
 
-function extending(
-  run: Run,
-  endStaFt: number,
-  { inputs }: Analysis
-): RowChange {
-  return inputs.values.section === 'constant'
-    ? { rows: {}, values: { end: stationKeys(endStaFt, inputs.stationStyle) } }
-    : {
-        rows: {
-          segment: upsert(inputs.rows.segment, { ...run.segment, endStaFt }),
-        },
-      };
-}
-
-/**
- * A new check means that its run is being paved now: no answer about its end
- * stands, and a lane that was listed earlier takes its true place in the list.
- */
-function resuming(run: Run, analysis: Analysis): RowChange['rows'] {
-  const { runs, inputs } = analysis;
-  const current = checkBefore(analysis, null)?.position.run;
-  const overtaken =
-    current && run.index < current.index && run.checkedFt === null;
-  const ahead = overtaken ? laneFrom(runs, run) : runs.slice(run.index);
-  const ids = new Set(ahead.map(({ segment }) => segment.id));
-  const { runEnd, segment } = inputs.rows;
-  const kept = runEnd.some(({ id }) => ids.has(id))
-    ? runEnd.filter(({ id }) => !ids.has(id))
-    : runEnd;
-  if (!overtaken || ids.has(current.segment.id)) return { runEnd: kept };
-
-  const others = segment.filter(({ id }) => !ids.has(id));
-  others.splice(
-    others.indexOf(current.segment) + laneFrom(runs, current).length,
-    0,
-    ...ahead.map((one) => one.segment)
-  );
-  return { runEnd: kept, segment: others };
+/** A bare `110` is far likelier to be 110+00 where that is five times nearer. */
+function likelyMeant(
+  keys: string,
+  analysis: Analysis,
+  rowId: string | null
+): number | null {
+  const typed = parseStation(keys, analysis.inputs.stationStyle).unwrapOr(null);
+  const fromFt =
+    checkBefore(analysis, rowId)?.position.stationFt ??
+    analysis.runs[0]?.segment.startStaFt;
+  if (typed === null || fromFt === undefined || !/^\d+$/.test(keys))
+    return null;
+  return Math.abs(typed * 100 - fromFt) * 5 < Math.abs(typed - fromFt)
+    ? typed * 100
+    : null;
 }
 
 export const CHECK_FORM: RowForm = {
@@ -125,6 +103,43 @@ export const CHECK_FORM: RowForm = {
   skipped: (_values, prefill) =>
     prefill['check-total'] ? ['check-total'] : [],
 
+  interpret: (values) =>
+    values['check-meant'] === 'station-meant'
+      ? { 'check-station': `${values['check-station']}+00` }
+      : {},
+
+  question(values, analysis, rowId) {
+    const keys = values['check-station'];
+    const meant =
+      values['check-meant'] || rowId
+        ? null
+        : likelyMeant(keys, analysis, rowId);
+    if (meant === null) return undefined;
+    const [typed, whole] = [shortStation(Number(keys)), shortStation(meant)];
+    return {
+      field: 'check-station',
+      title: text.meant.title(whole),
+      message: text.meant.message(typed),
+      answers: [
+        { id: 'station-meant', label: text.meant.use(whole) },
+        { id: 'station-typed', label: text.meant.keep(typed) },
+      ],
+      answeredIn: 'check-meant',
+    };
+  },
+
+  /** A total that came from this check goes back to the one before. */
+  onRemove({ inputs: { rows, values } }, rowId) {
+    const [before, last] = [rows.check.at(-2), rows.check.at(-1)];
+    const raised =
+      last?.id === rowId &&
+      last.runningTotal !== null &&
+      inFull(last.runningTotal) === values.total;
+    return raised
+      ? { total: before?.runningTotal ? inFull(before.runningTotal) : '' }
+      : {};
+  },
+
   read(parser, analysis, rowId) {
     const { values, rows } = analysis.inputs;
     const old = rowWithId(rows.check, rowId);
@@ -143,15 +158,16 @@ export const CHECK_FORM: RowForm = {
       entered !== null && (entered > total || old?.runningTotal === total);
     return ({ id, order, now }) => {
       const { run, extended } = chosen;
-      const extension = extended ? extending(run, stationFt, analysis) : null;
+      const extension = extended ? extending(run, analysis) : null;
+      const paving = old ? null : pavingNow(run, stationFt, id, analysis);
       const check = {
         ...{ id, order, loggedAt: now, ...old, stationFt },
-        segmentId: run.segment.id,
+        segmentId: paving?.segmentId ?? run.segment.id,
         runningTotal: entered ?? old?.runningTotal ?? null,
       };
       const changed = {
         ...rows,
-        ...(!old && resuming(run, analysis)),
+        ...paving?.rows,
         ...extension?.rows,
         check: upsert(rows.check, check),
       };

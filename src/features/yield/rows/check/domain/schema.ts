@@ -33,4 +33,6 @@ export const CHECK_FIELDS = {
   'check-through': field.hidden(),
   /** The station that the user has agreed to extend the run to. */
   'check-extend': field.hidden(),
+  /** The answer to a station that looks a hundred times too small. */
+  'check-meant': field.hidden(),
 };

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
 import { Button } from '@/core/components/button';
+import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import { openRow } from '../../../presentation/row-commands';
@@ -16,6 +17,7 @@ export const AddCheck = memo(function AddCheck({
 }: {
   readonly inBar?: boolean;
 }): ReactNode {
+  const styles = useStyles();
   const editor = useYieldEditor();
   const [label] = useAnalysis(
     ({ inputs }) => words.checks.prompts[inputs.values.material]
@@ -28,7 +30,12 @@ export const AddCheck = memo(function AddCheck({
       look="tinted"
       grow={!inBar}
       pinned={inBar}
+      style={inBar && styles.inBar}
       onPress={() => openRow(editor, { kind: 'check' })}
     />
   );
 });
+
+const useStyles = tokenStyles(({ space }) => ({
+  inBar: { paddingHorizontal: space.xs },
+}));

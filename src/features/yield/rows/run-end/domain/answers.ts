@@ -9,8 +9,7 @@ import type { RunEnd } from './schema';
 const text = words.runEnd;
 
 interface RunEndAnswer {
-  readonly id:
-    'run-end-check' | 'run-end-none' | 'run-end-planned' | 'run-end-other';
+  readonly id: `run-end-${'check' | 'planned' | 'next' | 'other' | 'none'}`;
   readonly label: string;
   /** Every run's end once this is chosen. Null where a station must be typed. */
   readonly ends: readonly RunEnd[] | null;
@@ -83,6 +82,13 @@ export function endsStoppingAt(
   );
 }
 
+/** Marks a run's end as still to be typed, so that no figure assumes one meanwhile. */
+export function endsAwaiting(run: Run, analysis: Analysis): readonly RunEnd[] {
+  return run.end
+    ? analysis.inputs.rows.runEnd
+    : replacing([run], [endOf(run, 'station')], analysis);
+}
+
 export function answersFor(run: Run, analysis: Analysis): RunEndAnswer[] {
   const lane = laneOf(run, analysis);
   const { checkedFt } = run;
@@ -91,15 +97,20 @@ export function answersFor(run: Run, analysis: Analysis): RunEndAnswer[] {
       ? null
       : (lane.at(-1)?.segment.endStaFt ?? run.segment.endStaFt);
   const next = analysis.runs[run.index + 1]?.segment;
-  // An open run that gave way to a new width most likely ran up to it.
+  // A run that gave way to a new width most likely ran up to it.
   const meets =
-    plannedFt === null &&
-    checkedFt !== null &&
-    next?.label === run.segment.label &&
-    next.startStaFt !== checkedFt &&
+    next &&
+    next.startStaFt !== plannedFt &&
+    lane.length === 1 &&
+    holds(run, next.startStaFt) &&
+    next.startStaFt !== (checkedFt ?? run.segment.startStaFt) &&
     endsStoppingAt(run, next.startStaFt, analysis);
   const only = (at: RunEnd['at']): RunEnd[] =>
-    replacing(lane, [endOf(run, at)], analysis);
+    replacing(
+      lane,
+      [endOf(run, at, at === 'check' ? checkedFt : null)],
+      analysis
+    );
 
   return present<RunEndAnswer>([
     checkedFt !== null && {
@@ -117,7 +128,7 @@ export function answersFor(run: Run, analysis: Analysis): RunEndAnswer[] {
       ),
     },
     meets && {
-      id: 'run-end-planned',
+      id: 'run-end-next',
       label: text.atNext(format.station(next.startStaFt)),
       ends: meets,
     },

@@ -7,7 +7,7 @@ import {
   openBar,
 } from '../../../presentation/bar-commands';
 import { analysisOf, type YieldEditor } from '../../../presentation/use-yield';
-import { answersFor, runName } from '../domain/answers';
+import { answersFor, endsAwaiting, runName } from '../domain/answers';
 
 const text = words.runEnd;
 
@@ -27,6 +27,7 @@ async function askAbout(editor: YieldEditor, run: Run): Promise<Asked> {
   const answer = answers.find((one) => one.id === id);
   if (!answer) return 'cancelled';
   if (answer.ends === null) {
+    editor.edit({ rows: { runEnd: endsAwaiting(run, analysis) } });
     openBar(editor, { kind: 'runEnd', id: run.segment.id });
     return 'typing';
   }

@@ -22,16 +22,15 @@ export function ticketWarning(
   return light ? words.suspect.light : heavyWarning(quantity, unit);
 }
 
-/** Once two tickets have hundredths, `2162` is 21.62 if that is like the others. */
+/** Once two tickets have decimals, `2162` is 21.62 if that is like the others. */
 export function withImpliedPoint(
   keys: string,
   { tickets, usual }: LoadTotals
 ): string {
   if (!/^\d{4}$/.test(keys) || usual === null) return keys;
   const alike = Math.abs(Number(keys) / 100 - usual) <= usual * ALIKE_WITHIN;
-  const inHundredths =
+  const implied =
     alike &&
-    tickets.filter(({ quantity }) => /\.\d\d$/.test(String(quantity))).length >=
-      2;
-  return inHundredths ? `${keys.slice(0, 2)}.${keys.slice(2)}` : keys;
+    tickets.filter(({ quantity }) => !Number.isInteger(quantity)).length >= 2;
+  return implied ? `${keys.slice(0, 2)}.${keys.slice(2)}` : keys;
 }

@@ -8,7 +8,9 @@ import { inFull } from '@/roadway/rounding';
 import { shortStation } from '@/roadway/stations';
 import { correctionsFor } from '@/roadway/typos';
 
+import { openBar } from '../../../presentation/bar-commands';
 import { moveAcross } from '../../../presentation/entry-bar/move-across';
+import { resumeSection } from '../../../presentation/section-commands';
 import {
   analysisOf,
   useAnalysis,
@@ -63,6 +65,26 @@ export function LateTicket({ id }: { readonly id: string | null }): ReactNode {
         look="tinted"
         pinned
         onPress={() => moveAcross(editor, 'ticket', ticket.id, check.id)}
+      />
+    )
+  );
+}
+
+/** A ticket after the finish is a late one, unless the user says that paving went on. */
+export function ResumeOffer(): ReactNode {
+  const editor = useYieldEditor();
+  const finished = useAnalysis(({ inputs }) => inputs.values.finished);
+  function resume(): void {
+    if (resumeSection(editor)) openBar(editor, { kind: 'ticket' });
+  }
+  return (
+    finished && (
+      <Button
+        testID="resume-paving"
+        label={words.checks.stillFinished}
+        look="tinted"
+        pinned
+        onPress={resume}
       />
     )
   );

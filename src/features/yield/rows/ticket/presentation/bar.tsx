@@ -27,7 +27,7 @@ import {
 import { ToFinishButton } from '../../../to-finish/presentation/drawer';
 import { AddCheck } from '../../check/presentation/add-check';
 import { withImpliedPoint } from '../domain/quantity';
-import { Corrections, LateTicket } from './_offers';
+import { Corrections, LateTicket, ResumeOffer } from './_offers';
 
 const { rows } = words;
 const NUMBERS = ['ticket-number', 'ticket-quantity'] as const;
@@ -121,6 +121,7 @@ export function TicketBar(): ReactNode {
   );
   return (
     <>
+      {!id && <ResumeOffer />}
       <LateTicket id={id} />
       {id ? <OldTicketHead id={id} /> : <NewTicketHead />}
       <FieldRow
