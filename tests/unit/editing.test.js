@@ -111,6 +111,17 @@ test('adding stops at 500 tickets, and says why', async () => {
   expect(app.toast().title).toMatch('500 tickets at most');
 });
 
+test('a check after the last ticket that fits is added once', async () => {
+  const app = await openCase({
+    ...{ start: '0', end: '90000', width: '12' },
+    tickets: Array(500).fill('20'),
+  });
+  app.add({ kind: 'check' }, { 'check-station': '80000' });
+  await app.saver.save();
+  expect(app.state().bar).toBeNull();
+  expect(app.state().rows.check).toHaveLength(1);
+});
+
 describe('saving', () => {
   test('a double tap makes one record, and edits made meanwhile stay unsaved', async () => {
     const repository = await sqliteRepository();

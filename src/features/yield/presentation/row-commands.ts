@@ -10,6 +10,7 @@ import type { Run } from '../domain/runs';
 import type { YieldTypes } from '../domain/tool';
 import { runWithId } from '../rows/run-end/domain/answers';
 import { askRunEnds, unknownRun } from '../rows/run-end/presentation/ask';
+import { TICKETS } from '../rows/ticket/domain/schema';
 import { stillOnTheWay } from '../to-finish/domain/on-the-way';
 import {
   announceRow,
@@ -57,7 +58,8 @@ async function answerThenFinish(
 /** During a shift, the next thing to enter is a ticket. */
 function carryOn(editor: YieldEditor): void {
   const { placed, inputs } = analysisOf(editor);
-  if (placed.totals.byTicket && !inputs.values.finished)
+  const { byTicket, tickets } = placed.totals;
+  if (byTicket && !inputs.values.finished && tickets.length < TICKETS.most)
     openBar(editor, { kind: 'ticket' });
   else closeBar(editor);
 }
