@@ -14,6 +14,7 @@ import { words } from '@/core/words';
 import { jobOf, pavingDateOf, titleOf } from '../../domain/calculation';
 import { useEditor, useEditorState } from '../editor/editor';
 import { useFormValues } from '../editor/form';
+import { useRestShown } from '../editor/use-rest-shown';
 import { FieldRow } from '../form/field-row';
 import { HandOver } from './_hand-over';
 import { useSlots } from './_slots';
@@ -69,6 +70,17 @@ function Title(): ReactNode {
   return <TitlePlate title={name} subtitle={title} onBack={goBack} />;
 }
 
+function Foot(): ReactNode {
+  return (
+    useRestShown() && (
+      <>
+        <TitleAndNotes />
+        <HandOverInForm />
+      </>
+    )
+  );
+}
+
 export function FormPage({
   notice,
 }: {
@@ -80,8 +92,7 @@ export function FormPage({
       <Title />
       {notice && <NoticeUntilSaved text={notice} />}
       {children}
-      <TitleAndNotes />
-      <HandOverInForm />
+      <Foot />
     </PageScroll>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { format } from '@/calculation/domain/format';
 import { useEditorState } from '@/calculation/presentation/editor/editor';
+import { useRestShown } from '@/calculation/presentation/editor/use-rest-shown';
 import { Button } from '@/core/components/button';
 import { Section } from '@/core/components/layout';
 import { ListPanel } from '@/core/components/list-panel';
@@ -82,7 +83,7 @@ export function Log(): ReactNode {
     bar && bar.kind !== 'segment' ? bar.rowId : undefined
   );
   const { largeText } = useViewport();
-  const entries = logEntriesOf(analysis);
+  const entries = useRestShown() ? logEntriesOf(analysis) : [];
   if (entries.length === 0) return null;
 
   const { tickets, ticketed } = analysis.placed.totals;
