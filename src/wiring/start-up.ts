@@ -13,6 +13,7 @@ import {
 import type { Fault } from '@/core/faults';
 import { FACES } from '@/core/tokens/type-scale';
 
+import { preloadGestures } from './preload';
 import { TOOLS } from './tools';
 
 /** Opens storage and loads the fonts, side by side. */
@@ -29,5 +30,7 @@ export async function startUp(): Promise<Result<Services, Fault>> {
     [FACES.regular]: Inter_400Regular,
     [FACES.strong]: Inter_600SemiBold,
   }).catch(() => {});
+  // Storage opens on another thread, and this one would only wait.
+  preloadGestures();
   return services;
 }
