@@ -8,7 +8,7 @@ import { ROW_FORMS } from '../domain/row-kinds';
 import { type BarValues, type RowAddress } from '../domain/rows';
 import type { Run } from '../domain/runs';
 import type { YieldTypes } from '../domain/tool';
-import { runWithId } from '../rows/run-end/domain/answers';
+import { endsAtCheck, runWithId } from '../rows/run-end/domain/answers';
 import { askRunEnds, unknownRun } from '../rows/run-end/presentation/ask';
 import { TICKETS } from '../rows/ticket/domain/schema';
 import { stillOnTheWay } from '../to-finish/domain/on-the-way';
@@ -101,6 +101,7 @@ function afterNewRun(
   const added = left && analysis.runs[left.index + 1];
   const atItsEnd =
     left?.checkedFt != null && left.checkedFt === left.segment.endStaFt;
+  if (atItsEnd) editor.edit({ rows: { runEnd: endsAtCheck(left, analysis) } });
   void askThen(editor, atItsEnd || left?.end ? undefined : left, takeBack, () =>
     openBar(editor, {
       kind: 'check',

@@ -83,8 +83,6 @@ export function chooseRun(
       (holds(run, stationFt) || undirected(run)) &&
       (!resumed(run) || run.segment.id === chosenId)
   );
-  const leftBehind = (run: Run): boolean =>
-    !inputs.values.finished && isPastStop(run, stationFt);
   const current = last?.run ?? runs[0];
   if (!current) return { run: null, options, overrun: null, behind: false };
 
@@ -95,24 +93,27 @@ export function chooseRun(
       : run.index < current.index &&
         run.checkedFt !== null &&
         !(rowId === null && isPastStop(run, stationFt)));
-  const lane = laneFrom(runs, current);
+  // Once the user has said where a run stopped, the crew is on the next.
+  const working = inputs.values.finished
+    ? current
+    : (runs
+        .slice(current.index)
+        .find(({ end, extent }) => !end && extent !== 'unreached') ?? current);
+  const lane = laneFrom(runs, working);
   const end = lane.at(-1) ?? current;
   const onward =
     options.find(({ segment }) => segment.id === chosenId) ??
-    (last && widthChange(current, last.stationFt, stationFt, options)) ??
-    lane.find(
-      (run) => options.includes(run) && !isBehind(run) && !leftBehind(run)
-    );
+    (last && working === current
+      ? widthChange(current, last.stationFt, stationFt, options)
+      : undefined) ??
+    lane.find((run) => options.includes(run) && !isBehind(run));
   const past =
-    !onward &&
-    !leftBehind(current) &&
-    alongRun(end, stationFt) > 0 &&
-    !holds(end, stationFt);
+    !onward && alongRun(end, stationFt) > 0 && !holds(end, stationFt);
   if (past) return { run: null, options, overrun: end, behind: false };
 
   const run =
     onward ??
-    options.find((one) => one.index > current.index && !leftBehind(one)) ??
+    options.find((one) => one.index > working.index) ??
     options.find((one) => !isBehind(one)) ??
     options.at(-1) ??
     null;

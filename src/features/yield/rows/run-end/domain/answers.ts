@@ -82,6 +82,14 @@ export function endsStoppingAt(
   );
 }
 
+export function endsAtCheck(run: Run, analysis: Analysis): RunEnd[] {
+  return replacing(
+    laneOf(run, analysis),
+    [endOf(run, 'check', run.checkedFt)],
+    analysis
+  );
+}
+
 /** Marks a run's end as still to be typed, so that no figure assumes one meanwhile. */
 export function endsAwaiting(run: Run, analysis: Analysis): readonly RunEnd[] {
   return run.end
@@ -105,18 +113,12 @@ export function answersFor(run: Run, analysis: Analysis): RunEndAnswer[] {
     holds(run, next.startStaFt) &&
     next.startStaFt !== (checkedFt ?? run.segment.startStaFt) &&
     endsStoppingAt(run, next.startStaFt, analysis);
-  const only = (at: RunEnd['at']): RunEnd[] =>
-    replacing(
-      lane,
-      [endOf(run, at, at === 'check' ? checkedFt : null)],
-      analysis
-    );
 
   return present<RunEndAnswer>([
     checkedFt !== null && {
       id: 'run-end-check',
       label: text.atCheck(format.station(checkedFt)),
-      ends: only('check'),
+      ends: endsAtCheck(run, analysis),
     },
     plannedFt !== null && {
       id: 'run-end-planned',
@@ -137,7 +139,7 @@ export function answersFor(run: Run, analysis: Analysis): RunEndAnswer[] {
       analysis.runs.length > 1 && {
         id: 'run-end-none',
         label: text.notPaved,
-        ends: only('none'),
+        ends: replacing(lane, [endOf(run, 'none')], analysis),
       },
   ]);
 }
