@@ -63,18 +63,21 @@ export function ReportActions({
   const feedback = useFeedback();
   const { preferences } = useServices();
   const onTop = useIsFocused();
-  // A PDF takes seconds, and Android refuses a second while one is under way.
-  const printing = useRef(false);
+  // A long job takes seconds to read. So does a PDF, and Android refuses a
+  // second one while the first is under way.
+  const busy = useRef(false);
 
   async function run(send: Send): Promise<void> {
-    if (printing.current) return;
-    printing.current = send === pdf;
+    if (busy.current) return;
+    busy.current = true;
+    const made = await makeReport();
+    busy.current = send === pdf;
     const { preparedBy } = preferences.store.getState();
-    await makeReport().match(
+    await made.match(
       (report) => send(signedBy(preparedBy, report), feedback),
       feedback.showFault
     );
-    if (send === pdf) printing.current = false;
+    if (send === pdf) busy.current = false;
   }
 
   return (
