@@ -58,6 +58,7 @@ export function paste(
   const next = () => ({ id: `row ${++made}`, order: made });
   return {
     ...preview,
+    already: preview.already.length,
     quantities: preview.added.map(({ quantity }) => quantity),
     confirm() {
       expect(preview.open).toBeUndefined();

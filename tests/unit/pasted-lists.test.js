@@ -48,7 +48,7 @@ test.each(
       '"TICKET","NET_TONS"\n'
     ),
     'an unclosed quote': list(
-      (no, tons, at) => `${no},${tons},${at ? '' : '"cold'}`,
+      (no, tons, at) => `${no},${tons},${at ? '' : '"cold edge'}`,
       'Ticket,Tons,Note\n'
     ),
     'a title with a number': list(
@@ -129,6 +129,14 @@ test('converts metric only when told to', () => {
   expect(
     paste('7 m3', { unit: 'cy', taps: ['Cubic meters'] }).quantities
   ).toEqual([9.156]);
+});
+
+test('a decimal comma with three places is asked about', () => {
+  const text = 'Ticket;Tons\n501;21,620';
+  expect(paste(text, { taps: ['Pounds'] }).quantities).toEqual([10.81]);
+  expect(paste(text, { taps: ['Tons: 21,620 is 21.620'] }).quantities).toEqual([
+    21.62,
+  ]);
 });
 
 test('shows how far a total is from the sum', () => {

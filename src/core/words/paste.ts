@@ -88,12 +88,32 @@ export const paste = {
       ...(id === 'ticket' && { none: 'None' }),
     },
   }),
-  unit: (unit: 'tons' | 'cy', stated: string, doubted: boolean): Asked => ({
+  unit: (
+    unit: 'tons' | 'cy',
+    stated: string,
+    doubted: boolean,
+    text: string
+  ): Asked => ({
     id: doubted ? `unit:${stated}` : `unit=${stated}`,
     text: `${doubted ? `${unitDoubt(unit, stated)} ` : ''}Which unit is the list in?`,
-    options: UNIT_CHOICES[unit],
+    options: {
+      ...UNIT_CHOICES[unit],
+      ...(/\d,\d{3}/.test(text) && {
+        comma: `${unit === 'tons' ? 'Tons' : 'Yards'}: ${cut(text)} is ${cut(text).replace(',', '.')}`,
+      }),
+    },
   }),
   timed: 'With a time',
+  mark: (value = ''): { name: string; value: string } => ({
+    name: 'Mark after the ticket number',
+    value,
+  }),
+  markers: {
+    mix: 'Mix named',
+    job: 'Job named',
+    day: 'Day',
+    sender: 'Sender',
+  },
   roles,
   number: (text = '', count: number, doubts: number): Omit<Asked, 'id'> => ({
     text: `How does ${cut(text)} count?${count > 1 ? ` The answer also goes for ${count - 1} more like it.` : ''}`,
@@ -110,7 +130,7 @@ export const paste = {
   ): Omit<Asked, 'id'> & { several: true } => ({
     text: name
       ? `${cut(name)}: tick each one that counts.`
-      : 'Tick each heading whose loads count.',
+      : 'Words stand above some loads. Tick each group that counts.',
     options: Object.fromEntries(values.map((one) => [one, one || '(blank)'])),
     several: true,
   }),
@@ -126,12 +146,12 @@ export const paste = {
   }),
   remark: {
     id: 'remark',
-    text: 'A line speaks of material that was not placed. Tap any load that should not count.',
+    text: 'A remark may change what counts. Tap any load that should not.',
     options: { yes: 'Count as shown' },
   },
   repeated: (count: number): Asked => ({
     id: 'repeated',
-    text: `The list repeats ${counted(count, 'ticket number')}.`,
+    text: `${counted(count, 'load')} ${count === 1 ? 'seems' : 'seem'} to be in the list twice.`,
     options: { skip: 'Count each once', add: 'Count every line' },
   }),
   changed: (all: readonly Reweighed[]): Asked => ({
@@ -160,6 +180,8 @@ export const paste = {
   kindsDone: 'Count the ticked',
   allKinds: 'Count all',
   applyToAll: (count: number): string => `Same for ${count} more like it`,
+  otherRoles: (text: string): string => `Or count ${cut(text)} as`,
+  alreadyHere: 'Already here',
   howRead: 'Change how it is read',
   onlyAsked: (count: number): string =>
     `Show only the ${count === 1 ? 'line' : `${count} lines`} in question`,

@@ -3,17 +3,13 @@ import { keysOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
 
 import { readText } from './free-text';
+import { unticked } from './kinds';
 import { type Cell, cellId, type Context, counts, type Line } from './list';
 import type { List, Table } from './split';
 import { readTable } from './table';
-import { has, sensesOf, unitIn } from './vocabulary';
 
 const { paste } = words;
 const ROLES = keysOf(paste.roles);
-const DETAILS = ['name', 'total', 'measure', 'ticket'] as const;
-const MIX = /\b(?:sp|fc|sma|hma|[sbi])[- ]?\d\d?(?:\.\d)?[a-z]?\b(?!\.\d)/i;
-/** A few words, or anything with a colon. Longer lines are talk. */
-const HEADING = /^\W*[a-z]\S*( \S+){0,3}\s*$|:(?!\d)/i;
 
 /** Rows with no header may be a message, a run of loads, or `21,62`. */
 function layoutOf({ header, rows }: Table): string | undefined {
@@ -40,8 +36,7 @@ function guessLines({ texts, table }: List, context: Context): Line[] {
 function withRoles(lines: Line[], said: (cell: Cell, line: Line) => unknown) {
   return lines.map((line): Line => {
     const cells = line.cells.map((cell) => {
-      const answer = said(cell, line);
-      const role = ROLES.find((one) => one === answer);
+      const role = ROLES.find((one) => one === said(cell, line));
       return role ? { ...cell, role } : cell;
     });
     return { ...line, cells };
@@ -63,40 +58,13 @@ function chooseRoles(lines: Line[], { answers, ask }: Context): Line[] {
   return withRoles(lines, (cell) => said(cell) ?? cell.role ?? rest);
 }
 
-/** Whether a kind counts without a question when every row is of it. */
-function isUsual(name: string, value = ''): boolean {
-  if (has(sensesOf(name), 'void')) return /^(n|no|false|0|)$/i.test(value);
-  if (/^(uom|units?)\b/i.test(name)) return !value || !!unitIn(sensesOf(value));
-  return !has(sensesOf(value), 'void');
-}
-
-/** Leaves out the mixes, statuses and headings that the user has not ticked. */
-function chooseKinds(lines: Line[], { answers, ask }: Context): Line[] {
-  let [heading, above] = ['', ''];
-  const kinds = lines.flatMap((line) => {
-    const { row, cells, text } = line;
-    const head = !row && HEADING.test(text) && !has(sensesOf(text), ...DETAILS);
-    if (cells.some(counts)) above = '';
-    else if (head) heading = above = `${above} ${text}`.trim().slice(0, 80);
-    const load = cells.some(({ role }) => role === 'load');
-    const own = { name: '', value: (!row && MIX.exec(text)?.[0]) || heading };
-    return [...line.kinds, own].map((kind) => ({ ...kind, line, load }));
-  });
-  const out = new Set<Line>();
-  for (const [name, all] of grouped(kinds, (kind) => kind.name)) {
-    const values = new Set(all.flatMap((one) => (one.load ? one.value : [])));
-    if (values.size < 2 && isUsual(name, [...values][0])) continue;
-    const id = `kind:${values.size}:${name}`;
-    ask({ id, ...paste.kinds(name, [...values]) });
-    for (const { value, line } of all)
-      if (values.has(value) && !answers[`${id}=${value}`]) out.add(line);
-  }
-  return withRoles(lines, (cell, on) => out.has(on) && counts(cell) && 'other');
-}
-
 /** Each line, with what its numbers count as. A tap on one has the last word. */
 export function readLines(list: List, context: Context): Line[] {
   const read = chooseRoles(guessLines(list, context), context);
+  const out = unticked(read, context);
   const tapped = (cell: Cell, on: Line) => context.answers[cellId(on, cell)];
-  return withRoles(chooseKinds(read, context), tapped);
+  return withRoles(
+    read,
+    (cell, on) => tapped(cell, on) ?? (out.has(on) && counts(cell) && 'other')
+  );
 }

@@ -16,6 +16,8 @@ export interface Line {
   readonly cells: readonly Cell[];
   /** Its mix, status and the like. */
   readonly kinds: readonly { name: string; value: string }[];
+  /** None of its numbers could be a load, a ticket's or a total. */
+  readonly talk?: boolean;
   /** Set on a row of a table, whose first cell is then its quantity. */
   readonly row?: { ticketNo: string; note: string; fields: readonly string[] };
 }

@@ -4,15 +4,16 @@ import { FULL_TRUCK } from '@/roadway/limits';
 import { LB_PER_TON } from '@/roadway/materials';
 import { agree } from '@/roadway/weights';
 
-import { type Entry, readEntries } from './entries';
-import { TIME } from './figures';
+import { type Entry, oldestFirst, readEntries } from './entries';
+import { withoutStamps } from './figures';
 import { readLines } from './lines';
-import type { Cell, Context, Line, Question } from './list';
+import { type Cell, type Context, type Line, type Question } from './list';
 import { type Changes, compare } from './repeats';
 import type { List } from './split';
 import { has, sensesOf } from './vocabulary';
 
-const { paste } = words;
+/** A note that only names a place, such as `left lane`, takes nothing back. */
+const PLACE = /^$|^(\S+ )?(edge|joint|lane|shoulder|ramp|turnout)$/i;
 
 export interface Preview extends Changes {
   readonly lines: readonly Line[];
@@ -20,17 +21,37 @@ export interface Preview extends Changes {
   readonly questions: readonly Question[];
 }
 
-function hourOf({ line }: Entry): number {
-  const [, hour, minute, half = ''] = TIME.exec(line.text) ?? [];
-  const hours = (Number(hour) % (half ? 12 : 24)) + (/p/i.test(half) ? 12 : 0);
-  return hours + Number(minute) / 60;
+/** Shows likely totals: too heavy, with no ticket, or the sum of other loads. */
+function checkLoads(entries: Entry[], { ask, unit }: Context): void {
+  const whole = total(entries.map(({ quantity }) => quantity));
+  const numbered = entries.some(({ ticketNo }) => ticketNo);
+  let [net, gross] = [0, 0];
+  const about = entries.flatMap(({ quantity, ticketNo, line }, at) => {
+    const sums = at > 1 ? [net, gross] : [];
+    if (entries.length > 2) sums.push(whole - quantity);
+    [net, gross] = [net + quantity, gross + Math.max(0, quantity)];
+    const heavy = Math.abs(quantity) > FULL_TRUCK[unit];
+    const spare = numbered && !ticketNo && !line.row && quantity > 0;
+    return heavy || spare || sums.some((sum) => agree(sum, quantity))
+      ? line
+      : [];
+  });
+  if (about.length > 0) ask({ about, ...words.paste.heavy(about.length) });
 }
 
-/** Above 0 where the values mostly rise. A step past `half` has gone round. */
-function trend(values: number[], half = Infinity): number {
-  const steps = values.map((value, at) => value - (values[at - 1] ?? NaN));
-  const signs = steps.map((step) => Math.sign(step * (half - Math.abs(step))));
-  return total(signs.filter(Boolean));
+/** Shows words that may take a load back: a note, a sentence, or a last word. */
+function checkRemarks(lines: Line[], { ask }: Context): void {
+  const end = lines.findLastIndex(
+    (line) => !line.talk && valuesOf(line, 'total').length === 0
+  );
+  const title = lines.some(({ row }) => row) ? Infinity : 4;
+  const about = lines.filter(({ row, cells, text, talk }, at) => {
+    if (row) return cells[0]?.role === 'load' && !PLACE.test(row.note);
+    const said = talk ? sensesOf(withoutStamps(text)) : [];
+    const unknown = said.filter((sense) => sense === 'word').length;
+    return has(said, 'void', 'deduction') || unknown > (at > end ? 0 : title);
+  });
+  if (about.length > 0) ask({ about, ...words.paste.remark });
 }
 
 function valuesOf({ cells }: Line, role: Cell['role']): number[] {
@@ -54,7 +75,7 @@ function checkTotals(lines: Line[], { ask }: Context): void {
     return !totals.some((stated) => sums.some((one) => agree(stated, one)));
   });
   const stated = about.flatMap((line) => valuesOf(line, 'total')).at(-1);
-  if (stated !== undefined) ask({ about, ...paste.total(stated, sum) });
+  if (stated !== undefined) ask({ about, ...words.paste.total(stated, sum) });
 }
 
 /** What the list would change, and what must be answered first. */
@@ -68,22 +89,9 @@ export function previewOf(list: List, given: Omit<Context, 'ask'>): Preview {
   const context = { ...given, ask };
   const lines = readLines(list, context);
   const entries = readEntries(lines, context);
-  const sum = total(entries.map(({ quantity }) => quantity));
-  const heavy = entries.filter(
-    ({ quantity }, at) =>
-      Math.abs(quantity) > FULL_TRUCK[given.unit] ||
-      (at > 1 && at === entries.length - 1 && agree(quantity * 2, sum))
-  );
-  const about = heavy.map(({ line }) => line);
-  if (about.length > 0) ask({ about, ...paste.heavy(about.length) });
-  const remarks = lines
-    .filter(({ row, cells }) => !row && cells.length === 0)
-    .filter(({ text }) => has(sensesOf(text), 'void', 'deduction'));
-  if (remarks.length > 0) ask({ about: remarks, ...paste.remark });
-
-  const serials = entries.map((one) => +(/\d{1,9}$/.exec(one.ticketNo) ?? NaN));
-  if ((trend(entries.map(hourOf), 12) || trend(serials)) < 0) entries.reverse();
+  checkLoads(entries, context);
+  checkRemarks(lines, context);
   checkTotals(lines, context);
-  const changes = compare(entries, context);
+  const changes = compare(oldestFirst(entries), context);
   return { ...changes, lines, questions: [...asked.values()] };
 }

@@ -11,7 +11,7 @@ export interface Changes {
   readonly added: readonly Entry[];
   /** Entries whose quantity replaces that of a `row`. */
   readonly changed: readonly (Entry & { readonly row: Known })[];
-  readonly already: number;
+  readonly already: readonly Entry[];
   readonly net: number;
 }
 
@@ -20,11 +20,28 @@ export function ticketKey({ ticketNo }: Pick<Entry, 'ticketNo'>): string {
   return ticketNo.toUpperCase().replace(/^[\s#'0]+|\s/g, '');
 }
 
+/** Without repeated numbers, or exact weights that come again side by side. */
+function withoutRepeats(all: Entry[]): Entry[] {
+  const pairs = all.map((one, at) =>
+    [one.quantity, all[at + 1]?.quantity].join()
+  );
+  const firsts = new Map(
+    pairs.map((pair, at) => [pair, at] as const).reverse()
+  );
+  const again = (at: number) => (firsts.get(pairs[at] ?? '') ?? at) < at;
+  const keyed = all.flatMap((one, at): [unknown, Entry][] => {
+    if (ticketKey(one))
+      return [[[ticketKey(one), Math.min(0, one.quantity)].join(), one]];
+    const echo =
+      again(at) || again(at - 1) || one.quantity === all[at - 1]?.quantity;
+    return echo && one.quantity % 0.25 ? [] : [[one, one]];
+  });
+  return [...new Map(keyed).values()];
+}
+
 /** Leaves out what the list repeats and what the calculation already has. */
 export function compare(all: Entry[], { ask, known }: Context): Changes {
-  const keyOf = (one: Entry) =>
-    ticketKey(one) ? [ticketKey(one), Math.min(0, one.quantity)].join() : one;
-  const once = [...new Map(all.map((one) => [keyOf(one), one])).values()];
+  const once = withoutRepeats(all);
   const twice = all.length - once.length;
   const kept = twice > 0 && ask(paste.repeated(twice)) !== 'add' ? once : all;
   const left = new Map(kept.map((one) => [one, ticketKey(one)]));
@@ -53,6 +70,7 @@ export function compare(all: Entry[], { ask, known }: Context): Changes {
   const changed = weights === 'replace' ? other : [];
   const gained = [...added, ...changed].map(({ quantity }) => quantity);
   const net = exactSum([...gained, ...changed.map(({ row }) => -row.quantity)]);
-  const already = kept.filter((one) => one.quantity > 0 && !left.has(one));
-  return { added, changed, already: already.length, net };
+  const moved = new Set([...added, ...changed.map(({ one }) => one)]);
+  const already = kept.filter((one) => one.quantity > 0 && !moved.has(one));
+  return { added, changed, already, net };
 }

@@ -78,8 +78,11 @@ function tableBy(lines: readonly string[], mark: string): Table | undefined {
     ragged ? !fields.slice(width).some(Boolean) : fields.length === width
   );
   const enough = rows.length >= Math.max(header ? 1 : 2, body.length / 2);
-  const figured = mostly(rows, ({ figures }) => figures.some(Boolean));
-  if (!enough || !figured || width < 2 || width > MOST.columns) return;
+  const split = mostly(
+    rows,
+    (row) => row.fields.length > 1 && row.figures.some(Boolean)
+  );
+  if (!enough || !split || width > MOST.columns) return;
   return { header, rows, width, explained };
 }
 

@@ -7,30 +7,32 @@ export type ListUnit = (typeof UNITS)[number];
 const VOCABULARY = {
   kg: 'kg kilo kilogram',
   m3: 'm3 m³ cm cbm meter metre',
-  tonnes: 'tonne metric mt mg',
+  tonnes: 'tonne tonelada metric mt mg',
   lb: 'lb pound',
   cy: 'cy cuyd yd yd3 yd³ yard',
-  tons: 't tn ton tonnage',
+  tons: 'tn ton tonnage',
   net: 'net',
   quantity: 'qty quantity weight wt volume size batched',
   total: 'total subtotal sum',
   deduction: `return returned waste wasted credit credited cr less minus back
     deduct deduction unused leftover diverted`,
   void: `void voided cancel canceled cancelled reject rejected refused deleted
-    duplicate transit enroute en way pending dispatched not`,
+    duplicate transit enroute en way pending not wrong`,
   ticket: 'ticket tkt tix slip bol docket',
   number: '# no num number id ref load',
-  name: 'truck trk vehicle hauler carrier driver lane page sr time axle crew',
+  name: `truck trk vehicle hauler carrier driver lane page sr time axle silo
+    name company route hwy`,
   measure: `gross tare running cum cumulative acc accum accumulated ordered
-    remaining balance average avg count price cost rate $ % temp temperature
-    slump water air moisture depth width target max`,
+    remaining average avg count price cost rate $ mean temp temperature
+    slump water air moisture depth width target max capacity thickness mile
+    hour lat long latitude longitude sta ac rap w daily`,
   kind: `mix material product jmf status kind type uom unit date day shift job
-    project contract customer plant item code phase lot grade`,
+    project contract customer plant item code phase lot grade order po`,
   note: 'note comment remark memo',
   stretch: 'station stretch segment area yield theoretical',
-  plural: 'tickets loads',
-  filler: `and here are is the this of in us short cu cubic tonight delivered
-    grand daily sub`,
+  plural: 'tickets loads trips',
+  filler: `and here are is the this of in us cu cubic tonight delivered
+    grand sub thank`,
 };
 
 /** What a word says of the numbers near it. `word` is one not known. */
@@ -39,7 +41,7 @@ export const LOAD: readonly Sense[] = [...UNITS, 'net', 'quantity'];
 export const UNIT_NAMES = UNITS.flatMap((unit) => VOCABULARY[unit].split(' '));
 
 /** Letters, or any mark but plain punctuation: a cross may strike a load out. */
-const WORD = /[a-z][a-z'’]*[3³]?|[^\s\w.,;:+()[\]{}|/>"'•\u200e–—-]/g;
+const WORD = /[a-z][a-z'’]*[3³]?|[^\s\w.,;:+(){}|'•\u200e–—-]/g;
 const SENSES = new Map(
   keysOf(VOCABULARY).flatMap((sense) =>
     VOCABULARY[sense].split(/\s+/).map((word) => [word, sense] as const)

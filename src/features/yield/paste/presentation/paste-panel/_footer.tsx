@@ -89,7 +89,7 @@ export function Sum({
           <Label testID="paste-count" size="pinnedSmall" tone="muted">
             {dotted([
               summary || paste.nothing,
-              already > 0 && paste.already(already),
+              already.length > 0 && paste.already(already.length),
             ])}
           </Label>
         </View>
