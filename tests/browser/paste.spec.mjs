@@ -60,11 +60,31 @@ test('a number is tapped off, and one tap does the same on every line like it', 
   app,
 }) => {
   await app.paste('20.10 20.50\n20.20 20.60\n20.30 20.70');
+  await app.tap('paste-answer-load', 'paste-answer-load');
   await expect(app.id('paste-sum')).toHaveText('122.40 tons');
   await app.tap(app.id('paste-number').nth(1));
   await expect(app.id('paste-sum')).toHaveText('101.90 tons');
   await app.tap('paste-apply', 'paste-confirm');
   await expectFigures(app, { net: '60.60' });
+});
+
+test('a longer export marks its old rows, and a changed weight can be undone', async ({
+  app,
+}) => {
+  await app.paste('Ticket,Tons\n7001,21.52\n7002,21.70');
+  await app.tap('paste-confirm');
+  await app.paste('Ticket,Tons\n7001,20.52\n7002,21.70\n7003,20.10');
+  await app.id('paste-question').waitFor();
+  expect(await app.id('toast-action').count()).toBe(0);
+  await app.tap('paste-answer-replace');
+  await expect(app.id('paste-row').nth(1)).toContainText('Already here');
+  await expect(app.id('paste-count')).toHaveText(
+    '1 ticket · 1 changed · 1 already here'
+  );
+  await app.tap('paste-confirm');
+  await expectFigures(app, { net: '62.32' });
+  await app.tap('toast-action');
+  await expectFigures(app, { net: '43.22' });
 });
 
 test('the limit of 500 applies to the result', async ({ app }) => {

@@ -48,6 +48,8 @@ export async function pasteTickets(editor: YieldEditor): Promise<void> {
       message: list.error,
     });
 
+  // An earlier Undo would change the rows that the list is compared with.
+  editor.feedback.toast(null);
   const { rows } = editor.store.getState();
   editor.view.showPanel(
     <PastePanel

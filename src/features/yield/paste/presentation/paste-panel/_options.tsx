@@ -38,7 +38,7 @@ export function Options({
               role={several ? 'checkbox' : 'radio'}
               aria-checked={on}
               label={label}
-              glyph={on ? 'tickMark' : undefined}
+              glyph={on ? 'tickMark' : several && 'unticked'}
               look={on ? 'tinted' : 'raised'}
               grow
               pinned

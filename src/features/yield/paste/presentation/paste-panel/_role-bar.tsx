@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/core/components/button';
+import { Label } from '@/core/components/label';
 import { Plate } from '@/core/components/layout';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
@@ -18,7 +19,7 @@ interface RoleBarProps {
   readonly onAnswer: (id: string, value: string) => void;
 }
 
-/** Under the number last tapped: what else it could be, there or everywhere. */
+/** What else the number last tapped could be, there or on every line like it. */
 export function RoleBar({
   line,
   cell,
@@ -30,6 +31,7 @@ export function RoleBar({
   const unlike = lines
     .flatMap(({ cells }) => cells)
     .filter((one) => one.group === group && one.role !== role).length;
+  const isRow = line.row && cell === line.cells[0];
   const options = { deduction, ...(!line.row && { ticket, total }) };
   const question = {
     id: cellId(line, cell),
@@ -39,12 +41,16 @@ export function RoleBar({
   };
   return (
     <Plate testID="paste-roles" style={styles.bar}>
+      <Label size="pinnedSmall" numberOfLines={1}>
+        {paste.otherRoles(text)}
+      </Label>
       <Options question={question} answers={{}} onAnswer={onAnswer} />
-      {role && unlike > 0 && (
+      {role && unlike > 0 && !isRow && (
         <Button
           testID="paste-apply"
           label={paste.applyToAll(unlike)}
           look="raised"
+          pinned
           onPress={() => onAnswer(group, role)}
         />
       )}
@@ -53,5 +59,5 @@ export function RoleBar({
 }
 
 const useStyles = tokenStyles(({ space }) => ({
-  bar: { padding: space.s, marginVertical: space.xs },
+  bar: { padding: space.s, gap: space.s },
 }));

@@ -32,19 +32,27 @@ interface FieldsProps {
   readonly fields: readonly string[];
   readonly columns: Columns;
   readonly off?: boolean;
+  readonly already?: boolean;
   readonly heading?: boolean;
 }
 
 /** The ticket and the quantity side by side, over the other fields. */
-function Fields({ fields, columns, off, heading }: FieldsProps): ReactNode {
+function Fields({
+  fields,
+  columns,
+  off,
+  already,
+  heading,
+}: FieldsProps): ReactNode {
   const styles = useStyles();
   const { ticket, quantity } = columns;
-  const rest = dotted(
-    fields.filter((_one, at) => at !== ticket && at !== quantity)
-  ).slice(0, MOST_CHARACTERS);
+  const rest = dotted([
+    already && paste.alreadyHere,
+    ...fields.filter((_one, at) => at !== ticket && at !== quantity),
+  ]).slice(0, MOST_CHARACTERS);
   const numbered = Boolean(fields[ticket]);
   const size = heading ? 'small' : 'row';
-  const tone = off || heading ? 'muted' : 'text';
+  const tone = off || already || heading ? 'muted' : 'text';
   return (
     <View style={styles.fill}>
       <View style={styles.pair}>
@@ -86,14 +94,25 @@ export function TableHeader(props: FieldsProps): ReactNode {
 interface TableRowProps {
   readonly line: Line;
   readonly columns: Columns;
+  /** The open question may yet count it. */
+  readonly waiting: boolean;
+  /** The calculation has its ticket. */
+  readonly already: boolean;
   readonly onTap: (cell: Cell) => void;
 }
 
 /** A row to tick or untick, over what its waste columns take off it. */
-export function TableRow({ line, columns, onTap }: TableRowProps): ReactNode {
+export function TableRow({
+  line,
+  columns,
+  waiting,
+  already,
+  onTap,
+}: TableRowProps): ReactNode {
   const styles = useStyles();
   const [cell, ...wastes] = line.cells;
-  const role = cell?.role === null ? 'doubt' : cell?.role;
+  const doubted = cell?.role === null || (waiting && cell?.role === 'other');
+  const role = doubted ? 'doubt' : cell?.role;
   const look =
     role === 'load' || role === 'deduction' || role === 'doubt' ? role : 'off';
   const chosen = !Number.isNaN(columns.quantity);
@@ -108,11 +127,15 @@ export function TableRow({ line, columns, onTap }: TableRowProps): ReactNode {
         style={styles.row}
         onPress={() => cell && onTap(cell)}
       >
-        <GlyphCircle {...CIRCLES[chosen ? look : 'doubt']} />
+        <GlyphCircle
+          {...CIRCLES[chosen ? look : 'doubt']}
+          {...(already && { tint: 'grey' })}
+        />
         <Fields
           fields={line.row?.fields ?? []}
           columns={columns}
           off={chosen && look === 'off'}
+          already={already}
         />
       </Tappable>
       {unread && (

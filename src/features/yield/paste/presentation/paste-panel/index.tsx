@@ -44,7 +44,7 @@ export function PastePanel({
 }: PastePanelProps): ReactNode {
   const { space } = useTokens();
   const [answers, setAnswers] = useState<Answers>({});
-  const [tapped, setTapped] = useState<string>();
+  const [tapped, setTapped] = useState<{ number: number; id: string }>();
   const [narrowed, setNarrowed] = useState(false);
   const preview = useMemo(
     () => previewOf(list, { unit, known, answers }),
@@ -59,6 +59,7 @@ export function PastePanel({
     ticket: Number(answerTo('ticket')),
     quantity: Number(answerTo('quantity')),
   };
+  const already = new Set(open ? [] : preview.already.map(({ line }) => line));
   const asked = new Set(open?.about?.map(({ number }) => number));
   const narrows = asked.size > 0 && lines.length > FEW_LINES;
   const items = linesShown(list, lines)
@@ -70,7 +71,7 @@ export function PastePanel({
   const tap = (line: Line, cell: Cell): void => {
     const isWaste = line.row !== undefined && cell !== line.cells[0];
     onAnswer(cellId(line, cell), toggled(cell, isWaste));
-    setTapped(cellId(line, cell));
+    setTapped({ number: line.number, id: cellId(line, cell) });
   };
 
   const renderItem = (item: Item): ReactElement => {
@@ -80,16 +81,14 @@ export function PastePanel({
       return <TableHeader fields={header.fields} columns={columns} />;
     const onTap = (cell: Cell): void => tap(line, cell);
     const odd = tabled && cells.some(({ role }) => role === null);
-    const cell = cells.find((one) => cellId(line, one) === tapped);
-    return (
-      <>
-        {line.row ? (
-          <TableRow {...{ line, columns, onTap }} />
-        ) : (
-          <TextLine {...item} {...{ odd, onTap }} asking={open?.id} />
-        )}
-        {cell && <RoleBar {...{ line, cell, lines, onAnswer }} />}
-      </>
+    return line.row ? (
+      <TableRow
+        {...{ line, columns, onTap }}
+        waiting={open?.several === true}
+        already={already.has(line)}
+      />
+    ) : (
+      <TextLine {...item} {...{ odd, onTap }} asking={open?.id} />
     );
   };
 
@@ -103,24 +102,28 @@ export function PastePanel({
           onPress={() => setNarrowed(!narrowed)}
         />
       ) : (
-        !open && (
-          <Label size="small" tone="muted">
-            {tabled ? paste.rowHint : paste.hint}
-          </Label>
-        )
+        <Label size="small" tone="muted">
+          {tabled ? paste.rowHint : paste.hint}
+        </Label>
       )}
     </VStack>
   );
+  const line = lines.find(({ number }) => number === tapped?.number);
+  const cell = line?.cells.find((one) => cellId(line, one) === tapped?.id);
+  // The roles are pinned, so that no row moves under the thumb that ticks them.
   const footer = open ? (
     <OpenQuestion key={open.id} question={open} {...{ answers, onAnswer }} />
   ) : (
-    <Sum
-      changes={preview}
-      unit={unit}
-      refusal={refusalOf(preview)}
-      dropped={droppedFrom(known, lines)}
-      onConfirm={() => onConfirm(preview)}
-    />
+    <VStack>
+      {line && cell && <RoleBar {...{ line, cell, lines, onAnswer }} />}
+      <Sum
+        changes={preview}
+        unit={unit}
+        refusal={refusalOf(preview)}
+        dropped={droppedFrom(known, lines)}
+        onConfirm={() => onConfirm(preview)}
+      />
+    </VStack>
   );
 
   return (
