@@ -205,7 +205,7 @@ describe('deductions', () => {
       'Ticket,Tons,Waste\n7001,21.62,1.5\n7002,21.18,0\n7002,-2,\n7009,(3.00),'
     ).confirm();
     expect(deduction).toMatchObject([
-      { quantity: 1.5, ticketId: ticket[0].id },
+      { quantity: 1.5, ticketId: ticket[0].id, reason: 'unused' },
       { quantity: 2, ticketId: ticket[1].id },
       { quantity: 3, ticketId: null },
     ]);

@@ -21,9 +21,11 @@ export function knownIn({ ticket, deduction }: YieldRows): Known[] {
   ];
 }
 
-function reasonOf({ line }: Entry): Deduction['reason'] {
-  if (/divert/i.test(line.text)) return 'diverted';
-  return /unused|left ?over|waste/i.test(line.text) ? 'unused' : 'returned';
+function reasonOf({ line, cell }: Entry): Deduction['reason'] {
+  // In a table, the group of a deducted figure is its column's heading.
+  const text = `${line.text} ${cell.group}`;
+  if (/divert/i.test(text)) return 'diverted';
+  return /unused|left ?over|waste/i.test(text) ? 'unused' : 'returned';
 }
 
 /** A spreadsheet puts an apostrophe before text that it would take for a formula. */

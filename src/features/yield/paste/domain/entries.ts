@@ -14,6 +14,7 @@ export interface Entry {
   /** Negative for a deduction. */
   readonly quantity: number;
   readonly line: Line;
+  readonly cell: Cell;
 }
 
 /** The loads and deductions that count, in the calculation's unit. */
@@ -43,7 +44,7 @@ export function readEntries(lines: Line[], { ask, unit }: Context): Entry[] {
       const quantity = convert(cell) * (cell.role === 'load' ? 1 : -1);
       const ticketNo = row?.ticketNo ?? numbers.shift()?.text ?? '';
       const length = quantity === 0 ? 0 : cell.count;
-      return Array.from({ length }, () => ({ ticketNo, quantity, line }));
+      return Array.from({ length }, () => ({ ticketNo, quantity, line, cell }));
     });
   });
 }

@@ -26,7 +26,6 @@ export function Settings({ questions, ...rest }: SettingsProps): ReactNode {
     .filter(({ answer }) => answer !== undefined)
     .slice(0, MOST_SETTINGS)
     .sort((a, b) => Number(a.id === 'layout') - Number(b.id === 'layout'));
-  if (settled.length === 0) return null;
   return (
     <>
       <Button
@@ -34,6 +33,7 @@ export function Settings({ questions, ...rest }: SettingsProps): ReactNode {
         label={words.paste.howRead}
         glyph={open ? 'expand' : 'collapse'}
         aria-expanded={open}
+        disabled={settled.length === 0}
         onPress={() => setOpen(!open)}
       />
       {open &&
