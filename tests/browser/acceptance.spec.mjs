@@ -66,7 +66,7 @@ test('4. tickets with a deduction, saved and found again after a relaunch', asyn
 
   app = await relaunch();
   await expect(app.id('saved-row')).toContainText(
-    /Asphalt yield, \w+ \d+Yield · Asphalt\s/
+    /Asphalt yield, \w+ \d+156\.00 tons · 100\.0 %\s+Yield · Asphalt\s/
   );
   await app.tap('saved-row');
   await expectFigures(app, figures);

@@ -22,7 +22,7 @@ async function tour(app, look) {
   });
   await app.tap('add-segment', 'segment-more', 'segment-endWidth');
   await look('segment bar', 'segment-endWidth');
-  await app.tap('mode-tickets');
+  await app.tap('key-hide', 'mode-tickets');
   await app.paste(fixture('ticket-lists/one-bad-line.csv'));
   await look('paste preview');
   await app.tap('paste-confirm');

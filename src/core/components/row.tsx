@@ -96,6 +96,6 @@ const useStyles = tokenStyles(({ color, space }) => ({
     justifyContent: 'space-between',
     columnGap: space.s,
   },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
   trailing: { marginLeft: 'auto' },
 }));

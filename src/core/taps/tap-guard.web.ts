@@ -15,7 +15,7 @@ function onPointerDown(event: PointerEvent): void {
   const { pageX, pageY, timeStamp, target, pointerType } = event;
   const control =
     target instanceof Element
-      ? target.closest<HTMLElement>('[data-repeats]')
+      ? target.closest<HTMLElement>('[data-repeats], [data-tappable]')
       : null;
   const repeats = control?.dataset.repeats;
   const tap = { pageX, pageY, timestamp: timeStamp, repeats };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { tokenStyles } from '@/core/tokens';
+import { tokenStyles, useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 import { RATE_BASES } from '@/roadway/materials';
 
@@ -41,18 +41,20 @@ async function changeBasis(editor: Editor, chosen: string): Promise<void> {
 export function RateRow(): ReactNode {
   const editor = useEditor();
   const styles = useStyles();
-  return (
+  const { largeText } = useViewport();
+  const basis = (
+    <Choice
+      name="rateBasis"
+      picker
+      onChange={(chosen) => changeBasis(editor, chosen)}
+    />
+  );
+  return largeText ? (
+    <FieldRow names={['rate']}>{basis}</FieldRow>
+  ) : (
     <FieldRow
       names={['rate']}
-      trailing={
-        <View style={styles.basis}>
-          <Choice
-            name="rateBasis"
-            picker
-            onChange={(basis) => changeBasis(editor, basis)}
-          />
-        </View>
-      }
+      trailing={<View style={styles.basis}>{basis}</View>}
     />
   );
 }
