@@ -33,6 +33,21 @@ function Message({ name, named }: MessageProps): ReactNode {
   );
 }
 
+/** Apart from the row, so that a change of focus renders none of its fields. */
+function InViewWhileTyping({
+  names,
+  children,
+}: Pick<FieldRowProps, 'names' | 'children'>): ReactNode {
+  const active = useStore(useEditor().pad.store, (state) =>
+    names.some((name) => name === state.active)
+  );
+  return (
+    <KeptInView when={active} style={useStyles().block}>
+      {children}
+    </KeptInView>
+  );
+}
+
 interface FieldRowProps {
   readonly names: readonly string[];
   readonly options?: Partial<Record<string, FieldOptions>>;
@@ -51,7 +66,7 @@ export function FieldRow({
 }: FieldRowProps): ReactNode {
   const styles = useStyles();
   const { largeText } = useViewport();
-  const { pad, tool } = useEditor();
+  const { tool } = useEditor();
   // Free text is never validated, so it always shows.
   const names = useEditorState(
     useShallow((state) =>
@@ -61,9 +76,6 @@ export function FieldRow({
           (tool.fields[name] ?? tool.barFields[name])?.kind === 'text'
       )
     )
-  );
-  const active = useStore(pad.store, (state) =>
-    names.some((name) => name === state.active)
   );
   if (names.length === 0) return null;
 
@@ -91,14 +103,14 @@ export function FieldRow({
     );
   }
   return (
-    <KeptInView when={active} style={styles.block}>
+    <InViewWhileTyping names={names}>
       <View style={styles.row}>
         {names.map(field)}
         {trailing}
       </View>
       {messages}
       {children}
-    </KeptInView>
+    </InViewWhileTyping>
   );
 }
 

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo } from 'react';
 import { Line, Path } from 'react-native-svg';
 
 import { format } from '@/calculation/domain/format';
@@ -31,6 +31,17 @@ interface Bar {
 
 interface BarsProps {
   readonly bars: readonly Bar[];
+}
+
+type Charted = Pick<Analysis, 'checks' | 'plan'>;
+
+function barsOf({ checks, plan }: Charted): Bar[] {
+  return checks.filter(isSound).flatMap((check) => {
+    const percent = yieldOf(sinceLastAt(check, plan));
+    const from = check.previous?.position.progressFt ?? 0;
+    const { progressFt: to, stationFt } = check.position;
+    return percent === null ? [] : { percent, from, to, stationFt };
+  });
 }
 
 function stationOf({ stationFt }: Bar): string {
@@ -145,15 +156,10 @@ const Bars = memo(function Bars({ bars }: BarsProps): ReactNode {
 }, sameBars);
 
 /** Each stretch as a bar above or below theoretical, as wide as it is long. */
-export function StretchChart({
-  checks,
-  plan,
-}: Pick<Analysis, 'checks' | 'plan'>): ReactNode {
-  const bars = checks.filter(isSound).flatMap((check) => {
-    const percent = yieldOf(sinceLastAt(check, plan));
-    const from = check.previous?.position.progressFt ?? 0;
-    const { progressFt: to, stationFt } = check.position;
-    return percent === null ? [] : { percent, from, to, stationFt };
-  });
+export function StretchChart(props: Charted): ReactNode {
+  // It is far below the row that was just added, which must not wait for it.
+  const checks = useDeferredValue(props.checks);
+  const plan = useDeferredValue(props.plan);
+  const bars = useMemo(() => barsOf({ checks, plan }), [checks, plan]);
   return <Bars bars={bars} />;
 }
