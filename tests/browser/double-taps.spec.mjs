@@ -137,6 +137,12 @@ for (const [width, height] of [
       await page.goto(address);
       await page.locator('button:visible').first().waitFor();
       await page.evaluate(() => window.idle());
+      // Once it has been tried, the fold only hides what has not.
+      if (
+        tapped.has('/yield  edit-setup') &&
+        (await app.id('edit-setup').isVisible())
+      )
+        await app.tap('edit-setup');
       passedOver = new Set();
       const already = tapped.size;
       let [names, before] = [await untapped(), []];
@@ -153,15 +159,14 @@ for (const [width, height] of [
     for (const address of [...editors, `${origin}/settings`])
       await explore(address);
     saving = true;
-    await explore(origin);
+    for (const address of [origin, ...editors]) await explore(address);
 
     const ids = [...tapped].map((name) => name.split(' ').at(-1));
-    expect(ids).toEqual(
-      expect.arrayContaining([
-        ...['new-distance', 'delete-saved', 'discard-draft', 'ticket-row'],
-        ...['segment-row', 'material', 'save', 'report', 'back'],
-      ])
-    );
+    const wanted = [
+      ...['new-distance', 'delete-saved', 'discard-draft', 'ticket-row'],
+      ...['segment-row', 'material', 'save', 'report', 'back'],
+    ];
+    expect(wanted.filter((id) => !ids.includes(id))).toEqual([]);
   });
 }
 

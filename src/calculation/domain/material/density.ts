@@ -12,7 +12,7 @@ import { format } from '../format';
 import type { Headline, Outcome, Reading } from '../outcome';
 import type { Inputs, Tool } from '../tool';
 
-/** The edit that settles the density, whether it is typed or tapped. */
+/** The edit that chooses the density, whether it is typed or tapped. */
 export function chosenDensity(keys: string): Partial<CommonValues> {
   return { density: keys, densityUnchosen: false };
 }

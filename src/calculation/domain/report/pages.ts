@@ -3,18 +3,18 @@ import { total } from '@/core/helpers/lists';
 import { PAPER } from './paper';
 
 /** Some HTML, and the height that it takes. */
-export interface Piece {
+export interface Fragment {
   readonly html: string;
   readonly height: number;
 }
 
 /** A block that a page may end within, between two rows. */
 export interface Flow {
-  readonly rows: readonly Piece[];
+  readonly rows: readonly Fragment[];
   /** Puts the heading, and a table's header, around some of the rows. */
   readonly frame: (rows: string, continued: boolean) => string;
   readonly frameHeight: number;
-  readonly footnote: Piece;
+  readonly footnote: Fragment;
 }
 
 /** A block starts on a page only if this many of its rows fit there. */

@@ -4,7 +4,7 @@ import { dotted, present, total } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import type { Block, Cells } from './blocks';
-import { type Flow, paginate, type Piece } from './pages';
+import { type Flow, type Fragment, paginate } from './pages';
 import { columnWidths, heightOf, PAPER } from './paper';
 import type { Report } from './report';
 
@@ -38,14 +38,14 @@ function tag(name: string, text: string, attributes = ''): string {
   return `<${name}${attributes}>${escapeHtml(text)}</${name}>`;
 }
 
-function joined(pieces: readonly Piece[]): Piece {
+function joined(fragments: readonly Fragment[]): Fragment {
   return {
-    html: pieces.map(({ html }) => html).join(''),
-    height: total(pieces.map(({ height }) => height)),
+    html: fragments.map(({ html }) => html).join(''),
+    height: total(fragments.map(({ height }) => height)),
   };
 }
 
-function paragraph(text: string, width?: number, font?: number): Piece {
+function paragraph(text: string, width?: number, font?: number): Fragment {
   return { html: tag('p', text), height: heightOf(text, width, font) + GAP.p };
 }
 
@@ -57,7 +57,7 @@ type Body = Pick<Flow, 'rows' | 'frameHeight'> & {
   readonly wrap: (rows: string) => string;
 };
 
-function prose(rows: readonly Piece[]): Body {
+function prose(rows: readonly Fragment[]): Body {
   return { rows, frameHeight: 0, wrap: (html) => html };
 }
 
@@ -72,7 +72,7 @@ function table(columns: Cells, items: readonly Cells[]): Body {
   );
   const indents = (index: number): number =>
     aligned[index - 1] && !aligned[index] ? GAP.afterFigure : 0;
-  const row = (name: string, cells: Cells): Piece => ({
+  const row = (name: string, cells: Cells): Fragment => ({
     html: `<tr>${cells.map((cell, index) => tag(name, cell, aligned[index])).join('')}</tr>`,
     height:
       GAP.row +
@@ -129,7 +129,7 @@ function flowOf(block: Block): Flow {
   };
 }
 
-function openingOf({ title, subject, origin, headline }: Report): Piece {
+function firstPageTop({ title, subject, origin, headline }: Report): Fragment {
   const about = joined(
     present([dotted(subject)]).map((line) => paragraph(line))
   );
@@ -150,8 +150,8 @@ function openingOf({ title, subject, origin, headline }: Report): Piece {
 
 /** US Letter pages that need no font, image or script from elsewhere. */
 export function reportHtml(report: Report): string {
-  const opening = openingOf(report);
-  const header = (page: number, count: number): Piece =>
+  const opening = firstPageTop(report);
+  const header = (page: number, count: number): Fragment =>
     paragraph(dotted([report.shortTitle, words.report.page(page, count)]));
   const pages = paginate(report.blocks.map(flowOf), {
     first: opening.height,

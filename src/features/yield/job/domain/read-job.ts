@@ -19,7 +19,7 @@ export type JobId = Pick<YieldValues, 'job' | 'material'>;
 /** Keeps what is wanted of a day. A damaged record has no analysis. */
 export type Keep<Kept> = (day: Day, analysis: Analysis | null) => Kept;
 
-interface Reader {
+interface JobSource {
   readonly repository: Repository;
   /** Lets the screen have its turn. */
   readonly pause: () => Promise<void>;
@@ -37,7 +37,7 @@ function recompute<Kept>(fetched: Fetched, keep: Keep<Kept>): Kept {
 
 /** Every saved day of a job, worked out afresh from its inputs. */
 export function readJob<Kept>(
-  { repository, pause }: Reader,
+  { repository, pause }: JobSource,
   { job, material }: JobId,
   keep: Keep<Kept>
 ): ResultAsync<Kept[], Fault> {

@@ -47,7 +47,9 @@ export function SegmentList(): ReactNode {
 
   return (
     <>
-      <PlanStrip runs={runs} paver={analysis.latest?.position ?? null} />
+      {runs.some(
+        ({ segment, lengthFt }) => segment.endStaFt !== null || lengthFt > 0
+      ) && <PlanStrip runs={runs} paver={analysis.latest?.position ?? null} />}
       <Sortable.Grid
         columns={1}
         data={listed}

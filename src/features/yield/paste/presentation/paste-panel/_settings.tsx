@@ -22,7 +22,7 @@ interface SettingsProps extends Omit<
 export function Settings({ questions, ...rest }: SettingsProps): ReactNode {
   const [open, setOpen] = useState(false);
   // The layout is seldom wrong, so it comes last.
-  const settled = questions
+  const answered = questions
     .filter(({ answer }) => answer !== undefined)
     .slice(0, MOST_SETTINGS)
     .sort((a, b) => Number(a.id === 'layout') - Number(b.id === 'layout'));
@@ -33,11 +33,11 @@ export function Settings({ questions, ...rest }: SettingsProps): ReactNode {
         label={words.paste.howRead}
         glyph={open ? 'expand' : 'collapse'}
         aria-expanded={open}
-        disabled={settled.length === 0}
+        disabled={answered.length === 0}
         onPress={() => setOpen(!open)}
       />
       {open &&
-        settled.map((question) => (
+        answered.map((question) => (
           <Plate key={question.id}>
             <Label size="small">{question.text}</Label>
             <Options question={question} {...rest} />
