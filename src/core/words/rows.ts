@@ -67,7 +67,7 @@ export const rows = {
   noneYet: 'None is entered yet.',
   linkedDeduction: 'ticket deduction',
   remove: 'Remove',
-  more: 'Taper, own depth or rate',
+  more: 'More options',
   moveUp: 'Move up',
   moveDown: 'Move down',
   notPlaced: 'Not placed',

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { useEditorState } from '@/calculation/presentation/editor/editor';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { Button } from '@/core/components/button';
 import { useTokens } from '@/core/tokens';
@@ -21,6 +22,7 @@ import {
 import { lengthText } from '../domain/texts';
 
 const { rows } = words;
+const EXTRAS = ['segment-endWidth', 'segment-rate'];
 const OPEN_END = { 'segment-end': { placeholder: words.fields.open } };
 
 /** Each arrow keeps its place, so that one never turns into the other. */
@@ -74,20 +76,22 @@ function Head({ children }: { readonly children: ReactNode }): ReactNode {
 
 export function SegmentBar(): ReactNode {
   const [asked, setAsked] = useState(false);
-  const more = useRowId() !== null || asked;
+  const isNew = useRowId() === null;
+  const more = useEditorState(
+    ({ bar }) => asked || EXTRAS.some((name) => bar?.prefill[name])
+  );
+  const reveal = { testID: 'segment-more', onPress: () => setAsked(true) };
   return (
     <>
-      <Head>
-        {!more && (
-          <MoreButton testID="segment-more" onPress={() => setAsked(true)} />
-        )}
-      </Head>
+      <Head>{!more && isNew && <MoreButton {...reveal} />}</Head>
       <FieldRow names={['segment-start', 'segment-end']} options={OPEN_END} />
       <FieldRow
         names={['segment-label', 'segment-width', 'segment-depth']}
         trailing={<DoneButton testID="segment-done" />}
       />
-      {more && <FieldRow names={['segment-endWidth', 'segment-rate']} />}
+      {more && <FieldRow names={EXTRAS} />}
+      {/* An old segment's head is full, with its arrows and Remove. */}
+      {!more && !isNew && <Button {...reveal} label={rows.more} pinned />}
     </>
   );
 }
