@@ -124,3 +124,22 @@ test('going to the background writes the draft at once', async () => {
   await settle(0);
   expect(query('SELECT title FROM Draft')).toEqual([{ title: 'Ramp C' }]);
 });
+
+test('a shift moves to another lane, is asked where the first stopped, and goes on typing', async () => {
+  await launch('/yield');
+  await keys('150 0  12', 'rate');
+  await tap('mode-tickets', 'add-ticket');
+  await keys('20 ');
+  await tap('add-check');
+  await keys('200 10 ');
+  await tap('add-check', 'new-run');
+  await keys('0  12 ');
+  await tap('run-end-check');
+  await keys('100 ');
+  expect(byId('headline')).toHaveTextContent(/100\.0 % so far, to 1\+00/);
+
+  await tap('open-to-finish');
+  await keys('2');
+  // Two trucks at the average of 15 tons go 300 ft.
+  expect(byId('headline')).toHaveTextContent(/2 trucks will reach 4\+00/);
+});

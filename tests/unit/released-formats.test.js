@@ -6,8 +6,10 @@ import { toolWithId } from '@/calculation/domain/tool';
 import { TOOLS } from '@/wiring/tools';
 
 import shift from '../fixtures/night-shift.json';
+import job from '../fixtures/real-night.json';
 import cases from '../fixtures/worked.json';
 import { figuresIn, prefixed } from '../support/cases';
+import { open as openEditor } from '../support/editor';
 import { sqliteRepository, valueOf } from '../support/records';
 import { disk, failStatement, query, resetDisk } from '../support/sqlite';
 
@@ -58,6 +60,46 @@ describe('a database of format 1', () => {
     expect(listed.filter(({ summary }) => summary)).toHaveLength(
       cases.length + 5
     );
+  });
+});
+
+describe('a database of format 2', () => {
+  let repository;
+  beforeAll(async () => {
+    repository = await sqliteRepository(
+      readFileSync('tests/fixtures/format-2.sql', 'utf8')
+    );
+  });
+
+  test.each([
+    ['first night', job.nights[0].expect],
+    ['second night', { theoretical: '168.90', yield: '104.0' }],
+    // 280 needed from the check, less 23 placed since and 3 × 22 on the way.
+    ['mid-shift', { 'so-far-yield': '105.0', 'to-order': '191.00' }],
+    ['per inch', { theoretical: '88.00' }],
+    ['unchosen density', { yield: '92.5' }],
+    ['distance', { 'end-station': '11+06.29' }],
+    ['turnout', { quantity: '18.30' }],
+  ])('opens "%s" with its figures', async (id, figures) => {
+    expect(
+      (
+        await openEditor(
+          repository,
+          { id },
+          TOOLS.find((tool) => tool.id === id)
+        )
+      ).figures()
+    ).toMatchObject(figures);
+  });
+
+  test('keeps its job, its draft and its settings', async () => {
+    expect(await valueOf(repository.listJobNames())).toEqual([job.job]);
+    const resumed = await openEditor(repository, { draft: 'draft' });
+    expect(resumed.state().typed).toMatchObject({
+      'ticket-quantity': '22.',
+      'finish-trucks': '3',
+    });
+    expect(await valueOf(repository.loadDefaultDensity())).toBe(93);
   });
 });
 

@@ -2,7 +2,8 @@ import { format } from '@/calculation/domain/format';
 import { words } from '@/core/words';
 
 import type { Analysis } from '../analysis';
-import { holds, type Position } from '../runs';
+import { holds } from '../run-extent';
+import { type Position } from '../runs';
 
 /** A station, with its run's name where more than one run has that station. */
 export function positionText(

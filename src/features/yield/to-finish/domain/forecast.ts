@@ -13,12 +13,13 @@ import {
   quantityOnAreas,
   quantityTo,
 } from '../../domain/plan';
+import { holds } from '../../domain/run-extent';
 import {
   type PlacedCheck,
   soFarAt,
   type SoundCheck,
 } from '../../domain/running-checks';
-import { holds, type Position, positionIn, type Run } from '../../domain/runs';
+import { type Position, positionIn, type Run } from '../../domain/runs';
 
 /** The answers at one rate: the plan's, or the rate so far. */
 export interface Forecast {

@@ -1,7 +1,8 @@
 import type { Analysis } from '../../../domain/analysis';
 import { rowWithId } from '../../../domain/row-changes';
+import { alongRun, holds } from '../../../domain/run-extent';
 import { isSound, type SoundCheck } from '../../../domain/running-checks';
-import { alongRun, holds, laneFrom, type Run } from '../../../domain/runs';
+import { laneFrom, type Run } from '../../../domain/runs';
 
 export interface RunChoice {
   /** Null where the station is in no run, or past the end of the lane. */

@@ -3,7 +3,8 @@ import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import type { Analysis } from '../../../domain/analysis';
-import { alongRun, holds, laneFrom, type Run } from '../../../domain/runs';
+import { alongRun, holds } from '../../../domain/run-extent';
+import { laneFrom, type Run } from '../../../domain/runs';
 import type { RunEnd } from './schema';
 
 const text = words.runEnd;
