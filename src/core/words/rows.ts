@@ -63,7 +63,7 @@ export const rows = {
   added: (name: string): string => `${name} added`,
   withDeductions: (count: number): string =>
     `Its ${count === 1 ? 'deduction' : `${count} deductions`} went too.`,
-  reorder: 'List them in paving order. Hold and drag one to move it.',
+  reorder: 'In paving order. Hold and drag to move one.',
   noneYet: 'None is entered yet.',
   linkedDeduction: 'ticket deduction',
   remove: 'Remove',

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Label } from '@/core/components/label';
 import { present } from '@/core/helpers/lists';
-import { tokenStyles } from '@/core/tokens';
+import { tokenStyles, useTokens } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import { rowsOf } from '../../domain/figure-tables';
@@ -11,18 +11,26 @@ import type { FigureGroup } from '../../domain/outcome';
 
 const WITH_UNIT = /^([+-]?[\d.]+) (\S+)$/;
 
-/** A third of a small phone's row holds this many characters beside a label. */
-const MOST_BESIDE_LABEL = 7;
+/** The room that a digit takes, and the longest word of a label. */
+const DIGIT_WIDTH = 9.5;
+const LABEL_WIDTH = 76;
 
 const Cell = memo(function Cell({
   id,
   text,
+  minWidth,
 }: {
+  readonly minWidth: number;
   readonly id?: string;
   readonly text: string;
 }): ReactNode {
   return (
-    <Label testID={id} size="pinnedSmall" strong style={useStyles().cell}>
+    <Label
+      testID={id}
+      size="pinnedSmall"
+      strong
+      style={[useStyles().cell, { minWidth }]}
+    >
       {text}
     </Label>
   );
@@ -44,14 +52,18 @@ export function FigureTable({
 }: FigureTableProps): ReactNode {
   const styles = useStyles();
   const narrow = groups.length > 2;
+  const { size, space } = useTokens();
+  const room =
+    Math.min(useWindowDimensions().width, size.column) -
+    2 * (space.gutter + space.s);
+  const texts = groups.flatMap(({ figures }) =>
+    figures.map(({ text }) => text.replace(WITH_UNIT, '$1'))
+  );
+  const minWidth = narrow
+    ? DIGIT_WIDTH * Math.max(...texts.map(({ length }) => length))
+    : 0;
   // A job's totals run to millions, and then each label takes a line of its own.
-  const stacked =
-    narrow &&
-    groups.some(({ figures }) =>
-      figures.some(
-        ({ text }) => text.replace(WITH_UNIT, '$1').length > MOST_BESIDE_LABEL
-      )
-    );
+  const stacked = LABEL_WIDTH + groups.length * (minWidth + space.xs) > room;
   const row = [styles.row, !dense && styles.roomy, stacked && styles.stacked];
   const labelStyle = stacked
     ? styles.labelAbove
@@ -69,7 +81,7 @@ export function FigureTable({
             key={key}
             size="pinnedCaption"
             tone="muted"
-            style={styles.cell}
+            style={[styles.cell, { minWidth: stacked ? 0 : minWidth }]}
           >
             {column?.heading}
           </Label>
@@ -89,6 +101,7 @@ export function FigureTable({
             {cells.map((cell, index) => (
               <Cell
                 key={index}
+                minWidth={stacked ? 0 : minWidth}
                 id={cell && `${prefix}-${cell.key}`}
                 text={
                   (unit ? cell?.text.replace(WITH_UNIT, '$1') : cell?.text) ??

@@ -121,7 +121,12 @@ export function finishHeadline(analysis: Analysis): Headline | null {
   return {
     lead: surplus ? finish.surplus : finish.order,
     figure: format.quantity(Math.abs(atPlan.toOrder), unit),
-    rest: finish.toStation(positionText(to, analysis)),
+    // An order that runs on into another lane must not read as this lane's.
+    rest: finish.toStation(
+      to.run === toFinish.from.run
+        ? format.station(to.stationFt)
+        : positionText(to, analysis)
+    ),
     caption: (!surplus && orderText(atPlan, toFinish, analysis)) || undefined,
     detail: onTheWay ? `${reaches} ${reach}` : undefined,
   };

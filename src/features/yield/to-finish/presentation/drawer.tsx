@@ -64,7 +64,7 @@ export const ToFinishButton = memo(function ToFinishButton({
 function Answers(): ReactNode {
   const { wide } = useViewport();
   const groups = finishGroups(useAnalysis((all) => all));
-  // With one rate the strip has the whole answer. Beside a column of results, ids must differ.
+  // The strip above has the rest. Beside the column of results, ids must differ.
   const brief = groups.map((group) => ({
     ...group,
     footnote: undefined,

@@ -37,5 +37,5 @@ export const AddCheck = memo(function AddCheck({
 });
 
 const useStyles = tokenStyles(({ space }) => ({
-  inBar: { paddingHorizontal: space.xs },
+  inBar: { paddingHorizontal: space.s },
 }));

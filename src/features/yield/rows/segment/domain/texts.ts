@@ -84,7 +84,8 @@ export const SEGMENT_TEXTS: RowTexts = {
       title: label || stations,
       detail: present([
         label && stations,
-        dotted([width, lift, area, quantity]),
+        dotted([width, lift]),
+        dotted([area, quantity]),
         paved,
       ]).join('\n'),
       warning,
