@@ -28,7 +28,9 @@ export function ownRateOf(lift: Lift, values: CommonValues): number | null {
 /** A lift with a rate of its own can do without a depth. */
 export function lacksDepth(lift: Lift, values: CommonValues): boolean {
   return (
-    needsDepth(values) && (ownRateOf(lift, values) ?? lift.depthIn) === null
+    lift.depthIn === null &&
+    needsDepth(values) &&
+    ownRateOf(lift, values) === null
   );
 }
 

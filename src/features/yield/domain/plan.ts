@@ -29,11 +29,12 @@ export function planOf(
   extraDepthIn = 0
 ): PlanQuantities | null {
   if (params === null) return null;
-  const each = ({ depthIn, spreadRateLbSy }: Lift): number =>
-    quantityPerSquareFoot(params, {
-      depthIn: depthIn && depthIn + extraDepthIn,
-      spreadRateLbSy,
-    }) ?? NaN;
+  const deeper = ({ depthIn, spreadRateLbSy }: Lift): Lift => ({
+    depthIn: depthIn && depthIn + extraDepthIn,
+    spreadRateLbSy,
+  });
+  const each = (lift: Lift): number =>
+    quantityPerSquareFoot(params, extraDepthIn ? deeper(lift) : lift) ?? NaN;
 
   const before = [0];
   const perSquareFoot = runs.map(({ segment, areaSf }, index) => {

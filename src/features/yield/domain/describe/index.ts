@@ -33,8 +33,9 @@ export function describeYield(analysis: Analysis): Outcome<Analysis> {
     issues: parser.issues,
     skipped: FINISH_FIELDS,
     headline: headlineOf(analysis),
-    barHeadline: () =>
-      analysis.placed.totals.byTicket ? reachHeadline(analysis) : null,
+    barHeadline: memoizeOne(() =>
+      analysis.placed.totals.byTicket ? reachHeadline(analysis) : null
+    ),
     drawer: { fields: FINISH_FIELDS, headline: () => finishHeadline(analysis) },
     unfinished: unfinished ? words.report.unfinished : undefined,
     mistake: unitMistakeOf(analysis),

@@ -26,9 +26,8 @@ export function PavingDate(): ReactNode {
   const { box } = useFieldStyles();
   const editor = useYieldEditor();
   const { createdAt } = editor.store.getState().identity;
-  const date = useFormValues(editor.form, ({ pavingDate }) =>
-    pavingDateOf({ pavingDate, createdAt })
-  );
+  const pavingDate = useFormValues(editor.form, (values) => values.pavingDate);
+  const date = pavingDateOf({ pavingDate, createdAt });
   const label = useFormValues(editor.form, ({ material }) =>
     words.job.date(material)
   );
