@@ -20,7 +20,7 @@ export function total(values: readonly number[]): number {
 
 /** The median, or the lower of the two middle values. Null for none. */
 export function middleOf(values: readonly number[]): number | null {
-  const sorted = [...values].sort((a, b) => a - b);
+  const sorted = new Float64Array(values).sort();
   return sorted[Math.floor((sorted.length - 1) / 2)] ?? null;
 }
 

@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import type { Deduction } from '../rows/deduction/domain/schema';
 import type { LoadTotals } from './placed';
 import type { YieldRows } from './rows';
@@ -16,7 +18,8 @@ function byOrder(one: Logged, other: Logged): number {
 
 /** How many rows of a list in log order stand before a place in the log. */
 export function countBefore(rows: readonly Logged[], order: number): number {
-  let [low, high] = [0, rows.length];
+  let low = 0;
+  let high = rows.length;
   while (low < high) {
     const middle = (low + high) >> 1;
     if ((rows[middle]?.order ?? Infinity) < order) low = middle + 1;
@@ -26,23 +29,21 @@ export function countBefore(rows: readonly Logged[], order: number): number {
 }
 
 /** The deductions where they count: one that is tied to a ticket, just after it. */
-export function orderedDeductions({
-  tickets,
-  deductions,
-  deductedFrom,
-}: LoadTotals): Deduction[] {
-  const orders = new Map(
-    tickets
-      .filter(({ id }) => deductedFrom.has(id))
-      .map(({ id, order }) => [id, order + 0.5])
-  );
-  return deductions
-    .map((one) => ({
-      ...one,
-      order: orders.get(one.ticketId ?? '') ?? one.order,
-    }))
-    .sort(byOrder);
-}
+export const orderedDeductions = memoizeOne(
+  ({ tickets, deductions, deductedFrom }: LoadTotals): readonly Deduction[] => {
+    const orders = new Map(
+      tickets
+        .filter(({ id }) => deductedFrom.has(id))
+        .map(({ id, order }) => [id, order + 0.5])
+    );
+    return deductions
+      .map((one) => {
+        const order = orders.get(one.ticketId ?? '');
+        return order === undefined ? one : { ...one, order };
+      })
+      .sort(byOrder);
+  }
+);
 
 export function newestOrder(rows: YieldRows): number {
   return Math.max(...LOGGED_KINDS.map((kind) => rows[kind].at(-1)?.order ?? 0));

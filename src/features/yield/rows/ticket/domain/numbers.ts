@@ -21,27 +21,30 @@ export function nextTicketNumber(ticketNo: string): string {
     : '';
 }
 
-/** How far one number is above another. NaN unless they differ only in digits. */
+function stemOf(ticketNo: string): string {
+  return numberKey(ticketNo).replace(LAST_DIGITS, '#');
+}
+
+function serialOf(ticketNo: string): number {
+  return Number(LAST_DIGITS.exec(ticketNo)?.[0]);
+}
+
+/** How far one number is above another. Zero unless it is, and they differ only in digits. */
 function above(one: string, other: string): number {
-  const stem = (ticketNo: string): string =>
-    numberKey(ticketNo).replace(LAST_DIGITS, '#');
-  const serial = (ticketNo: string): number =>
-    Number(LAST_DIGITS.exec(ticketNo)?.[0]);
-  return stem(one) === stem(other) ? serial(one) - serial(other) : NaN;
+  const gap = serialOf(one) - serialOf(other);
+  return gap > 0 && stemOf(one) === stemOf(other) ? gap : 0;
 }
 
 /** The number to offer next. A late ticket does not set the series back. */
 export function offeredNumber(tickets: readonly Ticket[]): string {
   const last = tickets.at(-1)?.ticketNo ?? '';
-  let highest = last;
+  let highest = { ticketNo: last, gap: 0 };
   for (const { ticketNo } of tickets.slice(-SAME_SERIES_WITHIN)) {
-    if (
-      above(ticketNo, highest) > 0 &&
-      above(ticketNo, last) <= SAME_SERIES_WITHIN
-    )
-      highest = ticketNo;
+    const gap = above(ticketNo, last);
+    if (gap > highest.gap && gap <= SAME_SERIES_WITHIN)
+      highest = { ticketNo, gap };
   }
-  return nextTicketNumber(highest);
+  return nextTicketNumber(highest.ticketNo);
 }
 
 /** The earlier check whose own tickets are numbered on both sides of this one. */
@@ -66,7 +69,7 @@ export function checkAround(
     ({ order, ticketNo }) =>
       order > from &&
       order < check.order &&
-      above(ticketNo, ticket.ticketNo) < 0
+      above(ticket.ticketNo, ticketNo) > 0
   );
   return lower ? check : undefined;
 }
