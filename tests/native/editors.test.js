@@ -12,6 +12,7 @@ import {
   tap,
   wipePhone,
 } from '../support/phone';
+import { recordOf, sqliteRepository } from '../support/records';
 import { failStatement, query } from '../support/sqlite';
 
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
@@ -41,6 +42,14 @@ test('a Yield check is typed on the keypad, saved and reopened', async () => {
   expect(byId('result-net')).toHaveTextContent('156.00 tons');
   expect(byId('result-yield')).toHaveTextContent('100.0 %');
   expect(byId('result-actual-spread')).toHaveTextContent('234.0 lb/sy');
+});
+
+test('a large record shows its log and the fields under it', async () => {
+  const tickets = Array(150).fill('20');
+  await (await sqliteRepository()).save(recordOf('a', { tickets }), 'none');
+  await launch('/yield?id=a');
+  expect(screen.getAllByTestId('ticket-row')).toHaveLength(15);
+  expect(shows('notes')).toBe(true);
 });
 
 test('segments total, with the material picked from the list', async () => {
