@@ -257,7 +257,7 @@ test('days that are figured at different densities say so', async () => {
   const repository = await saving([at('01', '100')]);
   expect((await seenFrom(repository, at('02', '100'))).notes).toEqual([]);
   expect((await seenFrom(repository, at('02', '93'))).notes).toEqual([
-    expect.stringContaining('at 100 % density or at 93 % density'),
+    expect.stringContaining('some are at 100 % density, some at 93 % density'),
   ]);
 });
 
@@ -386,7 +386,7 @@ test.each([
     { ...SECOND, finished: false, checks: SECOND.checks.slice(0, 1) },
     '175.61 tons · 104.7 % so far',
   ],
-  [day('01', 5000, '', { tickets: ['20'] }), '20.00 tons'],
+  [day('01', 5000, '', { tickets: ['20'] }), '20.00 tons so far'],
 ])('Home’s figures for a saved day, %#', async (values, figures) => {
   const app = await openCase(values);
   app.type({ notes: 'Edited' });

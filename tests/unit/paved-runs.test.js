@@ -451,3 +451,64 @@ test('the first ticket on a lot is no shortfall', () => {
     rest: 'placed, of 60.00 tons',
   });
 });
+
+test.each([
+  [14, '28+00.00', true],
+  [15, 'The same', false],
+])('%d of 15 loads, with no check', (count, figure, unfinished) => {
+  const { numbers, headline } = outcomeOf({
+    ...RATE,
+    start: '0',
+    end: '3000',
+    width: '12',
+    tickets: Array(count).fill('20'),
+  });
+  expect([numbers.unfinished, headline.figure]).toEqual([unfinished, figure]);
+});
+
+test('while it is asked where an open run stopped, there is no yield', async () => {
+  const app = await night({
+    ...RATE,
+    start: '0',
+    width: '12',
+    tickets: ['100'],
+  });
+  app.check('1000');
+  app.load('40');
+  app.finish();
+  expect(app.question().message).toMatch(
+    '40.00 tons came after its last check'
+  );
+  expect(app.figures().yield).toBe('—');
+});
+
+test('"at its last check" follows a correction of that check', async () => {
+  const app = await night({
+    ...RATE,
+    start: '0',
+    end: '4000',
+    width: '12',
+    tickets: ['100'],
+  });
+  app.check('1100');
+  app.finish();
+  await app.answer('run-end-check');
+  app.add(
+    { kind: 'check', id: app.state().rows.check[0].id },
+    { 'check-station': '1000' }
+  );
+  expect(app.figures().yield).toBe('100.0');
+});
+
+test('an extra area beside several depths is asked for its own', async () => {
+  const segments = [
+    { ...lane('', '0', '100'), depth: '6' },
+    { ...lane('', '100', '200'), depth: '4' },
+  ];
+  const app = await night({ material: 'concrete', segments });
+  app.add({ kind: 'area' }, { 'area-size': '100' });
+  expect(app.state().rows.area).toEqual([]);
+  expect(app.editor.barForm.getError('area-depth').message).toBe(
+    'Enter a value.'
+  );
+});

@@ -125,3 +125,18 @@ describe('Distance', () => {
     expect(unitMistakeOf({ ...LANE, ...typed })).toBeNull();
   });
 });
+
+// 1500 ft by 12 ft at 165 lb/sy is 165 tons.
+test.each([
+  ['100', '11500', { start: '10000' }],
+  ['12', '2700', { start: '1200' }],
+  ['1200', '27', { end: '2700' }],
+])(
+  'a run from %s to %s with 170 tons is mended at one end',
+  (start, end, values) => {
+    expect(
+      outcomeOf({ rate: '165', start, end, width: '12', total: '170' }).mistake
+        .values
+    ).toEqual(values);
+  }
+);

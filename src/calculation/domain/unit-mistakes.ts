@@ -1,3 +1,4 @@
+import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { isWithin } from '@/roadway/limits';
 import { methodOf } from '@/roadway/materials';
@@ -42,39 +43,53 @@ export function basisMistake(values: CommonValues): UnitMistake | null {
 }
 
 /**
- * A run whose end, or both of whose ends, were typed as `12` for 12+00.
- * `explains` is asked about the run that the mend would give.
+ * A run with one end, or both, typed as `12` for 12+00.
+ * `explains` is asked about each run that a mend would give. With no end
+ * station, the start is never mended alone.
  */
 export function stationMistake<Values>(
   { values, typing }: FieldParser<Values>,
   [start, end]: readonly [NameIn<Values>, NameIn<Values>],
-  startFt: number,
+  [startFt, endFt]: readonly [number, number | null],
   explains: (fromFt: number, toFt: number) => boolean
 ): UnitMistake | null {
   // A plus was typed on purpose, and more digits may follow while typing.
   const bare = (name: NameIn<Values>): number =>
     name === typing ? 0 : parseNumber(String(values[name])).unwrapOr(0);
-  if (bare(end) === 0 || typing === start) return null;
+  if (typing === start) return null;
 
-  const toFt = stationsAsFeet(bare(end));
-  const fromFt = [stationsAsFeet(bare(start)) || startFt, startFt].find(
-    (feet) =>
-      toFt <= LAST_STATION_FT && feet <= LAST_STATION_FT && explains(feet, toFt)
+  const [fromFt, toFt] = [
+    stationsAsFeet(bare(start)),
+    stationsAsFeet(bare(end)),
+  ];
+  const mends = present([
+    fromFt > 0 && toFt > 0 && { from: fromFt, to: toFt },
+    toFt > 0 && { from: startFt, to: toFt },
+    fromFt > 0 &&
+      endFt !== null &&
+      typing !== end && { from: fromFt, to: endFt },
+  ]);
+  const mend = mends.find(
+    ({ from, to }) =>
+      Math.max(from, to) <= LAST_STATION_FT && explains(from, to)
   );
-  if (fromFt === undefined) return null;
-  const meant = shortStation(toFt);
-  const run = words.common.span(shortStation(fromFt), meant);
+  if (mend === undefined) return null;
+  const { from, to } = mend;
+  const both = from !== startFt && to === toFt;
+  const typed = bare(to === toFt ? end : start);
+  const meant = shortStation(stationsAsFeet(typed));
+  const run = words.common.span(shortStation(from), shortStation(to));
   return {
     text: unitMistakes.station(
-      inFull(bare(end)),
-      shortStation(bare(end)),
-      fromFt === startFt ? meant : run
+      inFull(typed),
+      shortStation(typed),
+      both ? run : meant
     ),
-    label: fromFt === startFt ? unitMistakes.use(meant) : unitMistakes.useBoth,
+    label: both ? unitMistakes.useBoth : unitMistakes.use(meant),
     done: unitMistakes.changedTo(run),
     values: {
-      ...(fromFt !== startFt && { [start]: inFull(fromFt) }),
-      [end]: inFull(toFt),
+      ...(from !== startFt && { [start]: inFull(from) }),
+      ...(to === toFt && { [end]: inFull(to) }),
     },
   };
 }

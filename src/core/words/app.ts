@@ -9,6 +9,7 @@ export const home = {
   empty: 'No saved calculations yet',
   emptyAdvice: 'Start with Yield, Distance or Turnout above.',
   incomplete: 'Incomplete',
+  densityUnchosen: 'At 100 % density, not chosen',
   damaged: 'Damaged record',
   damagedDetail: 'It cannot be read, and has not been erased.',
   remove: 'Delete',

@@ -111,6 +111,7 @@ export const checks = {
 export const runEnd = {
   theRun: 'The run',
   question: (name: string): string => `${name}: where did it stop?`,
+  since: (quantity: string): string => `${quantity} came after its last check.`,
   why: 'Only what was paved counts. You can change this in the log.',
   needed: 'Say where it stopped.',
   atCheck: (station: string): string => `At its last check, ${station}`,

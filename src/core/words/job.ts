@@ -40,7 +40,7 @@ export const job = {
   moreUnfinished: (count: number): string =>
     `Also unfinished: ${counted(count, 'earlier day')}.`,
   mixedBases: (bases: readonly string[]): string =>
-    `The days are not all figured alike. Only some have their theoretical ${bases.join(' or ')}.`,
+    `The days are not all figured alike: some are ${bases.join(', some ')}. Open each to check its material.`,
 };
 
 export const spreadsheet = {

@@ -2,6 +2,7 @@ import { requiredContext } from '@/core/helpers/required-context';
 import { words } from '@/core/words';
 
 import { storedValuesOf } from '../../domain/form-values';
+import { isDensityUnchosen } from '../../domain/material/density';
 import { problemsOf } from '../../domain/outcome';
 import type { Repository } from '../../domain/repository';
 import type { Editor } from './editor';
@@ -97,6 +98,8 @@ export function createSaver(
         rows: inputs.rows,
         result: {
           ...outcome.result,
+          unfinished: outcome.unfinished !== undefined,
+          densityUnchosen: isDensityUnchosen(inputs.values),
           complete: problemsOf(outcome).length === 0,
         },
       },

@@ -19,7 +19,10 @@ const Cell = memo(function Cell({
   id,
   text,
   minWidth,
+  muted,
 }: {
+  /** It shows progress, and is no result. */
+  readonly muted?: boolean;
   readonly minWidth: number;
   readonly id?: string;
   readonly text: string;
@@ -28,7 +31,8 @@ const Cell = memo(function Cell({
     <Label
       testID={id}
       size="pinnedSmall"
-      strong
+      strong={!muted}
+      tone={muted ? 'muted' : 'text'}
       style={[useStyles().cell, { minWidth }]}
     >
       {text}
@@ -64,7 +68,11 @@ export function FigureTable({
     : 0;
   // A job's totals run to millions, and then each label takes a line of its own.
   const stacked = LABEL_WIDTH + groups.length * (minWidth + space.xs) > room;
-  const row = [styles.row, !dense && styles.roomy, stacked && styles.stacked];
+  const row = [
+    styles.row,
+    dense ? styles.spaced : styles.roomy,
+    stacked && styles.stacked,
+  ];
   const labelStyle = stacked
     ? styles.labelAbove
     : [styles.label, dense && styles.shortLabel];
@@ -101,6 +109,7 @@ export function FigureTable({
             {cells.map((cell, index) => (
               <Cell
                 key={index}
+                muted={cell?.provisional}
                 minWidth={stacked ? 0 : minWidth}
                 id={cell && `${prefix}-${cell.key}`}
                 text={
@@ -140,11 +149,12 @@ const useStyles = tokenStyles(({ color, corner, space }) => ({
     borderColor: color.hairline,
   },
   roomy: { minHeight: space.xl + space.m, paddingVertical: space.xs / 2 },
+  spaced: { gap: space.m },
   head: { borderTopWidth: 0 },
   label: { flex: 1.5 },
   stacked: { flexWrap: 'wrap', rowGap: 0, paddingVertical: space.xs },
   labelAbove: { width: '100%' },
-  shortLabel: { flex: 0.55 },
+  shortLabel: { flex: 0.6 },
   cell: { flex: 1, textAlign: 'right' },
   footnote: { paddingBottom: space.s },
 }));

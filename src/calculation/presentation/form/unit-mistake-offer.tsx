@@ -26,9 +26,9 @@ function mend(editor: Editor, mistake: UnitMistake): void {
 export function UnitMistakeOffer(): ReactNode {
   const styles = useStyles();
   const editor = useEditor();
-  // An open row needs the room.
+  // An old row needs the room, but new ones are typed all night.
   const mistake = useEditorState(
-    ({ outcome, bar }) => bar === null && outcome.mistake
+    ({ outcome, bar }) => !bar?.rowId && outcome.mistake
   );
   useAnnouncement(mistake ? mistake.text : '');
   if (!mistake) return null;

@@ -35,7 +35,7 @@ function bareTarget(estimate: Estimate): UnitMistake | null {
   return stationMistake(
     parser,
     ['start', 'target'],
-    startFt,
+    [startFt, null],
     (fromFt, toFt) => {
       const aheadFt = (toFt - fromFt) * sign;
       return aheadFt > 0 && aheadFt <= mostFt;

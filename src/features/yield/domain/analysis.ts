@@ -15,7 +15,7 @@ import { signOf } from '@/roadway/sections';
 
 import { type PlacedArea, readAreas } from '../rows/area/domain/layout';
 import { readToFinish, type ToFinish } from '../to-finish/domain/forecast';
-import { type Comparison, UNKNOWN, yieldOf } from './comparison';
+import { type Comparison, differenceOf, UNKNOWN, yieldOf } from './comparison';
 import { YIELD_FIELDS, type YieldValues } from './fields';
 import { type LastPaved, lastPavedOf } from './last-paved';
 import { type Placed, readPlaced } from './placed';
@@ -32,8 +32,9 @@ import { readSection } from './section';
 import type { YieldInputs } from './tool';
 
 /**
- * With no check to go by, tickets that come to less than this share of the
- * plan are a shift in progress, until the user says that it is finished.
+ * With no check to go by, tickets are a shift in progress while the plan has
+ * room for half a load more, or they come to under this share of it. Only the
+ * user can say that it is finished.
  */
 const IN_PROGRESS_BELOW_PCT = 90;
 
@@ -111,8 +112,13 @@ export function analyse(inputs: YieldInputs): Analysis {
   const placed = readPlaced(parser, rows);
   const { totals, gross, net } = placed;
 
+  // A check that has lost its segment leaves loads with no road under them.
+  const orphaned =
+    !finished && runs.length > 0 && layout.positions.includes('noSegment');
   const known =
-    !reportUnknownEnd(parser, runs) && (runs.length > 0 || section.areasOnly);
+    !reportUnknownEnd(parser, runs) &&
+    !orphaned &&
+    (runs.length > 0 || section.areasOnly);
   const plan = known ? planOf({ runs, areas }, params) : null;
   const checks = placeChecks(
     rows.check,
@@ -122,7 +128,6 @@ export function analyse(inputs: YieldInputs): Analysis {
     totals.byTicket || inputs.typing === 'total' ? null : gross
   );
   const last = checks.at(-1);
-  // A check that has lost its segment leaves loads with no road under them.
   const orphan = checks.find(({ flaw }) => flaw === 'noSegment');
   if (runs.length > 0 && !finished)
     reportFlaw(parser, last?.flaw ? last : orphan);
@@ -141,8 +146,11 @@ export function analyse(inputs: YieldInputs): Analysis {
           theoretical: plan && wholeQuantity(plan),
           net,
         };
+  const roomLeft =
+    -(differenceOf(whole) ?? 0) >= (totals.usual ?? Infinity) / 2;
   const farShort =
-    totals.byTicket && (yieldOf(whole) ?? Infinity) < IN_PROGRESS_BELOW_PCT;
+    totals.byTicket &&
+    (roomLeft || (yieldOf(whole) ?? Infinity) < IN_PROGRESS_BELOW_PCT);
   const unfinished = !finished && (checks.length > 0 || endless || farShort);
 
   const numbers = {

@@ -4,6 +4,7 @@ import { words } from '@/core/words';
 import type { Analysis } from '../domain/analysis';
 import { moved, upsert } from '../domain/row-changes';
 import { laneFrom, type Run } from '../domain/runs';
+import { endsAwaiting } from '../rows/run-end/domain/answers';
 import { askRunEnds } from '../rows/run-end/presentation/ask';
 import { changeRows, closeBar, mayCloseBar, openBar } from './bar-commands';
 import { analysisOf, type YieldEditor } from './use-yield';
@@ -84,7 +85,10 @@ export async function finishSection(editor: YieldEditor): Promise<void> {
   const doubtful = runInDoubt(analysisOf(editor));
   const { runEnd } = editor.store.getState().rows;
   editor.view.showForm();
-  editor.edit({ values: { finished: true } });
+  editor.edit({
+    values: { finished: true },
+    rows: doubtful && { runEnd: endsAwaiting(doubtful, analysisOf(editor)) },
+  });
   const asked = await askRunEnds(editor, doubtful);
   if (asked === 'cancelled')
     editor.edit({ values: { finished: false }, rows: { runEnd } });

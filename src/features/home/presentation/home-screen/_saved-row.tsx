@@ -33,6 +33,7 @@ function detailOf(summary: Summary, tools: readonly Tool[]): string {
     words.choices.material[material],
     job && dateOf(noonOn(pavingDateOf(summary))),
     !result.complete && home.incomplete,
+    result.densityUnchosen === true && home.densityUnchosen,
   ]);
   return present([
     job,

@@ -16,7 +16,10 @@ export function setUpLine({
 }: Analysis): string {
   const material = words.choices.material[values.material];
   if (!lastPaved) return material;
-  const { label, startStaFt, endStaFt, widthFt } = lastPaved.run.segment;
+  const { label, startStaFt, widthFt } = lastPaved.run.segment;
+  const endStaFt = values.finished
+    ? lastPaved.run.endStaFt
+    : lastPaved.run.segment.endStaFt;
   const each =
     asphalt && params
       ? quantityPerSquareFoot(params, lastPaved.run.segment)

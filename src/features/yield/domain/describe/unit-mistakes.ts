@@ -24,7 +24,7 @@ const POUNDS_MENDED = { min: 25, max: 200 };
 /** What a rate for one inch reads on a lift of up to nine. */
 const THICKER_LIFT = { min: ORDINARY_UP_TO, max: 900 };
 const FAR_OVER = 500;
-const FAR_UNDER = 25;
+const NEAR_TARGET = { min: 75, max: 125 };
 
 const LONGEST_SHIFT_FT = 5 * 5280;
 /** With fewer, a truck that is still unloading explains a high check. */
@@ -42,15 +42,19 @@ function yieldOver(lengthFt: number, { runs, plan, whole }: Analysis): number {
 function bareEnds(percent: number, analysis: Analysis): UnitMistake | null {
   const [run] = analysis.runs;
   if (!run) return null;
-  const { startStaFt } = run.segment;
+  const { startStaFt, endStaFt } = run.segment;
   const names = ['start', 'end'] as const;
-  return stationMistake(analysis.parser, names, startStaFt, (fromFt, toFt) => {
-    const mended = yieldOver(Math.abs(toFt - fromFt), analysis);
-    if (percent >= FAR_OVER) return mended <= ORDINARY_UP_TO;
-    // A low yield may be a part total, so the mend must also turn the run round.
-    const turns = run.sign < 0 && toFt > fromFt;
-    return percent < FAR_UNDER && turns && isWithin(mended, ON_TARGET);
-  });
+  return stationMistake(
+    analysis.parser,
+    names,
+    [startStaFt, endStaFt],
+    (fromFt, toFt) => {
+      const mended = yieldOver(Math.abs(toFt - fromFt), analysis);
+      if (percent >= FAR_OVER) return mended <= ORDINARY_UP_TO;
+      // A low yield may be a part total, so the mend must land on target.
+      return !isWithin(percent, NEAR_TARGET) && isWithin(mended, ON_TARGET);
+    }
+  );
 }
 
 function bareSegments(percent: number, analysis: Analysis): UnitMistake | null {

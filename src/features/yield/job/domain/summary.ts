@@ -6,13 +6,16 @@ import { unitOf } from '@/roadway/materials';
 
 /** What tells two days apart in a list: the net placed, and the yield. */
 export function summarize(summary: Summary): string {
-  return dotted([
+  const { material, result } = summary;
+  const figures = dotted([
     cachedText(summary, 'netPlacedQty', (net) =>
-      format.quantity(net, unitOf(summary.material))
+      format.quantity(net, unitOf(material))
     ),
-    cachedText(summary, 'yieldPct', format.percent) ??
-      cachedText(summary, 'soFarYieldPct', (percent) =>
-        words.job.soFar(format.percent(percent))
-      ),
+    cachedText(
+      summary,
+      result.unfinished ? 'soFarYieldPct' : 'yieldPct',
+      format.percent
+    ),
   ]);
+  return figures && result.unfinished ? words.job.soFar(figures) : figures;
 }

@@ -2,8 +2,15 @@ import { needsDepth, takesRate } from '@/calculation/domain/material/lift';
 import { readDepth, readRate } from '@/calculation/domain/material/read';
 import { words } from '@/core/words';
 
+import type { Analysis } from '../../../domain/analysis';
 import { rowWithId, upsert } from '../../../domain/row-changes';
 import type { RowForm } from '../../../domain/row-kind';
+
+/** With several depths and no check to say which run it is by, an area must be told. */
+export function depthInDoubt({ runs, checks, inputs }: Analysis): boolean {
+  const depths = new Set(runs.map(({ segment }) => segment.depthIn));
+  return needsDepth(inputs.values) && checks.length === 0 && depths.size > 1;
+}
 
 export const AREA_FORM: RowForm = {
   prefill({ inputs: { rows } }, { id }) {
@@ -27,7 +34,8 @@ export const AREA_FORM: RowForm = {
     ...(values['area-size'] ? (['area-length', 'area-width'] as const) : []),
   ],
 
-  read(parser, { inputs: { rows, values } }, rowId) {
+  read(parser, analysis, rowId) {
+    const { rows, values } = analysis.inputs;
     const old = rowWithId(rows.area, rowId);
     const bySides =
       !parser.isBlank('area-length') || !parser.isBlank('area-width');
@@ -39,7 +47,9 @@ export const AREA_FORM: RowForm = {
       parser.reject('area-size', words.rows.sizeTwice);
 
     // A field that the method hides keeps the value it had.
-    const depth = readDepth(parser, 'area-depth', { optional: true });
+    const depth = readDepth(parser, 'area-depth', {
+      optional: !depthInDoubt(analysis) || !parser.isBlank('area-rate'),
+    });
     const depthIn = needsDepth(values) ? depth : (old?.depthIn ?? null);
     const spreadRateLbSy = takesRate(values)
       ? readRate(parser, 'area-rate', { optional: true })

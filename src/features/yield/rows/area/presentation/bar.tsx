@@ -9,10 +9,13 @@ import {
   useRowId,
 } from '../../../presentation/entry-bar/bar-parts';
 import { MoveAcross } from '../../../presentation/entry-bar/move-across';
+import { useAnalysis } from '../../../presentation/use-yield';
+import { depthInDoubt } from '../domain/form';
 
 export function AreaBar(): ReactNode {
   const [asked, setAsked] = useState(false);
-  const more = useRowId() !== null || asked;
+  const inDoubt = useAnalysis(depthInDoubt);
+  const more = useRowId() !== null || asked || inDoubt;
   return (
     <>
       <BarHead kind="area">

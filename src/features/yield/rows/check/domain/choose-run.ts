@@ -36,6 +36,14 @@ export function isPastStop(run: Run, stationFt: number): boolean {
   return ended && alongRun(run, stationFt) > alongRun(run, run.endStaFt);
 }
 
+/** Once the user has said where a run stopped, the crew is on the next. */
+export function workingRun(checked: Run, { runs, inputs }: Analysis): Run {
+  const next = runs
+    .slice(checked.index)
+    .find(({ end, extent }) => !end && extent !== 'unreached');
+  return inputs.values.finished ? checked : (next ?? checked);
+}
+
 /** A new width on an open run: the next run, with its label, starts on the way. */
 function widthChange(
   current: Run,
@@ -74,16 +82,17 @@ export function chooseRun(
   const resumed = (run: Run): boolean =>
     isPastStop(run, stationFt) &&
     runs.some(
-      ({ index, segment }) =>
+      ({ index, name, segment }) =>
         index > run.index &&
         segment.startStaFt === run.endStaFt &&
-        segment.label === run.segment.label
+        name === run.name
     );
   const options = runs.filter(
     (run) =>
       (holds(run, stationFt) || undirected(run)) &&
-      (!resumed(run) || run.segment.id === chosenId)
+      (!resumed(run) || (rowId !== null && run.segment.id === chosenId))
   );
+  const chosen = runs.find(({ segment }) => segment.id === chosenId);
   const current = last?.run ?? runs[0];
   if (!current) return { run: null, options, overrun: null, behind: false };
 
@@ -94,16 +103,12 @@ export function chooseRun(
       : run.index < current.index &&
         run.checkedFt !== null &&
         !(rowId === null && isPastStop(run, stationFt)));
-  // Once the user has said where a run stopped, the crew is on the next.
-  const working = inputs.values.finished
-    ? current
-    : (runs
-        .slice(current.index)
-        .find(({ end, extent }) => !end && extent !== 'unreached') ?? current);
+  const working = workingRun(current, analysis);
   const lane = laneFrom(runs, working);
   const end = lane.at(-1) ?? current;
   const onward =
-    options.find(({ segment }) => segment.id === chosenId) ??
+    options.find((run) => run === chosen) ??
+    options.findLast(({ name }) => name === chosen?.name) ??
     (last && working === current
       ? widthChange(current, last.stationFt, stationFt, options)
       : undefined) ??

@@ -11,7 +11,7 @@ import { type Run } from '../../../domain/runs';
 import { NONE_ON_THE_WAY } from '../../../to-finish/domain/on-the-way';
 import { checkBefore, chooseRun } from './choose-run';
 import { countingLoads, loadRangeOf } from './last-load';
-import { extending, pavingNow } from './run-changes';
+import { correcting, extending, pavingNow } from './run-changes';
 
 const text = words.checks;
 
@@ -167,7 +167,7 @@ export const CHECK_FORM: RowForm = {
       };
       const changed = {
         ...rows,
-        ...paving?.rows,
+        ...(old ? correcting(old, stationFt, analysis) : paving?.rows),
         ...extension?.rows,
         check: upsert(rows.check, check),
       };

@@ -1,11 +1,12 @@
 import { distanceBetween, widthAlong } from '@/roadway/sections';
 
 import type { Analysis } from '../../../domain/analysis';
-import { upsert } from '../../../domain/row-changes';
+import { rowWithId, upsert } from '../../../domain/row-changes';
 import type { RowChange } from '../../../domain/row-kind';
 import { laneFrom, type Run } from '../../../domain/runs';
 import type { Segment } from '../../segment/domain/schema';
 import { checkBefore, isPastStop } from './choose-run';
+import type { Check } from './schema';
 
 /** What a check does to the section, and the segment that it then stands on. */
 interface RunChange extends RowChange {
@@ -23,9 +24,21 @@ export function extending({ segment }: Run, { inputs }: Analysis): RowChange {
       };
 }
 
+/** An answer of "at its last check" follows a correction of that check. */
+export function correcting(
+  { segmentId, stationFt }: Check,
+  toFt: number,
+  { inputs }: Analysis
+): RowChange['rows'] {
+  const end = rowWithId(inputs.rows.runEnd, segmentId);
+  return end?.at === 'check' && end.stationFt === stationFt
+    ? { runEnd: upsert(inputs.rows.runEnd, { ...end, stationFt: toFt }) }
+    : {};
+}
+
 /** The rest of a run that the crew left short and has come back to. */
 function remainderOf(
-  { segment, geometry, endStaFt }: Run,
+  { segment, geometry, endStaFt, name }: Run,
   id: string
 ): Segment {
   const widthFt = widthAlong(
@@ -35,6 +48,7 @@ function remainderOf(
   return {
     ...segment,
     id,
+    label: name,
     startStaFt: endStaFt,
     widthFt: Number(widthFt.toFixed(6)),
   };

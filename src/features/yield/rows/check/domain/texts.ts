@@ -67,10 +67,14 @@ export const CHECK_TEXTS: RowTexts = {
     return {
       ...{ id, mark: 'check', tint: 'blue', aside },
       title: dotted([shortStation(stationFt), row.position.run.segment.label]),
-      detail: dotted([
-        stretch.areaSf ? figure : text.noAdvance,
-        text.percentSoFar(format.percent(yieldOf(soFarAt(row, plan)))),
-      ]),
+      // With no plan, some of the road under these loads is in doubt.
+      detail:
+        plan === null
+          ? words.common.dash
+          : dotted([
+              stretch.areaSf ? figure : text.noAdvance,
+              text.percentSoFar(format.percent(yieldOf(soFarAt(row, plan)))),
+            ]),
     };
   },
 

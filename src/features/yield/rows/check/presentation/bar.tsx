@@ -21,7 +21,7 @@ import {
   useBarValues,
   useYieldEditor,
 } from '../../../presentation/use-yield';
-import { chooseRun } from '../domain/choose-run';
+import { chooseRun, workingRun } from '../domain/choose-run';
 import { LastLoad } from './_last-load';
 
 const text = words.checks;
@@ -50,8 +50,7 @@ function WhichRun(): ReactNode {
     (submitted || digitsIn(stationFt) >= digitsIn(overrun.startStaFt));
   const suggested =
     analysis.runs.find(({ segment }) => segment.id === chosen) ??
-    analysis.lastPaved?.run ??
-    null;
+    (analysis.lastPaved && workingRun(analysis.lastPaved.run, analysis));
   if (analysis.runs.length < 2 && !extendable) return null;
 
   function extend(toFt: number): void {

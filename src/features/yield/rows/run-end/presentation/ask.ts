@@ -1,5 +1,10 @@
+import { format } from '@/calculation/domain/format';
+import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
+import { shownSign } from '@/roadway/rounding';
 
+import type { Analysis } from '../../../domain/analysis';
+import { isSound } from '../../../domain/running-checks';
 import type { Run } from '../../../domain/runs';
 import {
   changeRows,
@@ -14,6 +19,18 @@ const text = words.runEnd;
 /** `typing` means that the bar is open for another station. */
 export type Asked = 'answered' | 'typing' | 'cancelled';
 
+/** What has been placed since a run's last check, where that is the latest. */
+function sinceText(
+  run: Run,
+  { checks, placed, unit }: Analysis
+): string | null {
+  const last = checks.filter(isSound).at(-1);
+  const since = (placed.net ?? 0) - (last?.net ?? 0);
+  return last?.position.run.index === run.index && shownSign(since) > 0
+    ? text.since(format.quantity(since, unit))
+    : null;
+}
+
 /** Asks where a run stopped. A first answer is not announced; a changed one is. */
 async function askAbout(editor: YieldEditor, run: Run): Promise<Asked> {
   const analysis = analysisOf(editor);
@@ -21,7 +38,7 @@ async function askAbout(editor: YieldEditor, run: Run): Promise<Asked> {
   closeBar(editor);
   const id = await editor.feedback.ask<string>({
     title: text.question(runName(run, analysis)),
-    message: text.why,
+    message: present([sinceText(run, analysis), text.why]).join(' '),
     answers: [...answers, { id: 'dialog-cancel', label: words.common.cancel }],
   });
   const answer = answers.find((one) => one.id === id);
