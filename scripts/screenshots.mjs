@@ -20,6 +20,7 @@ const app = drive(page, server.origin);
 
 async function shoot(name) {
   await page.waitForTimeout(1000);
+  await app.id('toast').waitFor({ state: 'hidden' });
   await page.screenshot({ path: `docs/images/${name}.png` });
 }
 
@@ -33,7 +34,6 @@ await enterNightShift(app, shift, async (_check, number) => {
 });
 await app.fill({ title: 'SR 99, northbound' });
 await app.tap('back', 'leave-save');
-await app.dismissToast();
 await shoot('home');
 
 await app.start('distance', {
