@@ -195,3 +195,12 @@ test('in Total mode, trucks that a new running total may hold are not counted ag
     app.figures()['to-order'],
   ]).toEqual(['', '156.00']);
 });
+
+test('less than a load is called a part load, and its quantity stands once', () => {
+  // 500 ft takes 50 tons, and 44 are placed.
+  const segments = [{ start: '0', end: '500', width: '12' }];
+  expect(textsOf({ ...LANE, segments, tickets: ['22', '22'] })).toMatchObject({
+    'to-order': '6.00 tons',
+    'atPlan-loads': 'A part load',
+  });
+});

@@ -30,7 +30,11 @@ export function ToastCard({ toast }: { readonly toast: Toast }): ReactNode {
 
   useAnnouncement(dotted([title, message]));
   useEffect(() => {
-    const timer = setTimeout(() => feedback.toast(null), time.toast);
+    const brief = toast.tone === 'done' && !toast.action && !toast.message;
+    const timer = setTimeout(
+      () => feedback.toast(null),
+      brief ? time.briefToast : time.toast
+    );
     return () => clearTimeout(timer);
   }, [feedback, time, toast]);
 

@@ -20,7 +20,7 @@ export const SCALES = {
     gripHeight: 5,
   },
   glyph: { s: 20, m: 24, l: 28 },
-  time: { fade: 200, debounce: 600, toast: 5000 },
+  time: { fade: 200, debounce: 600, toast: 5000, briefToast: 2500 },
   fadedOpacity: 0.6,
   blur: 30,
 } as const;

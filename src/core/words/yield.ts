@@ -4,7 +4,7 @@ export const yieldCheck = {
   whole: 'Whole section',
   wholePlan: 'Whole plan',
   unfinished:
-    'The section is unfinished. The whole plan includes road that is not paved yet, so its percent is progress, not yield.',
+    'The section is unfinished. The whole plan includes road that is not reached yet, so its percent is progress, not yield.',
   area: 'Area',
   theoretical: 'Theoretical',
   gross: 'Gross',

@@ -6,7 +6,7 @@ import type {
 } from '@/calculation/domain/outcome';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import { shownSign } from '@/roadway/rounding';
+import { orderOf, shownSign } from '@/roadway/rounding';
 
 import type { Analysis } from '../../domain/analysis';
 import { positionText, reachText } from '../../domain/describe/position-text';
@@ -25,8 +25,10 @@ function orderText(
   { loadSize }: ToFinish,
   { unit }: Analysis
 ): string | null {
-  return toOrder === null || loadSize === null
-    ? null
+  if (toOrder === null || loadSize === null) return null;
+  // Its quantity already stands beside it.
+  return shownSign(toOrder) > 0 && orderOf(toOrder, loadSize).fullLoads === 0
+    ? finish.partLoad
     : format.order(toOrder, loadSize, unit);
 }
 
