@@ -34,17 +34,18 @@ export function RevealScroll({
   const scroll = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const followed = useRef<View | null>(null);
-  const sight = useRef({ offset: 0, height: 0 });
+  const sight = useRef({ offset: 0, reported: 0, height: 0 });
 
   const reveal = useCallback(() => {
     const view = followed.current;
     if (view === null || content.current === null) return;
     view.measureLayout(content.current, (_x, top, _width, height) => {
       if (followed.current !== view || height === 0) return;
-      const { offset, height: room } = sight.current;
+      const { offset, reported, height: room } = sight.current;
       const showingEnd = Math.max(offset, top + height + margin - room);
       const y = Math.max(0, Math.min(top - margin, showingEnd));
-      if (y === offset) return;
+      // A scroll past the end goes nowhere and says nothing, so it is asked again.
+      if (y === offset && y === reported) return;
       sight.current.offset = y;
       scroll.current?.scrollTo({ y, animated: false });
     });
@@ -73,7 +74,8 @@ export function RevealScroll({
         reveal();
       }}
       onScroll={({ nativeEvent }) => {
-        sight.current.offset = nativeEvent.contentOffset.y;
+        const { y } = nativeEvent.contentOffset;
+        Object.assign(sight.current, { offset: y, reported: y });
       }}
     >
       <View ref={content} collapsable={false} style={contentContainerStyle}>
