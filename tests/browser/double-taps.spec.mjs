@@ -107,13 +107,13 @@ for (const [width, height] of [
     const anyOf = (items) => items[draws.pop() % items.length];
     const tapped = new Set();
     let passedOver = new Set();
-    let saving = false;
+    let writing = false;
     const untapped = async () =>
       (await page.evaluate(() => [...window.controls().keys()])).filter(
         (name) =>
           !tapped.has(name) &&
           !passedOver.has(name) &&
-          (saving || !name.endsWith('save'))
+          (writing || !/save$|delete-saved$/.test(name))
       );
 
     async function doubleTap(name) {
@@ -155,10 +155,10 @@ for (const [width, height] of [
       if (tapped.size > already) await explore(address);
     }
 
-    // Save waits for the editors that Home opens, so each record reopens whole.
+    // Save and Delete come last, so until then each record reopens whole.
     for (const address of [...editors, `${origin}/settings`])
       await explore(address);
-    saving = true;
+    writing = true;
     for (const address of [origin, ...editors]) await explore(address);
 
     const ids = [...tapped].map((name) => name.split(' ').at(-1));

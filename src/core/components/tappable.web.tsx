@@ -22,6 +22,10 @@ document.head.append(
         opacity: ${SCALES.fadedOpacity};
         transition: none;
       }
+      /* A disabled button hears no mousedown, so it could not keep a field's focus. */
+      [data-tappable=false] {
+        pointer-events: none !important;
+      }
       /* A fading key would repaint all through the next one's frame. */
       [data-tappable=true][data-repeats] {
         transition: none;
