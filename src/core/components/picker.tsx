@@ -48,7 +48,10 @@ export function Picker<Value extends string>({
       title: label,
       message: value === null ? '' : labelOf(value),
       answers: [
-        ...options.map((one) => ({ id: one.testID, label: labelOf(one.value) })),
+        ...options.map((one) => ({
+          id: one.testID,
+          label: labelOf(one.value),
+        })),
         { id: 'dialog-cancel', label: words.common.cancel },
       ],
     });

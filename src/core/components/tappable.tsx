@@ -8,7 +8,11 @@ import type { TappableProps } from './tappable.types';
 const FadingPressable = Animated.createAnimatedComponent(Pressable);
 
 /** Whatever can be tapped. It fades while pressed. */
-export function Tappable({ style, repeats, ...rest }: TappableProps): ReactNode {
+export function Tappable({
+  style,
+  repeats,
+  ...rest
+}: TappableProps): ReactNode {
   const press = usePress({ ...rest, repeats });
   const { fadedOpacity, time } = useTokens();
   const [opacity] = useState(() => new Animated.Value(1));
