@@ -27,7 +27,7 @@ import {
   soFarAt,
   type SoundCheck,
 } from './running-checks';
-import { layOut, type Run } from './runs';
+import { layOut, type Run, runName } from './runs';
 import { readSection } from './section';
 import type { YieldInputs } from './tool';
 
@@ -73,8 +73,7 @@ function reportUnknownEnd(
   parser.report({
     kind: 'needed',
     filled: true,
-    label:
-      parser.values.section === 'constant' ? words.runEnd.theRun : run.name,
+    label: runName(run, parser.values),
     message: words.runEnd.needed,
     row: { kind: 'runEnd', id: run.segment.id },
   });

@@ -1,5 +1,6 @@
 import memoizeOne from 'memoize-one';
 
+import { words } from '@/core/words';
 import {
   areaAlong,
   distanceBetween,
@@ -11,6 +12,7 @@ import {
 import type { Check } from '../rows/check/domain/schema';
 import type { RunEnd } from '../rows/run-end/domain/schema';
 import type { Segment } from '../rows/segment/domain/schema';
+import type { YieldValues } from './fields';
 import {
   answeredFt,
   carriesOn,
@@ -185,4 +187,26 @@ export function laneFrom(runs: readonly Run[], first: Run): Run[] {
   const after = runs.slice(first.index + 1);
   const length = after.findIndex(({ continues }) => !continues);
   return [first, ...(length < 0 ? after : after.slice(0, length))];
+}
+
+export function runWithId(
+  { runs }: Pick<Layout, 'runs'>,
+  id: string | null | undefined
+): Run | undefined {
+  return runs.find(({ segment }) => segment.id === id);
+}
+
+/** The Constant run is no segment to the user, so it has no segment's name. */
+export function runName(run: Run, { section }: YieldValues): string {
+  return section === 'constant' ? words.runEnd.theRun : run.name;
+}
+
+/** The answers for every run but these. The same list where none is theirs. */
+export function endsExcept(
+  ends: readonly RunEnd[],
+  runs: readonly Run[]
+): readonly RunEnd[] {
+  const ids = new Set(runs.map(({ segment }) => segment.id));
+  const kept = ends.filter(({ id }) => !ids.has(id));
+  return kept.length < ends.length ? kept : ends;
 }

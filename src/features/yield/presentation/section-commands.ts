@@ -3,7 +3,7 @@ import { words } from '@/core/words';
 
 import type { Analysis } from '../domain/analysis';
 import { moved, upsert } from '../domain/row-changes';
-import { laneFrom, type Run } from '../domain/runs';
+import { endsExcept, laneFrom, type Run } from '../domain/runs';
 import { endsAwaiting } from '../rows/run-end/domain/answers';
 import { askRunEnds } from '../rows/run-end/presentation/ask';
 import { changeRows, closeBar, mayCloseBar, openBar } from './bar-commands';
@@ -98,10 +98,8 @@ export async function finishSection(editor: YieldEditor): Promise<void> {
 export function resumeSection(editor: YieldEditor): boolean {
   if (!mayCloseBar(editor)) return false;
   const { runs, latest, inputs } = analysisOf(editor);
-  const ahead = new Set(
-    runs.slice(latest?.position.run.index).map(({ segment }) => segment.id)
-  );
-  const runEnd = inputs.rows.runEnd.filter(({ id }) => !ahead.has(id));
+  const ahead = runs.slice(latest?.position.run.index);
+  const runEnd = endsExcept(inputs.rows.runEnd, ahead);
   changeRows(
     editor,
     { values: { finished: false }, rows: { runEnd } },

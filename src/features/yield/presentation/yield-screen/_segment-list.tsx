@@ -7,6 +7,7 @@ import { tick } from '@/core/helpers/tick';
 import { words } from '@/core/words';
 
 import type { Analysis } from '../../domain/analysis';
+import { runWithId } from '../../domain/runs';
 import { moveSegment } from '../section-commands';
 import { useDebouncedAnalysis, useYieldEditor } from '../use-yield';
 import { EntryRow, type ListedRow, listedRow } from './_entry-row';
@@ -38,8 +39,7 @@ export function SegmentList(): ReactNode {
   if (opened !== undefined && opened !== centreId) setCentreId(opened);
   if (runs.length === 0) return null;
 
-  const centre =
-    runs.find(({ segment }) => segment.id === centreId)?.index ?? Infinity;
+  const centre = runWithId({ runs }, centreId)?.index ?? Infinity;
   const first = Math.max(0, Math.min(centre - SHOWN / 2, runs.length - SHOWN));
   const listed = runs
     .slice(first, first + SHOWN)

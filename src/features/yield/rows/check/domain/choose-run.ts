@@ -2,7 +2,7 @@ import type { Analysis } from '../../../domain/analysis';
 import { rowWithId } from '../../../domain/row-changes';
 import { alongRun, holds } from '../../../domain/run-extent';
 import { isSound, type SoundCheck } from '../../../domain/running-checks';
-import { laneFrom, type Run } from '../../../domain/runs';
+import { laneFrom, type Run, runWithId } from '../../../domain/runs';
 
 export interface RunChoice {
   /** Null where the station is in no run, or past the end of the lane. */
@@ -92,7 +92,7 @@ export function chooseRun(
       (holds(run, stationFt) || undirected(run)) &&
       (!resumed(run) || (rowId !== null && run.segment.id === chosenId))
   );
-  const chosen = runs.find(({ segment }) => segment.id === chosenId);
+  const chosen = runWithId(analysis, chosenId);
   const current = last?.run ?? runs[0];
   if (!current) return { run: null, options, overrun: null, behind: false };
 

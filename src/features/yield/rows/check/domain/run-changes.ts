@@ -3,7 +3,7 @@ import { distanceBetween, widthAlong } from '@/roadway/sections';
 import type { Analysis } from '../../../domain/analysis';
 import { rowWithId, upsert } from '../../../domain/row-changes';
 import type { RowChange } from '../../../domain/row-kind';
-import { laneFrom, type Run } from '../../../domain/runs';
+import { endsExcept, laneFrom, type Run } from '../../../domain/runs';
 import type { Segment } from '../../segment/domain/schema';
 import { checkBefore, isPastStop } from './choose-run';
 import type { Check } from './schema';
@@ -92,18 +92,15 @@ export function pavingNow(
     !inputs.values.finished;
   if (!overtaken && (earlier || within)) return { segmentId, rows: {} };
 
-  const ahead = (overtaken ? laneFrom(runs, run) : runs.slice(run.index)).map(
-    (one) => one.segment
-  );
-  const ids = new Set(ahead.map(({ id }) => id));
-  const kept = runEnd.some(({ id }) => ids.has(id))
-    ? runEnd.filter(({ id }) => !ids.has(id))
-    : runEnd;
+  const ahead = overtaken ? laneFrom(runs, run) : runs.slice(run.index);
+  const kept = endsExcept(runEnd, ahead);
+  const moving = ahead.map((one) => one.segment);
+  const ids = new Set(moving.map(({ id }) => id));
   if (!overtaken || ids.has(current.segment.id))
     return { segmentId, rows: { runEnd: kept } };
   const others = segment.filter(({ id }) => !ids.has(id));
   return {
     segmentId,
-    rows: { runEnd: kept, segment: afterCurrent(others, ahead) },
+    rows: { runEnd: kept, segment: afterCurrent(others, moving) },
   };
 }

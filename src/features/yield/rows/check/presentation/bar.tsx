@@ -8,6 +8,7 @@ import { words } from '@/core/words';
 import { inFull } from '@/roadway/rounding';
 import { parseStation, shortStation } from '@/roadway/stations';
 
+import { runWithId } from '../../../domain/runs';
 import {
   BarHead,
   DoneButton,
@@ -49,7 +50,7 @@ function WhichRun(): ReactNode {
     overrun?.endWidthFt === null &&
     (submitted || digitsIn(stationFt) >= digitsIn(overrun.startStaFt));
   const suggested =
-    analysis.runs.find(({ segment }) => segment.id === chosen) ??
+    runWithId(analysis, chosen) ??
     (analysis.lastPaved && workingRun(analysis.lastPaved.run, analysis));
   if (analysis.runs.length < 2 && !extendable) return null;
 

@@ -4,7 +4,7 @@ import { words } from '@/core/words';
 
 import type { Analysis } from '../../../domain/analysis';
 import { alongRun, holds } from '../../../domain/run-extent';
-import { laneFrom, type Run } from '../../../domain/runs';
+import { endsExcept, laneFrom, type Run } from '../../../domain/runs';
 import type { RunEnd } from './schema';
 
 const text = words.runEnd;
@@ -14,17 +14,6 @@ interface RunEndAnswer {
   readonly label: string;
   /** Every run's end once this is chosen. Null where a station must be typed. */
   readonly ends: readonly RunEnd[] | null;
-}
-
-export function runWithId(
-  { runs }: Analysis,
-  id: string | null | undefined
-): Run | undefined {
-  return runs.find(({ segment }) => segment.id === id);
-}
-
-export function runName(run: Run, { inputs }: Analysis): string {
-  return inputs.values.section === 'constant' ? text.theRun : run.name;
 }
 
 /** A run and the unchecked ones that carry on from it, which one answer covers. */
@@ -49,8 +38,7 @@ function replacing(
   ends: readonly RunEnd[],
   { inputs }: Analysis
 ): RunEnd[] {
-  const ids = new Set(lane.map(({ segment }) => segment.id));
-  return [...inputs.rows.runEnd.filter(({ id }) => !ids.has(id)), ...ends];
+  return [...endsExcept(inputs.rows.runEnd, lane), ...ends];
 }
 
 /** Every run's end once a lane has stopped at a station. Null if it cannot have. */

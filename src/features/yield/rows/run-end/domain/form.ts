@@ -1,7 +1,8 @@
 import { words } from '@/core/words';
 
 import type { RowForm } from '../../../domain/row-kind';
-import { endsStoppingAt, runWithId } from './answers';
+import { runWithId } from '../../../domain/runs';
+import { endsStoppingAt } from './answers';
 
 /** The bar takes the one answer that needs typing: another station. */
 export const RUN_END_FORM: RowForm = {

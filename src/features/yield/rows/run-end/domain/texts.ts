@@ -4,8 +4,7 @@ import { words } from '@/core/words';
 import type { Analysis } from '../../../domain/analysis';
 import { numberedTable, type RowTexts } from '../../../domain/row-kind';
 import { isSound } from '../../../domain/running-checks';
-import type { Run } from '../../../domain/runs';
-import { runName } from './answers';
+import { type Run, runName } from '../../../domain/runs';
 
 const text = words.runEnd;
 
@@ -55,7 +54,7 @@ export const RUN_END_TEXTS: RowTexts = {
       id: run.segment.id,
       mark: 'finish',
       tint: 'grey',
-      title: runName(run, analysis),
+      title: runName(run, analysis.inputs.values),
       ...(run.extent === 'unknown'
         ? { warning: outcome }
         : { detail: outcome }),
@@ -67,7 +66,7 @@ export const RUN_END_TEXTS: RowTexts = {
       'runEnd',
       [words.rows.columns.run, words.rows.columns.end],
       endedRuns(analysis).map((run) => [
-        runName(run, analysis),
+        runName(run, analysis.inputs.values),
         outcomeText(run),
       ])
     ),

@@ -5,14 +5,14 @@ import { shownSign } from '@/roadway/rounding';
 
 import type { Analysis } from '../../../domain/analysis';
 import { isSound } from '../../../domain/running-checks';
-import type { Run } from '../../../domain/runs';
+import { type Run, runName } from '../../../domain/runs';
 import {
   changeRows,
   closeBar,
   openBar,
 } from '../../../presentation/bar-commands';
 import { analysisOf, type YieldEditor } from '../../../presentation/use-yield';
-import { answersFor, endsAwaiting, runName } from '../domain/answers';
+import { answersFor, endsAwaiting } from '../domain/answers';
 
 const text = words.runEnd;
 
@@ -37,7 +37,7 @@ async function askAbout(editor: YieldEditor, run: Run): Promise<Asked> {
   const answers = answersFor(run, analysis);
   closeBar(editor);
   const id = await editor.feedback.ask<string>({
-    title: text.question(runName(run, analysis)),
+    title: text.question(runName(run, analysis.inputs.values)),
     message: present([sinceText(run, analysis), text.why]).join(' '),
     answers: [...answers, { id: 'dialog-cancel', label: words.common.cancel }],
   });
