@@ -8,7 +8,7 @@ import { usePress } from '../../taps/use-press';
 import { words } from '../../words';
 import { Button } from '../button';
 import { Label } from '../label';
-import { IDLE_INPUT } from './_idle-input';
+import { Cover } from './_cover';
 import type { Typing } from './_use-pad-target';
 import { useFieldStyles } from './field-styles';
 
@@ -58,9 +58,10 @@ export function FieldBox({
           {label}
         </Label>
         <View style={styles.line}>
-          <View style={[styles.text, !active && IDLE_INPUT]}>
+          <View style={styles.text}>
             {!multiline && <Label aria-hidden>{ONE_LINE}</Label>}
             {children}
+            {!active && <Cover />}
           </View>
           {unit ? (
             <Label aria-hidden size="small" tone="muted">

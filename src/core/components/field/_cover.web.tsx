@@ -1,2 +1,4 @@
 /** The page's tap guard already covers a browser's inputs. */
-export const IDLE_INPUT = null;
+export function Cover(): null {
+  return null;
+}
