@@ -1,4 +1,9 @@
-const KEY_NAMES = { '.': 'point', '+': 'plus' };
+const KEY_NAMES = { '.': 'point', '+': 'plus', ' ': 'next' };
+
+/** The keypad keys that type a text. A space is Next. */
+export const keyIdsOf = (text) =>
+  [...text].map((key) => `key-${KEY_NAMES[key] ?? key}`);
+
 const METHOD_FIELDS = [
   'rate',
   'gmm',
@@ -44,14 +49,17 @@ export function drive(page, origin) {
 
     /**
      * Each id in turn. Where a script's speed makes two taps a double tap, the
-     * second is made again at a person's pace. Never so between two keys.
+     * second is made again at a person's pace. Never so between two keys,
+     * unless both are Next.
      */
     async tap(...ids) {
       for (const id of ids) {
         app.taps += 1;
         const control = typeof id === 'string' ? app.id(id) : id;
         await control.click();
-        if (!(isKey(id) && isKey(lastTapped)) && (await swallowed())) {
+        const nextAgain = id === 'key-next' && lastTapped === id;
+        const typing = isKey(id) && isKey(lastTapped) && !nextAgain;
+        if (!typing && (await swallowed())) {
           await page.waitForTimeout(DOUBLE_TAP_MS);
           await control.click();
           await swallowed();
@@ -60,12 +68,7 @@ export function drive(page, origin) {
       }
     },
 
-    /** Presses keypad keys. A space is Next. */
-    async keys(text) {
-      for (const key of text) {
-        await app.tap(`key-${key === ' ' ? 'next' : (KEY_NAMES[key] ?? key)}`);
-      }
-    },
+    keys: (text) => app.tap(...keyIdsOf(text)),
 
     /** Replaces each field's text, as a paste would. */
     async fill(values) {

@@ -69,9 +69,32 @@ export async function fingerOn(page) {
     await page.evaluate((count) => window.idle(count), frames);
   }
 
+  const afterPause = () => Math.max(Date.now() / 1000, lifted + 1);
+
   return {
+    /** Two thumbs in turn: each lands before the one before it has lifted. */
+    async roll(points) {
+      lifted = afterPause();
+      let held = [];
+      for (const [index, point] of points.entries()) {
+        const thumb = { ...point, id: index % 2 };
+        await touch('touchStart', [...held, thumb], (lifted += 0.04));
+        if (index > 0) await touch('touchEnd', held, (lifted += 0.03));
+        held = [thumb];
+      }
+      await touch('touchEnd', [], (lifted += 0.03));
+      await page.evaluate(() => window.idle());
+    },
+    /** Runs `meanwhile` between a finger's landing and its lift. */
+    async hold(point, meanwhile) {
+      const time = afterPause();
+      await touch('touchStart', [point], time);
+      await meanwhile();
+      await touch('touchEnd', [], (lifted = time + HOLD_SECONDS));
+      await page.evaluate(() => window.idle());
+    },
     /** A tap on its own. */
-    tap: (point) => tapAt(point, Math.max(Date.now() / 1000, lifted + 1)),
+    tap: (point) => tapAt(point, afterPause()),
     /** A tap this long after the last one lifted. */
     tapAgain: (point, ms = 120) => tapAt(point, lifted + ms / 1000, 2),
   };

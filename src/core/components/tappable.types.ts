@@ -5,11 +5,8 @@ export interface TappableProps extends Omit<
   PressableProps,
   'style' | 'children'
 > {
-  /**
-   * For a key or a stepper, which takes both halves of a double tap. Controls
-   * that give the same name, as a keypad's do, count as one.
-   */
-  readonly repeats?: boolean | string;
+  /** For a stepper, which takes both halves of a double tap. */
+  readonly repeats?: boolean;
   readonly style?: StyleProp<ViewStyle>;
   readonly children?: ReactNode;
 }

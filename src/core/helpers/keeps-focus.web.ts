@@ -6,5 +6,3 @@ export const KEEPS_FOCUS = {
     if (!onInput) event.preventDefault();
   },
 };
-
-export const SKIPPED_BY_TAB = { tabIndex: -1 } as const;

@@ -2,6 +2,9 @@
 const DOUBLE_TAP_MS = 350;
 const RADIUS = { finger: 20, mouse: 8 };
 
+/** All of the keypad's keys count as one control that repeats. */
+export const KEYPAD = 'keypad';
+
 export interface Tap {
   readonly pageX: number;
   readonly pageY: number;
@@ -9,6 +12,8 @@ export interface Tap {
   readonly timestamp: number;
   /** Names the control under it, if that is one meant for quick repeats. */
   readonly repeats?: string;
+  /** It follows any other key of that control at once, but not itself. */
+  readonly once?: boolean;
 }
 
 let last: Tap | null = null;
@@ -24,13 +29,15 @@ export function rememberTap(tap: Tap | null): void {
  * and that took the first tap too, takes both.
  */
 export function isSecondTap(
-  { pageX, pageY, timestamp, repeats }: Tap,
+  { pageX, pageY, timestamp, repeats, once }: Tap,
   pointer: keyof typeof RADIUS = 'finger'
 ): boolean {
   return (
     last !== null &&
     timestamp - last.timestamp < DOUBLE_TAP_MS &&
     Math.hypot(pageX - last.pageX, pageY - last.pageY) <= RADIUS[pointer] &&
-    (repeats === undefined || repeats !== last.repeats)
+    (repeats === undefined ||
+      repeats !== last.repeats ||
+      (once === true && last.once === true))
   );
 }

@@ -18,7 +18,8 @@ function onPointerDown(event: PointerEvent): void {
       ? target.closest<HTMLElement>('[data-repeats], [data-tappable]')
       : null;
   const repeats = control?.dataset.repeats;
-  const tap = { pageX, pageY, timestamp: timeStamp, repeats };
+  const once = control?.dataset.once === 'true';
+  const tap = { pageX, pageY, timestamp: timeStamp, repeats, once };
   const pointer = pointerType === 'mouse' ? 'mouse' : 'finger';
   press = { ...tap, kind: isSecondTap(tap, pointer) ? 'second' : 'tap' };
 }

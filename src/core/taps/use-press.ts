@@ -12,8 +12,5 @@ export function usePress({
 }: TappableProps): PressProps {
   // A control that is given another job is no longer the one first tapped.
   const control = [useId(), testID, label].join();
-  return useGuardedPress(
-    onPress,
-    repeats === true ? control : repeats || undefined
-  );
+  return useGuardedPress(onPress, repeats ? control : undefined);
 }

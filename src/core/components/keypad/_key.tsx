@@ -1,50 +1,71 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { SKIPPED_BY_TAB } from '../../helpers/keeps-focus';
-import { tick } from '../../helpers/tick';
 import { tokenStyles } from '../../tokens';
-import { Tappable } from '../tappable';
+import { CELLS, type PadKey } from './_keys';
+import { pressedWithoutTouch } from './_surface';
 
 interface KeyProps {
-  readonly id: string;
-  readonly spoken?: string;
-  readonly look?: 'digit' | 'command' | 'next';
-  readonly onPress: () => void;
-  readonly children: ReactNode;
+  readonly padKey: PadKey | null;
+  readonly row: number;
+  readonly column: number;
+  /** Its height, in rows. */
+  readonly rows: number;
+  readonly held: boolean;
+  readonly onPress: (key: PadKey) => void;
 }
 
-export function Key({
-  id,
-  spoken,
-  look = 'digit',
+function share(cells: number): `${number}%` {
+  return `${(100 * cells) / CELLS}%`;
+}
+
+/**
+ * A key as it is seen, clicked and spoken. The keypad takes its touches. Android
+ * sends those to the view under the first finger, so that view stays when the
+ * spare key changes or goes.
+ */
+export const Key = memo(function Key({
+  padKey,
+  row,
+  column,
+  rows,
+  held,
   onPress,
-  children,
 }: KeyProps): ReactNode {
   const styles = useStyles();
   return (
-    <Tappable
-      testID={`key-${id}`}
-      aria-label={spoken}
-      repeats="keypad"
-      {...SKIPPED_BY_TAB}
-      style={[styles.key, styles[look]]}
-      onPress={() => {
-        tick();
-        onPress();
-      }}
+    <View
+      style={[
+        styles.cell,
+        { top: share(row), left: share(column), height: share(rows) },
+      ]}
     >
-      {children}
-    </Tappable>
+      <View
+        collapsable={false}
+        {...(padKey && {
+          testID: `key-${padKey.id}`,
+          accessible: true,
+          role: 'button',
+          'aria-label': padKey.spoken,
+          ...pressedWithoutTouch(() => onPress(padKey), padKey),
+        })}
+        style={[styles.key, padKey && styles[padKey.look], held && styles.held]}
+      >
+        <View style={styles.face}>{padKey?.face}</View>
+      </View>
+    </View>
   );
-}
+});
 
-const useStyles = tokenStyles(({ color, corner }) => ({
+const useStyles = tokenStyles(({ color, corner, fadedOpacity, space }) => ({
+  cell: { position: 'absolute', width: share(1), padding: space.xs / 2 },
   key: {
     flex: 1,
-    alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.button,
   },
+  face: { alignItems: 'center', pointerEvents: 'none' },
+  held: { opacity: fadedOpacity },
   digit: { backgroundColor: color.raised },
   command: { backgroundColor: color.hairline },
   next: { backgroundColor: color.brand },
