@@ -2,14 +2,23 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync, type SharingOptions } from 'expo-sharing';
 import { ResultAsync } from 'neverthrow';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { type Fault, faultFrom } from '@/core/faults';
+import { recordOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
 
+import { PAPER } from '../domain/report/paper';
+import type { Report } from '../domain/report/report';
+import { reportHtml } from '../domain/report/report-html';
+
 const LETTER_POINTS = { width: 612, height: 792 };
-// iOS takes its margins from here, and Android from the page's CSS.
-const MARGINS = { top: 43, right: 43, bottom: 43, left: 43 };
+// Android takes its margins from the page's CSS alone. iOS takes them from here
+// and, from 18.2, from the CSS as well, so there the CSS must have none.
+const MARGINS = recordOf(
+  ['top', 'right', 'bottom', 'left'],
+  () => PAPER.margin
+);
 // Android passes a message between apps several times over, two bytes to a
 // character, through a buffer of 1 MB.
 const MOST_MESSAGE_CHARACTERS = 50_000;
@@ -57,13 +66,11 @@ export function shareCsv(
   );
 }
 
-export function sharePdf(
-  fileName: string,
-  html: string
-): ResultAsync<void, Fault> {
+export function sharePdf(report: Report): ResultAsync<void, Fault> {
+  const { fileName } = report;
   return ResultAsync.fromThrowable(async () => {
     const printed = await printToFileAsync({
-      html,
+      html: reportHtml(report, Platform.OS === 'ios' ? 'printer' : 'html'),
       ...LETTER_POINTS,
       margins: MARGINS,
       // Otherwise Android prints at the phone's font size.

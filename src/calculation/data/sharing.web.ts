@@ -2,6 +2,8 @@ import { err, ok, ResultAsync } from 'neverthrow';
 
 import { type Fault, faultFrom } from '@/core/faults';
 
+import type { Report } from '../domain/report/report';
+import { reportHtml } from '../domain/report/report-html';
 import { copyText } from './clipboard';
 
 const FRAME_ID = 'printed-report';
@@ -40,17 +42,14 @@ export function shareCsv(
 }
 
 /** expo-print would print the app's own page, so a frame prints the report. */
-export function sharePdf(
-  _fileName: string,
-  html: string
-): ResultAsync<void, Fault> {
+export function sharePdf(report: Report): ResultAsync<void, Fault> {
   return ResultAsync.fromThrowable(async () => {
     document.getElementById(FRAME_ID)?.remove();
     const frame = document.createElement('iframe');
     frame.id = FRAME_ID;
     frame.inert = true;
     frame.style.cssText = 'position:fixed;width:0;height:0;border:0';
-    frame.srcdoc = html;
+    frame.srcdoc = reportHtml(report);
     await new Promise((loaded) => {
       frame.onload = loaded;
       document.body.append(frame);

@@ -11,7 +11,6 @@ import { words } from '@/core/words';
 import { copyText } from '../data/clipboard';
 import { sharePdf, shareText } from '../data/sharing';
 import { type Report, signedBy } from '../domain/report/report';
-import { reportHtml } from '../domain/report/report-html';
 import { reportText } from '../domain/report/report-text';
 import { useServices } from './services';
 
@@ -33,7 +32,7 @@ const copy: Send = (report, feedback) =>
   );
 
 const pdf: Send = (report, feedback) =>
-  sharePdf(report.fileName, reportHtml(report)).match(
+  sharePdf(report).match(
     () => {},
     (fault) =>
       feedback.showFault(fault, {

@@ -1,10 +1,11 @@
 import { total } from '@/core/helpers/lists';
 
 /**
- * In CSS points. Letter paper leaves 525 by 705 inside its margins, and an
+ * In CSS points. Letter paper leaves 526 by 706 inside its margins, and an
  * iPhone is expected to print a fifteenth larger, so pages are planned on less.
  */
 export const PAPER = {
+  margin: 43,
   width: 490,
   height: 655,
   font: 9,

@@ -14,8 +14,8 @@ const BOX_WIDTH = PAPER.width - 20;
 const LINE_WIDTHS = [0.38 * PAPER.width, 0.62 * PAPER.width];
 const FIGURE = /^([+-]?\d+\.\d+( [a-z/%]+)?|—|)$/;
 
+const PAGE_STYLE = `@page { size: letter; margin: ${PAPER.margin}pt; }`;
 const STYLE = `
-@page { size: letter; margin: 0.6in; }
 body { margin: 0; font: ${PAPER.font}pt/${PAPER.lineHeight} Arial, Roboto, sans-serif; color: #000; -webkit-text-size-adjust: none; }
 section + section { break-before: page; page-break-before: always; }
 h1 { margin: 0; font-size: ${FONT.h1}pt; }
@@ -148,8 +148,14 @@ function firstPageTop({ title, subject, origin, headline }: Report): Fragment {
   };
 }
 
-/** US Letter pages that need no font, image or script from elsewhere. */
-export function reportHtml(report: Report): string {
+/**
+ * US Letter pages that need no font, image or script from elsewhere. The paper's
+ * size and margins are set by one of the two: the HTML, or whatever prints it.
+ */
+export function reportHtml(
+  report: Report,
+  paperSetBy: 'html' | 'printer' = 'html'
+): string {
   const opening = firstPageTop(report);
   const header = (page: number, count: number): Fragment =>
     paragraph(dotted([report.shortTitle, words.report.page(page, count)]));
@@ -160,7 +166,7 @@ export function reportHtml(report: Report): string {
   return [
     '<!DOCTYPE html><html lang="en"><head><meta charset="utf-8">',
     tag('title', report.fileName.replace(/\.pdf$/, '')),
-    `<style>${STYLE}</style></head><body>`,
+    `<style>${paperSetBy === 'html' ? PAGE_STYLE : ''}${STYLE}</style></head><body>`,
     ...pages.map((page, index) => {
       const top =
         index === 0
