@@ -5,9 +5,12 @@ import {
   renderRouter,
   screen,
 } from 'expo-router/testing-library';
+import { createElement, Profiler } from 'react';
 import { BackHandler, TextInput, View } from 'react-native';
 
 import { resetDisk } from './sqlite';
+import { watchStacking } from './stacking';
+import { land } from './touches';
 
 const KEY_NAMES = { '.': 'point', '+': 'plus', ' ': 'next' };
 
@@ -26,8 +29,16 @@ jest
     };
   });
 
-export const settle = (ms = 200) =>
-  act(() => jest.advanceTimersByTimeAsync(ms));
+const stacking = watchStacking();
+const expectNothingMoved = () => expect(stacking.moved.splice(0)).toEqual([]);
+afterEach(expectNothingMoved);
+
+/** Ends a step. It fails if a phone would have moved an input or a list. */
+export async function settle(ms = 200) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  expectNothingMoved();
+}
+
 export const byId = (id) => screen.getByTestId(id);
 export const shows = (id) => screen.queryByTestId(id) !== null;
 
@@ -37,21 +48,49 @@ export async function wipePhone() {
 }
 
 export async function launch(initialUrl = '/') {
-  renderRouter('./src/app', { initialUrl });
+  let root = null;
+  const onRender = () => root && stacking.look(root);
+  const wrapper = ({ children }) =>
+    createElement(Profiler, { id: 'app', onRender }, children);
+  root = renderRouter('./src/app', { initialUrl, wrapper }).UNSAFE_root;
+  onRender();
   await settle();
 }
 
+/** A finger lands on a control and lifts. `how` is as `land` takes it. */
+export async function touch(id, how) {
+  land(id, how)();
+  await settle();
+}
+
+/** Presses each control with no touch, as a screen reader does. A key is touched. */
 export async function tap(...ids) {
   for (const id of ids) {
-    fireEvent.press(byId(id));
+    if (id.startsWith('key-')) land(id)();
+    else fireEvent.press(byId(id));
     await settle();
   }
+}
+
+const keyIdsOf = (text) =>
+  [...text].map((key) => `key-${KEY_NAMES[key] ?? key}`);
+
+/** Types with two thumbs: each lands before the one before it has lifted. */
+export async function rollKeys(text) {
+  let lift;
+  for (const id of keyIdsOf(text)) {
+    const next = land(id, lift && { afterMs: 40 });
+    lift?.(30);
+    lift = next;
+  }
+  lift();
+  await settle();
 }
 
 /** Focuses a field, then presses keypad keys. A space is Next. */
 export async function keys(text, id) {
   if (id) fireEvent(byId(id), 'focus');
-  await tap(...[...text].map((key) => `key-${KEY_NAMES[key] ?? key}`));
+  await tap(...keyIdsOf(text));
 }
 
 /** Android's back button: the newest listener that takes it wins. */
