@@ -31,6 +31,7 @@ const PAIRS = [
   ...INKS.flatMap((ink) => GROUNDS.map((background) => [ink, background])),
   ['onBrand', 'brand'],
   ['text', 'hairline'],
+  ['text', 'selection'],
 ];
 
 test.each(Object.entries(PALETTES))(

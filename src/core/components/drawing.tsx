@@ -2,10 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Text as SvgText, type TextProps } from 'react-native-svg';
 
-import { useTokens } from '../tokens';
+import { useTokens, useViewport } from '../tokens';
 import { FACES } from '../tokens/type-scale';
 
 export const DRAWN_TEXT_SIZE = 13;
+/** Any larger, and a small phone has no room for a drawing between its labels. */
+const MOST_SCALE = 1.5;
 
 interface DrawingProps {
   /** Says in words what the drawing shows. */
@@ -15,7 +17,10 @@ interface DrawingProps {
   readonly children: (width: number) => ReactNode;
 }
 
-/** An SVG as wide as its parent, drawn in screen points. */
+/**
+ * An SVG as wide as its parent. It is drawn in points that grow with the user's
+ * text size, so its labels and the room for them grow together.
+ */
 export function Drawing({
   description,
   height,
@@ -23,18 +28,23 @@ export function Drawing({
   children,
 }: DrawingProps): ReactNode {
   const [width, setWidth] = useState(0);
+  const scale = Math.min(useViewport().textScale, MOST_SCALE);
   return (
     <View
       testID={testID}
       accessible
       role="img"
       aria-label={description}
-      style={{ height }}
+      style={{ height: height * scale }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
       {width > 0 && (
-        <Svg width={width} height={height}>
-          {children(width)}
+        <Svg
+          width={width}
+          height={height * scale}
+          viewBox={`0 0 ${width / scale} ${height}`}
+        >
+          {children(width / scale)}
         </Svg>
       )}
     </View>

@@ -3,6 +3,7 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 
 import { BROWSER_TEXT_SCALE } from './browser-text-scale';
 import { type Palette, PALETTES } from './palettes';
+import { SelectedText } from './selected-text';
 
 export const SCALES = {
   space: { xs: 4, s: 8, m: 12, gutter: 14, l: 16, xl: 24, xxl: 44 },
@@ -48,7 +49,12 @@ export function TokensProvider({
   readonly children: ReactNode;
 }): ReactNode {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return <TokensContext value={SCHEMES[scheme]}>{children}</TokensContext>;
+  return (
+    <TokensContext value={SCHEMES[scheme]}>
+      <SelectedText color={PALETTES[scheme]} />
+      {children}
+    </TokensContext>
+  );
 }
 
 export function useTokens(): Tokens {
@@ -69,16 +75,20 @@ export function tokenStyles<Sheet extends StyleSheet.NamedStyles<Sheet>>(
 interface Viewport {
   readonly wide: boolean;
   readonly short: boolean;
+  /** The user's text size, as a multiple of the usual one. */
+  readonly textScale: number;
   readonly largeText: boolean;
   readonly height: number;
 }
 
 export function useViewport(): Viewport {
   const { width, height, fontScale } = useWindowDimensions();
-  const largeText = fontScale * BROWSER_TEXT_SCALE >= LARGE_TEXT_FROM;
+  const textScale = fontScale * BROWSER_TEXT_SCALE;
+  const largeText = textScale >= LARGE_TEXT_FROM;
   return {
     wide: width >= WIDE_FROM,
     short: height < SHORT_BELOW || largeText,
+    textScale,
     largeText,
     height,
   };

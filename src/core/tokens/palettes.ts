@@ -8,6 +8,7 @@ const LIGHT = {
   scrim: 'rgba(0, 0, 0, 0.4)',
   hairline: '#D1D1D6',
   outline: '#6E6E73',
+  selection: '#A8CBFF',
 
   text: '#000000',
   muted: '#47474C',
@@ -37,6 +38,7 @@ const DARK: Palette = {
   scrim: 'rgba(0, 0, 0, 0.7)',
   hairline: '#3A3A3C',
   outline: '#8E8E93',
+  selection: '#1D4E94',
 
   text: '#FFFFFF',
   muted: '#C7C7CC',
