@@ -13,7 +13,7 @@ const LISTENS = new RegExp(
 
 const differs = (value, usual) => (value ?? usual) !== usual;
 
-export function formsStackingContext({ style, ...given }) {
+function formsStackingContext({ style, ...given }) {
   const props = { ...given, ...StyleSheet.flatten(style) };
   return [
     props.collapsable === false,

@@ -6,8 +6,8 @@ import { usePress } from '../taps/use-press';
 import { SCALES } from '../tokens';
 import type { TappableProps } from './tappable.types';
 
-// `Pressable` renders again at each hover, press and release, which was a third
-// of a key's time. The browser shows a press with no script at all.
+// With an animated `Pressable` for each control, a day takes a sixth longer to
+// open. The browser shows a press with no script at all.
 document.head.append(
   Object.assign(document.createElement('style'), {
     textContent: `

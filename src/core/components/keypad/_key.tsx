@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { tokenStyles } from '../../tokens';
@@ -11,7 +11,7 @@ interface KeyProps {
   readonly column: number;
   /** Its height, in rows. */
   readonly rows: number;
-  readonly held: boolean;
+  readonly viewRef: Ref<View>;
   readonly onPress: (key: PadKey) => void;
 }
 
@@ -24,12 +24,12 @@ function share(cells: number): `${number}%` {
  * sends those to the view under the first finger, so that view stays when the
  * spare key changes or goes.
  */
-export const Key = memo(function Key({
+export function Key({
   padKey,
   row,
   column,
   rows,
-  held,
+  viewRef,
   onPress,
 }: KeyProps): ReactNode {
   const styles = useStyles();
@@ -41,6 +41,7 @@ export const Key = memo(function Key({
       ]}
     >
       <View
+        ref={viewRef}
         collapsable={false}
         {...(padKey && {
           testID: `key-${padKey.id}`,
@@ -49,15 +50,15 @@ export const Key = memo(function Key({
           'aria-label': padKey.spoken,
           ...pressedWithoutTouch(() => onPress(padKey), padKey),
         })}
-        style={[styles.key, padKey && styles[padKey.look], held && styles.held]}
+        style={[styles.key, padKey && styles[padKey.look]]}
       >
         <View style={styles.face}>{padKey?.face}</View>
       </View>
     </View>
   );
-});
+}
 
-const useStyles = tokenStyles(({ color, corner, fadedOpacity, space }) => ({
+const useStyles = tokenStyles(({ color, corner, space }) => ({
   cell: { position: 'absolute', width: share(1), padding: space.xs / 2 },
   key: {
     flex: 1,
@@ -65,7 +66,6 @@ const useStyles = tokenStyles(({ color, corner, fadedOpacity, space }) => ({
     borderRadius: corner.button,
   },
   face: { alignItems: 'center', pointerEvents: 'none' },
-  held: { opacity: fadedOpacity },
   digit: { backgroundColor: color.raised },
   command: { backgroundColor: color.hairline },
   next: { backgroundColor: color.brand },

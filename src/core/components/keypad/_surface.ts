@@ -24,6 +24,11 @@ export function timeOf({ nativeEvent }: GestureResponderEvent): number {
   return nativeEvent.timestamp;
 }
 
+/** With no render, which would walk the whole screen at each landing and lift. */
+export function setOpacity(view: View, opacity: number): void {
+  view.setNativeProps({ style: { opacity } });
+}
+
 /** On a phone, a touch already stays with the view that it began on. */
 export function keepTouches(_view: View): void {}
 

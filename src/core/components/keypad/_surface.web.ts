@@ -16,6 +16,11 @@ export function timeOf({ timeStamp }: GestureResponderEvent): number {
   return timeStamp;
 }
 
+export function setOpacity(view: View, opacity: number): void {
+  if (view instanceof HTMLElement)
+    view.style.opacity = opacity < 1 ? String(opacity) : '';
+}
+
 /**
  * After a touch a browser clicks whatever then lies under it: the key again, or
  * what the key uncovered. React's own listener is passive, and cannot stop that.

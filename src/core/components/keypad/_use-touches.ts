@@ -1,4 +1,4 @@
-import { type RefObject, useEffect, useRef, useState } from 'react';
+import { type Ref, useEffect, useRef } from 'react';
 import type { GestureResponderEvent, View, ViewProps } from 'react-native';
 
 import {
@@ -7,21 +7,28 @@ import {
   rememberTap,
   type Tap,
 } from '../../taps/second-tap';
+import { SCALES } from '../../tokens';
 import { CELLS, type Grid, type PadKey } from './_keys';
-import { type Frame, keepTouches, measureOnPage, timeOf } from './_surface';
+import {
+  type Frame,
+  keepTouches,
+  measureOnPage,
+  setOpacity,
+  timeOf,
+} from './_surface';
 
 /** A key that closes the keypad never hears its finger lift. */
 const LIKELY_HOLD_MS = 100;
 
 interface Finger {
-  readonly key: PadKey;
   readonly tap: Tap;
+  readonly view: View;
 }
 
 interface Touches {
-  /** The keys that have a finger on them. */
-  readonly held: readonly PadKey[];
-  readonly handlers: ViewProps;
+  /** For the one view that holds all of the keys. */
+  readonly surfaceProps: ViewProps & { readonly ref: Ref<View> };
+  readonly keyRef: (key: PadKey | null) => Ref<View>;
 }
 
 function keyAt(grid: Grid, frame: Frame, x: number, y: number): PadKey | null {
@@ -35,52 +42,50 @@ function keyAt(grid: Grid, frame: Frame, x: number, y: number): PadKey | null {
  * there is one responder at a time, and Android gives every finger the target
  * of the first.
  */
-export function useTouches(
-  surface: RefObject<View | null>,
-  grid: Grid,
-  press: (key: PadKey) => void
-): Touches {
+export function useTouches(grid: Grid, press: (key: PadKey) => void): Touches {
+  const surface = useRef<View>(null);
+  const views = useRef(new WeakMap<PadKey, View | null>());
   const down = useRef(new Map<string, Finger>());
   const latest = useRef<Finger | null>(null);
-  const [held, setHeld] = useState<readonly PadKey[]>([]);
-  const showHeld = (): void =>
-    setHeld(Array.from(down.current.values(), ({ key }) => key));
 
   useEffect(() => {
     if (surface.current) keepTouches(surface.current);
-  }, [surface]);
+  }, []);
 
   function land(event: GestureResponderEvent, frame: Frame): void {
     const timestamp = timeOf(event);
     const touches = Array.from(event.nativeEvent.changedTouches);
     for (const { identifier, pageX, pageY } of touches) {
       const key = keyAt(grid, frame, pageX, pageY);
+      const view = key && views.current.get(key);
       // iOS reports fingers that land together once for each view under them.
       const heard = down.current.get(identifier)?.tap.timestamp === timestamp;
-      if (!key || heard) continue;
+      if (!view || heard) continue;
       const tap = { pageX, pageY, timestamp, repeats: KEYPAD, once: key.once };
       if (isSecondTap(tap)) continue;
-      latest.current = { key, tap };
+      latest.current = { tap, view };
       down.current.set(identifier, latest.current);
       rememberTap({ ...tap, timestamp: timestamp + LIKELY_HOLD_MS });
+      setOpacity(view, SCALES.fadedOpacity);
       press(key);
     }
-    showHeld();
   }
 
   function lift(event: GestureResponderEvent): void {
     for (const { identifier } of Array.from(event.nativeEvent.changedTouches)) {
       const finger = down.current.get(identifier);
+      if (!finger) continue;
+      down.current.delete(identifier);
+      setOpacity(finger.view, 1);
       if (finger === latest.current)
         rememberTap({ ...finger.tap, timestamp: timeOf(event) });
-      down.current.delete(identifier);
     }
-    showHeld();
   }
 
   return {
-    held,
-    handlers: {
+    keyRef: (key) => (view) => void (key && views.current.set(key, view)),
+    surfaceProps: {
+      ref: surface,
       onTouchStart(event) {
         if (surface.current)
           measureOnPage(surface.current, (frame) => land(event, frame));

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useCallback, useMemo, useRef } from 'react';
+import { memo, type ReactNode, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -13,24 +13,18 @@ import { gridWith, type PadKey } from './_keys';
 import { useTouches } from './_use-touches';
 import { useTurns } from './_use-turns';
 
-function Keys(): ReactNode {
+const Keys = memo(function Keys({
+  onPress,
+}: {
+  readonly onPress: (key: PadKey) => void;
+}): ReactNode {
   const styles = useStyles();
-  const pad = usePad();
-  const spare = useStore(pad.store, (state) => state.spareKey);
+  const spare = useStore(usePad().store, (state) => state.spareKey);
   const grid = useMemo(() => gridWith(spare), [spare]);
-  const surface = useRef<View>(null);
-  const inTurn = useTurns();
-  const press = useCallback(
-    (key: PadKey) => {
-      tick();
-      inTurn(() => key.act(pad));
-    },
-    [inTurn, pad]
-  );
-  const { held, handlers } = useTouches(surface, grid, press);
+  const { keyRef, surfaceProps } = useTouches(grid, onPress);
 
   return (
-    <View ref={surface} testID="keys" style={styles.keys} {...handlers}>
+    <View testID="keys" style={styles.keys} {...surfaceProps}>
       {grid.flatMap((cells, row) =>
         cells.map(
           (key, column) =>
@@ -41,14 +35,28 @@ function Keys(): ReactNode {
                 row={row}
                 column={column}
                 rows={key === grid[row + 1]?.[column] ? 2 : 1}
-                held={held.some((one) => one === key)}
-                onPress={press}
+                viewRef={keyRef(key)}
+                onPress={onPress}
               />
             )
         )
       )}
     </View>
   );
+});
+
+/** Apart from the keys, so that a turn renders none of them. */
+function KeysInTurn(): ReactNode {
+  const pad = usePad();
+  const inTurn = useTurns();
+  const press = useCallback(
+    (key: PadKey) => {
+      tick();
+      inTurn(() => key.act(pad));
+    },
+    [inTurn, pad]
+  );
+  return <Keys onPress={press} />;
 }
 
 /** The app's own number pad, shown while a number field has focus. */
@@ -63,7 +71,7 @@ export const Keypad = memo(function Keypad(): ReactNode {
   return (
     <View testID="keypad" style={styles.tray} {...KEEPS_FOCUS}>
       <View style={[styles.room, short && styles.shortRoom]}>
-        <Keys />
+        <KeysInTurn />
       </View>
       <HomeBarRoom />
     </View>
