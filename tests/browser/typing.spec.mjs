@@ -61,6 +61,8 @@ test('text past its limit is refused, and what was there stays', async ({
   await app.fill({ title: 'x'.repeat(121) });
   await expect(app.id('toast')).toContainText('120 characters');
   await expect(app.id('title')).toHaveValue('Ramp C');
+  await app.id('toast').click({ position: { x: 40, y: 2 } });
+  await expect(app.id('title')).toBeFocused();
 });
 
 test('a change between tons and yards asks first', async ({ app }) => {

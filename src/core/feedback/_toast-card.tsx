@@ -6,6 +6,7 @@ import { Button } from '../components/button';
 import { Glyph } from '../components/glyph';
 import { Label } from '../components/label';
 import { Tappable } from '../components/tappable';
+import { KEEPS_FOCUS } from '../helpers/keeps-focus';
 import { dotted, present } from '../helpers/lists';
 import { useAnnouncement } from '../helpers/use-announcement';
 import { tokenStyles, useTokens } from '../tokens';
@@ -40,7 +41,10 @@ export function ToastCard({ toast }: { readonly toast: Toast }): ReactNode {
 
   return (
     <View style={[styles.place, { top }]}>
-      <View style={[styles.card, (message || action) && styles.full]}>
+      <View
+        style={[styles.card, (message || action) && styles.full]}
+        {...KEEPS_FOCUS}
+      >
         <Frosted testID="toast" role="alert" style={styles.content}>
           <Tappable style={styles.body} onPress={() => feedback.toast(null)}>
             <Glyph
