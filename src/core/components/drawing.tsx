@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { View } from 'react-native';
 import Svg, { Text as SvgText, type TextProps } from 'react-native-svg';
 
@@ -8,6 +8,8 @@ import { FACES } from '../tokens/type-scale';
 export const DRAWN_TEXT_SIZE = 13;
 /** Any larger, and a small phone has no room for a drawing between its labels. */
 const MOST_SCALE = 1.5;
+
+const WidthContext = createContext(Infinity);
 
 interface DrawingProps {
   /** Says in words what the drawing shows. */
@@ -44,21 +46,35 @@ export function Drawing({
           height={height * scale}
           viewBox={`0 0 ${width / scale} ${height}`}
         >
-          {children(width / scale)}
+          <WidthContext value={width / scale}>
+            {children(width / scale)}
+          </WidthContext>
         </Svg>
       )}
     </View>
   );
 }
 
-/** Text inside a {@link Drawing}. */
+/**
+ * Text inside a {@link Drawing}. One that runs right from `x`, as a caption does,
+ * moves left and then shrinks rather than leave the drawing.
+ */
 export function DrawnText(props: TextProps): ReactNode {
+  const room = use(WidthContext);
+  const { x, textAnchor, children } = props;
+  const wanted = drawnWidth(String(children));
+  const fitted = typeof x === 'number' &&
+    !textAnchor && {
+      x: Math.max(0, Math.min(x, room - wanted)),
+      fontSize: DRAWN_TEXT_SIZE * Math.min(1, room / wanted),
+    };
   return (
     <SvgText
       fill={useTokens().color.text}
       fontFamily={FACES.regular}
       fontSize={DRAWN_TEXT_SIZE}
       {...props}
+      {...fitted}
     />
   );
 }
