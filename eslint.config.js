@@ -8,12 +8,32 @@ const globals = require('globals');
 const LAYERS = ['app', 'wiring', 'features', 'calculation', 'roadway', 'core'];
 const FEATURES = ['yield', 'distance', 'turnout', 'home', 'settings'];
 
+const YIELD_LAYERS = [
+  'presentation/yield-screen',
+  'presentation/job',
+  'presentation/entry-bar',
+  'presentation/commands',
+  'paste/presentation',
+  'domain/tool.ts',
+  'domain/hand-over',
+  'domain/kinds',
+  'domain/wording',
+  'domain/analysis',
+  'domain/road',
+  'domain/record',
+  'paste/domain',
+];
+
+const downward = (root, layers) =>
+  layers.slice(1).map((layer, index) => ({
+    target: `${root}/${layer}`,
+    from: layers.slice(0, index + 1).map((above) => `${root}/${above}`),
+    message: `Imports point down: ${layers.join(' > ')}.`,
+  }));
+
 const importsPointDown = [
-  ...LAYERS.slice(1).map((layer, index) => ({
-    target: `./src/${layer}`,
-    from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
-    message: `Imports point down: ${LAYERS.join(' > ')}.`,
-  })),
+  ...downward('./src', LAYERS),
+  ...downward('./src/features/yield', YIELD_LAYERS),
   ...FEATURES.map((feature) => ({
     target: `./src/features/${feature}`,
     from: './src/features',
@@ -58,6 +78,13 @@ module.exports = defineConfig([
         'fetch',
         'XMLHttpRequest',
         'WebSocket',
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ObjectExpression > SpreadElement > ObjectExpression',
+          message: 'List the properties themselves.',
+        },
       ],
       'no-restricted-properties': [
         'error',

@@ -26,16 +26,26 @@ interface Correction {
   readonly quantity: number;
 }
 
+/** Four digits with no point that would be a truckload are that load: `2162` is 21.62. */
+export function withImpliedPoint(keys: string, unit: QuantityUnit): string {
+  return /^\d{4}$/.test(keys) && Number(keys) <= FULL_TRUCK[unit] * 100
+    ? `${Number(keys.slice(0, 2))}.${keys.slice(2)}`
+    : keys;
+}
+
 /** What a load far too heavy for a truck was probably meant to be. */
 export function correctionsFor(
   typed: number,
   unit: QuantityUnit
 ): Correction[] {
-  const pointed = exactProduct(typed, 0.01);
-  const corrections: Correction[] = [];
-  if (Number.isInteger(typed) && typed >= 1000 && pointed <= FULL_TRUCK[unit]) {
-    corrections.push({ typo: 'point', quantity: pointed });
-  }
+  const corrections: Correction[] = [0.01, 0.1]
+    .map((by) => ({
+      typo: 'point' as const,
+      quantity: exactProduct(typed, by),
+    }))
+    .filter(
+      ({ quantity }) => Number.isInteger(typed) && quantity <= FULL_TRUCK[unit]
+    );
   if (unit === 'tons' && looksLikePounds(typed)) {
     corrections.push({ typo: 'pounds', quantity: poundsAsTons(typed) });
   }

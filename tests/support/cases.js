@@ -6,7 +6,7 @@ import { TOOLS } from '@/wiring/tools';
 export const NOW = '2027-01-06T12:00:00.000Z';
 
 /** Keys of a fixture that describe it, and are no part of the form. */
-const ABOUT = ['name', 'source', 'expect', 'firstTicketNo', 'toFinish'];
+const ABOUT = ['name', 'source', 'expect', 'firstTicketNo', 'howMuchMore'];
 
 /** Every method, with inputs that are not round. */
 export const MIXES = [
@@ -35,7 +35,8 @@ function rowsOf({
   deductions = [],
   checks = [],
   areas = [],
-  runEnds = [],
+  moves = [],
+  finish,
   firstTicketNo = 481001,
 }) {
   return {
@@ -43,6 +44,7 @@ function rowsOf({
       id: `s${index + 1}`,
       startStaFt: feet(one.start),
       endStaFt: one.end ? feet(one.end) : null,
+      direction: one.direction ?? 'up',
       widthFt: Number(one.width),
       endWidthFt: optional(one.endWidth),
       depthIn: optional(one.depth),
@@ -52,6 +54,7 @@ function rowsOf({
     ticket: tickets.map((quantity, index) => ({
       id: `t${index + 1}`,
       order: (index + 1) * 10,
+      entered: (index + 1) * 10,
       ticketNo: String(Number(firstTicketNo) + index),
       quantity: Number(quantity),
       note: '',
@@ -75,19 +78,35 @@ function rowsOf({
       widthFt: optional(one.width),
       depthIn: optional(one.depth),
       spreadRateLbSy: optional(one.rate),
+      segmentId: one.segment ? `s${one.segment}` : null,
     })),
-    runEnd: runEnds.map(({ segment, at, station }) => ({
-      id: `s${segment}`,
-      at,
-      stationFt: station ? feet(station) : null,
+    move: moves.map((one, index) => ({
+      id: `m${index + 1}`,
+      order: one.afterTicket * 10 + 6 + (index % 4),
+      stationFt: feet(one.left),
+      standing: one.pastPlan ? 'pastPlan' : 'inPlan',
+      followsId: null,
+      segmentId: `s${one.segment}`,
+      startFt: one.start ? feet(one.start) : null,
+      causeId: null,
     })),
     check: checks.map((one, index) => ({
       id: `c${index + 1}`,
       order: one.afterTicket * 10 + 5,
-      segmentId: `s${one.segment ?? 1}`,
+      entered: one.afterTicket * 10 + 5,
       stationFt: feet(one.station),
+      standing: one.pastPlan ? 'pastPlan' : 'inPlan',
+      unlaid: optional(one.unlaid),
       runningTotal: optional(one.runningTotal),
+      totalBefore: null,
       loggedAt: NOW,
+    })),
+    // A station, or 'as planned' for a log with no check or move.
+    finish: [finish ?? []].flat().map((station) => ({
+      id: 'finish',
+      stationFt: station === 'as planned' ? null : feet(station),
+      standing: 'inPlan',
+      followsId: null,
     })),
   };
 }
@@ -100,7 +119,9 @@ export function inputsOf({
   ...rest
 }) {
   const tool = toolWithId(TOOLS, id);
-  const lists = Object.keys(tool.rowTables).map((kind) => `${kind}s`);
+  const lists = Object.keys(tool.rowTables).map((kind) =>
+    kind === 'finish' ? kind : `${kind}s`
+  );
   const known = [...Object.keys(tool.fields), ...lists, ...ABOUT];
   const unknown = Object.keys(rest).filter((name) => !known.includes(name));
   if (unknown.length > 0) throw new Error(`${id} has no field ${unknown}`);
@@ -137,18 +158,20 @@ export function figuresIn(inputs) {
     .evaluate(inputs)
     .groups.flatMap((group) => group.figures);
   return Object.fromEntries(
-    figures.map(({ key, text }) => [key, text.split(' ')[0]])
+    figures.flatMap(({ key, leadsAs = key, text }) =>
+      [key, leadsAs].map((name) => [name, text.split(' ')[0]])
+    )
   );
 }
 
-export function reportOf(values, toDate = []) {
+export function reportOf(values, added = []) {
   return buildReport({
     tool: inputsOf(values).tool,
     inputs: inputsOf(values),
     outcome: outcomeOf(values),
     ...{
       unadded: null,
-      toDate,
+      added,
       createdAt: NOW,
       savedAt: null,
       unsaved: true,

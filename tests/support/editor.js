@@ -10,7 +10,7 @@ import {
   finishRow,
   openRow,
   ROW_ENTRY,
-} from '@/features/yield/presentation/row-commands';
+} from '@/features/yield/presentation/commands/rows';
 import { TOOLS } from '@/wiring/tools';
 
 import { figuresIn } from './cases';
@@ -52,7 +52,7 @@ export async function open(repository, params = {}, tool = YIELD_TOOL) {
     },
     question: () => editor.feedback.store.getState().question,
     figures: () => figuresIn({ tool, ...editor.getInputs() }),
-    undo: () => toast().action.run(),
+    undo: () => editor.store.getState().undo.run(),
     quantities: (kind) =>
       editor.store.getState().rows[kind].map(({ quantity }) => quantity),
     add(target, typed) {

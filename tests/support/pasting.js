@@ -1,4 +1,4 @@
-import { knownIn, withPasted } from '@/features/yield/domain/pasted-rows';
+import { knownIn, withPasted } from '@/features/yield/domain/kinds/pasted-rows';
 import { cellId } from '@/features/yield/paste/domain/list';
 import { previewOf } from '@/features/yield/paste/domain/preview';
 import { splitList } from '@/features/yield/paste/domain/split';

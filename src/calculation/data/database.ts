@@ -5,6 +5,7 @@ import type { Fault } from '@/core/faults';
 
 import { createFormat1 } from './migrations/format-1';
 import { convertToFormat2 } from './migrations/format-2';
+import { convertToFormat3 } from './migrations/format-3';
 
 const FILE_NAME = 'roadway.db';
 
@@ -12,7 +13,7 @@ const FILE_NAME = 'roadway.db';
  * Step n takes a database from version n to n + 1. A released step is never
  * edited: a change of format is a new step.
  */
-const MIGRATIONS = [createFormat1, convertToFormat2];
+const MIGRATIONS = [createFormat1, convertToFormat2, convertToFormat3];
 
 async function versionOf(database: SQLiteDatabase): Promise<number> {
   const row = await database.getFirstAsync<{ user_version: number }>(

@@ -60,7 +60,11 @@ export function createMemoryRepository(
   return {
     throwOnWrite: (value) => (throwing = value),
     list: (limit) =>
-      okAsync(newestFirst(calculations).slice(0, limit).map(listedCalculation)),
+      okAsync(
+        newestFirst(calculations)
+          .slice(0, limit)
+          .map((row) => listedCalculation(tools, row))
+      ),
     load: (id) =>
       find(calculations, id).andThen((row) =>
         readCalculation(tools, row, children.get(id) ?? {})
@@ -80,20 +84,20 @@ export function createMemoryRepository(
         calculations.delete(id);
         children.delete(id);
       }),
-    listJobNames: () =>
+    listValuesOf: (column) =>
       okAsync([
         ...new Set(
-          newestFirst(calculations).flatMap(({ job }) =>
-            job ? [String(job)] : []
+          newestFirst(calculations).flatMap((row) =>
+            row[column] ? [String(row[column])] : []
           )
         ),
       ]),
-    listIdsInJobs: (names, material) =>
+    listIdsWith: (column, values, material) =>
       okAsync(
         [...calculations]
           .filter(
             ([, row]) =>
-              row.material === material && names.includes(String(row.job))
+              row.material === material && values.includes(String(row[column]))
           )
           .map(([id]) => id)
       ),

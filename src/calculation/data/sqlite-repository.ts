@@ -14,6 +14,7 @@ import {
   fetchedCalculation,
   listedCalculation,
   listedDraft,
+  ownColumnsOf,
   readDraft,
   type TableRow,
 } from './tables';
@@ -168,29 +169,29 @@ export function createSqliteRepository(
     list: (limit) =>
       queued('readFailed', () =>
         database.getAllAsync<TableRow>(
-          `SELECT ${HEADING}, job, pavingDate, result FROM Calculation
+          `SELECT ${[HEADING, ...ownColumnsOf(tools)].join(', ')}, result FROM Calculation
            ORDER BY updatedAt DESC, id LIMIT ?`,
           [limit]
         )
-      ).map((rows) => rows.map(listedCalculation)),
+      ).map((rows) => rows.map((row) => listedCalculation(tools, row))),
 
     load: (id) => queued('readFailed', () => load(id)).andThen((read) => read),
 
     loadMany: (ids) => queued('readFailed', () => fetchAll(ids)),
 
-    // `job <> ''` lets these two use the index, which holds only such records.
-    listJobNames: () =>
+    // `<> ''` lets these two use an index that holds only such records.
+    listValuesOf: (name) =>
       column(
-        `SELECT job FROM Calculation WHERE job <> ''
-         GROUP BY job ORDER BY max(updatedAt) DESC`,
+        `SELECT ${name} FROM Calculation WHERE ${name} <> ''
+         GROUP BY ${name} ORDER BY max(updatedAt) DESC`,
         []
       ),
 
-    listIdsInJobs: (names, material) =>
+    listIdsWith: (name, values, material) =>
       column(
         `SELECT id FROM Calculation
-         WHERE job <> '' AND job ${IN_LIST} AND material = ?`,
-        [JSON.stringify(names), material]
+         WHERE ${name} <> '' AND ${name} ${IN_LIST} AND material = ?`,
+        [JSON.stringify(values), material]
       ),
 
     save: (calculation, draftId) =>

@@ -1,8 +1,9 @@
+import memoizeOne from 'memoize-one';
 import { fromThrowable, type Result } from 'neverthrow';
 import * as z from 'zod/mini';
 
 import { type Fault, faultFrom } from '@/core/faults';
-import { mapValues } from '@/core/helpers/records';
+import { mapValues, recordOf } from '@/core/helpers/records';
 
 import {
   type Calculation,
@@ -11,6 +12,7 @@ import {
   type Summary,
   summarySchema,
 } from '../domain/calculation';
+import { COMMON_FIELDS } from '../domain/common-fields';
 import {
   type Draft,
   draftBodySchema,
@@ -66,6 +68,15 @@ export function childTablesOf(tools: readonly Tool[]): string[] {
   );
 }
 
+/** The columns that hold a field of one tool's own. */
+export const ownColumnsOf = memoizeOne((tools: readonly Tool[]): string[] =>
+  tools.flatMap(({ fields }) =>
+    Object.entries(fields)
+      .filter(([name, { storedAt }]) => name === storedAt)
+      .flatMap(([name]) => (name in COMMON_FIELDS ? [] : name))
+  )
+);
+
 export function calculationRow(
   { fields }: Tool,
   { inputs, rows: _rows, result, ...heading }: Calculation
@@ -102,8 +113,9 @@ export function childRows(
     ]);
 }
 
-function parseSummary(row: TableRow): Summary {
-  return summarySchema.parse({ ...row, result: parseJson(row.result) });
+function parseSummary(tools: readonly Tool[], row: TableRow): Summary {
+  const inputs = recordOf(ownColumnsOf(tools), (column) => row[column] ?? '');
+  return summarySchema.parse({ ...row, inputs, result: parseJson(row.result) });
 }
 
 export function readCalculation(
@@ -112,7 +124,7 @@ export function readCalculation(
   children: ChildRows
 ): Result<Calculation, Fault> {
   return orDamaged(() => {
-    const { id, createdAt, updatedAt, result } = parseSummary(row);
+    const { id, createdAt, updatedAt, result } = parseSummary(tools, row);
     const tool = toolWithId(tools, row.tool);
     const json: Record<string, Record<string, unknown>> = {};
     const inputs = parseValues(tool, ({ storedAt }) => {
@@ -149,8 +161,11 @@ export function readDraft(
   });
 }
 
-export function listedCalculation(row: TableRow): Listed<Summary> {
-  const summary = orDamaged(() => parseSummary(row)).unwrapOr(null);
+export function listedCalculation(
+  tools: readonly Tool[],
+  row: TableRow
+): Listed<Summary> {
+  const summary = orDamaged(() => parseSummary(tools, row)).unwrapOr(null);
   return { id: String(row.id), summary };
 }
 
@@ -160,7 +175,7 @@ export function fetchedCalculation(
   children: ChildRows
 ): Fetched {
   return {
-    ...listedCalculation(row),
+    ...listedCalculation(tools, row),
     read: () => readCalculation(tools, row, children),
   };
 }

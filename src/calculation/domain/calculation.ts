@@ -5,14 +5,13 @@ import { keysOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { MATERIALS } from '@/roadway/materials';
 
-import type { Rows } from './tool';
+import type { Rows, Tool } from './tool';
 
 /** A number; or the text as typed, where no number gives it back; or blank. */
 export type StoredValue = string | number | boolean | null;
 export type StoredValues = Readonly<Record<string, StoredValue>>;
 
 export const timestamp = z.iso.datetime();
-const calendarDate = z.iso.date();
 
 /** What names a record or a draft in a list. */
 export const headingSchema = z.object({
@@ -25,9 +24,8 @@ export const headingSchema = z.object({
 });
 
 export const summarySchema = z.extend(headingSchema, {
-  /** Both are blank for a tool that has no such fields. */
-  job: z._default(z.string(), ''),
-  pavingDate: z._default(z.string(), ''),
+  /** The inputs that have a column of their own. */
+  inputs: z.record(z.string(), z.string()),
   /** Cached for Home. Editors and reports always recompute. */
   result: z.looseObject({ complete: z.boolean() }),
 });
@@ -51,31 +49,54 @@ export function cachedText(
   return typeof value === 'number' ? write(value) : null;
 }
 
-/** Blank where there is none, or the tool has no such field. */
-export function jobOf(values: Partial<StoredValues>): string {
-  return String(values.job ?? '').trim();
+/** What a record is listed and reported under, beside its title. */
+export interface Filing {
+  /** Blank for a record that stands alone. */
+  readonly name: string;
+  /** As `yyyy-MM-dd`. */
+  readonly date: string;
+  /** For the head of a report. */
+  readonly lines: readonly string[];
 }
 
-interface Dated {
-  readonly createdAt: string;
-  readonly pavingDate?: string | boolean;
-}
+type Named = Pick<Summary, 'title' | 'material'> & Partial<StoredValues>;
 
-/** As `yyyy-MM-dd`. A record that has none dates from the day it was made. */
-export function pavingDateOf({ pavingDate, createdAt }: Dated): string {
-  return calendarDate.safeParse(pavingDate).data ?? sortableDateOf(createdAt);
+export function filingOf(
+  tool: Pick<Tool, 'filingOf'>,
+  values: Partial<StoredValues>,
+  createdAt: string
+): Filing {
+  return (
+    tool.filingOf?.(values, createdAt) ?? {
+      name: '',
+      date: sortableDateOf(createdAt),
+      lines: [],
+    }
+  );
 }
 
 /** The title as typed or, where it is blank, such as "Asphalt yield, Jan 6". */
 export function titleOf(
-  named: Pick<Summary, 'title' | 'material' | 'tool'> & Dated
+  tool: Pick<Tool, 'id' | 'filingOf'>,
+  values: Named,
+  createdAt: string
 ): string {
   return (
-    named.title.trim() ||
+    values.title.trim() ||
     words.editor.untitled(
-      words.choices.material[named.material],
-      words.common.tools[named.tool],
-      dayOf(noonOn(pavingDateOf(named)))
+      words.choices.material[values.material],
+      words.common.tools[tool.id],
+      dayOf(noonOn(filingOf(tool, values, createdAt).date))
     )
   );
+}
+
+/** The title of a record or a draft in a list. */
+export function listedTitle(
+  tools: readonly Tool[],
+  listed: Omit<Summary, 'inputs' | 'result'> & Partial<Pick<Summary, 'inputs'>>
+): string {
+  const { tool, title, material, inputs, createdAt } = listed;
+  const owner = tools.find(({ id }) => id === tool) ?? { id: tool };
+  return titleOf(owner, { ...inputs, title, material }, createdAt);
 }

@@ -7,7 +7,7 @@ import type { Rows } from './tool';
 
 const barValues = z.readonly(z.record(z.string(), z.string()));
 
-const barSchema = z.object({
+const openRow = z.object({
   kind: z.string(),
   /** The row being edited, or null for a new one. */
   rowId: z.nullable(z.string()),
@@ -15,6 +15,11 @@ const barSchema = z.object({
   prefill: barValues,
   /** Done was tried, so a blank required field is now an error. */
   submitted: z.boolean(),
+});
+
+const barSchema = z.extend(openRow, {
+  /** The row that it was opened from and goes back to, with that row's text. */
+  under: z.nullable(z.extend(openRow, { values: barValues })),
 });
 
 /** The open entry bar. */

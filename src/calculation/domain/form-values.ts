@@ -59,8 +59,13 @@ export function storedValuesOf(
   });
 }
 
+type Stored<Types extends ToolTypes> = Pick<
+  Tool<Types>,
+  'id' | 'fields' | 'rowTables'
+>;
+
 function isInputsOf<Types extends ToolTypes>(
-  { rowTables }: Tool<Types>,
+  { rowTables }: Stored<Types>,
   inputs: Inputs
 ): inputs is Inputs<Types> {
   return Object.keys(rowTables).every((kind) => kind in inputs.rows);
@@ -71,7 +76,7 @@ function isInputsOf<Types extends ToolTypes>(
  * were refused for want of a plus, and no setting may turn them into feet.
  */
 export function inputsOf<Types extends ToolTypes>(
-  tool: Tool<Types>,
+  tool: Stored<Types>,
   { inputs, rows }: Pick<Calculation, 'inputs' | 'rows'>,
   preferred: StationStyle
 ): Inputs<Types> {
@@ -85,6 +90,7 @@ export function inputsOf<Types extends ToolTypes>(
   const stationStyle = refused ? 'explicit' : preferred;
   const values = formValuesOf(fields, inputs, stationStyle);
   const read = { values, rows, stationStyle, typing: null };
-  if (!isInputsOf(tool, read)) throw new Error(`Not a ${tool.id} record`);
+  if (!isInputsOf<Types>(tool, read))
+    throw new Error(`Not a ${tool.id} record`);
   return read;
 }

@@ -33,8 +33,8 @@ export interface Figure {
   /** The rounded value with its unit, or a dash. */
   readonly text: string;
   readonly remark?: string;
-  /** It shows progress only, so a report leaves it out. */
-  readonly provisional?: boolean;
+  /** A second key, for the one of several like figures that is the answer. */
+  readonly leadsAs?: string;
 }
 
 export interface FigureGroup {
@@ -60,6 +60,8 @@ export function groupOf(
 }
 
 export interface Headline {
+  /** As a {@link Figure}'s, where the strip alone may show the figure. */
+  readonly key?: string;
   /** Reads on into the figure. */
   readonly lead?: string;
   readonly figure: string;
@@ -81,6 +83,22 @@ export interface Reading {
   readonly lead?: string;
   readonly figure: string;
   readonly detail?: string;
+}
+
+/** Readings of the result that only the user can choose between. */
+export interface OpenChoice {
+  readonly question: string;
+  /** The field whose typing may yet settle it. */
+  readonly field: string;
+  readonly options: readonly {
+    readonly id: string;
+    readonly heading: string;
+    readonly reading: Reading;
+    readonly change: () => {
+      readonly values?: Partial<FormValues>;
+      readonly rows?: Partial<Rows>;
+    };
+  }[];
 }
 
 /** A wrong unit that would explain a result that is far off, and its mend. */
@@ -150,11 +168,12 @@ export interface Outcome<Numbers = unknown> extends Validation {
   /** Takes its place, where it gives one, while the entry bar is open. */
   readonly barHeadline?: () => Headline | null;
   /** A side question, asked in the entry bar's place and answered in the strip. */
-  readonly drawer?: {
+  readonly sideQuestion?: {
     readonly fields: readonly string[];
     readonly headline: () => Headline | null;
   };
   readonly mistake?: UnitMistake | null;
+  readonly choice?: OpenChoice | null;
   /** Says, at the top of a report, that the work is still going on. */
   readonly unfinished?: string;
   readonly groups: readonly FigureGroup[];

@@ -26,11 +26,12 @@ export interface Repository {
   /** Deletes a record with its rows. Its drafts stay, as unsaved work. */
   remove(id: string): ResultAsync<void, Fault>;
 
-  /** Every job name in use, as it was typed, the last saved first. */
-  listJobNames(): ResultAsync<readonly string[], Fault>;
-  /** The records that have one of these job names, and this material. */
-  listIdsInJobs(
-    names: readonly string[],
+  /** Every value in use in one of a tool's own columns, the last saved first. */
+  listValuesOf(column: string): ResultAsync<readonly string[], Fault>;
+  /** The records of a material that have one of these values in a column. */
+  listIdsWith(
+    column: string,
+    values: readonly string[],
     material: Summary['material']
   ): ResultAsync<readonly string[], Fault>;
   /** In no set order, and without those that are gone. */

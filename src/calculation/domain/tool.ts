@@ -3,7 +3,7 @@ import type * as z from 'zod/mini';
 import type { words } from '@/core/words';
 import type { StationStyle } from '@/roadway/stations';
 
-import type { StoredValues, Summary } from './calculation';
+import type { Filing, StoredValues, Summary } from './calculation';
 import type { CommonValues } from './common-fields';
 import type { Fields, StoredField } from './fields';
 import type { Outcome } from './outcome';
@@ -60,6 +60,11 @@ export interface Tool<Types extends ToolTypes = ToolTypes> {
   readonly barFields: Fields;
   /** What a calculation made at this time starts with, where it is not blank. */
   defaults?(createdAt: string): StoredValues;
+  filingOf?(values: Partial<StoredValues>, createdAt: string): Filing;
+  /** What must differ in a copy of a record, and how to tell the user. */
+  asCopy?(
+    values: FormValues
+  ): { readonly values: Partial<FormValues>; readonly notice: string } | null;
   /** The headline figures of a saved record, from its cached result. */
   summarize(summary: Summary): string;
   evaluate(inputs: Inputs<Types>): Outcome<Types['numbers']>;

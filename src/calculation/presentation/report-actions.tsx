@@ -47,29 +47,36 @@ const WAYS = [
   ['pdf', pdf],
 ] as const;
 
+/** Makes a report and passes it on, unless the user backs out of a question first. */
+export type WithReport = (
+  use: (made: ResultAsync<Report, Fault>) => void
+) => void;
+
 interface ReportActionsProps {
-  readonly makeReport: () => ResultAsync<Report, Fault>;
+  readonly withReport: WithReport;
   readonly pinned?: boolean;
   readonly children?: ReactNode;
 }
 
 /** Share text, Copy and PDF. */
 export function ReportActions({
-  makeReport,
+  withReport,
   pinned,
   children,
 }: ReportActionsProps): ReactNode {
   const feedback = useFeedback();
   const { preferences } = useServices();
   const onTop = useIsFocused();
-  // A long job takes seconds to read. So does a PDF, and Android refuses a
+  // Other records can take seconds to read. So does a PDF, and Android refuses a
   // second one while the first is under way.
   const busy = useRef(false);
 
-  async function run(send: Send): Promise<void> {
-    if (busy.current) return;
+  async function run(
+    send: Send,
+    making: ResultAsync<Report, Fault>
+  ): Promise<void> {
     busy.current = true;
-    const made = await makeReport();
+    const made = await making;
     busy.current = send === pdf;
     const { preparedBy } = preferences.store.getState();
     await made.match(
@@ -90,7 +97,9 @@ export function ReportActions({
           look="tinted"
           grow
           pinned={pinned}
-          onPress={() => void run(send)}
+          onPress={() =>
+            busy.current || withReport((making) => void run(send, making))
+          }
         />
       ))}
       {children}

@@ -13,6 +13,7 @@ const INK = {
   primary: 'onBrand',
   destructive: 'error',
   bare: 'muted',
+  link: 'blue',
 } as const satisfies Record<string, Tone>;
 
 interface ButtonProps extends TappableProps {
@@ -94,4 +95,5 @@ const useStyles = tokenStyles(({ color, corner, size, space }) => ({
   tinted: { backgroundColor: color.greenTint },
   primary: { backgroundColor: color.brand },
   bare: {},
+  link: {},
 }));

@@ -32,6 +32,8 @@ import List from 'lucide-react-native/icons/list';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import Redo from 'lucide-react-native/icons/redo-2';
+import Route from 'lucide-react-native/icons/route';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Scale from 'lucide-react-native/icons/scale';
 import Settings from 'lucide-react-native/icons/settings';
@@ -42,6 +44,7 @@ import Table from 'lucide-react-native/icons/table';
 import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
+import Undo from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode } from 'react';
 
@@ -77,13 +80,14 @@ const GLYPHS = {
   methods: BookOpen,
   minus: Minus,
   more: Ellipsis,
+  move: Route,
   newFrom: CopyPlus,
   nextDay: CalendarPlus,
   note: Info,
   onward: ChevronRight,
-
   paste: ClipboardPaste,
   pdf: FileText,
+  redo: Redo,
   remove: Trash,
   report: Eye,
   settings: Settings,
@@ -92,6 +96,7 @@ const GLYPHS = {
   tickMark: Check,
   truck: Truck,
   turnout: Split,
+  undo: Undo,
   up: ArrowUp,
   warning: TriangleAlert,
   yield: Scale,

@@ -56,6 +56,18 @@ export const Label = memo(function Label({
   );
 });
 
+/** A part of a label's text, in the label's style. */
+export function Span({
+  testID,
+  children,
+}: Pick<TextProps, 'testID' | 'children'>): ReactNode {
+  return (
+    <Text testID={testID}>
+      {typeof children === 'string' ? unbroken(children) : children}
+    </Text>
+  );
+}
+
 const SIZES = StyleSheet.create(
   recordOf(keysOf(TYPE_SCALE), (size) => TYPE_SCALE[size].style)
 );

@@ -4,13 +4,21 @@ export const checks = {
   soFar: 'So far',
   soFarTo: (station: string): string => `So far, to ${station}`,
   percentSoFar: (percent: string): string => `${percent} so far`,
+  percentInAll: (percent: string): string => `${percent} in all`,
   ofStretch: (percent: string): string => `Stretch ${percent}`,
   lastLoads: (count: number): string =>
     count === 1 ? 'Last load' : `Last ${count} loads`,
   lastStretch: 'Last stretch',
-  stretchColumn: 'Stretch',
-  target: (rate: string): string => `target ${rate}`,
-  ahead: 'At the plan rate',
+  at: (target: string): string => `the same as ${target}`,
+  over: (percent: string, target: string): string =>
+    `${percent} over ${target}`,
+  under: (percent: string, target: string): string =>
+    `${percent} under ${target}`,
+  loadGoes: 'A load is going',
+  loadShould: 'A load should go',
+  loadGoing: (goes: string, should: string): string =>
+    `A load goes ${goes}, and should go ${should}`,
+  ahead: 'How far loads go',
   shouldReachLabel: 'Loads should reach',
   shouldReach: (station: string): string => `Loads should reach ${station}`,
   loadsShouldReach: (count: number): string =>
@@ -23,7 +31,6 @@ export const checks = {
   placedOf: (net: string, planned: string): string =>
     `${net} of ${planned} placed`,
   placedOfPlan: (planned: string): string => `placed, of ${planned}`,
-  stationIn: (station: string, name: string): string => `${station} in ${name}`,
   /** The button, then its field. Only asphalt has a paver. */
   prompts: {
     asphalt: ['Paver at', 'Paver is at station'],
@@ -31,24 +38,9 @@ export const checks = {
     limerock: ['Spread to', 'Spread to station'],
     soil: ['Placed to', 'Placed to station'],
   } as const,
-  newRun: 'New lane or width',
-  newRunTitle: 'New lane or width',
-  switchTo: (name: string): string => `Use ${name}`,
   resumed: 'Work resumed',
   pastedThrough: (ticket: string): string => `The list runs to ${ticket}`,
-  pastEnd: (station: string): string =>
-    `That is past the planned end, ${station}.`,
-  extend: (station: string): string => `Extend the run to ${station}`,
-  meant: {
-    title: (station: string): string => `Did you mean ${station}?`,
-    message: (station: string): string =>
-      `What you typed is ${station}, which is a long way from the work.`,
-    use: (station: string): string => `Use ${station}`,
-    keep: (station: string): string => `Keep ${station}`,
-  },
   stillFinished: 'Section finished. Resume work?',
-  ofTheoretical: 'of theoretical',
-  noRun: 'Enter the start station and width first.',
   lastLoad: 'Last load',
   whichLoad: 'Say which load was the last on the road.',
   chooseLoad: 'Choose the last load',
@@ -60,88 +52,46 @@ export const checks = {
   laterLoad: 'Count one load more',
   soFarLead: (percent: string, station: string): string =>
     `${percent} so far, to ${station}`,
-  sinceLast: 'Since the last check',
-  at: (station: string): string => `Check at ${station}`,
   finished: 'Section finished',
+  isItFinished: 'Is the section finished?',
+  stillGoing: (material: string): string =>
+    material === 'asphalt' ? 'Still paving' : 'Still placing',
   reopen: 'Resume work',
-  inSegment: (name: string): string => `In ${name}`,
-  change: (named: string): string => `${named} · change`,
-  nowhere: 'No part of the section holds that station.',
-  behind: (station: string): string =>
-    `That is behind the last check, at ${station}.`,
-  noAdvance: 'No advance',
-  flaws: {
-    noSegment: 'Its segment is not in the section now.',
-    outside: 'Its station is outside its segment now.',
-    outOfOrder: 'It is behind the check before it.',
-    noTotal: 'It has no running total.',
-    totalDown: 'Its running total is below the one before it.',
-    overTotal: 'Its running total is above the total quantity.',
-    negative: 'More is deducted than was delivered by then.',
-  },
-  flawed: (count: number): string =>
-    `${counted(count, 'check')} marked in the list and left out of the running figures.`,
-  comparison: (net: string, theoretical: string): string =>
-    `Net ${net}, theoretical ${theoretical}`,
-  spread: (rate: string): string => `Spread ${rate}`,
+  unlaid: (quantity: string): string => `${quantity} not yet laid`,
   nothingBefore: 'No ticket was entered before this check.',
   math: {
-    theoreticalLabel: 'Theoretical so far',
     yieldLabel: 'Yield so far',
-    sinceLastLabel: 'Yield since the last check',
-    earlierSegments: 'earlier segments',
+    stretchLabel: 'Yield of the last stretch',
     extraAreas: 'extra areas',
-    theoreticalHere: 'theoretical up to here',
-    areaToStation: 'area up to the station',
+    roadAhead: 'theoretical from the check to there',
     theoretical: 'theoretical so far',
     theoreticalBefore: 'theoretical at the check before',
-    theoreticalThere: 'theoretical up to there',
     net: 'net so far',
     netBefore: 'net at the check before',
-    neededAtPlan: 'needed at the plan rate',
-    needed: 'needed',
     sinceCheck: 'placed since the check',
     onTheWay: 'on the way',
   },
   chartCaption: 'Each stretch against theoretical',
   chart: (count: number, lowest: string, highest: string): string =>
-    `Chart of ${counted(count, 'check')} against theoretical. Stretches run from ${lowest} to ${highest}.`,
+    `Chart of ${counted(count, 'check')} against theoretical. Stretches go from ${lowest} to ${highest}.`,
 };
 
-export const runEnd = {
-  theRun: 'The run',
-  question: (name: string): string => `${name}: where did it stop?`,
-  since: (quantity: string): string => `${quantity} came after its last check.`,
-  why: 'The run counts as far as it went. You can change this in the log.',
-  needed: 'Say where it stopped.',
-  atCheck: (station: string): string => `At its last check, ${station}`,
-  atPlanned: (station: string): string => `At its planned end, ${station}`,
-  atNext: (station: string): string => `Where the next starts, ${station}`,
-  atOther: 'At another station',
-  notPaved: 'Nothing was placed on it',
-  impossible: 'That is behind its last check, or outside the run.',
-  stopped: (station: string): string => `Stopped at ${station}`,
-  asPlanned: (station: string): string => `Reached its planned end, ${station}`,
-  unreached: 'Not reached, so not counted',
-  unreachedNote: (count: number): string =>
-    `${counted(count, 'segment')} not reached, and not counted. Tap one in the log to change that.`,
-};
-
-export const finish = {
+export const more = {
   partLoad: 'A part load',
   title: 'How much more',
   heading: (basis: string): string => `How much more, ${basis}`,
   columns: { atPlan: 'Plan rate', atActual: 'Rate so far' },
-  between: (from: string, to: string): string => `From ${from} to ${to}.`,
+  reaching: (station: string): string => `To reach ${station}.`,
   lessPlaced: (quantity: string): string =>
     `The order allows for ${quantity} already placed.`,
   lessOnTheWay: (quantity: string): string => `${quantity} is on the way.`,
+  inLane: (lane: string): string => `In ${lane} · change`,
   toEnd: 'The end',
-  toStation: (station: string): string => `to ${station}, at the plan rate`,
+  toStation: (station: string, basis: string): string =>
+    `to ${station}, ${basis}`,
   notAhead: 'No road ahead has that station.',
   atPlan: 'at the plan rate',
   atActual: 'at the rate so far',
-  needed: 'Still needed',
   order: 'Order',
   toOrder: 'To order',
   surplus: 'Surplus',

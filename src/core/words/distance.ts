@@ -1,7 +1,7 @@
 import { counted } from './counted';
 
 export const distance = {
-  run: 'Run',
+  run: 'Section',
   plan: 'Loads and target',
   road: 'Along the road',
   length: 'Length',
@@ -60,7 +60,8 @@ export const distance = {
   effect: {
     length: (length: string): string => `it goes ${length}`,
     needed: (quantity: string): string => `it takes ${quantity}`,
-    shortens: (length: string): string => `shortens the run by about ${length}`,
+    shortens: (length: string): string =>
+      `shortens the length by about ${length}`,
     adds: (quantity: string): string => `adds ${quantity} to what is needed`,
   },
   math: {

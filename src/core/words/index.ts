@@ -1,5 +1,5 @@
 import { about, home, settings } from './app';
-import { checks, finish, runEnd } from './checks';
+import { checks, more } from './checks';
 import { common, editor, keypad, units } from './common';
 import { distance } from './distance';
 import { faultDetails, faults } from './faults';
@@ -9,6 +9,7 @@ import { disclaimer, guide, topics } from './methods';
 import { notes } from './notes';
 import { paste } from './paste';
 import { report, working } from './report';
+import { finish, gate, road } from './road';
 import { rows } from './rows';
 import { turnout } from './turnout';
 import { unitMistakes } from './unit-mistakes';
@@ -27,16 +28,18 @@ export const words = {
   faults,
   fields,
   finish,
+  gate,
   guide,
   home,
   job,
   keypad,
   misread,
+  more,
   notes,
   paste,
   report,
+  road,
   rows,
-  runEnd,
   settings,
   unitMistakes,
   spreadsheet,

@@ -24,6 +24,7 @@ export const job = {
   unread: 'The job’s other days could not be read, so there is no total.',
   noTotal:
     'There is no total until each day named here is mended or leaves the job.',
+  unsaid: 'It is short of its plan. Open it, and say whether it is finished.',
   damaged: 'Its record is damaged. It can be deleted on Home.',
   copyLeaves: 'The copy is in no job, so that the day is not counted twice.',
   days: 'Days',
@@ -70,7 +71,6 @@ export const spreadsheet = {
   withUnit: (name: string, unit: string): string => `${name} (${unit})`,
   extraArea: 'Extra area.',
   extraAreas: 'Extra areas',
-  afterLastCheck: 'After the last check',
   averageWidth: 'The width is an average.',
   sharedWith: (count: number): string =>
     `What was placed also covers the ${counted(count, 'extra area')} below.`,

@@ -54,7 +54,7 @@ export const topics = {
   distance: {
     title: 'Distance',
     line: 'How far a quantity goes at one width and depth. No waste is included.',
-    fits: ['Planning a run at constant width and depth.'],
+    fits: ['Planning a stretch at constant width and depth.'],
     misfits: [
       'Tapers, widenings or a changing depth. Use Yield with segments for those.',
     ],
@@ -193,48 +193,49 @@ export const topics = {
       'Continuous stationing, in either direction.',
       'A slab with no stations: start at 0 and end at its length in feet.',
     ],
-    misfits: ['A run across a station equation. Split it there.'],
+    misfits: ['Road across a station equation. Split it there.'],
     assumes: ['One lift for each calculation.'],
     inputs: ['Stations: the plans, the stakes, or the marks on the pavement.'],
   },
   checks: {
     title: 'Running checks',
-    line: 'Log how far the work has got to see the yield so far, and since the last check.',
+    line: 'Log how far the work has got to see the yield so far, and of the last stretch.',
     fits: ['Material that is on the road when you log the check.'],
     misfits: [
-      'Material still in a truck, the hopper or a transfer vehicle. 8 tons moves a five-truck check by about 7 points.',
+      'Material still in a truck, the hopper or a transfer vehicle. 8 tons moves a five-truck check by about 7 points, so give it as “Not yet laid”.',
     ],
     assumes: [
-      'Each run is paved from its start station.',
+      'The crew starts at the first segment’s start, and stays in its lane until you log a move.',
       'A check counts up to the load that it shows. Step that earlier or later if a ticket came out of order.',
     ],
     inputs: [
       'Station: where the screed is when the last ticket’s load is down.',
     ],
   },
-  openRuns: {
-    title: 'Open and unfinished runs',
-    line: 'Only what was paved counts. A run with no end station ends at its latest check.',
+  moves: {
+    title: 'Moves, skips and the finish',
+    line: 'Only what was paved counts. That is the road between the stations in the log.',
     fits: [
       'A night whose end you do not know yet, or a lane that stops short.',
+      'Another lane, width or lift, a return to an earlier one, or a bridge that was skipped.',
     ],
     misfits: [
       'Loads laid since the last check. They have no area until you log another.',
     ],
     assumes: [
-      'A run stopped where you say it did. You are asked once, and can change the answer.',
-      'A run that was never reached counts for nothing.',
+      'The crew left off and went on where you say it did. You can change that in the log.',
+      'A segment that was never reached counts for nothing.',
     ],
   },
   areas: {
     title: 'Extra areas',
     line: 'Driveways, turn lanes, gores and lots paved from the same trucks.',
-    fits: ['Work off the run. Left out, it makes the run look heavy.'],
+    fits: ['Work off the lane. Left out, it makes the lane look heavy.'],
     misfits: [
       'Material that you have already deducted as diverted. Do one or the other.',
     ],
     assumes: [
-      'The run’s depth or rate, unless the area has its own.',
+      'The section’s depth or rate, unless the area has its own.',
       'It was paved where it stands in the log, so it counts toward the next check.',
     ],
   },

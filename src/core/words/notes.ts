@@ -34,8 +34,12 @@ export const notes = {
     `${count} segments run backward, from a higher station to a lower one. Their lengths still count.`,
   overlap: (first: string, second: string, length: string): string =>
     `${first} and ${second} overlap by ${length}, and both count. If they are separate lanes, label them.`,
+  pavedTwice: (length: string): string =>
+    `The log covers ${length} of one lane twice, and both passes count.`,
+  unreached: (count: number): string =>
+    `${counted(count, 'segment')} not reached, and not counted.`,
   shortCheck: (held: string, points: string): string =>
-    `This is a short stretch. ${held} ticketed but not yet on the road would move its yield by ${points} points.`,
+    `This is a short stretch. ${held} ticketed but not yet on the road would move its yield by ${points} points. A check can leave out what is not yet laid.`,
   notCounted: (count: number, noun: string, mode: string): string =>
     `${counted(count, noun)} not counted while ${mode} is chosen.`,
   flagged: (count: number, noun: string): string =>

@@ -1,10 +1,12 @@
 import { counted } from './counted';
 
 export const yieldCheck = {
-  whole: 'Whole section',
-  wholePlan: 'Whole plan',
-  unfinished:
-    'The section is unfinished. The whole plan includes road that is not reached yet, so its percent is progress, not yield.',
+  titles: {
+    whole: 'Whole section',
+    paving: 'The plan, and what is placed',
+    unsaid: 'If the section is finished',
+  },
+  allLoads: 'All loads',
   area: 'Area',
   theoretical: 'Theoretical',
   gross: 'Gross',
@@ -17,18 +19,17 @@ export const yieldCheck = {
   length: (length: string): string => `${length} long`,
   backward: 'runs backward',
 
-  more: (quantity: string): string => `${quantity} more`,
-  less: (quantity: string): string => `${quantity} less`,
+  over: (quantity: string): string => `${quantity} over`,
+  under: (quantity: string): string => `${quantity} under`,
   same: 'The same',
-  thanTheoretical: 'than theoretical',
   asTheoretical: 'as theoretical',
   isTheoretical: 'theoretical',
   isNet: 'net placed',
   isArea: 'of area',
   yieldIs: (percent: string): string => `Yield ${percent}`,
   meaning: {
-    more: 'More material was used than calculated.',
-    less: 'Less material was used than calculated.',
+    over: 'More material was used than calculated.',
+    under: 'Less material was used than calculated.',
     same: 'As much material was used as calculated.',
   },
   placedBar: (percent: string): string => `Placed is ${percent} of theoretical`,

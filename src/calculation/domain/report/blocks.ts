@@ -31,14 +31,6 @@ export function paragraphs(title: string, items: readonly string[]): Block {
   return { kind: 'paragraphs', title, items };
 }
 
-/** A group's footnote explains its provisional figures, and goes with them. */
-function settled(group: FigureGroup): FigureGroup {
-  const figures = group.figures.filter(({ provisional }) => !provisional);
-  return figures.length < group.figures.length
-    ? { ...group, figures, footnote: undefined }
-    : group;
-}
-
 function groupBlock({ title, figures, footnote }: FigureGroup): Block {
   const items = figures.map(({ label, text, remark }) => ({
     label,
@@ -75,7 +67,7 @@ export function groupsTable(groups: readonly FigureGroup[]): Block {
 
 /** The results, with like groups in one table, as they are on the screen. */
 export function figureBlocks(groups: readonly FigureGroup[]): Block[] {
-  return tablesOf(groups.map(settled)).flatMap((table) =>
+  return tablesOf(groups).flatMap((table) =>
     table.length > 1
       ? [{ ...groupsTable(table), asText: table.map(groupBlock) }]
       : table.map(groupBlock)
@@ -86,7 +78,9 @@ export function figureBlocks(groups: readonly FigureGroup[]): Block[] {
 export function tableBlock({ title, columns, rows, footnote }: Table): Block {
   const kept = columns.map((_column, index) => rows.some((row) => row[index]));
   return {
-    ...{ kind: 'table', title, footnote },
+    kind: 'table',
+    title,
+    footnote,
     columns: columns.filter((_column, index) => kept[index]),
     items: rows.map((row) => row.filter((_cell, index) => kept[index])),
   };

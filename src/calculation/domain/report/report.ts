@@ -1,10 +1,10 @@
-import { dateAndTimeOf, dateOf, noonOn } from '@/core/helpers/dates';
+import { dateAndTimeOf } from '@/core/helpers/dates';
 import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { methodOf } from '@/roadway/materials';
 import { formatStation, parseStation } from '@/roadway/stations';
 
-import { jobOf, pavingDateOf, titleOf } from '../calculation';
+import { filingOf, titleOf } from '../calculation';
 import { fieldNamed, labelOf, unitLabelOf } from '../fields';
 import { readsDifferently, typicalOutcomeOf } from '../material/density';
 import { constantsOf } from '../material/working';
@@ -31,7 +31,7 @@ export interface Report {
   /** Heads each later page. */
   readonly shortTitle: string;
   readonly fileName: string;
-  /** The job, the paving date and the author. */
+  /** What it is filed under, and its author. */
   readonly subject: readonly string[];
   /** What made it, and when. */
   readonly origin: readonly string[];
@@ -45,8 +45,8 @@ interface Subject {
   readonly outcome: Outcome;
   /** A row that was typed but could not be added. */
   readonly unadded: Issue | null;
-  /** What the job's other records add, to follow the results. */
-  readonly toDate: readonly Block[];
+  /** What other records add, to follow the results. */
+  readonly added: readonly Block[];
   readonly createdAt: string;
   readonly savedAt: string | null;
   readonly unsaved: boolean;
@@ -117,17 +117,13 @@ export function buildReport(subject: Subject): Report {
   const { values } = inputs;
   const tool = subject.tool.id;
   const method = methodOf(values);
-  const title = titleOf({ ...values, tool, createdAt });
+  const title = titleOf(subject.tool, values, createdAt);
   const problems = problemsOf(outcome);
   const material = words.choices.material[values.material];
 
   const results = figureBlocks(outcome.groups);
   const tables = outcome.tables();
-  const date = pavingDateOf({ ...values, createdAt });
-  const job = jobOf(values);
-  const paved =
-    'pavingDate' in values &&
-    common.named(words.job.date(values.material), dateOf(noonOn(date)));
+  const filing = filingOf(subject.tool, values, createdAt);
 
   const blocks: Block[] = [
     lines(
@@ -142,7 +138,7 @@ export function buildReport(subject: Subject): Report {
       outcome.notes.map(({ text }) => text)
     ),
     ...results.slice(0, 1),
-    ...subject.toDate,
+    ...subject.added,
     ...tables.filter(({ leading }) => leading).map(tableBlock),
     ...results.slice(1),
     paragraphs(report.userNotes, notesOf(values.notes)),
@@ -167,9 +163,9 @@ export function buildReport(subject: Subject): Report {
 
   return {
     title,
-    shortTitle: dotted([title, job, paved]),
-    fileName: fileNameOf(dotted([job, title]), date, 'pdf'),
-    subject: present([job && common.named(words.job.label, job), paved]),
+    shortTitle: dotted([title, filing.name, filing.lines.at(-1)]),
+    fileName: fileNameOf(dotted([filing.name, title]), filing.date, 'pdf'),
+    subject: filing.lines,
     origin: present([
       dotted([common.tools[tool], material, report.maker]),
       common.named(report.created, dateAndTimeOf(createdAt)),

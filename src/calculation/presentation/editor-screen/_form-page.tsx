@@ -11,7 +11,7 @@ import { dotted } from '@/core/helpers/lists';
 import { useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
-import { jobOf, pavingDateOf, titleOf } from '../../domain/calculation';
+import { filingOf, titleOf } from '../../domain/calculation';
 import { useEditor, useEditorState } from '../editor/editor';
 import { useFormValues } from '../editor/form';
 import { useRestShown } from '../editor/use-rest-shown';
@@ -23,15 +23,9 @@ function TitleAndNotes(): ReactNode {
   const { tool, store, form } = useEditor();
   const { details } = useSlots();
   const { createdAt } = store.getState().identity;
-  const material = useFormValues(form, (values) => values.material);
-  const pavingDate = useFormValues(form, () => form.getValue('pavingDate'));
-  const placeholder = titleOf({
-    title: '',
-    tool: tool.id,
-    material,
-    pavingDate,
-    createdAt,
-  });
+  const placeholder = useFormValues(form, (values) =>
+    titleOf(tool, { ...values, title: '' }, createdAt)
+  );
   return (
     <Section title={words.editor.details}>
       <FieldRow names={['title']} options={{ title: { placeholder } }} />
@@ -57,14 +51,13 @@ function NoticeUntilSaved({ text }: { readonly text: string }): ReactNode {
   return current && <Notice testID="opening-notice" text={text} />;
 }
 
-/** The calculation's own title, once it has one, or else its job and day. */
+/** The calculation's own title, once it has one, or else what it is filed under. */
 function Title(): ReactNode {
   const { tool, form, store } = useEditor();
   const { createdAt } = store.getState().identity;
   const title = useFormValues(form, (values) => {
-    const job = jobOf(values);
-    const day = job && dayOf(noonOn(pavingDateOf({ ...values, createdAt })));
-    return values.title.trim() || dotted([job, day]);
+    const { name, date } = filingOf(tool, values, createdAt);
+    return values.title.trim() || (name && dotted([name, dayOf(noonOn(date))]));
   });
   const name = words.common.tools[tool.id];
   return <TitlePlate title={name} subtitle={title} onBack={goBack} />;

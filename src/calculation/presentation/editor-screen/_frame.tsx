@@ -64,7 +64,7 @@ export function Frame({
       stopSaving();
       stopNaming();
       appState.remove();
-      // An Undo must not outlive the editor that it would change.
+      // A toast's action must not outlive the editor that it would change.
       if (feedback.store.getState().toast?.action) feedback.toast(null);
     };
   }, [editor, feedback, initial, saver]);

@@ -7,23 +7,32 @@ import { HStack, Section } from '@/core/components/layout';
 import type { Fault } from '@/core/faults';
 import { words } from '@/core/words';
 
+import type { Issue } from '../../domain/outcome';
 import { buildReport, type Report } from '../../domain/report/report';
 import { type Editor, useEditor } from '../editor/editor';
-import { ReportActions } from '../report-actions';
+import { beforeHandOver } from '../editor/hand-over';
+import { ReportActions, type WithReport } from '../report-actions';
 import { useServices } from '../services';
 import { type Slots, useSlots } from './_slots';
 
 /** A report of the inputs as they stand, saved or not. */
-function reportOf(editor: Editor, slots: Slots): ResultAsync<Report, Fault> {
-  editor.pad.close();
-  const unadded = editor.rowEntry?.commit(editor) ?? null;
+function reportOf(
+  editor: Editor,
+  slots: Slots,
+  unadded: Issue | null
+): ResultAsync<Report, Fault> {
   const { outcome, identity, dirty } = editor.store.getState();
   const now = new Date().toISOString();
   const inputs = editor.getInputs();
-  return (slots.toDate?.(outcome, identity) ?? okAsync([])).map((toDate) =>
+  return (slots.reportBlocks?.(outcome, identity) ?? okAsync([])).map((added) =>
     buildReport({
       ...identity,
-      ...{ tool: editor.tool, inputs, outcome, toDate, unadded, now },
+      tool: editor.tool,
+      inputs,
+      outcome,
+      added,
+      unadded,
+      now,
       unsaved: dirty,
     })
   );
@@ -35,8 +44,11 @@ export const HandOver = memo(function HandOver(): ReactNode {
   const slots = useSlots();
   const navigation = useNavigation();
 
+  const withReport: WithReport = (use) =>
+    beforeHandOver(editor, (unadded) => use(reportOf(editor, slots, unadded)));
+
   function preview(report: Report): void {
-    // A long job takes a moment to read, and the user may have left by then.
+    // Other records take a moment to read, and the user may have left by then.
     if (!navigation.isFocused()) return;
     handoff.setState({ report });
     router.navigate('/report');
@@ -44,7 +56,7 @@ export const HandOver = memo(function HandOver(): ReactNode {
 
   return (
     <Section title={words.editor.handOver}>
-      <ReportActions makeReport={() => reportOf(editor, slots)}>
+      <ReportActions withReport={withReport}>
         <Button
           testID="report"
           label={words.editor.report}
@@ -52,9 +64,8 @@ export const HandOver = memo(function HandOver(): ReactNode {
           look="tinted"
           grow
           onPress={() =>
-            void reportOf(editor, slots).match(
-              preview,
-              editor.feedback.showFault
+            withReport(
+              (made) => void made.match(preview, editor.feedback.showFault)
             )
           }
         />

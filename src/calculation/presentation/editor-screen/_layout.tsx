@@ -8,6 +8,7 @@ import { outOfReach } from '@/core/helpers/out-of-reach';
 import { tokenStyles, useViewport } from '@/core/tokens';
 
 import { useEditor } from '../editor/editor';
+import { LastChange } from './_last-change';
 import { ResultsColumn, ResultsSheet } from './results';
 
 interface LayoutProps {
@@ -34,6 +35,7 @@ export function Layout({ form, entryBar }: LayoutProps): ReactNode {
           <View style={styles.columns}>
             <View style={styles.fill}>
               {form}
+              {!expanded && <LastChange />}
               {!expanded && entryBar}
               {!wide && <ResultsSheet />}
               <Keypad />

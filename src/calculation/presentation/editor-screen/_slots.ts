@@ -18,8 +18,8 @@ export interface Slots {
   readonly details?: ReactNode;
   /** More figures, under the calculation's own. */
   readonly results?: ReactNode;
-  /** The job's totals for a report, once its other records are read. */
-  toDate?(
+  /** What other records add to a report, once they are read. */
+  reportBlocks?(
     outcome: Outcome,
     identity: Identity
   ): ResultAsync<readonly Block[], Fault>;

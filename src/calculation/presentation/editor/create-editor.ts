@@ -5,6 +5,7 @@ import type { Feedback } from '@/core/feedback/feedback-store';
 import { mapValues } from '@/core/helpers/records';
 import { createPad } from '@/core/pad/pad-store';
 
+import type { Bar } from '../../domain/draft';
 import { formValueOf } from '../../domain/form-values';
 import type { Issue, Validation } from '../../domain/outcome';
 import type { Inputs, Rows, Tool } from '../../domain/tool';
@@ -49,6 +50,7 @@ export function createEditor(
     barValidation: null,
     barEdited: false,
     dirty: initial.resumed,
+    undo: null,
   }));
   let saved = initial.resumed ? null : initial.inputs;
   let evaluatedTyping: string | null = null;
@@ -79,20 +81,43 @@ export function createEditor(
     const outcome = stale ? tool.evaluate(inputs) : state.outcome;
     const barValidation =
       (bar && rowEntry?.validate(editor, bar, outcome)) ?? null;
+    const differs = (
+      values: object,
+      { prefill }: Pick<Bar, 'prefill'>
+    ): boolean => !shallow(values, { ...blankBar, ...prefill });
     const barEdited =
       bar !== null &&
-      !shallow(barForm.getValues(), { ...blankBar, ...bar.prefill });
+      (differs(barForm.getValues(), bar) ||
+        (bar.under !== null && differs(bar.under.values, bar.under)));
     const dirty = saved === null || barEdited || !sameInputs(inputs, saved);
 
     form.setErrors(marked(outcome));
     barForm.setErrors(marked(barValidation, bar?.submitted));
-    store.setState({ rows, outcome, bar, barValidation, barEdited, dirty });
+    const undo = (change.values ?? change.rows) ? null : state.undo;
+    store.setState({
+      rows,
+      outcome,
+      bar,
+      barValidation,
+      barEdited,
+      dirty,
+      undo,
+    });
   }
 
   const editor: Editor = {
-    ...{ tool, rowEntry, form, barForm, stationStyle },
-    ...{ store, view, pad, feedback, edit },
+    tool,
+    rowEntry,
+    form,
+    barForm,
+    stationStyle,
+    store,
+    view,
+    pad,
+    feedback,
+    edit,
     getInputs: () => inputsWith(store.getState().rows),
+    offerUndo: (undo) => store.setState({ undo }),
     markSaved(inputs, savedAt) {
       saved = inputs;
       store.setState({ identity: { ...store.getState().identity, savedAt } });

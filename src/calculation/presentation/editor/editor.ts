@@ -22,10 +22,15 @@ export interface RowEntry<Types extends ToolTypes = ToolTypes> {
   open(editor: Editor<Types>, issue: Issue): void;
   /** Done: adds or updates the bar's row, or shows why it cannot. */
   submit(editor: Editor<Types>): void;
-  /** Adds a row that was typed but not added. Returns why not, if it cannot. */
-  commit(editor: Editor<Types>): Issue | null;
-  /** Commits and closes the bar, or says why it cannot and returns false. */
-  close(editor: Editor<Types>): boolean;
+  /**
+   * Adds a row that was typed but not added, as Done would, and then goes on:
+   * at once, unless the row has a question. `unadded` says why it stays open.
+   */
+  commit(editor: Editor<Types>, then: (unadded: Issue | null) => void): void;
+  /** Commits and closes the bar, and goes on. Otherwise it says why not. */
+  close(editor: Editor<Types>, then: () => void): void;
+  /** Brings the bar up to date with rows that changed beneath it. */
+  refresh(editor: Editor<Types>): void;
   /** The form's values that follow from a change of rows. */
   followRows(inputs: Inputs<Types>): Partial<Types['values']>;
 }
@@ -35,6 +40,17 @@ export interface Identity {
   readonly id: string;
   readonly createdAt: string;
   readonly savedAt: string | null;
+}
+
+/** The last change, which can be taken back until the next. */
+export interface Undo {
+  readonly title: string;
+  readonly message?: string;
+  /** It shows plainly enough by itself, and is not announced. */
+  readonly quiet?: boolean;
+  /** The change was itself an Undo. */
+  readonly undone?: boolean;
+  run(): void;
 }
 
 export interface EditorState<Types extends ToolTypes = ToolTypes> {
@@ -47,6 +63,7 @@ export interface EditorState<Types extends ToolTypes = ToolTypes> {
   readonly barEdited: boolean;
   /** There are edits that Save has not stored. */
   readonly dirty: boolean;
+  readonly undo: Undo | null;
 }
 
 export interface Edit<Types extends ToolTypes = ToolTypes> {
@@ -74,6 +91,7 @@ export interface Editor<Types extends ToolTypes = ToolTypes> {
   getInputs(): Inputs<Types>;
   /** Every edit goes through here, and recalculates once. */
   edit(edit: Edit<Types>): void;
+  offerUndo(undo: Undo | null): void;
   markSaved(inputs: Inputs<Types>, savedAt: string): void;
 }
 
@@ -117,6 +135,15 @@ export function fieldIn(
     setValue: (value) =>
       editor.edit({ [inBar ? 'barValues' : 'values']: { [name]: value } }),
   };
+}
+
+/** Goes on once any open row is added, or is known to stay open. */
+export function afterCommit(
+  editor: Editor,
+  then: (unadded: Issue | null) => void
+): void {
+  if (editor.rowEntry) editor.rowEntry.commit(editor, then);
+  else then(null);
 }
 
 /** Whether a field shows: exactly when the tool's calculation reads it. */

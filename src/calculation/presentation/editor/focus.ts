@@ -21,8 +21,9 @@ export function focusNext(editor: Editor, from: string): void {
 
 /** Takes the user to the field or row that an issue names. */
 export function goTo(editor: Editor, issue: Issue): void {
-  const { drawer } = editor.store.getState().outcome;
-  if (drawer?.fields.includes(issue.field ?? '')) editor.view.openDrawer();
+  const { sideQuestion } = editor.store.getState().outcome;
+  if (sideQuestion?.fields.includes(issue.field ?? ''))
+    editor.view.askSideQuestion();
   else editor.view.showForm();
   if (issue.row) editor.rowEntry?.open(editor, issue);
   else if (issue.field) editor.pad.focus(issue.field);

@@ -7,7 +7,6 @@ import { mapValues } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { SOLID_MAT_PCT } from '@/roadway/materials';
 
-import { jobOf } from '../../domain/calculation';
 import type { Bar, Draft } from '../../domain/draft';
 import { formValuesOf, inputsOf } from '../../domain/form-values';
 import {
@@ -100,14 +99,18 @@ function openSaved(
   );
 }
 
-/** In its original's job, a copy would count the same day twice. */
-function outOfItsJob(copy: InitialState): InitialState {
+function asCopy(tool: Tool, copy: InitialState): InitialState {
   const { inputs, notice } = copy;
-  if (jobOf(inputs.values) === '') return copy;
+  const change = tool.asCopy?.(inputs.values);
+  if (!change) return copy;
+  const values = { ...inputs.values, ...change.values };
   return {
     ...copy,
-    inputs: { ...inputs, values: { ...inputs.values, job: '' } },
-    notice: `${notice} ${words.job.copyLeaves}`,
+    inputs: {
+      ...inputs,
+      values: formValuesOf(tool.fields, values, inputs.stationStyle),
+    },
+    notice: `${notice} ${change.notice}`,
   };
 }
 
@@ -118,8 +121,8 @@ function resume(
 ): ResultAsync<InitialState, Fault> {
   return repository.loadDraft(draftId).andThen((draft) => {
     const { bar, barValues, savedAt, rows, stationStyle } = draft.body;
-    const { fields } = toolWithId(tools, draft.tool);
-    const values = formValuesOf(fields, draft.body.values, stationStyle);
+    const tool = toolWithId(tools, draft.tool);
+    const values = formValuesOf(tool.fields, draft.body.values, stationStyle);
     return repository
       .load(draft.calcId)
       .map(({ updatedAt }) => (updatedAt === savedAt ? 'same' : 'changed'))
@@ -140,7 +143,7 @@ function resume(
         resumed: true,
         notice: record === 'changed' ? words.editor.resumedAsCopy : null,
       }))
-      .map((state) => (state.notice === null ? state : outOfItsJob(state)));
+      .map((state) => (state.notice === null ? state : asCopy(tool, state)));
   });
 }
 

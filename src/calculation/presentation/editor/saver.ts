@@ -3,9 +3,9 @@ import { words } from '@/core/words';
 
 import { storedValuesOf } from '../../domain/form-values';
 import { isDensityUnchosen } from '../../domain/material/density';
-import { problemsOf } from '../../domain/outcome';
+import { type Issue, problemsOf } from '../../domain/outcome';
 import type { Repository } from '../../domain/repository';
-import type { Editor } from './editor';
+import { afterCommit, type Editor } from './editor';
 
 const DRAFT_DELAY_MS = 300;
 
@@ -79,8 +79,7 @@ export function createSaver(
     if (timer !== null) writeDraft();
   }
 
-  async function saveOnce(): Promise<boolean> {
-    const unadded = editor.rowEntry?.commit(editor) ?? null;
+  async function write(unadded: Issue | null): Promise<boolean> {
     const { identity, outcome, dirty: edited } = store.getState();
     // Saving again would only date an untouched record today.
     if (!edited && identity.savedAt !== null) return true;
@@ -112,13 +111,11 @@ export function createSaver(
     } else {
       editor.markSaved(inputs, updatedAt);
       feedback.toast(
-        unadded
-          ? {
-              tone: 'error',
-              title: words.editor.savedWithout,
-              message: words.common.named(unadded.label, unadded.message),
-            }
-          : { tone: 'done', title: words.editor.saved }
+        unadded && {
+          tone: 'error',
+          title: words.editor.savedWithout,
+          message: words.common.named(unadded.label, unadded.message),
+        }
       );
     }
     const { dirty } = store.getState();
@@ -128,7 +125,10 @@ export function createSaver(
 
   return {
     flush,
-    save: () => (saving ??= saveOnce().finally(() => (saving = null))),
+    save: () =>
+      (saving ??= new Promise<boolean>((saved) =>
+        afterCommit(editor, (unadded) => saved(write(unadded)))
+      ).finally(() => (saving = null))),
     async discard() {
       discarded = true;
       cancel();

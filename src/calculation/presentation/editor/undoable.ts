@@ -1,20 +1,33 @@
-import { mapValues } from '@/core/helpers/records';
 import { words } from '@/core/words';
 
-import type { Edit, Editor } from './editor';
+import type { ToolTypes } from '../../domain/tool';
+import type { Edit, Editor, Undo } from './editor';
 
-/** Makes an edit for the user, says so, and offers to take it back. */
-export function editWithUndo(
-  editor: Editor,
-  { values = {}, rows }: Pick<Edit, 'values' | 'rows'>,
-  title: string
+/**
+ * Makes an edit that can be taken back until the next, as can taking it back.
+ * `say` sees the edit's result.
+ */
+export function editWithUndo<Types extends ToolTypes>(
+  editor: Editor<Types>,
+  edit: Edit<Types>,
+  say: () => Omit<Undo, 'run'>
 ): void {
-  const inputs = editor.getInputs();
-  const before = {
-    values: mapValues(values, (_value, name) => inputs.values[name]),
-    rows: rows && mapValues(rows, (_list, kind) => inputs.rows[kind]),
-  };
-  editor.edit({ values, rows });
-  const action = { label: words.common.undo, run: () => editor.edit(before) };
-  editor.feedback.toast({ tone: 'done', title, action });
+  const { values, rows } = editor.getInputs();
+  editor.edit(edit);
+  const said = say();
+  editor.offerUndo({
+    ...said,
+    run() {
+      const { title, undone } = said;
+      editWithUndo(editor, { values, rows }, () => ({
+        title,
+        undone: !undone,
+      }));
+      editor.rowEntry?.refresh(editor);
+    },
+  });
+}
+
+export function undoTitleOf({ title, undone }: Undo): string {
+  return undone ? words.editor.undone(title) : title;
 }

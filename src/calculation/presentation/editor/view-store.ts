@@ -5,7 +5,7 @@ import type { Pad } from '@/core/pad/pad-store';
 
 interface ViewState {
   /** The tool's side question is open in the entry bar's place. */
-  readonly drawerOpen: boolean;
+  readonly sideQuestion: boolean;
   /** The results sheet is open over the form. */
   readonly expanded: boolean;
   /** A view that covers the whole editor, such as a long list. */
@@ -17,13 +17,13 @@ export interface EditorView {
   readonly store: StoreApi<ViewState>;
   setExpanded(expanded: boolean): void;
   showPanel(panel: ReactElement): void;
-  openDrawer(): void;
-  /** Closes the sheet, the drawer and any panel. */
+  askSideQuestion(): void;
+  /** Closes the sheet, the side question and any panel. */
   showForm(): void;
 }
 
 const FORM_ONLY: ViewState = {
-  drawerOpen: false,
+  sideQuestion: false,
   expanded: false,
   panel: null,
 };
@@ -40,7 +40,7 @@ export function createView(pad: Pad): EditorView {
       pad.close();
       store.setState({ panel });
     },
-    openDrawer: () => store.setState({ ...FORM_ONLY, drawerOpen: true }),
+    askSideQuestion: () => store.setState({ ...FORM_ONLY, sideQuestion: true }),
     showForm: () => store.setState(FORM_ONLY),
   };
 }

@@ -34,9 +34,9 @@ export const Choice = memo(function Choice({
 
   function choose(option: string): void {
     // A choice can change what an open row's fields mean, so the row goes first.
-    const blocked =
-      !isBarField(editor, name) && editor.rowEntry?.close(editor) === false;
-    if (!blocked) (onChange ?? setValue)(option);
+    const change = (): void => (onChange ?? setValue)(option);
+    if (isBarField(editor, name) || !editor.rowEntry) change();
+    else editor.rowEntry.close(editor, change);
   }
 
   const Control = picker ? Picker : Toggle;

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Label } from '@/core/components/label';
-import { Tappable } from '@/core/components/tappable';
-import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 import { COMPACTED_MAT_PCT, SOLID_MAT_PCT } from '@/roadway/materials';
 import { inFull } from '@/roadway/rounding';
@@ -18,7 +15,13 @@ import {
   typicalOutcomeOf,
 } from '../../domain/material/density';
 import type { Headline, Reading } from '../../domain/outcome';
-import { type EditorState, useEditor, useEditorState } from '../editor/editor';
+import {
+  type Editor,
+  type EditorState,
+  useEditor,
+  useEditorState,
+} from '../editor/editor';
+import type { ReadingOption } from './reading-choice';
 
 const { notes } = words;
 
@@ -65,63 +68,14 @@ export function TypicalReading({ typical }: Readings): ReactNode {
   );
 }
 
-function ReadingLines({ lead, figure, detail }: Reading): ReactNode {
-  return (
-    <>
-      {lead ? (
-        <Label size="pinnedCaption" centered>
-          {lead}
-        </Label>
-      ) : null}
-      <Label size="pinnedSmall" strong centered>
-        {figure}
-      </Label>
-      {detail ? (
-        <Label size="pinnedCaption" centered>
-          {detail}
-        </Label>
-      ) : null}
-    </>
-  );
+export function densityOptions(
+  editor: Editor,
+  readings: Readings
+): ReadingOption[] {
+  return OFFERED.map(([key, percent]) => ({
+    id: `density-choice-${key}`,
+    heading: notes.densityOf(densityText(percent)),
+    reading: readings[key],
+    onPress: () => editor.edit({ values: chosenDensity(inFull(percent)) }),
+  }));
 }
-
-/** The result at each density, side by side. A tap chooses one. */
-export function DensityChoice(readings: Readings): ReactNode {
-  const styles = useStyles();
-  const editor = useEditor();
-  return (
-    <View testID="density-choice" style={styles.pair}>
-      {OFFERED.map(([key, percent]) => (
-        <Tappable
-          key={key}
-          testID={`density-choice-${key}`}
-          accessibilityHint={notes.useDensity(densityText(percent))}
-          style={styles.reading}
-          onPress={() =>
-            editor.edit({ values: chosenDensity(inFull(percent)) })
-          }
-        >
-          <Label size="pinnedCaption" tone="blue" strong centered>
-            {notes.densityOf(densityText(percent))}
-          </Label>
-          <ReadingLines {...readings[key]} />
-        </Tappable>
-      ))}
-    </View>
-  );
-}
-
-const useStyles = tokenStyles(({ color, corner, size, space }) => ({
-  pair: { flexDirection: 'row', gap: space.xs, marginTop: space.xs },
-  reading: {
-    flex: 1,
-    minHeight: size.target,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.xs / 2,
-    justifyContent: 'center',
-    borderRadius: corner.button,
-    borderWidth: 1,
-    borderColor: color.blue,
-    backgroundColor: color.blueTint,
-  },
-}));

@@ -15,18 +15,19 @@ import { type FieldOptions, FormField } from './form-field';
 
 interface MessageProps {
   readonly name: string;
+  readonly testID?: string;
   /** Says which field it is about, where several share the row. */
   readonly named: boolean;
 }
 
-function Message({ name, named }: MessageProps): ReactNode {
+function Message({ name, testID, named }: MessageProps): ReactNode {
   const { field, form } = fieldIn(useEditor(), name);
   const error = useField(form, name, () => form.getError(name));
   if (error?.message === undefined) return null;
   const { message, type } = error;
   return (
     <FieldMessage
-      id={name}
+      id={testID ?? name}
       kind={type === 'warning' ? 'warning' : 'error'}
       text={named ? words.common.named(labelOf(field), message) : message}
     />
@@ -80,7 +81,12 @@ export function FieldRow({
   if (names.length === 0) return null;
 
   const messages = names.map((name) => (
-    <Message key={name} name={name} named={names.length > 1} />
+    <Message
+      key={name}
+      name={name}
+      testID={options?.[name]?.testID}
+      named={names.length > 1}
+    />
   ));
   const field = (name: string): ReactNode => (
     <FormField

@@ -1,25 +1,30 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Label } from '@/core/components/label';
+import { Label, Span } from '@/core/components/label';
 import { tokenStyles } from '@/core/tokens';
 
 import type { Figure, FigureGroup } from '../../domain/outcome';
 
 const FigureLine = memo(function FigureLine({
+  prefix,
   id,
+  leadsAs,
   label,
   text,
   remark,
-}: Omit<Figure, 'key'> & { readonly id: string }): ReactNode {
+}: Omit<Figure, 'key'> & {
+  readonly prefix: string;
+  readonly id: string;
+}): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.line}>
       <Label size="row" style={styles.label}>
         {label}
       </Label>
-      <Label testID={id} size="row" strong style={styles.figure}>
-        {text}
+      <Label testID={`${prefix}-${id}`} size="row" strong style={styles.figure}>
+        {leadsAs ? <Span testID={`${prefix}-${leadsAs}`}>{text}</Span> : text}
       </Label>
       {remark ? (
         <Label size="small" tone="muted" style={styles.remark}>
@@ -51,7 +56,7 @@ export function FigureList({ group, prefix }: FigureListProps): ReactNode {
         {group.title}
       </Label>
       {group.figures.map(({ key, ...figure }) => (
-        <FigureLine key={key} id={`${prefix}-${key}`} {...figure} />
+        <FigureLine key={key} prefix={prefix} id={key} {...figure} />
       ))}
       {group.footnote ? (
         <Label size="small" tone="muted" style={styles.line}>

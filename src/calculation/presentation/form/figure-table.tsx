@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Label } from '@/core/components/label';
+import { Label, Span } from '@/core/components/label';
 import { present } from '@/core/helpers/lists';
 import { tokenStyles, useTokens } from '@/core/tokens';
 import { words } from '@/core/words';
@@ -16,26 +16,27 @@ const DIGIT_WIDTH = 9.5;
 const LABEL_WIDTH = 76;
 
 const Cell = memo(function Cell({
+  prefix,
   id,
+  leadsAs,
   text,
   minWidth,
-  muted,
 }: {
-  /** It shows progress, and is no result. */
-  readonly muted?: boolean;
-  readonly minWidth: number;
+  readonly prefix: string;
   readonly id?: string;
+  readonly leadsAs?: string;
+  readonly minWidth: number;
   readonly text: string;
 }): ReactNode {
   return (
     <Label
-      testID={id}
+      testID={id && `${prefix}-${id}`}
       size="pinnedSmall"
-      strong={!muted}
-      tone={muted ? 'muted' : 'text'}
+      strong
+      tone={leadsAs ? 'blue' : 'text'}
       style={[useStyles().cell, { minWidth }]}
     >
-      {text}
+      {leadsAs ? <Span testID={`${prefix}-${leadsAs}`}>{text}</Span> : text}
     </Label>
   );
 });
@@ -66,7 +67,7 @@ export function FigureTable({
   const minWidth = narrow
     ? DIGIT_WIDTH * Math.max(...texts.map(({ length }) => length))
     : 0;
-  // A job's totals run to millions, and then each label takes a line of its own.
+  // Totals can run to millions, and then each label takes a line of its own.
   const stacked = LABEL_WIDTH + groups.length * (minWidth + space.xs) > room;
   const row = [
     styles.row,
@@ -109,9 +110,10 @@ export function FigureTable({
             {cells.map((cell, index) => (
               <Cell
                 key={index}
-                muted={cell?.provisional}
+                prefix={prefix}
+                leadsAs={cell?.leadsAs}
                 minWidth={stacked ? 0 : minWidth}
-                id={cell && `${prefix}-${cell.key}`}
+                id={cell?.key}
                 text={
                   (unit ? cell?.text.replace(WITH_UNIT, '$1') : cell?.text) ??
                   ''

@@ -39,6 +39,7 @@ function stationMask(style: StationStyle): Mask {
 export interface FieldOptions {
   /** Takes the place of the field's own. */
   readonly label?: string;
+  readonly testID?: string;
   readonly mask?: Mask;
   readonly placeholder?: string;
   readonly spareKey?: SpareKey;
@@ -68,6 +69,7 @@ export function FormField({
   label,
   mask: ownMask,
   placeholder,
+  testID,
   style,
 }: FieldOptions & { readonly name: string }): ReactNode {
   const editor = useEditor();
@@ -112,6 +114,7 @@ export function FormField({
     <FieldBox {...box} style={style}>
       <FormInput
         {...box}
+        testID={testID}
         placeholder={placeholder}
         spareKey={mask ? PLUS : typing === 'digits' ? LETTERS : spareKey}
         mask={mask ?? ownMask}

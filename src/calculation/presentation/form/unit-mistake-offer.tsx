@@ -13,13 +13,10 @@ import { editWithUndo } from '../editor/undoable';
 
 function mend(editor: Editor, mistake: UnitMistake): void {
   editor.pad.close();
-  editWithUndo(editor, mistake, mistake.done);
+  editWithUndo(editor, mistake, () => ({ title: mistake.done }));
   // A rate per inch needs a depth, which only the user knows.
   const [problem] = problemsOf(editor.store.getState().outcome);
-  if (!problem) return;
-  // The toast would cover the field.
-  editor.feedback.toast(null);
-  goTo(editor, problem);
+  if (problem) goTo(editor, problem);
 }
 
 /** The unit slip that would explain the result, and one tap to mend it. */

@@ -36,7 +36,7 @@ export function ReportScreen(): ReactNode {
 
   const footer = (
     <View style={[column, styles.footer]}>
-      <ReportActions makeReport={() => okAsync(report)} pinned />
+      <ReportActions withReport={(use) => use(okAsync(report))} pinned />
       <HomeBarRoom />
     </View>
   );

@@ -10,6 +10,8 @@ import { useFieldStyles } from './field-styles';
 
 export interface FieldProps extends FieldBoxProps, Typing {
   readonly placeholder?: string;
+  /** The field's `id`, unless it is given. */
+  readonly testID?: string;
 }
 
 /** The part of a field that a key changes. It stands in a `FieldBox`. */
@@ -23,7 +25,7 @@ export function FieldInput(props: FieldProps): ReactNode {
   return (
     <TextInput
       ref={input}
-      testID={id}
+      testID={props.testID ?? id}
       aria-label={present([label, unit]).join(', ')}
       aria-invalid={invalid}
       value={wired.shown}

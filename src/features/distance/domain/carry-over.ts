@@ -50,7 +50,7 @@ function carryOverOf(
     outcome.fields.includes(name)
   );
   return {
-    title: titleOf({ ...record, ...values }),
+    title: titleOf(tool, values, record.createdAt),
     from: words.distance.carryOn(
       shortStation(stationFt),
       words.choices.direction[direction]

@@ -131,7 +131,11 @@ export function figuresFor(given: Given): Figures {
   const needed = both(targetLengthFt, perFoot, (length, each) => length * each);
   const short = both(needed, available, (need, have) => need - have);
   return {
-    ...{ perFoot, lengthFt, targetLengthFt, needed, short },
+    perFoot,
+    lengthFt,
+    targetLengthFt,
+    needed,
+    short,
     areaSf: both(available, perSquareFoot, (all, each) => all / each),
     endFt: both(startFt, lengthFt, (start, length) =>
       stationAlong(start, sign, length)

@@ -1,27 +1,87 @@
-import type { Inputs, Tool, ToolTypes } from '@/calculation/domain/tool';
+import memoizeOne from 'memoize-one';
 
-import { jobDefaults } from '../job/domain/fields';
-import { summarize } from '../job/domain/summary';
-import { analyse, type Analysis } from './analysis';
-import { describeYield } from './describe';
-import { YIELD_FIELDS, type YieldValues } from './fields';
-import { BAR_FIELDS, type BarValues, ROW_TABLES, type YieldRows } from './rows';
+import type { Outcome } from '@/calculation/domain/outcome';
+import type { Tool } from '@/calculation/domain/tool';
+import { sortableDateOf } from '@/core/helpers/dates';
+import { words } from '@/core/words';
+import { SF_PER_SY } from '@/roadway/materials';
 
-export interface YieldTypes extends ToolTypes {
-  readonly values: YieldValues;
-  readonly barValues: BarValues;
-  readonly rows: YieldRows;
+import { analyse, type Analysis, countedOf, wholeOf } from './analysis';
+import { spreadOver, yieldOf } from './analysis/comparison';
+import { asCopy, filingOf, summarize } from './hand-over/job/filing';
+import { stretchTable } from './hand-over/spreadsheet/stretch-table';
+import { stoppedAt } from './hand-over/templates';
+import { KINDS } from './kinds';
+import { progressChoice } from './kinds/progress';
+import { MORE_FIELDS } from './record/fields';
+import { BAR_FIELDS, type RecordTypes, YIELD_RECORD } from './record/rows';
+import { groupsOf } from './wording/figures';
+import { headlineOf, reachHeadline } from './wording/headline';
+import { orderHeadline } from './wording/how-much-more';
+import { fitNotes, notesOf } from './wording/notes';
+import { unitMistakeOf } from './wording/unit-mistakes';
+import { workingOf } from './wording/working';
+
+export interface YieldTypes extends RecordTypes {
   readonly numbers: Analysis;
 }
 
-export type YieldInputs = Inputs<YieldTypes>;
+/** "How much more" has a place of its own, so Next does not lead into it. */
+const MORE = Object.keys(MORE_FIELDS);
+
+function outcomeOf(analysis: Analysis): Outcome<Analysis> {
+  const { parser, asphalt, stage } = analysis;
+  const whole = wholeOf(analysis);
+  const counted = countedOf(analysis);
+  const percent = counted && yieldOf(counted);
+  const groups = memoizeOne(groupsOf);
+  const notes = memoizeOne(notesOf);
+  const fit = memoizeOne(fitNotes);
+  return {
+    numbers: analysis,
+    fields: parser.fields,
+    issues: parser.issues,
+    skipped: MORE,
+    headline: headlineOf(analysis),
+    barHeadline: memoizeOne(() =>
+      analysis.placed.totals.byTicket ? reachHeadline(analysis) : null
+    ),
+    sideQuestion: { fields: MORE, headline: () => orderHeadline(analysis) },
+    unfinished: stage === 'whole' ? undefined : words.report.unfinished,
+    choice: progressChoice(analysis),
+    mistake: unitMistakeOf(analysis),
+    stoppedAt: () => stoppedAt(analysis),
+    get groups() {
+      return groups(analysis);
+    },
+    get notes() {
+      return notes(analysis);
+    },
+    materialNotes: () => fit(analysis),
+    working: () => workingOf(analysis),
+    tables: () => [
+      stretchTable(analysis),
+      ...Object.values(KINDS).flatMap(({ table }) => table?.(analysis) ?? []),
+    ],
+    result: {
+      areaSf: whole.areaSf,
+      areaSy: whole.areaSf && whole.areaSf / SF_PER_SY,
+      theoreticalQty: whole.theoretical,
+      netPlacedQty: whole.net,
+      yieldPct: stage === 'whole' ? percent : null,
+      soFarYieldPct: stage === 'whole' ? null : percent,
+      theoSpreadLbSy: asphalt ? spreadOver(whole, whole.theoretical) : null,
+      actualSpreadLbSy: asphalt ? spreadOver(whole, whole.net) : null,
+    },
+  };
+}
 
 export const YIELD_TOOL: Tool<YieldTypes> = {
-  id: 'yield',
-  fields: YIELD_FIELDS,
-  rowTables: ROW_TABLES,
+  ...YIELD_RECORD,
   barFields: BAR_FIELDS,
-  defaults: jobDefaults,
+  defaults: (createdAt) => ({ pavingDate: sortableDateOf(createdAt) }),
+  filingOf,
+  asCopy,
   summarize,
-  evaluate: (inputs) => describeYield(analyse(inputs)),
+  evaluate: (inputs) => outcomeOf(analyse(inputs)),
 };

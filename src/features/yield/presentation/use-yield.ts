@@ -8,7 +8,7 @@ import { useFormValues } from '@/calculation/presentation/editor/form';
 import { useDebouncedOutcome } from '@/calculation/presentation/editor/use-debounced-outcome';
 
 import type { Analysis } from '../domain/analysis';
-import type { BarValues } from '../domain/rows';
+import type { BarValues } from '../domain/record/rows';
 import { YIELD_TOOL, type YieldTypes } from '../domain/tool';
 
 export type YieldEditor = Editor<YieldTypes>;
@@ -41,24 +41,10 @@ export function useBarValues<Value>(
   return useFormValues(useYieldEditor().barForm, select);
 }
 
-/** Whether the bar for a new ticket is on screen, with its own buttons. */
-export function useTicketBarShown(): boolean {
-  const { store, view } = useYieldEditor();
-  const open = useStore(
-    store,
-    ({ bar }) => bar?.kind === 'ticket' && bar.rowId === null
-  );
-  return (
-    useStore(
-      view.store,
-      ({ drawerOpen, expanded }) => !drawerOpen && !expanded
-    ) && open
-  );
-}
-
-/** Whether a shift is under way: there are tickets that count, or checks. */
+/** Whether a shift is under way: there are tickets that count, or the path has begun. */
 export function useHasLoads(): boolean {
   return useAnalysis(
-    ({ placed, checks }) => placed.totals.tickets.length + checks.length > 0
+    ({ placed, inputs: { rows } }) =>
+      placed.totals.tickets.length + rows.check.length + rows.move.length > 0
   );
 }

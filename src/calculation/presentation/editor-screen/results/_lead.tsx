@@ -10,7 +10,12 @@ import { useAnnouncement } from '@/core/helpers/use-announcement';
 import { tokenStyles, useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
-import { type Headline, type Issue, problemsOf } from '../../../domain/outcome';
+import {
+  type Headline,
+  type Issue,
+  type OpenChoice,
+  problemsOf,
+} from '../../../domain/outcome';
 import {
   barProblemOf,
   type EditorState,
@@ -18,11 +23,13 @@ import {
   useEditorState,
 } from '../../editor/editor';
 import { goTo } from '../../editor/focus';
+import { choose } from '../../editor/hand-over';
 import {
-  DensityChoice,
+  densityOptions,
   TypicalReading,
   useDensityReadings,
 } from '../../form/density-choice';
+import { ReadingChoice } from '../../form/reading-choice';
 import { RatioBar } from './_ratio-bar';
 
 /** The largest type holds this many characters on a phone's line. */
@@ -39,11 +46,7 @@ function firstProblem(state: EditorState): Issue | undefined {
 }
 
 /** What the strip says: the answer, with whatever it lacks or leaves out. */
-function shownFor(
-  state: EditorState,
-  drawerOpen: boolean,
-  typing: boolean
-): Shown {
+function shownFor(state: EditorState, asked: boolean, typing: boolean): Shown {
   const { outcome, bar, barEdited } = state;
   const problem = firstProblem(state);
   const cause = problem && words.common.named(problem.label, problem.message);
@@ -54,21 +57,37 @@ function shownFor(
       problem: 'invalid',
     };
   }
-  const own = drawerOpen
-    ? outcome.drawer?.headline()
+  const own = asked
+    ? outcome.sideQuestion?.headline()
     : bar && outcome.barHeadline?.();
   const headline = own ?? outcome.headline ?? NOTHING;
   // That a row is not counted while it is first being typed goes without saying.
   const uncounted = barEdited && (!typing || bar?.rowId !== null);
   const needed =
     problem &&
-    !(own && drawerOpen && problem.row) &&
+    !(own && asked && problem.row) &&
     (problem.filled ? cause : words.editor.enter(problem.label));
   return {
     ...headline,
     ...(needed && { caption: needed, problem: 'needed' }),
     ...(uncounted && { detail: words.editor.openRow }),
   };
+}
+
+/** A result that is still being entered asks nothing, and a prompt asks for itself. */
+function useOpenChoice(): OpenChoice | null {
+  const { pad, view, feedback } = useEditor();
+  const choice = useEditorState(({ outcome, bar }) => !bar && outcome.choice);
+  const entering = useStore(
+    pad.store,
+    ({ active }) => choice && active === choice.field
+  );
+  const aside = useStore(view.store, ({ sideQuestion }) => sideQuestion);
+  const prompting = useStore(
+    feedback.store,
+    ({ question }) => question !== null
+  );
+  return (!entering && !aside && !prompting && choice) || null;
 }
 
 interface LeadProps {
@@ -88,16 +107,12 @@ export function Lead({
   const { largeText } = useViewport();
   const styles = useStyles();
   const editor = useEditor();
-  const drawerOpen = useStore(editor.view.store, (view) => view.drawerOpen);
-  const { lead, figure, rest, caption, detail, caveat, ratio, problem } =
+  const asked = useStore(editor.view.store, (view) => view.sideQuestion);
+  const { lead, figure, rest, caption, detail, caveat, ratio, problem, key } =
     useEditorState(
       useShallow((state) => {
         // The comparison is shallow, and a reading is a new object each time.
-        const { reading: _reading, ...shown } = shownFor(
-          state,
-          drawerOpen,
-          typing
-        );
+        const { reading: _reading, ...shown } = shownFor(state, asked, typing);
         return shown;
       })
     );
@@ -106,16 +121,37 @@ export function Lead({
   );
 
   const readings = useDensityReadings((state) =>
-    shownFor(state, drawerOpen, typing)
+    shownFor(state, asked, typing)
   );
-  if (readings?.asked) {
+  const alone = useStore(
+    editor.view.store,
+    ({ expanded }) => onToggle && !expanded
+  );
+  const choice = useOpenChoice();
+  // The strip holds one choice at a time, and density comes first.
+  const offered = readings?.asked
+    ? {
+        testID: 'density-choice',
+        question: words.notes.whichDensity,
+        options: densityOptions(editor, readings),
+      }
+    : choice &&
+      !problem && {
+        testID: 'open-choice',
+        question: choice.question,
+        options: choice.options.map((one) => ({
+          ...one,
+          onPress: () => choose(editor, one),
+        })),
+      };
+  if (offered) {
     return (
       <View style={styles.lead}>
         <View testID="headline" role="status">
-          <DensityChoice {...readings} />
+          <ReadingChoice {...offered} />
         </View>
         <Label size="pinnedCaption" tone="blue" strong>
-          {problem ? caption : words.notes.whichDensity}
+          {problem ? caption : offered.question}
         </Label>
         {detail === words.editor.openRow && (
           <Label size="pinnedCaption" strong>
@@ -155,6 +191,7 @@ export function Lead({
         <View style={lead ? styles.sentence : undefined}>
           {lead ? <Label size={small}>{`${lead} `}</Label> : null}
           <Label
+            testID={key && alone ? `result-${key}` : undefined}
             size={compact ? 'pinnedHeading' : large}
             tone={problem === 'invalid' ? 'error' : 'text'}
             strong

@@ -8,12 +8,14 @@ import { words } from '@/core/words';
 import { methodOf } from '@/roadway/materials';
 
 import { constantsOf } from '../../../domain/material/working';
-import { useEditor } from '../../editor/editor';
+import { barProblemOf, useEditor, useEditorState } from '../../editor/editor';
 import { useDebouncedOutcome } from '../../editor/use-debounced-outcome';
 
 function Steps(): ReactNode {
   const editor = useEditor();
-  const steps = useDebouncedOutcome(editor).working();
+  const outcome = useDebouncedOutcome(editor);
+  const withheld = useEditorState((state) => barProblemOf(state) !== undefined);
+  const steps = withheld ? [] : outcome.working();
   return (
     <VStack testID="working">
       {steps.map(({ label, formula, numbers, result }, index) => (
@@ -33,7 +35,7 @@ function Steps(): ReactNode {
       <Label size="small" tone="muted">
         {steps.length > 0
           ? constantsOf(methodOf(editor.form.getValues()))
-          : words.editor.nothingYet}
+          : words.editor[withheld ? 'checkInputs' : 'nothingYet']}
       </Label>
     </VStack>
   );

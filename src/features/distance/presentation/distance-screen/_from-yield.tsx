@@ -30,7 +30,9 @@ export function FromYield(): ReactNode {
   async function accept(): Promise<void> {
     editor.pad.close();
     if (!(await agreesToUnitOf(editor, material))) return;
-    editWithUndo(editor, { values }, words.distance.filledFrom(title));
+    editWithUndo(editor, { values }, () => ({
+      title: words.distance.filledFrom(title),
+    }));
     setOffer(null);
     const byLoads = editor.form.getValue('availableAs') === 'loads';
     editor.pad.focus(byLoads ? 'loadCount' : 'available');

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { titleOf } from '@/calculation/domain/calculation';
+import { listedTitle } from '@/calculation/domain/calculation';
 import type { DraftSummary } from '@/calculation/domain/draft';
 import type { Listed } from '@/calculation/domain/repository';
 import { useServices } from '@/calculation/presentation/services';
@@ -23,9 +23,9 @@ export function DraftCard({
   draft: { id, summary },
   onChange,
 }: DraftCardProps): ReactNode {
-  const { repository } = useServices();
+  const { repository, tools } = useServices();
   const feedback = useFeedback();
-  const title = summary ? titleOf(summary) : home.damaged;
+  const title = summary ? listedTitle(tools, summary) : home.damaged;
 
   async function discard(): Promise<void> {
     const agreed = await feedback.confirm({

@@ -6,9 +6,9 @@ import Swipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import {
-  pavingDateOf,
+  filingOf,
+  listedTitle,
   type Summary,
-  titleOf,
 } from '@/calculation/domain/calculation';
 import type { Listed } from '@/calculation/domain/repository';
 import { type Tool, toolWithId } from '@/calculation/domain/tool';
@@ -24,22 +24,23 @@ import { words } from '@/core/words';
 
 const { home } = words;
 
-/** A day of a job goes by its paving date, and the rest by their last Save. */
+/** A record that is filed under a name goes by that date, and the rest by their last Save. */
 function detailOf(summary: Summary, tools: readonly Tool[]): string {
-  const { tool, material, updatedAt, result } = summary;
-  const job = summary.job.trim();
+  const { tool, material, createdAt, updatedAt, result, inputs } = summary;
+  const owner = toolWithId(tools, tool);
+  const { name, date } = filingOf(owner, inputs, createdAt);
   const kind = dotted([
     words.common.tools[tool],
     words.choices.material[material],
-    job && dateOf(noonOn(pavingDateOf(summary))),
+    name && dateOf(noonOn(date)),
     !result.complete && home.incomplete,
     result.densityUnchosen === true && home.densityUnchosen,
   ]);
   return present([
-    job,
-    toolWithId(tools, tool).summarize(summary),
+    name,
+    owner.summarize(summary),
     kind,
-    !job && dateAndTimeOf(updatedAt),
+    !name && dateAndTimeOf(updatedAt),
   ]).join('\n');
 }
 
@@ -58,7 +59,7 @@ export function SavedRow({
   const { repository, tools } = useServices();
   const feedback = useFeedback();
   const swipeable = useRef<SwipeableMethods>(null);
-  const title = summary ? titleOf(summary) : home.damaged;
+  const title = summary ? listedTitle(tools, summary) : home.damaged;
 
   // The list hands this row to another record as it scrolls.
   useEffect(() => swipeable.current?.reset(), [id]);

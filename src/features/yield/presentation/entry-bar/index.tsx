@@ -11,15 +11,15 @@ import { RevealScroll } from '@/core/components/reveal-scroll';
 import { KEEPS_FOCUS } from '@/core/helpers/keeps-focus';
 import { tokenStyles, useViewport } from '@/core/tokens';
 
-import { kindOf } from '../../domain/bar';
-import type { RowKind } from '../../domain/rows';
-import { AreaBar } from '../../rows/area/presentation/bar';
-import { CheckBar } from '../../rows/check/presentation/bar';
-import { DeductionBar } from '../../rows/deduction/presentation/bar';
-import { RunEndBar } from '../../rows/run-end/presentation/bar';
-import { SegmentBar } from '../../rows/segment/presentation/bar';
-import { TicketBar } from '../../rows/ticket/presentation/bar';
-import { ToFinishDrawer } from '../../to-finish/presentation/drawer';
+import { kindOf } from '../../domain/kinds/bar';
+import type { RowKind } from '../../domain/record/rows';
+import { AreaBar } from './_area-bar';
+import { CheckBar, FinishBar } from './_check-bar';
+import { DeductionBar } from './_deduction-bar';
+import { HowMuchMore } from './_how-much-more';
+import { MoveBar } from './_move-bar';
+import { SegmentBar } from './_segment-bar';
+import { TicketBar } from './_ticket-bar';
 
 const BARS: Record<RowKind, ReactNode> = {
   segment: <SegmentBar />,
@@ -27,14 +27,15 @@ const BARS: Record<RowKind, ReactNode> = {
   deduction: <DeductionBar />,
   area: <AreaBar />,
   check: <CheckBar />,
-  runEnd: <RunEndBar />,
+  move: <MoveBar />,
+  finish: <FinishBar />,
 };
 
 /** What the bar holds: "How much more", an open row, or nothing. */
 function useContents(): ReactNode {
-  const asking = useStore(useEditor().view.store, (view) => view.drawerOpen);
+  const asking = useStore(useEditor().view.store, (view) => view.sideQuestion);
   const kind = useEditorState(({ bar }) => bar && kindOf(bar));
-  return asking ? <ToFinishDrawer /> : kind && BARS[kind];
+  return asking ? <HowMuchMore /> : kind && BARS[kind];
 }
 
 /** Edits one row at a time, so that a key never re-renders a list. */

@@ -4,10 +4,10 @@ import { Glyph } from '@/core/components/glyph';
 import { Row } from '@/core/components/row';
 
 import type { Analysis } from '../../domain/analysis';
-import type { RowText } from '../../domain/row-kind';
-import { ROW_TEXTS } from '../../domain/row-kinds';
-import type { RowKind } from '../../domain/rows';
-import { openRow } from '../row-commands';
+import { KINDS } from '../../domain/kinds';
+import type { RowText } from '../../domain/kinds/kind';
+import type { RowKind } from '../../domain/record/rows';
+import { openRow } from '../commands/rows';
 import { useYieldEditor } from '../use-yield';
 
 export type ListedRow = RowText & { readonly kind: RowKind };
@@ -17,7 +17,7 @@ export function listedRow(
   analysis: Analysis,
   index: number
 ): ListedRow | undefined {
-  const text = ROW_TEXTS[kind].listText(analysis, index);
+  const text = KINDS[kind].listText(analysis, index);
   return text && { ...text, kind };
 }
 
@@ -32,6 +32,7 @@ export const EntryRow = memo(function EntryRow({
   return (
     <Row
       {...text}
+      mark={text.error ? 'error' : text.mark}
       testID={`${kind}-row`}
       onPress={() => openRow(editor, { kind, id })}
     >

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Notice } from '@/core/components/notice';
 
-import { hiddenRowNotes } from '../../domain/describe/notes';
+import { hiddenRowNotes } from '../../domain/wording/notes';
 import { useAnalysis } from '../use-yield';
 
 /** Says, beside the toggle that hides them, that some rows are not counted. */

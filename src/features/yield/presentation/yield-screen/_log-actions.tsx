@@ -1,14 +1,18 @@
 import type { ReactNode } from 'react';
 
+import { useEditorState } from '@/calculation/presentation/editor/editor';
 import { Button } from '@/core/components/button';
 import { HStack, VStack } from '@/core/components/layout';
+import { Toggle } from '@/core/components/toggle';
 import { words } from '@/core/words';
+import { directionOf } from '@/roadway/sections';
 
-import { AddCheck } from '../../rows/check/presentation/add-check';
-import { ToFinishButton } from '../../to-finish/presentation/drawer';
-import { pasteTickets } from '../paste-tickets';
-import { openRow } from '../row-commands';
-import { finishSection, resumeSection } from '../section-commands';
+import { isFinished } from '../../domain/analysis';
+import { headingOf } from '../../domain/road/path';
+import { pasteTickets } from '../commands/paste-tickets';
+import { openRow } from '../commands/rows';
+import { finishSection, resumeSection, turnSegment } from '../commands/section';
+import { AddCheck, HowMuchMoreButton } from '../shift-buttons';
 import { useAnalysis, useHasLoads, useYieldEditor } from '../use-yield';
 
 const { rows, checks } = words;
@@ -35,14 +39,37 @@ export function AddRow({
 
 function FinishButton(): ReactNode {
   const editor = useYieldEditor();
-  const finished = useAnalysis(({ inputs }) => inputs.values.finished);
+  const finished = useAnalysis(isFinished);
   return (
     <Button
       testID="section-finished"
       label={finished ? checks.reopen : checks.finished}
       grow
-      onPress={() => void (finished ? resumeSection : finishSection)(editor)}
+      onPress={() => (finished ? resumeSection : finishSection)(editor)}
     />
+  );
+}
+
+/** Which way an open segment goes, until the log shows. One tap turns it. */
+export function Direction(): ReactNode {
+  const editor = useYieldEditor();
+  const direction = useAnalysis(({ path: { crew }, placed }) =>
+    crew?.sign === null && (placed.totals.byTicket || placed.net !== null)
+      ? directionOf(headingOf(crew))
+      : null
+  );
+  const { direction: labels } = words.choices;
+  return (
+    direction && (
+      <Toggle
+        id="direction"
+        label={labels.label}
+        values={['up', 'down']}
+        labelOf={(option) => labels[option]}
+        value={direction}
+        onChange={(chosen) => turnSegment(editor, chosen)}
+      />
+    )
   );
 }
 
@@ -51,16 +78,24 @@ export function LogActions(): ReactNode {
   const editor = useYieldEditor();
   const byTicket = useAnalysis(({ placed }) => placed.totals.byTicket);
   const begun = useHasLoads();
-  const finished = useAnalysis(({ inputs }) => inputs.values.finished);
+  // The bar for a new ticket has these two at hand, and they stand only once.
+  const inTicketBar = useEditorState(
+    ({ bar }) => bar?.kind === 'ticket' && bar.rowId === null
+  );
+  const underWay = useAnalysis(
+    (analysis) =>
+      isFinished(analysis) ||
+      (analysis.stage !== 'whole' && analysis.placed.net !== null)
+  );
   return (
     <VStack>
       <HStack>
         {byTicket && <AddRow kind="ticket" main />}
-        <AddCheck />
+        {!inTicketBar && <AddCheck />}
       </HStack>
-      {(begun || finished) && (
+      {(begun || underWay) && (
         <HStack>
-          <ToFinishButton />
+          {!inTicketBar && <HowMuchMoreButton />}
           <FinishButton />
         </HStack>
       )}
@@ -72,7 +107,7 @@ export function LogActions(): ReactNode {
             testID="paste-tickets"
             label={words.rows.paste}
             grow
-            onPress={() => void pasteTickets(editor)}
+            onPress={() => pasteTickets(editor)}
           />
         )}
       </HStack>

@@ -13,7 +13,7 @@ import { useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import type { Analysis } from '../../domain/analysis';
-import { logEntriesOf, type LogEntry } from '../../domain/log-entries';
+import { logEntriesOf, type LogEntry } from '../../domain/kinds';
 import { useDebouncedAnalysis, useYieldEditor } from '../use-yield';
 import { EntryRow, type ListedRow, listedRow } from './_entry-row';
 import { StretchChart } from './_stretch-chart';
@@ -76,7 +76,7 @@ const LogRow = memo(function LogRow({
   );
 });
 
-/** Tickets, checks, deductions and areas. The open row, or the newest, stays in view. */
+/** Everything that happened. The open row, or the newest, stays in view. */
 export function Log(): ReactNode {
   const analysis = useDebouncedAnalysis();
   const open = useEditorState(({ bar }) =>
@@ -87,7 +87,7 @@ export function Log(): ReactNode {
   if (entries.length === 0) return null;
 
   const { tickets, ticketed } = analysis.placed.totals;
-  const firstCheck = analysis.checks.length - CHECKS_IN_FORM;
+  const firstCheck = analysis.inputs.rows.check.length - CHECKS_IN_FORM;
   const listed = entries
     .filter(
       ({ kind, index }, at) =>
@@ -122,7 +122,11 @@ export function Log(): ReactNode {
           entriesOf={logEntriesOf}
         />
       )}
-      <StretchChart checks={analysis.checks} plan={analysis.plan} />
+      <StretchChart
+        counted={analysis.counted}
+        theory={analysis.theory}
+        road={analysis.road}
+      />
     </Section>
   );
 }

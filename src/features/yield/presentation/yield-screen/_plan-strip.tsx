@@ -1,53 +1,66 @@
 import { memo, type ReactNode } from 'react';
-import { Circle, Path } from 'react-native-svg';
+import { Circle, Path as Outline } from 'react-native-svg';
 
 import { Drawing, DRAWN_TEXT_SIZE, DrawnText } from '@/core/components/drawing';
 import { useTokens } from '@/core/tokens';
 import { words } from '@/core/words';
-import { highEnd, lowEnd, type RunGeometry } from '@/roadway/sections';
 import { shortStation } from '@/roadway/stations';
 
-import type { Position, Run } from '../../domain/runs';
+import type { Path } from '../../domain/road/path';
+import type { Plan } from '../../domain/road/plan';
 
 const LANE_HEIGHT = 18;
 const LANES_HEIGHT = 90;
 const MARGIN = 6;
 
-/** A run as planned or, with no planned end, as far as it has come. */
-function outlineOf({ segment, endStaFt }: Run): RunGeometry {
-  return { ...segment, endStaFt: segment.endStaFt ?? endStaFt };
+interface Span {
+  readonly startStaFt: number;
+  readonly endStaFt: number;
 }
 
-/** Each run goes in the first lane where it overlaps nothing. */
-function lanesOf(runs: readonly RunGeometry[]): number[] {
-  const lanes: RunGeometry[][] = [];
-  return runs.map((run) => {
-    const clear = (segment: RunGeometry): boolean =>
-      highEnd(segment) <= lowEnd(run) || lowEnd(segment) >= highEnd(run);
+const lowEnd = (span: Span): number => Math.min(span.startStaFt, span.endStaFt);
+const highEnd = (span: Span): number =>
+  Math.max(span.startStaFt, span.endStaFt);
+
+/** Each segment goes in the first row where it overlaps nothing. */
+function lanesOf(spans: readonly Span[]): number[] {
+  const lanes: Span[][] = [];
+  return spans.map((span) => {
+    const clear = (other: Span): boolean =>
+      highEnd(other) <= lowEnd(span) || lowEnd(other) >= highEnd(span);
     const free = lanes.findIndex((lane) => lane.every(clear));
     const lane = free < 0 ? lanes.length : free;
-    (lanes[lane] ??= []).push(run);
+    (lanes[lane] ??= []).push(span);
     return lane;
   });
 }
 
 interface PlanStripProps {
-  readonly runs: readonly Run[];
-  readonly paver: Position | null;
+  readonly plan: Plan;
+  readonly path: Path;
 }
 
-/** The segments by station, seen from above, with a dot at the latest check. */
+/** The segments by station, seen from above, with a dot where the crew is. */
 export const PlanStrip = memo(function PlanStrip({
-  runs,
-  paver,
+  plan,
+  path,
 }: PlanStripProps): ReactNode {
   const { color } = useTokens();
-  const segments = runs.map(outlineOf);
+  // With no planned end, a segment is drawn as far as it has come.
+  const segments = plan.map((one) => ({
+    ...one,
+    endStaFt:
+      one.endStaFt ??
+      path.pieces.findLast(({ segment }) => segment === one)?.toFt ??
+      one.startStaFt,
+  }));
+  const paver = path.pieces.length > 0 ? path.crew : null;
   const low = Math.min(...segments.map(lowEnd));
   const high = Math.max(...segments.map(highEnd));
   const widest = Math.max(
     ...segments.map((one) => Math.max(one.widthFt, one.endWidthFt ?? 0))
   );
+  if (low === high) return null;
   const lanes = lanesOf(segments);
   const laneCount = Math.max(...lanes) + 1;
   const laneHeight = Math.min(LANE_HEIGHT, LANES_HEIGHT / laneCount);
@@ -59,7 +72,7 @@ export const PlanStrip = memo(function PlanStrip({
     <Drawing
       testID="plan-strip"
       description={words.yield.planStrip(
-        runs.length,
+        plan.length,
         shortStation(low),
         shortStation(high)
       )}
@@ -67,7 +80,7 @@ export const PlanStrip = memo(function PlanStrip({
     >
       {(width) => {
         const x = (feet: number): number =>
-          MARGIN + ((feet - low) / (high - low || 1)) * (width - 2 * MARGIN);
+          MARGIN + ((feet - low) / (high - low)) * (width - 2 * MARGIN);
         const outlines = segments.map(
           ({ startStaFt, endStaFt, widthFt, endWidthFt }, index) => {
             const y = (feet: number): number =>
@@ -77,15 +90,15 @@ export const PlanStrip = memo(function PlanStrip({
         );
         return (
           <>
-            <Path
+            <Outline
               d={outlines.join('')}
               fill={color.blueTint}
               stroke={color.blue}
             />
             {paver && (
               <Circle
-                cx={x(paver.stationFt)}
-                cy={topOf(paver.run.index) + laneHeight * 0.42}
+                cx={x(Math.min(high, Math.max(low, paver.stationFt)))}
+                cy={topOf(paver.segment.index) + laneHeight * 0.42}
                 r={MARGIN - 1}
                 fill={color.text}
               />

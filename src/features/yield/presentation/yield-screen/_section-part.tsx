@@ -7,8 +7,8 @@ import { Label } from '@/core/components/label';
 import { Section } from '@/core/components/layout';
 import { words } from '@/core/words';
 
-import { lengthText } from '../../rows/segment/domain/texts';
-import { changeSection } from '../section-commands';
+import { lengthText } from '../../domain/kinds/segment';
+import { changeSection } from '../commands/section';
 import { useAnalysis, useYieldEditor } from '../use-yield';
 import { HiddenRows } from './_hidden-rows';
 import { AddRow } from './_log-actions';
@@ -16,7 +16,7 @@ import { SegmentList } from './_segment-list';
 
 const OPEN_END = { end: { placeholder: words.fields.open } };
 
-function RunLength(): ReactNode {
+function Length(): ReactNode {
   const text = useAnalysis(({ inputs: { values, stationStyle } }) =>
     lengthText(values.start, values.end, stationStyle)
   );
@@ -34,9 +34,6 @@ export function SectionPart(): ReactNode {
   const constant = useAnalysis(
     ({ inputs }) => inputs.values.section === 'constant'
   );
-  const mayBeOpen = useAnalysis(
-    ({ placed, checks }) => placed.totals.byTicket || checks.length > 0
-  );
   const anySegment = useAnalysis(
     ({ inputs }) => inputs.rows.segment.length > 0
   );
@@ -47,11 +44,8 @@ export function SectionPart(): ReactNode {
         onChange={(section) => changeSection(editor, section)}
       />
       <HiddenRows of="segments" />
-      <FieldRow
-        names={['start', 'end']}
-        options={mayBeOpen ? OPEN_END : undefined}
-      >
-        <RunLength />
+      <FieldRow names={['start', 'end']} options={OPEN_END}>
+        <Length />
       </FieldRow>
       <FieldRow names={['width', 'depth']} />
       {!constant && <SegmentList />}

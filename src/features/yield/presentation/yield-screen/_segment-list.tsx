@@ -7,8 +7,8 @@ import { tick } from '@/core/helpers/tick';
 import { words } from '@/core/words';
 
 import type { Analysis } from '../../domain/analysis';
-import { runWithId } from '../../domain/runs';
-import { moveSegment } from '../section-commands';
+import { rowWithId } from '../../domain/record/rows';
+import { moveSegment } from '../commands/section';
 import { useDebouncedAnalysis, useYieldEditor } from '../use-yield';
 import { EntryRow, type ListedRow, listedRow } from './_entry-row';
 import { ShowAll } from './_log';
@@ -16,8 +16,8 @@ import { PlanStrip } from './_plan-strip';
 
 const SHOWN = 10;
 
-function allSegments({ runs }: Analysis): { kind: 'segment'; index: number }[] {
-  return runs.map(({ index }) => ({ kind: 'segment', index }));
+function allSegments({ plan }: Analysis): { kind: 'segment'; index: number }[] {
+  return plan.map(({ index }) => ({ kind: 'segment', index }));
 }
 
 function renderSegment({ item }: { readonly item: ListedRow }): ReactNode {
@@ -31,25 +31,23 @@ function renderSegment({ item }: { readonly item: ListedRow }): ReactNode {
 export function SegmentList(): ReactNode {
   const editor = useYieldEditor();
   const analysis = useDebouncedAnalysis();
-  const { runs } = analysis;
+  const { plan } = analysis;
   const opened = useEditorState(({ bar }) =>
     bar?.kind === 'segment' ? bar.rowId : undefined
   );
   const [centreId, setCentreId] = useState<string | null>(null);
   if (opened !== undefined && opened !== centreId) setCentreId(opened);
-  if (runs.length === 0) return null;
+  if (plan.length === 0) return null;
 
-  const centre = runWithId({ runs }, centreId)?.index ?? Infinity;
-  const first = Math.max(0, Math.min(centre - SHOWN / 2, runs.length - SHOWN));
-  const listed = runs
+  const centre = rowWithId(plan, centreId)?.index ?? Infinity;
+  const first = Math.max(0, Math.min(centre - SHOWN / 2, plan.length - SHOWN));
+  const listed = plan
     .slice(first, first + SHOWN)
     .flatMap(({ index }) => listedRow('segment', analysis, index) ?? []);
 
   return (
     <>
-      {runs.some(
-        ({ segment, lengthFt }) => segment.endStaFt !== null || lengthFt > 0
-      ) && <PlanStrip runs={runs} paver={analysis.latest?.position ?? null} />}
+      <PlanStrip plan={plan} path={analysis.path} />
       <Sortable.Grid
         columns={1}
         data={listed}
@@ -64,15 +62,15 @@ export function SegmentList(): ReactNode {
             moveSegment(editor, first + fromIndex, first + toIndex);
         }}
       />
-      {runs.length > 1 && (
+      {plan.length > 1 && (
         <Label size="caption" tone="muted">
           {words.rows.reorder}
         </Label>
       )}
-      {runs.length > SHOWN && (
+      {plan.length > SHOWN && (
         <ShowAll
           testID="all-segments"
-          count={runs.length}
+          count={plan.length}
           title={words.rows.heading.segment}
           entriesOf={allSegments}
         />

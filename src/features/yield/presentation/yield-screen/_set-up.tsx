@@ -12,8 +12,8 @@ import { Tappable } from '@/core/components/tappable';
 import { tokenStyles, useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
-import { setUpLine } from '../../domain/describe/set-up-line';
-import { NONE_ON_THE_WAY } from '../../to-finish/domain/on-the-way';
+import { NONE_ON_THE_WAY } from '../../domain/record/on-the-way';
+import { setUpLine } from '../../domain/wording/set-up-line';
 import { useAnalysis, useHasLoads, useYieldEditor } from '../use-yield';
 import { HiddenRows } from './_hidden-rows';
 import { SectionPart } from './_section-part';
@@ -51,14 +51,14 @@ export function SetUp(): ReactNode {
   const { wide } = useViewport();
   const foldable = useHasLoads() && !wide;
   const [open, setOpen] = useState(false);
-  const wanting = useEditorState(({ outcome: { issues, drawer } }) =>
+  const wanting = useEditorState(({ outcome: { issues, sideQuestion } }) =>
     issues.some(
       ({ kind, field, row }) =>
         kind !== 'warning' &&
         !row &&
         field &&
         field !== 'total' &&
-        !drawer?.fields.includes(field)
+        !sideQuestion?.fields.includes(field)
     )
   );
   // It stays open afterwards, or it would fold under the finger that mends it.

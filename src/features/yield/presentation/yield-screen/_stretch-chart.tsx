@@ -13,8 +13,8 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../../domain/analysis';
-import { yieldOf } from '../../domain/comparison';
-import { isSound, sinceLastAt } from '../../domain/running-checks';
+import { yieldOf } from '../../domain/analysis/comparison';
+import { stretchTo } from '../../domain/analysis/tallies';
 
 const HEIGHT = 160;
 const AXIS_WIDTH = 64;
@@ -33,40 +33,28 @@ interface BarsProps {
   readonly bars: readonly Bar[];
 }
 
-type Charted = Pick<Analysis, 'checks' | 'plan'>;
+type Charted = Pick<Analysis, 'counted' | 'theory' | 'road'>;
 
-function barsOf({ checks, plan }: Charted): Bar[] {
-  return checks.filter(isSound).flatMap((check) => {
-    const percent = yieldOf(sinceLastAt(check, plan));
-    const from = check.previous?.position.progressFt ?? 0;
-    const { progressFt: to, stationFt } = check.position;
-    return percent === null ? [] : { percent, from, to, stationFt };
-  });
+function barsOf({ counted, theory, road }: Charted): Bar[] {
+  const bars: Bar[] = [];
+  for (let tally = counted; tally; tally = tally.from) {
+    const percent = yieldOf(stretchTo(tally, theory));
+    const stationFt = road.pieces[tally.pieces - 1]?.toFt;
+    if (percent === null || stationFt === undefined) continue;
+    const from = tally.from?.lengthFt ?? 0;
+    bars.unshift({ percent, from, to: tally.lengthFt, stationFt });
+  }
+  return bars;
 }
 
 function stationOf({ stationFt }: Bar): string {
   return shortStation(Math.round(stationFt));
 }
 
-function sameBars(before: BarsProps, { bars }: BarsProps): boolean {
-  return (
-    bars.length === before.bars.length &&
-    bars.every(({ percent, from, to, stationFt }, index) => {
-      const old = before.bars[index];
-      return (
-        old?.percent === percent &&
-        old.from === from &&
-        old.to === to &&
-        old.stationFt === stationFt
-      );
-    })
-  );
-}
-
 const Bars = memo(function Bars({ bars }: BarsProps): ReactNode {
   const { color } = useTokens();
   const last = bars.at(-1);
-  if (!last) return null;
+  if (!last || bars.length < 2) return null;
 
   const percents = bars.map(({ percent }) => percent);
   const [lowest, highest] = [Math.min(...percents), Math.max(...percents)];
@@ -153,13 +141,17 @@ const Bars = memo(function Bars({ bars }: BarsProps): ReactNode {
       }}
     </Drawing>
   );
-}, sameBars);
+});
 
 /** Each stretch as a bar above or below theoretical, as wide as it is long. */
 export function StretchChart(props: Charted): ReactNode {
   // It is far below the row that was just added, which must not wait for it.
-  const checks = useDeferredValue(props.checks);
-  const plan = useDeferredValue(props.plan);
-  const bars = useMemo(() => barsOf({ checks, plan }), [checks, plan]);
+  const counted = useDeferredValue(props.counted);
+  const theory = useDeferredValue(props.theory);
+  const road = useDeferredValue(props.road);
+  const bars = useMemo(
+    () => barsOf({ counted, theory, road }),
+    [counted, theory, road]
+  );
   return <Bars bars={bars} />;
 }

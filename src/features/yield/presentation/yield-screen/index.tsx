@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { EditorScreen } from '@/calculation/presentation/editor-screen';
-import { Choice } from '@/calculation/presentation/form/choice';
 
 import { YIELD_TOOL } from '../../domain/tool';
-import { JobActions } from '../../job/presentation/job-actions';
-import { JobFields } from '../../job/presentation/job-fields';
-import { useJobStore } from '../../job/presentation/job-store';
-import { ToDate } from '../../job/presentation/to-date';
+import { ROW_ENTRY } from '../commands/rows';
 import { EntryBar, EntryBarInForm } from '../entry-bar';
-import { ROW_ENTRY } from '../row-commands';
+import { JobActions } from '../job/job-actions';
+import { JobFields } from '../job/job-fields';
+import { useJobStore } from '../job/job-store';
+import { ToDate } from '../job/to-date';
 import { Log } from './_log';
-import { LogActions } from './_log-actions';
+import { Direction, LogActions } from './_log-actions';
 import { SetUp } from './_set-up';
 
 export function YieldScreen(): ReactNode {
@@ -22,13 +21,13 @@ export function YieldScreen(): ReactNode {
       rowEntry={ROW_ENTRY}
       details={<JobFields jobs={jobs} />}
       results={<ToDate jobs={jobs} />}
-      toDate={jobs.toDate}
+      reportBlocks={jobs.toDate}
       actions={<JobActions />}
       entryBar={<EntryBar />}
     >
       <SetUp />
       <LogActions />
-      <Choice name="direction" />
+      <Direction />
       <EntryBarInForm />
       <Log />
     </EditorScreen>

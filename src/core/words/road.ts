@@ -1,0 +1,109 @@
+import { counted } from './counted';
+
+function inLane(station: string, lane: string): string {
+  return lane ? `${station} in ${lane}` : station;
+}
+
+export const road = {
+  stationIn: inLane,
+  rowAt: (name: string, station: string): string => `${name} at ${station}`,
+  crewAt: (place: string): string => `From ${place}`,
+  noPlan: 'Enter the start station and width first.',
+  unreached: 'Not reached, so not counted',
+  placedArea: (area: string): string => `${area} placed`,
+
+  moveOrSkip: 'Move or skip',
+  moveHint: 'Another lane, width or lift, or a gap',
+  leftAt: (lane: string): string => (lane ? `Left ${lane} at` : 'Left off at'),
+  wentOnIn: 'Went on in',
+  chooseSegment: 'Choose the segment that the crew went on in.',
+  sameLane: 'The same lane',
+  newSegment: 'A new segment',
+  began: (station: string, lane: string): string =>
+    `Began at ${inLane(station, lane)}`,
+  skippedTo: (station: string, lane: string): string =>
+    `Went on from ${inLane(station, lane)}`,
+  movedTo: (station: string, lane: string): string =>
+    `Moved to ${lane} at ${station}`,
+  leftOff: (station: string, lane: string): string =>
+    lane ? `Left ${lane} at ${station}` : `Left off at ${station}`,
+  hidden: {
+    title: (count: number): string =>
+      `Keep ${counted(count, 'hidden segment')}?`,
+    message:
+      'A new segment changes the section to Segments, which shows any that Constant hides.',
+    remove: 'Remove from the plan',
+    keep: 'Keep in the plan',
+  },
+  moveWent: 'Its move went too.',
+  finishWent: 'The section is no longer finished.',
+  segmentWent: 'The segment that it made went too.',
+
+  flaws: {
+    behind: (station: string): string =>
+      `It is behind ${station}, where the crew already was. Correct one of the two.`,
+    pastEnd: 'It is past the planned end of its lane.',
+    outside: 'It goes on from a station that its segment does not have.',
+    noSegment: 'Its segment is not in the section now.',
+    unconfirmed:
+      'What it went by has changed. Open it, and say where this was.',
+    noTotal: 'It has no running total.',
+    totalDown: 'Its running total is below the one before it.',
+    overTotal: 'Its running total is above the total quantity.',
+    negative: 'More is deducted than was delivered by then.',
+    overUnlaid: 'More is not yet laid than was delivered by then.',
+    noRoad: 'There are loads, but no road for them to be on.',
+  },
+};
+
+export const gate = {
+  title: (station: string): string => `Is ${station} right?`,
+  fromTitle: (station: string): string => `Went on from ${station}?`,
+  behind: (station: string): string =>
+    `It is behind ${station}, where the crew already was.`,
+  pastEnd: (lane: string, station: string): string =>
+    `${lane || 'The section'} is planned to end at ${station}.`,
+  turned: {
+    up: 'The work is set to go up-station, and this is down.',
+    down: 'The work is set to go down-station, and this is up.',
+  },
+  off: (net: string, percent: string): string =>
+    `${net} on that stretch would be a yield of ${percent}.`,
+  noRoad: (net: string): string => `${net} would have no road to be on.`,
+  outside: (lane: string): string => `It is outside ${lane || 'the section'}.`,
+  paved: (lane: string): string =>
+    `The log has ${lane || 'the road'} done there already, so it would count twice.`,
+  far: 'It is a long way from the work.',
+
+  use: (station: string): string => `Use ${station}`,
+  moved: (
+    left: string,
+    leftAt: string,
+    lanes: readonly string[],
+    from: string
+  ): string =>
+    `Left ${left} at ${leftAt}, then ${lanes.join(' and ')}${lanes.length > 1 ? '' : ` from ${from}`}`,
+  before: (station: string, ticket: string): string =>
+    `It came before ${station}${ticket && `, through ${ticket}`}`,
+  correct: (station: string): string => `Yes, and correct ${station}`,
+  enterMove: 'Say where the crew moved',
+  extend: 'It went on past the plan',
+  placed: (station: string): string => `It goes before ${station}.`,
+  finished: 'The section is finished',
+  resumeWhy: 'This comes after where the work ended.',
+};
+
+export const finish = {
+  question: 'Where did the work end?',
+  why: 'The section counts as far as it went.',
+  since: (quantity: string, checked: boolean, reach: string): string =>
+    `The ${quantity} placed${checked ? ' since the last check' : ''} should reach ${reach}.`,
+  atCheck: (place: string): string => `At the last check, ${place}`,
+  atPlanned: (station: string, lane: string): string =>
+    `At ${lane ? `the end of ${lane}` : 'the planned end'}, ${station}`,
+  atOther: 'At another station',
+  asPlanned: 'Finished as planned',
+  endedAt: (station: string, lane: string): string =>
+    `Ended at ${inLane(station, lane)}`,
+  mendFirst: 'Mend this row first',
+};

@@ -1,0 +1,169 @@
+import type { FieldParser } from '@/calculation/domain/field-parser';
+import { readLoad } from '@/calculation/domain/load-size';
+import { words } from '@/core/words';
+import { exactProduct, fixed } from '@/roadway/rounding';
+
+import type { YieldValues } from '../record/fields';
+import type { Road } from '../road/ahead';
+import type { Path } from '../road/path';
+import { endOf, pieceOf, placeAtArea, reaches } from '../road/pieces';
+import type { Place } from '../road/plan';
+import { yieldOf } from './comparison';
+import type { Placed } from './placed';
+import { soFarAt, type Tally } from './tallies';
+import { sumBetween, type Theory } from './theory';
+
+/** A place ahead, with the theoretical quantity from the latest check to it. */
+export interface Target extends Place {
+  readonly theoretical: number;
+}
+
+/** The answers at one rate: the plan's, or the rate so far. */
+export interface Order {
+  readonly basis: 'atPlan' | 'atActual';
+  /** From the latest check to the target. Null while there is no target. */
+  readonly needed: number | null;
+  /** Negative when more is coming than is needed. */
+  readonly toOrder: number | null;
+  /** Where what is placed and on the way ends. Null is beyond the road ahead. */
+  readonly reach: Place | null;
+}
+
+export interface Forecast {
+  readonly to: Target | null;
+  /** Each place ahead that has the station asked for: one for each lane. */
+  readonly targets: readonly Target[];
+  /** Not on the road at the latest check, so it covers road ahead of it. */
+  readonly sinceCheck: number;
+  /** What the extra areas after the check take. */
+  readonly onAreas: number;
+  /** Where the loads so far should reach at the plan rate. */
+  readonly shouldReach: Place | null;
+  readonly trucks: number | null;
+  /** Null while it cannot be read. */
+  readonly onTheWay: number | null;
+  readonly loadSize: number | null;
+  /** At the plan rate and, once there is a check, at the rate so far. */
+  readonly orders: readonly Order[];
+  /** The larger order: running short costs more than a little left over. */
+  readonly leading: Order;
+}
+
+interface Standing {
+  readonly path: Path;
+  readonly road: Road;
+  readonly theory: Theory | null;
+  readonly placed: Placed;
+  readonly latest: Tally | null;
+}
+
+type Parser = FieldParser<YieldValues>;
+
+export function averageLoad({ totals }: Placed): number | null {
+  const { tickets, ticketed } = totals;
+  return tickets.length > 0
+    ? Number(fixed(ticketed / tickets.length, 2)) || null
+    : null;
+}
+
+function readOnTheWay(
+  parser: Parser,
+  placed: Placed
+): Pick<Forecast, 'trucks' | 'onTheWay' | 'loadSize'> {
+  const trucks = parser.number('more-trucks', { optional: true });
+  const quantity = parser.number('more-onTheWay', { optional: true });
+  const average = averageLoad(placed);
+  const typedSize = readLoad(parser, 'more-loadSize', { optional: true });
+  const loadSize = parser.isBlank('more-loadSize') ? average : typedSize;
+  const blank =
+    parser.isBlank('more-trucks') && parser.isBlank('more-onTheWay');
+  const inTrucks = trucks && loadSize && exactProduct(trucks, loadSize);
+  return { trucks, loadSize, onTheWay: blank ? 0 : (inTrucks ?? quantity) };
+}
+
+/** Where a quantity ends, laid as planned from a piece's start. Null is beyond the road. */
+function placeAfter(
+  { pieces }: Road,
+  { onRoad, perSquareFoot }: Theory,
+  first: number,
+  quantity: number
+): Place | null {
+  for (const [offset, piece] of pieces.slice(first).entries()) {
+    const left = quantity - sumBetween(onRoad, first, first + offset);
+    const areaSf = left / (perSquareFoot[piece.segment.index] ?? 0);
+    // A float's last bits must not carry an exact fit past the end.
+    if (areaSf <= piece.areaSf + 1e-6) return placeAtArea(piece, areaSf);
+  }
+  return null;
+}
+
+/** How far what is coming goes, and how much more it takes. */
+export function readForecast(
+  parser: Parser,
+  { path, road, theory, placed, latest }: Standing
+): Forecast | null {
+  const coming = readOnTheWay(parser, placed);
+  const stationFt = parser.number('more-station', { optional: true });
+  const unreadable =
+    placed.net === null &&
+    (placed.gross !== null ||
+      latest?.net != null ||
+      (!placed.totals.byTicket && !parser.isBlank('total')));
+  const last = road.pieces.at(-1);
+  if (!last || !theory || unreadable) return null;
+
+  const first = latest?.pieces ?? 0;
+  const end = road.endless
+    ? null
+    : { ...endOf(last), theoretical: sumBetween(theory.onRoad, first) };
+  const targets =
+    stationFt === null
+      ? []
+      : road.pieces.flatMap((piece, index) => {
+          if (index < path.pieces.length || !reaches(piece, stationFt))
+            return [];
+          const { segment, fromFt } = piece;
+          const theoretical =
+            sumBetween(theory.onRoad, first, index) +
+            pieceOf(segment, fromFt, stationFt).areaSf *
+              (theory.perSquareFoot[segment.index] ?? 0);
+          return { segment, stationFt, theoretical };
+        });
+  // The paver passes it in the course of a shift, so that is no error.
+  if (stationFt !== null && targets.length === 0)
+    parser.warnOnLeaving('more-station', words.more.notAhead);
+  const chosen = targets.find(
+    ({ segment }) => segment.id === parser.values['more-segment']
+  );
+  const unread = stationFt === null && !parser.isBlank('more-station');
+  const to = unread ? null : (chosen ?? targets[0] ?? end);
+
+  const sinceCheck = Math.max(0, (placed.net ?? 0) - (latest?.net ?? 0));
+  const onAreas = sumBetween(theory.onAreas, latest?.areas ?? 0);
+  const reachOf = (quantity: number): Place | null =>
+    placeAfter(road, theory, first, quantity - onAreas);
+  const supply = sinceCheck + (coming.onTheWay ?? 0);
+  const orderAt = (basis: Order['basis'], ratio: number): Order => {
+    const needed = to && (to.theoretical + onAreas) * ratio;
+    return {
+      basis,
+      needed,
+      toOrder:
+        needed === null || coming.onTheWay === null ? null : needed - supply,
+      reach: reachOf(supply / ratio),
+    };
+  };
+  const percent = (latest && yieldOf(soFarAt(latest, theory))) ?? 0;
+  const atPlan = orderAt('atPlan', 1);
+  const atActual = percent > 0 ? orderAt('atActual', percent / 100) : null;
+  return {
+    ...coming,
+    to,
+    targets,
+    sinceCheck,
+    onAreas,
+    shouldReach: reachOf(sinceCheck),
+    orders: atActual ? [atPlan, atActual] : [atPlan],
+    leading: atActual && Number(fixed(percent, 6)) > 100 ? atActual : atPlan,
+  };
+}

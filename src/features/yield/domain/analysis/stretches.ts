@@ -1,0 +1,34 @@
+import type { Ticket } from '../record/ticket';
+import { joined, type Piece } from '../road/pieces';
+import type { Analysis } from '.';
+import type { LaidArea } from './areas';
+import type { Comparison } from './comparison';
+import { between, type Tally } from './tallies';
+
+/** The work between two checks, extra areas included. */
+export interface Stretch extends Comparison {
+  readonly pieces: readonly Piece[];
+  readonly areas: readonly LaidArea[];
+  readonly tickets: readonly Ticket[];
+}
+
+export function stretchBetween(
+  from: Tally | null,
+  to: Tally,
+  { road, areas, placed, theory }: Analysis
+): Stretch {
+  return {
+    ...between(from, to, theory),
+    pieces: joined(road.pieces.slice(from?.pieces, to.pieces)),
+    areas: areas.slice(from?.areas, to.areas),
+    tickets: placed.totals.tickets.slice(from?.loads, to.loads),
+  };
+}
+
+/** What counts, in stretches that add up to it. */
+export function stretchesOf(analysis: Analysis): Stretch[] {
+  const stretches: Stretch[] = [];
+  for (let to = analysis.counted; to; to = to.from)
+    stretches.unshift(stretchBetween(to.from, to, analysis));
+  return stretches;
+}

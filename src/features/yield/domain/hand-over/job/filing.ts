@@ -1,0 +1,62 @@
+import * as z from 'zod/mini';
+
+import {
+  cachedText,
+  type Filing,
+  type StoredValues,
+  type Summary,
+} from '@/calculation/domain/calculation';
+import { format } from '@/calculation/domain/format';
+import type { Tool } from '@/calculation/domain/tool';
+import { dateOf, noonOn, sortableDateOf } from '@/core/helpers/dates';
+import { dotted, present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { unitOf } from '@/roadway/materials';
+
+type Values = Partial<StoredValues>;
+
+const calendarDate = z.iso.date();
+
+/** As `yyyy-MM-dd`. A record whose date cannot be read has the day it was made. */
+export function pavingDateOf(
+  { pavingDate }: Values,
+  createdAt: string
+): string {
+  return calendarDate.safeParse(pavingDate).data ?? sortableDateOf(createdAt);
+}
+
+export function filingOf(values: Values, createdAt: string): Filing {
+  const name = String(values.job ?? '').trim();
+  const date = pavingDateOf(values, createdAt);
+  const { named } = words.common;
+  return {
+    name,
+    date,
+    lines: present([
+      name && named(words.job.label, name),
+      named(words.job.date(String(values.material)), dateOf(noonOn(date))),
+    ]),
+  };
+}
+
+/** In its original's job, a copy would count the same day twice. */
+export const asCopy: Tool['asCopy'] = ({ job }) =>
+  String(job).trim()
+    ? { values: { job: '' }, notice: words.job.copyLeaves }
+    : null;
+
+/** What tells two days apart in a list: the net placed, and the yield. */
+export function summarize(summary: Summary): string {
+  const { material, result } = summary;
+  const figures = dotted([
+    cachedText(summary, 'netPlacedQty', (net) =>
+      format.quantity(net, unitOf(material))
+    ),
+    cachedText(
+      summary,
+      result.unfinished ? 'soFarYieldPct' : 'yieldPct',
+      format.percent
+    ),
+  ]);
+  return figures && result.unfinished ? words.job.soFar(figures) : figures;
+}

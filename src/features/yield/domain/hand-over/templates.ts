@@ -1,0 +1,166 @@
+import { materialValuesOf } from '@/calculation/domain/common-fields';
+import { storedValuesOf } from '@/calculation/domain/form-values';
+import type { PavingPoint } from '@/calculation/domain/outcome';
+import type { Template } from '@/calculation/domain/tool';
+import { sortableDateOf } from '@/core/helpers/dates';
+import { shownSign } from '@/roadway/rounding';
+import { directionOf } from '@/roadway/sections';
+
+import { type Analysis, isFinished } from '../analysis';
+import { YIELD_FIELDS } from '../record/fields';
+import type { RecordTypes } from '../record/rows';
+import { CONSTANT_SEGMENT, type Segment } from '../record/segment';
+import { headingOf } from '../road/path';
+import { distinct, endOf, type Piece } from '../road/pieces';
+import { type Place, segmentOf, widthAt } from '../road/plan';
+import { pavingDateOf } from './job/filing';
+
+const { section, start, end, direction, width, depth, mode } = YIELD_FIELDS;
+const KEPT_FIELDS = {
+  direction,
+  width,
+  depth,
+  mode,
+  'more-loadSize': YIELD_FIELDS['more-loadSize'],
+};
+
+function hundredths(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
+/** Where the work ended or, mid-shift, where the log last has the crew. */
+function lastPlaceOf({ stage, whole, road, path }: Analysis): Place | null {
+  const ended = stage === 'whole' && whole?.net != null;
+  const last = ended ? road.pieces[whole.pieces - 1] : undefined;
+  return last ? endOf(last) : path.crew;
+}
+
+function pavingPointOf(
+  { segment, stationFt }: Place,
+  { path: { crew } }: Analysis
+): PavingPoint {
+  const { depthIn, spreadRateLbSy, label, sign } = segment;
+  return {
+    stationFt: hundredths(stationFt),
+    direction: directionOf(crew?.segment === segment ? headingOf(crew) : sign),
+    // Where a taper has run out, the next piece of work is as wide as its start.
+    widthFt: hundredths(widthAt(segment, stationFt)) || segment.widthFt,
+    depthIn,
+    spreadRateLbSy,
+    label: label || (segment.lane[0]?.label ?? ''),
+  };
+}
+
+/** Where the loads so far end, for an estimate to carry on from. */
+export function stoppedAt(analysis: Analysis): PavingPoint | null {
+  const { forecast, stage, road } = analysis;
+  const last = road.pieces.at(-1);
+  const laying =
+    stage !== 'whole' && forecast && shownSign(forecast.sinceCheck) > 0;
+  const place = laying
+    ? (forecast.shouldReach ?? (last && endOf(last)))
+    : lastPlaceOf(analysis);
+  return place ? pavingPointOf(place, analysis) : null;
+}
+
+/** Each piece of road as a segment. The endless piece stays open. */
+function segmentsOver(pieces: readonly Piece[], open?: Piece): Segment[] {
+  return distinct(pieces)
+    .sort((one, other) => one.segment.index - other.segment.index)
+    .map(({ segment, fromFt, toFt }, index) => ({
+      ...segmentOf(segment),
+      id: index === 0 ? CONSTANT_SEGMENT : `${segment.id} ${index}`,
+      startStaFt: fromFt,
+      endStaFt: segment === open?.segment && toFt === open.toFt ? null : toFt,
+      direction: directionOf(toFt < fromFt ? -1 : 1),
+      widthFt: widthAt(segment, fromFt),
+      endWidthFt: segment.endWidthFt === null ? null : widthAt(segment, toFt),
+    }));
+}
+
+/**
+ * Another lift: the same material on the same road, with nothing placed yet.
+ * That road is what was paved and, mid-shift, what lies ahead. It is in no job,
+ * since a job's days add their areas. Extra areas count from their place in the
+ * log, so they come along only where they are the whole section.
+ */
+export function sameSection(analysis: Analysis): Template<RecordTypes> {
+  const { inputs, plan, path, road, flawed } = analysis;
+  const { values, rows } = inputs;
+  const kept = {
+    ...materialValuesOf(values),
+    ...storedValuesOf({ ...KEPT_FIELDS, section, start, end }, inputs),
+  };
+  if (path.pieces.length === 0 || flawed) {
+    const area = plan.length === 0 ? rows.area : [];
+    return { values: kept, rows: { segment: rows.segment, area } };
+  }
+
+  const touched = new Set(road.pieces.map(({ segment }) => segment));
+  const segments = isFinished(analysis)
+    ? segmentsOver(path.pieces)
+    : [
+        ...segmentsOver(
+          road.pieces,
+          road.endless ? road.pieces.at(-1) : undefined
+        ),
+        ...plan.filter((one) => !touched.has(one)).map(segmentOf),
+      ];
+  const [only, ...others] = segments;
+  if (values.section === 'segments' || !only || others.length > 0)
+    return {
+      values: { ...kept, section: 'segments' },
+      rows: { segment: segments },
+    };
+  const { startStaFt, endStaFt } = only;
+  return {
+    values: {
+      ...kept,
+      start: startStaFt,
+      end: endStaFt,
+      direction: only.direction,
+    },
+  };
+}
+
+/** The same job and material, on an open segment from where paving stopped. */
+export function nextDay(
+  analysis: Analysis,
+  createdAt: string,
+  now: string
+): Template<RecordTypes> {
+  const { inputs } = analysis;
+  const { values } = inputs;
+  // Dated before this day, it would leave this day out of its totals.
+  const dates = [pavingDateOf(values, createdAt), sortableDateOf(now)];
+  const carried = {
+    ...materialValuesOf(values),
+    ...storedValuesOf(KEPT_FIELDS, inputs),
+    job: values.job,
+    pavingDate: dates.sort().at(-1) ?? null,
+  };
+  const place = lastPlaceOf(analysis);
+  if (place === null) return { values: carried };
+
+  const point = pavingPointOf(place, analysis);
+  const { stationFt, widthFt, depthIn, label, spreadRateLbSy = null } = point;
+  const next = { ...carried, direction: point.direction };
+  // Only a segment can keep a lane's label or its own rate.
+  if (label === '' && spreadRateLbSy === null)
+    return {
+      values: { ...next, start: stationFt, width: widthFt, depth: depthIn },
+    };
+  const segment = {
+    ...segmentOf(place.segment),
+    label,
+    startStaFt: stationFt,
+    endStaFt: null,
+    direction: point.direction,
+    widthFt,
+    endWidthFt: null,
+  };
+  return {
+    values: { ...next, section: 'segments' },
+    rows: { segment: [segment] },
+  };
+}

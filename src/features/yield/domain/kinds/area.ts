@@ -1,0 +1,154 @@
+import { format } from '@/calculation/domain/format';
+import {
+  liftText,
+  liftWarning,
+  needsDepth,
+  takesRate,
+} from '@/calculation/domain/material/lift';
+import { readDepth, readRate } from '@/calculation/domain/material/read';
+import { dotted } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { inFull } from '@/roadway/rounding';
+
+import type { Analysis } from '../analysis';
+import { type LaidArea, soleDepthOf } from '../analysis/areas';
+import { sumBetween } from '../analysis/theory';
+import { rowWithId, upsert } from '../record/rows';
+import { type Kind, numberedTable } from './kind';
+
+const { columns } = words.rows;
+
+/** Where the segments have no one depth, a new area must be told its own. */
+export function depthInDoubt(
+  { plan, inputs: { values, rows } }: Analysis,
+  rowId: string | null
+): boolean {
+  const like = rowWithId(plan, rowWithId(rows.area, rowId)?.segmentId);
+  return (
+    needsDepth(values) &&
+    values.section === 'segments' &&
+    (like?.depthIn ?? soleDepthOf(plan)) === null
+  );
+}
+
+function partsOf(
+  { area, name, areaSf, lift }: LaidArea,
+  index: number,
+  { theory, unit, inputs }: Analysis
+) {
+  const { lengthFt, widthFt } = area;
+  return {
+    name,
+    sides:
+      lengthFt && widthFt
+        ? words.rows.sides(
+            inFull(lengthFt),
+            format.input(widthFt, words.units.ft)
+          )
+        : '',
+    lift: liftText(lift, inputs.values),
+    size: format.squareYards(areaSf),
+    quantity: theory
+      ? format.quantity(sumBetween(theory.onAreas, index, index + 1), unit)
+      : '',
+    warning: liftWarning(area, inputs.values) ?? '',
+  };
+}
+
+export const AREA: Kind = {
+  quiet: true,
+
+  prefill({ inputs: { rows } }, { id }) {
+    const row = rowWithId(rows.area, id);
+    return {
+      'area-label': row?.label,
+      'area-size': row?.areaSy,
+      'area-length': row?.lengthFt,
+      'area-width': row?.widthFt,
+      'area-depth': row?.depthIn,
+      'area-rate': row?.spreadRateLbSy,
+    };
+  },
+
+  firstField: ({ inputs }, { id }) =>
+    rowWithId(inputs.rows.area, id)?.lengthFt ? 'area-length' : 'area-size',
+
+  skipped: (values) => [
+    'area-depth',
+    'area-rate',
+    ...(values['area-size'] ? (['area-length', 'area-width'] as const) : []),
+  ],
+
+  read(parser, analysis, rowId) {
+    const { rows, values } = analysis.inputs;
+    const old = rowWithId(rows.area, rowId);
+    const bySides =
+      !parser.isBlank('area-length') || !parser.isBlank('area-width');
+    const areaSy = parser.number('area-size', { optional: bySides });
+    const optional = !bySides || areaSy !== null;
+    const lengthFt = parser.number('area-length', { optional });
+    const widthFt = parser.number('area-width', { optional });
+    if (areaSy !== null && bySides)
+      parser.reject('area-size', words.rows.sizeTwice);
+
+    // A field that the method hides keeps the value it had.
+    const depth = readDepth(parser, 'area-depth', {
+      optional: !depthInDoubt(analysis, rowId) || !parser.isBlank('area-rate'),
+    });
+    const depthIn = needsDepth(values) ? depth : (old?.depthIn ?? null);
+    const spreadRateLbSy = takesRate(values)
+      ? readRate(parser, 'area-rate', { optional: true })
+      : (old?.spreadRateLbSy ?? null);
+    return (stamp) => ({
+      rows: {
+        area: upsert(rows.area, {
+          ...stamp(),
+          segmentId: analysis.path.crew?.segment.id ?? null,
+          ...old,
+          label: parser.values['area-label'].trim(),
+          areaSy,
+          lengthFt,
+          widthFt,
+          depthIn,
+          spreadRateLbSy,
+        }),
+      },
+    });
+  },
+
+  places: ({ areas }) => areas.map(({ order }) => order),
+
+  listText(analysis, index) {
+    const laid = analysis.areas[index];
+    if (!laid) return undefined;
+    const { name, sides, lift, size, quantity, warning } = partsOf(
+      laid,
+      index,
+      analysis
+    );
+    return {
+      id: laid.area.id,
+      mark: 'area',
+      tint: 'blue',
+      title: name,
+      detail: dotted([size, sides, lift, quantity]),
+      warning,
+    };
+  },
+
+  table: (analysis) =>
+    numberedTable(
+      'area',
+      [
+        columns.label,
+        columns.size,
+        columns.lift,
+        columns.area,
+        columns.theoretical,
+        columns.remark,
+      ],
+      analysis.areas.map((laid, index) =>
+        Object.values(partsOf(laid, index, analysis))
+      )
+    ),
+};

@@ -1,0 +1,97 @@
+import { format } from '@/calculation/domain/format';
+import { dotted } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { exactSum } from '@/roadway/rounding';
+
+import type { Analysis } from '../analysis';
+import { ticketName } from '../analysis/placed';
+import type { Deduction } from '../record/deduction';
+import { rowWithId, upsert, type YieldRows } from '../record/rows';
+import { type Kind, numberedTable } from './kind';
+
+const { columns } = words.rows;
+
+/** What a ticket has left, apart from one deduction's own share. */
+function leftOnTicket(
+  rows: YieldRows,
+  ticketId: string,
+  exceptId: string | null
+): number {
+  return exactSum([
+    rowWithId(rows.ticket, ticketId)?.quantity ?? 0,
+    ...rows.deduction
+      .filter((one) => one.ticketId === ticketId && one.id !== exceptId)
+      .map(({ quantity }) => -quantity),
+  ]);
+}
+
+function cellsOf(
+  row: Deduction,
+  { placed, unit }: Analysis
+): [reason: string, quantity: string, ticket: string, note: string] {
+  return [
+    words.choices.reason[row.reason],
+    format.entered(row.quantity, unit),
+    ticketName(placed.totals, row.ticketId),
+    row.note,
+  ];
+}
+
+export const DEDUCTION: Kind = {
+  prefill({ inputs: { rows } }, { id, given }) {
+    const row = rowWithId(rows.deduction, id);
+    const ticketId = given?.['deduction-ticket'];
+    const left = ticketId ? leftOnTicket(rows, ticketId, null) : 0;
+    return {
+      reason: row?.reason,
+      'deduction-quantity': row?.quantity ?? (left || null),
+      'deduction-note': row?.note,
+      'deduction-ticket': row?.ticketId,
+    };
+  },
+
+  firstField: () => 'deduction-quantity',
+
+  leadsToTicket: (values) => values['deduction-ticket'] !== '',
+
+  read(parser, { inputs: { rows }, unit }, rowId) {
+    const reason = parser.value('reason');
+    const ticketId = parser.values['deduction-ticket'] || null;
+    const quantity = parser.number('deduction-quantity');
+    if (quantity === null) return null;
+    const left = ticketId ? leftOnTicket(rows, ticketId, rowId) : Infinity;
+    if (quantity > left) {
+      const message = words.rows.leftOnTicket(format.entered(left, unit));
+      parser.reject('deduction-quantity', message);
+    }
+    return (stamp) => ({
+      rows: {
+        deduction: upsert(rows.deduction, {
+          ...stamp(),
+          ...rowWithId(rows.deduction, rowId),
+          reason,
+          quantity,
+          ticketId,
+          note: parser.values['deduction-note'].trim(),
+        }),
+      },
+    });
+  },
+
+  places: ({ placed }) => placed.totals.inOrder.map(({ order }) => order),
+
+  listText(analysis, index) {
+    const row = analysis.placed.totals.inOrder[index];
+    if (!row) return undefined;
+    const [reason, title, ticket, note] = cellsOf(row, analysis);
+    const detail = dotted([reason, ticket, note]);
+    return { id: row.id, mark: 'minus', tint: 'grey', title, detail };
+  },
+
+  table: (analysis) =>
+    numberedTable(
+      'deduction',
+      [columns.reason, columns.quantity, columns.from, columns.note],
+      analysis.placed.totals.inOrder.map((row) => cellsOf(row, analysis))
+    ),
+};

@@ -1,0 +1,128 @@
+import { total } from '@/core/helpers/lists';
+
+import type { Analysis } from '../../analysis';
+import { between, type Mark } from '../../analysis/tallies';
+import { placedBefore } from '../../record/log';
+import { reaches } from '../../road/pieces';
+import { countingLoads } from '../last-load';
+import { isSoundAfter } from './other-lanes';
+import {
+  type Entry,
+  isOff,
+  judged,
+  missOf,
+  retried,
+  rowsOf,
+  type Trial,
+} from './trial';
+
+/** More than this many earlier passes over one station are not tried. */
+const MOST_PLACES = 3;
+
+export interface Earlier {
+  /** The row that it would go before. */
+  readonly before: Mark;
+  readonly trial: Trial;
+}
+
+/** The rows whose own road has the station, the latest first. */
+function rowsOver({ stationFt, id }: Entry, { marks, path }: Analysis): Mark[] {
+  return marks
+    .filter(
+      ({ point }, index) =>
+        point.row.id !== id &&
+        point.kind !== 'finish' &&
+        path.pieces
+          .slice(marks[index - 1]?.point.pieces ?? 0, point.pieces)
+          .some(
+            (piece) => reaches(piece, stationFt) || piece.fromFt === stationFt
+          )
+    )
+    .slice(-MOST_PLACES)
+    .reverse();
+}
+
+function checkAfter({ analysis, mark }: Trial): Mark | undefined {
+  return analysis.marks.find(
+    ({ point }) => point.order > mark.point.order && point.kind !== 'move'
+  );
+}
+
+/** The count of loads that comes nearest to a check's share of its stretch. */
+function likelyLoads(trial: Trial): number | null {
+  const { theory, placed } = trial.analysis;
+  const [own, next] = [trial.mark.tally, checkAfter(trial)?.tally];
+  if (!own || !next || !theory || !placed.totals.byTicket) return null;
+  const part = between(own.previous, own, theory).theoretical ?? 0;
+  const all = between(own.previous, next, theory).theoretical ?? 0;
+  const least = own.previous?.loads ?? 0;
+  const { tickets, deductedFrom } = placed.totals;
+  const nets = tickets
+    .slice(least, next.loads)
+    .map(({ id, quantity }) => quantity - (deductedFrom.get(id) ?? 0));
+  let left = all > 0 ? (total(nets) * part) / all : 0;
+  const count = nets.findIndex((net) => (left -= net) < -net / 2);
+  return least + (count < 0 ? nets.length : count);
+}
+
+/** A forgotten check's place between two earlier ones, with the load that it ends on. */
+export function earlierChecks(entry: Entry, typed: Trial): Earlier[] {
+  const { id } = entry;
+  return rowsOver(entry, typed.analysis)
+    .filter(
+      (before) =>
+        before.point.row.stationFt !== entry.stationFt &&
+        !isOff(before, typed.analysis)
+    )
+    .map((before) => {
+      const { order } = before.point;
+      const rows = placedBefore(rowsOf(typed), [id], order);
+      const last = retried(entry, typed, rows);
+      const loads = likelyLoads(last);
+      if (loads === null) return { before, trial: last };
+      // It goes with its last load, so that later areas and waste stay after it.
+      const { points } = last.analysis.path;
+      const after = points[points.indexOf(last.mark.point) - 1]?.order ?? -1;
+      const next = rows.ticket[loads]?.order ?? Infinity;
+      const at = Math.min(Math.max(next, after + 1), last.mark.point.order);
+      const placed = countingLoads(placedBefore(rows, [id], at), id, loads);
+      return { before, trial: retried(entry, typed, placed) };
+    })
+    .filter(({ trial }) => trial.fits && isSoundAfter(trial));
+}
+
+/**
+ * A late move's place before an earlier row. It `mends` where the check after
+ * it then fits its loads better than it does now.
+ */
+export function earlierMoves(
+  entry: Entry,
+  typed: Trial
+): (Earlier & { readonly mends: boolean })[] {
+  const { analysis } = entry;
+  const doubted = analysis.marks.filter(
+    (mark) =>
+      mark.point.kind === 'check' &&
+      (mark.flaw !== null || isOff(mark, analysis))
+  );
+  const places = new Set([
+    ...rowsOver(entry, analysis),
+    ...doubted.slice(-MOST_PLACES),
+  ]);
+  return [...places].flatMap((before) => {
+    const rows = placedBefore(rowsOf(typed), [entry.id], before.point.order);
+    const trial = retried(entry, typed, rows);
+    if (trial.mark.flaw || !isSoundAfter(trial)) return [];
+    const next = checkAfter(trial);
+    const was = analysis.marks.find(
+      ({ point }) => point.row.id === next?.point.row.id
+    );
+    if (next && isOff(next, trial.analysis)) return [];
+    const mends =
+      next !== undefined &&
+      was !== undefined &&
+      (was.flaw !== null ||
+        missOf(judged(next, trial.analysis)) < missOf(judged(was, analysis)));
+    return { before, trial, mends };
+  });
+}

@@ -1,0 +1,99 @@
+import { present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { shortStation } from '@/roadway/stations';
+
+import type { Analysis } from '../../analysis';
+import { reaches } from '../../road/pieces';
+import { holds, isPastEnd, laneEndOf, type Planned } from '../../road/plan';
+import { laneName } from '../../wording/places';
+import type { Proposal } from '../kind';
+import { markOf } from '../waypoint-text';
+import { nearerStations } from '.';
+
+const text = words.gate;
+
+/** Where a move goes on from. With no segment named, it starts a new one. */
+interface Start {
+  readonly keys: string;
+  readonly startFt: number;
+  readonly leftFt: number;
+  readonly named: Planned | undefined;
+}
+
+/** No loads follow a move yet, so its second station is judged by the plan and the path. */
+export function startGate(
+  { keys, startFt, leftFt, named }: Start,
+  analysis: Analysis,
+  rowId: string | null,
+  goingOn: (startFt: number, pastPlan: boolean) => Proposal
+): Proposal {
+  const { path, plan } = analysis;
+  const old = markOf(analysis, rowId)?.point;
+  const end = named && laneEndOf(named);
+  const past = Boolean(end && isPastEnd({ ...end, stationFt: startFt }));
+  if (old?.onward?.segment === named && old?.onward?.stationFt === startFt)
+    return goingOn(startFt, past);
+
+  const within = (stationFt: number): boolean =>
+    !named ||
+    named.endStaFt === null ||
+    named.lane.some((one) => holds(one, stationFt));
+  const known = [leftFt, ...plan.map(({ startStaFt }) => startStaFt)];
+  const [meantFt] = nearerStations(keys, startFt, null).filter(
+    (one) =>
+      within(one) &&
+      known.some((feet) => nearerStations(keys, startFt, feet).includes(one))
+  );
+  const familiar = plan.some(
+    ({ startStaFt, endStaFt }) =>
+      startFt === startStaFt ||
+      (startFt - startStaFt) * ((endStaFt ?? leftFt) - startFt) >= 0
+  );
+  // A skip that is entered late goes on from road that the log already has.
+  const skips = path.pieces.some(
+    ({ segment, fromFt, toFt }) =>
+      segment.lane === named?.lane &&
+      segment.lane === (old?.from ?? path.crew)?.segment.lane &&
+      (leftFt - fromFt) * (toFt - leftFt) >= 0 &&
+      (startFt - leftFt) * (toFt - fromFt) > 0
+  );
+  const paved =
+    !skips &&
+    path.pieces
+      .slice(0, old?.pieces)
+      .some(
+        (piece) =>
+          piece.segment.lane === named?.lane &&
+          startFt !== piece.toFt &&
+          (startFt === piece.fromFt || reaches(piece, startFt))
+      );
+  const name = named ? laneName(named, analysis) : '';
+  const message = !within(startFt)
+    ? text.outside(name)
+    : paved
+      ? text.paved(name)
+      : meantFt !== undefined && !familiar
+        ? text.far
+        : null;
+  if (message === null) return goingOn(startFt, false);
+
+  const station = shortStation(startFt);
+  return {
+    title: text.fromTitle(station),
+    message,
+    answers: present([
+      meantFt !== undefined && {
+        id: 'station-meant',
+        label: text.use(shortStation(meantFt)),
+        change: goingOn(meantFt, false),
+      },
+      (past || within(startFt)) && {
+        id: past ? 'run-extend' : 'station-keep',
+        label: past ? text.extend : words.common.keep(station),
+        change: goingOn(startFt, past),
+      },
+    ]),
+    cancel: words.common.retype,
+    field: 'move-start',
+  };
+}

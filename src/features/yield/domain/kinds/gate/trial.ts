@@ -1,0 +1,94 @@
+import { isWithin } from '@/roadway/limits';
+import { shownSign } from '@/roadway/rounding';
+
+import { analyse, type Analysis } from '../../analysis';
+import { type Comparison, yieldOf } from '../../analysis/comparison';
+import { between, type Mark } from '../../analysis/tallies';
+import type { Stamp } from '../../record/log';
+import type { BarValues, YieldRows } from '../../record/rows';
+import type { Stop } from '../../road/moves';
+import type { RowChange } from '../kind';
+
+/** A stretch is in doubt when it is outside these percents, and so many loads off. */
+const PLAUSIBLE = { min: 67, max: 150 };
+const LOADS_OFF = 1.5;
+/** What to judge by in Total mode, where no ticket gives a load's size. */
+const USUAL_LOAD = { tons: 22, cy: 10 } as const;
+
+/** A station that is on its way into the log. */
+export interface Entry {
+  readonly kind: 'check' | 'move' | 'finish';
+  readonly id: string;
+  readonly field: keyof BarValues;
+  readonly keys: string;
+  readonly stationFt: number;
+  readonly analysis: Analysis;
+  readonly stamp: Stamp;
+  /** The change that puts its row into these rows, at a stop. */
+  put(rows: YieldRows, stop: Stop): RowChange;
+}
+
+/** One reading of an entry, and the log as it would then stand. */
+export interface Trial {
+  readonly change: RowChange;
+  readonly analysis: Analysis;
+  readonly mark: Mark;
+  /** From the check before it. Null with no loads to judge by. */
+  readonly stretch: Comparison | null;
+  /** It has its place in the path, and its loads do not speak against it. */
+  readonly fits: boolean;
+}
+
+/** The work since the check before a mark, where there are loads to judge it by. */
+export function judged(
+  { tally }: Mark,
+  { theory }: Analysis
+): Comparison | null {
+  const stretch = tally && theory && between(tally.previous, tally, theory);
+  return stretch && shownSign(stretch.net ?? 0) > 0 ? stretch : null;
+}
+
+/** How far a stretch's net is from theory. */
+export function missOf(stretch: Comparison | null): number {
+  return Math.abs((stretch?.net ?? 0) - (stretch?.theoretical ?? 0));
+}
+
+export function isOff(mark: Mark, analysis: Analysis): boolean {
+  const stretch = judged(mark, analysis);
+  if (stretch === null) return false;
+  const percent = yieldOf(stretch) ?? Infinity;
+  // The loads since the last check may well have gone on past a move.
+  const max = mark.point.kind === 'move' ? Infinity : PLAUSIBLE.max;
+  const load = analysis.placed.totals.usual ?? USUAL_LOAD[analysis.unit];
+  return (
+    !isWithin(percent, { min: PLAUSIBLE.min, max }) &&
+    missOf(stretch) > LOADS_OFF * load
+  );
+}
+
+export function rowsOf({ analysis }: Trial): YieldRows {
+  return analysis.inputs.rows;
+}
+
+export function tryOut(entry: Entry, change: RowChange): Trial {
+  const { inputs } = entry.analysis;
+  const rows = { ...inputs.rows, ...change.rows };
+  const values = { ...inputs.values, ...change.values };
+  const analysis = analyse({ ...inputs, rows, values, typing: null });
+  const mark = analysis.marks.find(({ point }) => point.row.id === entry.id);
+  if (!mark) throw new Error(`The ${entry.kind} is not in the log`);
+  const { misfit } = mark.point;
+  const placed = misfit === null || misfit === 'lost';
+  return {
+    change: { ...change, rows },
+    analysis,
+    mark,
+    stretch: judged(mark, analysis),
+    fits: placed && mark.flaw !== 'noRoad' && !isOff(mark, analysis),
+  };
+}
+
+/** The same reading, with its rows rearranged. */
+export function retried(entry: Entry, trial: Trial, rows: YieldRows): Trial {
+  return tryOut(entry, { ...trial.change, rows });
+}

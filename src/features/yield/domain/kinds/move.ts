@@ -1,0 +1,242 @@
+import { readDepth } from '@/calculation/domain/material/read';
+import { dotted } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { directionOf } from '@/roadway/sections';
+import { shortStation } from '@/roadway/stations';
+
+import { type Analysis, flawText } from '../analysis';
+import { readStations } from '../analysis/section';
+import { type Move, NEW_SEGMENT } from '../record/move';
+import { except, rowWithId, upsert } from '../record/rows';
+import type { Segment } from '../record/segment';
+import { resumptionOf } from '../road/moves';
+import { type Crew, headingOf } from '../road/path';
+import { segmentOf, widthAt } from '../road/plan';
+import { laneName } from '../wording/places';
+import { gate } from './gate';
+import { startGate } from './gate/start';
+import type { BarParser, Kind, Proposal } from './kind';
+import { markOf } from './waypoint-text';
+
+const text = words.road;
+
+/** Where the crew is before a row or, for a new one, now. */
+export function crewBefore(
+  analysis: Analysis,
+  rowId: string | null
+): Crew | null {
+  const { points, crew } = analysis.path;
+  const last = points.at(-1);
+  const mark = markOf(analysis, rowId)?.point;
+  return mark ? mark.from : last?.kind === 'finish' ? last.from : crew;
+}
+
+/** The station to offer for going on in a segment. A skip within the lane has none. */
+export function likelyStart(
+  analysis: Analysis,
+  rowId: string | null,
+  segmentId: string
+): number | null {
+  const { plan, path } = analysis;
+  const segment = rowWithId(plan, segmentId);
+  if (!segment || segment === crewBefore(analysis, rowId)?.segment) return null;
+  const before = path.pieces.slice(0, markOf(analysis, rowId)?.point.pieces);
+  const resumed = resumptionOf(segment, before);
+  return resumed?.segment === segment ? resumed.stationFt : segment.startStaFt;
+}
+
+/** The new segment's fields. It starts where the crew went on from. */
+function readSegment(
+  parser: BarParser,
+  crew: Crew
+): Omit<Segment, 'id'> | null {
+  const stations = readStations(parser, 'move-start', 'move-end', {
+    end: true,
+  });
+  const widthFt = parser.number('move-width');
+  const depthIn = readDepth(parser, 'move-depth');
+  if (stations === null || widthFt === null) return null;
+  return {
+    ...stations,
+    direction: directionOf(headingOf(crew)),
+    widthFt,
+    endWidthFt: null,
+    depthIn,
+    spreadRateLbSy: null,
+    label: parser.values['move-label'].trim(),
+  };
+}
+
+/** The plan with a new segment after the crew's lane, and a name for the one that was left. */
+function planWith(
+  added: Segment,
+  oldLabel: string,
+  { segment: left }: Crew,
+  { plan }: Analysis
+): Segment[] {
+  const last = left.lane.at(-1);
+  return plan.flatMap((one) => {
+    const named = one === left.lane[0] && one.label === '';
+    const segment = { ...segmentOf(one), ...(named && { label: oldLabel }) };
+    return one === last ? [segment, added] : segment;
+  });
+}
+
+/** Constant hides any segments, and a new one must not bring them back unasked. */
+function withHidden(
+  hidden: readonly Segment[],
+  proposalFor: (kept: readonly Segment[]) => Proposal
+): Proposal {
+  if (hidden.length === 0) return proposalFor([]);
+  return {
+    title: text.hidden.title(hidden.length),
+    message: text.hidden.message,
+    answers: [
+      {
+        id: 'hidden-remove',
+        label: text.hidden.remove,
+        change: proposalFor([]),
+      },
+      {
+        id: 'hidden-keep',
+        label: text.hidden.keep,
+        change: proposalFor(hidden),
+      },
+    ],
+    cancel: words.common.cancel,
+  };
+}
+
+export const MOVE: Kind = {
+  prefill(analysis, { id = null }) {
+    const row = rowWithId(analysis.inputs.rows.move, id);
+    const crew = crewBefore(analysis, id);
+    if (row) {
+      const segment = rowWithId(analysis.plan, row.segmentId);
+      return {
+        'move-left': markOf(analysis, id)?.point.at?.stationFt ?? row.stationFt,
+        'move-segment': segment?.id,
+        'move-start': row.startFt ?? segment?.startStaFt,
+      };
+    }
+    return {
+      'move-segment': crew?.segment.id,
+      'move-width': crew && (widthAt(crew.segment, crew.stationFt) || null),
+      'move-depth': crew?.segment.depthIn,
+    };
+  },
+
+  firstField: () => 'move-left',
+
+  skipped: () => ['move-end'],
+
+  read(parser, analysis, rowId) {
+    const { inputs, plan } = analysis;
+    const { 'move-segment': chosen, 'move-oldLabel': oldLabel } = parser.values;
+    const crew = crewBefore(analysis, rowId);
+    const stationFt = parser.number('move-left');
+    const isNew = chosen === NEW_SEGMENT;
+    const made = isNew && crew ? readSegment(parser, crew) : null;
+    const typedFt = isNew ? made?.startStaFt : parser.number('move-start');
+    const named = rowWithId(plan, chosen);
+    if (isNew ? !crew : !named) {
+      const message = plan.length > 0 ? text.chooseSegment : text.noPlan;
+      parser.report({
+        kind: 'needed',
+        filled: true,
+        label: text.wentOnIn,
+        message,
+      });
+    }
+    if (stationFt === null || typedFt == null) return null;
+
+    return (stamp) => {
+      const fresh = { ...stamp(), causeId: null };
+      const { id, order } = rowWithId(inputs.rows.move, rowId) ?? fresh;
+      const segmentId = named?.id ?? (rowId ? stamp().id : id);
+      const hidden =
+        made && inputs.values.section === 'constant'
+          ? except(inputs.rows.segment, plan[0]?.id ?? null)
+          : [];
+      const goingOn = (startFt: number, past: boolean): Proposal =>
+        withHidden(hidden, (kept) => {
+          const added = made && { ...made, id: segmentId, startStaFt: startFt };
+          return gate({
+            kind: 'move',
+            id,
+            field: 'move-left',
+            keys: parser.values['move-left'],
+            stationFt,
+            analysis,
+            stamp,
+            put(rows, stop) {
+              const move: Move = {
+                id,
+                order: rowWithId(rows.move, id)?.order ?? order,
+                ...stop,
+                ...(past && { standing: 'pastPlan' }),
+                segmentId,
+                startFt:
+                  added || startFt === named?.startStaFt ? null : startFt,
+                causeId: null,
+              };
+              const put = { ...rows, move: upsert(rows.move, move) };
+              if (!added || !crew) return { rows: put };
+              const segment = planWith(added, oldLabel.trim(), crew, analysis);
+              return {
+                rows: { ...put, segment: [...segment, ...kept] },
+                values: { section: 'segments' },
+              };
+            },
+          });
+        });
+      const keys = parser.values['move-start'];
+      const start = { keys, startFt: typedFt, leftFt: stationFt, named };
+      return startGate(start, analysis, rowId, goingOn);
+    };
+  },
+
+  /** A segment that it made goes with it, unless another row names that. */
+  remove({ inputs: { rows } }, rowId) {
+    const move = except(rows.move, rowId);
+    const named = [...move, ...rows.area].some(
+      ({ segmentId }) => segmentId === rowId
+    );
+    const segment = named ? rows.segment : except(rows.segment, rowId);
+    return {
+      rows: { move, segment },
+      remark: segment.length < rows.segment.length ? text.segmentWent : '',
+    };
+  },
+
+  places: ({ inputs }) => inputs.rows.move.map(({ order }) => order),
+
+  listText(analysis, index) {
+    const row = analysis.inputs.rows.move[index];
+    const mark = markOf(analysis, row?.id);
+    if (!row || !mark) return undefined;
+    const { from, at, onward, pieces } = mark.point;
+    const left = at ?? from;
+    const skipped = left?.segment.lane === onward?.segment.lane;
+    const name = onward ? laneName(onward.segment, analysis) : '';
+    const start = onward ? shortStation(onward.stationFt) : words.common.dash;
+    const began = at !== null && pieces === 0;
+    return {
+      id: row.id,
+      mark: 'move',
+      tint: 'grey',
+      title: text[began ? 'began' : skipped ? 'skippedTo' : 'movedTo'](
+        start,
+        name
+      ),
+      detail: dotted([
+        !began &&
+          text.leftOff(
+            shortStation(at?.stationFt ?? row.stationFt),
+            left && !skipped ? laneName(left.segment, analysis) : ''
+          ),
+      ]),
+      error: flawText(mark),
+    };
+  },
+};

@@ -1,0 +1,216 @@
+import { format } from '@/calculation/domain/format';
+import { readLoad } from '@/calculation/domain/load-size';
+import { dotted } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { correctionsFor, withImpliedPoint } from '@/roadway/typos';
+
+import type { Analysis } from '../analysis';
+import { except, rowWithId, upsert, type YieldRows } from '../record/rows';
+import type { Ticket } from '../record/ticket';
+import { numberKey, offeredNumber } from '../record/ticket-numbers';
+import { ticketWarning } from '../wording/ticket-warning';
+import { type Kind, numberedTable, type Proposal } from './kind';
+
+const { columns, repeat, heavy } = words.rows;
+
+/** From here up, a ticket is asked about before it is added. */
+const ASKED_FROM = 100;
+/** A ticket within this factor of one that was kept is like it. */
+const ALIKE_WITHIN = 2;
+
+/** Another ticket that has the number which this one is being given. */
+function namesake(
+  ticketNo: string,
+  { placed: { totals } }: Analysis,
+  rowId: string | null
+): Ticket | undefined {
+  const key = numberKey(ticketNo);
+  if (!totals.timesUsed.has(key)) return undefined;
+  const same = totals.tickets.filter((one) => numberKey(one.ticketNo) === key);
+  return same.some(({ id }) => id === rowId) ? undefined : same[0];
+}
+
+/** A linked deduction goes with its ticket. */
+function without(
+  rows: YieldRows,
+  id: string | null
+): Pick<YieldRows, 'ticket' | 'deduction'> {
+  return {
+    ticket: except(rows.ticket, id),
+    deduction: rows.deduction.filter(({ ticketId }) => !id || ticketId !== id),
+  };
+}
+
+/** Asks about a quantity that no truck carries, unless there is one like it already. */
+function weighed(
+  typed: number,
+  { placed, unit }: Analysis,
+  proposalFor: (quantity: number) => Proposal
+): Proposal {
+  const known = ({ quantity }: Ticket): boolean =>
+    quantity >= ASKED_FROM &&
+    Math.max(quantity / typed, typed / quantity) <= ALIKE_WITHIN;
+  if (typed < ASKED_FROM || placed.totals.tickets.some(known))
+    return proposalFor(typed);
+  const asTyped = format.input(typed, words.units[unit]);
+  return {
+    title: heavy.title(asTyped),
+    message: heavy.message,
+    answers: [
+      ...correctionsFor(typed, unit).map(({ typo, quantity }, index) => ({
+        id:
+          typo === 'pounds'
+            ? 'ticket-convert'
+            : index > 0
+              ? 'ticket-tenths'
+              : 'ticket-point',
+        label: words.rows.mend[typo](format.entered(quantity, unit)),
+        change: proposalFor(quantity),
+      })),
+      {
+        id: 'ticket-keep',
+        label: words.common.keep(asTyped),
+        change: proposalFor(typed),
+      },
+    ],
+    cancel: words.common.retype,
+    field: 'ticket-quantity',
+  };
+}
+
+function notPlacedText({ id }: Ticket, { placed, unit }: Analysis): string {
+  const deducted = placed.totals.deductedFrom.get(id);
+  return deducted
+    ? words.rows.notPlacedAmount(format.entered(deducted, unit))
+    : '';
+}
+
+export const TICKET: Kind = {
+  quiet: true,
+
+  prefill({ placed: { totals } }, { id }) {
+    const row = rowWithId(totals.tickets, id);
+    return row
+      ? {
+          'ticket-number': row.ticketNo,
+          'ticket-quantity': row.quantity,
+          'ticket-note': row.note,
+        }
+      : { 'ticket-number': offeredNumber(totals.tickets) };
+  },
+
+  firstField: () => 'ticket-quantity',
+
+  leadsToTicket: () => true,
+
+  interpret: ({ 'ticket-quantity': keys }, { unit }, prefill) =>
+    keys === prefill['ticket-quantity']
+      ? {}
+      : { 'ticket-quantity': withImpliedPoint(keys, unit) },
+
+  read(parser, analysis, rowId) {
+    const { inputs, placed, unit } = analysis;
+    const { rows } = inputs;
+    const ticketNo = parser.value('ticket-number').trim();
+    const other = namesake(ticketNo, analysis, rowId);
+    if (other) parser.warnOnLeaving('ticket-number', repeat.title(ticketNo));
+
+    const typed = readLoad(parser, 'ticket-quantity');
+    if (typed === null) return null;
+    const deducted = placed.totals.deductedFrom.get(rowId ?? '') ?? 0;
+    if (typed < deducted) {
+      const message = words.rows.belowDeducted(format.entered(deducted, unit));
+      parser.rejectOnLeaving('ticket-quantity', message);
+    }
+
+    return (stamp) => {
+      const { id, order } = stamp();
+      const note = parser.values['ticket-note'].trim();
+      return weighed(typed, analysis, (quantity) => {
+        const typedRow = { ticketNo, quantity, note };
+        const ticket = upsert<Ticket>(rows.ticket, {
+          id,
+          order,
+          entered: order,
+          source: 'typed',
+          ...rowWithId(rows.ticket, rowId),
+          ...typedRow,
+        });
+        if (!other) return { rows: { ticket } };
+        // An old ticket that takes another's number and place is no longer two loads.
+        const kept = without(rows, rowId);
+        const replaced = { ...other, ...typedRow, note: note || other.note };
+        return {
+          title: repeat.title(other.ticketNo),
+          message: repeat.message(format.entered(other.quantity, unit)),
+          answers: [
+            {
+              id: 'ticket-replace',
+              label: repeat.replace,
+              change: {
+                rows: { ...kept, ticket: upsert(kept.ticket, replaced) },
+              },
+            },
+            {
+              id: 'ticket-another',
+              label: repeat.another,
+              change: { rows: { ticket } },
+            },
+          ],
+          cancel: words.common.cancel,
+          field: 'ticket-number',
+        };
+      });
+    };
+  },
+
+  remove({ inputs: { rows } }, rowId) {
+    const kept = without(rows, rowId);
+    const linked = rows.deduction.length - kept.deduction.length;
+    return {
+      rows: kept,
+      remark: linked > 0 ? words.rows.withDeductions(linked) : undefined,
+    };
+  },
+
+  places: ({ placed }) => placed.totals.tickets.map(({ order }) => order),
+
+  listText(analysis, index) {
+    const { placed, unit } = analysis;
+    const row = placed.totals.tickets[index];
+    return (
+      row && {
+        id: row.id,
+        mark: index + 1,
+        title: format.entered(row.quantity, unit),
+        aside: words.rows.runningTotal(
+          format.amount(placed.totals.running[index] ?? null)
+        ),
+        detail: dotted([
+          row.ticketNo &&
+            words.rows.numbered(words.rows.name.ticket, row.ticketNo),
+          notPlacedText(row, analysis),
+          row.note,
+        ]),
+        warning: ticketWarning(row, placed.totals, unit),
+      }
+    );
+  },
+
+  table(analysis) {
+    const { placed, unit } = analysis;
+    return numberedTable(
+      'ticket',
+      [columns.ticket, columns.quantity, columns.note, columns.remark],
+      placed.totals.tickets.map((row) => [
+        row.ticketNo,
+        format.entered(row.quantity, unit),
+        row.note,
+        dotted([
+          notPlacedText(row, analysis),
+          ticketWarning(row, placed.totals, unit),
+        ]),
+      ])
+    );
+  },
+};

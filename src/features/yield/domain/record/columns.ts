@@ -1,0 +1,16 @@
+import * as z from 'zod/mini';
+
+export const aboveZero = z.number().check(z.positive());
+export const zeroOrMore = z.number().check(z.nonnegative());
+
+/** The log's rows share one `order`. A check counts what has a lower one. */
+export const logged = { id: z.string(), order: z.int() };
+
+/** The `order` that a row was entered with, which moving it does not change. */
+export const entered = z.int();
+
+/**
+ * What the user has said of a row's station. Without `pastPlan`, one beyond the
+ * lane's planned end does not fit. An `unconfirmed` one never does.
+ */
+export const standing = z.enum(['inPlan', 'pastPlan', 'unconfirmed']);

@@ -1,0 +1,64 @@
+import {
+  COMMON_FIELDS,
+  DEPTH,
+  DIRECTION,
+  quantityField,
+  START,
+  WIDTH,
+} from '@/calculation/domain/common-fields';
+import { field, stored, type ValuesOf } from '@/calculation/domain/fields';
+import { words } from '@/core/words';
+import { LIMITS, MOST_CHARACTERS } from '@/roadway/limits';
+
+const { choices, fields: labels } = words;
+
+/** The fields of "How much more". */
+export const MORE_FIELDS = {
+  'more-station': stored('yieldInput.finishStaFt', field.station(labels.upTo)),
+  'more-segment': stored('yieldInput.finishSegmentId', field.hidden()),
+  'more-onTheWay': stored(
+    'yieldInput.onTheWayQty',
+    field.number(labels.onTheWay, LIMITS.quantityOrNone, 'quantity')
+  ),
+  'more-trucks': stored(
+    'yieldInput.onTheWayTrucks',
+    field.number(labels.trucks, { min: 0, max: 500 }, null)
+  ),
+  /** What was typed as on the way, and the log's newest `order` at the time. */
+  'more-askedFor': stored('yieldInput.onTheWayTyped', field.hidden()),
+  'more-askedAfter': stored('yieldInput.onTheWayAfter', field.hidden()),
+  'more-loadSize': stored(
+    'yieldInput.loadSize',
+    quantityField(labels.loadSize)
+  ),
+};
+
+export const YIELD_FIELDS = {
+  ...COMMON_FIELDS,
+  job: stored('job', field.text(words.job.label, MOST_CHARACTERS.title)),
+  pavingDate: stored('pavingDate', field.hidden()),
+  section: stored(
+    'yieldInput.sectionType',
+    field.choice(choices.section, ['constant', 'segments'])
+  ),
+  start: stored('yieldInput.startStaFt', START),
+  end: stored('yieldInput.endStaFt', field.station(labels.end)),
+  /** Which way it goes with no end station, until the log shows. */
+  direction: stored('yieldInput.direction', DIRECTION),
+  width: stored('yieldInput.widthFt', WIDTH),
+  depth: stored('yieldInput.depthIn', DEPTH),
+  mode: stored(
+    'yieldInput.quantityMode',
+    field.choice(choices.mode, ['total', 'tickets'])
+  ),
+  total: stored('yieldInput.totalQty', quantityField(labels.total)),
+  /** The user has said that a short result with no check is not the end. */
+  stillPaving: stored('yieldInput.stillPaving', field.flag()),
+  ...MORE_FIELDS,
+};
+
+export type YieldValues = ValuesOf<typeof YIELD_FIELDS>;
+
+export function usesTickets({ material, mode }: YieldValues): boolean {
+  return mode === 'tickets' && material !== 'soil';
+}

@@ -1,0 +1,130 @@
+import { placedBefore, type Stamp } from '../record/log';
+import { type Move, THE_START } from '../record/move';
+import { rowWithId, type YieldRows } from '../record/rows';
+import type { Segment } from '../record/segment';
+import { type Path, type Point, trace } from './path';
+import { endOf } from './pieces';
+import { laneEndOf, type Place, type Plan, planOf, startOf } from './plan';
+
+/** Where a move or the finish says that the crew stopped. */
+export type Stop = Pick<Move, 'stationFt' | 'standing' | 'followsId'>;
+
+/** A move that is not in the log yet. */
+export interface Hop {
+  readonly left: Place;
+  readonly stop: Stop;
+  readonly to: Place;
+}
+
+/** The stop at a segment's planned end. */
+export function stopAtEnd({ segment, stationFt }: Place): Stop {
+  return { stationFt, standing: 'inPlan', followsId: segment.id };
+}
+
+/** The stop with no road since the last point, or since the start. */
+export function stopAt({ stationFt }: Place, last: Point | undefined): Stop {
+  return {
+    stationFt,
+    standing: 'inPlan',
+    followsId: last?.row.id ?? THE_START,
+  };
+}
+
+/** Where the crew would go on in a lane: where it was left, or else its start. */
+export function resumptionOf(
+  { lane }: Pick<Plan[number], 'lane'>,
+  pieces: Path['pieces']
+): Place | undefined {
+  const last = pieces.findLast(({ segment }) => segment.lane === lane);
+  return last ? endOf(last) : lane[0] && startOf(lane[0]);
+}
+
+/** The moves that finish the crew's lane as planned, and each lane but the last of these. */
+export function hopsThrough(crew: Place, entries: readonly Place[]): Hop[] {
+  return entries.flatMap((to, index) => {
+    const left = laneEndOf((entries[index - 1] ?? crew).segment);
+    return left ? { left, stop: stopAtEnd(left), to } : [];
+  });
+}
+
+/** The rows with these moves just before a place in the log. */
+export function withHops(
+  rows: YieldRows,
+  hops: readonly Hop[],
+  order: number,
+  causeId: string | null,
+  stamp: Stamp
+): YieldRows {
+  if (hops.length === 0) return rows;
+  const moves = hops.map(({ stop, to: { segment, stationFt } }) => ({
+    ...stamp(),
+    ...stop,
+    segmentId: segment.id,
+    startFt: stationFt === segment.startStaFt ? null : stationFt,
+    causeId,
+  }));
+  return placedBefore(
+    { ...rows, move: [...rows.move, ...moves] },
+    moves.map(({ id }) => id),
+    order
+  );
+}
+
+/** Without the moves that a row's question added, unless later rows stand on them. */
+export function withoutItsMoves(
+  rows: YieldRows,
+  { points }: Path,
+  id: string
+): YieldRows {
+  const last = points.at(-1)?.row.id === id;
+  return last && rows.move.some(({ causeId }) => causeId === id)
+    ? { ...rows, move: rows.move.filter(({ causeId }) => causeId !== id) }
+    : rows;
+}
+
+/**
+ * The rows with another list of segments. The list says where the crew starts
+ * and which segments carry on from each other, so where it would now read
+ * differently, a move keeps the path as it was.
+ */
+export function withSegments(
+  rows: YieldRows,
+  segments: readonly Segment[],
+  stamp: Stamp
+): YieldRows {
+  const path = trace(planOf(rows.segment), rows.check, rows.move, rows.finish);
+  const plan = planOf(segments);
+  let changed: YieldRows = { ...rows, segment: segments };
+  const keep = (hop: Hop, { row }: Point): void => {
+    const before = rowWithId<{ id: string; order: number }>(
+      [...changed.check, ...changed.move],
+      row.id
+    );
+    changed = withHops(changed, [hop], before?.order ?? Infinity, null, stamp);
+  };
+
+  const [first] = path.points;
+  const start = first?.from;
+  const opened = first?.kind === 'move' && first.row.followsId === THE_START;
+  const traced = first && first.row.stationFt !== null;
+  if (traced && start && !opened && plan[0]?.id !== start.segment.id)
+    keep({ left: start, stop: stopAt(start, undefined), to: start }, first);
+
+  for (const point of path.points) {
+    if (!point.from || !point.at) continue;
+    const { lane } = point.at.segment;
+    const crossed = lane.slice(
+      lane.indexOf(point.from.segment),
+      lane.indexOf(point.at.segment) + 1
+    );
+    for (const [index, segment] of crossed.entries()) {
+      const next = crossed[index + 1];
+      const now = rowWithId(plan, segment.id);
+      if (!next || now?.lane[now.lane.indexOf(now) + 1]?.id === next.id)
+        continue;
+      const left = { segment, stationFt: next.startStaFt };
+      keep({ left, stop: stopAtEnd(left), to: startOf(next) }, point);
+    }
+  }
+  return changed;
+}

@@ -1,0 +1,212 @@
+import { format } from '@/calculation/domain/format';
+import { basisOf } from '@/calculation/domain/material/notes';
+import type { Headline } from '@/calculation/domain/outcome';
+import { present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { fixed, shownSign } from '@/roadway/rounding';
+
+import { type Analysis, wholeOf } from '../analysis';
+import {
+  type Comparison,
+  differenceOf,
+  spreadOver,
+  yieldOf,
+} from '../analysis/comparison';
+import { averageLoad } from '../analysis/forecast';
+import { soFarAt, stretchTo, type Tally } from '../analysis/tallies';
+import { sumBetween } from '../analysis/theory';
+import { headingOf } from '../road/path';
+import { placeText, reachText } from './places';
+
+const text = words.yield;
+const { checks, notes } = words;
+
+export function verdictOf(comparison: Comparison): keyof typeof text.meaning {
+  const sign = shownSign(differenceOf(comparison) ?? 0);
+  return sign === 0 ? 'same' : sign > 0 ? 'over' : 'under';
+}
+
+function withBasis(rest: string, { params }: Analysis): string {
+  return present([rest, basisOf(params)]).join(' ');
+}
+
+export function differenceHeadline(
+  comparison: Comparison,
+  analysis: Analysis
+): Headline | null {
+  const percent = yieldOf(comparison);
+  if (percent === null) return null;
+  const verdict = verdictOf(comparison);
+  const amount = format.quantity(
+    Math.abs(differenceOf(comparison) ?? 0),
+    analysis.unit
+  );
+  const same = verdict === 'same';
+  const figure = same ? text.same : text[verdict](amount);
+  const caption = text.yieldIs(format.percent(percent));
+  return {
+    figure,
+    rest: withBasis(same ? text.asTheoretical : text.isTheoretical, analysis),
+    caption,
+    reading: { figure, detail: caption },
+    ratio: percent / 100,
+  };
+}
+
+function theoreticalHeadline(
+  { theoretical }: Comparison,
+  analysis: Analysis
+): Headline | null {
+  if (theoretical === null) return null;
+  const figure = format.quantity(theoretical, analysis.unit);
+  return {
+    figure,
+    rest: withBasis(text.isTheoretical, analysis),
+    reading: { figure, detail: text.isTheoretical },
+  };
+}
+
+/** What the crew acts on: the last stretch against its target. */
+function stretchHeadline(latest: Tally, analysis: Analysis): Headline | null {
+  const stretch = stretchTo(latest, analysis.theory);
+  const percent = yieldOf(stretch);
+  if (!percent) return null;
+  const loads = latest.loads - (latest.from?.loads ?? 0);
+  const lead = loads > 0 ? checks.lastLoads(loads) : checks.lastStretch;
+  const points = Number(fixed(percent, 1)) - 100;
+  const against = (target: string): string =>
+    points === 0
+      ? checks.at(target)
+      : checks[points > 0 ? 'over' : 'under'](
+          format.percent(Math.abs(points)),
+          target
+        );
+  const { asphalt, unit } = analysis;
+  const { net, theoretical } = stretch;
+  const figure = asphalt
+    ? format.spread(spreadOver(stretch, net))
+    : format.quantity(net, unit);
+  const rest = against(
+    asphalt
+      ? format.tenths(spreadOver(stretch, theoretical))
+      : format.amount(theoretical)
+  );
+  return {
+    lead,
+    figure: `${figure},`,
+    rest: withBasis(rest, analysis),
+    reading: { figure, detail: rest },
+  };
+}
+
+/** How far an average load went on the last stretch's road, and how far it should. */
+export function loadReachOf({
+  latest,
+  theory,
+  placed,
+}: Analysis): { readonly goes: string; readonly should: string } | null {
+  const load = averageLoad(placed);
+  if (!latest || !theory || !load) return null;
+  const { from } = latest;
+  const lengthFt = latest.lengthFt - (from?.lengthFt ?? 0);
+  const planned = sumBetween(theory.onRoad, from?.pieces ?? 0, latest.pieces);
+  const used = planned + (differenceOf(stretchTo(latest, theory)) ?? -planned);
+  const feet = (quantity: number): string =>
+    `${fixed((lengthFt * load) / quantity, 0)} ${words.units.ft}`;
+  return planned > 0 && shownSign(used) > 0
+    ? { goes: feet(used), should: feet(planned) }
+    : null;
+}
+
+/** Where the loads entered since the latest check should end. Null for none. */
+export function shouldReachText(analysis: Analysis): string | null {
+  const { forecast } = analysis;
+  if (!forecast || shownSign(forecast.sinceCheck) === 0) return null;
+  return reachText(forecast.shouldReach, analysis);
+}
+
+function checkHeadline(latest: Tally, analysis: Analysis): Headline | null {
+  const soFar = soFarAt(latest, analysis.theory);
+  const percent = yieldOf(soFar);
+  const last = analysis.inputs.rows.check.at(-1);
+  const station = format.station(last?.stationFt ?? null);
+  const reach = shouldReachText(analysis);
+  const load = loadReachOf(analysis);
+  const headline =
+    stretchHeadline(latest, analysis) ??
+    differenceHeadline(soFar, analysis) ??
+    theoreticalHeadline(soFar, analysis);
+  return (
+    headline && {
+      ...headline,
+      caption:
+        percent === null
+          ? checks.soFarTo(station)
+          : checks.soFarLead(format.percent(percent), station),
+      detail: reach
+        ? checks.shouldReach(reach)
+        : load
+          ? checks.loadGoing(load.goes, load.should)
+          : undefined,
+      caveat:
+        latest.net === null && analysis.placed.net !== null
+          ? checks.nothingBefore
+          : undefined,
+      ratio: undefined,
+    }
+  );
+}
+
+/** Before the first check, road that is not paved yet is no shortfall. */
+export function reachHeadline(analysis: Analysis): Headline | null {
+  const { forecast, placed, unit, inputs, path, plan } = analysis;
+  const whole = wholeOf(analysis);
+  const short = whole.theoretical === null || verdictOf(whole) === 'under';
+  const { check, finish } = inputs.rows;
+  if (!whole.net || !short || check.length + finish.length > 0) return null;
+  const net = format.quantity(whole.net, unit);
+  const planned = format.quantity(whole.theoretical, unit);
+  const place = forecast?.shouldReach;
+  if (!place) {
+    const rest = withBasis(checks.placedOfPlan(planned), analysis);
+    return plan.length === 0 && whole.theoretical !== null
+      ? { figure: net, rest }
+      : null;
+  }
+  const loads = placed.totals.tickets.length;
+  const figure = placeText(place, analysis);
+  const { crew } = path;
+  return {
+    lead: loads > 0 ? checks.loadsShouldReach(loads) : checks.shouldReachLabel,
+    figure,
+    reading: { lead: notes.shouldReach, figure },
+    rest: withBasis(
+      crew?.sign === null
+        ? checks.going[headingOf(crew) > 0 ? 'up' : 'down']
+        : words.more.atPlan,
+      analysis
+    ),
+    caption:
+      whole.theoretical === null
+        ? checks.placed(net)
+        : checks.placedOf(format.amount(whole.net), planned),
+  };
+}
+
+export function headlineOf(analysis: Analysis): Headline | null {
+  const { unit, stage, latest } = analysis;
+  const whole = wholeOf(analysis);
+  const main =
+    stage !== 'paving'
+      ? (differenceHeadline(whole, analysis) ??
+        theoreticalHeadline(whole, analysis))
+      : latest
+        ? checkHeadline(latest, analysis)
+        : reachHeadline(analysis);
+  if (main) return main;
+  if (whole.net !== null)
+    return { figure: format.quantity(whole.net, unit), rest: text.isNet };
+  return whole.areaSf === null
+    ? null
+    : { figure: format.squareYards(whole.areaSf), rest: text.isArea };
+}

@@ -1,0 +1,37 @@
+import { format } from '@/calculation/domain/format';
+import { words } from '@/core/words';
+
+import type { Analysis } from '../analysis';
+import { holds, type Place, type Planned } from '../road/plan';
+
+type Known = Pick<Analysis, 'plan' | 'inputs'>;
+
+/** Its own label, or its lane's. Blank where the plan has nothing to tell it from. */
+export function laneName(segment: Planned, { plan }: Known): string {
+  return (
+    segment.label ||
+    (segment.lane[0]?.label ?? '') ||
+    (plan.length > 1 ? segment.name : '')
+  );
+}
+
+/** A station, with its lane's name where another lane has that station too. */
+export function placeText(
+  { segment, stationFt }: Place,
+  known: Known,
+  write: (feet: number) => string = format.station
+): string {
+  const elsewhere = known.plan.some(
+    (other) => other.lane !== segment.lane && holds(other, stationFt)
+  );
+  return elsewhere
+    ? words.road.stationIn(write(stationFt), laneName(segment, known))
+    : write(stationFt);
+}
+
+/** Where a quantity ends, which with no place is beyond the road ahead. */
+export function reachText(place: Place | null, analysis: Analysis): string {
+  return place
+    ? placeText(place, analysis)
+    : words.more.past(format.station(analysis.road.pieces.at(-1)?.toFt ?? 0));
+}

@@ -1,0 +1,33 @@
+import { format } from '@/calculation/domain/format';
+import { liftText } from '@/calculation/domain/material/lift';
+import { dotted, present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { spreadOf } from '@/roadway/materials';
+import { shortStation } from '@/roadway/stations';
+
+import type { Analysis } from '../analysis';
+
+/** The set-up in a few words: the segment being paved, and what goes on it. */
+export function setUpLine({
+  inputs: { values },
+  path,
+  theory,
+  asphalt,
+}: Analysis): string {
+  const material = words.choices.material[values.material];
+  const segment = path.crew?.segment;
+  if (!segment) return material;
+  const { label, startStaFt, endStaFt, widthFt, index } = segment;
+  const each = asphalt ? theory?.perSquareFoot[index] : undefined;
+  const start = shortStation(startStaFt);
+  return dotted([
+    label ||
+      (endStaFt === null
+        ? words.rows.openFrom(start)
+        : words.common.span(start, shortStation(endStaFt))),
+    format.input(widthFt, words.units.ft),
+    each === undefined
+      ? present([liftText(segment, values), material.toLowerCase()]).join(' ')
+      : format.spread(spreadOf(each, 1)),
+  ]);
+}

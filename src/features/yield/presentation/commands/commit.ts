@@ -1,0 +1,190 @@
+import type { Bar } from '@/calculation/domain/draft';
+import { format } from '@/calculation/domain/format';
+import { type Issue, problemsOf } from '@/calculation/domain/outcome';
+import { editWithUndo } from '@/calculation/presentation/editor/undoable';
+import { present } from '@/core/helpers/lists';
+import { newId } from '@/core/helpers/new-id';
+import { words } from '@/core/words';
+
+import { KINDS } from '../../domain/kinds';
+import { kindOf, readBar } from '../../domain/kinds/bar';
+import type {
+  Proposal,
+  RowChange,
+  RowQuestion,
+  RowTarget,
+} from '../../domain/kinds/kind';
+import { type Stamp, stampFor } from '../../domain/record/log';
+import { overfullKind } from '../../domain/record/rows';
+import { analysisOf, type YieldEditor } from '../use-yield';
+import {
+  barAfter,
+  closeBar,
+  fillBar,
+  focusBar,
+  fullMessage,
+  openBar,
+  openOver,
+  refreshBar,
+  sayFull,
+} from './bar';
+
+const { rows: text } = words;
+
+export function stampOf(editor: YieldEditor): Stamp {
+  return stampFor(editor.getInputs(), newId);
+}
+
+/**
+ * Every change of rows is made here, and can be undone until the next. It says
+ * the net where that changed. Returns why it cannot be made, if it cannot.
+ */
+function applyChange(
+  editor: YieldEditor,
+  { rows, values, remark }: RowChange,
+  title: string,
+  { quiet = false, bar = {} } = {}
+): string | null {
+  const before = analysisOf(editor);
+  const full = overfullKind({ ...before.inputs.rows, ...rows });
+  if (full) {
+    sayFull(editor, full);
+    return fullMessage(full);
+  }
+  editWithUndo(editor, { rows, values, ...bar }, () => {
+    const { placed, unit } = analysisOf(editor);
+    const message = present([
+      remark,
+      placed.net !== before.placed.net &&
+        text.net(format.quantity(placed.net, unit)),
+    ]).join(' ');
+    return { title, message, quiet: quiet && !remark };
+  });
+  return null;
+}
+
+/** A change that does not come from the bar's own row. */
+export function changeRows(
+  editor: YieldEditor,
+  change: RowChange,
+  title: string
+): void {
+  applyChange(editor, change, title);
+  refreshBar(editor);
+}
+
+interface Decision {
+  /** With none, this question was not answered in a way that changes anything. */
+  readonly change?: RowChange;
+  readonly question?: RowQuestion;
+  readonly opens?: RowTarget;
+}
+
+/** Puts a proposal's questions, if it has any, and goes on with what comes of them. */
+export function decide(
+  editor: YieldEditor,
+  proposal: Proposal,
+  then: (decision: Decision) => void,
+  opens?: RowTarget
+): void {
+  if (!('answers' in proposal)) return then({ change: proposal, opens });
+  const { title, message, answers, cancel } = proposal;
+  editor.pad.close();
+  void editor.feedback
+    .ask({
+      title,
+      message,
+      answers: [...answers, { id: 'dialog-cancel', label: cancel }],
+    })
+    .then((id) => {
+      const answer = answers.find((one) => one.id === id);
+      if (answer?.change) decide(editor, answer.change, then, answer.opens);
+      else then({ question: proposal, opens: answer?.opens });
+    });
+}
+
+/** Why a row is still open. `asked` means that the user chose so. */
+interface Unadded extends Issue {
+  readonly asked?: boolean;
+}
+
+/** The one way that the bar's row gets into its list. */
+export function commitBar(
+  editor: YieldEditor,
+  bar: Bar,
+  then: (unadded: Unadded | null) => void
+): void {
+  const kind = kindOf(bar);
+  const isNew = bar.rowId === null;
+  const refuse = (problem: Partial<Unadded> | undefined): void =>
+    then({
+      ...problem,
+      kind: 'needed',
+      label: text.notAdded(text.name[kind]),
+      message: present([problem?.label, problem?.message]).join(': '),
+    });
+
+  const values = editor.barForm.getValues();
+  const reading = readBar(analysisOf(editor), bar, values, null);
+  if (reading.propose === null) {
+    editor.edit({ bar: { ...bar, submitted: true } });
+    return refuse(problemsOf(reading)[0]);
+  }
+  decide(editor, reading.propose(stampOf(editor)), (decision) => {
+    const { change, question, opens } = decision;
+    if (!change) {
+      editor.view.showForm();
+      if (opens) openOver(editor, opens);
+      else if (question?.field) editor.pad.focus(question.field);
+      else focusBar(editor);
+      return refuse({ message: question?.title, asked: true });
+    }
+    // The ticket bar stays open for the next load.
+    const again = isNew && kind === 'ticket';
+    const refusal = applyChange(
+      editor,
+      change,
+      text[isNew ? 'added' : 'changed'](text.name[kind]),
+      { quiet: isNew && KINDS[kind].quiet, bar: again ? {} : barAfter(bar) }
+    );
+    if (refusal !== null) return refuse({ message: refusal });
+    if (again) fillBar(editor, { kind });
+    then(null);
+    if (opens) openBar(editor, opens);
+  });
+}
+
+/** Adds a row that was typed but not added, and any that waited under it. */
+export function commitOpenRow(
+  editor: YieldEditor,
+  then: (unadded: Unadded | null) => void
+): void {
+  const { bar, barEdited } = editor.store.getState();
+  if (bar === null || !barEdited) return then(null);
+  commitBar(editor, bar, (unadded) =>
+    unadded ? then(unadded) : commitOpenRow(editor, then)
+  );
+}
+
+/** Commits the bar before something else takes its place, or says why it cannot. */
+export function moveOn(editor: YieldEditor, then: () => void): void {
+  commitOpenRow(editor, (unadded) => {
+    if (unadded === null) return then();
+    if (unadded.asked) return;
+    editor.view.showForm();
+    editor.feedback.toast({
+      tone: 'error',
+      title: text.finishFirst,
+      message: unadded.message,
+    });
+    if (unadded.field) editor.pad.focus(unadded.field);
+  });
+}
+
+/** Commits and closes the bar, and then goes on. */
+export function afterClosing(editor: YieldEditor, then: () => void): void {
+  moveOn(editor, () => {
+    if (editor.store.getState().bar) closeBar(editor);
+    then();
+  });
+}

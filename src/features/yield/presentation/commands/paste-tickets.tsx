@@ -1,0 +1,66 @@
+import { readClipboard } from '@/calculation/data/clipboard';
+import { words } from '@/core/words';
+import { unitOf } from '@/roadway/materials';
+
+import { knownIn, withPasted } from '../../domain/kinds/pasted-rows';
+import {
+  overfullKind,
+  ROW_TABLES,
+  type YieldRows,
+} from '../../domain/record/rows';
+import type { Changes } from '../../paste/domain/repeats';
+import { splitList } from '../../paste/domain/split';
+import { PastePanel } from '../../paste/presentation/paste-panel';
+import { summaryOf } from '../../paste/presentation/summary';
+import type { YieldEditor } from '../use-yield';
+import { changeRows, moveOn, stampOf } from './commit';
+
+const { paste } = words;
+
+function refusalOf(rows: YieldRows, changes: Changes): string | null {
+  const full = overfullKind(
+    withPasted(rows, changes, () => ({ id: '', order: 0 }))
+  );
+  return full
+    ? paste.tooMany(ROW_TABLES[full].most, words.rows.noun[full])
+    : null;
+}
+
+function apply(editor: YieldEditor, changes: Changes): void {
+  const before = editor.store.getState().rows;
+  editor.view.showForm();
+  changeRows(
+    editor,
+    { rows: withPasted(before, changes, stampOf(editor)) },
+    paste.added(summaryOf(changes))
+  );
+}
+
+async function preview(editor: YieldEditor): Promise<void> {
+  const text = await readClipboard();
+  if (text.isErr()) return editor.feedback.showFault(text.error);
+  const list = splitList(text.value);
+  if (list.isErr())
+    return editor.feedback.toast({
+      tone: 'error',
+      title: paste.refused,
+      message: list.error,
+    });
+
+  const { rows } = editor.store.getState();
+  editor.view.showPanel(
+    <PastePanel
+      list={list.value}
+      unit={unitOf(editor.form.getValues().material)}
+      known={knownIn(rows)}
+      refusalOf={(changes) => refusalOf(rows, changes)}
+      onConfirm={(changes) => apply(editor, changes)}
+      onClose={editor.view.showForm}
+    />
+  );
+}
+
+/** Reads the clipboard and shows what it would add. Nothing is added yet. */
+export function pasteTickets(editor: YieldEditor): void {
+  moveOn(editor, () => void preview(editor));
+}

@@ -1,0 +1,159 @@
+import type { RowEntry } from '@/calculation/presentation/editor/editor';
+import { words } from '@/core/words';
+import { shortStation } from '@/roadway/stations';
+
+import { isFinished } from '../../domain/analysis';
+import { KINDS } from '../../domain/kinds';
+import { kindOf, readBar } from '../../domain/kinds/bar';
+import type { RowTarget } from '../../domain/kinds/kind';
+import { markOf } from '../../domain/kinds/waypoint-text';
+import { type LoggedKind, placedBefore } from '../../domain/record/log';
+import { stillOnTheWay } from '../../domain/record/on-the-way';
+import {
+  except,
+  type RowKind,
+  rowWithId,
+  upsert,
+} from '../../domain/record/rows';
+import { TICKETS } from '../../domain/record/ticket';
+import { placeByNumber } from '../../domain/record/ticket-numbers';
+import type { YieldTypes } from '../../domain/tool';
+import { analysisOf, type YieldEditor } from '../use-yield';
+import { barAfter, closeBar, focusBar, openBar, refreshBar } from './bar';
+import {
+  afterClosing,
+  changeRows,
+  commitBar,
+  commitOpenRow,
+  moveOn,
+  stampOf,
+} from './commit';
+
+const { rows: text } = words;
+
+export function openRow(
+  editor: YieldEditor,
+  target: RowTarget,
+  field?: string
+): void {
+  moveOn(editor, () => {
+    openBar(editor, target);
+    if (field) editor.pad.focus(field);
+  });
+}
+
+function takesTickets(editor: YieldEditor): boolean {
+  const analysis = analysisOf(editor);
+  const { byTicket, tickets } = analysis.placed.totals;
+  return byTicket && !isFinished(analysis) && tickets.length < TICKETS.most;
+}
+
+/** Done. It leads back to the row that waited, on to the next ticket, or closes. */
+export function finishRow(editor: YieldEditor): void {
+  const { bar, barEdited } = editor.store.getState();
+  if (bar === null) return;
+  const isNew = bar.rowId === null;
+  if (!isNew && !barEdited && !markOf(analysisOf(editor), bar.rowId)?.flaw)
+    return closeBar(editor);
+
+  const values = editor.barForm.getValues();
+  commitBar(editor, bar, (unadded) => {
+    if (unadded?.asked) return;
+    if (unadded?.field) return editor.pad.focus(unadded.field);
+    const carryOn =
+      isNew &&
+      editor.store.getState().bar === null &&
+      KINDS[kindOf(bar)].leadsToTicket?.(values) &&
+      takesTickets(editor);
+    if (carryOn) openBar(editor, { kind: 'ticket' });
+    else focusBar(editor);
+  });
+}
+
+/** Closes the bar without adding. What was typed can be brought back. */
+export function dismissRow(editor: YieldEditor): void {
+  const { bar, barEdited } = editor.store.getState();
+  if (bar === null) return;
+  const barValues = editor.barForm.getValues();
+  editor.edit(barAfter(bar));
+  focusBar(editor);
+  if (!barEdited || bar.under) return;
+  editor.offerUndo({
+    title: text.dropped(text.name[kindOf(bar)]),
+    run: () =>
+      moveOn(editor, () => {
+        editor.edit({ bar, barValues });
+        editor.offerUndo(null);
+      }),
+  });
+}
+
+export function removeRow(
+  editor: YieldEditor,
+  kind: RowKind,
+  id: string
+): void {
+  closeBar(editor);
+  const analysis = analysisOf(editor);
+  const change = KINDS[kind].remove?.(analysis, id, stampOf(editor)) ?? {
+    rows: { [kind]: except<{ id: string }>(analysis.inputs.rows[kind], id) },
+  };
+  changeRows(editor, change, text.removed(text.name[kind]));
+}
+
+/** Moves a row to the other side of a check. */
+export function moveAcross(
+  editor: YieldEditor,
+  kind: LoggedKind,
+  id: string,
+  checkId: string
+): void {
+  moveOn(editor, () => {
+    const { rows } = editor.store.getState();
+    const row = rows[kind].find((one) => one.id === id);
+    const check = rowWithId(rows.check, checkId);
+    if (!row || !check) return;
+    const side = row.order > check.order ? 'before' : 'after';
+    const order = check.order + (side === 'after' ? 1 : 0);
+    changeRows(
+      editor,
+      {
+        rows: placedBefore(rows, [id], order),
+        remark: `${text[side](shortStation(check.stationFt))}.`,
+      },
+      text.moved(text.name[kind])
+    );
+  });
+}
+
+/** Puts a late ticket where its number belongs. It is then no truck that has just arrived. */
+export function placeLateTicket(editor: YieldEditor, id: string): void {
+  moveOn(editor, () => {
+    const { rows } = editor.store.getState();
+    const late = rowWithId(rows.ticket, id);
+    const place = late && placeByNumber(late, rows.ticket, rows.check);
+    if (!place) return;
+    const ticket = upsert(rows.ticket, { ...late, entered: 0 });
+    changeRows(
+      editor,
+      {
+        rows: placedBefore({ ...rows, ticket }, [id], place.higher.order),
+        remark: `${text.before(shortStation(place.check.stationFt))}.`,
+      },
+      text.moved(text.name.ticket)
+    );
+  });
+}
+
+export const ROW_ENTRY: RowEntry<YieldTypes> = {
+  validate: ({ barForm, pad }, bar, { numbers }) =>
+    readBar(numbers, bar, barForm.getValues(), pad.store.getState().active),
+  open(editor, { row, field }) {
+    if (row) openRow(editor, { kind: kindOf(row), id: row.id }, field);
+  },
+  submit: finishRow,
+  commit: commitOpenRow,
+  close: afterClosing,
+  refresh: refreshBar,
+  followRows: stillOnTheWay,
+};

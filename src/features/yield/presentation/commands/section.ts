@@ -1,0 +1,92 @@
+import { problemsOf } from '@/calculation/domain/outcome';
+import { words } from '@/core/words';
+
+import { finishing, resuming } from '../../domain/kinds/finish';
+import { upsert } from '../../domain/record/rows';
+import type { Segment } from '../../domain/record/segment';
+import { withSegments } from '../../domain/road/moves';
+import { segmentOf } from '../../domain/road/plan';
+import { analysisOf, type YieldEditor } from '../use-yield';
+import { openBar } from './bar';
+import { afterClosing, changeRows, decide, stampOf } from './commit';
+
+/** The first switch to Segments makes a row of complete Constant values. */
+export function changeSection(editor: YieldEditor, chosen: string): void {
+  const { rows, outcome } = editor.store.getState();
+  const carried =
+    chosen === 'segments' &&
+    rows.segment.length === 0 &&
+    !problemsOf(outcome).some(({ field }) => field === 'depth');
+  editor.edit({
+    values: { section: chosen === 'segments' ? chosen : 'constant' },
+    rows: carried
+      ? { segment: outcome.numbers.plan.map(segmentOf) }
+      : undefined,
+  });
+}
+
+export function moveSegment(
+  editor: YieldEditor,
+  from: number,
+  to: number
+): void {
+  const { rows } = editor.store.getState();
+  const segments = [...rows.segment];
+  segments.splice(to, 0, ...segments.splice(from, 1));
+  changeRows(
+    editor,
+    { rows: withSegments(rows, segments, stampOf(editor)) },
+    words.rows.moved(words.rows.name.segment)
+  );
+}
+
+/** Sets which way the crew's open segment goes. */
+export function turnSegment(
+  editor: YieldEditor,
+  direction: Segment['direction']
+): void {
+  const { path, inputs } = analysisOf(editor);
+  if (inputs.values.section === 'constant')
+    return editor.edit({ values: { direction } });
+  const turned = path.crew && { ...segmentOf(path.crew.segment), direction };
+  if (turned)
+    editor.edit({ rows: { segment: upsert(inputs.rows.segment, turned) } });
+}
+
+/** Asks where the work ended, and goes on once the section is finished. */
+export function finishSection(editor: YieldEditor, then?: () => void): void {
+  afterClosing(editor, () => {
+    const analysis = analysisOf(editor);
+    const { flawed, plan, theory } = analysis;
+    const { feedback, view } = editor;
+    view.showForm();
+    if (plan.length === 0 && theory === null)
+      return feedback.toast({ tone: 'error', title: words.road.noPlan });
+    if (flawed) {
+      feedback.toast({ tone: 'error', title: words.finish.mendFirst });
+      return openBar(editor, {
+        kind: flawed.point.kind,
+        id: flawed.point.row.id,
+      });
+    }
+    decide(
+      editor,
+      finishing(analysis, stampOf(editor)),
+      ({ change, opens }) => {
+        if (opens) openBar(editor, opens);
+        if (!change) return;
+        changeRows(editor, change, words.checks.finished);
+        then?.();
+      }
+    );
+  });
+}
+
+export function resumeSection(editor: YieldEditor, then?: () => void): void {
+  afterClosing(editor, () => {
+    const change = resuming(analysisOf(editor));
+    const values = { stillPaving: true };
+    changeRows(editor, { ...change, values }, words.checks.resumed);
+    then?.();
+  });
+}

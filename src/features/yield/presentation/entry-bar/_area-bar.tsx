@@ -1,0 +1,30 @@
+import { type ReactNode, useState } from 'react';
+
+import { FieldRow } from '@/calculation/presentation/form/field-row';
+
+import { depthInDoubt } from '../../domain/kinds/area';
+import { useAnalysis } from '../use-yield';
+import { AcrossCheck } from './_across-check';
+import { BarHead, DoneButton, MoreButton, useRowId } from './_bar-parts';
+
+export function AreaBar(): ReactNode {
+  const [asked, setAsked] = useState(false);
+  const inDoubt = useAnalysis((analysis) => depthInDoubt(analysis, null));
+  const more = useRowId() !== null || asked || inDoubt;
+  return (
+    <>
+      <BarHead kind="area">
+        {!more && (
+          <MoreButton testID="area-more" onPress={() => setAsked(true)} />
+        )}
+      </BarHead>
+      <FieldRow
+        names={['area-label']}
+        trailing={<DoneButton testID="area-done" />}
+      />
+      <FieldRow names={['area-size', 'area-length', 'area-width']} />
+      {more && <FieldRow names={['area-depth', 'area-rate']} />}
+      <AcrossCheck kind="area" />
+    </>
+  );
+}

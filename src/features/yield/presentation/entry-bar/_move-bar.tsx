@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { FieldRow } from '@/calculation/presentation/form/field-row';
+import { Picker } from '@/core/components/picker';
+import { words } from '@/core/words';
+import { stationKeys } from '@/roadway/stations';
+
+import { crewBefore, likelyStart } from '../../domain/kinds/move';
+import { NEW_SEGMENT } from '../../domain/record/move';
+import { rowWithId } from '../../domain/record/rows';
+import { laneName } from '../../domain/wording/places';
+import {
+  analysisOf,
+  useAnalysis,
+  useBarValues,
+  useYieldEditor,
+} from '../use-yield';
+import { AcrossCheck } from './_across-check';
+import { BarHead, DoneButton, useRowId } from './_bar-parts';
+
+const text = words.road;
+const HALF = { flex: 1 };
+const OPEN_END = { 'move-end': { placeholder: words.fields.open } };
+
+/** The segments by their number, and then a new one. A choice fills in where it starts. */
+function SegmentPicker(): ReactNode {
+  const editor = useYieldEditor();
+  const rowId = useRowId();
+  const plan = useAnalysis((analysis) => analysis.plan);
+  const chosen = useBarValues((values) => values['move-segment']);
+  const segmentAt = (value: string) => plan[Number(value) - 1];
+  const index = rowWithId(plan, chosen)?.index;
+
+  function choose(value: string): void {
+    const id = segmentAt(value)?.id ?? NEW_SEGMENT;
+    const startFt = likelyStart(analysisOf(editor), rowId, id);
+    const { 'move-left': left, 'move-start': typed } =
+      editor.barForm.getValues();
+    const offered = id === NEW_SEGMENT ? typed || left : '';
+    const start =
+      startFt === null ? offered : stationKeys(startFt, editor.stationStyle);
+    editor.edit({ barValues: { 'move-segment': id, 'move-start': start } });
+    editor.pad.focus(left === '' ? 'move-left' : 'move-start');
+  }
+
+  return (
+    <Picker
+      id="move-segment"
+      label={text.wentOnIn}
+      values={[...plan.map((one) => String(one.index + 1)), NEW_SEGMENT]}
+      labelOf={(value) => {
+        const segment = segmentAt(value);
+        if (!segment) return text.newSegment;
+        return plan.length > 1 || segment.label ? segment.name : text.sameLane;
+      }}
+      value={index === undefined ? chosen || null : String(index + 1)}
+      onChange={choose}
+    />
+  );
+}
+
+/** In the order that it happened: left off at, went on in, from. */
+export function MoveBar(): ReactNode {
+  const id = useRowId();
+  const isNew = useBarValues(
+    (values) => values['move-segment'] === NEW_SEGMENT
+  );
+  const label = useAnalysis((analysis) => {
+    const crew = crewBefore(analysis, id);
+    return text.leftAt(crew ? laneName(crew.segment, analysis) : '');
+  });
+  const unnamed = useAnalysis(
+    (analysis) => crewBefore(analysis, id)?.segment.lane[0]?.label === ''
+  );
+  const done = <DoneButton testID="move-done" />;
+  return (
+    <>
+      <BarHead kind="move" title={text.moveOrSkip} detail={text.moveHint} />
+      <FieldRow
+        names={['move-left']}
+        options={{ 'move-left': { label } }}
+        trailing={
+          <View style={HALF}>
+            <SegmentPicker />
+          </View>
+        }
+      />
+      <FieldRow
+        names={['move-start', 'move-end']}
+        options={OPEN_END}
+        trailing={!isNew && done}
+      />
+      {isNew && (
+        <>
+          <FieldRow names={['move-width', 'move-depth']} trailing={done} />
+          <FieldRow
+            names={unnamed ? ['move-oldLabel', 'move-label'] : ['move-label']}
+          />
+        </>
+      )}
+      <AcrossCheck kind="move" />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+
+import { useFormValues } from '@/calculation/presentation/editor/form';
+import { FigureGroups } from '@/calculation/presentation/form/figure-groups';
+import { Button } from '@/core/components/button';
+import { Section } from '@/core/components/layout';
+import { Notice } from '@/core/components/notice';
+import { words } from '@/core/words';
+
+import type { Analysis } from '../../domain/analysis';
+import { type Day, dayOf } from '../../domain/hand-over/job/day';
+import { toDateGroups, totalNotes } from '../../domain/hand-over/job/describe';
+import {
+  allDays,
+  daysToDate,
+  type Job,
+  jobAround,
+  withProblems,
+} from '../../domain/hand-over/job/totals';
+import { moveOn } from '../commands/commit';
+import { analysisOf, useDebouncedAnalysis, useYieldEditor } from '../use-yield';
+import { DayRow } from './_day-row';
+import { DaysPanel } from './_days-panel';
+import { type JobStore, keyOf } from './job-store';
+import { useSavedDays } from './use-saved-days';
+
+const text = words.job;
+/** The rest are in the list of days. */
+const MOST_PROBLEMS = 3;
+
+interface TotalsProps {
+  readonly jobs: JobStore;
+  readonly saved: readonly Day[];
+}
+
+function Totals({ jobs, saved }: TotalsProps): ReactNode {
+  const editor = useYieldEditor();
+  const analysis = useDebouncedAnalysis();
+  const jobOf = (of: Analysis): Job =>
+    jobAround(dayOf(of, editor.store.getState().identity), saved);
+  const job = jobOf(analysis);
+  const days = daysToDate(job);
+  const broken = withProblems(days);
+  const notes = totalNotes(days, analysis.unit).join('\n');
+
+  return (
+    <Section
+      testID="to-date"
+      title={text.toDate}
+      aside={analysis.inputs.values.job.trim()}
+    >
+      {broken.length > 0 && (
+        <Notice testID="to-date-error" kind="error" text={text.noTotal}>
+          {broken.slice(0, MOST_PROBLEMS).map((day) => (
+            <DayRow
+              key={day.id}
+              testID="day-problem"
+              day={day}
+              today={job.today}
+            />
+          ))}
+        </Notice>
+      )}
+      <FigureGroups groups={toDateGroups(job, analysis)} />
+      {broken.length === 0 && notes && (
+        <Notice testID="to-date-note" kind="warning" text={notes} />
+      )}
+      <Button
+        testID="job-days"
+        label={text.showDays(allDays(job).length)}
+        glyph="list"
+        onPress={() =>
+          moveOn(editor, () =>
+            editor.view.showPanel(
+              <DaysPanel job={jobOf(analysisOf(editor))} jobs={jobs} />
+            )
+          )
+        }
+      />
+    </Section>
+  );
+}
+
+/** Previous, today and to date, for a calculation that is in a job. */
+export function ToDate({ jobs }: { readonly jobs: JobStore }): ReactNode {
+  const { form } = useYieldEditor();
+  const inJob = useFormValues(form, (values) => keyOf(values) !== null);
+  const saved = useSavedDays(jobs);
+  if (!inJob) return null;
+  if (!saved) return <Notice testID="to-date-loading" text={text.adding} />;
+  if (saved.isOk()) return <Totals jobs={jobs} saved={saved.value} />;
+  return (
+    <Notice testID="to-date-error" kind="error" text={text.unread}>
+      <Button
+        label={words.common.tryAgain}
+        look="raised"
+        onPress={() => void jobs.load(form.getValues())}
+      />
+    </Notice>
+  );
+}
