@@ -1,9 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 
-import { problemsOf } from '@/calculation/domain/outcome';
-import { wholeOf } from '@/features/yield/domain/analysis';
-import { soFarAt } from '@/features/yield/domain/analysis/tallies';
 import { dayOf } from '@/features/yield/domain/hand-over/job/day';
 
 import { open } from '../support/editor';
@@ -12,7 +9,9 @@ import { sqliteRepository } from '../support/records';
 // Seeded random shifts that 2.0.0's own editor entered and saved, each with the
 // figures that 2.0.0 showed on opening it again.
 const unzipped = (name) =>
-  gunzipSync(readFileSync(`tests/fixtures/format-2-random.${name}.gz`)).toString();
+  gunzipSync(
+    readFileSync(`tests/fixtures/format-2-random.${name}.gz`)
+  ).toString();
 const OLD = JSON.parse(unzipped('json'));
 
 const WHOLE = ['area-sy', 'theoretical', 'net', 'difference', 'yield'];
@@ -35,41 +34,48 @@ beforeAll(async () => {
   }
 });
 
+/** 2.0.0 let a run stop at its own start, which left its loads on no area. */
+const isUnsettled = ({ old }) =>
+  old.misfits + old.unknownEnds > 0 || old.counted?.areaSf === 0;
 const fitting = () =>
-  opened.filter(({ old }) => old.misfits + old.unknownEnds + old.problems === 0);
+  opened.filter((one) => one.old.problems === 0 && !isUnsettled(one));
 
 test('a record whose rows all fitted has the same figures', () => {
-  const failed = [];
-  for (const { name, old, now, outcome } of fitting()) {
-    const checked = 'so-far-net' in old.figures;
-    const keys = !old.unfinished ? WHOLE : checked ? [...SO_FAR, 'net'] : ['net'];
-    // A forecast no longer leaves an open lane.
-    if (old.unfinished && !old.onOpenRunWithLater) keys.push(...AHEAD);
-    if (JSON.stringify(pick(now, keys)) !== JSON.stringify(pick(old.figures, keys)))
-      failed.push([name, keys.filter(k=>now[k]!==old.figures[k]).map(k=>`${k} ${old.figures[k]} ${now[k]}`).join(', '), problemsOf(outcome)[0]?.message].join(' | '));
-  }
-  expect(failed).toEqual([]);
   expect(fitting().length).toBeGreaterThan(300);
+  for (const { name, old, now, outcome } of fitting()) {
+    const { figures, unfinished } = old;
+    const soFar = 'so-far-net' in figures ? SO_FAR : [];
+    // A forecast no longer runs on past an open segment.
+    const ahead =
+      old.onOpenRunWithLater || outcome.numbers.road.endless
+        ? []
+        : AHEAD.filter((key) => key in figures);
+    const keys = unfinished ? ['net', ...soFar, ...ahead] : WHOLE;
+    expect([name, pick(now, keys)]).toEqual([name, pick(figures, keys)]);
+  }
 });
 
 test('it keeps its job, its date and what it adds to the job', () => {
   const rounded = (counted) =>
     counted && Object.values(counted).map((value) => value.toFixed(6));
-  const failed = [];
   for (const { name, old, day, typed } of fitting()) {
-    const a = JSON.stringify([typed.job, typed.pavingDate, rounded(day.counted), day.problem !== null]);
-    const b = JSON.stringify([old.job, old.pavingDate, rounded(old.counted), old.jobProblem]);
-    if (a!==b) failed.push([name,a,b,day.problem].join(' '));
+    expect([
+      name,
+      typed.job,
+      day.date,
+      rounded(day.counted),
+      day.problem,
+    ]).toEqual([name, old.job, old.pavingDate, rounded(old.counted), null]);
   }
-  expect(failed).toEqual([]);
 });
 
-test('a check that did not fit, or a stop that was never given, blocks', () => {
-  const unsettled = opened.filter(({ old }) => old.misfits + old.unknownEnds > 0);
+test('a row that did not fit, or a stop that was never given, blocks', () => {
+  const unsettled = opened.filter(isUnsettled);
   expect(unsettled.length).toBeGreaterThan(50);
-  expect(
-    unsettled.filter(({ day, now }) => day.counted !== null || /\d/.test(now.yield ?? '')).map(({ name }) => name)
-  ).toEqual([]);
+  for (const { name, day, now } of unsettled) {
+    const yields = `${now.yield} ${now['so-far-yield']}`;
+    expect([name, day.counted, /\d/.test(yields)]).toEqual([name, null, false]);
+  }
 });
 
 test('a draft keeps what was typed in its open row', () => {

@@ -73,6 +73,8 @@ export const gate = {
   outside: (lane: string): string => `It is outside ${lane || 'the section'}.`,
   paved: (lane: string): string =>
     `The log has ${lane || 'the road'} done there already, so it would count twice.`,
+  mends: (station: string): string =>
+    `The check at ${station} would fit its loads if this move came before it.`,
   far: 'It is a long way from the work.',
 
   use: (station: string): string => `Use ${station}`,

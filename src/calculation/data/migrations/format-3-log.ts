@@ -72,15 +72,13 @@ function stopOf(run: Run | undefined, runs: readonly Run[]) {
   );
   const unsure = extent === 'unknown' || (past && taken);
   const check = checks.at(-1);
+  const atCheck = check?.stationFt === endStaFt;
+  if (extent === 'whole' && !atCheck)
+    return { stationFt: endStaFt, standing: 'atEnd', followsId: segment.id };
   return {
     stationFt: endStaFt,
     standing: unsure ? 'unconfirmed' : past ? 'pastPlan' : 'inPlan',
-    followsId:
-      check?.stationFt === endStaFt
-        ? check.id
-        : extent === 'whole'
-          ? segment.id
-          : null,
+    followsId: atCheck ? check.id : null,
   };
 }
 

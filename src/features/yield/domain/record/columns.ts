@@ -11,6 +11,7 @@ export const entered = z.int();
 
 /**
  * What the user has said of a row's station. Without `pastPlan`, one beyond the
- * lane's planned end does not fit. An `unconfirmed` one never does.
+ * lane's planned end does not fit. An `unconfirmed` one never does. One that
+ * is `atEnd` is a segment's planned end, wherever that is.
  */
-export const standing = z.enum(['inPlan', 'pastPlan', 'unconfirmed']);
+export const standing = z.enum(['inPlan', 'atEnd', 'pastPlan', 'unconfirmed']);

@@ -18,7 +18,7 @@ export interface Hop {
 
 /** The stop at a segment's planned end. */
 export function stopAtEnd({ segment, stationFt }: Place): Stop {
-  return { stationFt, standing: 'inPlan', followsId: segment.id };
+  return { stationFt, standing: 'atEnd', followsId: segment.id };
 }
 
 /** The stop with no road since the last point, or since the start. */
@@ -94,7 +94,13 @@ export function withSegments(
 ): YieldRows {
   const path = trace(planOf(rows.segment), rows.check, rows.move, rows.finish);
   const plan = planOf(segments);
-  let changed: YieldRows = { ...rows, segment: segments };
+  // A move may have gone on further along the lane than the segment that it names.
+  const move = path.points.flatMap(({ kind, row, onward }) =>
+    kind === 'move'
+      ? { ...row, segmentId: onward?.segment.id ?? row.segmentId }
+      : []
+  );
+  let changed: YieldRows = { ...rows, segment: segments, move };
   const keep = (hop: Hop, { row }: Point): void => {
     const before = rowWithId<{ id: string; order: number }>(
       [...changed.check, ...changed.move],

@@ -90,8 +90,9 @@ function stationOf(
   if (kind === 'check') return row.stationFt;
   const { followsId, stationFt } = row;
   if (followsId === null) return stationFt ?? (last ? null : crew.stationFt);
-  if (followsId === (last?.row.id ?? THE_START)) return crew.stationFt;
-  return rowWithId(crew.segment.lane, followsId)?.endStaFt ?? null;
+  if (row.standing === 'atEnd')
+    return rowWithId(crew.segment.lane, followsId)?.endStaFt ?? null;
+  return followsId === (last?.row.id ?? THE_START) ? crew.stationFt : null;
 }
 
 /** Where a move goes on from: anywhere in its segment's lane. */

@@ -14,11 +14,7 @@ import { BarHead, DoneButton, MoreButton, useRowId } from './_bar-parts';
 import { LastLoad } from './_last-load';
 
 /** Names the lane and the last point, which the row's station is read from. */
-function CrewHead({
-  kind,
-}: {
-  readonly kind: 'check' | 'finish';
-}): ReactNode {
+function CrewHead({ kind }: { readonly kind: 'check' | 'finish' }): ReactNode {
   const editor = useYieldEditor();
   const id = useRowId();
   const lane = useAnalysis((analysis) => {

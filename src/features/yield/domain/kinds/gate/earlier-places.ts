@@ -6,15 +6,7 @@ import { placedBefore } from '../../record/log';
 import { reaches } from '../../road/pieces';
 import { countingLoads } from '../last-load';
 import { isSoundAfter } from './other-lanes';
-import {
-  type Entry,
-  isOff,
-  judged,
-  missOf,
-  retried,
-  rowsOf,
-  type Trial,
-} from './trial';
+import { type Entry, isOff, retried, rowsOf, type Trial } from './trial';
 
 /** More than this many earlier passes over one station are not tried. */
 const MOST_PLACES = 3;
@@ -91,38 +83,22 @@ export function earlierChecks(entry: Entry, typed: Trial): Earlier[] {
     .filter(({ trial }) => trial.fits && isSoundAfter(trial));
 }
 
-/**
- * A late move's place before an earlier row. It `mends` where the check after
- * it then fits its loads better than it does now.
- */
-export function earlierMoves(
-  entry: Entry,
-  typed: Trial
-): (Earlier & { readonly mends: boolean })[] {
+/** A late move's place before an earlier row, where every row after it still fits. */
+export function earlierMoves(entry: Entry, typed: Trial): Earlier[] {
   const { analysis } = entry;
+  const places = typed.mark.flaw ? rowsOver(entry, analysis) : [];
   const doubted = analysis.marks.filter(
     (mark) =>
-      mark.point.kind === 'check' &&
-      (mark.flaw !== null || isOff(mark, analysis))
+      mark.point.kind === 'check' && (mark.flaw || isOff(mark, analysis))
   );
-  const places = new Set([
-    ...rowsOver(entry, analysis),
-    ...doubted.slice(-MOST_PLACES),
-  ]);
-  return [...places].flatMap((before) => {
-    const rows = placedBefore(rowsOf(typed), [entry.id], before.point.order);
-    const trial = retried(entry, typed, rows);
-    if (trial.mark.flaw || !isSoundAfter(trial)) return [];
-    const next = checkAfter(trial);
-    const was = analysis.marks.find(
-      ({ point }) => point.row.id === next?.point.row.id
-    );
-    if (next && isOff(next, trial.analysis)) return [];
-    const mends =
-      next !== undefined &&
-      was !== undefined &&
-      (was.flaw !== null ||
-        missOf(judged(next, trial.analysis)) < missOf(judged(was, analysis)));
-    return { before, trial, mends };
-  });
+  return [...new Set([...places, ...doubted.slice(-MOST_PLACES)])]
+    .map((before) => {
+      const rows = placedBefore(rowsOf(typed), [entry.id], before.point.order);
+      return { before, trial: retried(entry, typed, rows) };
+    })
+    .filter(({ trial }) => {
+      const next = checkAfter(trial);
+      const fits = !next || !isOff(next, trial.analysis);
+      return fits && !trial.mark.flaw && isSoundAfter(trial);
+    });
 }

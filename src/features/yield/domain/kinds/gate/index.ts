@@ -169,7 +169,12 @@ function offersFor(entry: Entry, typed: Trial, stop: Stop): RowAnswer[] {
   return present([mends[0], move, place, otherMove]).slice(0, MOST_OFFERS);
 }
 
-function question(entry: Entry, typed: Trial, stop: Stop): Proposal {
+function question(
+  entry: Entry,
+  typed: Trial,
+  stop: Stop,
+  message: string
+): Proposal {
   const { mark, analysis } = typed;
   const station = shortStation(entry.stationFt);
   const extended =
@@ -180,7 +185,7 @@ function question(entry: Entry, typed: Trial, stop: Stop): Proposal {
     mark.flaw === 'behind' && before && isOff(before, analysis) && before.point;
   return {
     title: text.title(station),
-    message: doubtText(typed),
+    message,
     answers: present([
       ...offersFor(entry, typed, stop),
       suspect && {
@@ -237,17 +242,15 @@ export function gate(entry: Entry): Proposal {
     : withoutItsMoves(inputs.rows, path, id);
   const typed = bare === inputs.rows ? first : tryAt(entry, bare, stop);
 
-  const late =
-    kind === 'move' && !old
-      ? earlierMoves(entry, typed).find(({ mends }) => mends)
-      : undefined;
-  if (late) {
-    const remark = text.placed(
-      shortStation(late.before.point.row.stationFt ?? 0)
-    );
-    return { ...late.trial.change, remark };
-  }
-  return typed.fits && !isTurned(typed)
-    ? beyondFinish(entry, typed)
-    : question(entry, typed, stop);
+  const [late] = kind === 'move' && !old ? earlierMoves(entry, typed) : [];
+  const lateAt = shortStation(late?.before.point.row.stationFt ?? 0);
+  const { at, onward } = late?.trial.mark.point ?? {};
+  // A gap with both its ends in one earlier stretch can have no other place.
+  if (late && typed.mark.flaw && at?.segment.lane === onward?.segment.lane)
+    return { ...late.trial.change, remark: text.placed(lateAt) };
+  if (!typed.fits || isTurned(typed))
+    return question(entry, typed, stop, doubtText(typed));
+  return late
+    ? question(entry, typed, stop, text.mends(lateAt))
+    : beyondFinish(entry, typed);
 }

@@ -40,10 +40,7 @@ export interface Trial {
 }
 
 /** The work since the check before a mark, where there are loads to judge it by. */
-export function judged(
-  { tally }: Mark,
-  { theory }: Analysis
-): Comparison | null {
+function judged({ tally }: Mark, { theory }: Analysis): Comparison | null {
   const stretch = tally && theory && between(tally.previous, tally, theory);
   return stretch && shownSign(stretch.net ?? 0) > 0 ? stretch : null;
 }
