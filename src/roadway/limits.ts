@@ -28,6 +28,13 @@ export const LIMITS = {
   turnout: positive(1000),
 } as const satisfies Record<string, Limit>;
 
+/** A spread rate's limit, by what it is given in. */
+export const RATE_LIMITS = {
+  perSy: LIMITS.rate,
+  perInch: LIMITS.ratePerInch,
+  pcf: LIMITS.unitWeight,
+};
+
 export const MOST_CHARACTERS = {
   number: 24,
   ticketNumber: 40,

@@ -207,7 +207,7 @@ export function createSqliteRepository(
     listDrafts: () =>
       queued('readFailed', () =>
         database.getAllAsync<TableRow>(
-          `SELECT ${HEADING}, calcId FROM Draft ORDER BY updatedAt DESC, id`
+          `SELECT ${HEADING}, calcId, gist FROM Draft ORDER BY updatedAt DESC, id`
         )
       ).map((rows) => rows.map(listedDraft)),
 

@@ -39,9 +39,11 @@ export interface Calculation extends Pick<
   readonly rows: Rows;
 }
 
+export type Cached = Pick<Summary, 'material' | 'result'>;
+
 /** A figure of the cached result, written out. Null where it had none. */
 export function cachedText(
-  { result }: Summary,
+  { result }: Cached,
   key: string,
   write: (value: number) => string
 ): string | null {

@@ -27,6 +27,8 @@ export type Bar = Readonly<z.infer<typeof barSchema>>;
 
 export const draftSummarySchema = z.extend(headingSchema, {
   calcId: z.string(),
+  /** A few words that tell it from another draft. */
+  gist: z._default(z.string(), ''),
 });
 export type DraftSummary = Readonly<z.infer<typeof draftSummarySchema>>;
 

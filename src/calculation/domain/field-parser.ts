@@ -26,6 +26,7 @@ export interface ParseOptions {
 export interface FieldParser<Values = CommonValues> extends Validation {
   readonly values: Values;
   readonly typing: string | null;
+  readonly stationStyle: Inputs['stationStyle'];
   /** A number, or a station in feet. Null when blank or unreadable. */
   number(name: NameIn<Values>, options?: ParseOptions): number | null;
   /** A choice, or text. */
@@ -92,6 +93,7 @@ export function createParser<Values extends CommonValues>(
   return {
     values,
     typing,
+    stationStyle,
     fields,
     issues,
     number,

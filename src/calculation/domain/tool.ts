@@ -3,7 +3,7 @@ import type * as z from 'zod/mini';
 import type { words } from '@/core/words';
 import type { StationStyle } from '@/roadway/stations';
 
-import type { Filing, StoredValues, Summary } from './calculation';
+import type { Cached, Filing, StoredValues } from './calculation';
 import type { CommonValues } from './common-fields';
 import type { Fields, StoredField } from './fields';
 import type { Outcome } from './outcome';
@@ -66,7 +66,7 @@ export interface Tool<Types extends ToolTypes = ToolTypes> {
     values: FormValues
   ): { readonly values: Partial<FormValues>; readonly notice: string } | null;
   /** The headline figures of a saved record, from its cached result. */
-  summarize(summary: Summary): string;
+  summarize(summary: Cached): string;
   evaluate(inputs: Inputs<Types>): Outcome<Types['numbers']>;
 }
 

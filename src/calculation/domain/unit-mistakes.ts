@@ -1,15 +1,15 @@
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { isWithin } from '@/roadway/limits';
-import { methodOf } from '@/roadway/materials';
 import { parseNumber } from '@/roadway/numbers';
 import { inFull } from '@/roadway/rounding';
-import { LAST_STATION_FT, shortStation } from '@/roadway/stations';
+import { LAST_STATION_FT, shortStation, stationKeys } from '@/roadway/stations';
 import { poundsAsTons, stationsAsFeet, USUAL_RATES } from '@/roadway/typos';
 
 import type { CommonValues } from './common-fields';
 import type { FieldParser, NameIn } from './field-parser';
 import { format } from './format';
+import { takesRate } from './material/lift';
 import type { UnitMistake } from './outcome';
 
 const { unitMistakes, units } = words;
@@ -26,29 +26,40 @@ export function poundsMistake(name: string, pounds: number): UnitMistake {
   };
 }
 
-/** A whole lift's rate that is a usual rate per inch, or unit weight. */
+/** A rate that is the usual one in another basis than it was given in. */
 export function basisMistake(values: CommonValues): UnitMistake | null {
-  if (methodOf(values) !== 'spreadRate') return null;
+  if (!takesRate(values) || values.rateBasis === 'pcf') return null;
   const rate = parseNumber(values.rate).unwrapOr(0);
   const usual = USUAL_RATES.find((one) => isWithin(rate, one));
-  if (!usual) return null;
+  if (!usual || usual.rateBasis === values.rateBasis) return null;
   const { rateBasis } = usual;
-  const basis = words.choices.rateBasis[rateBasis];
+  const named = words.choices.rateBasis;
+  const meant = format.input(rate, named[rateBasis]);
   return {
-    text: unitMistakes.basis(format.input(rate, basis)),
+    text: unitMistakes.basis(meant, named[values.rateBasis]),
     label: unitMistakes.use(units.rate[rateBasis]),
-    done: unitMistakes.changedTo(format.input(rate, basis)),
+    done: unitMistakes.changedTo(meant),
     values: { rateBasis },
   };
 }
 
+/** No mix weighs as much for each inch as mixes do for a cubic foot, whatever the result. */
+export function perInchMistake({
+  values,
+  typing,
+}: FieldParser): UnitMistake | null {
+  return values.rateBasis === 'perInch' && typing !== 'rate'
+    ? basisMistake(values)
+    : null;
+}
+
 /**
- * A run with one end, or both, typed as `12` for 12+00.
- * `explains` is asked about each run that a mend would give. With no end
+ * Road with one end, or both, typed as `12` for 12+00.
+ * `explains` is asked about each pair of stations that a mend would give. With no end
  * station, the start is never mended alone.
  */
 export function stationMistake<Values>(
-  { values, typing }: FieldParser<Values>,
+  { values, typing, stationStyle }: FieldParser<Values>,
   [start, end]: readonly [NameIn<Values>, NameIn<Values>],
   [startFt, endFt]: readonly [number, number | null],
   explains: (fromFt: number, toFt: number) => boolean
@@ -78,18 +89,18 @@ export function stationMistake<Values>(
   const both = from !== startFt && to === toFt;
   const typed = bare(to === toFt ? end : start);
   const meant = shortStation(stationsAsFeet(typed));
-  const run = words.common.span(shortStation(from), shortStation(to));
+  const span = words.common.span(shortStation(from), shortStation(to));
   return {
     text: unitMistakes.station(
       inFull(typed),
       shortStation(typed),
-      both ? run : meant
+      both ? span : meant
     ),
     label: both ? unitMistakes.useBoth : unitMistakes.use(meant),
-    done: unitMistakes.changedTo(run),
+    done: unitMistakes.changedTo(span),
     values: {
-      ...(from !== startFt && { [start]: inFull(from) }),
-      ...(to === toFt && { [end]: inFull(to) }),
+      ...(from !== startFt && { [start]: stationKeys(from, stationStyle) }),
+      ...(to === toFt && { [end]: stationKeys(to, stationStyle) }),
     },
   };
 }

@@ -26,8 +26,9 @@ export const distance = {
   pastZero: (length: string): string => `${length} past 0+00`,
   ends: (where: string): string => `ending ${where}`,
   overrun: (past: string): string =>
-    `This runs ${past}, so it has no ending station. Stations go from 0+00 to 99999+99.99.`,
+    `This goes ${past}, so it has no ending station. Stations go from 0+00 to 99999+99.99.`,
   reaches: (station: string): string => `needed to reach ${station}`,
+  to: (station: string): string => `to ${station}`,
   shortOf: (quantity: string, station: string): string =>
     `${quantity} short of ${station}`,
   leftAt: (quantity: string, station: string): string =>
@@ -41,6 +42,7 @@ export const distance = {
 
   carryOn: (station: string, direction: string): string =>
     `${direction} from ${station}`,
+  fillFrom: (title: string): string => `Fill in from ${title}`,
   filledFrom: (title: string): string => `Filled in from ${title}`,
 
   loadList: 'Where each load ends',

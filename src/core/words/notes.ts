@@ -46,6 +46,8 @@ export const notes = {
     `${counted(count, noun)} marked in the list for a second look.`,
   basisChange: {
     title: (rate: string, basis: string): string => `Read ${rate} as ${basis}?`,
+    unfit: (rate: string, basis: string): string =>
+      `${rate} is no rate in ${basis}`,
     message: (before: string): string =>
       `You typed it as ${before}, and it is not converted.`,
     retype: 'Type a new rate',

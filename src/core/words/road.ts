@@ -17,8 +17,8 @@ export const road = {
   leftAt: (lane: string): string => (lane ? `Left ${lane} at` : 'Left off at'),
   wentOnIn: 'Went on in',
   chooseSegment: 'Choose the segment that the crew went on in.',
-  sameLane: 'The same lane',
-  newSegment: 'A new segment',
+  sameLane: 'Same lane',
+  newSegment: 'New lane',
   began: (station: string, lane: string): string =>
     `Began at ${inLane(station, lane)}`,
   skippedTo: (station: string, lane: string): string =>

@@ -1,7 +1,7 @@
 export const unitMistakes = {
   pounds: (typed: string): string => `Is ${typed} pounds? It was read as tons.`,
-  basis: (meant: string): string =>
-    `Do the plans say ${meant}? It was read as lb/sy.`,
+  basis: (meant: string, read: string): string =>
+    `Do the plans say ${meant}? It was read as ${read}.`,
   station: (typed: string, read: string, meant: string): string =>
     `${typed} was read as ${read}. Did you mean ${meant}?`,
   use: (mended: string): string => `Use ${mended}`,

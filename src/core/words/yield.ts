@@ -38,7 +38,7 @@ export const yieldCheck = {
   aTicket: 'a ticket',
   theSection: 'The section',
   noDepth: 'It has no depth, which this method needs.',
-  noEnd: 'Give it an end station, or log a check.',
+  noEnd: 'A yield needs an end station, or a check.',
   negativeNet: (deducted: string, gross: string): string =>
     `The net is negative: ${deducted} deducted from ${gross}.`,
   overTicket: (ticket: string): string =>

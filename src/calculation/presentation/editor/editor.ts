@@ -159,7 +159,12 @@ export function isShown(
 
 /** What is wrong in the open row. No result stands while something is. */
 export function barProblemOf({
+  bar,
   barValidation,
 }: EditorState): Issue | undefined {
-  return barValidation?.issues.find(({ kind }) => kind === 'invalid');
+  // Once Done is refused for a blank, a listed row's old value no longer stands.
+  const emptied = bar?.submitted && bar.rowId !== null;
+  return barValidation?.issues.find(
+    ({ kind }) => kind === 'invalid' || (kind === 'needed' && emptied)
+  );
 }

@@ -1,10 +1,17 @@
+import { dotted } from '@/core/helpers/lists';
 import { requiredContext } from '@/core/helpers/required-context';
 import { words } from '@/core/words';
 
+import { type Cached, filingOf } from '../../domain/calculation';
 import { storedValuesOf } from '../../domain/form-values';
-import { isDensityUnchosen } from '../../domain/material/density';
-import { type Issue, problemsOf } from '../../domain/outcome';
+import {
+  isDensityUnchosen,
+  readingOf,
+  readingText,
+} from '../../domain/material/density';
+import { type Issue, type Outcome, problemsOf } from '../../domain/outcome';
 import type { Repository } from '../../domain/repository';
+import type { Inputs } from '../../domain/tool';
 import { afterCommit, type Editor } from './editor';
 
 const DRAFT_DELAY_MS = 300;
@@ -19,6 +26,31 @@ export interface Saver {
   discard(): Promise<void>;
   /** Follows edits until the returned function is called. */
   watch(): () => void;
+}
+
+function cachedResultOf(
+  outcome: Outcome,
+  { values }: Inputs
+): Cached['result'] {
+  return {
+    ...outcome.result,
+    unfinished: outcome.unfinished !== undefined,
+    densityUnchosen: isDensityUnchosen(values),
+    complete: problemsOf(outcome).length === 0,
+  };
+}
+
+/** What a draft is filed under, and its figures or else its headline. */
+function gistOf({ tool, store, getInputs }: Editor): string {
+  const { outcome, identity } = store.getState();
+  const inputs = getInputs();
+  const { material } = inputs.values;
+  const { headline } = outcome;
+  return dotted([
+    filingOf(tool, inputs.values, identity.createdAt).name,
+    tool.summarize({ material, result: cachedResultOf(outcome, inputs) }) ||
+      (headline && readingText(readingOf(headline))),
+  ]);
 }
 
 export function createSaver(
@@ -47,6 +79,7 @@ export function createSaver(
           calcId: identity.id,
           tool: tool.id,
           title: values.title,
+          gist: gistOf(editor),
           material: values.material,
           createdAt: identity.createdAt,
           updatedAt: new Date().toISOString(),
@@ -95,12 +128,7 @@ export function createSaver(
         updatedAt,
         inputs: storedValuesOf(tool.fields, inputs),
         rows: inputs.rows,
-        result: {
-          ...outcome.result,
-          unfinished: outcome.unfinished !== undefined,
-          densityUnchosen: isDensityUnchosen(inputs.values),
-          complete: problemsOf(outcome).length === 0,
-        },
+        result: cachedResultOf(outcome, inputs),
       },
       draftId
     );

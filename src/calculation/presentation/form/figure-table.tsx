@@ -156,7 +156,7 @@ const useStyles = tokenStyles(({ color, corner, space }) => ({
   label: { flex: 1.5 },
   stacked: { flexWrap: 'wrap', rowGap: 0, paddingVertical: space.xs },
   labelAbove: { width: '100%' },
-  shortLabel: { flex: 0.6 },
+  shortLabel: { flex: 0.35 },
   cell: { flex: 1, textAlign: 'right' },
   footnote: { paddingBottom: space.s },
 }));

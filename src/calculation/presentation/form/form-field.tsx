@@ -47,6 +47,8 @@ export interface FieldOptions {
   readonly onChange?: (keys: string) => void;
   /** For a narrow field: the unit joins the label, to leave the value room. */
   readonly unitAbove?: boolean;
+  /** A picker beside the field shows its unit. */
+  readonly unitBeside?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -65,6 +67,7 @@ export function FormField({
   name,
   spareKey,
   unitAbove,
+  unitBeside,
   onChange,
   label,
   mask: ownMask,
@@ -111,7 +114,7 @@ export function FormField({
     multiline: typing === 'multiline',
   };
   return (
-    <FieldBox {...box} style={style}>
+    <FieldBox {...box} unit={unitBeside ? undefined : box.unit} style={style}>
       <FormInput
         {...box}
         testID={testID}

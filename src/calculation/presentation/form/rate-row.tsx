@@ -1,13 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { present } from '@/core/helpers/lists';
 import { tokenStyles, useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
+import { RATE_LIMITS } from '@/roadway/limits';
 import { RATE_BASES } from '@/roadway/materials';
+import { parseWithin } from '@/roadway/numbers';
 
 import { type Editor, useEditor } from '../editor/editor';
 import { Choice } from './choice';
 import { FieldRow } from './field-row';
+
+const BESIDE = { rate: { unitBeside: true } };
 
 /** A rate that is already typed is never read in another unit unasked. */
 async function changeBasis(editor: Editor, chosen: string): Promise<void> {
@@ -21,14 +26,18 @@ async function changeBasis(editor: Editor, chosen: string): Promise<void> {
 
   const { basisChange } = words.notes;
   const named = words.choices.rateBasis;
+  const fits = parseWithin(rate, RATE_LIMITS[rateBasis]).isOk();
   const answer = await editor.feedback.ask({
-    title: basisChange.title(rate, named[rateBasis]),
+    title: basisChange[fits ? 'title' : 'unfit'](rate, named[rateBasis]),
     message: basisChange.message(named[before]),
-    answers: [
-      { id: 'dialog-confirm', label: basisChange.keep(rate, named[rateBasis]) },
+    answers: present([
+      fits && {
+        id: 'dialog-confirm',
+        label: basisChange.keep(rate, named[rateBasis]),
+      },
       { id: 'retype-rate', label: basisChange.retype },
       { id: 'dialog-cancel', label: words.common.cancel },
-    ],
+    ]),
   });
   if (answer === 'dialog-confirm') editor.edit({ values: { rateBasis } });
   if (answer === 'retype-rate') {
@@ -54,6 +63,7 @@ export function RateRow(): ReactNode {
   ) : (
     <FieldRow
       names={['rate']}
+      options={BESIDE}
       trailing={<View style={styles.basis}>{basis}</View>}
     />
   );

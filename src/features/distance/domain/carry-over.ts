@@ -1,6 +1,11 @@
 import { okAsync, type ResultAsync } from 'neverthrow';
 
-import { type Calculation, titleOf } from '@/calculation/domain/calculation';
+import {
+  type Calculation,
+  filingOf,
+  type Summary,
+  titleOf,
+} from '@/calculation/domain/calculation';
 import { materialValuesOf } from '@/calculation/domain/common-fields';
 import { inputsOf } from '@/calculation/domain/form-values';
 import { format } from '@/calculation/domain/format';
@@ -9,6 +14,7 @@ import { liftText, ownRateOf } from '@/calculation/domain/material/lift';
 import type { Repository } from '@/calculation/domain/repository';
 import { type Tool, toolWithId } from '@/calculation/domain/tool';
 import type { Fault } from '@/core/faults';
+import { daysAfter } from '@/core/helpers/dates';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import type { Material } from '@/roadway/materials';
@@ -73,7 +79,30 @@ function carryOverOf(
   };
 }
 
-/** From the Yield check that was saved last. Null if it has paved nothing. */
+/** The latest day's check, or one still in progress from the day before. A Save alone brings none forward. */
+function currentOf(
+  tool: Tool,
+  checks: readonly Summary[]
+): Summary | undefined {
+  const dated = checks
+    .map((summary) => ({
+      summary,
+      date: filingOf(tool, summary.inputs, summary.createdAt).date,
+    }))
+    .sort((one, other) =>
+      `${other.date} ${other.summary.createdAt}`.localeCompare(
+        `${one.date} ${one.summary.createdAt}`
+      )
+    );
+  const [latest] = dated;
+  const going = dated.find(
+    ({ summary, date }) =>
+      summary.result.unfinished && daysAfter(date, 1) >= (latest?.date ?? '')
+  );
+  return (going ?? latest)?.summary;
+}
+
+/** From the current Yield check. Null if it has no road yet. */
 export function loadCarryOver(
   repository: Repository,
   tools: readonly Tool[],
@@ -81,10 +110,15 @@ export function loadCarryOver(
 ): ResultAsync<CarryOver | null, Fault> {
   const tool = toolWithId(tools, 'yield');
   return repository.list(RECENT_RECORDS).andThen((listed) => {
-    const latest = listed.find(({ summary }) => summary?.tool === tool.id);
-    return latest
+    const current = currentOf(
+      tool,
+      listed.flatMap(({ summary }) =>
+        summary?.tool === tool.id ? summary : []
+      )
+    );
+    return current
       ? repository
-          .load(latest.id)
+          .load(current.id)
           .map((record) => carryOverOf(tool, record, style))
       : okAsync(null);
   });

@@ -219,6 +219,8 @@ export function describeDistance(
       areaSy: areaSf && areaSf / SF_PER_SY,
       lengthFt,
       endStaFt: endStationOf(endFt),
+      neededQty: estimate.needed,
+      targetStaFt: estimate.targetFt,
     },
   };
 }

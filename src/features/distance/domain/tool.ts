@@ -1,7 +1,9 @@
 import { cachedText } from '@/calculation/domain/calculation';
 import { format } from '@/calculation/domain/format';
 import type { Tool, ToolTypes } from '@/calculation/domain/tool';
-import { dotted } from '@/core/helpers/lists';
+import { dotted, present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { unitOf } from '@/roadway/materials';
 
 import { describeDistance } from './describe';
 import type { Estimate } from './estimate';
@@ -22,6 +24,14 @@ export const DISTANCE_TOOL: Tool<DistanceTypes> = {
     dotted([
       cachedText(summary, 'lengthFt', format.feet),
       cachedText(summary, 'endStaFt', format.station),
-    ]),
+    ]) ||
+    present([
+      cachedText(summary, 'neededQty', (needed) =>
+        format.quantity(needed, unitOf(summary.material))
+      ),
+      cachedText(summary, 'targetStaFt', (feet) =>
+        words.distance.to(format.station(feet))
+      ),
+    ]).join(' '),
   evaluate: (inputs) => describeDistance(inputs),
 };

@@ -1,8 +1,10 @@
 import type { UnitMistake } from '@/calculation/domain/outcome';
 import {
+  perInchMistake,
   poundsMistake,
   stationMistake,
 } from '@/calculation/domain/unit-mistakes';
+import { parseNumber } from '@/roadway/numbers';
 
 import type { Estimate } from './estimate';
 
@@ -14,13 +16,15 @@ const FAR_OFF = 20;
 const BELIEVABLE = { times: 5, feet: 2640 };
 
 function poundsIn(estimate: Estimate): UnitMistake | null {
-  const { unit, loadSize, loadCount, available, needed } = estimate;
+  const { unit, loadSize, needed, parser } = estimate;
+  // As typed, since pounds may well be over the field's limit.
+  const available = parseNumber(parser.values.available).unwrapOr(0);
   if (unit !== 'tons') return null;
   if (loadSize !== null && loadSize >= POUNDS_FROM) {
     return poundsMistake('loadSize', loadSize);
   }
   const least = Math.max(POUNDS_FROM, FAR_OFF * (needed ?? 0));
-  return loadCount === null && available !== null && available >= least
+  return parser.values.availableAs === 'quantity' && available >= least
     ? poundsMistake('available', available)
     : null;
 }
@@ -44,5 +48,9 @@ function bareTarget(estimate: Estimate): UnitMistake | null {
 }
 
 export function unitMistakeOf(estimate: Estimate): UnitMistake | null {
-  return poundsIn(estimate) ?? bareTarget(estimate);
+  return (
+    perInchMistake(estimate.parser) ??
+    poundsIn(estimate) ??
+    bareTarget(estimate)
+  );
 }

@@ -50,7 +50,7 @@ function shownFor(state: EditorState, asked: boolean, typing: boolean): Shown {
   const { outcome, bar, barEdited } = state;
   const problem = firstProblem(state);
   const cause = problem && words.common.named(problem.label, problem.message);
-  if (cause && problem.kind === 'invalid') {
+  if (cause && (problem.kind === 'invalid' || barProblemOf(state))) {
     return {
       figure: words.editor.checkInputs,
       rest: cause,

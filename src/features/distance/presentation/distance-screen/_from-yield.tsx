@@ -1,6 +1,9 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { useEditor } from '@/calculation/presentation/editor/editor';
+import {
+  useEditor,
+  useEditorState,
+} from '@/calculation/presentation/editor/editor';
 import { editWithUndo } from '@/calculation/presentation/editor/undoable';
 import { agreesToUnitOf } from '@/calculation/presentation/editor/unit-change';
 import { useServices } from '@/calculation/presentation/services';
@@ -11,7 +14,7 @@ import { words } from '@/core/words';
 
 import { type CarryOver, loadCarryOver } from '../../domain/carry-over';
 
-/** A new estimate's offer to start where the most recent Yield check stopped. */
+/** A new estimate's offer to start where the current Yield check's loads end. */
 export function FromYield(): ReactNode {
   const editor = useEditor();
   const { repository, tools } = useServices();
@@ -24,7 +27,11 @@ export function FromYield(): ReactNode {
     void loadCarryOver(repository, tools, editor.stationStyle).map(setOffer);
   }, [editor, repository, tools]);
 
-  if (offer === null) return null;
+  const [taken, setTaken] = useState(false);
+  const undone = useEditorState(({ undo }) => undo?.undone);
+  if (taken && undone) setTaken(false);
+
+  if (offer === null || taken) return null;
   const { title, from, layer, material, values } = offer;
 
   async function accept(): Promise<void> {
@@ -33,7 +40,7 @@ export function FromYield(): ReactNode {
     editWithUndo(editor, { values }, () => ({
       title: words.distance.filledFrom(title),
     }));
-    setOffer(null);
+    setTaken(true);
     const byLoads = editor.form.getValue('availableAs') === 'loads';
     editor.pad.focus(byLoads ? 'loadCount' : 'available');
   }
@@ -43,8 +50,8 @@ export function FromYield(): ReactNode {
       testID="from-yield"
       mark="yield"
       tint="green"
-      title={from}
-      detail={dotted([title, layer])}
+      title={words.distance.fillFrom(title)}
+      detail={dotted([from, layer])}
       undivided
       onPress={() => void accept()}
     >

@@ -10,6 +10,7 @@ import { HStack, Plate } from '@/core/components/layout';
 import { Row } from '@/core/components/row';
 import { useFeedback } from '@/core/feedback/feedback-store';
 import { dateAndTimeOf } from '@/core/helpers/dates';
+import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 const { home } = words;
@@ -45,7 +46,10 @@ export function DraftCard({
         title={title}
         detail={
           summary
-            ? home.draft(dateAndTimeOf(summary.updatedAt))
+            ? present([
+                summary.gist,
+                home.draft(dateAndTimeOf(summary.updatedAt)),
+              ]).join('\n')
             : home.damagedDetail
         }
         undivided

@@ -108,7 +108,8 @@ export function readSection(
   const traced =
     rows.check.length + rows.move.length > 0 ||
     rows.finish.some(({ stationFt }) => stationFt !== null);
-  const mayBeOpen = traced || (usesTickets(values) && rows.finish.length === 0);
+  const going = usesTickets(values) || parser.isBlank('total');
+  const mayBeOpen = traced || (going && rows.finish.length === 0);
   if (parser.value('section') === 'segments')
     return readSegments(parser, planOf(rows.segment), mayBeOpen);
 
@@ -118,8 +119,19 @@ export function readSection(
     (['start', 'end', 'width'] as const).every(parser.isBlank);
   const stations = readStations(parser, 'start', 'end', {
     start: areasOnly,
-    end: areasOnly || mayBeOpen,
+    end: true,
   });
+  if (!areasOnly && !mayBeOpen && parser.isBlank('end')) {
+    const { end: label } = words.fields;
+    const message = words.yield.noEnd;
+    parser.report({
+      kind: 'needed',
+      filled: true,
+      field: 'end',
+      label,
+      message,
+    });
+  }
   const widthFt = parser.number('width', { optional: areasOnly });
   const depthIn = readDepth(parser, 'depth', {
     optional: areasOnly && rows.area.every((area) => !lacksDepth(area, values)),

@@ -42,7 +42,7 @@ export const MOVE_FIELDS = {
   'move-segment': field.hidden(),
   'move-start': field.station(labels.wentOnFrom),
   'move-end': field.station(labels.end),
-  'move-label': field.text(labels.label, MOST_CHARACTERS.label),
+  'move-label': field.text(labels.newLabel, MOST_CHARACTERS.label),
   'move-width': WIDTH,
   'move-depth': DEPTH,
 };

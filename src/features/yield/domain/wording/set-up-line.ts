@@ -7,6 +7,9 @@ import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../analysis';
 
+/** Characters of a label, which leave the line room for the width and rate. */
+const MOST_SHOWN = 18;
+
 /** The set-up in a few words: the segment being paved, and what goes on it. */
 export function setUpLine({
   inputs: { values },
@@ -21,7 +24,7 @@ export function setUpLine({
   const each = asphalt ? theory?.perSquareFoot[index] : undefined;
   const start = shortStation(startStaFt);
   return dotted([
-    label ||
+    (label.length > MOST_SHOWN ? `${label.slice(0, MOST_SHOWN)}…` : label) ||
       (endStaFt === null
         ? words.rows.openFrom(start)
         : words.common.span(start, shortStation(endStaFt))),

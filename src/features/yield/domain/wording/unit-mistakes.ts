@@ -1,11 +1,13 @@
 import type { UnitMistake } from '@/calculation/domain/outcome';
 import {
   basisMistake,
+  perInchMistake,
   poundsMistake,
   stationMistake,
 } from '@/calculation/domain/unit-mistakes';
 import { words } from '@/core/words';
 import { isWithin } from '@/roadway/limits';
+import { parseNumber } from '@/roadway/numbers';
 import { inFull } from '@/roadway/rounding';
 import { LAST_STATION_FT, shortStation } from '@/roadway/stations';
 import { looksLikePounds, poundsAsTons, stationsAsFeet } from '@/roadway/typos';
@@ -13,6 +15,7 @@ import { looksLikePounds, poundsAsTons, stationsAsFeet } from '@/roadway/typos';
 import { type Analysis, countedOf, wholeOf } from '../analysis';
 import { yieldOf } from '../analysis/comparison';
 import { sumBetween } from '../analysis/theory';
+import { upsert } from '../record/rows';
 
 const { unitMistakes } = words;
 
@@ -20,11 +23,16 @@ const { unitMistakes } = words;
 const ORDINARY_UP_TO = 135;
 const ON_TARGET = { min: 90, max: 110 };
 const POUNDS_MENDED = { min: 25, max: 200 };
-/** What a rate for one inch reads on a lift of up to nine. */
-const THICKER_LIFT = { min: ORDINARY_UP_TO, max: 900 };
+/** What a usual rate reads on a lift of 1.25 to 9 in, when it is taken for the whole lift's. */
+const THICKER_LIFT = {
+  perInch: { min: 120, max: 900 },
+  pcf: { min: ORDINARY_UP_TO, max: 900 },
+};
 const FAR_OVER = 500;
 const NEAR_TARGET = { min: 75, max: 125 };
 
+/** An end this many times lower than its start was hardly meant. */
+const BACK_TO_ZERO = 20;
 const LONGEST_SHIFT_FT = 5 * 5280;
 /** With fewer, a truck that is still unloading explains a high check. */
 const LEAST_LOADS = 3;
@@ -39,6 +47,51 @@ function yieldOver(lengthFt: number, analysis: Analysis): number {
   return yieldOf({ ...wholeOf(analysis), theoretical }) ?? NaN;
 }
 
+function explains(
+  lengthFt: number,
+  percent: number,
+  analysis: Analysis
+): boolean {
+  const mended = yieldOver(lengthFt, analysis);
+  if (percent >= FAR_OVER) return mended <= ORDINARY_UP_TO;
+  // A low yield may be a part total, so the mend must land on target.
+  return !isWithin(percent, NEAR_TARGET) && isWithin(mended, ON_TARGET);
+}
+
+/** One segment whose end is `30` for 30+00: by the yield, or as it goes back almost to 0+00. */
+function bareSegment(
+  percent: number | null,
+  analysis: Analysis
+): UnitMistake | null {
+  const { segment: segments } = analysis.inputs.rows;
+  if (isWithin(percent ?? 0, ON_TARGET)) return null;
+  const slipped = segments.find(({ startStaFt, endStaFt }) => {
+    if (!endStaFt || !Number.isInteger(endStaFt)) return false;
+    const meantFt = stationsAsFeet(endStaFt) - startStaFt;
+    if (meantFt <= 0 || meantFt > LONGEST_SHIFT_FT) return false;
+    const others =
+      (analysis.whole?.lengthFt ?? 0) - Math.abs(endStaFt - startStaFt);
+    return (
+      endStaFt * BACK_TO_ZERO < startStaFt ||
+      (percent !== null && explains(others + meantFt, percent, analysis))
+    );
+  });
+  if (!slipped?.endStaFt) return null;
+  const endStaFt = stationsAsFeet(slipped.endStaFt);
+  const meant = shortStation(endStaFt);
+  return {
+    text: unitMistakes.station(
+      inFull(slipped.endStaFt),
+      shortStation(slipped.endStaFt),
+      meant
+    ),
+    label: unitMistakes.use(meant),
+    done: unitMistakes.changedTo(meant),
+    values: {},
+    rows: { segment: upsert(segments, { ...slipped, endStaFt }) },
+  };
+}
+
 function bareEnds(percent: number, analysis: Analysis): UnitMistake | null {
   const [segment] = analysis.plan;
   if (!segment) return null;
@@ -48,12 +101,7 @@ function bareEnds(percent: number, analysis: Analysis): UnitMistake | null {
     analysis.parser,
     names,
     [startStaFt, endStaFt],
-    (fromFt, toFt) => {
-      const mended = yieldOver(Math.abs(toFt - fromFt), analysis);
-      if (percent >= FAR_OVER) return mended <= ORDINARY_UP_TO;
-      // A low yield may be a part total, so the mend must land on target.
-      return !isWithin(percent, NEAR_TARGET) && isWithin(mended, ON_TARGET);
-    }
+    (fromFt, toFt) => explains(Math.abs(toFt - fromFt), percent, analysis)
   );
 }
 
@@ -88,20 +136,24 @@ function bareStations(analysis: Analysis): UnitMistake | null {
   const entering = stage !== 'whole' && placed.totals.byTicket;
   const percent = entering ? null : yieldOf(wholeOf(analysis));
   // The log holds stations too, which the mend would leave behind.
-  if (percent === null || path.points.some(({ row }) => row.stationFt !== null))
-    return null;
-  return inputs.values.section === 'constant'
-    ? bareEnds(percent, analysis)
-    : bareSegments(percent, analysis);
+  if (path.points.some(({ row }) => row.stationFt !== null)) return null;
+  if (inputs.values.section === 'constant')
+    return percent === null ? null : bareEnds(percent, analysis);
+  return (
+    (percent === null ? null : bareSegments(percent, analysis)) ??
+    bareSegment(percent, analysis)
+  );
 }
 
 function totalInPounds(analysis: Analysis): UnitMistake | null {
-  const { gross, totals } = analysis.placed;
-  if (analysis.unit !== 'tons' || totals.byTicket || gross === null)
+  const { unit, placed, inputs } = analysis;
+  // As typed, since pounds may well be over the field's limit.
+  const typed = parseNumber(inputs.values.total).unwrapOr(0);
+  if (unit !== 'tons' || placed.totals.byTicket || !looksLikePounds(typed))
     return null;
-  const mended = yieldOf({ ...wholeOf(analysis), net: poundsAsTons(gross) });
-  return looksLikePounds(gross) && isWithin(mended ?? 0, POUNDS_MENDED)
-    ? poundsMistake('total', gross)
+  const mended = yieldOf({ ...wholeOf(analysis), net: poundsAsTons(typed) });
+  return placed.gross === null || isWithin(mended ?? 0, POUNDS_MENDED)
+    ? poundsMistake('total', typed)
     : null;
 }
 
@@ -112,14 +164,17 @@ function rateForOneInch(analysis: Analysis): UnitMistake | null {
     stage !== 'whole' &&
     placed.totals.byTicket &&
     (latest?.loads ?? 0) < LEAST_LOADS;
-  return counted && !early && isWithin(yieldOf(counted) ?? 0, THICKER_LIFT)
-    ? basisMistake(inputs.values)
-    : null;
+  const mistake = counted && !early && basisMistake(inputs.values);
+  if (!mistake || inputs.values.rateBasis !== 'perSy') return null;
+  const range =
+    THICKER_LIFT[mistake.values.rateBasis === 'pcf' ? 'pcf' : 'perInch'];
+  return isWithin(yieldOf(counted) ?? 0, range) ? mistake : null;
 }
 
 /** The unit slip that best explains a result that is far off. */
 export function unitMistakeOf(analysis: Analysis): UnitMistake | null {
   return (
+    perInchMistake(analysis.parser) ??
     totalInPounds(analysis) ??
     rateForOneInch(analysis) ??
     bareStations(analysis)

@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
 
 import {
+  type Cached,
   cachedText,
   type Filing,
   type StoredValues,
-  type Summary,
 } from '@/calculation/domain/calculation';
 import { format } from '@/calculation/domain/format';
 import type { Tool } from '@/calculation/domain/tool';
@@ -46,7 +46,7 @@ export const asCopy: Tool['asCopy'] = ({ job }) =>
     : null;
 
 /** What tells two days apart in a list: the net placed, and the yield. */
-export function summarize(summary: Summary): string {
+export function summarize(summary: Cached): string {
   const { material, result } = summary;
   const figures = dotted([
     cachedText(summary, 'netPlacedQty', (net) =>
