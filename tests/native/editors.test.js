@@ -134,16 +134,22 @@ test('going to the background writes the draft at once', async () => {
   expect(query('SELECT title FROM Draft')).toEqual([{ title: 'Ramp C' }]);
 });
 
-test('a shift moves to another lane, is asked where the first stopped, and goes on typing', async () => {
+test('a shift moves to another lane, says where the first was left, and goes on typing', async () => {
   await launch('/yield');
   await keys('150 0  12', 'rate');
   await tap('mode-tickets', 'add-ticket');
   await keys('20 ');
   await tap('add-check');
   await keys('200 10 ');
-  await tap('add-check', 'new-run');
-  await keys('0  12 ');
-  await tap('run-end-check');
+  await tap('add-check', 'add-move');
+  await keys('200');
+  await tap('move-segment');
+  fireEvent.press(
+    screen.getByTestId('move-segment-new', { includeHiddenElements: true })
+  );
+  await settle();
+  fireEvent.changeText(byId('move-start'), '0');
+  await tap('move-done');
   await keys('100 ');
   expect(byId('headline')).toHaveTextContent(/100\.0 % so far, to 1\+00/);
 

@@ -1,3 +1,4 @@
+import shift from '../fixtures/night-shift.json';
 import job from '../fixtures/real-night.json';
 
 const ticketsOf = ({ events }) =>
@@ -6,7 +7,7 @@ const ticketsOf = ({ events }) =>
     .sort((a, b) => a.no - b.no)
     .map(({ quantity }) => quantity);
 
-const SHARED = { job: job.job, rate: job.rate, finished: true };
+const SHARED = { job: job.job, rate: job.rate };
 
 /** The two nights of `fixtures/real-night.json` as they end, in the form of a case. */
 export const NIGHTS = [
@@ -27,10 +28,11 @@ export const NIGHTS = [
       { afterTicket: 5, station: '109+90' },
       { afterTicket: 10, station: '119+85' },
       { afterTicket: 15, station: '127+35' },
-      { afterTicket: 20, segment: 2, station: '118+40' },
-      { afterTicket: 25, segment: 2, station: '107+55' },
+      { afterTicket: 20, station: '118+40' },
+      { afterTicket: 25, station: '107+55' },
     ],
-    runEnds: [{ segment: 2, at: 'check' }],
+    moves: [{ afterTicket: 15, left: '127+35', segment: 2 }],
+    finish: '107+55',
   },
   {
     ...SHARED,
@@ -42,5 +44,26 @@ export const NIGHTS = [
       { afterTicket: 5, station: '97+15' },
       { afterTicket: 8, station: '90+80' },
     ],
+    finish: '90+80',
   },
 ];
+
+const { runEnds: _runEnds, toFinish: _toFinish, ...SHIFT } = shift;
+
+/** Each is paved to its end. The taper has a label of its own, so it is another lane. */
+const MOVES = [
+  { afterTicket: 20, left: '140+00', segment: 2 },
+  { afterTicket: 39, left: '137+00', segment: 3 },
+];
+
+/** `fixtures/night-shift.json` with all its loads and its first few checks, unfinished. */
+export function shiftToCheck(count) {
+  const checks = SHIFT.checks.slice(0, count);
+  return { ...SHIFT, checks, moves: MOVES.slice(0, checks.at(-1).segment - 1) };
+}
+
+/** The same shift, finished at the end of Lane 2's taper. */
+export const WHOLE_SHIFT = {
+  ...shiftToCheck(SHIFT.checks.length),
+  finish: '140+00',
+};

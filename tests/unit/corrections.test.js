@@ -5,7 +5,7 @@ import {
   finishRow,
   openRow,
   removeRow,
-} from '@/features/yield/presentation/row-commands';
+} from '@/features/yield/presentation/commands/rows';
 
 import { outcomeOf } from '../support/cases';
 import { open, openCase } from '../support/editor';
@@ -43,7 +43,7 @@ describe('every change to a row is announced, and can be undone', () => {
     openRow(app.editor, { kind: 'ticket', id: 't1' });
     app.type({ 'ticket-quantity': '5' });
     openRow(app.editor, { kind: 'ticket', id: 't2' });
-    expect(app.toast()).toMatchObject({
+    expect(app.state().undo).toMatchObject({
       title: 'Ticket changed',
       message: 'Net 26.00 tons',
     });
@@ -58,7 +58,7 @@ describe('every change to a row is announced, and can be undone', () => {
       given: { 'deduction-ticket': 't1' },
     });
     openRow(app.editor, { kind: 'ticket' });
-    expect(app.toast()).toMatchObject({
+    expect(app.state().undo).toMatchObject({
       title: 'Deduction added',
       message: 'Net 21.00 tons',
     });
@@ -71,8 +71,10 @@ describe('every change to a row is announced, and can be undone', () => {
       ...TICKETS,
       deductions: [{ ticket: 1, quantity: '3' }],
     });
-    removeRow(app.editor, { kind: 'ticket', id: 't1' });
-    expect(app.toast().message).toBe('Its deduction went too.');
+    removeRow(app.editor, 'ticket', 't1');
+    expect(app.state().undo.message).toBe(
+      'Its deduction went too. Net 21.00 tons'
+    );
   });
 });
 
@@ -103,11 +105,10 @@ test.each([
 
 test.each([
   [['21.62', '21.18'], '2162', 21.62],
-  [['21.62'], '2162', 2162],
-  [['22', '21.5'], '2162', 2162],
+  [[], '2162', 21.62],
+  [['21.62'], '2162', 21.62],
+  [['22', '21.5'], '2162', 21.62],
   [['21.50', '22.10'], '2162', 21.62],
-  [['21.62', '21.18'], '4324', 4324],
-  [['21.62', '21.18'], '2162.', 2162],
 ])('after %j, %s is %d', async (tickets, keys, quantity) => {
   const app = await openCase({ tickets });
   openRow(app.editor, { kind: 'ticket' });
@@ -115,6 +116,20 @@ test.each([
   finishRow(app.editor);
   expect(app.quantities('ticket').at(-1)).toBe(quantity);
 });
+
+test.each([
+  ['4324', 4324],
+  ['2162.', 2162],
+])(
+  '%s takes no implied point, and is %d once it is kept',
+  async (keys, quantity) => {
+    const app = await openCase({ tickets: ['21.62', '21.18'] });
+    app.add({ kind: 'ticket' }, { 'ticket-quantity': keys });
+    expect(app.quantities('ticket')).toEqual([21.62, 21.18]);
+    await app.answer('ticket-keep');
+    expect(app.quantities('ticket')).toEqual([21.62, 21.18, quantity]);
+  }
+);
 
 test.each([
   [

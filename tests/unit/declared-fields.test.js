@@ -26,13 +26,17 @@ function anyCell({ def }) {
   if (def.type === 'nullable') return fc.option(anyCell(def.innerType));
   if (def.type === 'enum')
     return fc.constantFrom(...Object.values(def.entries));
+  if (def.format === 'safeint') return fc.nat();
   if (def.type === 'number') return amount;
   return def.format === 'datetime' ? fc.constant(NOW) : text;
 }
 
-const anyRows = ({ schema: { shape } }) =>
+const anyRows = ({ schema: { shape }, most }) =>
   fc
-    .array(fc.record(mapValues(shape, anyCell)), { minLength: 1, maxLength: 3 })
+    .array(fc.record(mapValues(shape, anyCell)), {
+      minLength: 1,
+      maxLength: Math.min(3, most),
+    })
     .map((rows) =>
       rows.map((row, order) => ({
         ...row,

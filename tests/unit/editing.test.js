@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { nextTicketNumber } from '@/features/yield/domain/record/ticket-numbers';
 import {
   dismissRow,
   finishRow,
   openRow,
   removeRow,
-} from '@/features/yield/presentation/row-commands';
-import { nextTicketNumber } from '@/features/yield/rows/ticket/domain/numbers';
+} from '@/features/yield/presentation/commands/rows';
 
 import { open, openCase } from '../support/editor';
 import { sqliteRepository, valueOf } from '../support/records';
@@ -84,12 +84,11 @@ test('a linked deduction cannot exceed its ticket, and goes and returns with it'
   app.add({ kind: 'ticket', id: 't2' }, { 'ticket-quantity': '4' });
   expect(app.quantities('ticket')).toEqual([20, 21, 22]);
 
-  removeRow(app.editor, { kind: 'ticket', id: 't2' });
+  removeRow(app.editor, 'ticket', 't2');
   expect(app.quantities('deduction')).toEqual([]);
-  app.add({ kind: 'ticket' }, { 'ticket-quantity': '23' });
   app.undo();
   expect([app.quantities('ticket'), app.quantities('deduction')]).toEqual([
-    [20, 21, 22, 23],
+    [20, 21, 22],
     [5],
   ]);
 });
@@ -249,9 +248,9 @@ test('any sequence of edits survives save and reopen', async () => {
     adding('check', { 'check-station': station, 'check-total': number }),
     fc.constantFrom('ticket', 'segment').map((kind) => (app) => {
       const [row] = app.state().rows[kind];
-      if (row) removeRow(app.editor, { kind, id: row.id });
+      if (row) removeRow(app.editor, kind, row.id);
     }),
-    fc.constant((app) => app.toast()?.action?.run())
+    fc.constant((app) => app.state().undo?.run())
   );
 
   await fc.assert(
@@ -260,7 +259,12 @@ test('any sequence of edits survives save and reopen', async () => {
       async (edits) => {
         const repository = await sqliteRepository();
         const app = await open(repository);
-        for (const apply of edits) apply(app);
+        for (const apply of edits) {
+          apply(app);
+          // The last answer before Cancel keeps what was typed.
+          while (app.question())
+            await app.answer(app.question().answers.at(-2).id);
+        }
         dismissRow(app.editor);
         await app.saver.save();
         const reopened = await open(repository, {

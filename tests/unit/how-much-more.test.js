@@ -1,9 +1,10 @@
-import { removeRow } from '@/features/yield/presentation/row-commands';
-import { typedOnTheWay } from '@/features/yield/to-finish/domain/on-the-way';
+import { typedOnTheWay } from '@/features/yield/domain/record/on-the-way';
+import { removeRow } from '@/features/yield/presentation/commands/rows';
 
 import shift from '../fixtures/night-shift.json';
 import { figuresOf, outcomeOf } from '../support/cases';
 import { openCase } from '../support/editor';
+import { shiftToCheck } from '../support/nights';
 
 // 12 ft at 150 lb/sy is 0.1 ton for each foot.
 const LANE = {
@@ -16,24 +17,29 @@ const textsOf = (values) =>
       .groups.flatMap((group) => group.figures)
       .map(({ key, text }) => [key, text])
   );
+/** From the latest check to the target, at the plan rate and the rate so far. */
+const neededOf = (values) =>
+  outcomeOf(values).numbers.forecast.orders.map(({ needed }) =>
+    needed.toFixed(2)
+  );
 
 describe('at the night shift’s third check', () => {
   const { toFinish } = shift;
   const asked = {
-    ...shift,
-    checks: shift.checks.slice(0, toFinish.afterCheck),
+    ...shiftToCheck(toFinish.afterCheck),
     tickets: shift.tickets.slice(0, 15),
     deductions: [],
-    runEnds: [],
-    'finish-station': toFinish.station,
-    'finish-onTheWay': toFinish.onTheWay,
-    'finish-loadSize': toFinish.loadSize,
+    'more-station': toFinish.station,
+    'more-onTheWay': toFinish.onTheWay,
+    'more-loadSize': toFinish.loadSize,
   };
 
   test('both questions are answered at both rates', () => {
+    expect(neededOf(asked)).toEqual([
+      toFinish.expect.atPlan,
+      toFinish.expect.atActual,
+    ]);
     expect(textsOf(asked)).toMatchObject({
-      'atPlan-needed': `${toFinish.expect.atPlan} tons`,
-      'atActual-needed': `${toFinish.expect.atActual} tons`,
       'to-order': `${toFinish.expect.toOrderAtPlan} tons`,
       'atActual-order': `${toFinish.expect.toOrderAtActual} tons`,
       // 71.45 − 3 × 22
@@ -53,13 +59,11 @@ describe('at the night shift’s third check', () => {
 
   test('by default it runs through the planned lanes to the end', () => {
     // 837.08 − 314.57
-    expect(figuresOf({ ...asked, 'finish-station': '' })['atPlan-needed']).toBe(
-      '522.51'
-    );
+    expect(neededOf({ ...asked, 'more-station': '' })[0]).toBe('522.51');
   });
 
   test('more on the way than is needed is a surplus', () => {
-    expect(figuresOf({ ...asked, 'finish-onTheWay': '120' })).toMatchObject({
+    expect(figuresOf({ ...asked, 'more-onTheWay': '120' })).toMatchObject({
       'to-order': '0.00',
       'atPlan-surplus': '8.03',
     });
@@ -77,7 +81,7 @@ test('what is on the way reaches into a taper by its area', () => {
     tickets: ['10'],
     checks: [{ afterTicket: 1, station: '100' }],
   };
-  expect(figuresOf({ ...taper, 'finish-onTheWay': '12' })['atPlan-reach']).toBe(
+  expect(figuresOf({ ...taper, 'more-onTheWay': '12' })['atPlan-reach']).toBe(
     '2+50.00'
   );
 });
@@ -85,7 +89,7 @@ test('what is on the way reaches into a taper by its area', () => {
 test('it needs no check, and a truck carries the average load', () => {
   // 44 placed and 3 × 22 on the way, of 300.
   expect(
-    textsOf({ ...LANE, tickets: ['21', '23'], 'finish-trucks': '3' })
+    textsOf({ ...LANE, tickets: ['21', '23'], 'more-trucks': '3' })
   ).toMatchObject({
     'atPlan-reach': '11+00.00',
     'to-order': '190.00 tons',
@@ -107,17 +111,17 @@ test('an extra area after the check takes its share first', () => {
   });
 });
 
-test('an open run has a reach, and an order only to a station', () => {
+test('an open segment has a reach, and an order only to a station', () => {
   const open = {
     rate: '150',
     segments: [{ start: '1000', width: '12' }],
     tickets: ['20'],
     checks: [{ afterTicket: 1, station: '800' }],
-    'finish-trucks': '2',
+    'more-trucks': '2',
   };
   expect(figuresOf(open)['atPlan-reach']).toBe('4+00.00');
   expect(figuresOf(open)['to-order']).toBeUndefined();
-  expect(figuresOf({ ...open, 'finish-station': '100' })['to-order']).toBe(
+  expect(figuresOf({ ...open, 'more-station': '100' })['to-order']).toBe(
     '30.00'
   );
 });
@@ -141,7 +145,7 @@ describe('only a new ticket is a truck arriving', () => {
 
   // 2050 ft at 0.11 ton is 225.50, less 66 on the way.
   test('a correction is not', async () => {
-    const app = await asking('finish-onTheWay', '66', [
+    const app = await asking('more-onTheWay', '66', [
       '22',
       '2.2',
       '22',
@@ -153,25 +157,22 @@ describe('only a new ticket is a truck arriving', () => {
   });
 
   test('nor is the removal of a duplicate, before or after asking', async () => {
-    const app = await asking('finish-onTheWay', '66', Array(6).fill('22'));
-    removeRow(app.editor, { kind: 'ticket', id: 't2' });
+    const app = await asking('more-onTheWay', '66', Array(6).fill('22'));
+    removeRow(app.editor, 'ticket', 't2');
     app.arrive('22');
     expect([app.left(), app.figures()['to-order']]).toEqual(['44', '159.50']);
-    removeRow(app.editor, {
-      kind: 'ticket',
-      id: app.state().rows.ticket.at(-1).id,
-    });
+    removeRow(app.editor, 'ticket', app.state().rows.ticket.at(-1).id);
     expect([app.left(), app.figures()['to-order']]).toEqual(['66', '159.50']);
   });
 
   test('light trucks leave nothing on the way', async () => {
-    const app = await asking('finish-onTheWay', '66', ['22']);
+    const app = await asking('more-onTheWay', '66', ['22']);
     ['22', '20.5', '21'].forEach(app.arrive);
     expect([app.left(), app.figures()['to-order']]).toEqual(['0', '162.00']);
   });
 
   test('each takes one truck off', async () => {
-    const app = await asking('finish-trucks', '2', ['22']);
+    const app = await asking('more-trucks', '2', ['22']);
     const left = ['22', '22', '22'].map(
       (tons) => (app.arrive(tons), app.left())
     );
@@ -186,12 +187,12 @@ test('in Total mode, trucks that a new running total may hold are not counted ag
     checks: [{ afterTicket: 1, station: '1000', runningTotal: '100' }],
   });
   app.editor.edit({
-    values: typedOnTheWay('finish-onTheWay', '44', app.state().rows),
+    values: typedOnTheWay('more-onTheWay', '44', app.state().rows),
   });
   expect(app.figures()['to-order']).toBe('156.00');
   app.add({ kind: 'check' }, { 'check-station': '1440', 'check-total': '144' });
   expect([
-    app.state().typed['finish-onTheWay'],
+    app.state().typed['more-onTheWay'],
     app.figures()['to-order'],
   ]).toEqual(['', '156.00']);
 });

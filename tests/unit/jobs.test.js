@@ -2,16 +2,25 @@ import fc from 'fast-check';
 import { errAsync } from 'neverthrow';
 
 import { createMemoryRepository } from '@/calculation/data/memory-repository';
-import { pavingDateOf } from '@/calculation/domain/calculation';
 import { inputsOf as storedInputs } from '@/calculation/domain/form-values';
 import { daysAfter } from '@/core/helpers/dates';
-import { nextDay, sameSection } from '@/features/yield/domain/templates';
+import { dayOf } from '@/features/yield/domain/hand-over/job/day';
+import {
+  toDateGroups,
+  totalNotes,
+} from '@/features/yield/domain/hand-over/job/describe';
+import { pavingDateOf } from '@/features/yield/domain/hand-over/job/filing';
+import { namesToOffer } from '@/features/yield/domain/hand-over/job/names';
+import {
+  daysToDate,
+  jobAround,
+} from '@/features/yield/domain/hand-over/job/totals';
+import {
+  nextDay,
+  sameSection,
+} from '@/features/yield/domain/hand-over/templates';
 import { YIELD_TOOL } from '@/features/yield/domain/tool';
-import { dayOf } from '@/features/yield/job/domain/day';
-import { toDateGroups, totalNotes } from '@/features/yield/job/domain/describe';
-import { namesToOffer } from '@/features/yield/job/domain/names';
-import { daysToDate, jobAround } from '@/features/yield/job/domain/totals';
-import { createJobStore } from '@/features/yield/job/presentation/job-store';
+import { createJobStore } from '@/features/yield/presentation/job/job-store';
 import { TOOLS } from '@/wiring/tools';
 
 import real from '../fixtures/real-night.json';
@@ -33,8 +42,22 @@ const TODAY = { id: 'today', createdAt: NOW };
 /** 12 ft at 150 lb/sy takes a ton every 10 ft. */
 const day = (date, feet, total, more) => ({
   ...{ job: 'Ramp', rate: '150', start: '0', width: '12', total },
-  ...{ pavingDate: `2027-01-${date}`, end: String(feet), ...more },
+  ...{
+    pavingDate: `2027-01-${date}`,
+    end: String(feet),
+    finish: 'as planned',
+    ...more,
+  },
 });
+
+/** One load on a long section, with no check yet. */
+const begun = (date, more) =>
+  day(date, 5000, '', {
+    tickets: ['20'],
+    finish: undefined,
+    stillPaving: true,
+    ...more,
+  });
 
 async function saving(cases, repository = createMemoryRepository(TOOLS)) {
   for (const [index, values] of cases.entries())
@@ -166,16 +189,16 @@ test('editing or deleting a day corrects the totals, whatever result is cached',
 test('an unfinished day counts to its latest check, and is marked', async () => {
   const midShift = {
     ...FIRST,
-    finished: false,
-    runEnds: [],
+    finish: undefined,
+    moves: [],
     checks: FIRST.checks.slice(0, 1),
     segments: FIRST.segments.slice(0, 1),
     tickets: FIRST.tickets.slice(0, 6),
     areas: [],
     deductions: [],
   };
-  const noCheck = day('05', 5000, '', { job: FIRST.job, tickets: ['20'] });
-  const planned = day('05', 5000, '', { job: FIRST.job });
+  const noCheck = begun('05', { job: FIRST.job });
+  const planned = day('05', 5000, '', { job: FIRST.job, finish: undefined });
   const figures = await seenFrom(await saving([midShift, noCheck, planned]), {
     ...SECOND,
     pavingDate: '2027-01-06',
@@ -302,12 +325,12 @@ describe('the paving date', () => {
     jest.setSystemTime(new Date(2027, 0, 7, 4));
     await app.saver.save();
     const [{ summary }] = await valueOf(app.repository.list(1));
-    expect(summary.pavingDate).toBe('2027-01-06');
+    expect(summary.inputs.pavingDate).toBe('2027-01-06');
   });
 
   test('is the day it was made for a record that has none', () => {
     const createdAt = new Date(2026, 11, 31, 23, 59).toISOString();
-    expect(pavingDateOf({ pavingDate: '', createdAt })).toBe('2026-12-31');
+    expect(pavingDateOf({ pavingDate: '' }, createdAt)).toBe('2026-12-31');
   });
 
   test.each([
@@ -336,7 +359,7 @@ describe('starting from a day', () => {
     const { values, rows } = next({ ...FIRST, title: 'Rain', notes: 'Wet' });
     expect(values).toMatchObject({
       ...{ job: real.job, rate: '165', mode: 'tickets', direction: 'down' },
-      ...{ title: '', notes: '', finished: false, pavingDate: '2027-01-06' },
+      ...{ title: '', notes: '', pavingDate: '2027-01-06' },
     });
     expect(rows).toEqual({
       segment: [
@@ -347,7 +370,14 @@ describe('starting from a day', () => {
           widthFt: 11,
         }),
       ],
-      ...{ ticket: [], deduction: [], check: [], area: [], runEnd: [] },
+      ...{
+        ticket: [],
+        deduction: [],
+        check: [],
+        area: [],
+        move: [],
+        finish: [],
+      },
     });
   });
 
@@ -367,31 +397,35 @@ describe('starting from a day', () => {
   });
 
   test('Next day guesses no station where no check gives one', () => {
-    expect(next(day('01', 5000, '', { tickets: ['20'] })).values.start).toBe(
-      ''
-    );
+    expect(next(begun('01')).values.start).toBe('');
   });
 
-  test('New from this keeps the section, as far as an open run went, and not the job', () => {
+  test('New from this keeps the section, as far as an open segment went, and not the job', () => {
     const { values, rows } = started(sameSection(outcomeOf(FIRST).numbers));
-    expect(values).toMatchObject({ job: '', rate: '165', finished: false });
+    expect(values).toMatchObject({ job: '', rate: '165' });
     expect(rows.segment.map(({ endStaFt }) => endStaFt)).toEqual([12735, 9000]);
-    expect([...rows.ticket, ...rows.check, ...rows.area]).toEqual([]);
+    expect([
+      ...rows.ticket,
+      ...rows.check,
+      ...rows.area,
+      ...rows.move,
+      ...rows.finish,
+    ]).toEqual([]);
   });
 });
 
 test.each([
   [FIRST, '528.44 tons · 100.9 %'],
   [
-    { ...SECOND, finished: false, checks: SECOND.checks.slice(0, 1) },
+    { ...SECOND, finish: undefined, checks: SECOND.checks.slice(0, 1) },
     '175.61 tons · 104.7 % so far',
   ],
-  [day('01', 5000, '', { tickets: ['20'] }), '20.00 tons so far'],
+  [begun('01'), '20.00 tons so far'],
 ])('Home’s figures for a saved day, %#', async (values, figures) => {
   const app = await openCase(values);
   app.type({ notes: 'Edited' });
   await app.saver.save();
   const [{ summary }] = await valueOf(app.repository.list(1));
-  expect(summary.job).toBe(values.job);
+  expect(summary.inputs.job).toBe(values.job);
   expect(YIELD_TOOL.summarize(summary)).toBe(figures);
 });

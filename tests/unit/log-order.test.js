@@ -1,13 +1,17 @@
 import fc from 'fast-check';
 
-import { stretchesOf } from '@/features/yield/domain/stretches';
+import { wholeOf } from '@/features/yield/domain/analysis';
+import { stretchesOf } from '@/features/yield/domain/analysis/stretches';
+import { placeByNumber } from '@/features/yield/domain/record/ticket-numbers';
 import {
   changeRows,
-  takeOrder,
-} from '@/features/yield/presentation/bar-commands';
-import { moveAcross } from '@/features/yield/presentation/entry-bar/move-across';
-import { finishRow } from '@/features/yield/presentation/row-commands';
-import { checkAround } from '@/features/yield/rows/ticket/domain/numbers';
+  stampOf,
+} from '@/features/yield/presentation/commands/commit';
+import {
+  finishRow,
+  moveAcross,
+  placeLateTicket,
+} from '@/features/yield/presentation/commands/rows';
 
 import { openCase } from '../support/editor';
 
@@ -32,13 +36,9 @@ test('a late ticket is offered to its stretch, with Undo, and the numbers go on'
   expect(app.state().typed['ticket-number']).toBe('5010');
 
   const { ticket: tickets, check: checks } = app.state().rows;
-  expect(checkAround(tickets[1], tickets, checks)).toBeUndefined();
-  moveAcross(
-    app.editor,
-    'ticket',
-    tickets[2].id,
-    checkAround(tickets[2], tickets, checks).id
-  );
+  expect(placeByNumber(tickets[1], tickets, checks)).toBeUndefined();
+  expect(placeByNumber(tickets[2], tickets, checks).check).toBe(checks[0]);
+  placeLateTicket(app.editor, tickets[2].id);
   expect(app.figures()['so-far-yield']).toBe('100.0');
   app.undo();
   expect(app.figures()['so-far-yield']).toBe('66.7');
@@ -58,9 +58,11 @@ test('a check steps to another last load, and keeps its time', async () => {
 
 test('after a paste, a check waits to be told its last load', async () => {
   const app = await openCase(LANE);
-  const pasted = ['a', 'b', 'c'].map((id) => ({
+  const stamp = stampOf(app.editor);
+  const pasted = [stamp(), stamp(), stamp()].map(({ id, order }) => ({
     id,
-    order: takeOrder(app.editor),
+    order,
+    entered: order,
     ticketNo: '',
     quantity: 20,
     note: '',
@@ -102,7 +104,12 @@ const anyNight = fc.array(
   { minLength: 2, maxLength: 5 }
 );
 
-/** Enters the stretches, the last with no check, then moves each row to its own. */
+/** Keeps a station that the gate doubts, since the loads here are random. */
+async function keepStation(app) {
+  if (app.question()) await app.answer('station-keep');
+}
+
+/** Enters the stretches, the last with the finish, then moves each row to its own. */
 async function enter(night, outOfOrder) {
   const app = await openCase({ ...LANE, tickets: ['30'] });
   const entered = [];
@@ -124,11 +131,11 @@ async function enter(night, outOfOrder) {
         entered.push({ kind, home, at, id: app.state().rows[kind].at(-1).id });
       }
     }
+    const keys = String((station += feet));
     if (index < night.length - 1)
-      app.add(
-        { kind: 'check' },
-        { 'check-station': String((station += feet)) }
-      );
+      app.add({ kind: 'check' }, { 'check-station': keys });
+    else app.add({ kind: 'finish' }, { 'run-end-station': keys });
+    await keepStation(app);
   }
   const checks = app.state().rows.check;
   for (const { kind, id, home, at } of entered) {
@@ -148,22 +155,28 @@ test('a night entered out of order and mended is the same night, and its stretch
             sum + (kind === wanted ? Number(keys) : 0),
           0
         );
+      const expected = [];
+      for (const [index, { feet, rows }] of night.entries()) {
+        const net =
+          (index ? 0 : 30) + sumOf(rows, 'ticket') - sumOf(rows, 'deduction');
+        const theoretical = feet * 0.1 + sumOf(rows, 'area') * 0.075;
+        // With no load of its own, a stretch joins the one before.
+        if (net > 0) expected.push({ net: 0, theoretical: 0 });
+        expected.at(-1).net += net;
+        expected.at(-1).theoretical += theoretical;
+      }
       for (const outOfOrder of [false, true]) {
         const analysis = await enter(night, outOfOrder);
         const stretches = stretchesOf(analysis);
-        for (const [index, { feet, rows }] of night.slice(0, -1).entries()) {
-          expect(stretches[index].net).toBeCloseTo(
-            (index ? 0 : 30) + sumOf(rows, 'ticket') - sumOf(rows, 'deduction'),
-            6
-          );
-          expect(stretches[index].theoretical).toBeCloseTo(
-            feet * 0.1 + sumOf(rows, 'area') * 0.075,
-            6
-          );
-        }
+        expect(stretches).toMatchObject(
+          expected.map(({ net, theoretical }) => ({
+            net: expect.closeTo(net, 6),
+            theoretical: expect.closeTo(theoretical, 6),
+          }))
+        );
         for (const key of ['areaSf', 'theoretical', 'net']) {
           expect(stretches.reduce((sum, one) => sum + one[key], 0)).toBeCloseTo(
-            analysis.whole[key],
+            wholeOf(analysis)[key],
             6
           );
         }

@@ -84,11 +84,12 @@ describe('segments of 1200 sy', () => {
   });
 
   test.each([
-    [{}, '135.00'],
+    // The segment's own rate is not the area's: 2 in at 110 is 220 lb/sy.
+    [{}, '132.00'],
     [{ depth: '3' }, '198.00'],
     [{ rate: '100' }, '60.00'],
   ])(
-    '1200 sy more with %j, beside a run at 225 lb/sy, adds %s',
+    '1200 sy more with %j, beside a segment at 225 lb/sy, adds %s',
     (own, tons) => {
       const values = {
         ...PER_INCH,

@@ -3,6 +3,8 @@ import { readFileSync } from 'node:fs';
 import { openDatabase } from '@/calculation/data/database';
 import { inputsOf } from '@/calculation/domain/form-values';
 import { toolWithId } from '@/calculation/domain/tool';
+import { stretchesOf } from '@/features/yield/domain/analysis/stretches';
+import { finishSection } from '@/features/yield/presentation/commands/section';
 import { TOOLS } from '@/wiring/tools';
 
 import shift from '../fixtures/night-shift.json';
@@ -14,6 +16,8 @@ import { sqliteRepository, valueOf } from '../support/records';
 import { disk, failStatement, query, resetDisk } from '../support/sqlite';
 
 const FORMAT_1 = readFileSync('tests/fixtures/format-1.sql', 'utf8');
+/** Tickets far short of their plan, with no check: a shift in progress. */
+const SHORT = cases.find(({ name }) => name.startsWith('fully deducted'));
 
 describe('a database of format 1', () => {
   let repository;
@@ -28,11 +32,10 @@ describe('a database of format 1', () => {
   }
 
   test.each([
-    ...cases.map((one) => [one.name, one.expect]),
-    [
-      'night shift',
-      { ...shift.expect, ...prefixed('since-last', shift.checks[7].sinceLast) },
-    ],
+    ...cases
+      .filter((one) => one !== SHORT)
+      .map((one) => [one.name, one.expect]),
+    ['night shift', shift.expect],
     ['constant', { theoretical: '156.00', net: '156.00' }],
     // 150 needed, less 22 placed since the check and 22 still on the way:
     // 4 full loads and 18 tons.
@@ -42,14 +45,35 @@ describe('a database of format 1', () => {
     expect(figuresIn(await open(id))).toMatchObject(figures);
   });
 
+  test('opens "night shift" with the stretch of each check', async () => {
+    const { tool, ...inputs } = await open('night shift');
+    const stretches = stretchesOf(tool.evaluate(inputs).numbers);
+    // The last check's stretch is joined by the end of the taper, which has no load.
+    expect(stretches.slice(0, -1).map(({ net }) => net.toFixed(2))).toEqual(
+      shift.checks.slice(0, -1).map(({ sinceLast }) => sinceLast.net)
+    );
+    expect(stretches).toHaveLength(shift.checks.length);
+  });
+
+  test('opens short tickets as still paving, with their yield once finished', async () => {
+    const app = await openEditor(repository, { id: SHORT.name });
+    const { net, theoretical } = SHORT.expect;
+    expect(app.figures()).toMatchObject({ net, theoretical });
+    expect(app.figures().yield).toBeUndefined();
+    finishSection(app.editor);
+    await app.answer('run-end-planned');
+    expect(app.figures()).toMatchObject(SHORT.expect);
+    await app.saver.discard();
+  });
+
   test('keeps its text, its draft and its settings', async () => {
     expect((await open('unfinished')).values).toMatchObject({
       start: '12+5',
       width: '12x',
     });
-    expect((await open('night shift')).values).toMatchObject({
-      notes: 'Cold joint at the bridge',
-      finished: true,
+    expect(await open('night shift')).toMatchObject({
+      values: { notes: 'Cold joint at the bridge' },
+      rows: { finish: [expect.anything()] },
     });
     expect((await valueOf(repository.loadDraft('draft'))).body).toMatchObject({
       bar: { kind: 'ticket' },
@@ -93,11 +117,11 @@ describe('a database of format 2', () => {
   });
 
   test('keeps its job, its draft and its settings', async () => {
-    expect(await valueOf(repository.listJobNames())).toEqual([job.job]);
+    expect(await valueOf(repository.listValuesOf('job'))).toEqual([job.job]);
     const resumed = await openEditor(repository, { draft: 'draft' });
     expect(resumed.state().typed).toMatchObject({
       'ticket-quantity': '22.',
-      'finish-trucks': '3',
+      'more-trucks': '3',
     });
     expect(await valueOf(repository.loadDefaultDensity())).toBe(93);
   });
@@ -120,7 +144,7 @@ test('a conversion that fails at any statement leaves the old file whole', async
   }
   disk.failAt = null;
   expect(nth).toBeGreaterThan(4);
-  expect(query('PRAGMA user_version')).toEqual([{ user_version: 2 }]);
+  expect(query('PRAGMA user_version')).toEqual([{ user_version: 3 }]);
 });
 
 test('a format 1 shift that had moved to another lane is not asked where the first stopped', async () => {
@@ -145,4 +169,20 @@ test('Home gives a format 1 record its yield only if the section was finished', 
     `${shift.expect.net} tons · ${shift.expect.yield} %`
   );
   expect(shown('how much more')).toMatch(/^[\d.]+ tons$/);
+});
+
+test('a format 1 record’s paving date is written for good, as the day it was made', async () => {
+  const madeAt = (time) =>
+    `UPDATE Calculation SET createdAt = '${time.toISOString()}';`;
+  const repository = await sqliteRepository(
+    `${FORMAT_1} ${madeAt(new Date(2026, 11, 31, 23, 59))}`
+  );
+  expect(
+    query(`SELECT DISTINCT pavingDate FROM Calculation WHERE tool = 'yield'`)
+  ).toEqual([{ pavingDate: '2026-12-31' }]);
+
+  // What the clock would say of that moment one time zone to the east.
+  query(madeAt(new Date(2027, 0, 1, 0, 59)));
+  const app = await openEditor(repository, { id: 'night shift' });
+  expect(app.state().typed.pavingDate).toBe('2026-12-31');
 });

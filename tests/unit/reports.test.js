@@ -1,13 +1,12 @@
 import { signedBy } from '@/calculation/domain/report/report';
 import { reportHtml } from '@/calculation/domain/report/report-html';
 import { reportText } from '@/calculation/domain/report/report-text';
-import { dayOf } from '@/features/yield/job/domain/day';
-import { toDateBlock } from '@/features/yield/job/domain/describe';
-import { jobAround } from '@/features/yield/job/domain/totals';
+import { dayOf } from '@/features/yield/domain/hand-over/job/day';
+import { toDateBlock } from '@/features/yield/domain/hand-over/job/describe';
+import { jobAround } from '@/features/yield/domain/hand-over/job/totals';
 
-import shift from '../fixtures/night-shift.json';
 import { MIXES, NOW, outcomeOf, reportOf } from '../support/cases';
-import { NIGHTS } from '../support/nights';
+import { NIGHTS, WHOLE_SHIFT } from '../support/nights';
 
 const SLAB = { width: '12.5', depth: '1.125' };
 const LAYER = { start: '1012.5', ...SLAB };
@@ -33,11 +32,11 @@ const TOOLS = {
     total: '301.7',
     checks: [
       { afterTicket: 1, station: '2000', runningTotal: '101.4' },
-      { afterTicket: 2, segment: 2, station: '2800', runningTotal: '230.9' },
+      { afterTicket: 2, station: '2800', runningTotal: '230.9' },
     ],
-    runEnds: [{ segment: 1, at: 'planned' }],
-    'finish-onTheWay': '44',
-    'finish-loadSize': '22',
+    moves: [{ afterTicket: 1, left: '2345.67', segment: 2 }],
+    'more-onTheWay': '44',
+    'more-loadSize': '22',
   },
   distance: {
     tool: 'distance',
@@ -154,7 +153,7 @@ describe.each(Object.entries(TOOLS))('%s', (_name, inputs) => {
 
 test('the night shift’s report has results first, then every row', () => {
   const text = reportText(
-    reportOf({ ...shift, finished: true, notes: 'Cold joint at the bridge' })
+    reportOf({ ...WHOLE_SHIFT, notes: 'Cold joint at the bridge' })
   );
   const headings = text
     .split('\n')
@@ -184,14 +183,17 @@ test('mid-shift, a report gives no yield for road that is not paved', () => {
   };
   const checks = [{ afterTicket: 15, station: '3000' }];
   const segments = [{ start: '0', end: '4000', width: '12', depth: '1.5' }];
-  for (const values of [midShift, { ...midShift, segments, checks }]) {
+  for (const values of [
+    { ...midShift, stillPaving: true },
+    { ...midShift, segments, checks },
+  ]) {
     const report = reportOf(values);
     for (const text of [reportText(report), textOfHtml(reportHtml(report))]) {
       expect(text).toContain('The section is unfinished');
       expect(text).not.toMatch(/75\.0|less material|1\.1[23] in|-108|121\.8/i);
     }
   }
-  expect(reportText(reportOf({ ...midShift, finished: true }))).toMatch(
+  expect(reportText(reportOf({ ...midShift, finish: 'as planned' }))).toMatch(
     /Yield: 75\.0 %.*Implied average depth/s
   );
 });
@@ -216,19 +218,16 @@ test('the job, its paving date and the author head a report', () => {
 });
 
 test('a shift’s stretches are all on the first page, with its job to date', () => {
-  const runEnds = shift.segments.map((_one, at) => ({
-    segment: at + 1,
-    at: 'planned',
-  }));
-  const values = { ...shift, runEnds, finished: true, job: 'SR 50' };
+  const values = { ...WHOLE_SHIFT, job: 'SR 50' };
   const { numbers } = outcomeOf(values);
   const job = jobAround(dayOf(numbers, { id: 'a', createdAt: NOW }), []);
   const report = reportOf(values, [toDateBlock(job, numbers)]);
   const [, first, second] = reportHtml(signedBy('J. Ortiz', report)).split(
     '<section>'
   );
+  // The taper's last 100 ft have no load, so they join the stretch before.
   expect(textOfHtml(first)).toMatch(
-    /Not for acceptance.*To date.*Stretches.*139\+00.00140\+00.00/s
+    /Not for acceptance.*To date.*Stretches.*128\+30.00140\+00.00/s
   );
   expect(second).not.toContain('Stretches');
 });

@@ -1,8 +1,8 @@
 import { createMemoryRepository } from '@/calculation/data/memory-repository';
 import { TOOLS } from '@/wiring/tools';
 
-import shift from '../fixtures/night-shift.json';
 import cases from '../fixtures/worked.json';
+import { WHOLE_SHIFT } from '../support/nights';
 import {
   draftOf,
   faultOf,
@@ -30,7 +30,7 @@ describe.each([
   test('gives back what was saved, for every tool', async () => {
     const title = `'); DROP TABLE Ticket; -- "é" 🚧`;
     for (const values of [
-      { ...shift, title },
+      { ...WHOLE_SHIFT, title },
       { width: '12x', start: '12+5', depth: '1.50' },
       ...cases,
     ]) {
@@ -62,7 +62,7 @@ describe.each([
 
   test('a draft changes no record, and Save clears only its own', async () => {
     const record = recordOf('a', { tickets: ['1'] });
-    const draft = draftOf('mine', 'a', shift);
+    const draft = draftOf('mine', 'a', WHOLE_SHIFT);
     await repository.save(record, 'none');
     await repository.saveDraft(draft);
     await repository.saveDraft(draftOf('other', 'a', {}));
@@ -77,12 +77,14 @@ describe.each([
 
   test('deleting takes the record, and leaves unsaved work', async () => {
     for (const id of ['a', 'b']) {
-      await repository.save(recordOf(id, shift), 'none');
+      await repository.save(recordOf(id, WHOLE_SHIFT), 'none');
       await repository.saveDraft(draftOf(`draft-${id}`, id, {}));
     }
     await valueOf(repository.remove('a'));
     expect(await faultOf(repository.load('a'))).toBe('recordMissing');
-    expect(await valueOf(repository.load('b'))).toEqual(recordOf('b', shift));
+    expect(await valueOf(repository.load('b'))).toEqual(
+      recordOf('b', WHOLE_SHIFT)
+    );
     expect((await ids(repository.listDrafts())).sort()).toEqual([
       'draft-a',
       'draft-b',
@@ -92,7 +94,7 @@ describe.each([
   test('overlapping writes land in the order asked', async () => {
     await Promise.all([
       repository.saveDraft(draftOf('d', 'a', {})),
-      repository.save(recordOf('a', shift), 'd'),
+      repository.save(recordOf('a', WHOLE_SHIFT), 'd'),
       repository.save(recordOf('a', { total: '7' }), 'd'),
     ]);
     expect(await valueOf(repository.load('a'))).toEqual(
@@ -102,12 +104,14 @@ describe.each([
   });
 
   test('a failed write is a fault, and leaves the old record', async () => {
-    await repository.save(recordOf('a', shift), 'none');
+    await repository.save(recordOf('a', WHOLE_SHIFT), 'none');
     breakWrites(repository);
     expect(await faultOf(repository.save(recordOf('a', {}), 'none'))).toBe(
       'saveFailed'
     );
-    expect(await valueOf(repository.load('a'))).toEqual(recordOf('a', shift));
+    expect(await valueOf(repository.load('a'))).toEqual(
+      recordOf('a', WHOLE_SHIFT)
+    );
   });
 
   test('the default density ships at 100 and can be changed', async () => {

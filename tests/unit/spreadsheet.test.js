@@ -1,13 +1,19 @@
 import fc from 'fast-check';
 
-import { dayOf } from '@/features/yield/job/domain/day';
-import { dayLinesOf, sheetOf } from '@/features/yield/spreadsheet/domain/sheet';
-import { asCsv, asTabbed } from '@/features/yield/spreadsheet/domain/write';
+import { dayOf } from '@/features/yield/domain/hand-over/job/day';
+import {
+  dayLinesOf,
+  sheetOf,
+} from '@/features/yield/domain/hand-over/spreadsheet/sheet';
+import {
+  asCsv,
+  asTabbed,
+} from '@/features/yield/domain/hand-over/spreadsheet/write';
 
 import shift from '../fixtures/night-shift.json';
 import { figuresOf, MIXES, NOW, outcomeOf } from '../support/cases';
 import { readTables, sumOf } from '../support/csv';
-import { NIGHTS } from '../support/nights';
+import { NIGHTS, WHOLE_SHIFT } from '../support/nights';
 import { paste } from '../support/pasting';
 
 const [FIRST, SECOND] = NIGHTS;
@@ -73,22 +79,15 @@ test('a job’s days come in order, and add up to its figures to date', () => {
   });
 });
 
-test('a stretch that crosses runs names them, and the shift adds up', () => {
-  const tables = tablesOf({
-    ...shift,
-    finished: true,
-    runEnds: shift.segments.map((_one, index) => ({
-      segment: index + 1,
-      at: 'planned',
-    })),
-  });
+test('a stretch that crosses lanes names them, and the shift adds up', () => {
+  const tables = tablesOf(WHOLE_SHIFT);
   expectSums(sumsOf(tables), shift.expect);
   expect(
     tables.stretches.filter(({ Remark }) => / to .*; .* to /.test(Remark))
   ).not.toEqual([]);
 });
 
-test('with no checks there is a row for each run, and no net is made up for it', () => {
+test('with no checks there is a row for each segment, and no net is made up for it', () => {
   const { stretches, loads } = tablesOf({
     material: 'concrete',
     total: '250',
@@ -114,7 +113,7 @@ test('with no checks there is a row for each run, and no net is made up for it',
 test('an unfinished day stops at its latest check, and says what it leaves out', () => {
   const tables = tablesOf({
     ...SECOND,
-    finished: false,
+    finish: undefined,
     checks: SECOND.checks.slice(0, 1),
   });
   expectSums(sumsOf(tables), { net: 109.81, ticketed: 175.61 });
@@ -138,7 +137,7 @@ test('any finished day’s columns add up to the screen’s figures', () => {
     mix: fc.constantFrom(
       ...MIXES.filter(({ material }) => material !== 'soil')
     ),
-    runs: some(
+    lanes: some(
       fc.record({
         width: size(8, 14),
         endWidth: fc.option(size(0, 14), { nil: undefined }),
@@ -160,26 +159,36 @@ test('any finished day’s columns add up to the screen’s figures', () => {
     unused: size(1, 4),
   });
   fc.assert(
-    fc.property(anyDay, ({ mix, runs, tickets, areas, unused }) => {
+    fc.property(anyDay, ({ mix, lanes, tickets, areas, unused }) => {
       const values = {
         ...{
           ...mix,
           tickets,
-          finished: true,
+          finish:
+            lanes.length > 0
+              ? `${lanes.length * 700 - 700 + 533}`
+              : 'as planned',
           deductions: [{ quantity: unused }],
         },
         areas: [...areas].sort((a, b) => a.afterTicket - b.afterTicket),
-        segments: runs.map((run, at) => ({
-          ...run,
+        // Extra areas alone are a section only under Constant.
+        section: lanes.length > 0 ? 'segments' : 'constant',
+        segments: lanes.map((lane, at) => ({
+          ...lane,
           start: `${at * 700}`,
           end: `${at * 700 + 533}`,
         })),
-        runEnds: runs.map((_run, at) => ({ segment: at + 1, at: 'planned' })),
-        checks: runs.flatMap(({ checked }, at) =>
+        moves: lanes
+          .slice(1)
+          .map((_lane, at) => ({
+            afterTicket: at + 1,
+            left: `${at * 700 + 533}`,
+            segment: at + 2,
+          })),
+        checks: lanes.flatMap(({ checked }, at) =>
           checked
             ? [
                 {
-                  segment: at + 1,
                   afterTicket: at + 1,
                   station: `${at * 700 + 211}`,
                 },
@@ -220,6 +229,7 @@ describe.each([
           ...SECOND,
           mode: 'total',
           checks: [],
+          finish: 'as planned',
           segments: [{ start: '0', end: '90', width: '12' }],
           total: '10.5',
           deductions: [{ quantity: '1' }],

@@ -2,7 +2,7 @@ import { openDatabase } from '@/calculation/data/database';
 import { inputsOf } from '@/calculation/domain/form-values';
 import { DISTANCE_TOOL } from '@/features/distance/domain/tool';
 
-import shift from '../fixtures/night-shift.json';
+import { WHOLE_SHIFT } from '../support/nights';
 import {
   draftOf,
   faultOf,
@@ -18,14 +18,16 @@ const TABLES = [
   'Ticket',
   'Deduction',
   'RunningCheck',
+  'Move',
+  'Finish',
   'Draft',
 ];
 const contents = () => TABLES.map((table) => query(`SELECT * FROM ${table}`));
 
 async function stocked() {
   const repository = await sqliteRepository();
-  await repository.save(recordOf('a', shift), 'none');
-  await repository.saveDraft(draftOf('d', 'a', shift));
+  await repository.save(recordOf('a', WHOLE_SHIFT), 'none');
+  await repository.saveDraft(draftOf('d', 'a', WHOLE_SHIFT));
   return repository;
 }
 
@@ -34,7 +36,7 @@ test.each([
     'a save',
     'saveFailed',
     (repository) =>
-      repository.save(recordOf('a', { ...shift, gmm: '2.5' }), 'd'),
+      repository.save(recordOf('a', { ...WHOLE_SHIFT, gmm: '2.5' }), 'd'),
   ],
   ['a delete', 'deleteFailed', (repository) => repository.remove('a')],
   [
@@ -143,5 +145,5 @@ test('a migration that fails is rolled back, and runs at the next start', async 
   expect(await faultOf(openDatabase())).toBe('storageUnavailable');
   expect(query('SELECT name FROM sqlite_master')).toEqual([]);
   await valueOf(openDatabase());
-  expect(query('PRAGMA user_version')).toEqual([{ user_version: 2 }]);
+  expect(query('PRAGMA user_version')).toEqual([{ user_version: 3 }]);
 });

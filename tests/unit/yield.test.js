@@ -90,8 +90,8 @@ test('soil takes a total only', () => {
 });
 
 test.each([
-  ['158.35', '2.35 tons more than theoretical at 100 % density'],
-  ['150', '6.00 tons less than theoretical at 100 % density'],
+  ['158.35', '2.35 tons over theoretical at 100 % density'],
+  ['150', '6.00 tons under theoretical at 100 % density'],
   ['156.004', 'The same as theoretical at 100 % density'],
 ])('%s tons reads "%s"', (total, words) => {
   const { figure, rest } = outcomeOf({ ...GMM, ...RUN, total }).headline;
