@@ -57,8 +57,6 @@ export interface Filing {
   readonly name: string;
   /** As `yyyy-MM-dd`. */
   readonly date: string;
-  /** For the head of a report. */
-  readonly lines: readonly string[];
 }
 
 type Named = Pick<Summary, 'title' | 'material'> & Partial<StoredValues>;
@@ -72,7 +70,6 @@ export function filingOf(
     tool.filingOf?.(values, createdAt) ?? {
       name: '',
       date: sortableDateOf(createdAt),
-      lines: [],
     }
   );
 }

@@ -151,6 +151,8 @@ export interface Table {
   readonly columns: readonly string[];
   readonly rows: readonly (readonly string[])[];
   readonly footnote?: string;
+  /** The rows as a person would write them, for plain text. */
+  readonly sentences?: readonly string[];
   /** It stands with the results on a report's first page. */
   readonly leading?: boolean;
 }
@@ -165,6 +167,8 @@ export interface Outcome<Numbers = unknown> extends Validation {
   /** Unrounded, for drawings and tables, which never read the form again. */
   readonly numbers: Numbers;
   readonly headline: Headline | null;
+  /** Takes its place, where it gives one, at the top of a report. */
+  readonly summary?: () => string | null;
   /** Takes its place, where it gives one, while the entry bar is open. */
   readonly barHeadline?: () => Headline | null;
   /** A side question, asked in the entry bar's place and answered in the strip. */

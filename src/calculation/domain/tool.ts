@@ -41,6 +41,8 @@ export interface Template<Types extends ToolTypes = ToolTypes> {
   /** As they are stored, so a station is feet. */
   readonly values: StoredValues;
   readonly rows?: Partial<Types['rows']>;
+  /** The field to ask for first. */
+  readonly focus?: string;
 }
 
 /** Where a kind of row is stored. The table has a column for each key. */

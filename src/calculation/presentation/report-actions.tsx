@@ -55,14 +55,12 @@ export type WithReport = (
 interface ReportActionsProps {
   readonly withReport: WithReport;
   readonly pinned?: boolean;
-  readonly children?: ReactNode;
 }
 
 /** Share text, Copy and PDF. */
 export function ReportActions({
   withReport,
   pinned,
-  children,
 }: ReportActionsProps): ReactNode {
   const feedback = useFeedback();
   const { preferences } = useServices();
@@ -102,7 +100,6 @@ export function ReportActions({
           }
         />
       ))}
-      {children}
     </HStack>
   );
 }

@@ -47,8 +47,9 @@ export const keypad = {
 export const editor = {
   untitled: (material: string, tool: string, day: string): string =>
     `${material} ${tool.toLowerCase()}, ${day}`,
-  details: 'Title and notes',
+  details: 'Details',
   handOver: 'Hand over',
+  moreWays: 'More ways to hand over',
   results: 'Results',
   showResults: 'Show all results',
   hideResults: 'Hide the results',

@@ -2,7 +2,15 @@ import { counted } from './counted';
 
 export const job = {
   label: 'Job',
-  placeholder: 'Name it to add up its days',
+  course: 'Course',
+  coursePlaceholder: 'Mix or lift',
+  hints: {
+    job: 'Days of one job, material and course add up.',
+    course: 'Name the mix or lift. Each course has its own totals.',
+    asked: 'Name the job, so that this day and the next add up.',
+  },
+  shiftDate: (day: string): string =>
+    `Part of the night of ${day}? Use that date`,
   date: (material: string): string =>
     material === 'asphalt' ? 'Paving date' : 'Date placed',
   steps: {
@@ -13,8 +21,8 @@ export const job = {
   },
   soFar: (percent: string): string => `${percent} so far`,
   nextDay: 'Next day',
-  toDate: 'Job to date',
-  toDateOver: (days: number): string => `Job to date, ${counted(days, 'day')}`,
+  toDate: 'To date',
+  toDateOver: (days: number): string => `To date, ${counted(days, 'day')}`,
   totals: {
     previous: 'Previous',
     today: 'Today',
@@ -25,19 +33,45 @@ export const job = {
   noTotal:
     'There is no total until each day named here is mended or leaves the job.',
   unsaid: 'It is short of its plan. Open it, and say whether it is finished.',
+  withheld: 'no total, since a day needs mending',
+  allToday: (count: number): string => `Today, ${counted(count, 'record')}`,
+  otherDays: 'The other records in this total',
+  farTarget: (own: string, usual: string): string =>
+    `Its target, ${own}, is far from this course’s ${usual}.`,
+  anotherCourse: {
+    title: 'Is this another course?',
+    yes: 'Yes, name it',
+    no: 'No, add it to this one',
+  },
+  overlap: (
+    length: string,
+    lane: string,
+    day: string,
+    station: string
+  ): string =>
+    `It counts ${length}${lane && ` of ${lane}`} that ${day} also counts, up to ${station}.`,
+  startAt: (station: string): string => `Start it at ${station}`,
+  bothCount: 'Both count',
+  latestOpen: {
+    title: (day: string): string => `${day} is not finished`,
+    message: 'It is the latest day, and the next goes on from where it ended.',
+    open: 'Open that day',
+  },
   damaged: 'Its record is damaged. It can be deleted on Home.',
   copyLeaves: 'The copy is in no job, so that the day is not counted twice.',
   days: 'Days',
   allDays: 'All days',
-  showDays: (count: number): string =>
-    `Show the job’s ${counted(count, 'day')}`,
-  thisDay: 'The day that is open',
+  showDays: (count: number): string => `Show the ${counted(count, 'day')}`,
+  thisDay: 'The record that is open',
   laterDay: 'Later, so not in “To date”',
   nothingCounted: 'Nothing counted',
   noCheck: 'Unfinished, with no check to count to.',
   countedTo: (station: string): string =>
     `Unfinished, and counted to ${station}.`,
-  leftOut: (quantity: string): string => `That leaves out ${quantity}.`,
+  placedSince: (quantity: string): string => `${quantity} delivered`,
+  deductedSince: (quantity: string): string => `${quantity} deducted`,
+  leftOut: (parts: readonly string[]): string =>
+    `That leaves out ${parts.join(' and ')}.`,
   moreUnfinished: (count: number): string =>
     `Also unfinished: ${counted(count, 'earlier day')}.`,
   mixedBases: (bases: readonly string[]): string =>
@@ -51,10 +85,17 @@ export const spreadsheet = {
   refused: 'Check inputs first',
   jobFile: (name: string): string => `${name} to`,
   stretches: 'Stretches',
+  tables: {
+    label: 'Spreadsheet of',
+    stretches: 'Stretches',
+    tickets: 'Tickets',
+  },
   date: 'Date',
   kind: 'Kind',
   delivered: 'Delivered',
   columns: {
+    road: 'Road',
+    time: 'Checked',
     lane: 'Lane',
     from: 'From station',
     to: 'To station',
@@ -67,16 +108,35 @@ export const spreadsheet = {
     target: 'Target spread',
     actual: 'Actual spread',
     yield: 'Yield',
+    assumption: 'Assumption',
   },
   withUnit: (name: string, unit: string): string => `${name} (${unit})`,
-  extraArea: 'Extra area.',
-  extraAreas: 'Extra areas',
-  averageWidth: 'The width is an average.',
-  sharedWith: (count: number): string =>
-    `What was placed also covers the ${counted(count, 'extra area')} below.`,
-  sharedFootnote:
-    'An extra area has its stretch’s number. That stretch’s net and yield cover it too.',
-  undivided: 'With no checks, the net is known only for the whole.',
+  said: (
+    row: Readonly<
+      Record<
+        | 'number'
+        | 'road'
+        | 'time'
+        | 'loads'
+        | 'area'
+        | 'net'
+        | 'theoretical'
+        | 'spread'
+        | 'percent'
+        | 'soFar',
+        string
+      >
+    >
+  ): string =>
+    `${row.number}. ${row.road}${row.time && `, at ${row.time}`}: ${row.loads && `${counted(Number(row.loads), 'load')}, `}${row.net} on ${row.area}${row.spread && ` is ${row.spread}`}. Yield ${row.percent} of ${row.theoretical}; ${row.soFar} so far.`,
+  covers: (parts: readonly string[]): string => `Covers ${parts.join('; ')}.`,
   nothingPlaced: 'Nothing is placed yet.',
-  basis: (basis: string): string => `Theoretical ${basis}.`,
+  density: (percent: string): string => `Theoretical at ${percent} density.`,
+  unchosen: (percent: string): string =>
+    `No density was chosen, so theoretical is at ${percent}, with no air voids.`,
+  rolled: (density: string, percent: string): string =>
+    `At ${density}, as mats are rolled, this yield is ${percent}.`,
+  dry: 'Moisture is blank, so theoretical is dry tons, while tickets include water.',
+  wetter: (points: string): string =>
+    `Each 1 % of moisture lowers this yield by about ${points} points.`,
 };

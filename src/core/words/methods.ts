@@ -241,8 +241,8 @@ export const topics = {
   },
   job: {
     title: 'Job totals',
-    line: 'Checks with the same job name and material add up.',
-    fits: ['One mix over many days. Name each mix or lift as its own job.'],
+    line: 'Checks with the same job, material and course add up.',
+    fits: ['One mix or lift over many days. Records of one date are one day.'],
     misfits: ['Pay quantities, and days kept on another phone.'],
     assumes: [
       'Quantities are added and then divided. Percents are never averaged.',

@@ -10,6 +10,11 @@ export const report = {
   page: (page: number, count: number): string => `Page ${page} of ${count}`,
   continued: (title: string): string => `${title}, continued`,
   unfinished: 'The section is unfinished, so it has no yield as a whole yet.',
+  placed: (net: string, percent: string): string =>
+    `${net} placed, yield ${percent}`,
+  soFar: (station: string, line: string): string =>
+    `Unfinished. So far, to ${station}: ${line}.`,
+  about: 'About this report',
   problems: 'Inputs to check',
   inputs: 'Inputs',
   method: 'Method',

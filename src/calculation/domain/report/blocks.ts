@@ -23,6 +23,14 @@ export type Block = {
     }
 );
 
+/** What other records add to a report: lines for its opening, and parts to follow its results. */
+export interface Additions {
+  readonly lines: readonly string[];
+  readonly blocks: readonly Block[];
+}
+
+export const NO_ADDITIONS: Additions = { lines: [], blocks: [] };
+
 export function lines(title: string, items: readonly Line[]): Block {
   return { kind: 'lines', title, items };
 }
@@ -40,7 +48,7 @@ function groupBlock({ title, figures, footnote }: FigureGroup): Block {
 }
 
 /** A row for each group. A figure that only one of them has goes underneath. */
-export function groupsTable(groups: readonly FigureGroup[]): Block {
+function groupsTable(groups: readonly FigureGroup[]): Block {
   const [first] = groups;
   const remark = first?.figures.find((figure) => figure.remark)?.remark;
   const labelled = rowsOf(groups);
@@ -65,6 +73,12 @@ export function groupsTable(groups: readonly FigureGroup[]): Block {
   };
 }
 
+/** Like groups as one table, or a lone one as its lines. */
+export function groupsBlock(groups: readonly FigureGroup[]): Block {
+  const [first, ...others] = groups;
+  return first && others.length === 0 ? groupBlock(first) : groupsTable(groups);
+}
+
 /** The results, with like groups in one table, as they are on the screen. */
 export function figureBlocks(groups: readonly FigureGroup[]): Block[] {
   return tablesOf(groups).flatMap((table) =>
@@ -75,12 +89,19 @@ export function figureBlocks(groups: readonly FigureGroup[]): Block[] {
 }
 
 /** Leaves out the columns that are blank in every row. */
-export function tableBlock({ title, columns, rows, footnote }: Table): Block {
+export function tableBlock({
+  title,
+  columns,
+  rows,
+  sentences,
+  footnote,
+}: Table): Block {
   const kept = columns.map((_column, index) => rows.some((row) => row[index]));
   return {
     kind: 'table',
     title,
     footnote,
+    asText: sentences && [{ ...paragraphs(title, sentences), footnote }],
     columns: columns.filter((_column, index) => kept[index]),
     items: rows.map((row) => row.filter((_cell, index) => kept[index])),
   };

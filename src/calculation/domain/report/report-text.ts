@@ -42,8 +42,7 @@ function linesOf(block: Block): readonly string[] {
 /** The report's paragraphs, each of one or more lines. */
 export function reportParts(report: Report): string[][] {
   return [
-    [report.title, ...report.subject, ...report.origin],
-    [...report.headline],
+    [report.title, ...report.headline],
     ...report.blocks
       .flatMap((block) => block.asText ?? [block])
       .map((block) => [
@@ -51,6 +50,7 @@ export function reportParts(report: Report): string[][] {
         ...linesOf(block),
         ...present([block.footnote]),
       ]),
+    [words.report.about.toUpperCase(), ...report.subject, ...report.origin],
   ];
 }
 

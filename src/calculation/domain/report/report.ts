@@ -1,4 +1,4 @@
-import { dateAndTimeOf } from '@/core/helpers/dates';
+import { dateAndTimeOf, dateOf, noonOn } from '@/core/helpers/dates';
 import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { methodOf } from '@/roadway/materials';
@@ -9,7 +9,6 @@ import { fieldNamed, labelOf, unitLabelOf } from '../fields';
 import { readsDifferently, typicalOutcomeOf } from '../material/density';
 import { constantsOf } from '../material/working';
 import {
-  type Headline,
   type Issue,
   type Line,
   type Outcome,
@@ -17,6 +16,7 @@ import {
 } from '../outcome';
 import type { Inputs, Tool } from '../tool';
 import {
+  type Additions,
   type Block,
   figureBlocks,
   lines,
@@ -27,11 +27,10 @@ import { fileNameOf } from './file-name';
 
 /** A whole report, ready to be written as text or as HTML. */
 export interface Report {
+  /** Its first line, which also heads each later page. */
   readonly title: string;
-  /** Heads each later page. */
-  readonly shortTitle: string;
   readonly fileName: string;
-  /** What it is filed under, and its author. */
+  /** Its own title, where the first line is what it is filed under, and its author. */
   readonly subject: readonly string[];
   /** What made it, and when. */
   readonly origin: readonly string[];
@@ -45,8 +44,7 @@ interface Subject {
   readonly outcome: Outcome;
   /** A row that was typed but could not be added. */
   readonly unadded: Issue | null;
-  /** What other records add, to follow the results. */
-  readonly added: readonly Block[];
+  readonly added: Additions;
   readonly createdAt: string;
   readonly savedAt: string | null;
   readonly unsaved: boolean;
@@ -78,31 +76,40 @@ function inputLines({ tool, inputs, outcome }: Subject): Line[] {
   return [...choices, ...typed];
 }
 
-function sentencesOf({
-  lead,
-  figure,
-  rest,
-  caption,
-  detail,
-}: Headline): string[] {
-  return present([present([lead, figure, rest]).join(' '), caption, detail]);
+function sentencesOf({ headline, summary, unfinished }: Outcome): string[] {
+  const line = summary?.();
+  if (line) return [line];
+  if (headline === null) return [words.editor.nothingYet];
+  const { lead, figure, rest, caption, detail } = headline;
+  return present([
+    present([lead, figure, rest]).join(' '),
+    caption,
+    detail,
+    unfinished,
+  ]);
 }
 
+/** The message that its reader wants, short enough for a text's preview, and then any caveat. */
 function headlineOf(
-  { tool, inputs, outcome: { headline, mistake } }: Subject,
+  { tool, inputs, outcome, added }: Subject,
   problems: readonly Issue[]
 ): string[] {
-  if (problems.some(({ kind }) => kind === 'invalid')) {
-    return [words.editor.checkInputs];
-  }
-  if (headline === null) return [words.editor.nothingYet];
-  const typical = typicalOutcomeOf(tool, inputs)?.headline;
+  const { short } = words.disclaimer;
+  if (problems.some(({ kind }) => kind === 'invalid'))
+    return [words.editor.checkInputs, short];
+  const { headline, mistake } = outcome;
+  const typical = typicalOutcomeOf(tool, inputs);
   return present([
-    ...sentencesOf(headline),
-    headline.caveat,
-    typical &&
-      readsDifferently(headline, typical) &&
-      words.notes.noDensityChosen(dotted(sentencesOf(typical))),
+    ...sentencesOf(outcome),
+    ...added.lines,
+    short,
+    headline?.caveat,
+    headline &&
+      typical?.headline &&
+      readsDifferently(headline, typical.headline) &&
+      words.notes.noDensityChosen(
+        dotted(sentencesOf({ ...typical, unfinished: undefined }))
+      ),
     mistake?.text,
   ]);
 }
@@ -123,6 +130,7 @@ export function buildReport(subject: Subject): Report {
 
   const results = figureBlocks(outcome.groups);
   const tables = outcome.tables();
+  const typed = values.title.trim();
   const filing = filingOf(subject.tool, values, createdAt);
 
   const blocks: Block[] = [
@@ -138,7 +146,7 @@ export function buildReport(subject: Subject): Report {
       outcome.notes.map(({ text }) => text)
     ),
     ...results.slice(0, 1),
-    ...subject.added,
+    ...subject.added.blocks,
     ...tables.filter(({ leading }) => leading).map(tableBlock),
     ...results.slice(1),
     paragraphs(report.userNotes, notesOf(values.notes)),
@@ -162,10 +170,12 @@ export function buildReport(subject: Subject): Report {
   ];
 
   return {
-    title,
-    shortTitle: dotted([title, filing.name, filing.lines.at(-1)]),
+    title:
+      filing.name || (subject.tool.filingOf && typed)
+        ? dotted([filing.name || title, dateOf(noonOn(filing.date))])
+        : title,
     fileName: fileNameOf(dotted([filing.name, title]), filing.date, 'pdf'),
-    subject: filing.lines,
+    subject: present([filing.name && typed]),
     origin: present([
       dotted([common.tools[tool], material, report.maker]),
       common.named(report.created, dateAndTimeOf(createdAt)),
@@ -173,11 +183,7 @@ export function buildReport(subject: Subject): Report {
       common.named(report.made, dateAndTimeOf(now)),
       savedAt && subject.unsaved && report.unsaved,
     ]),
-    headline: present([
-      ...headlineOf(subject, problems),
-      outcome.unfinished,
-      words.disclaimer.short,
-    ]),
+    headline: headlineOf(subject, problems),
     blocks: blocks.filter(({ items }) => items.length > 0),
   };
 }

@@ -47,6 +47,7 @@ export function Frame({
   );
 
   useEffect(() => {
+    if (initial.focus) editor.pad.focus(initial.focus);
     const stopSaving = saver.watch();
     const appState = AppState.addEventListener('change', saver.flush);
     // New parameters render the whole navigator, so they are set only once.

@@ -1,13 +1,15 @@
 import { router, useNavigation } from 'expo-router';
 import { okAsync, type ResultAsync } from 'neverthrow';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 
 import { Button } from '@/core/components/button';
 import { HStack, Section } from '@/core/components/layout';
 import type { Fault } from '@/core/faults';
+import { useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import type { Issue } from '../../domain/outcome';
+import { NO_ADDITIONS } from '../../domain/report/blocks';
 import { buildReport, type Report } from '../../domain/report/report';
 import { type Editor, useEditor } from '../editor/editor';
 import { beforeHandOver } from '../editor/hand-over';
@@ -24,17 +26,18 @@ function reportOf(
   const { outcome, identity, dirty } = editor.store.getState();
   const now = new Date().toISOString();
   const inputs = editor.getInputs();
-  return (slots.reportBlocks?.(outcome, identity) ?? okAsync([])).map((added) =>
-    buildReport({
-      ...identity,
-      tool: editor.tool,
-      inputs,
-      outcome,
-      added,
-      unadded,
-      now,
-      unsaved: dirty,
-    })
+  return (slots.reportBlocks?.(outcome, identity) ?? okAsync(NO_ADDITIONS)).map(
+    (added) =>
+      buildReport({
+        ...identity,
+        tool: editor.tool,
+        inputs,
+        outcome,
+        added,
+        unadded,
+        now,
+        unsaved: dirty,
+      })
   );
 }
 
@@ -43,6 +46,8 @@ export const HandOver = memo(function HandOver(): ReactNode {
   const { handoff } = useServices();
   const slots = useSlots();
   const navigation = useNavigation();
+  const { wide } = useViewport();
+  const [more, setMore] = useState(false);
 
   const withReport: WithReport = (use) =>
     beforeHandOver(editor, (unadded) => use(reportOf(editor, slots, unadded)));
@@ -56,33 +61,45 @@ export const HandOver = memo(function HandOver(): ReactNode {
 
   return (
     <Section title={words.editor.handOver}>
-      <ReportActions withReport={withReport}>
+      <ReportActions withReport={withReport} />
+      {!wide && (
         <Button
-          testID="report"
-          label={words.editor.report}
-          glyph="report"
-          look="tinted"
-          grow
-          onPress={() =>
-            withReport(
-              (made) => void made.match(preview, editor.feedback.showFault)
-            )
-          }
+          testID="more-hand-over"
+          label={words.editor.moreWays}
+          glyph={more ? 'expand' : 'collapse'}
+          look="bare"
+          aria-expanded={more}
+          onPress={() => setMore(!more)}
         />
-      </ReportActions>
-      <HStack>
-        {slots.actions}
-        <Button
-          testID="open-methods"
-          label={words.guide.title}
-          glyph="methods"
-          grow
-          onPress={() => {
-            editor.pad.close();
-            router.navigate('/methods');
-          }}
-        />
-      </HStack>
+      )}
+      {(wide || more) && (
+        <>
+          <HStack>
+            <Button
+              testID="report"
+              label={words.editor.report}
+              glyph="report"
+              grow
+              onPress={() =>
+                withReport(
+                  (made) => void made.match(preview, editor.feedback.showFault)
+                )
+              }
+            />
+            <Button
+              testID="open-methods"
+              label={words.guide.title}
+              glyph="methods"
+              grow
+              onPress={() => {
+                editor.pad.close();
+                router.navigate('/methods');
+              }}
+            />
+          </HStack>
+          {slots.actions}
+        </>
+      )}
     </Section>
   );
 });

@@ -5,7 +5,7 @@ import type { Fault } from '@/core/faults';
 import { requiredContext } from '@/core/helpers/required-context';
 
 import type { Outcome } from '../../domain/outcome';
-import type { Block } from '../../domain/report/blocks';
+import type { Additions } from '../../domain/report/blocks';
 import type { Identity } from '../editor/editor';
 
 /** The parts of an editor's screen that its tool supplies. */
@@ -22,8 +22,8 @@ export interface Slots {
   reportBlocks?(
     outcome: Outcome,
     identity: Identity
-  ): ResultAsync<readonly Block[], Fault>;
-  /** More buttons beside the reports. */
+  ): ResultAsync<Additions, Fault>;
+  /** More ways to hand over, among those that are gathered. */
   readonly actions?: ReactNode;
 }
 

@@ -37,6 +37,7 @@ export interface InitialState {
   /** The inputs come from a draft, so they are unsaved from the start. */
   readonly resumed: boolean;
   readonly notice: string | null;
+  readonly focus?: string;
 }
 
 function startingOn(toolId: ToolId, inputs: Inputs): InitialState {
@@ -72,7 +73,10 @@ function startNew(
     inputs: { ...inputs, densityUnchosen },
     rows: mapValues(tool.rowTables, (_, kind) => template?.rows?.[kind] ?? []),
   };
-  return startingOn(tool.id, inputsOf(tool, record, stationEntryMode));
+  return {
+    ...startingOn(tool.id, inputsOf(tool, record, stationEntryMode)),
+    focus: template?.focus,
+  };
 }
 
 function openSaved(

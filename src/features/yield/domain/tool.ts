@@ -16,7 +16,7 @@ import { progressChoice } from './kinds/progress';
 import { MORE_FIELDS } from './record/fields';
 import { BAR_FIELDS, type RecordTypes, YIELD_RECORD } from './record/rows';
 import { groupsOf } from './wording/figures';
-import { headlineOf, reachHeadline } from './wording/headline';
+import { headlineOf, reachHeadline, summaryOf } from './wording/headline';
 import { orderHeadline } from './wording/how-much-more';
 import { fitNotes, notesOf } from './wording/notes';
 import { unitMistakeOf } from './wording/unit-mistakes';
@@ -43,6 +43,7 @@ function outcomeOf(analysis: Analysis): Outcome<Analysis> {
     issues: parser.issues,
     skipped: MORE,
     headline: headlineOf(analysis),
+    summary: () => summaryOf(analysis),
     barHeadline: memoizeOne(() =>
       analysis.placed.totals.byTicket ? reachHeadline(analysis) : null
     ),

@@ -53,6 +53,17 @@ export function ticketName(
     : words.rows.unnumbered(index + 1);
 }
 
+/** How many of the tickets from one index up to another were laid. A wholly rejected truck was not. */
+export function loadsLaid(
+  { tickets, deductedFrom }: LoadTotals,
+  from = 0,
+  to = tickets.length
+): number {
+  return tickets
+    .slice(from, to)
+    .filter(({ id, quantity }) => deductedFrom.get(id) !== quantity).length;
+}
+
 const loadTotalsOf = memoizeOne(
   (
     allTickets: readonly Ticket[],

@@ -1,15 +1,17 @@
-import type { Ticket } from '../record/ticket';
 import { joined, type Piece } from '../road/pieces';
 import type { Analysis } from '.';
 import type { LaidArea } from './areas';
 import type { Comparison } from './comparison';
+import { loadsLaid } from './placed';
 import { between, type Tally } from './tallies';
 
 /** The work between two checks, extra areas included. */
 export interface Stretch extends Comparison {
   readonly pieces: readonly Piece[];
   readonly areas: readonly LaidArea[];
-  readonly tickets: readonly Ticket[];
+  readonly loads: number;
+  /** At its end. */
+  readonly tally: Tally;
 }
 
 export function stretchBetween(
@@ -21,7 +23,8 @@ export function stretchBetween(
     ...between(from, to, theory),
     pieces: joined(road.pieces.slice(from?.pieces, to.pieces)),
     areas: areas.slice(from?.areas, to.areas),
-    tickets: placed.totals.tickets.slice(from?.loads, to.loads),
+    loads: loadsLaid(placed.totals, from?.loads ?? 0, to.loads),
+    tally: to,
   };
 }
 

@@ -2,7 +2,6 @@ import { materialValuesOf } from '@/calculation/domain/common-fields';
 import { storedValuesOf } from '@/calculation/domain/form-values';
 import type { PavingPoint } from '@/calculation/domain/outcome';
 import type { Template } from '@/calculation/domain/tool';
-import { sortableDateOf } from '@/core/helpers/dates';
 import { shownSign } from '@/roadway/rounding';
 import { directionOf } from '@/roadway/sections';
 
@@ -13,7 +12,6 @@ import { CONSTANT_SEGMENT, type Segment } from '../record/segment';
 import { headingOf } from '../road/path';
 import { distinct, endOf, type Piece } from '../road/pieces';
 import { type Place, segmentOf, widthAt } from '../road/plan';
-import { pavingDateOf } from './job/filing';
 
 const { section, start, end, direction, width, depth, mode } = YIELD_FIELDS;
 const KEPT_FIELDS = {
@@ -80,11 +78,10 @@ function segmentsOver(pieces: readonly Piece[], open?: Piece): Segment[] {
 
 /**
  * Another lift: the same material on the same road, with nothing placed yet.
- * That road is what was paved and, mid-shift, what lies ahead. It is in no job,
- * since a job's days add their areas. Extra areas count from their place in the
- * log, so they come along only where they are the whole section.
+ * That road is what was paved and, mid-shift, what lies ahead. Extra areas count
+ * from their place in the log, so they come only where they are the whole section.
  */
-export function sameSection(analysis: Analysis): Template<RecordTypes> {
+function sameRoad(analysis: Analysis): Template<RecordTypes> {
   const { inputs, plan, path, road, flawed } = analysis;
   const { values, rows } = inputs;
   const kept = {
@@ -123,21 +120,26 @@ export function sameSection(analysis: Analysis): Template<RecordTypes> {
   };
 }
 
-/** The same job and material, on an open segment from where paving stopped. */
-export function nextDay(
-  analysis: Analysis,
-  createdAt: string,
-  now: string
-): Template<RecordTypes> {
+/** In the same job, it is another course, and starts by asking which. */
+export function sameSection(analysis: Analysis): Template<RecordTypes> {
+  const { values, rows } = sameRoad(analysis);
+  const { job } = analysis.inputs.values;
+  return {
+    values: { ...values, job },
+    rows,
+    focus: job.trim() ? 'course' : undefined,
+  };
+}
+
+/** The same job, course and material, on an open segment from where the work ended. */
+export function carriedOn(analysis: Analysis): Template<RecordTypes> {
   const { inputs } = analysis;
   const { values } = inputs;
-  // Dated before this day, it would leave this day out of its totals.
-  const dates = [pavingDateOf(values, createdAt), sortableDateOf(now)];
   const carried = {
     ...materialValuesOf(values),
     ...storedValuesOf(KEPT_FIELDS, inputs),
     job: values.job,
-    pavingDate: dates.sort().at(-1) ?? null,
+    course: values.course,
   };
   const place = lastPlaceOf(analysis);
   if (place === null) return { values: carried };

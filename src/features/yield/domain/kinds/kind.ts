@@ -1,6 +1,7 @@
 import type { Bar } from '@/calculation/domain/draft';
 import type { FieldParser } from '@/calculation/domain/field-parser';
 import type { Table } from '@/calculation/domain/outcome';
+import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import type { Analysis } from '../analysis';
@@ -102,11 +103,16 @@ export interface Kind {
 export function numberedTable(
   kind: keyof typeof words.rows.heading,
   columns: readonly string[],
-  rows: readonly (readonly string[])[]
+  rows: readonly (readonly string[])[],
+  said = rows
 ): Table {
   return {
     title: words.rows.heading[kind],
     columns: [words.report.number, ...columns],
     rows: rows.map((cells, index) => [String(index + 1), ...cells]),
+    sentences: said.map(
+      (cells, index) =>
+        `${index + 1}. ${dotted(cells.flatMap((cell) => cell.split('\n')))}`
+    ),
   };
 }

@@ -199,17 +199,22 @@ export const TICKET: Kind = {
 
   table(analysis) {
     const { placed, unit } = analysis;
+    const rows = placed.totals.tickets.map((row) => [
+      row.ticketNo,
+      format.entered(row.quantity, unit),
+      row.note,
+      dotted([
+        notPlacedText(row, analysis),
+        ticketWarning(row, placed.totals, unit),
+      ]),
+    ]);
     return numberedTable(
       'ticket',
       [columns.ticket, columns.quantity, columns.note, columns.remark],
-      placed.totals.tickets.map((row) => [
-        row.ticketNo,
-        format.entered(row.quantity, unit),
-        row.note,
-        dotted([
-          notPlacedText(row, analysis),
-          ticketWarning(row, placed.totals, unit),
-        ]),
+      rows,
+      rows.map(([ticketNo = '', ...rest]) => [
+        ticketNo && words.rows.numbered(words.rows.name.ticket, ticketNo),
+        ...rest,
       ])
     );
   },

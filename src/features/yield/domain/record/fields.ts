@@ -36,6 +36,11 @@ export const MORE_FIELDS = {
 export const YIELD_FIELDS = {
   ...COMMON_FIELDS,
   job: stored('job', field.text(words.job.label, MOST_CHARACTERS.title)),
+  course: stored('course', field.text(words.job.course, MOST_CHARACTERS.title)),
+  /** The user has said that it is in its course, though its target is far from that one's. */
+  sameCourse: stored('yieldInput.sameCourse', field.flag()),
+  /** The length that it shares with another day, once the user has said that both count. */
+  overlapKept: stored('yieldInput.overlapKept', field.hidden()),
   pavingDate: stored('pavingDate', field.hidden()),
   section: stored(
     'yieldInput.sectionType',

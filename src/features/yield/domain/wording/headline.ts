@@ -5,7 +5,7 @@ import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { fixed, shownSign } from '@/roadway/rounding';
 
-import { type Analysis, wholeOf } from '../analysis';
+import { type Analysis, countedOf, wholeOf } from '../analysis';
 import {
   type Comparison,
   differenceOf,
@@ -13,6 +13,7 @@ import {
   yieldOf,
 } from '../analysis/comparison';
 import { averageLoad } from '../analysis/forecast';
+import { loadsLaid } from '../analysis/placed';
 import { soFarAt, stretchTo, type Tally } from '../analysis/tallies';
 import { sumBetween } from '../analysis/theory';
 import { headingOf } from '../road/path';
@@ -71,7 +72,11 @@ function stretchHeadline(latest: Tally, analysis: Analysis): Headline | null {
   const stretch = stretchTo(latest, analysis.theory);
   const percent = yieldOf(stretch);
   if (!percent) return null;
-  const loads = latest.loads - (latest.from?.loads ?? 0);
+  const loads = loadsLaid(
+    analysis.placed.totals,
+    latest.from?.loads,
+    latest.loads
+  );
   const lead = loads > 0 ? checks.lastLoads(loads) : checks.lastStretch;
   const points = Number(fixed(percent, 1)) - 100;
   const against = (target: string): string =>
@@ -173,7 +178,7 @@ export function reachHeadline(analysis: Analysis): Headline | null {
       ? { figure: net, rest }
       : null;
   }
-  const loads = placed.totals.tickets.length;
+  const loads = loadsLaid(placed.totals);
   const figure = placeText(place, analysis);
   const { crew } = path;
   return {
@@ -209,4 +214,29 @@ export function headlineOf(analysis: Analysis): Headline | null {
   return whole.areaSf === null
     ? null
     : { figure: format.squareYards(whole.areaSf), rest: text.isArea };
+}
+
+/** The quantity and its yield in one line, for the top of a report. */
+export function summaryOf(analysis: Analysis): string | null {
+  const { unit, stage, inputs, placed } = analysis;
+  const counted = countedOf(analysis);
+  const headline = counted && differenceHeadline(counted, analysis);
+  if (!counted || !headline) return null;
+  const line = words.report.placed(
+    format.quantity(counted.net, unit),
+    `${format.percent(yieldOf(counted))}, ${headline.figure.replace(text.same, text.same.toLowerCase())} ${headline.rest}`
+  );
+  if (stage === 'whole') return line;
+  const since = (placed.net ?? 0) - (counted.net ?? 0);
+  const amount = format.quantity(Math.abs(since), unit);
+  return present([
+    words.report.soFar(
+      format.station(inputs.rows.check.at(-1)?.stationFt ?? null),
+      line
+    ),
+    shownSign(since) !== 0 &&
+      words.job.leftOut([
+        words.job[since > 0 ? 'placedSince' : 'deductedSince'](amount),
+      ]),
+  ]).join(' ');
 }

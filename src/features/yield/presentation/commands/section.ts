@@ -53,6 +53,15 @@ export function turnSegment(
     editor.edit({ rows: { segment: upsert(inputs.rows.segment, turned) } });
 }
 
+/** Goes on when the bar closes, if that has finished the section. */
+function onceTyped(editor: YieldEditor, then: () => void): void {
+  const stop = editor.store.subscribe(({ bar, rows }) => {
+    if (bar?.kind === 'finish' || bar?.under) return;
+    stop();
+    if (rows.finish.length > 0) void Promise.resolve().then(then);
+  });
+}
+
 /** Asks where the work ended, and goes on once the section is finished. */
 export function finishSection(editor: YieldEditor, then?: () => void): void {
   afterClosing(editor, () => {
@@ -74,6 +83,7 @@ export function finishSection(editor: YieldEditor, then?: () => void): void {
       finishing(analysis, stampOf(editor)),
       ({ change, opens }) => {
         if (opens) openBar(editor, opens);
+        if (opens && then) onceTyped(editor, then);
         if (!change) return;
         changeRows(editor, change, words.checks.finished);
         then?.();

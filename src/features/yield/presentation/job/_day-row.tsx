@@ -6,7 +6,7 @@ import { Row } from '@/core/components/row';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
-import { byDate, type Day } from '../../domain/hand-over/job/day';
+import type { Day } from '../../domain/hand-over/job/day';
 import {
   countedText,
   dayName,
@@ -20,28 +20,33 @@ interface DayRowProps {
   readonly testID: string;
 }
 
+export function openDay({ id }: Day): void {
+  router.replace({ pathname: '/yield', params: { id } });
+}
+
 /** What a day counts for. A tap opens its record. */
 export function DayRow({ day, today, testID }: DayRowProps): ReactNode {
   const { view, pad } = useYieldEditor();
   const unit = useAnalysis((analysis) => analysis.unit);
-  const place = byDate(day, today);
+  const isOpen = day.id === today.id;
+  const later = day.date > today.date;
 
   function open(): void {
     pad.close();
-    if (place === 0) view.showForm();
-    else router.replace({ pathname: '/yield', params: { id: day.id } });
+    if (isOpen) view.showForm();
+    else openDay(day);
   }
 
   return (
     <Row
       testID={testID}
       mark={day.problem ? 'error' : 'day'}
-      tint={place === 0 ? 'brand' : place < 0 ? 'green' : 'grey'}
+      tint={isOpen ? 'brand' : later ? 'grey' : 'green'}
       title={dayName(day)}
       detail={present([
-        place === 0 && words.job.thisDay,
+        isOpen && words.job.thisDay,
         !day.problem && countedText(day.counted, unit, day.basis),
-        place > 0 && words.job.laterDay,
+        later && words.job.laterDay,
       ]).join('\n')}
       warning={unfinishedText(day, unit)}
       error={day.problem}

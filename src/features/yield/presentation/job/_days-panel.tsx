@@ -16,8 +16,8 @@ import {
 } from '../../domain/hand-over/job/totals';
 import { analysisOf, useYieldEditor } from '../use-yield';
 import { DayRow } from './_day-row';
-import { JobSpreadsheet } from './_job-spreadsheet';
 import type { JobStore } from './job-store';
+import { Spreadsheets } from './spreadsheets';
 
 interface DaysPanelProps {
   readonly job: Job;
@@ -38,7 +38,9 @@ export function DaysPanel({ job, jobs }: DaysPanelProps): ReactNode {
       onClose={() => editor.view.store.setState({ panel: null })}
       header={
         <VStack>
-          <Label strong>{dotted([values.job.trim(), material])}</Label>
+          <Label strong>
+            {dotted([values.job.trim(), values.course.trim(), material])}
+          </Label>
           {withProblems(days).length > 0 ? (
             <Notice kind="error" text={words.job.noTotal} />
           ) : (
@@ -53,9 +55,9 @@ export function DaysPanel({ job, jobs }: DaysPanelProps): ReactNode {
       }
       items={[...days].reverse()}
       renderItem={(day) => (
-        <DayRow testID="day-row" day={day} today={job.today} />
+        <DayRow testID="day-row" day={day} today={job.open} />
       )}
-      footer={<JobSpreadsheet jobs={jobs} />}
+      footer={<Spreadsheets jobs={jobs} />}
     />
   );
 }

@@ -5,12 +5,18 @@ import { useFormValues } from '@/calculation/presentation/editor/form';
 import { Button } from '@/core/components/button';
 import { useFieldStyles } from '@/core/components/field/field-styles';
 import { Label } from '@/core/components/label';
-import { dateOf, daysAfter, noonOn, weekdayOf } from '@/core/helpers/dates';
+import {
+  dateOf,
+  dayOf,
+  daysAfter,
+  noonOn,
+  weekdayOf,
+} from '@/core/helpers/dates';
 import { dotted } from '@/core/helpers/lists';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 
-import { pavingDateOf } from '../../domain/hand-over/job/filing';
+import { pavingDateOf, shiftDateOf } from '../../domain/hand-over/job/filing';
 import { useYieldEditor } from '../use-yield';
 
 const STEPS = {
@@ -48,21 +54,33 @@ export function PavingDate(): ReactNode {
     />
   );
 
+  const shift = shiftDateOf({ pavingDate }, createdAt);
+
   return (
-    <View role="group" aria-label={label} style={[box, styles.box]}>
-      {step('week-earlier')}
-      {step('earlier')}
-      <View style={styles.text}>
-        <Label size="caption" tone="muted" centered>
-          {dotted([label, weekdayOf(noonOn(date))])}
-        </Label>
-        <Label testID="paving-date" aria-live="polite" strong centered>
-          {dateOf(noonOn(date))}
-        </Label>
+    <>
+      <View role="group" aria-label={label} style={[box, styles.box]}>
+        {step('week-earlier')}
+        {step('earlier')}
+        <View style={styles.text}>
+          <Label size="caption" tone="muted" centered>
+            {dotted([label, weekdayOf(noonOn(date))])}
+          </Label>
+          <Label testID="paving-date" aria-live="polite" strong centered>
+            {dateOf(noonOn(date))}
+          </Label>
+        </View>
+        {step('later')}
+        {step('week-later')}
       </View>
-      {step('later')}
-      {step('week-later')}
-    </View>
+      {shift && (
+        <Button
+          testID="shift-date"
+          label={words.job.shiftDate(dayOf(noonOn(shift)))}
+          look="tinted"
+          onPress={() => editor.edit({ values: { pavingDate: shift } })}
+        />
+      )}
+    </>
   );
 }
 

@@ -1,17 +1,79 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
-import { JobName } from './_job-name';
+import { startFrom } from '@/calculation/presentation/editor/start-from';
+import { useServices } from '@/calculation/presentation/services';
+import { Button } from '@/core/components/button';
+import { HStack } from '@/core/components/layout';
+import { words } from '@/core/words';
+
+import { sameSection } from '../../domain/hand-over/templates';
+import { afterClosing } from '../commands/commit';
+import { analysisOf, useAnalysis, useYieldEditor } from '../use-yield';
+import { openDay } from './_day-row';
+import { CourseQuestion } from './_doubts';
+import { Names } from './_names';
 import { PavingDate } from './_paving-date';
-import type { JobStore } from './job-store';
+import { type JobStore, keyOf } from './job-store';
+import { type NextDaySteps, startNextDay } from './next-day';
 import { useSavedDays } from './use-saved-days';
 
-/** The job and the date. The job's other days are read ahead of the results. */
+/** The job, its date, and what follows this day. The other days are read ahead of the results. */
 export function JobFields({ jobs }: { readonly jobs: JobStore }): ReactNode {
-  useSavedDays(jobs);
+  const editor = useYieldEditor();
+  const services = useServices();
+  const saved = useSavedDays(jobs);
+  const begun = useAnalysis(
+    ({ plan, areas }) => plan.length + areas.length > 0
+  );
+  const [asking, setAsking] = useState(false);
+
+  const steps: NextDaySteps = {
+    open: openDay,
+    start: (template) => startFrom(editor, services, template),
+    askJob(then) {
+      const { pad, form, view } = editor;
+      setAsking(true);
+      view.showForm();
+      pad.focus('job');
+      const stop = pad.store.subscribe(({ active }, before) => {
+        if (active === 'job' || active === 'course' || before.active === null)
+          return;
+        stop();
+        setAsking(false);
+        if (active === null && keyOf(form.getValues()) !== null) then();
+      });
+    },
+  };
+
   return (
     <>
-      <JobName />
+      <Names asking={asking} />
       <PavingDate />
+      {saved?.isOk() && <CourseQuestion saved={saved.value} />}
+      {begun && (
+        <HStack>
+          <Button
+            testID="next-day"
+            label={words.job.nextDay}
+            glyph="nextDay"
+            grow
+            onPress={() =>
+              asking ? editor.pad.close() : startNextDay(editor, jobs, steps)
+            }
+          />
+          <Button
+            testID="new-from-this"
+            label={words.editor.newFrom}
+            glyph="newFrom"
+            grow
+            onPress={() =>
+              afterClosing(editor, () =>
+                steps.start(sameSection(analysisOf(editor)))
+              )
+            }
+          />
+        </HStack>
+      )}
     </>
   );
 }

@@ -3,7 +3,10 @@ import { useEffect, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Outcome } from '@/calculation/domain/outcome';
-import type { Block } from '@/calculation/domain/report/blocks';
+import {
+  type Additions,
+  NO_ADDITIONS,
+} from '@/calculation/domain/report/blocks';
 import type { Repository } from '@/calculation/domain/repository';
 import { useServices } from '@/calculation/presentation/services';
 import type { Fault } from '@/core/faults';
@@ -14,14 +17,15 @@ import {
   type DayIdentity,
   dayOf,
 } from '../../domain/hand-over/job/day';
-import { toDateBlock } from '../../domain/hand-over/job/describe';
+import { toDateReport } from '../../domain/hand-over/job/describe';
 import { jobKeyOf } from '../../domain/hand-over/job/names';
 import {
   type JobId,
   type Keep,
   readJob,
 } from '../../domain/hand-over/job/read-job';
-import { jobAround } from '../../domain/hand-over/job/totals';
+import { type Job, jobAround } from '../../domain/hand-over/job/totals';
+import type { YieldEditor } from '../use-yield';
 
 /** By {@link keyOf}. A job that is still being read has no entry. */
 type SavedDays = Readonly<Record<string, Result<readonly Day[], Fault>>>;
@@ -39,7 +43,7 @@ export interface JobStore {
   toDate(
     outcome: Outcome<Analysis>,
     identity: DayIdentity
-  ): ResultAsync<readonly Block[], Fault>;
+  ): ResultAsync<Additions, Fault>;
   /** Reading goes on until the returned function is called. */
   start(): () => void;
 }
@@ -81,14 +85,20 @@ export function createJobStore(repository: Repository): JobStore {
     toDate: ({ numbers: analysis }, identity) =>
       load(analysis.inputs.values).map((saved) =>
         keyOf(analysis.inputs.values) === null
-          ? []
-          : [toDateBlock(jobAround(dayOf(analysis, identity), saved), analysis)]
+          ? NO_ADDITIONS
+          : toDateReport(jobAround(dayOf(analysis, identity), saved), analysis)
       ),
     start() {
       stopped = false;
       return () => (stopped = true);
     },
   };
+}
+
+/** The open calculation's course, as it stands now. */
+export function jobOf(editor: YieldEditor, saved: readonly Day[]): Job {
+  const { outcome, identity } = editor.store.getState();
+  return jobAround(dayOf(outcome.numbers, identity), saved);
 }
 
 export function useJobStore(): JobStore {

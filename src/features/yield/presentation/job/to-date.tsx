@@ -5,23 +5,24 @@ import { FigureGroups } from '@/calculation/presentation/form/figure-groups';
 import { Button } from '@/core/components/button';
 import { Section } from '@/core/components/layout';
 import { Notice } from '@/core/components/notice';
+import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
-import type { Analysis } from '../../domain/analysis';
 import { type Day, dayOf } from '../../domain/hand-over/job/day';
 import { toDateGroups, totalNotes } from '../../domain/hand-over/job/describe';
 import {
   allDays,
+  dateCount,
   daysToDate,
-  type Job,
   jobAround,
   withProblems,
 } from '../../domain/hand-over/job/totals';
 import { moveOn } from '../commands/commit';
-import { analysisOf, useDebouncedAnalysis, useYieldEditor } from '../use-yield';
+import { useDebouncedAnalysis, useYieldEditor } from '../use-yield';
 import { DayRow } from './_day-row';
 import { DaysPanel } from './_days-panel';
-import { type JobStore, keyOf } from './job-store';
+import { DoubtAnswers } from './_doubts';
+import { jobOf, type JobStore, keyOf } from './job-store';
 import { useSavedDays } from './use-saved-days';
 
 const text = words.job;
@@ -36,9 +37,10 @@ interface TotalsProps {
 function Totals({ jobs, saved }: TotalsProps): ReactNode {
   const editor = useYieldEditor();
   const analysis = useDebouncedAnalysis();
-  const jobOf = (of: Analysis): Job =>
-    jobAround(dayOf(of, editor.store.getState().identity), saved);
-  const job = jobOf(analysis);
+  const job = jobAround(
+    dayOf(analysis, editor.store.getState().identity),
+    saved
+  );
   const days = daysToDate(job);
   const broken = withProblems(days);
   const notes = totalNotes(days, analysis.unit).join('\n');
@@ -47,7 +49,7 @@ function Totals({ jobs, saved }: TotalsProps): ReactNode {
     <Section
       testID="to-date"
       title={text.toDate}
-      aside={analysis.inputs.values.job.trim()}
+      aside={dotted([analysis.inputs.values.job.trim(), job.open.course])}
     >
       {broken.length > 0 && (
         <Notice testID="to-date-error" kind="error" text={text.noTotal}>
@@ -56,9 +58,10 @@ function Totals({ jobs, saved }: TotalsProps): ReactNode {
               key={day.id}
               testID="day-problem"
               day={day}
-              today={job.today}
+              today={job.open}
             />
           ))}
+          <DoubtAnswers day={job.open} />
         </Notice>
       )}
       <FigureGroups groups={toDateGroups(job, analysis)} />
@@ -67,12 +70,12 @@ function Totals({ jobs, saved }: TotalsProps): ReactNode {
       )}
       <Button
         testID="job-days"
-        label={text.showDays(allDays(job).length)}
+        label={text.showDays(dateCount(allDays(job)))}
         glyph="list"
         onPress={() =>
           moveOn(editor, () =>
             editor.view.showPanel(
-              <DaysPanel job={jobOf(analysisOf(editor))} jobs={jobs} />
+              <DaysPanel job={jobOf(editor, saved)} jobs={jobs} />
             )
           )
         }

@@ -5,9 +5,9 @@ import { EditorScreen } from '@/calculation/presentation/editor-screen';
 import { YIELD_TOOL } from '../../domain/tool';
 import { ROW_ENTRY } from '../commands/rows';
 import { EntryBar, EntryBarInForm } from '../entry-bar';
-import { JobActions } from '../job/job-actions';
 import { JobFields } from '../job/job-fields';
 import { useJobStore } from '../job/job-store';
+import { Spreadsheets } from '../job/spreadsheets';
 import { ToDate } from '../job/to-date';
 import { Log } from './_log';
 import { Direction, LogActions } from './_log-actions';
@@ -22,7 +22,7 @@ export function YieldScreen(): ReactNode {
       details={<JobFields jobs={jobs} />}
       results={<ToDate jobs={jobs} />}
       reportBlocks={jobs.toDate}
-      actions={<JobActions />}
+      actions={<Spreadsheets />}
       entryBar={<EntryBar />}
     >
       <SetUp />

@@ -1,9 +1,16 @@
 import type { Summary } from '@/calculation/domain/calculation';
+import { format } from '@/calculation/domain/format';
+import { liftText } from '@/calculation/domain/material/lift';
 import { basisOf } from '@/calculation/domain/material/notes';
 import { problemsOf } from '@/calculation/domain/outcome';
+import type { Template } from '@/calculation/domain/tool';
 import { words } from '@/core/words';
+import { spreadOf } from '@/roadway/materials';
+import { exactSum } from '@/roadway/rounding';
 
 import { type Analysis, countedOf } from '../../analysis';
+import { joined } from '../../road/pieces';
+import { carriedOn } from '../templates';
 import { pavingDateOf } from './filing';
 
 /** A comparison in which everything is known, so that it can be added. */
@@ -15,22 +22,38 @@ export interface Quantities {
 
 export type DayIdentity = Pick<Summary, 'id' | 'createdAt'>;
 
-/** What a job needs to know of one of its calculations. */
+/** Road that a day counts, under its lane's label. */
+export interface Span {
+  readonly label: string;
+  readonly fromFt: number;
+  readonly toFt: number;
+}
+
+/** What a job needs to know of one of its calculations. Several may share a date. */
 export interface Day extends DayIdentity {
   /** Blank where the record is too damaged to tell, so that it comes first. */
   readonly date: string;
   readonly title: string;
+  readonly course: string;
   /** Null where there is nothing to count yet, or there is a problem. */
   readonly counted: Quantities | null;
-  /** Mid-shift: the station that it counts to, and the net entered since. */
+  /** Mid-shift: the station that it counts to, and what was entered since. */
   readonly unfinished: {
     readonly stationFt: number | null;
-    readonly leftOut: number;
+    readonly net: number;
+    readonly areas: number;
   } | null;
   /** Why it cannot be added. There is no total that would leave it out. */
   readonly problem: string | null;
   /** Such as "at 92.5 % density". */
   readonly basis: string | null;
+  /** Each segment's quantity on a square foot, and how to say it. */
+  readonly targets: ReadonlyMap<number, string>;
+  readonly spans: readonly Span[];
+  /** The user's answers: it belongs in its course, and this much road counts twice. */
+  readonly agreed: { readonly course: boolean; readonly overlap: string };
+  /** What the day after it starts from. */
+  readonly next: Template | null;
 }
 
 function quantitiesOf(analysis: Analysis): Quantities | null {
@@ -61,38 +84,77 @@ function problemOf(analysis: Analysis): string | null {
   return first.filled ? named : words.editor.enter(first.label);
 }
 
+function targetsOf({
+  plan,
+  theory,
+  asphalt,
+  inputs,
+}: Analysis): Day['targets'] {
+  const lifts = new Map(
+    plan.map((segment) => [theory?.perSquareFoot[segment.index] ?? 0, segment])
+  );
+  lifts.delete(0);
+  return new Map(
+    [...lifts].map(([each, segment]) => [
+      each,
+      asphalt
+        ? format.spread(spreadOf(each, 1))
+        : liftText(segment, inputs.values),
+    ])
+  );
+}
+
 export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
-  const { inputs, params, placed, stage } = analysis;
+  const { inputs, params, placed, stage, road, areas } = analysis;
+  const { values, rows } = inputs;
   const problem = problemOf(analysis);
   const counted = problem === null ? quantitiesOf(analysis) : null;
+  const tally = counted && analysis.counted;
   return {
     id,
     createdAt,
     counted,
     problem,
-    date: pavingDateOf(inputs.values, createdAt),
-    title: inputs.values.title.trim(),
+    date: pavingDateOf(values, createdAt),
+    title: values.title.trim(),
+    course: values.course.trim(),
     unfinished:
       stage === 'paving'
         ? {
-            stationFt: counted && (inputs.rows.check.at(-1)?.stationFt ?? null),
-            leftOut: Math.max(0, (placed.net ?? 0) - (counted?.net ?? 0)),
+            stationFt: counted && (rows.check.at(-1)?.stationFt ?? null),
+            net: exactSum([placed.net ?? 0, -(counted?.net ?? 0)]),
+            areas: areas.length - (tally?.areas ?? 0),
           }
         : null,
     basis: basisOf(params),
+    targets: targetsOf(analysis),
+    spans: joined(road.pieces.slice(0, tally?.pieces ?? 0)).map(
+      ({ segment, fromFt, toFt }) => ({
+        label: segment.lane[0]?.label ?? '',
+        fromFt,
+        toFt,
+      })
+    ),
+    agreed: { course: values.sameCourse, overlap: values.overlapKept },
+    next: carriedOn(analysis),
   };
 }
 
 export function damagedDay(id: string, summary: Summary | null): Day {
   return {
     id,
-    counted: null,
-    unfinished: null,
-    basis: null,
     createdAt: summary?.createdAt ?? '',
     date: summary ? pavingDateOf(summary.inputs, summary.createdAt) : '',
     title: summary?.title.trim() ?? '',
+    course: summary?.inputs.course?.trim() ?? '',
+    counted: null,
+    unfinished: null,
     problem: words.job.damaged,
+    basis: null,
+    targets: new Map(),
+    spans: [],
+    agreed: { course: true, overlap: '' },
+    next: null,
   };
 }
 

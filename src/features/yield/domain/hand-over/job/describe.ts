@@ -1,8 +1,9 @@
 import { format } from '@/calculation/domain/format';
 import { type FigureGroup, groupOf } from '@/calculation/domain/outcome';
 import {
-  type Block,
-  groupsTable,
+  type Additions,
+  groupsBlock,
+  lines,
   paragraphs,
 } from '@/calculation/domain/report/blocks';
 import { dateOf, noonOn } from '@/core/helpers/dates';
@@ -15,7 +16,7 @@ import type { Analysis } from '../../analysis';
 import { type Comparison, yieldOf } from '../../analysis/comparison';
 import { figuresOf } from '../../wording/figures';
 import type { Day } from './day';
-import { daysToDate, type Job, sumOf, withProblems } from './totals';
+import { dateCount, daysToDate, type Job, sumOf, withProblems } from './totals';
 
 const text = words.job;
 /** A note names this many days, and counts the rest. */
@@ -51,12 +52,18 @@ export function unfinishedText(
   unit: QuantityUnit
 ): string | null {
   if (unfinished === null) return null;
-  const { stationFt, leftOut } = unfinished;
+  const { stationFt, net, areas } = unfinished;
+  const amount = format.quantity(Math.abs(net), unit);
+  const leftOut = present([
+    shownSign(net) !== 0 &&
+      text[net > 0 ? 'placedSince' : 'deductedSince'](amount),
+    areas > 0 && words.rows.count(areas, words.rows.noun.area),
+  ]);
   return present([
     stationFt === null
       ? text.noCheck
       : text.countedTo(format.station(stationFt)),
-    shownSign(leftOut) > 0 && text.leftOut(format.quantity(leftOut, unit)),
+    leftOut.length > 0 && text.leftOut(leftOut),
   ]).join(' ');
 }
 
@@ -93,22 +100,62 @@ function totalGroup(
   };
 }
 
+/** A first day has nothing previous, and its total stands alone. */
 export function toDateGroups(job: Job, measure: Measure): FigureGroup[] {
+  const toDate = totalGroup('to-date', daysToDate(job), measure);
+  if (job.previous.length === 0) return [toDate];
   return [
     totalGroup('previous', job.previous, measure),
-    totalGroup('today', [job.today], measure),
-    totalGroup('to-date', daysToDate(job), measure),
+    totalGroup('today', job.today, measure),
+    toDate,
   ];
 }
 
-/** A report's part on the job: a line for each total, or why there is none. */
-export function toDateBlock(job: Job, measure: Measure): Block {
+/** What a report says of the job: a line for its opening, the totals, and the days in them. */
+export function toDateReport(job: Job, measure: Measure): Additions {
+  const { unit } = measure;
   const days = daysToDate(job);
-  const title = text.toDateOver(days.length);
+  const title = text.toDateOver(dateCount(days));
   const broken = withProblems(days);
   if (broken.length > 0) {
-    return paragraphs(title, [text.noTotal, ...broken.map(problemText)]);
+    return {
+      lines: [words.common.named(title, text.withheld)],
+      blocks: [paragraphs(title, [text.noTotal, ...broken.map(problemText)])],
+    };
   }
-  const footnote = totalNotes(days, measure.unit).join(' ');
-  return { ...groupsTable(toDateGroups(job, measure)), title, footnote };
+  const line = (label: string, of: readonly Day[]): string => {
+    const sum = sumOf(of);
+    const percent = format.percent(yieldOf(sum));
+    return words.common.named(
+      label,
+      sum.net === null
+        ? text.nothingCounted
+        : words.report.placed(format.quantity(sum.net, unit), percent)
+    );
+  };
+  const groups = toDateGroups(job, measure);
+  const others = days.filter((day) => day !== job.open);
+  return {
+    lines: present([
+      job.today.length > 1 && line(text.allToday(job.today.length), job.today),
+      line(title, days),
+    ]),
+    blocks:
+      others.length === 0
+        ? []
+        : [
+            {
+              ...groupsBlock(groups),
+              title,
+              footnote: totalNotes(days, unit).join(' '),
+            },
+            lines(
+              text.otherDays,
+              others.map((day) => ({
+                label: dayName(day),
+                text: countedText(day.counted, unit),
+              }))
+            ),
+          ],
+  };
 }

@@ -8,13 +8,14 @@ import {
 } from '@/calculation/domain/calculation';
 import { format } from '@/calculation/domain/format';
 import type { Tool } from '@/calculation/domain/tool';
-import { dateOf, noonOn, sortableDateOf } from '@/core/helpers/dates';
-import { dotted, present } from '@/core/helpers/lists';
+import { daysAfter, sortableDateOf } from '@/core/helpers/dates';
+import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { unitOf } from '@/roadway/materials';
 
 type Values = Partial<StoredValues>;
 
+const NIGHT_ENDS_AT_HOUR = 6;
 const calendarDate = z.iso.date();
 
 /** As `yyyy-MM-dd`. A record whose date cannot be read has the day it was made. */
@@ -26,17 +27,21 @@ export function pavingDateOf(
 }
 
 export function filingOf(values: Values, createdAt: string): Filing {
-  const name = String(values.job ?? '').trim();
-  const date = pavingDateOf(values, createdAt);
-  const { named } = words.common;
   return {
-    name,
-    date,
-    lines: present([
-      name && named(words.job.label, name),
-      named(words.job.date(String(values.material)), dateOf(noonOn(date))),
-    ]),
+    name: dotted(
+      [values.job, values.course].map((name) => String(name ?? '').trim())
+    ),
+    date: pavingDateOf(values, createdAt),
   };
+}
+
+/** The date before a record's own, where it was begun in the small hours of that one. */
+export function shiftDateOf(values: Values, createdAt: string): string | null {
+  const date = pavingDateOf(values, createdAt);
+  const small = new Date(createdAt).getHours() < NIGHT_ENDS_AT_HOUR;
+  return small && date === sortableDateOf(createdAt)
+    ? daysAfter(date, -1)
+    : null;
 }
 
 /** In its original's job, a copy would count the same day twice. */

@@ -3,33 +3,47 @@ import { exactSum } from '@/roadway/rounding';
 
 import { type Comparison, UNKNOWN } from '../../analysis/comparison';
 import { byDate, type Day } from './day';
+import { type JobDay, withDoubts } from './doubts';
+import { jobKeyOf } from './names';
 
-/** A job as one of its days sees it. Each list is in paving order. */
+/** One course of a job, as one of its records sees it. Each list is in paving order. */
 export interface Job {
-  readonly previous: readonly Day[];
-  readonly today: Day;
-  readonly later: readonly Day[];
+  readonly open: JobDay;
+  readonly previous: readonly JobDay[];
+  /** Every record of the open one's date, itself included. */
+  readonly today: readonly JobDay[];
+  readonly later: readonly JobDay[];
 }
 
 /** The open calculation stands in for its own saved version. */
-export function jobAround(today: Day, saved: readonly Day[]): Job {
-  const others = saved.filter(({ id }) => id !== today.id).sort(byDate);
+export function jobAround(open: Day, saved: readonly Day[]): Job {
+  const course = jobKeyOf(open.course);
+  const others = saved.filter(
+    (day) => day.id !== open.id && jobKeyOf(day.course) === course
+  );
+  const days = withDoubts([...others, open].sort(byDate));
   return {
-    today,
-    previous: others.filter((day) => byDate(day, today) < 0),
-    later: others.filter((day) => byDate(day, today) > 0),
+    open: days.find(({ id }) => id === open.id) ?? open,
+    previous: days.filter(({ date }) => date < open.date),
+    today: days.filter(({ date }) => date === open.date),
+    later: days.filter(({ date }) => date > open.date),
   };
 }
 
-export function daysToDate({ previous, today }: Job): Day[] {
-  return [...previous, today];
+export function daysToDate({ previous, today }: Job): JobDay[] {
+  return [...previous, ...today];
 }
 
-export function allDays(job: Job): Day[] {
+export function allDays(job: Job): JobDay[] {
   return [...daysToDate(job), ...job.later];
 }
 
-export function withProblems(days: readonly Day[]): Day[] {
+/** A day is a date, however many records it has. */
+export function dateCount(days: readonly Day[]): number {
+  return new Set(days.map(({ date }) => date)).size;
+}
+
+export function withProblems<One extends Day>(days: readonly One[]): One[] {
   return days.filter(({ problem }) => problem !== null);
 }
 

@@ -1,118 +1,184 @@
-import { err, ok, type Result } from 'neverthrow';
-
+import { format } from '@/calculation/domain/format';
+import {
+  densityText,
+  isDensityUnchosen,
+} from '@/calculation/domain/material/density';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
+import {
+  COMPACTED_MAT_PCT,
+  SF_PER_SY,
+  SOLID_MAT_PCT,
+} from '@/roadway/materials';
 import { fixed, inFull } from '@/roadway/rounding';
+import { formatStation } from '@/roadway/stations';
 
 import type { Analysis } from '../../analysis';
-import { byDate, type Day } from '../job/day';
+import { spreadOver, yieldOf } from '../../analysis/comparison';
+import type { Day } from '../job/day';
 import { unfinishedText } from '../job/describe';
-import { withProblems } from '../job/totals';
-import { type Column, stretchColumns } from './columns';
-import { stretchRowsOf } from './stretch-rows';
+import { type StretchRow, stretchRowsOf } from './stretch-rows';
 
 const text = words.spreadsheet;
+const { columns, withUnit } = text;
+const { units } = words;
 
-type Cells = string[];
-export type Sheet = readonly Cells[];
+export const TABLES = ['stretches', 'tickets'] as const;
+export type TableName = (typeof TABLES)[number];
 
-/** One day's lines in each of the two tables. */
-export interface DayLines {
-  readonly day: Day;
-  readonly stretches: Sheet;
-  readonly loads: Sheet;
+/** A row's cells, by their headers. */
+export type Line = Readonly<Record<string, string>>;
+
+function cell(
+  value: number | null | undefined,
+  write: (value: number) => string
+): string {
+  return value === null || value === undefined ? '' : write(value);
 }
 
+const tenths = (value: number): string => fixed(value, 1);
+const hundredths = (value: number): string => fixed(value, 2);
 /** Rounded as on the screen, a column would not add up to the screen's total. */
-function summed(value: number): string {
-  return inFull(Number(fixed(value, 6)), 2);
+const summed = (value: number): string => inFull(Number(fixed(value, 6)), 2);
+
+/** Whose row it is, so that rows of many days and jobs can be stacked. */
+function owner({ inputs: { values } }: Analysis): Line {
+  return {
+    [words.job.label]: values.job.trim(),
+    [words.job.course]: values.course.trim(),
+    [words.choices.material.label]: words.choices.material[values.material],
+  };
 }
 
-function stretchLines(day: Day, analysis: Analysis): Cells[] {
-  const columns = stretchColumns(analysis, summed);
+/** What the theoretical assumes and, where that misleads, its effect on this row's yield. */
+function assumption(
+  { params, inputs }: Analysis,
+  percent: number | null
+): string {
+  if (params?.method === 'limerock' && params.moisturePct === null)
+    return present([
+      text.dry,
+      percent !== null && text.wetter(tenths(percent - percent / 1.01)),
+    ]).join(' ');
+  if (params?.method !== 'thicknessGmm') return '';
+  const solid = params.densityPct === SOLID_MAT_PCT;
+  return present([
+    text[isDensityUnchosen(inputs.values) ? 'unchosen' : 'density'](
+      densityText(params.densityPct)
+    ),
+    solid &&
+      percent !== null &&
+      text.rolled(
+        densityText(COMPACTED_MAT_PCT),
+        format.percent((percent * SOLID_MAT_PCT) / COMPACTED_MAT_PCT)
+      ),
+  ]).join(' ');
+}
+
+function stretchLine(
+  row: StretchRow | null,
+  remark: string | null,
+  day: Day,
+  analysis: Analysis
+): Line {
+  const unit = units[analysis.unit];
+  const percent = row && yieldOf(row);
+  return {
+    [text.date]: day.date,
+    [columns.lane]: row?.lane ?? '',
+    [columns.from]: cell(row?.pieces[0]?.fromFt, formatStation),
+    [columns.to]: cell(row?.pieces.at(-1)?.toFt, formatStation),
+    [columns.loads]: cell(row?.loads || null, String),
+    [withUnit(columns.length, units.ft)]: cell(
+      row?.lengthFt || null,
+      hundredths
+    ),
+    [withUnit(columns.width, units.ft)]: cell(row?.widthFt, hundredths),
+    [withUnit(columns.area, units.sy)]: cell(row?.areaSf, (sf) =>
+      summed(sf / SF_PER_SY)
+    ),
+    [withUnit(columns.net, unit)]: cell(row?.net, summed),
+    [withUnit(columns.theoretical, unit)]: cell(row?.theoretical, summed),
+    ...(analysis.asphalt && {
+      [withUnit(columns.target, units.lbSy)]: cell(
+        row && spreadOver(row, row.theoretical),
+        tenths
+      ),
+      [withUnit(columns.actual, units.lbSy)]: cell(
+        row && spreadOver(row, row.net),
+        tenths
+      ),
+    }),
+    [withUnit(columns.yield, units.percent)]: cell(percent, tenths),
+    [words.rows.columns.remark]: present([
+      row &&
+        (row.parts.length > 1 || row.pieces.length === 0) &&
+        text.covers(row.parts),
+      remark,
+    ]).join(' '),
+    ...owner(analysis),
+    [columns.assumption]: assumption(analysis, percent),
+    [words.disclaimer.title]: words.disclaimer.short,
+  };
+}
+
+function stretchLines(day: Day, analysis: Analysis): Line[] {
   const rows = day.counted ? stretchRowsOf(analysis) : [];
-  const line = (
-    cell: (column: Column) => string,
-    remarks: readonly (string | null | false)[]
-  ): Cells => [day.date, ...columns.map(cell), present(remarks).join(' ')];
   const unfinished = unfinishedText(day, analysis.unit);
-  if (rows.length === 0) {
-    return [line(() => '', [unfinished ?? text.nothingPlaced])];
-  }
-  return rows.map((row, index) =>
-    line(
-      ({ cell }) => cell(row),
-      [
-        ...row.remarks,
-        day.basis && text.basis(day.basis),
-        index === rows.length - 1 && unfinished,
-      ]
-    )
+  if (rows.length === 0)
+    return [stretchLine(null, unfinished ?? text.nothingPlaced, day, analysis)];
+  return rows.map((row) =>
+    stretchLine(row, row === rows.at(-1) ? unfinished : null, day, analysis)
   );
 }
 
-function loadLines({ date }: Day, { placed }: Analysis): Cells[] {
-  const { totals, gross } = placed;
-  const { name } = words.rows;
+function ticketLines({ date }: Day, analysis: Analysis): Line[] {
+  const { totals, gross } = analysis.placed;
+  const { name, columns: named } = words.rows;
   const numbers = new Map(
     totals.tickets.map(({ id, ticketNo }) => [id, ticketNo])
   );
-  const whole = totals.byTicket || gross === null ? [] : [gross];
+  const line = (
+    kind: string,
+    ticketNo: string,
+    quantity: number | null,
+    reason = '',
+    note = ''
+  ): Line => ({
+    [text.date]: date,
+    [text.kind]: kind,
+    [named.ticket]: ticketNo,
+    [withUnit(named.quantity, units[analysis.unit])]: cell(quantity, (value) =>
+      inFull(value, 2)
+    ),
+    [named.reason]: reason,
+    [named.note]: note,
+    ...owner(analysis),
+    [words.disclaimer.title]: words.disclaimer.short,
+  });
   return [
-    ...whole.map((quantity) => [
-      date,
-      text.delivered,
-      '',
-      inFull(quantity, 2),
-      '',
-      '',
-    ]),
-    ...totals.tickets.map(({ ticketNo, quantity, note }) => [
-      ...[date, name.ticket, ticketNo, inFull(quantity, 2), '', note],
-    ]),
-    ...totals.deductions.map(({ ticketId, quantity, reason, note }) => [
-      ...[date, name.deduction, numbers.get(ticketId ?? '') ?? ''],
-      ...[inFull(-quantity, 2), words.choices.reason[reason], note],
-    ]),
+    ...(totals.tickets.length > 0 ? [] : [line(text.delivered, '', gross)]),
+    ...totals.tickets.map(({ ticketNo, quantity, note }) =>
+      line(name.ticket, ticketNo, quantity, '', note)
+    ),
+    ...totals.deductions.map(({ ticketId, quantity, reason, note }) =>
+      line(
+        name.deduction,
+        numbers.get(ticketId ?? '') ?? '',
+        -quantity,
+        words.choices.reason[reason],
+        note
+      )
+    ),
   ];
 }
 
-export function dayLinesOf(day: Day, analysis: Analysis | null): DayLines {
-  return analysis === null || day.problem !== null
-    ? { day, stretches: [], loads: [] }
-    : {
-        day,
-        stretches: stretchLines(day, analysis),
-        loads: loadLines(day, analysis),
-      };
-}
-
-/**
- * The stretches, a blank line, and then the tickets and deductions. A day with
- * a problem comes back in place of a sheet that would leave it out.
- */
-export function sheetOf(
-  days: readonly DayLines[],
-  measure: Pick<Analysis, 'unit' | 'asphalt'>
-): Result<Sheet, Day> {
-  const ordered = [...days].sort((a, b) => byDate(a.day, b.day));
-  const [broken] = withProblems(ordered.map(({ day }) => day));
-  if (broken) return err(broken);
-  const { columns } = words.rows;
-  const quantity = text.withUnit(columns.quantity, words.units[measure.unit]);
-  const headers = stretchColumns(measure, summed).map(({ header }) => header);
-  return ok([
-    [text.date, ...headers, columns.remark],
-    ...ordered.flatMap(({ stretches }) => stretches),
-    [],
-    [
-      text.date,
-      text.kind,
-      columns.ticket,
-      quantity,
-      columns.reason,
-      columns.note,
-    ],
-    ...ordered.flatMap(({ loads }) => loads),
-  ]);
+/** One day's rows of one table. A day with a problem has none. */
+export function linesOf(
+  table: TableName,
+  day: Day,
+  analysis: Analysis | null
+): Line[] {
+  if (analysis === null || day.problem !== null) return [];
+  return (table === 'stretches' ? stretchLines : ticketLines)(day, analysis);
 }

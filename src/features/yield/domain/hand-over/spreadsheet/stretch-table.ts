@@ -1,29 +1,55 @@
+import { format } from '@/calculation/domain/format';
 import type { Table } from '@/calculation/domain/outcome';
+import { timeOf } from '@/core/helpers/dates';
+import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import type { Analysis } from '../../analysis';
-import { hundredths, stretchColumns } from './columns';
+import { spreadOver, yieldOf } from '../../analysis/comparison';
+import { soFarAt } from '../../analysis/tallies';
 import { stretchRowsOf } from './stretch-rows';
 
-/** A report's stretches. A page has no room for their lengths and widths. */
+const { columns, said } = words.spreadsheet;
+
+/** The one table of a report that tells the road. */
 export function stretchTable(analysis: Analysis): Table {
-  const columns = stretchColumns(analysis, hundredths).filter(
-    ({ key }) => key !== 'length' && key !== 'width'
-  );
-  const rows = stretchRowsOf(analysis);
-  const shared = rows.some(
-    ({ number }, index) => number === rows[index + 1]?.number
-  );
-  // One piece of road with no checks would only repeat the results.
-  const plain = rows.length === 1 && analysis.inputs.rows.check.length === 0;
+  const { unit, asphalt, marks, theory, path } = analysis;
+  // With nothing in the log, the one row would only repeat the results.
+  const traced = path.points.some(({ row }) => row.stationFt !== null);
+  const rows = (traced ? stretchRowsOf(analysis) : []).map((row, index) => {
+    const point = marks.find(({ tally }) => tally === row.tally)?.point;
+    const check = point?.kind === 'check' ? point.row : null;
+    const unlaid =
+      check?.unlaid && words.checks.unlaid(format.entered(check.unlaid, unit));
+    return {
+      number: String(index + 1),
+      road: present([row.parts.join('; '), unlaid || '']).join(', with '),
+      time: check ? timeOf(check.loggedAt) : '',
+      loads: row.loads > 0 ? String(row.loads) : '',
+      area: format.squareYards(row.areaSf),
+      net: format.quantity(row.net, unit),
+      theoretical: format.quantity(row.theoretical, unit),
+      spread: asphalt ? format.spread(spreadOver(row, row.net)) : '',
+      percent: format.percent(yieldOf(row)),
+      soFar: format.percent(yieldOf(soFarAt(row.tally, theory))),
+    };
+  });
   return {
     leading: true,
     title: words.spreadsheet.stretches,
-    columns: [words.report.number, ...columns.map(({ header }) => header)],
-    rows: (plain ? [] : rows).map((row) => [
-      String(row.number ?? ''),
-      ...columns.map(({ cell }) => cell(row)),
-    ]),
-    footnote: shared ? words.spreadsheet.sharedFootnote : undefined,
+    columns: [
+      words.report.number,
+      columns.road,
+      columns.time,
+      columns.loads,
+      columns.area,
+      columns.net,
+      columns.theoretical,
+      columns.actual,
+      columns.yield,
+      words.checks.soFar,
+    ],
+    rows: rows.map(Object.values),
+    sentences: rows.map(said),
   };
 }

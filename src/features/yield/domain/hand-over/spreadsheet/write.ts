@@ -1,20 +1,20 @@
 import Papa from 'papaparse';
 
-import type { Sheet } from './sheet';
+import type { Line } from './sheet';
 
 /** What a spreadsheet would run. A negative quantity is only a number. */
 const FORMULA = /^(?!-\d+\.\d+$)(\s*[=+\-@＝＋－＠]|[\t\r])/;
 
-function write(sheet: Sheet, delimiter: string): string {
+function write(sheet: readonly Line[], delimiter: string): string {
   return Papa.unparse([...sheet], { delimiter, escapeFormulae: FORMULA });
 }
 
 /** Without its byte order mark, Excel would misread any accent in the file. */
-export function asCsv(sheet: Sheet): string {
+export function asCsv(sheet: readonly Line[]): string {
   return Papa.BYTE_ORDER_MARK + write(sheet, ',');
 }
 
 /** A spreadsheet splits what is pasted at its tabs. */
-export function asTabbed(sheet: Sheet): string {
+export function asTabbed(sheet: readonly Line[]): string {
   return write(sheet, '\t');
 }

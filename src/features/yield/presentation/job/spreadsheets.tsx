@@ -1,0 +1,133 @@
+import { okAsync } from 'neverthrow';
+import { type ReactNode, useRef, useState } from 'react';
+
+import { copyText } from '@/calculation/data/clipboard';
+import { shareCsv } from '@/calculation/data/sharing';
+import { titleOf } from '@/calculation/domain/calculation';
+import type { Issue } from '@/calculation/domain/outcome';
+import { fileNameOf } from '@/calculation/domain/report/file-name';
+import { beforeHandOver } from '@/calculation/presentation/editor/hand-over';
+import { Button } from '@/core/components/button';
+import { HStack, VStack } from '@/core/components/layout';
+import { Toggle } from '@/core/components/toggle';
+import { dotted } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+
+import type { Analysis } from '../../domain/analysis';
+import type { Day } from '../../domain/hand-over/job/day';
+import { problemText } from '../../domain/hand-over/job/describe';
+import { filingOf } from '../../domain/hand-over/job/filing';
+import { allDays, withProblems } from '../../domain/hand-over/job/totals';
+import {
+  linesOf,
+  type TableName,
+  TABLES,
+} from '../../domain/hand-over/spreadsheet/sheet';
+import { asCsv, asTabbed } from '../../domain/hand-over/spreadsheet/write';
+import { analysisOf, useAnalysis, useYieldEditor } from '../use-yield';
+import { jobOf, type JobStore } from './job-store';
+
+const text = words.spreadsheet;
+
+const WAYS = ['copy', 'file'] as const;
+type Way = (typeof WAYS)[number];
+
+const IDS = {
+  day: { table: 'table', copy: 'copy-table', file: 'share-csv' },
+  job: { table: 'job-table', copy: 'copy-job-table', file: 'share-job-csv' },
+};
+
+/** Copies one table for pasting, or shares it as a file: the open day's or, given the job, its course's. */
+export function Spreadsheets({
+  jobs,
+}: {
+  readonly jobs?: JobStore;
+}): ReactNode {
+  const editor = useYieldEditor();
+  const { feedback } = editor;
+  const [table, setTable] = useState<TableName>('stretches');
+  const reading = useRef(false);
+  const placed = useAnalysis((analysis) => analysis.placed.gross !== null);
+  const scope = jobs ? 'job' : 'day';
+  if (!jobs && !placed) return null;
+
+  const refuse = (message: string): void =>
+    feedback.toast({ tone: 'error', title: text.refused, message });
+
+  async function run(way: Way, unadded: Issue | null): Promise<void> {
+    if (reading.current) return;
+    if (unadded)
+      return refuse(words.common.named(unadded.label, unadded.message));
+    const analysis = analysisOf(editor);
+    const { values } = analysis.inputs;
+    const keep = (day: Day, its: Analysis | null) => ({
+      day,
+      lines: linesOf(table, day, its),
+    });
+    reading.current = true;
+    const read = await (jobs?.read(values, keep) ?? okAsync([]));
+    reading.current = false;
+    if (read.isErr()) return feedback.showFault(read.error);
+
+    const job = jobOf(
+      editor,
+      read.value.map(({ day }) => day)
+    );
+    const days = allDays(job);
+    const [broken] = withProblems(days);
+    if (broken) return refuse(problemText(broken));
+    const lines = new Map(
+      [...read.value, keep(job.open, analysis)].map((one) => [
+        one.day.id,
+        one.lines,
+      ])
+    );
+    const sheet = days.flatMap(({ id }) => lines.get(id) ?? []);
+    const { createdAt } = job.open;
+    const name = dotted([
+      filingOf(values, createdAt).name,
+      !jobs && titleOf(editor.tool, values, createdAt),
+      text.tables[table],
+    ]);
+    const fileName = fileNameOf(
+      jobs ? text.jobFile(name) : name,
+      days.at(-1)?.date ?? '',
+      'csv'
+    );
+    const sent =
+      way === 'file'
+        ? shareCsv(fileName, asCsv(sheet))
+        : copyText(asTabbed(sheet)).map(() =>
+            feedback.toast({ tone: 'done', title: text.copied })
+          );
+    void sent.mapErr(feedback.showFault);
+  }
+
+  return (
+    <VStack>
+      <Toggle
+        id={IDS[scope].table}
+        label={text.tables.label}
+        values={TABLES}
+        labelOf={(name) => text.tables[name]}
+        value={table}
+        onChange={setTable}
+      />
+      <HStack>
+        {WAYS.map((way) => (
+          <Button
+            key={way}
+            testID={IDS[scope][way]}
+            label={text[scope][way]}
+            glyph={jobs ? undefined : way === 'copy' ? 'table' : 'csv'}
+            grow
+            pinned={jobs !== undefined}
+            onPress={() =>
+              beforeHandOver(editor, (unadded) => void run(way, unadded))
+            }
+          />
+        ))}
+      </HStack>
+    </VStack>
+  );
+}
