@@ -32,7 +32,9 @@ async function migrate(database: SQLiteDatabase, from: number): Promise<void> {
 
 function faultOf(cause: unknown): Fault {
   // A browser gives the database's file to one tab at a time.
-  const inUse = /access ?handle/i.test(String(cause));
+  const inUse = /NoModificationAllowedError|InvalidStateError/.test(
+    String(cause)
+  );
   return { kind: inUse ? 'storageInUse' : 'storageUnavailable', cause };
 }
 
