@@ -142,7 +142,7 @@ test('10. offline PDF, as far as a browser can show it', async ({ app }) => {
   expect(size).toEqual([612, 792]);
   for (const text of [
     title,
-    '6.00 tons more than theoretical',
+    '6.00 tons over',
     '103.8 %',
     'does not decide contract acceptance',
   ]) {

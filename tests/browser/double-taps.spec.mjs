@@ -83,6 +83,22 @@ async function saveOneOfEach(app) {
   return addresses;
 }
 
+/** States of the saved Yield check that taps alone may never reach. */
+const SCENES = [
+  async function doubtfulStation(app) {
+    await app.tap('add-check');
+    await app.keys('9000 ');
+    await app.id('run-extend').waitFor();
+  },
+  async function moveToNewSegment(app) {
+    await app.tap('add-check', 'add-move');
+    await app.keys('700');
+    await app.pick('move-segment', 'new');
+  },
+  (app) => app.tap('section-finished', 'run-end-other'),
+  (app) => app.tap('check-row', 'check-remove'),
+];
+
 for (const [width, height] of [
   [360, 640],
   [390, 844],
@@ -133,12 +149,15 @@ for (const [width, height] of [
     }
 
     /** Follows what each tap brings up, and leaves by Back last. */
-    async function explore(address) {
+    async function explore(address, scene) {
       await page.goto(address);
       await page.locator('button:visible').first().waitFor();
       await page.evaluate(() => window.idle());
+      await scene?.(app);
+      await page.evaluate(() => window.idle());
       // Once it has been tried, the fold only hides what has not.
       if (
+        !scene &&
         tapped.has('/yield  edit-setup') &&
         (await app.id('edit-setup').isVisible())
       )
@@ -152,12 +171,13 @@ for (const [width, height] of [
         await doubleTap(anyOf([fresh, staying, names].find((some) => some[0])));
         [names, before] = [await untapped(), names];
       }
-      if (tapped.size > already) await explore(address);
+      if (tapped.size > already) await explore(address, scene);
     }
 
     // Save and Delete come last, so until then each record reopens whole.
-    for (const address of [...editors, `${origin}/settings`])
-      await explore(address);
+    for (const address of editors) await explore(address);
+    for (const scene of SCENES) await explore(editors[0], scene);
+    await explore(`${origin}/settings`);
     writing = true;
     for (const address of [origin, ...editors]) await explore(address);
 
@@ -165,6 +185,13 @@ for (const [width, height] of [
     const wanted = [
       ...['new-distance', 'delete-saved', 'discard-draft', 'ticket-row'],
       ...['segment-row', 'material', 'save', 'report', 'back'],
+      ...['add-move', 'move-width', 'move-done', 'run-end-done', 'undo'],
+      ...[
+        'run-extend',
+        'station-meant',
+        'progress-finished',
+        'progress-paving',
+      ],
     ];
     expect(wanted.filter((id) => !ids.includes(id))).toEqual([]);
   });

@@ -3,6 +3,13 @@ import { expect } from '@playwright/test';
 
 import { fixture, GMM, PHONE, test } from '../support/browser-test.mjs';
 
+const LONG_LANE = {
+  rate: '165',
+  start: '126050.25',
+  end: '129050',
+  width: '12',
+};
+
 /** Visits every screen and every state of an editor, and calls `look` at each. */
 async function tour(app, look) {
   await look('empty Home');
@@ -26,13 +33,19 @@ async function tour(app, look) {
   await app.paste(fixture('ticket-lists/one-bad-line.csv'));
   await look('paste preview');
   await app.tap('paste-confirm');
-  await look('toast');
-  await app.dismissToast();
+  await app.id('last-change').waitFor();
+  await look('Undo line');
   await app.tap('add-check');
   await app.keys('11000');
   await app.tap('check-through-earlier');
   await look('check bar', 'check-station');
-  await app.keys(' 21.62');
+  await app.tap('add-move');
+  await look('move bar', 'move-left');
+  await app.pick('move-segment', 'new');
+  await app.tap('move-width');
+  await look('move bar, with a new segment', 'move-width');
+  await app.tap('close-bar', 'key-next');
+  await app.keys('21.62');
   await look('ticket bar', 'ticket-quantity');
   await app.tap('open-to-finish', 'key-3');
   await look('how much more', 'finish-trucks');
@@ -42,8 +55,16 @@ async function tour(app, look) {
   await look('area bar', 'area-size');
   await app.tap('close-bar', 'section-finished');
   await look('where it stopped');
-  await app.tap('dialog-cancel', 'results-toggle', 'show-math');
+  await app.tap('run-end-other');
+  await app.keys('112');
+  await look('finish bar', 'run-end-station');
+  await app.tap('run-end-done');
+  await look('doubtful station');
+  await app.tap('dialog-cancel', 'close-bar', 'results-toggle', 'show-math');
   await look('results');
+  await app.copiedReport();
+  await look('toast');
+  await app.dismissToast();
   await app.tap('report');
   await look('report');
   await app.tap('back', 'open-methods');
@@ -54,7 +75,13 @@ async function tour(app, look) {
   await app.dismissToast();
   await look('Home');
 
-  await app.tap('new-distance');
+  await app.tap('new-yield', 'method-spreadRate', 'mode-total');
+  await app.fill({ ...LONG_LANE, total: '126' });
+  await app.tap('key-hide');
+  await app.id('progress-paving').waitFor();
+  await look('progress choice');
+
+  await app.tap('back', 'leave-discard', 'new-distance');
   await app.fill({
     rate: '165',
     available: '66',

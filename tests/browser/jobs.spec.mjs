@@ -14,14 +14,14 @@ test.use({
   timezoneId: 'America/New_York',
 });
 
-/** A night's events with its tickets in order. A run that is already open is left. */
+/** A night's events with its tickets in order. A segment that is already open is left. */
 async function enterNight(app, { events }, opened) {
   const numbers = events.flatMap(({ no }) => no ?? []).sort();
   const tickets = numbers.map((no) => events.find((one) => one.no === no));
   const closeBar = async () => {
     if (await app.id('close-bar').isVisible()) await app.tap('close-bar');
   };
-  let movedOver = false;
+  let lastCheck = null;
   for (const event of events.slice(opened ? 1 : 0)) {
     if (event.do === 'ticket') continue;
     const last = event.throughTicket ?? event.ticket;
@@ -33,17 +33,18 @@ async function enterNight(app, { events }, opened) {
       await app.tap('ticket-done');
     }
     await closeBar();
-    if (event.do === 'run') {
-      if (await app.id('edit-setup').isVisible()) await app.tap('edit-setup');
-      const { label, start, end, width } = event;
-      await app.addSegment({ label, start, end: end ?? '', width });
-      movedOver = event !== events[0];
+    if (event.do === 'run' && lastCheck) {
+      await app.tap('add-check');
+      await app.moveToNew(lastCheck.station, event);
+      await closeBar();
+    } else if (event.do === 'run') {
+      const { label, start, width } = event;
+      await app.addSegment({ label, start, width });
     } else if (event.do === 'check') {
       await app.tap('add-check');
       await app.fill({ 'check-station': event.station });
       await app.tap('check-done');
-      if (movedOver) await app.tap('run-end-check');
-      movedOver = false;
+      lastCheck = event;
     } else if (event.do === 'area') {
       await app.tap('add-area');
       await app.fill({ 'area-label': event.label, 'area-size': event.sy });
@@ -52,7 +53,8 @@ async function enterNight(app, { events }, opened) {
       await app.tap(
         app.id('ticket-row').first(),
         'ticket-not-placed',
-        'deduction-done'
+        'deduction-done',
+        'close-bar'
       );
     } else {
       await app.tap('section-finished');

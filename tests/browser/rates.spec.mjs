@@ -35,7 +35,7 @@ test.describe('on a small phone', () => {
     await app.tap('density', 'key-next');
     await app.fill({ ...RUN, total: '144.3' });
     const full = app.id('density-choice-full');
-    await expect(full).toContainText('11.70 tons less');
+    await expect(full).toContainText('11.70 tons under');
     await expect(app.id('density-choice-typical')).toContainText('Yield 100.0');
     for (const id of ['density-choice', 'total', 'key-next'])
       await expect(app.id(id)).toBeInViewport({ ratio: 1 });
@@ -69,7 +69,7 @@ test.describe('on a small phone', () => {
     await app.save();
     await expect(app.id('density-choice')).toBeVisible();
     await app.tap('back', 'saved-row');
-    await expect(app.id('headline')).toContainText('11.70 tons less');
+    await expect(app.id('headline')).toContainText('11.70 tons under');
     await expect(app.id('typical-reading')).toContainText('Yield 100.0');
     await expect(app.id('density-choice')).toHaveCount(0);
   });
@@ -79,7 +79,7 @@ test.describe('on a small phone', () => {
     await app.fill({ ...LANE, total: '176000' });
     await app.tap('slip-mend');
     await expect(app.id('total')).toHaveValue('88');
-    await app.tap(app.id('toast').getByText('Undo'));
+    await app.tap('undo');
     await expect(app.id('total')).toHaveValue('176000');
 
     await app.fill({ total: '176' });

@@ -13,10 +13,10 @@ test('tickets: repeats and pounds warn, the same load is one key, and Undo resto
 }) => {
   await app.tap('new-yield', 'mode-tickets', 'add-ticket', 'ticket-number');
   await app.keys('0099 2162');
-  await expect(app.id('ticket-point')).toContainText('21.62 tons');
-  await app.tap('ticket-quantity');
-  await app.keys('43240');
-  await app.tap('ticket-convert', 'ticket-done');
+  await expect(app.id('ticket-quantity')).toHaveValue('21.62');
+  await app.tap('ticket-number', 'ticket-quantity');
+  await app.keys('43240 ');
+  await app.tap('ticket-convert');
   await expect(app.id('ticket-number')).toHaveValue('0100');
   await app.tap('ticket-number');
   await app.keys('0099 ');
@@ -37,7 +37,7 @@ test('tickets: repeats and pounds warn, the same load is one key, and Undo resto
   await expectFigures(app, { net: '40.24' });
   await app.tap(app.id('ticket-row').first(), 'ticket-remove');
   await expectFigures(app, { net: '21.62' });
-  await app.tap('toast-action');
+  await app.tap('undo');
   await expectFigures(app, { net: '40.24' });
 
   await app.tap('mode-total');
@@ -67,7 +67,7 @@ test('the right one of 500 tickets is edited from the full list', async ({
   await expect(app.id('toast')).toContainText('500 tickets at most');
 });
 
-test('segments start from the Constant run, and reorder by drag or by button', async ({
+test('segments start from the Constant values, and reorder by drag or by button', async ({
   app,
 }) => {
   await app.start('yield', { ...GMM, density: '93' });
@@ -82,18 +82,20 @@ test('segments start from the Constant run, and reorder by drag or by button', a
     y: -110,
     holdMs: 500,
   });
-  // Ramp now comes before the check, so the app asks how much of it was paved.
-  await app.tap('results-needed', 'run-end-planned');
-  await expectFigures(app, { 'so-far-area-sy': '1333.33' });
+  // The log says where the crew went, so the order of the plan changes no figure.
+  await expect(app.id('segment-row').first()).toContainText('Ramp');
+  await expect(app.id('last-change')).toContainText('Segment moved');
+  await expectFigures(app, { 'so-far-area-sy': '666.67' });
   await expect(app.id('entry-bar')).toHaveCount(0);
   await app.tap(
     app.id('segment-row').filter({ hasText: 'Ramp' }),
     'segment-down'
   );
+  await expect(app.id('segment-row').last()).toContainText('Ramp');
   await expectFigures(app, { 'so-far-area-sy': '666.67' });
 });
 
-test('a check’s segment can be changed, and a displaced check is marked', async ({
+test('a move puts a check in another segment, and a displaced check is marked', async ({
   app,
 }) => {
   await app.start('yield', { rate: '150' });
@@ -102,16 +104,19 @@ test('a check’s segment can be changed, and a displaced check is marked', asyn
     await app.addSegment({ label, start: '0', end: '1000', width: '12' });
   await app.tap('add-check');
   await app.keys('500');
-  await expect(app.id('check-segment')).toContainText('Lane 1');
-  await app.tap('check-segment');
+  await expect(app.id('bar-status')).toContainText('Lane 1');
+  await app.tap('add-move');
+  await app.keys('1000');
+  await app.pick('move-segment', 2);
+  await app.tap('move-done');
+  await expect(app.id('bar-status')).toContainText('Lane 2');
   await app.keys(' 150 ');
-  await app.tap('run-end-planned');
   await expectFigures(app, { 'so-far-yield': '100.0', net: '150.00' });
 
   await app.tap(app.id('segment-row').last());
   await app.fill({ 'segment-end': '400' });
   await app.tap('segment-done');
-  await expect(app.id('check-row')).toContainText('outside its segment');
+  await expect(app.id('check-row')).toContainText(/past the planned end/i);
   await expectFigures(app, { 'so-far-yield': '—' });
 });
 

@@ -2,21 +2,17 @@ import { expect } from '@playwright/test';
 
 import {
   expectFigures,
+  expectInSheet,
   fixture,
+  SMALL_PHONE,
   test,
   ticketList,
 } from '../support/browser-test.mjs';
+import { digits } from '../support/driver.mjs';
 
-test.use({ viewport: { width: 360, height: 640 } });
+test.use(SMALL_PHONE);
 
 const realNight = JSON.parse(fixture('real-night.json'));
-const digits = (station) => station.replace('+', '');
-
-async function expectInSheet(app, figures) {
-  await app.tap('results-toggle');
-  await expectFigures(app, figures);
-  await app.tap('results-toggle');
-}
 
 /** 12 ft at 150 lb/sy is 0.1 ton for each foot. */
 async function startLane(app, end = '3000') {
@@ -25,24 +21,23 @@ async function startLane(app, end = '3000') {
   await app.tap('mode-tickets');
 }
 
-test('a real night, in the order that it happened, on the keypad', async ({
-  app,
-}) => {
-  test.slow();
-  const [{ events, expect: atTheEnd }] = realNight.nights;
+/** A night's events in the order that they happened, with each figure on the way. */
+async function enterRealNight(app, { events, expect: atTheEnd }) {
   let lastCheck = null;
 
   const STEPS = {
-    async run({ label, start, end, width }) {
-      if (label === 'R1') {
-        await app.tap('new-yield', 'rate');
-        await app.keys(`${realNight.rate} ${digits(start)}  ${width}`);
-        return app.tap('mode-tickets', 'add-ticket');
+    async run(run) {
+      if (lastCheck) {
+        await app.tap('add-check');
+        await app.moveToNew(lastCheck.station, { ...run, oldLabel: 'R1' });
+        return app.tap('close-bar', 'add-ticket');
       }
-      await app.tap('add-check', 'new-run');
-      await app.keys(`${digits(start)} ${digits(end)} ${width}`);
-      await app.fill({ 'segment-label': label });
-      await app.tap('segment-done', 'run-end-check', 'close-bar', 'add-ticket');
+      // Next day has set this one up.
+      if (run.note) return app.tap('add-ticket');
+      await app.tap('new-yield', 'rate');
+      await app.keys(`${realNight.rate} ${digits(run.start)}  ${run.width}`);
+      await app.fill({ job: realNight.job });
+      await app.tap('mode-tickets', 'add-ticket');
     },
     async ticket({ no, quantity, expect: figures }) {
       await app.tap('ticket-quantity');
@@ -57,18 +52,20 @@ test('a real night, in the order that it happened, on the keypad', async ({
         );
       if (no !== '5008') return;
       await app.tap('ticket-late');
-      await expectInSheet(app, lastCheck);
+      await expectInSheet(app, lastCheck.expect);
     },
-    async check({ station, throughTicket, note, expect: figures }) {
+    async check(check) {
+      const { station, throughTicket, note, expect: figures } = check;
       await app.tap('add-check');
       await expect(app.id('check-through')).toContainText(throughTicket);
       await app.keys(`${digits(station)} `);
 
       await expect(app.id('ticket-quantity')).toBeFocused();
-      lastCheck = figures;
+      lastCheck = check;
       if (note) return;
+      const over = (figures['since-last-yield'] - 100).toFixed(1);
       await expect(app.id('headline')).toContainText(
-        `loads ${figures['since-last-spread']} lb/sy, target 165.0`
+        `loads ${figures['since-last-spread']} lb/sy, ${over} % over 165.0`
       );
       await expectInSheet(app, figures);
     },
@@ -78,30 +75,40 @@ test('a real night, in the order that it happened, on the keypad', async ({
       await app.fill({ 'area-label': label });
       await app.tap('area-done', 'add-ticket');
     },
-    notPlaced: () =>
+    notPlaced: ({ ticket }) =>
       app.tap(
-        app.id('ticket-row').first(),
+        app.id('ticket-row').filter({ hasText: ticket }),
         'ticket-not-placed',
-        'deduction-done',
-        'add-ticket'
+        'deduction-done'
       ),
-    finish: () => app.tap('section-finished', 'run-end-check'),
+    // Only a lane that stops short of its planned end is asked about.
+    finish: ({ note }) =>
+      app.tap('section-finished', ...(note ? ['run-end-check'] : [])),
   };
   for (const event of events) await STEPS[event.do](event);
   await expectInSheet(app, atTheEnd);
+}
+
+test('two real nights, in the order that they happened, on the keypad', async ({
+  app,
+}) => {
+  test.slow();
+  const [first, second] = realNight.nights;
+  await enterRealNight(app, first);
 
   await app.save();
   await app.launch();
   await app.tap('saved-row');
-  await expectInSheet(app, atTheEnd);
+  await expectInSheet(app, first.expect);
   const report = await app.copiedReport();
-  for (const text of [
-    'Driveway 121+40',
-    'Stopped at 127+35.00',
-    'Stopped at 107+55.00',
-    '528.44 tons',
-  ])
+  for (const text of ['Driveway 121+40', '528.44 tons'])
     expect(report).toContain(text);
+  expect(report).toMatch(/Lane R1 .* To station 127\+35\.00/);
+  expect(report).toMatch(/Lane L1 .* To station 107\+55\.00/);
+
+  await app.dismissToast();
+  await app.tap('results-toggle', 'next-day');
+  await enterRealNight(app, second);
 });
 
 test('a reopened night needs no scrolling, and the foreman’s answers take 2 taps and 1', async ({
@@ -123,13 +130,13 @@ test('a reopened night needs no scrolling, and the foreman’s answers take 2 ta
   app.taps = 0;
   await app.tap('open-to-finish');
   await expect(app.id('headline')).toContainText('Order 256.00 tons');
-  await expect(app.result('to-order')).toBeInViewport({ ratio: 1 });
+  await expect(app.result('order')).toBeInViewport({ ratio: 1 });
   expect(app.taps).toBe(1);
   await app.keys('3');
   await expect(app.id('headline')).toContainText(
     '3 trucks will reach 11+00.00'
   );
-  for (const id of ['headline', 'finish-trucks', 'result-atPlan-reach'])
+  for (const id of ['headline', 'finish-trucks'])
     await expect(app.id(id)).toBeInViewport({ ratio: 1 });
   expect(app.taps).toBe(2);
 
@@ -137,23 +144,24 @@ test('a reopened night needs no scrolling, and the foreman’s answers take 2 ta
   await app.keys('22 ');
   await app.tap('open-to-finish');
   await expect(app.id('finish-trucks')).toHaveValue('2');
-  await expectFigures(app, { 'to-order': '190.00' });
+  await expectFigures(app, { order: '190.00' });
 });
 
-test('a check after a paste asks for its last load, and a run can be extended', async ({
+test('a check after a paste asks for its last load, and the work can go on past the plan', async ({
   app,
 }) => {
   await startLane(app, '1000');
   await app.paste(ticketList(40));
   await app.tap('paste-confirm', 'add-check');
   await app.keys('1075 ');
-  await app.tap('run-extend');
+  await expect(app.id('check-through')).toContainText(/which|choose/i);
   await expect(app.id('check-row')).toHaveCount(0);
   await app.tap(
     'check-through',
     app.id('last-load-row').nth(3),
     'check-through-later',
-    'check-done'
+    'check-done',
+    'run-extend'
   );
   // 5 × 21.5 tons on 1075 ft
   await expect(app.id('headline')).toContainText('100.0 % so far');

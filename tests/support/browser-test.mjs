@@ -7,6 +7,7 @@ import { drive } from './driver.mjs';
 import { serveDist } from './server.mjs';
 
 export const PHONE = { viewport: { width: 390, height: 844 } };
+export const SMALL_PHONE = { viewport: { width: 360, height: 640 } };
 
 export const fixture = (name) => readFileSync(`tests/fixtures/${name}`, 'utf8');
 export const shift = JSON.parse(fixture('night-shift.json'));
@@ -84,6 +85,13 @@ export async function expectFigures(app, figures, prefix = 'result') {
       new RegExp(`^${exactly}( |$)`)
     );
   }
+}
+
+/** The same on a phone, where the figures are in the sheet. */
+export async function expectInSheet(app, figures) {
+  await app.tap('results-toggle');
+  await expectFigures(app, figures);
+  await app.tap('results-toggle');
 }
 
 export const GMM = { method: 'thicknessGmm', gmm: '2.5', density: '100' };
