@@ -96,6 +96,29 @@ test('a second tab says why it cannot open, and the first goes on', async ({
   await expect(app.id('saved-row')).toHaveCount(1);
 });
 
+test('a full disk at the first start says so, and blames no other tab', async ({
+  playwright,
+  launchOptions,
+  origin,
+}, info) => {
+  // Only a profile on disk runs out of room in the middle of a write.
+  const context = await playwright.chromium.launchPersistentContext(
+    info.outputPath('profile'),
+    launchOptions
+  );
+  const [page] = context.pages();
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Storage.overrideQuotaForOrigin', {
+    origin,
+    quotaSize: 6000,
+  });
+  await page.goto(origin);
+  await expect(page.getByTestId('fault')).toContainText(
+    /free space.*QuotaExceededError/
+  );
+  await context.close();
+});
+
 test('browser Back asks too, and staying keeps the address and the inputs', async ({
   app,
 }) => {

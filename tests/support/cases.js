@@ -1,4 +1,5 @@
 import { formValuesOf } from '@/calculation/domain/form-values';
+import { NO_ADDITIONS } from '@/calculation/domain/report/blocks';
 import { buildReport } from '@/calculation/domain/report/report';
 import { toolWithId } from '@/calculation/domain/tool';
 import { TOOLS } from '@/wiring/tools';
@@ -164,7 +165,7 @@ export function figuresIn(inputs) {
   );
 }
 
-export function reportOf(values, added = []) {
+export function reportOf(values, added = NO_ADDITIONS) {
   return buildReport({
     tool: inputsOf(values).tool,
     inputs: inputsOf(values),

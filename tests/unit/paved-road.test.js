@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { inputsOf } from '@/calculation/domain/form-values';
 import { mapValues } from '@/core/helpers/records';
 import {
-  nextDay,
+  carriedOn,
   sameSection,
 } from '@/features/yield/domain/hand-over/templates';
 import {
@@ -12,7 +12,7 @@ import {
 } from '@/features/yield/presentation/commands/rows';
 import { moveSegment } from '@/features/yield/presentation/commands/section';
 
-import { figuresIn, NOW } from '../support/cases';
+import { figuresIn } from '../support/cases';
 import {
   anyNight,
   enterLoads,
@@ -30,8 +30,7 @@ const forAll = (...parts) =>
 const sumOf = (list, key) => list.reduce((sum, one) => sum + one[key], 0);
 const rounded = ({ areaSf, theoretical, net }) =>
   [areaSf, theoretical, net].map((value) => Number(value.toFixed(6)));
-const stretchesIn = (app) =>
-  app.stretches().map(({ placed }) => rounded(placed));
+const stretchesIn = (app) => app.stretches().map(rounded);
 const stateOf = (app) => ({
   ...app.editor.getInputs(),
   figures: app.figures(),
@@ -313,8 +312,7 @@ test('9. "New from this" and "Next day" count no road twice', () =>
 
     const again = figuresIn({ tool, ...start(sameSection(app.analysis())) });
     expect(again.theoretical).toBe((sumOf(truth, 'roadSf') / 100).toFixed(2));
-    const [segment, ...others] = start(nextDay(app.analysis(), NOW, NOW)).rows
-      .segment;
+    const [segment, ...others] = start(carriedOn(app.analysis())).rows.segment;
     expect([segment.startStaFt, segment.endStaFt, others]).toEqual([
       truth.at(-1).station,
       null,

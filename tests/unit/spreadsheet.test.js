@@ -178,13 +178,11 @@ test('any finished day’s columns add up to the screen’s figures', () => {
           start: `${at * 700}`,
           end: `${at * 700 + 533}`,
         })),
-        moves: lanes
-          .slice(1)
-          .map((_lane, at) => ({
-            afterTicket: at + 1,
-            left: `${at * 700 + 533}`,
-            segment: at + 2,
-          })),
+        moves: lanes.slice(1).map((_lane, at) => ({
+          afterTicket: at + 1,
+          left: `${at * 700 + 533}`,
+          segment: at + 2,
+        })),
         checks: lanes.flatMap(({ checked }, at) =>
           checked
             ? [

@@ -52,7 +52,7 @@ describe('a station that does not fit its loads', () => {
     app.loads(4);
     app.check(400);
     expect(app.labelOf('station-move')).toBe(
-      'Left Lift 1 at 6+00, then Lift 2 from 0+00'
+      'Lift 1 to 6+00, then Lift 2 from 0+00'
     );
     await app.answer('station-move');
     expect(app.figures()).toMatchObject({
@@ -103,7 +103,7 @@ describe('a station that does not fit its loads', () => {
     app.loads(1);
     app.check(1200);
     expect(app.labelOf('station-move')).toBe(
-      'Left R1 at 4+00, then Shoulder from 10+00'
+      'R1 to 4+00, then Shoulder from 10+00'
     );
     await app.answer('station-enter-move');
     app.move(500, 's2', 1100);
@@ -222,7 +222,7 @@ describe('finishing', () => {
       app.check(11400);
       app.add({ kind }, typed);
       await app.finish('run-end-check');
-      const stretches = app.stretches().map(({ placed }) => placed);
+      const stretches = app.stretches();
       expect(stretches.map((one) => one.net)).toEqual([44, net]);
       expect(stretches[1].theoretical).toBeCloseTo(theoretical, 9);
     }
@@ -409,7 +409,9 @@ describe('mending the log', () => {
       'It came before 116+00, through Load 5'
     );
     await app.answer('station-earlier');
-    expect(app.stretches().map(({ loads, toFt }) => [loads, toFt])).toEqual([
+    expect(
+      app.stretches().map(({ loads, pieces }) => [loads, pieces.at(-1).toFt])
+    ).toEqual([
       [2, 10400],
       [3, 11050],
       [3, 11600],

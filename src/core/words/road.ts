@@ -13,8 +13,6 @@ export const road = {
   placedArea: (area: string): string => `${area} placed`,
 
   moveOrSkip: 'Move or skip',
-  moveHint: 'Another lane, width or lift, or a gap',
-  leftAt: (lane: string): string => (lane ? `Left ${lane} at` : 'Left off at'),
   wentOnIn: 'Went on in',
   chooseSegment: 'Choose the segment that the crew went on in.',
   sameLane: 'Same lane',
@@ -26,7 +24,7 @@ export const road = {
   movedTo: (station: string, lane: string): string =>
     `Moved to ${lane} at ${station}`,
   leftOff: (station: string, lane: string): string =>
-    lane ? `Left ${lane} at ${station}` : `Left off at ${station}`,
+    `Left off at ${inLane(station, lane)}`,
   hidden: {
     title: (count: number): string =>
       `Keep ${counted(count, 'hidden segment')}?`,
@@ -84,7 +82,7 @@ export const gate = {
     lanes: readonly string[],
     from: string
   ): string =>
-    `Left ${left} at ${leftAt}, then ${lanes.join(' and ')}${lanes.length > 1 ? '' : ` from ${from}`}`,
+    `${left} to ${leftAt}, then ${lanes.join(' and ')}${lanes.length > 1 ? '' : ` from ${from}`}`,
   before: (station: string, ticket: string): string =>
     `It came before ${station}${ticket && `, through ${ticket}`}`,
   correct: (station: string): string => `Yes, and correct ${station}`,

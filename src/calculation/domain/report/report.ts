@@ -8,12 +8,7 @@ import { filingOf, titleOf } from '../calculation';
 import { fieldNamed, labelOf, unitLabelOf } from '../fields';
 import { readsDifferently, typicalOutcomeOf } from '../material/density';
 import { constantsOf } from '../material/working';
-import {
-  type Issue,
-  type Line,
-  type Outcome,
-  problemsOf,
-} from '../outcome';
+import { type Issue, type Line, type Outcome, problemsOf } from '../outcome';
 import type { Inputs, Tool } from '../tool';
 import {
   type Additions,

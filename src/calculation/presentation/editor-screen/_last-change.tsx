@@ -8,22 +8,23 @@ import { useColumnStyle } from '@/core/components/page';
 import { KEEPS_FOCUS } from '@/core/helpers/keeps-focus';
 import { dotted } from '@/core/helpers/lists';
 import { useAnnouncement } from '@/core/helpers/use-announcement';
-import { tokenStyles } from '@/core/tokens';
+import { tokenStyles, useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import { useEditor, useEditorState } from '../editor/editor';
 import { undoTitleOf } from '../editor/undoable';
 
-/** Says what was last changed, with Undo. A quiet change leaves its room to the keypad. */
+/** Says what was last changed, with Undo. A quiet change, or large text, leaves its room to the keypad. */
 export function LastChange(): ReactNode {
   const styles = useStyles();
   const column = useColumnStyle();
+  const { largeText } = useViewport();
   const typing = useStore(
     useEditor().pad.store,
     ({ active }) => active !== null
   );
   const undo = useEditorState((state) =>
-    state.undo?.quiet && typing ? null : state.undo
+    typing && (largeText || state.undo?.quiet) ? null : state.undo
   );
   const title = undo ? undoTitleOf(undo) : '';
   useAnnouncement(undo?.quiet ? '' : dotted([title, undo?.message]));

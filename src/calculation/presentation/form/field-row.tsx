@@ -52,6 +52,8 @@ function InViewWhileTyping({
 interface FieldRowProps {
   readonly names: readonly string[];
   readonly options?: Partial<Record<string, FieldOptions>>;
+  /** A control beside the fields or, with large text, under them. */
+  readonly beside?: ReactNode;
   /** A button at the row's end. */
   readonly trailing?: ReactNode;
   /** Shown under the messages, and kept in view with them. */
@@ -62,6 +64,7 @@ interface FieldRowProps {
 export function FieldRow({
   names: offered,
   options,
+  beside,
   trailing,
   children,
 }: FieldRowProps): ReactNode {
@@ -103,20 +106,25 @@ export function FieldRow({
         {names.map((name) => (
           <FieldRow key={name} names={[name]} options={options} />
         ))}
+        {beside}
         {children}
         {trailing}
       </View>
     );
   }
   return (
-    <InViewWhileTyping names={names}>
-      <View style={styles.row}>
-        {names.map(field)}
-        {trailing}
-      </View>
-      {messages}
-      {children}
-    </InViewWhileTyping>
+    <>
+      <InViewWhileTyping names={names}>
+        <View style={styles.row}>
+          {names.map(field)}
+          {!largeText && beside}
+          {trailing}
+        </View>
+        {messages}
+        {children}
+      </InViewWhileTyping>
+      {largeText && beside}
+    </>
   );
 }
 

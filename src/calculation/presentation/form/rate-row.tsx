@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { present } from '@/core/helpers/lists';
-import { tokenStyles, useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 import { RATE_LIMITS } from '@/roadway/limits';
 import { RATE_BASES } from '@/roadway/materials';
@@ -12,6 +11,7 @@ import { type Editor, useEditor } from '../editor/editor';
 import { Choice } from './choice';
 import { FieldRow } from './field-row';
 
+const SHARE = { flexGrow: 1.2, flexBasis: 0 };
 const BESIDE = { rate: { unitBeside: true } };
 
 /** A rate that is already typed is never read in another unit unasked. */
@@ -49,24 +49,19 @@ async function changeBasis(editor: Editor, chosen: string): Promise<void> {
 /** The spread rate, with its unit beside it. */
 export function RateRow(): ReactNode {
   const editor = useEditor();
-  const styles = useStyles();
-  const { largeText } = useViewport();
-  const basis = (
-    <Choice
-      name="rateBasis"
-      picker
-      onChange={(chosen) => changeBasis(editor, chosen)}
-    />
-  );
-  return largeText ? (
-    <FieldRow names={['rate']}>{basis}</FieldRow>
-  ) : (
+  return (
     <FieldRow
       names={['rate']}
       options={BESIDE}
-      trailing={<View style={styles.basis}>{basis}</View>}
+      beside={
+        <View style={SHARE}>
+          <Choice
+            name="rateBasis"
+            picker
+            onChange={(chosen) => changeBasis(editor, chosen)}
+          />
+        </View>
+      }
     />
   );
 }
-
-const useStyles = tokenStyles(() => ({ basis: { flex: 1.2 } }));

@@ -211,7 +211,7 @@ export function Lead({
           </Label>
         ) : null}
         {detail ? (
-          <Label size={small} strong>
+          <Label size={small} strong={detail === words.editor.openRow}>
             {detail}
           </Label>
         ) : null}

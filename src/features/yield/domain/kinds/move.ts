@@ -119,7 +119,12 @@ export const MOVE: Kind = {
         'move-start': row.startFt ?? segment?.startStaFt,
       };
     }
+    // With every load in the last check, the crew has gone no further.
+    const checked =
+      analysis.path.points.at(-1)?.kind === 'check' &&
+      analysis.forecast?.sinceCheck === 0;
     return {
+      'move-left': checked ? crew?.stationFt : null,
       'move-segment': crew?.segment.id,
       'move-width': crew && (widthAt(crew.segment, crew.stationFt) || null),
       'move-depth': crew?.segment.depthIn,

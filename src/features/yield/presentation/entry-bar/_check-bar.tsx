@@ -2,47 +2,12 @@ import { type ReactNode, useState } from 'react';
 
 import { useEditorState } from '@/calculation/presentation/editor/editor';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
-import { Button } from '@/core/components/button';
 import { words } from '@/core/words';
-import { shortStation } from '@/roadway/stations';
 
-import { crewBefore } from '../../domain/kinds/move';
-import { laneName } from '../../domain/wording/places';
-import { openOver } from '../commands/bar';
 import { useAnalysis, useYieldEditor } from '../use-yield';
-import { BarHead, DoneButton, MoreButton, useRowId } from './_bar-parts';
+import { DoneButton, MoreButton } from './_bar-parts';
+import { CrewHead } from './_crew-head';
 import { LastLoad } from './_last-load';
-
-/** Names the lane and the last point, which the row's station is read from. */
-function CrewHead({ kind }: { readonly kind: 'check' | 'finish' }): ReactNode {
-  const editor = useYieldEditor();
-  const id = useRowId();
-  const lane = useAnalysis((analysis) => {
-    const crew = crewBefore(analysis, id);
-    return crew && laneName(crew.segment, analysis);
-  });
-  const fromFt = useAnalysis((analysis) => crewBefore(analysis, id)?.stationFt);
-  return (
-    <BarHead
-      kind={kind}
-      title={lane || words.rows.name[kind]}
-      detail={
-        fromFt === undefined
-          ? undefined
-          : words.road.crewAt(shortStation(fromFt))
-      }
-    >
-      {id === null && (
-        <Button
-          testID="add-move"
-          label={words.road.moveOrSkip}
-          pinned
-          onPress={() => openOver(editor, { kind: 'move' })}
-        />
-      )}
-    </BarHead>
-  );
-}
 
 export function CheckBar(): ReactNode {
   const [asked, setAsked] = useState(false);
@@ -68,12 +33,8 @@ export function CheckBar(): ReactNode {
       <FieldRow
         names={['check-station', 'check-total']}
         options={{ 'check-station': { label } }}
-        trailing={
-          <>
-            {!shown && <MoreButton testID="check-more" onPress={reveal} />}
-            <DoneButton testID="check-done" />
-          </>
-        }
+        beside={!shown && <MoreButton testID="check-more" onPress={reveal} />}
+        trailing={<DoneButton testID="check-done" />}
       />
       {shown && <FieldRow names={['check-unlaid']} />}
     </>

@@ -9,7 +9,6 @@ import { stationKeys } from '@/roadway/stations';
 import { crewBefore, likelyStart } from '../../domain/kinds/move';
 import { NEW_SEGMENT } from '../../domain/record/move';
 import { rowWithId } from '../../domain/record/rows';
-import { laneName } from '../../domain/wording/places';
 import {
   analysisOf,
   useAnalysis,
@@ -17,10 +16,11 @@ import {
   useYieldEditor,
 } from '../use-yield';
 import { AcrossCheck } from './_across-check';
-import { BarHead, DoneButton, useRowId } from './_bar-parts';
+import { DoneButton, useRowId } from './_bar-parts';
+import { CrewHead } from './_crew-head';
 
 const text = words.road;
-const HALF = { flex: 1 };
+const HALF = { flexGrow: 1, flexBasis: 0 };
 const OPEN_END = { 'move-end': { placeholder: words.fields.open } };
 
 /** The segments by their number, and then a new one. A choice fills in where it starts. */
@@ -66,21 +66,16 @@ export function MoveBar(): ReactNode {
   const isNew = useBarValues(
     (values) => values['move-segment'] === NEW_SEGMENT
   );
-  const label = useAnalysis((analysis) => {
-    const crew = crewBefore(analysis, id);
-    return text.leftAt(crew ? laneName(crew.segment, analysis) : '');
-  });
   const unnamed = useAnalysis(
     (analysis) => crewBefore(analysis, id)?.segment.lane[0]?.label === ''
   );
   const done = <DoneButton testID="move-done" />;
   return (
     <>
-      <BarHead kind="move" title={text.moveOrSkip} detail={text.moveHint} />
+      <CrewHead kind="move" />
       <FieldRow
         names={['move-left']}
-        options={{ 'move-left': { label } }}
-        trailing={
+        beside={
           <View style={HALF}>
             <SegmentPicker />
           </View>

@@ -131,7 +131,11 @@ function offersFor(entry: Entry, typed: Trial, stop: Stop): RowAnswer[] {
   });
   const crewFt = typed.mark.point.from?.stationFt ?? 0;
   const mends = nearerStations(keys, stationFt, null).flatMap((meantFt) => {
-    const trial = tryAt(entry, rowsOf(typed), { ...stop, stationFt: meantFt });
+    const trial = tryAt(entry, rowsOf(typed), {
+      ...stop,
+      stationFt: meantFt,
+      followsId: null,
+    });
     const likely =
       (kind !== 'move' && trial.stretch !== null) ||
       nearerStations(keys, stationFt, crewFt).includes(meantFt);
@@ -234,7 +238,12 @@ export function gate(entry: Entry): Proposal {
     });
   }
 
-  const stop = { stationFt, standing: 'inPlan', followsId: null } as const;
+  // A stop at the last check's own station follows that check's correction.
+  const last = path.points.findLast(({ row }) => row.id !== id);
+  const atCheck =
+    !old && last?.kind === 'check' && last.at?.stationFt === stationFt;
+  const followsId = atCheck ? last.row.id : null;
+  const stop = { stationFt, standing: 'inPlan', followsId } as const;
   const first = tryAt(entry, inputs.rows, stop);
   // A correction takes back the moves that the slip brought with it.
   const bare = first.fits
