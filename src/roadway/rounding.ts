@@ -40,7 +40,8 @@ export function shownSign(quantity: number): number {
 
 /** Every digit of an input, never an exponent, and at least `places`. */
 export function inFull(value: number, places = 0): string {
-  const text = new Big(value).toFixed();
+  const plain = String(value);
+  const text = plain.includes('e') ? new Big(value).toFixed() : plain;
   const decimals = text.split('.')[1]?.length ?? 0;
   return decimals < places ? fixed(value, places) : text;
 }

@@ -4,10 +4,12 @@ import { useTokens } from '@/core/tokens';
 
 import type { ToolTypes } from '../../domain/tool';
 import type { Editor, EditorState } from './editor';
+import { isLarge } from './use-rest-shown';
 
 /**
  * The outcome as it stood when typing last paused. Lists and drawings follow
- * this, so that a key never waits for them. A change of rows shows at once.
+ * this, so that a key never waits for them. A change of rows shows at once or,
+ * in a large record, just after its result.
  */
 export function useDebouncedOutcome<Types extends ToolTypes>({
   store,
@@ -23,8 +25,9 @@ export function useDebouncedOutcome<Types extends ToolTypes>({
       clearTimeout(timer);
       const catchUp = (): void =>
         startTransition(() => setOutcome(now.outcome));
-      if (now.rows !== before.rows) setOutcome(now.outcome);
-      else if (pad.store.getState().active === null) catchUp();
+      const changed = now.rows !== before.rows;
+      if (changed && !isLarge(now.rows)) setOutcome(now.outcome);
+      else if (changed || pad.store.getState().active === null) catchUp();
       else timer = setTimeout(catchUp, debounce);
     });
     return () => {

@@ -1,6 +1,6 @@
 import memoizeOne from 'memoize-one';
 
-import { exactSum, runningTotals, shownSign } from '@/roadway/rounding';
+import { exactSum, runningTotals } from '@/roadway/rounding';
 
 import type { Check } from '../record/check';
 import { countBefore } from '../record/log';
@@ -43,17 +43,31 @@ export interface Mark {
   readonly tally: Tally | null;
 }
 
-function stands(from: Tally | null, to: Omit<Tally, 'from'>): boolean {
+/** The least net that shows as more than nothing. */
+const LEAST_NET = 0.005;
+
+function stands(
+  from: Tally | null,
+  lengthFt: number,
+  net: number | null
+): boolean {
   return (
-    to.lengthFt > (from?.lengthFt ?? 0) &&
-    shownSign((to.net ?? 0) - (from?.net ?? 0)) > 0
+    lengthFt > (from?.lengthFt ?? 0) &&
+    (net ?? 0) - (from?.net ?? 0) >= LEAST_NET
   );
 }
 
 /** A stretch with no load of its own, or no road, joins the one before. The first joins the next. */
-function stretchStart(to: Omit<Tally, 'from'>): Tally | null {
-  let from = to.previous;
-  while (from && !(stands(from, to) && stands(from.from, from)))
+function stretchStart(
+  previous: Tally | null,
+  lengthFt: number,
+  net: number | null
+): Tally | null {
+  let from = previous;
+  while (
+    from &&
+    !(stands(from, lengthFt, net) && stands(from.from, from.lengthFt, from.net))
+  )
     from = from.from;
   return from;
 }
@@ -95,16 +109,17 @@ export const tallyUp = memoizeOne(
       laid: number | null
     ): Tally {
       const count = countBefore(areas, order);
-      const tally = {
+      const lengthFt = lengths[pieces] ?? 0;
+      return {
         pieces,
         areas: count,
         loads: countBefore(tickets, order),
-        lengthFt: lengths[pieces] ?? 0,
+        lengthFt,
         areaSf: (onRoad[pieces] ?? 0) + (onAreas[count] ?? 0),
         net: laid,
         previous,
+        from: stretchStart(previous, lengthFt, laid),
       };
-      return { ...tally, from: stretchStart(tally) };
     }
 
     function netBefore(order: number): number | null {

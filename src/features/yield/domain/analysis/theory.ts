@@ -30,7 +30,7 @@ export function sumsOver<Item>(
   valueOf: (item: Item) => number
 ): number[] {
   let sum = 0;
-  return [0, ...items.map((item) => (sum += valueOf(item)))];
+  return [0].concat(items.map((item) => (sum += valueOf(item))));
 }
 
 /** What the items from one index up to another add to their sums. */
@@ -62,7 +62,7 @@ export function theoryOf(
     ({ segment, areaSf }) => areaSf * (perSquareFoot[segment.index] ?? NaN)
   );
   const onAreas = sumsOver(areas, ({ lift, areaSf }) => areaSf * each(lift));
-  return [...perSquareFoot, onAreas.at(-1)].some(Number.isNaN)
+  return perSquareFoot.includes(NaN) || onAreas.includes(NaN)
     ? null
     : { perSquareFoot, onRoad, onAreas };
 }

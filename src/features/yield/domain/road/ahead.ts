@@ -16,7 +16,7 @@ export interface Road {
 /** The rest of the crew's lane, then the later segments that are untouched. It never leaves an open lane. */
 export const roadOf = memoizeOne((plan: Plan, path: Path): Road => {
   const { crew } = path;
-  const pieces = [...path.pieces];
+  const pieces = path.pieces.slice();
   if (!crew) return { pieces, endless: false };
 
   const { lane, index } = crew.segment;
@@ -26,7 +26,7 @@ export const roadOf = memoizeOne((plan: Plan, path: Path): Road => {
     .filter((one) => one.lane !== lane && !touched.has(one.lane))
     .flatMap((one) => (one.lane[0] === one ? one.lane : []));
 
-  for (const segment of [...lane.slice(lane.indexOf(crew.segment)), ...later]) {
+  for (const segment of [...lane.slice(crew.segment.indexInLane), ...later]) {
     const here = segment === crew.segment;
     const fromFt = here ? crew.stationFt : segment.startStaFt;
     const endFt = here && isPastEnd(crew) ? null : segment.endStaFt;

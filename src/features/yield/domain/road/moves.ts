@@ -4,7 +4,14 @@ import { rowWithId, type YieldRows } from '../record/rows';
 import type { Segment } from '../record/segment';
 import { type Path, type Point, trace } from './path';
 import { endOf } from './pieces';
-import { laneEndOf, type Place, type Plan, planOf, startOf } from './plan';
+import {
+  laneEndOf,
+  nextOf,
+  type Place,
+  type Plan,
+  planOf,
+  startOf,
+} from './plan';
 
 /** Where a move or the finish says that the crew stopped. */
 export type Stop = Pick<Move, 'stationFt' | 'standing' | 'followsId'>;
@@ -120,14 +127,13 @@ export function withSegments(
     if (!point.from || !point.at) continue;
     const { lane } = point.at.segment;
     const crossed = lane.slice(
-      lane.indexOf(point.from.segment),
-      lane.indexOf(point.at.segment) + 1
+      point.from.segment.indexInLane,
+      point.at.segment.indexInLane + 1
     );
     for (const [index, segment] of crossed.entries()) {
       const next = crossed[index + 1];
       const now = rowWithId(plan, segment.id);
-      if (!next || now?.lane[now.lane.indexOf(now) + 1]?.id === next.id)
-        continue;
+      if (!next || (now && nextOf(now)?.id === next.id)) continue;
       const left = { segment, stationFt: next.startStaFt };
       keep({ left, stop: stopAtEnd(left), to: startOf(next) }, point);
     }

@@ -11,6 +11,7 @@ import {
   holds,
   isPastEnd,
   laneEndOf,
+  nextOf,
   type Place,
   type Plan,
   type Planned,
@@ -66,12 +67,12 @@ function travel(
   const pieces: Piece[] = [];
   let { segment, stationFt: fromFt } = crew;
   while (segment.endStaFt !== null && isPastEnd({ segment, stationFt })) {
-    const { endStaFt, lane } = segment;
+    const { endStaFt } = segment;
     if ((endStaFt - fromFt) * sign > 0) {
       pieces.push(pieceOf(segment, fromFt, endStaFt));
       fromFt = endStaFt;
     }
-    const next = lane[lane.indexOf(segment) + 1];
+    const next = nextOf(segment);
     if (next) segment = next;
     else if (mayPass && widthAt(segment, endStaFt) > 0) break;
     else return 'pastEnd';
@@ -99,7 +100,9 @@ function stationOf(
 function entryOf(move: Move, named: Planned | undefined): Place | Misfit {
   if (!named) return 'noSegment';
   const stationFt = move.startFt ?? named.startStaFt;
-  const segment = [named, ...named.lane].find((one) => holds(one, stationFt));
+  const segment = holds(named, stationFt)
+    ? named
+    : named.lane.find((one) => holds(one, stationFt));
   if (segment) return { segment, stationFt };
   if (named.endStaFt === null) return { segment: named, stationFt };
   const last = laneEndOf(named)?.segment;
@@ -156,7 +159,7 @@ export const trace = memoizeOne(
       let misfit = typeof went === 'string' ? went : null;
       const at = typeof went === 'string' ? null : went.at;
       if (typeof went !== 'string') {
-        pieces.push(...went.pieces);
+        for (const piece of went.pieces) pieces.push(piece);
         travelled.set(went.at.segment, went.at.sign);
         crew = went.at;
       }
@@ -165,14 +168,15 @@ export const trace = memoizeOne(
         crew = typeof entry === 'string' ? null : crewAt(entry);
         if (typeof entry === 'string' && first) misfit ??= entry;
       }
-      points.push({
-        ...waypoint,
-        misfit,
-        from,
-        at,
-        onward: crew,
-        pieces: pieces.length,
-      });
+      points.push(
+        Object.assign(waypoint, {
+          misfit,
+          from,
+          at,
+          onward: crew,
+          pieces: pieces.length,
+        })
+      );
     }
     return { points, pieces, crew };
   }

@@ -12,6 +12,7 @@ export interface Planned extends Segment {
   readonly sign: Sign;
   /** Its lane: it, and the segments that carry straight on to it or from it. */
   readonly lane: readonly Planned[];
+  readonly indexInLane: number;
 }
 
 export type Plan = readonly Planned[];
@@ -42,7 +43,14 @@ export const planOf = memoizeOne((segments: readonly Segment[]): Plan => {
     const [lane = []] = at < 0 ? [] : lanes.splice(at, 1);
     const name =
       label || words.rows.numbered(words.rows.name.segment, index + 1);
-    const planned = { ...segment, index, name, sign, lane };
+    const planned = {
+      ...segment,
+      index,
+      name,
+      sign,
+      lane,
+      indexInLane: lane.length,
+    };
     lane.push(planned);
     if (endStaFt !== null)
       endingAt.set(endStaFt, [...(endingAt.get(endStaFt) ?? []), lane]);
@@ -52,8 +60,20 @@ export const planOf = memoizeOne((segments: readonly Segment[]): Plan => {
 
 /** The segment as it is stored. */
 export function segmentOf(planned: Planned): Segment {
-  const { index: _i, name: _n, sign: _s, lane: _l, ...segment } = planned;
+  const {
+    index: _i,
+    name: _n,
+    sign: _s,
+    lane: _l,
+    indexInLane: _at,
+    ...segment
+  } = planned;
   return segment;
+}
+
+/** The segment that carries straight on from it. */
+export function nextOf({ lane, indexInLane }: Planned): Planned | undefined {
+  return lane[indexInLane + 1];
 }
 
 export function startOf(segment: Planned): Place {

@@ -14,7 +14,11 @@ import { words } from '@/core/words';
 
 import { NONE_ON_THE_WAY } from '../../domain/record/on-the-way';
 import { setUpLine } from '../../domain/wording/set-up-line';
-import { useAnalysis, useHasLoads, useYieldEditor } from '../use-yield';
+import {
+  useDebouncedAnalysis,
+  useHasLoads,
+  useYieldEditor,
+} from '../use-yield';
 import { HiddenRows } from './_hidden-rows';
 import { SectionPart } from './_section-part';
 
@@ -26,9 +30,8 @@ function SetUpLine({
   readonly onPress: () => void;
 }): ReactNode {
   const styles = useStyles();
-  const text = useAnalysis((analysis) =>
-    open ? words.rows.foldSetUp : setUpLine(analysis)
-  );
+  const analysis = useDebouncedAnalysis();
+  const text = open ? words.rows.foldSetUp : setUpLine(analysis);
   return (
     <Tappable
       testID={open ? 'fold-setup' : 'edit-setup'}

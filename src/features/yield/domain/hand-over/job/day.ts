@@ -12,6 +12,7 @@ import { type Analysis, countedOf } from '../../analysis';
 import { joined } from '../../road/pieces';
 import { carriedOn } from '../templates';
 import { pavingDateOf } from './filing';
+import { jobKeyOf } from './names';
 
 /** A comparison in which everything is known, so that it can be added. */
 export interface Quantities {
@@ -25,6 +26,7 @@ export type DayIdentity = Pick<Summary, 'id' | 'createdAt'>;
 /** Road that a day counts, under its lane's label. */
 export interface Span {
   readonly label: string;
+  readonly key: string;
   readonly fromFt: number;
   readonly toFt: number;
 }
@@ -131,6 +133,7 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
     spans: joined(road.pieces.slice(0, tally?.pieces ?? 0)).map(
       ({ segment, fromFt, toFt }) => ({
         label: segment.lane[0]?.label ?? '',
+        key: jobKeyOf(segment.lane[0]?.label ?? ''),
         fromFt,
         toFt,
       })

@@ -5,7 +5,6 @@ import { distanceBetween } from '@/roadway/sections';
 import { shortStation } from '@/roadway/stations';
 
 import type { Day, Span } from './day';
-import { jobKeyOf } from './names';
 
 /** A target further than this from its course's, as a share, may be another course. */
 const FAR_SHARE = 0.15;
@@ -28,12 +27,17 @@ export interface JobDay extends Day {
 function farTargets(days: readonly Day[]): Map<Day, string> {
   const known = new Map<number, string>();
   const far = new Map<Day, string>();
-  const made = [...days].sort((a, b) => a.createdAt.localeCompare(b.createdAt));
+  const made = [...days].sort(
+    (a, b) =>
+      Number(a.createdAt > b.createdAt) - Number(a.createdAt < b.createdAt)
+  );
   for (const day of made) {
     const [[usual], [own]] = [known.values(), day.targets.values()];
-    const near = [...day.targets.keys()].some((each) =>
-      [...known.keys()].some((other) => Math.abs(each / other - 1) <= FAR_SHARE)
-    );
+    const near = [...day.targets.keys()].some((each) => {
+      for (const other of known.keys())
+        if (Math.abs(each / other - 1) <= FAR_SHARE) return true;
+      return false;
+    });
     if (usual && own && !near && !day.agreed.course)
       far.set(day, words.job.farTarget(own, usual));
     else for (const [each, text] of day.targets) known.set(each, text);
@@ -51,7 +55,6 @@ function startsWithin(span: Span, earlier: Span): boolean {
   );
 }
 
-/** Feet that two spans share. With no label, the same stations may well be another lane. */
 function sharedBy(span: Span, earlier: Span): number {
   const high = Math.min(
     Math.max(span.fromFt, span.toFt),
@@ -61,32 +64,37 @@ function sharedBy(span: Span, earlier: Span): number {
     Math.min(span.fromFt, span.toFt),
     Math.min(earlier.fromFt, earlier.toFt)
   );
-  const oneLane =
-    high > low &&
-    jobKeyOf(span.label) === jobKeyOf(earlier.label) &&
-    (span.label !== '' || startsWithin(span, earlier));
-  return oneLane ? distanceBetween(low, high) : 0;
+  return high > low ? distanceBetween(low, high) : 0;
 }
 
-function withOverlap(day: Day, before: readonly Day[]): JobDay {
-  for (const earlier of before) {
-    for (const span of day.spans) {
-      const other = earlier.spans.find((one) => sharedBy(span, one) > 0);
-      const length = other && format.feet(sharedBy(span, other));
-      if (!other || !length || length === day.agreed.overlap) continue;
-      const joint = span === day.spans[0] && startsWithin(span, other);
-      const mend = joint ? { fromFt: span.fromFt, toFt: other.toFt } : null;
-      return {
-        ...day,
-        doubt: { kind: 'overlap', length, mend },
-        problem: words.job.overlap(
-          length,
-          span.label,
-          dayText(noonOn(earlier.date)),
-          shortStation(other.toFt)
-        ),
-      };
-    }
+/** The earlier days' road, by lane. */
+type Covered = Map<string, { readonly span: Span; readonly date: string }[]>;
+
+function withOverlap(day: Day, covered: Covered): JobDay {
+  for (const span of day.spans) {
+    const joint = (earlier: Span): boolean =>
+      span === day.spans[0] && startsWithin(span, earlier);
+    // With no label, the same stations may well be another lane, unless one day carries on into the next.
+    if (span.key === '' && span !== day.spans[0]) continue;
+    const other = covered
+      .get(span.key)
+      ?.find((one) =>
+        span.key === '' ? joint(one.span) : sharedBy(span, one.span) > 0
+      );
+    const length = other && format.feet(sharedBy(span, other.span));
+    if (!other || !length || length === day.agreed.overlap) continue;
+    const { toFt } = other.span;
+    const mend = joint(other.span) ? { fromFt: span.fromFt, toFt } : null;
+    return {
+      ...day,
+      doubt: { kind: 'overlap', length, mend },
+      problem: words.job.overlap(
+        length,
+        span.label,
+        dayText(noonOn(other.date)),
+        shortStation(toFt)
+      ),
+    };
   }
   return day;
 }
@@ -94,11 +102,18 @@ function withOverlap(day: Day, before: readonly Day[]): JobDay {
 /** A course's days, in paving order. One in doubt has that for its problem. */
 export function withDoubts(days: readonly Day[]): JobDay[] {
   const far = farTargets(days);
-  const settled = days.filter((day) => !far.has(day));
+  const covered: Covered = new Map();
   return days.map((day) => {
     const problem = far.get(day);
     if (day.problem !== null) return day;
     if (problem) return { ...day, problem, doubt: { kind: 'course' } };
-    return withOverlap(day, settled.slice(0, settled.indexOf(day)));
+    const checked = withOverlap(day, covered);
+    for (const span of day.spans) {
+      const lane = covered.get(span.key) ?? [];
+      if (span.key !== '' || span === day.spans.at(-1))
+        lane.push({ span, date: day.date });
+      covered.set(span.key, lane);
+    }
+    return checked;
   });
 }
