@@ -3,7 +3,9 @@ import { problemsOf } from '@/calculation/domain/outcome';
 import { editWithUndo } from '@/calculation/presentation/editor/undoable';
 import { sameSection } from '@/features/yield/domain/hand-over/templates';
 import { logEntriesOf } from '@/features/yield/domain/kinds';
+import { likelyStart } from '@/features/yield/domain/kinds/move';
 import { CONSTANT_SEGMENT } from '@/features/yield/domain/record/segment';
+import { leftOutText } from '@/features/yield/domain/wording/how-much-more';
 import {
   finishRow,
   moveAcross,
@@ -455,6 +457,99 @@ describe('mending the log', () => {
     expect(app.rows().segment.map(({ endStaFt }) => endStaFt)).toEqual([
       600, 900,
     ]);
+  });
+});
+
+describe('an untidy night', () => {
+  const PLANNED = { ...OPEN, end: '13000' };
+
+  test('after a widening, the lane goes on from where that ended', async () => {
+    const app = await inspect(PLANNED);
+    app.loads(2);
+    app.check(10400);
+    app.move(10400, 'new', 10400, { 'move-end': '10600', 'move-width': '24' });
+    expect(
+      likelyStart(app.analysis(), null, CONSTANT_SEGMENT, 10600)
+    ).toBeNull();
+    expect(leftOutText(app.analysis())).toBe(
+      'It leaves out the rest of Segment 1.'
+    );
+    app.loads(7);
+    app.check(11600);
+    await app.answer('station-move');
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+
+  test('a check ahead of its tickets is asked about, and then offered them', async () => {
+    const app = await inspect(PLANNED);
+    app.loads(2);
+    app.check(10400);
+    app.check(11000);
+    await app.answer('station-keep');
+    app.loads(2);
+    expect(app.state().outcome.mistake).toBeNull();
+    app.loads(2);
+    const { mistake } = app.state().outcome;
+    expect(mistake.text).toBe('Were the next 3 loads already down at 110+00?');
+    app.editor.edit(mistake);
+    expect(app.figures()).toMatchObject({
+      'so-far-yield': '100.0',
+      'should-reach': '112+00.00',
+    });
+  });
+
+  test('a running total that has not grown is asked about', async () => {
+    const app = await inspect({ ...PLANNED, mode: 'total' });
+    app.check(11000, { 'check-total': '110' });
+    app.check(12000, { 'check-total': '110' });
+    expect(app.question().title).toBe('Are 120+00 and 110.00 tons right?');
+  });
+
+  test('finishing offers a lane that was left part-done', async () => {
+    const app = await inspect({
+      segments: [lane('R1', '0', '1000'), lane('L1', '0', '1000')],
+    });
+    app.loads(2);
+    app.move(400, 's2', 0);
+    app.loads(3);
+    app.move(600, 's1', 400);
+    app.loads(5);
+    await app.finish('run-end-planned');
+    expect(app.figures()).toMatchObject({
+      yield: '100.0',
+      theoretical: '220.00',
+    });
+  });
+
+  test('a segment that is added after the whole plan was finished is not taken as placed', async () => {
+    const app = await inspect({ segments: [lane('R1', '0', '1000')] });
+    app.loads(5);
+    await app.finish('run-end-planned');
+    app.add({ kind: 'segment' }, { 'segment-end': '2000' });
+    expect(app.state().outcome.choice).not.toBeNull();
+    expect(app.day().counted).toBeNull();
+  });
+
+  test('an order goes past the planned end when asked, and never to a passed station in another lane', async () => {
+    const app = await inspect({
+      segments: [lane('R1', '0', '1000'), lane('L1', '0', '1000')],
+    });
+    app.loads(2);
+    app.check(400);
+    app.type({ 'more-station': '1400' });
+    expect(app.figures()['to-order']).toBe('110.00');
+    app.type({ 'more-station': '300' });
+    expect(app.figures()['to-order']).toBe('176.00');
+  });
+
+  test('a deduction after the last check is said to be left out', async () => {
+    const app = await inspect(PLANNED);
+    app.loads(2);
+    app.check(10400);
+    app.add({ kind: 'deduction' }, { 'deduction-quantity': '11' });
+    expect(app.state().outcome.headline.detail).toBe(
+      'That leaves out 11.00 tons deducted.'
+    );
   });
 });
 

@@ -58,6 +58,13 @@ export const checks = {
     material === 'asphalt' ? 'Still paving' : 'Still placing',
   reopen: 'Resume work',
   unlaid: (quantity: string): string => `${quantity} not yet laid`,
+  lateLoads: {
+    question: (count: number, station: string): string =>
+      `${count === 1 ? 'Was the next load' : `Were the next ${count} loads`} already down at ${station}?`,
+    mend: 'Count in the check',
+    done: (count: number): string =>
+      `${counted(count, 'load')} counted in the check`,
+  },
   nothingBefore: 'No ticket was entered before this check.',
   math: {
     yieldLabel: 'Yield so far',
@@ -85,7 +92,9 @@ export const more = {
   lessPlaced: (quantity: string): string =>
     `The order allows for ${quantity} already placed.`,
   lessOnTheWay: (quantity: string): string => `${quantity} is on the way.`,
-  inLane: (lane: string): string => `In ${lane} · change`,
+  upToIn: (lane: string): string => `Use that station in ${lane}`,
+  leavesOut: (lanes: readonly string[]): string =>
+    `It leaves out the rest of ${lanes.slice(0, 3).join(', ')}${lanes.length > 3 ? ' and others' : ''}.`,
   toEnd: 'The end',
   toStation: (station: string, basis: string): string =>
     `to ${station}, ${basis}`,

@@ -17,6 +17,7 @@ export const road = {
   chooseSegment: 'Choose the segment that the crew went on in.',
   sameLane: 'Same lane',
   newSegment: 'New lane',
+  theStart: 'Where the work began',
   began: (station: string, lane: string): string =>
     `Began at ${inLane(station, lane)}`,
   skippedTo: (station: string, lane: string): string =>
@@ -56,6 +57,9 @@ export const road = {
 
 export const gate = {
   title: (station: string): string => `Is ${station} right?`,
+  bothTitle: (station: string, total: string): string =>
+    `Are ${station} and ${total} right?`,
+  noLoad: 'No load has been entered since the last check.',
   fromTitle: (station: string): string => `Went on from ${station}?`,
   behind: (station: string): string =>
     `It is behind ${station}, where the crew already was.`,

@@ -24,6 +24,7 @@ export const yieldCheck = {
   same: 'The same',
   asTheoretical: 'as theoretical',
   isTheoretical: 'theoretical',
+  ifFinished: (rest: string): string => `${rest}, if finished`,
   isNet: 'net placed',
   isArea: 'of area',
   yieldIs: (percent: string): string => `Yield ${percent}`,

@@ -5,9 +5,9 @@ import { exactProduct, fixed } from '@/roadway/rounding';
 
 import type { YieldValues } from '../record/fields';
 import type { Road } from '../road/ahead';
-import type { Path } from '../road/path';
+import { isOpenEnded, type Path } from '../road/path';
 import { endOf, pieceOf, placeAtArea, reaches } from '../road/pieces';
-import type { Place } from '../road/plan';
+import { isPastEnd, laneEndOf, type Place, type Planned } from '../road/plan';
 import { yieldOf } from './comparison';
 import type { Placed } from './placed';
 import { soFarAt, type Tally } from './tallies';
@@ -97,6 +97,43 @@ function placeAfter(
   return null;
 }
 
+/** Each place ahead that has a station. Where none does, the crew's lane may go on past its plan to it. */
+function targetsAt(
+  stationFt: number,
+  path: Path,
+  road: Road,
+  theory: Theory,
+  first: number
+): Target[] {
+  const targetIn = (
+    segment: Planned,
+    fromFt: number,
+    pieces: number
+  ): Target => ({
+    segment,
+    stationFt,
+    theoretical:
+      sumBetween(theory.onRoad, first, pieces) +
+      pieceOf(segment, fromFt, stationFt).areaSf *
+        (theory.perSquareFoot[segment.index] ?? 0),
+  });
+  const within = road.pieces.flatMap((piece, index) =>
+    index >= path.pieces.length && reaches(piece, stationFt)
+      ? targetIn(piece.segment, piece.fromFt, index)
+      : []
+  );
+  const end =
+    path.crew && !isOpenEnded(path.crew) && laneEndOf(path.crew.segment);
+  if (within.length > 0 || !end || !isPastEnd({ ...end, stationFt }))
+    return within;
+  const own = road.pieces.findLastIndex(
+    ({ segment }) => segment.lane === end.segment.lane
+  );
+  return [
+    targetIn(end.segment, end.stationFt, Math.max(own + 1, path.pieces.length)),
+  ];
+}
+
 /** How far what is coming goes, and how much more it takes. */
 export function readForecast(
   parser: Parser,
@@ -117,26 +154,20 @@ export function readForecast(
     ? null
     : { ...endOf(last), theoretical: sumBetween(theory.onRoad, first) };
   const targets =
-    stationFt === null
-      ? []
-      : road.pieces.flatMap((piece, index) => {
-          if (index < path.pieces.length || !reaches(piece, stationFt))
-            return [];
-          const { segment, fromFt } = piece;
-          const theoretical =
-            sumBetween(theory.onRoad, first, index) +
-            pieceOf(segment, fromFt, stationFt).areaSf *
-              (theory.perSquareFoot[segment.index] ?? 0);
-          return { segment, stationFt, theoretical };
-        });
-  // The paver passes it in the course of a shift, so that is no error.
+    stationFt === null ? [] : targetsAt(stationFt, path, road, theory, first);
+  // The paver passes it in the course of a shift, which is no error, and no reason to look in another lane.
+  const passed = path.pieces.some(
+    (piece) =>
+      piece.segment.lane === path.crew?.segment.lane &&
+      reaches(piece, stationFt ?? NaN)
+  );
   if (stationFt !== null && targets.length === 0)
     parser.warnOnLeaving('more-station', words.more.notAhead);
   const chosen = targets.find(
     ({ segment }) => segment.id === parser.values['more-segment']
   );
   const unread = stationFt === null && !parser.isBlank('more-station');
-  const to = unread ? null : (chosen ?? targets[0] ?? end);
+  const to = unread ? null : (chosen ?? (passed ? end : (targets[0] ?? end)));
 
   const sinceCheck = Math.max(0, (placed.net ?? 0) - (latest?.net ?? 0));
   const onAreas = sumBetween(theory.onAreas, latest?.areas ?? 0);

@@ -95,6 +95,10 @@ export const CHECK: Kind = {
         field: 'check-station',
         keys: parser.values['check-station'],
         stationFt,
+        beside:
+          typedTotal === null
+            ? undefined
+            : format.entered(typedTotal, analysis.unit),
         analysis,
         stamp,
         put(into, stop) {

@@ -4,9 +4,11 @@ import { words } from '@/core/words';
 import { shownSign } from '@/roadway/rounding';
 import { shortStation } from '@/roadway/stations';
 
-import { type Analysis, flawText } from '../analysis';
+import { analyse, type Analysis, flawText, wholeOf } from '../analysis';
+import { differenceOf } from '../analysis/comparison';
 import type { Finish } from '../record/finish';
 import type { Stamp } from '../record/log';
+import { lanesLeftOut } from '../road/ahead';
 import {
   hopsThrough,
   stopAt,
@@ -15,7 +17,7 @@ import {
   withoutItsMoves,
 } from '../road/moves';
 import { isOpenEnded } from '../road/path';
-import { laneEndOf } from '../road/plan';
+import { laneEndOf, type Place } from '../road/plan';
 import { laneName, placeText, reachText } from '../wording/places';
 import { gate } from './gate';
 import { lanesAhead } from './gate/other-lanes';
@@ -24,7 +26,7 @@ import { markOf, stretchText } from './waypoint-text';
 
 const text = words.finish;
 
-/** Of the planned ends that the loads reach, the furthest few are offered. */
+/** Of the planned ends that the loads reach, the nearest few are offered. */
 const MOST_ENDS = 2;
 
 /** The change that takes the finish out of the log. */
@@ -33,23 +35,19 @@ export function resuming({ inputs: { rows }, path }: Analysis): RowChange {
   return { rows: { ...withoutItsMoves(rows, path, id), finish: [] } };
 }
 
-/** Ends the work at the planned end of the crew's lane, or of so many lanes later. */
+/** Ends the work at a planned end: of the last of these lanes, or else of the crew's own. */
 export function finishingAsPlanned(
   analysis: Analysis,
   stamp: Stamp,
-  lanes = Infinity
+  entries: readonly Place[] = lanesAhead(analysis)
 ): RowChange {
   const { path, inputs } = analysis;
   const { id } = stamp();
-  const ahead = lanesAhead(analysis);
-  const entries = ahead.slice(0, lanes);
   const last = entries.at(-1) ?? path.crew;
   const end = last && laneEndOf(last.segment);
-  if (
-    !path.crew ||
-    !end ||
-    (path.points.length === 0 && lanes >= ahead.length)
-  ) {
+  const all =
+    path.points.length === 0 && entries.length === lanesAhead(analysis).length;
+  if (!path.crew || !end || all) {
     const finish = {
       id,
       stationFt: null,
@@ -63,49 +61,61 @@ export function finishingAsPlanned(
   return { rows: { ...rows, finish: [{ id, ...stopAtEnd(end) }] } };
 }
 
+/** The lanes that the work may have gone through after the crew's own: none, unless the loads reach beyond it. */
+function waysOn(analysis: Analysis, crew: Place): Place[][] {
+  const { forecast, plan, path, road } = analysis;
+  const ahead = lanesAhead(analysis);
+  if (!forecast?.sinceCheck)
+    return path.points.length === 0 ? [ahead, []] : [[]];
+  const lane = forecast.shouldReach?.segment.lane;
+  if (lane === crew.segment.lane) return [[]];
+  const count =
+    ahead.findIndex(({ segment }) => segment.lane === lane) + 1 || ahead.length;
+  return [
+    ...[...new Set([0, count - 1, count])].flatMap((end) =>
+      end < 0 ? [] : [ahead.slice(0, end)]
+    ),
+    ...lanesLeftOut(plan, path, road)
+      .slice(0, MOST_ENDS)
+      .map((place) => [place]),
+  ];
+}
+
 /** The planned ends that the loads could have reached, the nearest to them first. */
 function plannedAnswers(analysis: Analysis, stamp: Stamp): RowAnswer[] {
-  const { path, forecast, road, theory } = analysis;
-  if (!path.crew || isOpenEnded(path.crew)) return [];
-  const lanes = [path.crew, ...lanesAhead(analysis)];
-  const reach = forecast?.sinceCheck ? forecast.shouldReach : undefined;
-  const reached = lanes.findIndex(
-    ({ segment }) => segment.lane === reach?.segment.lane
-  );
-  // With nothing placed since the check, no later lane was begun.
-  const last =
-    reach === null || (path.points.length === 0 && !reach)
-      ? lanes.length - 1
-      : Math.max(0, reached);
-  const goal =
-    (theory?.onRoad[analysis.latest?.pieces ?? 0] ?? 0) +
-    (forecast ? forecast.sinceCheck - forecast.onAreas : 0);
-
-  return lanes
-    .slice(0, last + 1)
-    .flatMap(({ segment }, index) => {
-      const end = laneEndOf(segment);
-      const pieces = road.pieces.findLastIndex(
-        (piece) => piece.segment.lane === segment.lane
-      );
-      const atCheck =
-        path.points.at(-1)?.kind === 'check' && pieces < path.pieces.length;
-      if (!end || atCheck) return [];
-      const miss =
-        reach === undefined
-          ? -index
-          : Math.abs((theory?.onRoad[pieces + 1] ?? 0) - goal);
-      return { end, index, miss };
-    })
+  const { path, inputs, plan } = analysis;
+  const { crew } = path;
+  if (!crew || isOpenEnded(crew)) return [];
+  const ends = waysOn(analysis, crew).flatMap((entries) => {
+    const end = laneEndOf((entries.at(-1) ?? crew).segment);
+    const atCheck =
+      entries.length === 0 &&
+      path.points.at(-1)?.kind === 'check' &&
+      end?.stationFt === crew.stationFt;
+    if (!end || atCheck) return [];
+    const change = finishingAsPlanned(analysis, stamp, entries);
+    const ended = analyse({
+      ...inputs,
+      rows: { ...inputs.rows, ...change.rows },
+    });
+    const named = plan.some(({ lane }) => lane !== crew.segment.lane);
+    const label = text.atPlanned(
+      shortStation(end.stationFt),
+      named ? laneName(end.segment, analysis) : ''
+    );
+    return { label, change, miss: Math.abs(differenceOf(wholeOf(ended)) ?? 0) };
+  });
+  return ends
+    .filter(
+      ({ label }, index) =>
+        ends.findIndex((one) => one.label === label) === index
+    )
     .sort((one, other) => one.miss - other.miss)
     .slice(0, MOST_ENDS)
-    .map(({ end, index }, rank) => ({
+    .map(({ label, change }, rank) => ({
       id: rank === 0 ? 'run-end-planned' : 'run-end-lane',
-      label: text.atPlanned(
-        shortStation(end.stationFt),
-        lanes.length > 1 ? laneName(end.segment, analysis) : ''
-      ),
-      change: finishingAsPlanned(analysis, stamp, index),
+      label,
+      change,
     }));
 }
 

@@ -6,10 +6,10 @@ import { shortStation } from '@/roadway/stations';
 
 import { type Analysis, flawText } from '../analysis';
 import { readStations } from '../analysis/section';
-import { type Move, NEW_SEGMENT } from '../record/move';
+import { type Move, NEW_SEGMENT, THE_START } from '../record/move';
 import { except, rowWithId, upsert } from '../record/rows';
 import type { Segment } from '../record/segment';
-import { resumptionOf } from '../road/moves';
+import { resumptionsOf } from '../road/moves';
 import { type Crew, headingOf } from '../road/path';
 import { segmentOf, widthAt } from '../road/plan';
 import { laneName } from '../wording/places';
@@ -31,17 +31,21 @@ export function crewBefore(
   return mark ? mark.from : last?.kind === 'finish' ? last.from : crew;
 }
 
-/** The station to offer for going on in a segment. A skip within the lane has none. */
+/** The station to offer for going on in a segment. Where there could be two, or in a skip, it offers none. */
 export function likelyStart(
   analysis: Analysis,
   rowId: string | null,
-  segmentId: string
+  segmentId: string,
+  leftFt: number | null
 ): number | null {
   const { plan, path } = analysis;
   const segment = rowWithId(plan, segmentId);
-  if (!segment || segment === crewBefore(analysis, rowId)?.segment) return null;
+  const crew = crewBefore(analysis, rowId);
+  if (!segment || !crew || segment === crew.segment) return null;
   const before = path.pieces.slice(0, markOf(analysis, rowId)?.point.pieces);
-  const resumed = resumptionOf(segment, before);
+  const furthestFt = leftFt ?? crew.stationFt + headingOf(crew);
+  const [resumed, other] = resumptionsOf(segment.lane, before, furthestFt);
+  if (other && segment.lane !== crew.segment.lane) return null;
   return resumed?.segment === segment ? resumed.stationFt : segment.startStaFt;
 }
 
@@ -223,17 +227,19 @@ export const MOVE: Kind = {
     const { from, at, onward, pieces } = mark.point;
     const left = at ?? from;
     const skipped = left?.segment.lane === onward?.segment.lane;
-    const name = onward ? laneName(onward.segment, analysis) : '';
-    const start = onward ? shortStation(onward.stationFt) : words.common.dash;
-    const began = at !== null && pieces === 0;
+    const began = row.followsId === THE_START || (at !== null && pieces === 0);
     return {
       id: row.id,
       mark: 'move',
       tint: 'grey',
-      title: text[began ? 'began' : skipped ? 'skippedTo' : 'movedTo'](
-        start,
-        name
-      ),
+      title: onward
+        ? text[began ? 'began' : skipped ? 'skippedTo' : 'movedTo'](
+            shortStation(onward.stationFt),
+            laneName(onward.segment, analysis)
+          )
+        : began
+          ? text.theStart
+          : words.rows.name.move,
       detail: dotted([
         !began &&
           text.leftOff(

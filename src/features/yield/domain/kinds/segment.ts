@@ -154,6 +154,12 @@ export const SEGMENT: Kind = {
         spreadRateLbSy,
         label: parser.values['segment-label'].trim(),
       });
+      // Whether a new segment was placed too is for the user to say.
+      if (!old && rows.finish.some(({ stationFt }) => stationFt === null))
+        return {
+          rows: { segment: segments, finish: [] },
+          remark: words.road.finishWent,
+        };
       // New stations are a correction, which the log is then read against.
       const renamed =
         old?.startStaFt === stations.startStaFt &&

@@ -3,8 +3,8 @@ import memoizeOne from 'memoize-one';
 import { LAST_STATION_FT } from '@/roadway/stations';
 
 import { headingOf, type Path } from './path';
-import { type Piece, pieceOf, uncovered } from './pieces';
-import { isPastEnd, type Plan } from './plan';
+import { endOf, type Piece, pieceOf, uncovered } from './pieces';
+import { isPastEnd, laneEndOf, type Place, type Plan, startOf } from './plan';
 
 /** The path, and then the road that the plan has ahead of the crew. */
 export interface Road {
@@ -42,3 +42,26 @@ export const roadOf = memoizeOne((plan: Plan, path: Path): Road => {
   }
   return { pieces, endless: false };
 });
+
+/** Where each planned lane goes on that has road left, but none of it in the road ahead. */
+export function lanesLeftOut(plan: Plan, path: Path, road: Road): Place[] {
+  const ahead = new Set(
+    road.pieces.slice(path.pieces.length).map(({ segment }) => segment.lane)
+  );
+  const last = new Map(
+    path.pieces.map((piece) => [piece.segment.lane, endOf(piece)])
+  );
+  return plan.flatMap((segment) => {
+    const { lane, indexInLane, sign } = segment;
+    const end = laneEndOf(segment);
+    if (
+      indexInLane > 0 ||
+      !end ||
+      ahead.has(lane) ||
+      lane === path.crew?.segment.lane
+    )
+      return [];
+    const from = last.get(lane) ?? startOf(segment);
+    return (end.stationFt - from.stationFt) * sign > 0 ? from : [];
+  });
+}

@@ -5,10 +5,11 @@ import type { Segment } from '../record/segment';
 import { type Path, type Point, trace } from './path';
 import { endOf } from './pieces';
 import {
+  holds,
   laneEndOf,
   nextOf,
   type Place,
-  type Plan,
+  type Planned,
   planOf,
   startOf,
 } from './plan';
@@ -37,13 +38,27 @@ export function stopAt({ stationFt }: Place, last: Point | undefined): Stop {
   };
 }
 
-/** Where the crew would go on in a lane: where it was left, or else its start. */
-export function resumptionOf(
-  { lane }: Pick<Plan[number], 'lane'>,
-  pieces: Path['pieces']
-): Place | undefined {
-  const last = pieces.findLast(({ segment }) => segment.lane === lane);
-  return last ? endOf(last) : lane[0] && startOf(lane[0]);
+/**
+ * Where the crew may go on in a lane: where it was left, or else its start. If
+ * the road since then carried straight on, as a widening does, also where that is left.
+ */
+export function resumptionsOf(
+  lane: Planned['lane'],
+  pieces: Path['pieces'],
+  leftFt: number | null
+): Place[] {
+  const index = pieces.findLastIndex(({ segment }) => segment.lane === lane);
+  const [last, next] = [pieces[index], pieces[index + 1]];
+  if (!last) return lane.slice(0, 1).map(startOf);
+  const sign = Math.sign(last.toFt - last.fromFt);
+  const stationFt = leftFt ?? last.toFt;
+  const beside =
+    (next?.fromFt ?? last.toFt) === last.toFt &&
+    (stationFt - last.toFt) * sign > 0;
+  const segment =
+    beside &&
+    lane.find((one) => one.endStaFt === null || holds(one, stationFt));
+  return segment ? [endOf(last), { segment, stationFt }] : [endOf(last)];
 }
 
 /** The moves that finish the crew's lane as planned, and each lane but the last of these. */

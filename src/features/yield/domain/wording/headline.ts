@@ -130,6 +130,16 @@ export function shouldReachText(analysis: Analysis): string | null {
   return reachText(forecast.shouldReach, analysis);
 }
 
+/** What was entered after the latest check, which its figures leave out. */
+function sinceText({ net }: Tally, { placed, unit }: Analysis): string | null {
+  const since = (placed.net ?? 0) - (net ?? 0);
+  if (shownSign(since) === 0) return null;
+  const amount = format.quantity(Math.abs(since), unit);
+  return words.job.leftOut([
+    words.job[since > 0 ? 'placedSince' : 'deductedSince'](amount),
+  ]);
+}
+
 function checkHeadline(latest: Tally, analysis: Analysis): Headline | null {
   const soFar = soFarAt(latest, analysis.theory);
   const percent = yieldOf(soFar);
@@ -150,9 +160,8 @@ function checkHeadline(latest: Tally, analysis: Analysis): Headline | null {
           : checks.soFarLead(format.percent(percent), station),
       detail: reach
         ? checks.shouldReach(reach)
-        : load
-          ? checks.loadGoing(load.goes, load.should)
-          : undefined,
+        : (sinceText(latest, analysis) ??
+          (load ? checks.loadGoing(load.goes, load.should) : undefined)),
       caveat:
         latest.net === null && analysis.placed.net !== null
           ? checks.nothingBefore
@@ -208,6 +217,8 @@ export function headlineOf(analysis: Analysis): Headline | null {
       : latest
         ? checkHeadline(latest, analysis)
         : reachHeadline(analysis);
+  if (main && stage === 'unsaid')
+    return { ...main, rest: text.ifFinished(main.rest) };
   if (main) return main;
   if (whole.net !== null)
     return { figure: format.quantity(whole.net, unit), rest: text.isNet };
@@ -218,7 +229,7 @@ export function headlineOf(analysis: Analysis): Headline | null {
 
 /** The quantity and its yield in one line, for the top of a report. */
 export function summaryOf(analysis: Analysis): string | null {
-  const { unit, stage, inputs, placed } = analysis;
+  const { unit, stage, inputs, latest } = analysis;
   const counted = countedOf(analysis);
   const headline = counted && differenceHeadline(counted, analysis);
   if (!counted || !headline) return null;
@@ -227,16 +238,9 @@ export function summaryOf(analysis: Analysis): string | null {
     `${format.percent(yieldOf(counted))}, ${headline.figure.replace(text.same, text.same.toLowerCase())} ${headline.rest}`
   );
   if (stage === 'whole') return line;
-  const since = (placed.net ?? 0) - (counted.net ?? 0);
-  const amount = format.quantity(Math.abs(since), unit);
+  const station = format.station(inputs.rows.check.at(-1)?.stationFt ?? null);
   return present([
-    words.report.soFar(
-      format.station(inputs.rows.check.at(-1)?.stationFt ?? null),
-      line
-    ),
-    shownSign(since) !== 0 &&
-      words.job.leftOut([
-        words.job[since > 0 ? 'placedSince' : 'deductedSince'](amount),
-      ]),
+    words.report.soFar(station, line),
+    latest && sinceText(latest, analysis),
   ]).join(' ');
 }

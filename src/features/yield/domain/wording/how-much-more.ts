@@ -10,6 +10,7 @@ import { orderOf, shownSign } from '@/roadway/rounding';
 
 import type { Analysis } from '../analysis';
 import type { Forecast, Order } from '../analysis/forecast';
+import { lanesLeftOut } from '../road/ahead';
 import { laneName, placeText, reachText } from './places';
 
 const { more } = words;
@@ -70,6 +71,16 @@ function orderFigures(
   ]);
 }
 
+/** Names the planned road that an order to the end does not cover. */
+export function leftOutText(analysis: Analysis): string | null {
+  const { plan, path, road, forecast } = analysis;
+  if (!forecast?.to || forecast.targets.includes(forecast.to)) return null;
+  const names = lanesLeftOut(plan, path, road).map(({ segment }) =>
+    laneName(segment, analysis)
+  );
+  return names.length > 0 ? more.leavesOut(names) : null;
+}
+
 /** The answers at the plan rate and the rate so far, as the columns of a table. */
 export function orderGroups(analysis: Analysis): FigureGroup[] {
   const { forecast, unit } = analysis;
@@ -77,6 +88,7 @@ export function orderGroups(analysis: Analysis): FigureGroup[] {
   const { to, sinceCheck, onTheWay, orders } = forecast;
   const footnote = present([
     to && more.reaching(placeText(to, analysis)),
+    leftOutText(analysis),
     to &&
       shownSign(sinceCheck) > 0 &&
       more.lessPlaced(format.quantity(sinceCheck, unit)),
@@ -94,9 +106,14 @@ export function orderGroups(analysis: Analysis): FigureGroup[] {
   });
 }
 
-/** The answers at the rate that the strip does not give. */
+/** The answers at the rate that the strip does not give, where they differ. */
 export function otherOrderGroups(analysis: Analysis): FigureGroup[] {
-  return orderGroups(analysis)
+  const groups = orderGroups(analysis);
+  const texts = groups.map(({ figures }) =>
+    figures.map(({ text }) => text).join()
+  );
+  if (new Set(texts).size < 2) return [];
+  return groups
     .filter(({ key }) => key !== analysis.forecast?.leading.basis)
     .map((group) => ({ ...group, footnote: undefined }));
 }

@@ -4,6 +4,7 @@ import { format } from '@/calculation/domain/format';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { FigureTable } from '@/calculation/presentation/form/figure-table';
 import { Button } from '@/core/components/button';
+import { Label } from '@/core/components/label';
 import { useBackPress } from '@/core/helpers/use-back-press';
 import { useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
@@ -13,7 +14,10 @@ import {
   type OnTheWayField,
   typedOnTheWay,
 } from '../../domain/record/on-the-way';
-import { otherOrderGroups } from '../../domain/wording/how-much-more';
+import {
+  leftOutText,
+  otherOrderGroups,
+} from '../../domain/wording/how-much-more';
 import { laneName } from '../../domain/wording/places';
 import { closeHowMuchMore } from '../commands/how-much-more';
 import { useAnalysis, useYieldEditor } from '../use-yield';
@@ -37,13 +41,14 @@ function TargetLane(): ReactNode {
   const editor = useYieldEditor();
   const analysis = useAnalysis((all) => all);
   const { targets = [], to } = analysis.forecast ?? {};
-  const next = to && targets[(targets.indexOf(to) + 1) % targets.length];
+  const at = targets.findIndex((target) => target === to);
+  const next = targets[(at + 1) % targets.length];
   return (
     next &&
     next !== to && (
       <Button
         testID="finish-segment"
-        label={more.inLane(laneName(to.segment, analysis))}
+        label={more.upToIn(laneName(next.segment, analysis))}
         pinned
         onPress={() =>
           editor.edit({ values: { 'more-segment': next.segment.id } })
@@ -58,6 +63,7 @@ export function HowMuchMore(): ReactNode {
   const editor = useYieldEditor();
   const close = (): void => closeHowMuchMore(editor);
   useBackPress(true, close);
+  const leftOut = useAnalysis(leftOutText);
   const average = useAnalysis(({ placed }) => averageLoad(placed));
   const onTheWay = (name: OnTheWayField) => (keys: string) =>
     editor.edit({
@@ -76,7 +82,12 @@ export function HowMuchMore(): ReactNode {
       testID: 'finish-loadSize',
       placeholder: average === null ? undefined : format.amount(average),
     },
-    'more-station': { testID: 'finish-station', placeholder: more.toEnd },
+    'more-station': {
+      testID: 'finish-station',
+      placeholder: more.toEnd,
+      onChange: (keys: string) =>
+        editor.edit({ values: { 'more-station': keys, 'more-segment': '' } }),
+    },
   };
   return (
     <>
@@ -88,6 +99,16 @@ export function HowMuchMore(): ReactNode {
       <FieldRow names={['more-loadSize', 'more-station']} options={options}>
         <TargetLane />
       </FieldRow>
+      {leftOut && (
+        <Label
+          testID="order-leaves-out"
+          size="pinnedCaption"
+          tone="warning"
+          strong
+        >
+          {leftOut}
+        </Label>
+      )}
       <OtherRate />
     </>
   );

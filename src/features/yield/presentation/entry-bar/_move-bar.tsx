@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { Picker } from '@/core/components/picker';
 import { words } from '@/core/words';
-import { stationKeys } from '@/roadway/stations';
+import { parseStation, stationKeys } from '@/roadway/stations';
 
 import { crewBefore, likelyStart } from '../../domain/kinds/move';
 import { NEW_SEGMENT } from '../../domain/record/move';
@@ -34,9 +34,10 @@ function SegmentPicker(): ReactNode {
 
   function choose(value: string): void {
     const id = segmentAt(value)?.id ?? NEW_SEGMENT;
-    const startFt = likelyStart(analysisOf(editor), rowId, id);
     const { 'move-left': left, 'move-start': typed } =
       editor.barForm.getValues();
+    const leftFt = parseStation(left, editor.stationStyle).unwrapOr(null);
+    const startFt = likelyStart(analysisOf(editor), rowId, id, leftFt);
     const offered = id === NEW_SEGMENT ? typed || left : '';
     const start =
       startFt === null ? offered : stationKeys(startFt, editor.stationStyle);

@@ -1,5 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { format } from '@/calculation/domain/format';
 import { useEditorState } from '@/calculation/presentation/editor/editor';
@@ -65,13 +66,45 @@ export function ShowAll({
   );
 }
 
+/** While the keypad has the room, a row that was just added has its Undo beside it. */
+function UndoNewest(): ReactNode {
+  const typing = useStore(
+    useYieldEditor().pad.store,
+    ({ active }) => active !== null
+  );
+  const undo = useEditorState((state) => state.undo?.quiet && state.undo);
+  return (
+    typing &&
+    undo && (
+      <Button
+        testID="undo"
+        label={words.common.named(words.common.undo, undo.title)}
+        glyph="undo"
+        look="link"
+        round
+        onPress={undo.run}
+      />
+    )
+  );
+}
+
+const LINE = { flexDirection: 'row', alignItems: 'center' } as const;
+const FILL = { flex: 1 };
+
 const LogRow = memo(function LogRow({
   followed,
+  newest,
   ...row
-}: ListedRow & { readonly followed: boolean }): ReactNode {
+}: ListedRow & {
+  readonly followed: boolean;
+  readonly newest: boolean;
+}): ReactNode {
   return (
-    <KeptInView when={followed}>
-      <EntryRow {...row} />
+    <KeptInView when={followed} style={LINE}>
+      <View style={FILL}>
+        <EntryRow {...row} />
+      </View>
+      {newest && <UndoNewest />}
     </KeptInView>
   );
 });
@@ -94,7 +127,8 @@ export function Log(): ReactNode {
         at < NEWEST_IN_FORM || (kind === 'check' && index >= firstCheck)
     )
     .flatMap(({ kind, index }) => listedRow(kind, analysis, index) ?? []);
-  const followed = largeText ? undefined : open === null ? listed[0]?.id : open;
+  const newest = listed.find(({ kind }) => kind !== 'finish');
+  const followed = largeText ? undefined : open === null ? newest?.id : open;
   const aside =
     tickets.length > 0
       ? dotted([
@@ -111,6 +145,7 @@ export function Log(): ReactNode {
             key={`${row.kind}-${row.id}`}
             {...row}
             followed={row.id === followed}
+            newest={row === newest}
           />
         ))}
       </View>

@@ -97,6 +97,8 @@ function doubtText(trial: Trial): string {
     );
   if (isTurned(trial) && from)
     return text.turned[headingOf(from) > 0 ? 'up' : 'down'];
+  const { tally } = mark;
+  if (tally?.previous && tally.net === tally.previous.net) return text.noLoad;
   const percent = stretch && yieldOf(stretch);
   const net = format.quantity(stretch?.net ?? null, analysis.unit);
   return (
@@ -158,18 +160,14 @@ function offersFor(entry: Entry, typed: Trial, stop: Stop): RowAnswer[] {
       : (kind === 'check' ? earlierChecks : earlierMoves)(entry, typed);
   const loads = earlier?.trial.mark.tally?.loads ?? 0;
   const { totals } = (earlier?.trial ?? typed).analysis.placed;
-  const place =
-    earlier &&
-    answer(
-      'station-earlier',
-      text.before(
-        shortStation(earlier.before.point.row.stationFt ?? 0),
-        kind === 'check'
-          ? ticketName(totals, totals.tickets[loads - 1]?.id)
-          : ''
-      ),
-      earlier.trial
-    );
+  const before = shortStation(earlier?.before.point.row.stationFt ?? 0);
+  const through =
+    kind === 'check' ? ticketName(totals, totals.tickets[loads - 1]?.id) : '';
+  const place = earlier && {
+    id: 'station-earlier',
+    label: text.before(before, through),
+    change: { ...earlier.trial.change, remark: text.placed(before) },
+  };
   return present([mends[0], move, place, otherMove]).slice(0, MOST_OFFERS);
 }
 
@@ -188,7 +186,9 @@ function question(
   const suspect =
     mark.flaw === 'behind' && before && isOff(before, analysis) && before.point;
   return {
-    title: text.title(station),
+    title: entry.beside
+      ? text.bothTitle(station, entry.beside)
+      : text.title(station),
     message,
     answers: present([
       ...offersFor(entry, typed, stop),

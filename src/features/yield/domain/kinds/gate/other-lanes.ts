@@ -4,12 +4,19 @@ import type { Analysis } from '../../analysis';
 import {
   type Hop,
   hopsThrough,
-  resumptionOf,
+  resumptionsOf,
   stopAt,
+  stopAtEnd,
   withHops,
 } from '../../road/moves';
-import { isOpenEnded, type Point } from '../../road/path';
-import { holds, type Place, type Planned, startOf } from '../../road/plan';
+import { isOpenEnded } from '../../road/path';
+import {
+  holds,
+  laneEndOf,
+  type Place,
+  type Planned,
+  startOf,
+} from '../../road/plan';
 import { type Entry, missOf, retried, rowsOf, type Trial } from './trial';
 
 /** Trying more lanes than this would only slow the question down. */
@@ -26,26 +33,19 @@ export function lanesAhead({ road, path }: Analysis): Place[] {
     .map(({ segment }) => startOf(segment));
 }
 
-/** The other lanes that have a station, each from where the crew would go on in it. */
+/** The other lanes that have a station, those later in the plan first. */
 function lanesWith(
   stationFt: number,
-  { from, pieces }: Point,
-  { plan, path }: Analysis
-): Place[] {
+  crew: Place,
+  { plan }: Analysis
+): Planned['lane'][] {
   const has = (segment: Planned): boolean =>
     segment.endStaFt === null || holds(segment, stationFt);
-  const index = from?.segment.index ?? 0;
-  const lanes = new Set(
-    [...plan.slice(index), ...plan.slice(0, index)]
-      .filter((one) => one.lane !== from?.segment.lane && has(one))
-      .map(({ lane }) => lane)
-  );
-  const before = path.pieces.slice(0, pieces);
-  return present(
-    [...lanes]
-      .slice(0, MOST_LANES)
-      .map((lane) => resumptionOf({ lane }, before))
-  );
+  const { index, lane } = crew.segment;
+  const lanes = [...plan.slice(index), ...plan.slice(0, index)]
+    .filter((one) => one.lane !== lane && has(one))
+    .map((one) => one.lane);
+  return [...new Set(lanes)].slice(0, MOST_LANES);
 }
 
 export interface Moved {
@@ -62,17 +62,28 @@ export function movesThatFit(entry: Entry, typed: Trial): Moved[] {
   const last = analysis.path.points[analysis.path.points.indexOf(point) - 1];
   const ahead = lanesAhead(entry.analysis);
 
-  const ways = lanesWith(entry.stationFt, point, analysis).flatMap((to) => {
+  const pieces = analysis.path.pieces.slice(0, last?.pieces ?? 0);
+  const end = isOpenEnded(crew) ? null : laneEndOf(crew.segment);
+  const stops = present([
+    end && { left: end, stop: stopAtEnd(end) },
+    end?.stationFt !== crew.stationFt && {
+      left: crew,
+      stop: stopAt(crew, last),
+    },
+  ]);
+
+  const ways = lanesWith(entry.stationFt, crew, analysis).flatMap((lane) => {
     const skipped = ahead.findIndex(
-      ({ segment }) => segment.id === to.segment.id
+      ({ segment }) => segment.id === lane[0]?.id
     );
-    const toItsEnd = isOpenEnded(crew) ? [] : hopsThrough(crew, [to]);
-    const here = { left: crew, stop: stopAt(crew, last), to };
-    return [
-      toItsEnd,
-      toItsEnd[0]?.left.stationFt === crew.stationFt ? [] : [here],
-      skipped > 0 ? hopsThrough(crew, ahead.slice(0, skipped + 1)) : [],
-    ].filter((hops) => hops.length > 0);
+    const direct = stops.flatMap(({ left, stop }) =>
+      resumptionsOf(lane, pieces, left.stationFt).map((to) => [
+        { left, stop, to },
+      ])
+    );
+    const through =
+      skipped > 0 ? hopsThrough(crew, ahead.slice(0, skipped + 1)) : [];
+    return through.length > 0 ? [...direct, through] : direct;
   });
   return ways
     .map((hops) => {

@@ -11,7 +11,7 @@ import type { RowChange } from '../kind';
 
 /** A stretch is in doubt when it is outside these percents, and so many loads off. */
 const PLAUSIBLE = { min: 67, max: 150 };
-const LOADS_OFF = 1.5;
+export const LOADS_OFF = 1.5;
 /** What to judge by in Total mode, where no ticket gives a load's size. */
 const USUAL_LOAD = { tons: 22, cy: 10 } as const;
 
@@ -22,6 +22,8 @@ export interface Entry {
   readonly field: keyof BarValues;
   readonly keys: string;
   readonly stationFt: number;
+  /** Another figure that was typed with it, and may be the slip. */
+  readonly beside?: string;
   readonly analysis: Analysis;
   readonly stamp: Stamp;
   /** The change that puts its row into these rows, at a stop. */
@@ -39,10 +41,19 @@ export interface Trial {
   readonly fits: boolean;
 }
 
-/** The work since the check before a mark, where there are loads to judge it by. */
-function judged({ tally }: Mark, { theory }: Analysis): Comparison | null {
-  const stretch = tally && theory && between(tally.previous, tally, theory);
-  return stretch && shownSign(stretch.net ?? 0) > 0 ? stretch : null;
+/** The work since the check before a mark or, with no load since, the stretch that it would join. */
+function judged(
+  { tally, point }: Mark,
+  { theory }: Analysis
+): Comparison | null {
+  if (!tally || !theory) return null;
+  const starts =
+    point.kind === 'check' ? [tally.previous, tally.from] : [tally.previous];
+  return (
+    starts
+      .map((from) => between(from, tally, theory))
+      .find(({ net }) => shownSign(net ?? 0) > 0) ?? null
+  );
 }
 
 /** How far a stretch's net is from theory. */
