@@ -20,8 +20,8 @@ const YIELD_LAYERS = [
   'domain/wording',
   'domain/analysis',
   'domain/road',
-  'domain/record',
   'paste/domain',
+  'domain/record',
 ];
 
 const downward = (root, layers) =>

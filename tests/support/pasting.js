@@ -1,67 +1,61 @@
 import { knownIn, withPasted } from '@/features/yield/domain/kinds/pasted-rows';
-import { cellId } from '@/features/yield/paste/domain/list';
+import { newestOrder } from '@/features/yield/domain/record/log';
 import { previewOf } from '@/features/yield/paste/domain/preview';
 import { splitList } from '@/features/yield/paste/domain/split';
 import {
-  kindId,
+  offersFor,
   toggled,
-  withAnswer,
-} from '@/features/yield/paste/presentation/answers';
+  withAnswers,
+} from '@/features/yield/paste/presentation/taps';
 
+const NO_ROWS = { ticket: [], deduction: [], area: [], check: [], move: [] };
 let made = 0;
 
 /**
- * The preview of a pasted list after some taps. A tap is an answer's label, the
- * kinds to tick, `{ tap }` on a number, or `{ [question]: value }` in the settings.
+ * The preview of a pasted list after some taps. A tap is the start of a button's
+ * label, or `{ tap, line }` on a number. `steps` holds each question that was put.
  */
-export function paste(
-  text,
-  { unit = 'tons', taps = [], rows = { ticket: [], deduction: [] } } = {}
-) {
+export function paste(text, { unit = 'tons', taps = [], rows = NO_ROWS } = {}) {
   const list = splitList(text)._unsafeUnwrap();
-  let answers = {};
-  const set = (id, value) => (answers = withAnswer(answers, id, value));
+  const steps = new Set();
+  let [answers, tapped] = [{}, undefined];
   const look = () => {
-    const preview = previewOf(list, { unit, known: knownIn(rows), answers });
-    return {
-      ...preview,
-      open: preview.questions.find(({ answer }) => answer === undefined),
-    };
+    const preview = previewOf(list, knownIn(rows), { unit, answers });
+    if (preview.step) steps.add(preview.step.id ?? preview.step);
+    return preview;
+  };
+  const buttonsOf = ({ step, lines }) => {
+    if (step?.options) return step.options.concat(step.done ?? []);
+    const done = step ? { label: 'Done', sets: { seen: true } } : [];
+    return offersFor(lines, tapped).concat(done);
   };
 
   for (const tap of taps) {
-    const { open, lines, questions } = look();
-    if (typeof tap === 'string') {
-      expect(Object.values(open.options)).toContain(tap);
-      set(
-        open.id,
-        Object.keys(open.options).find((key) => open.options[key] === tap)
-      );
-    } else if (Array.isArray(tap)) {
-      expect(Object.keys(open.options)).toEqual(expect.arrayContaining(tap));
-      for (const kind of tap) set(kindId(open, kind), 'yes');
-      set(open.id, 'yes');
-    } else if (tap.tap) {
-      const named = ({ text }) => text === tap.tap;
-      const line = lines.findLast(({ cells }) => cells.some(named));
-      const cell = line.cells.find(named);
-      set(cellId(line, cell), toggled(cell, false));
-    } else {
-      const [[id, value]] = Object.entries(tap);
-      expect(questions.find((one) => one.id === id).options).toHaveProperty([
-        value,
-      ]);
-      set(id, value);
-    }
+    const preview = look();
+    const cell = preview.lines
+      .filter(({ number }) => number === (tap.line ?? number))
+      .flatMap(({ cells }) => cells)
+      .find((one) => one.text === tap.tap);
+    const sets = cell
+      ? toggled(cell)
+      : buttonsOf(preview).find(({ label }) => label.startsWith(tap))?.sets;
+    if (!sets) throw new Error(`Nothing to tap for ${JSON.stringify(tap)}`);
+    answers = withAnswers(answers, sets);
+    tapped = cell?.id ?? tapped;
   }
   const preview = look();
-  const next = () => ({ id: `row ${++made}`, order: made });
+  let order = newestOrder(rows);
+  const next = () => ({ id: `row ${++made}`, order: ++order });
   return {
     ...preview,
-    already: preview.already.length,
+    steps: [...steps],
+    buttons: buttonsOf(preview).map(({ label }) => label),
+    doubted: preview.lines
+      .filter((one) => one.doubted)
+      .map(({ number }) => number),
     quantities: preview.added.map(({ quantity }) => quantity),
     confirm() {
-      expect(preview.open).toBeUndefined();
+      expect(preview.step).toBeUndefined();
       return withPasted(rows, preview, next);
     },
   };

@@ -141,7 +141,7 @@ test('known loads in a random form never give a wrong sum unasked', () => {
       fc.pre(all.length > 1 || chosen.naming !== 'none');
       const { text, net } = layOut(all, chosen);
       const preview = paste(text);
-      if (preview.open || preview.added.length === 0) return;
+      if (preview.step || preview.added.length === 0) return;
       unasked += 1;
       expect([text, preview.net]).toEqual([text, net / 100]);
     }),
@@ -150,7 +150,7 @@ test('known loads in a random form never give a wrong sum unasked', () => {
   expect(unasked).toBeGreaterThan(300);
 });
 
-test('any text is read without throwing, and adds only valid rows', () => {
+test('any text is read without throwing, and adds the valid rows that are ticked', () => {
   const pieces = [
     '21.62',
     '481001',
@@ -177,8 +177,14 @@ test('any text is read without throwing, and adds only valid rows', () => {
       fc.string({ unit: fc.constantFrom(...pieces), maxLength: 30 }),
       (text) => {
         if (splitList(text).isErr()) return;
-        const { open, quantities } = paste(text);
-        for (const quantity of open ? [] : quantities) {
+        const { step, quantities, lines, added } = paste(text);
+        const ticked = lines
+          .flatMap(({ cells }) => cells)
+          .filter((one) => one.ticked);
+        expect(ticked.map(({ id }) => id)).toEqual(
+          added.map(({ cell }) => cell.id)
+        );
+        for (const quantity of step ? [] : quantities) {
           expect(Math.abs(quantity)).toBeGreaterThan(0);
           expect(Math.abs(quantity)).toBeLessThanOrEqual(40);
         }

@@ -1,32 +1,37 @@
+import { grouped } from '@/core/helpers/lists';
 import { MOST_CHARACTERS } from '@/roadway/limits';
 import { exactSum } from '@/roadway/rounding';
 
-import type { Entry } from '../../paste/domain/entries';
-import type { Known } from '../../paste/domain/list';
-import { type Changes, ticketKey } from '../../paste/domain/repeats';
+import type { Changes } from '../../paste/domain/preview';
+import type { Entry, Known } from '../../paste/domain/repeats';
 import type { Deduction } from '../record/deduction';
-import type { Stamp } from '../record/log';
-import type { YieldRows } from '../record/rows';
+import { placedBefore, type Stamp } from '../record/log';
+import { rowWithId, type YieldRows } from '../record/rows';
 import type { Ticket } from '../record/ticket';
+import { numberKey, placeByNumber } from '../record/ticket-numbers';
 
 /** The rows that a pasted list is compared with. */
 export function knownIn({ ticket, deduction }: YieldRows): Known[] {
   const numberOf = new Map(ticket.map(({ id, ticketNo }) => [id, ticketNo]));
+  const taken = grouped(deduction, ({ ticketId }) => ticketId);
   return [
-    ...ticket,
+    ...ticket.map(({ id, ticketNo, quantity }) => {
+      const off = (taken.get(id) ?? []).map((one) => -one.quantity);
+      return { id, ticketNo, quantity, net: exactSum([quantity, ...off]) };
+    }),
     ...deduction.map(({ id, ticketId, quantity }) => ({
       id,
       ticketNo: numberOf.get(ticketId ?? '') ?? '',
       quantity: -quantity,
+      net: -quantity,
     })),
   ];
 }
 
 function reasonOf({ line, cell }: Entry): Deduction['reason'] {
-  // In a table, the group of a deducted figure is its column's heading.
-  const text = `${line.text} ${cell.group}`;
+  const text = cell.name ?? line.text;
   if (/divert/i.test(text)) return 'diverted';
-  return /unused|left ?over|waste/i.test(text) ? 'unused' : 'returned';
+  return /unused|left|waste/i.test(text) ? 'unused' : 'returned';
 }
 
 /** A spreadsheet puts an apostrophe before text that it would take for a formula. */
@@ -34,48 +39,119 @@ function asText(field: string, most: number): string {
   return field.replace(/^'(?=[=+@-])/, '').slice(0, most);
 }
 
-/** The rows with a pasted list's changes. `next` gives a new row its place. */
-export function withPasted(
-  rows: YieldRows,
-  { added, changed }: Changes,
-  next: Stamp
-): YieldRows {
+/** A ticket whose weight is now zero goes, and its deductions with it. */
+function reweighed(rows: YieldRows, { changed }: Changes): YieldRows {
   const weights = new Map(
     changed.map(({ row, quantity }) => [row.id, Math.abs(quantity)])
   );
-  const reweighed = <Row extends Ticket | Deduction>(row: Row): Row => {
+  const weighed = <Row extends Ticket | Deduction>(row: Row): Row[] => {
     const quantity = weights.get(row.id);
-    return quantity === undefined ? row : { ...row, quantity };
+    if (quantity === undefined) return [row];
+    return quantity === 0 ? [] : [{ ...row, quantity }];
   };
-  const ticket = rows.ticket.map(reweighed);
-  const deduction = rows.deduction.map(reweighed);
-  const placed = added.map((entry) => ({
+  const deduction = rows.deduction
+    .filter(({ ticketId }) => weights.get(ticketId ?? '') !== 0)
+    .flatMap(weighed);
+  return { ...rows, ticket: rows.ticket.flatMap(weighed), deduction };
+}
+
+/** A deduction belongs to the ticket of its number, or else of its table row. */
+function ownerKey({ cell, line }: Entry): unknown {
+  return numberKey(cell.ticketNo) || (line.form === 'row' ? line : cell);
+}
+
+/** Ticket numbers further apart than this are from two plants, and give no order. */
+const ONE_SERIES = 5000;
+
+/**
+ * The new entries by time, or else by ticket number. With either to go by, each
+ * has the id of the calculation's ticket that follows it in the list.
+ */
+function oldestFirst({
+  added,
+  repeats,
+}: Changes): { entry: Entry; before?: string }[] {
+  const olds = [...repeats].flatMap(([entry, { why, row }]) =>
+    row && why !== 'alike' && row.quantity > 0 ? { entry, id: row.id } : []
+  );
+  const all = [...added.map((entry) => ({ entry, id: '' })), ...olds].map(
+    (one) => ({
+      ...one,
+      hour: one.entry.line.hour ?? NaN,
+      serial: Number(/\d+(?=\D*$)/.exec(one.entry.cell.ticketNo) ?? NaN),
+    })
+  );
+  const serials = all.map(({ serial }) => serial);
+  const timed = all.every(({ hour }) => Number.isFinite(hour));
+  if (!timed && !(Math.max(...serials) - Math.min(...serials) < ONE_SERIES))
+    return added.map((entry) => ({ entry }));
+  all.sort((a, b) => (timed && a.hour - b.hour) || a.serial - b.serial || 0);
+  return all.flatMap(({ entry, id }, at) =>
+    id ? [] : { entry, before: all.slice(at).find((one) => one.id)?.id }
+  );
+}
+
+/**
+ * Moves each new ticket in front of the old one that follows it in the list, or
+ * else in its series. In an earlier stretch it is no truck that has just arrived.
+ */
+function backFilled(
+  rows: YieldRows,
+  old: readonly Ticket[],
+  added: ReadonlyMap<Ticket, string | undefined>
+): YieldRows {
+  const higherOf = (one: Ticket) =>
+    placeByNumber(one, [...old, one], rows.check)?.higher.id;
+  const late = grouped([...added], ([one, before]) => before ?? higherOf(one));
+  let placed = rows;
+  for (const [id, group] of late) {
+    const order = rowWithId(placed.ticket, id)?.order;
+    if (order === undefined) continue;
+    const checked = placed.check.some((check) => check.order > order);
+    const ids = group.map(([one]) => one.id);
+    const ticket = placed.ticket.map((one) =>
+      checked && ids.includes(one.id) ? { ...one, entered: 0 } : one
+    );
+    placed = placedBefore({ ...placed, ticket }, ids, order);
+  }
+  return placed;
+}
+
+/** The rows with a pasted list's changes. `next` gives a new row its place. */
+export function withPasted(
+  old: YieldRows,
+  changes: Changes,
+  next: Stamp
+): YieldRows {
+  const rows = reweighed(old, changes);
+  const placed = oldestFirst(changes).map(({ entry, before }) => ({
     entry,
+    before,
     row: {
       ...next(),
-      note: asText(entry.line.row?.note ?? '', MOST_CHARACTERS.rowNote),
+      note: asText(entry.line.note ?? '', MOST_CHARACTERS.rowNote),
     },
   }));
 
-  // A deduction belongs to the ticket of its number, or else of its table row.
-  const keyOf = (entry: Entry) => ticketKey(entry) || (entry.line.row ?? entry);
+  const added = new Map<Ticket, string | undefined>();
   const owners = new Map<unknown, Ticket>(
-    ticket.map((one) => [ticketKey(one), one])
+    rows.ticket.map((one) => [numberKey(one.ticketNo), one])
   );
-  for (const { entry, row } of placed.filter((one) => one.entry.quantity > 0)) {
-    const ticketNo = asText(entry.ticketNo, MOST_CHARACTERS.ticketNumber);
+  for (const { entry, before, row } of placed) {
+    if (entry.quantity < 0) continue;
     const one: Ticket = {
       ...row,
       entered: row.order,
-      ticketNo,
+      ticketNo: asText(entry.cell.ticketNo, MOST_CHARACTERS.ticketNumber),
       quantity: entry.quantity,
       source: 'pasted',
     };
-    ticket.push(one);
-    owners.set(keyOf(entry), one);
+    added.set(one, before);
+    owners.set(ownerKey(entry), one);
   }
+  const deduction = [...rows.deduction];
   for (const { entry, row } of placed.filter((one) => one.entry.quantity < 0)) {
-    const [owner, quantity] = [owners.get(keyOf(entry)), -entry.quantity];
+    const [owner, quantity] = [owners.get(ownerKey(entry)), -entry.quantity];
     const taken = owner
       ? deduction.filter(({ ticketId }) => ticketId === owner.id)
       : [];
@@ -90,5 +166,6 @@ export function withPasted(
       ticketId: fits ? owner.id : null,
     });
   }
-  return { ...rows, ticket, deduction };
+  const ticket = [...rows.ticket, ...added.keys()];
+  return backFilled({ ...rows, ticket, deduction }, rows.ticket, added);
 }

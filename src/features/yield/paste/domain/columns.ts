@@ -1,87 +1,108 @@
-import { indexesTo, middleOf, mostly, present } from '@/core/helpers/lists';
-import { FULL_TRUCK } from '@/roadway/limits';
-import type { QuantityUnit } from '@/roadway/materials';
-import { agree, fromScale, isLoadInPounds } from '@/roadway/weights';
+import { mostly, present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { exactSum } from '@/roadway/rounding';
 
-import { TIME } from './figures';
+import type { Figure } from './figures';
 import type { Table } from './split';
-import { has, LOAD, only, sensesOf, unitIn } from './vocabulary';
+import { DATE, TIME } from './times';
+import { QUANTITY, says, saysOnly, unitIn } from './vocabulary';
 
 const FEW_KINDS = 8;
-const SERIAL = /^[\w#-]{0,9}\d{4}\w?$/;
-const METRIC = /\(t\)|\b[mM]\W?[tT]/;
-const TRUCK_OR_STATION = /^t-?\d\d?$|^\d+\+\d\d/i;
+const SERIAL = /^[\w#'-]{0,9}\d{3}\w?$/;
+const FLAG = /^([01xyn]|yes|no|true|false)$/i;
+const TRUCK_OR_STATION = /^t-?\d+$|^\d+\+\d\d/i;
 
-/** What a column holds, by its heading or its fields. `doubt` may be waste. */
-function contentOf(name: string, all: string[], numeric: boolean) {
-  const [said, fields] = [sensesOf(name), present(all)];
-  const most = (form: RegExp) => mostly(fields, (field) => form.test(field));
-  const kinds = new Set(fields).size;
-  const flags = numeric && fields.every((field) => /^[01]$/.test(field));
-  const gaps = numeric && all.some((field) => /^[0.]*$/.test(field));
-  const unknown = name && (has(said, 'word') || said.length === 0);
-  if (numeric && (has(said, 'deduction') || (has(said, 'void') && !flags))) {
-    const plain = only(said, 'deduction', 'void', ...LOAD);
-    return plain && (gaps || has(said, ...LOAD)) ? 'waste' : 'doubt';
+export interface Column {
+  readonly name: string;
+  readonly fields: readonly string[];
+  readonly figures: readonly (Figure | undefined)[];
+  readonly holds: ReturnType<typeof numbersHeld | typeof wordsHeld>;
+}
+
+/** A column of numbers. A `figure` may be the load, and a `doubt` may be waste. */
+function numbersHeld(name: string, all: readonly string[]) {
+  const gaps = all.some((field) => /^[0.]*$/.test(field));
+  if (says(name, 'minus', 'void')) {
+    const plain = saysOnly(name, 'minus', 'void', ...QUANTITY);
+    return plain && (gaps || says(name, ...QUANTITY)) ? 'waste' : 'doubt';
   }
-  if (has(said, 'note') || (!name && most(/^[^\d ]+ \D+$/))) return 'note';
-  if (said.at(-1) === 'kind' || /mix size/i.test(name)) return 'kind';
-  if (unknown && most(/^\D+$/) && kinds <= FEW_KINDS) return 'kind';
-  if (has(said, 'measure', 'total') || most(TRUCK_OR_STATION)) return 'other';
-  if (unknown && gaps && !flags) return 'doubt';
-  if (numeric && has(said, ...LOAD)) return 'load';
-  if (has(said, 'kind', 'void', 'deduction') || most(TIME)) return 'kind';
-  if (name ? has(said, 'ticket') : most(SERIAL)) return 'ticket';
-  if (unknown && most(/^\d\d?\.\d+$/)) return 'doubt';
-  if (has(said, 'name') || (has(said, 'number') && !unknown)) return 'other';
-  const sorts = !numeric || flags || (unknown && kinds < fields.length);
-  return sorts && kinds <= FEW_KINDS ? 'kind' : 'other';
+  if (says(name, 'other', 'gross', 'tare')) return 'other';
+  if (says(name, ...QUANTITY))
+    return saysOnly(name, ...QUANTITY, 'load', 'ticket') ? 'load' : 'figure';
+  if (says(name, 'total') || /^units$/i.test(name)) return 'figure';
+  if (says(name, 'kind')) return 'kind';
+  if (says(name, 'ticket', 'number')) return 'other';
+  if (says(name, 'load') && saysOnly(name, 'load')) return 'load';
+  const codes =
+    all.every((field) => /^\d+$/.test(field)) &&
+    new Set(all).size <= all.length / 2;
+  return gaps ? 'doubt' : codes && name ? 'kind' : 'figure';
 }
 
-function columnOf({ header, rows }: Table, index: number) {
-  const name = header?.fields[index] ?? '';
-  const all = rows.map((row) => row.fields[index] ?? '');
-  const fields = present(all);
-  const figures = rows.flatMap((row) => row.figures[index] ?? []);
-  const values = figures.map(({ value }) => value);
-  const numeric = values.length >= Math.max(1, fields.length / 2);
-  const fine = mostly(figures, ({ whole }) => !whole);
-  const holds = contentOf(name, all, numeric);
-  const pounds = holds === 'load' && isLoadInPounds(middleOf(values) ?? 0);
-  const unit =
-    unitIn(sensesOf(name.replace(METRIC, ' tonnes'))) ??
-    (pounds ? 'lb' : undefined);
-  return { index, name, fields, figures, values, numeric, fine, holds, unit };
+/** Any other column. `filled` tells something only where it is blank. */
+function wordsHeld(name: string, all: readonly string[]) {
+  const values = [...new Set(present(all))];
+  const most = (form: RegExp) => mostly(values, (one) => form.test(one));
+  if (says(name, 'note')) return 'note';
+  if (most(TIME) || most(DATE) || /[^a-z]by$/i.test(name)) return 'filled';
+  const other =
+    says(name, 'other') && !says(name, 'word') && !/(status|mix)$/i.test(name);
+  if (other || most(TRUCK_OR_STATION)) return 'other';
+  if (values.length <= FEW_KINDS) return 'kind';
+  return says(name, 'kind') || !mostly(all, Boolean) ? 'note' : 'other';
 }
 
-export type Column = ReturnType<typeof columnOf>;
-
-export function columnsOf(table: Table): Column[] {
-  return indexesTo(table.width).map((index) => columnOf(table, index));
-}
-
-/** The column of loads, where no other could be it. */
-export function guessLoads(
-  all: Column[],
-  unit: QuantityUnit
-): number | undefined {
-  const could = ({ index, values, fine }: Column) =>
-    fine ||
-    mostly(values, (one) => one <= FULL_TRUCK[unit]) ||
-    (index > 0 ? mostly(values, isLoadInPounds) : fromScale(values));
-  const runs = ({ values }: Column, of: number[]) =>
-    values.every((sum, at) => agree(sum - (values[at - 1] ?? 0), of[at] ?? 0));
-  const rank = (one?: Column) =>
-    one ? 2 * +has(sensesOf(one.name), 'net') + +(one.unit === unit) : -1;
-  const [best, next] = all
-    .filter((one) => (one.name ? one.holds === 'load' : could(one)))
-    .filter((one) => !all.some(({ values }) => values[1] && runs(one, values)))
-    .sort((a, b) => rank(b) - rank(a));
-  const vague = rank(best) < 3 && has(sensesOf(best?.name), 'word', 'name');
-  // Such as what was placed, beside what was weighed.
-  const rival = all.some(({ values }) => {
-    const same = values.filter((value, at) => value === best?.values[at]);
-    return same.length > values.length / 2 && same.length < values.length;
+function differenceOf(gross: Column, tare: Column): Column {
+  const figures = gross.figures.map((one, at) => {
+    const off = tare.figures[at]?.value;
+    if (!one || !off || off > one.value) return undefined;
+    const value = exactSum([one.value, -off]);
+    return { ...one, value, text: String(value) };
   });
-  return vague || rival || rank(best) === rank(next) ? undefined : best?.index;
+  const fields = figures.map((one) => one?.text ?? '');
+  const name = words.paste.difference(gross.name, tare.name);
+  return { name, fields, figures, holds: 'load' };
+}
+
+/** A table's columns, and gross less tare where none is headed Net. */
+export function columnsOf({ header, rows }: Table): Column[] {
+  const all = ((header ?? rows[0])?.fields ?? []).map((_, at): Column => {
+    const name = header?.fields[at] ?? '';
+    const fields = rows.map((row) => row.fields[at] ?? '');
+    const [unit, weighed] = [unitIn(name), says(name, ...QUANTITY, 'gross')];
+    const figures = rows.map(({ figures: { [at]: one } }) => {
+      return one && { ...one, unit: one.unit ?? unit, weighed };
+    });
+    const filled = present(fields);
+    const flags = !weighed && filled.every((field) => FLAG.test(field));
+    const numeric = !flags && present(figures).length >= filled.length / 2;
+    const holds = (numeric ? numbersHeld : wordsHeld)(name, fields);
+    return { name, fields, figures, holds };
+  });
+  const headed = (word: RegExp) => all.find(({ name }) => word.test(name));
+  const tare = headed(/tare|empty/i);
+  const gross = headed(/gross|loaded w/i) ?? headed(/^(weight|wt)\b/i);
+  if (!gross || !tare || headed(/net/i)) return all;
+  return [...all, differenceOf(gross, tare)];
+}
+
+/** The column headed as the ticket's, or else any of distinct numbers like one. */
+export function ticketColumn(all: readonly Column[]): Column | undefined {
+  const coded = all.filter(({ name, fields }) => {
+    const code = (field: string) => /^[^\d/:]{0,12}\d[\w -]*$/.test(field);
+    const other = says(name, 'other', 'gross', 'tare', 'total', ...QUANTITY);
+    return !other && mostly(fields, (one) => code(one) && !DATE.test(one));
+  });
+  const distinct = coded.filter(
+    ({ fields }) => new Set(fields).size > fields.length * 0.75
+  );
+  return (
+    coded.find(({ name }) => says(name, 'ticket')) ??
+    distinct.find(
+      ({ fields, name }) =>
+        (!says(name, 'kind') || fields.length > 3) &&
+        mostly(fields, (field) => SERIAL.test(field))
+    ) ??
+    distinct.find(({ name }) => says(name, 'load') && says(name, 'number'))
+  );
 }

@@ -1,131 +1,153 @@
-import { mostly } from '@/core/helpers/lists';
-import { FULL_TRUCK } from '@/roadway/limits';
-import { looksLikePounds } from '@/roadway/typos';
-import { fromScale } from '@/roadway/weights';
+import { mostly, present, total } from '@/core/helpers/lists';
+import { agree, fromScale } from '@/roadway/weights';
 
-import { type Figure, figuresIn, nearMiddle, withoutStamps } from './figures';
-import type { Cell, Context, Line } from './list';
-import { has, LOAD, only, type Sense, sensesOf, unitIn } from './vocabulary';
+import { figuresIn } from './figures';
+import type { Cell, Line } from './list';
+import { DATE, TIME } from './times';
+import { QUANTITY, says, saysOnly, unitIn, wordsOf } from './vocabulary';
 
-/** A line with more numbers than this holds several tickets. */
-const MOST_FIELDS = 16;
-/** The words that leave a load beside them in no doubt. */
-const BESIDE: readonly Sense[] = [...LOAD, 'ticket', 'number', 'plural'];
-/** A truck scale gives tons to the hundredth. */
-const EXACT = /\.\d\d|,\d\d\b/;
+/** What a chat app puts first: `[1/6/27, 9:15 PM] Joe: `. */
+const SENDER =
+  /^.{8,16}:\d\d.{0,8}?(?:\]| -) (?!ticket)([a-z+~][^:.]{0,40}): /i;
+const NUMBERING = /^ *\d{1,3}(?:\)|\. )(?= *\S)/;
+const TICKET_LABEL =
+  /(\b(ticket|tkt|tix|slip|receipt)\W{0,2}(no|num|number)?|#)[ .:#]{0,9}$/i;
+const BETWEEN_LOADS = /^[\s,;+|]*(and )?$/i;
 
-/** What a number is, going by its size and the words before it. */
-function roleOf(one: Figure, label: Sense[], { unit }: Context): Cell['role'] {
-  const weighed = has(label, ...LOAD) || one.unit !== undefined;
-  const long = /\d{4}/.test(one.text);
-  if (has(label, 'measure') || (one.marked && !long)) return 'other';
-  if (has(label, 'total')) return 'total';
-  if (one.whole && !weighed) {
-    if (has(label, 'name', 'kind')) return 'other';
-    if (long || has(label, 'ticket')) return 'ticket';
-    if (has(label, 'number')) return 'other';
-  }
-  if (weighed && looksLikePounds(one.value)) return 'load';
-  return one.value > 0 && one.value <= FULL_TRUCK[unit] ? 'load' : null;
-}
-
-function scan(line: Line, context: Context) {
-  const bare = withoutStamps(line.text);
-  let [end, afterTotal] = [0, false];
-  const cells = figuresIn(bare).map((one, at, all) => {
+/** A line's numbers and its words, less its sender, date, time and numbering. */
+function scan(text: string, number: number) {
+  const bare = [SENDER, DATE, TIME, NUMBERING].reduce(
+    (rest, form) => rest.replace(form, (found) => ' '.repeat(found.length)),
+    // Alone on its line, 22:15 may be a mistyped load.
+    text.replace(/^(\d\d):(\d\d)$/, '$1?$2')
+  );
+  let end = 0;
+  const figures = figuresIn(bare).map((one) => {
     const gap = bare.slice(end, one.at);
-    const label = sensesOf(gap);
-    if (afterTotal && only(label, ...LOAD)) label.push('total');
-    [end, afterTotal] = [one.at + one.text.length, has(label, 'total')];
-    const pounds = has(label, 'net') && looksLikePounds(one.value);
-    const unit = unitIn(label) ?? (pounds ? 'lb' : undefined);
-    const role = roleOf(one, label, context);
-    const serial = role === 'ticket' && !has(label, 'ticket', 'number');
-    const chained = /^ ?[-–] ?$/.test(gap) && all[at - 1]?.whole === false;
-    const negative = one.negative || chained;
-    return { unit, ...one, negative, gap, label, role, serial };
-  });
-  const loads = cells.filter(({ role }) => role === 'load');
-  const joined = loads.slice(1).every(({ gap }) => /[,+]|and/.test(gap));
-  const [tail, dashed] = [sensesOf(bare.slice(end)), /^\s*[-–] /.test(bare)];
-  const serials = cells.filter(({ serial }) => serial);
-  return { line, cells, loads, serials, joined, tail, dashed };
-}
-
-type Scanned = ReturnType<typeof scan>;
-
-/** What the list's loads are like as a whole. */
-function survey(lines: Scanned[], { unit }: Context) {
-  const runs = lines.filter(({ loads }) => loads.length > 0);
-  const all = runs.flatMap(({ loads }) => loads);
-  const wholes = all.filter(({ whole }) => whole).length;
-  const exact = unit === 'tons' && all.some(({ text }) => EXACT.test(text));
-  const each = (n: number) =>
-    mostly(runs, (run) => run.loads.length === n && run.serials.length < n);
-  const oneRun = runs.length === 1 && runs[0]?.joined;
-  const serials = lines.flatMap(({ serials }) => serials);
-  return {
-    near: nearMiddle(all),
-    short: nearMiddle(all, 1 / 4),
-    last: all.at(-1),
-    weighed: unit === 'tons' && wholes <= all.length / 2,
-    // Among exact weights, many whole numbers are something else.
-    mixed: exact && wholes > Math.max(1, all.length / 3),
-    // Two or three figures a line may be columns, such as a time and a load.
-    columns: (each(2) && !oneRun) || (each(3) && runs.length > 2),
-    scaled: fromScale(serials.map(({ value }) => value)),
-    bulleted: mostly(lines, ({ dashed }) => dashed),
-  };
-}
-
-/** Reads lines that are no table's rows. Those `odd` in a table are in doubt. */
-export function readText(texts: Line[], given: Context, odd: boolean): Line[] {
-  const lines = texts.map((line) => scan(line, given));
-  const list = survey(lines, given);
-  const { near, weighed, mixed, columns } = list;
-  let heading: Sense[] = [];
-
-  return lines.map(({ line, cells, loads, serials, joined, tail, dashed }) => {
-    const labels = [...cells.map(({ label }) => label), tail];
-    const [senses, { length }] = [labels.flat(), loads];
-    if (cells.length === 0) heading = senses;
-    const tally = length === 1 && has(senses, 'plural');
-    const noWholes = mixed || tally || (length === 2 && (weighed || !joined));
-    const isPlain = (one: Figure): boolean => {
-      if (one.negative || one.count > 1) return false;
-      if (one.whole && noWholes) return false;
-      // A short load has its own line, or ends a run, or stands in a long one.
-      const apart =
-        length === 1 || (joined && (one === list.last || length > 3));
-      const short = !weighed || (EXACT.test(one.text) && list.short(one));
-      return near(one) || (apart && short);
+    end = one.at + one.text.length;
+    const whole = one.whole && !one.unit && !/[,(]|^\W|-$/.test(one.text);
+    const labelled = whole && TICKET_LABEL.test(gap) && !says(gap, 'other');
+    const serial =
+      whole &&
+      !labelled &&
+      /\d{3}/.test(one.text) &&
+      saysOnly(gap, 'word', 'load');
+    const label = labelled ? gap.replace(TICKET_LABEL, '') : gap;
+    const [unit, weighed] = [one.unit ?? unitIn(gap), says(gap, ...QUANTITY)];
+    return {
+      ...one,
+      unit,
+      weighed,
+      label,
+      labelled,
+      serial,
     };
-    const beside = [...loads.flatMap(({ label }) => label), ...tail];
-    const worded = has(senses, 'word') || !only(beside, ...BESIDE);
-    const minus = dashed && !list.bulleted;
-    const warned = minus || has([...senses, ...heading], 'void', 'deduction');
-    // A long number that cannot be the ticket's may be the load, in pounds.
-    const spare = serials.length > (list.scaled ? 0 : length);
-    const doubted = odd || columns || worded || warned || spare;
-    const plain = !doubted && loads.every(isPlain);
+  });
+  const said = [...figures.map(({ label }) => label), bare.slice(end)]
+    .join(' ')
+    .replace(/\b(at|and)\b|(?<=\bt)-?\d+/gi, '');
+  const wording = present([
+    SENDER.exec(text)?.[1],
+    /^\s*[-–] /.test(bare) && '-',
+    ...wordsOf(said),
+    ...(said.match(/\d+/g) ?? []),
+  ]).join(' ');
+  return { number, text, said, wording, figures };
+}
 
-    // Numbers at one place in lines of one shape are asked about together.
-    const shape = new Set(labels.map((label) => [...new Set(label)].join()));
-    const alike = cells.filter(nearMiddle(cells)).length;
-    const run =
-      cells.length > MOST_FIELDS ||
-      (!columns && alike >= Math.max(3, cells.length - 1));
-    const read = cells.map((one, index): Cell => {
-      const alone = length === 0 && !has(one.label, 'measure', 'total');
-      const unsure = (alone || spare) && (warned || one.serial || near(one));
-      const role = (one.role === 'load' ? plain : !unsure) ? one.role : null;
-      const place = run ? near(one) : [index, cells.length];
-      const whole = one.whole && (run || worded || mixed);
-      const net = one.unit === 'lb' && near(one);
-      const form = [place, whole, net, one.negative, warned, role];
-      return { ...one, group: [...shape, form].join('|'), role };
+/** Parts each line's ticket numbers from what may be its loads. */
+function scanAll(texts: Map<number, string>) {
+  const lines = [...texts].map(([number, text]) => scan(text, number));
+  const serials = lines.flatMap(({ figures }) =>
+    figures.filter((one) => one.serial)
+  );
+  // A scale goes by tens of pounds: such numbers may be the loads themselves.
+  const scaled =
+    (serials.length > 1 || lines.length > 1) &&
+    fromScale(serials.map(({ value }) => value));
+  return lines.map((line) => {
+    const tickets = line.figures.filter(
+      (one) => one.labelled || (one.serial && !scaled)
+    );
+    const loads = line.figures.filter(
+      (one) => !one.labelled && (!one.serial || scaled)
+    );
+    return { ...line, tickets, loads };
+  });
+}
+
+type Scanned = ReturnType<typeof scanAll>[number];
+
+/** Whether the numbers of a line, its words aside, can only be loads. */
+function holdsLoads({ figures, tickets, loads, text }: Scanned): boolean {
+  const [first, ...rest] = loads;
+  if (!first || loads.some((one) => one.negative || !one.value)) return false;
+  // `12 43245` may be a truck and its pounds, and `20,10` two numbers.
+  if (tickets.length > 0)
+    return (
+      tickets.length === loads.length && !(figures[0] === first && first.whole)
+    );
+  if (/^\s*\d\d?,\d\d\s*$/.test(text)) return false;
+  const sum = total(loads.map(({ value }) => value));
+  const summed =
+    rest.length > 1 &&
+    loads.some(({ value }) => agree(value * 2, sum) && value % 0.25);
+  const large = (one: typeof first) => one.value >= 100;
+  return (
+    !summed &&
+    rest.every(
+      (one) =>
+        BETWEEN_LOADS.test(one.label) &&
+        large(one) === large(first) &&
+        (/[,;+a]/i.test(one.label) ||
+          (one.whole === first.whole && (!one.whole || rest.length > 1)))
+    )
+  );
+}
+
+/** The label that all these lines share, if it leaves their loads in no doubt. */
+function sharedLabel([first, ...rest]: Scanned[]): string | undefined {
+  if (!first || rest.some(({ wording }) => wording !== first.wording)) return;
+  const { wording, said, loads, text } = first;
+  // `Truck 12` and `2 loads` are no loads.
+  const counts =
+    loads.every(({ whole }) => whole) && says(said, 'other', 'total', 'load');
+  const warned = counts || says(said, 'void', 'minus', 'gross', 'tare');
+  if (!warned && (rest.length > 0 || /[a-z]: /i.test(text))) return wording;
+}
+
+/** Reads the lines that are no table's rows. Beside a table, none is plain. */
+export function readText(texts: Map<number, string>, tabled: boolean): Line[] {
+  const lines = scanAll(texts);
+  const loaded = lines.filter(({ loads }) => loads.length > 0);
+  const bearing = loaded.filter(({ said }) => !/total/i.test(said));
+  const label = sharedLabel(bearing);
+  // Two or three figures on most lines may be columns, such as a time and a load.
+  const each = (count: number) =>
+    (bearing.length >= count ||
+      (!/[,+a]/.test(bearing[0]?.text ?? '') && count === 2)) &&
+    mostly(bearing, (one) => one.loads.length - one.tickets.length === count);
+  const unclear = tabled || each(2) || each(3);
+  let above = '';
+
+  return lines.map((line): Line => {
+    const { number, text, wording, figures, tickets, loads } = line;
+    const shared = wording === '' || wording === label;
+    const plain = shared && !unclear && holdsLoads(line);
+    const empty = figures.every(({ labelled }) => labelled);
+    if (loads.length === 0 && tickets[0]?.labelled && !says(wording, 'void'))
+      above = tickets[0].text;
+    else if (tickets.length > 0) above = '';
+    const shown = plain ? loads : figures.filter(({ labelled }) => !labelled);
+    const own = new Map(loads.map((one, at) => [one, tickets[at]]));
+    const cells = shown.map((one): Cell => {
+      const ticket =
+        (tickets.length === loads.length && own.get(one)) || tickets[0];
+      const ticketNo = ticket === one ? '' : (ticket?.text ?? above);
+      const role = plain ? 'load' : 'off';
+      return { ...one, id: `${number}.${one.at}`, ticketNo, role };
     });
-    const talk = read.every(({ role }) => role === 'other');
-    return { ...line, cells: read, talk };
+    const form = plain ? 'plain' : shared && empty ? 'passed' : 'odd';
+    return { number, text, wording, cells, form };
   });
 }

@@ -1,12 +1,27 @@
 import type { QuantityUnit } from '@/roadway/materials';
 
 import type { Figure } from './figures';
+import type { ListUnit } from './vocabulary';
 
-export interface Cell extends Figure {
-  /** Shared with the same number on every line like this one. */
-  readonly group: string;
-  /** Null until the user says. */
-  readonly role: 'load' | 'deduction' | 'ticket' | 'total' | 'other' | null;
+export const SIGN = { load: 1, deduction: -1, off: 0 } as const;
+
+/** What a number counts as. */
+export interface Mark {
+  readonly role: keyof typeof SIGN;
+  /** Which cell of its line says how many such loads there were. */
+  readonly times?: number;
+  /** The user's word on one that the list or the calculation already has. */
+  readonly anyway?: boolean;
+}
+
+/** A number that a tap turns on or off. */
+export interface Cell extends Figure, Mark {
+  readonly id: string;
+  readonly ticketNo: string;
+  /** The heading of a column that takes something off the load. */
+  readonly name?: string;
+  /** Why it starts unticked. */
+  readonly doubt?: 'named' | 'size' | 'sum' | 'note' | 'column';
 }
 
 export interface Line {
@@ -14,39 +29,48 @@ export interface Line {
   readonly number: number;
   readonly text: string;
   readonly cells: readonly Cell[];
-  /** Its mix, status and the like. */
-  readonly kinds: readonly { name: string; value: string }[];
-  /** None of its numbers could be a load, a ticket's or a total. */
-  readonly talk?: boolean;
-  /** Set on a row of a table, whose first cell is then its quantity. */
-  readonly row?: { ticketNo: string; note: string; fields: readonly string[] };
+  /** Its words without its numbers. Lines with the same words are alike. */
+  readonly wording: string;
+  /** An `odd` line is shown before anything is added. A `passed` one has no load. */
+  readonly form: 'row' | 'plain' | 'odd' | 'passed';
+  /** A row's mix, status and the like. */
+  readonly kind?: string;
+  readonly note?: string;
+  readonly hour?: number;
+  /** Its kind is not one of those ticked. */
+  readonly excluded?: boolean;
 }
 
-export interface Question {
+export interface Answers {
+  /** The position of the column of loads. */
+  readonly quantity?: number;
+  readonly units?: Readonly<Record<string, ListUnit | 'comma'>>;
+  readonly kinds?: readonly string[];
+  readonly kindsDone?: boolean;
+  /** The lines in doubt have been looked at. */
+  readonly seen?: boolean;
+  /** By the id of a cell. */
+  readonly marks?: Readonly<Record<string, Mark>>;
+}
+
+export interface Option {
   readonly id: string;
-  readonly text: string;
-  readonly options: Readonly<Record<string, string>>;
-  readonly several?: true;
-  readonly about?: readonly Line[];
-  readonly answer?: string;
+  readonly label: string;
+  readonly on?: boolean;
+  readonly sets: Answers;
 }
 
-/** A ticket of the calculation or, with a negative quantity, a deduction. */
-export type Known = { id: string; ticketNo: string; quantity: number };
+/** A question that Add waits for. */
+export interface Choice {
+  readonly id: 'quantity' | 'unit' | 'kind';
+  readonly text: string;
+
+  readonly options: readonly Option[];
+  /** Ends a choice where several options can be ticked. */
+  readonly done?: Option;
+}
 
 export interface Context {
   readonly unit: QuantityUnit;
-  readonly known: readonly Known[];
-  /** The user's choices, by the id of a question, a kind or a cell. */
-  readonly answers: Readonly<Record<string, string>>;
-  /** Offers a choice and gives its answer. With no `usual` one, Add waits. */
-  readonly ask: (question: Question, usual?: string) => string | undefined;
-}
-
-export function cellId({ number }: Line, { group, at }: Cell): string {
-  return `${group}@${number}.${at}`;
-}
-
-export function counts(cell: Cell | undefined): boolean {
-  return cell?.role === 'load' || cell?.role === 'deduction';
+  readonly answers: Answers;
 }

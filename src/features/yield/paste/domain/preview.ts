@@ -1,97 +1,118 @@
-import { total } from '@/core/helpers/lists';
-import { words } from '@/core/words';
-import { FULL_TRUCK } from '@/roadway/limits';
-import { LB_PER_TON } from '@/roadway/materials';
-import { agree } from '@/roadway/weights';
+import { indexesTo } from '@/core/helpers/lists';
+import { exactSum } from '@/roadway/rounding';
 
-import { type Entry, oldestFirst, readEntries } from './entries';
-import { withoutStamps } from './figures';
+import { numberKey } from '../../domain/record/ticket-numbers';
 import { readLines } from './lines';
-import { type Cell, type Context, type Line, type Question } from './list';
-import { type Changes, compare } from './repeats';
+import { type Cell, type Choice, type Context, type Line, SIGN } from './list';
+import { type Entry, type Known, type Repeat, repeatsIn } from './repeats';
 import type { List } from './split';
-import { has, sensesOf } from './vocabulary';
+import { quantityOf, unitChoice } from './units';
 
-/** A note that only names a place, such as `left lane`, takes nothing back. */
-const PLACE = /^$|^(\S+ )?(edge|joint|lane|shoulder|ramp|turnout)$/i;
+export interface ShownCell extends Cell {
+  /** Add adds it. */
+  readonly ticked: boolean;
+  readonly repeat?: Repeat;
+}
+
+export interface ShownLine extends Line {
+  readonly cells: readonly ShownCell[];
+  /** It is shown before Add is. */
+  readonly doubted: boolean;
+}
+
+export interface Changes {
+  readonly added: readonly Entry[];
+  /** New quantities. Zero removes the row. */
+  readonly changed: readonly { row: Known; quantity: number }[];
+  /** Each entry that the calculation or the list already has. */
+  readonly repeats: ReadonlyMap<Entry, Repeat>;
+}
 
 export interface Preview extends Changes {
-  readonly lines: readonly Line[];
-  /** Add waits while any has no answer. */
-  readonly questions: readonly Question[];
+  readonly net: number;
+  readonly lines: readonly ShownLine[];
+  /** What Add waits for. */
+  readonly step: Choice | 'review' | undefined;
+  /** Tickets that stay in the calculation, though left out here. */
+  readonly dropped: readonly Known[];
 }
 
-/** Shows likely totals: too heavy, with no ticket, or the sum of other loads. */
-function checkLoads(entries: Entry[], { ask, unit }: Context): void {
-  const whole = total(entries.map(({ quantity }) => quantity));
-  const numbered = entries.some(({ ticketNo }) => ticketNo);
-  let [net, gross] = [0, 0];
-  const about = entries.flatMap(({ quantity, ticketNo, line }, at) => {
-    const sums = at > 1 ? [net, gross] : [];
-    if (entries.length > 2) sums.push(whole - quantity);
-    [net, gross] = [net + quantity, gross + Math.max(0, quantity)];
-    const heavy = Math.abs(quantity) > FULL_TRUCK[unit];
-    const spare = numbered && !ticketNo && !line.row && quantity > 0;
-    return heavy || spare || sums.some((sum) => agree(sum, quantity))
-      ? line
-      : [];
-  });
-  if (about.length > 0) ask({ about, ...words.paste.heavy(about.length) });
-}
-
-/** Shows words that may take a load back: a note, a sentence, or a last word. */
-function checkRemarks(lines: Line[], { ask }: Context): void {
-  const end = lines.findLastIndex(
-    (line) => !line.talk && valuesOf(line, 'total').length === 0
+function changesOf(entries: Entry[], known: readonly Known[]): Changes {
+  const repeats = repeatsIn(entries, known);
+  const changed = [...repeats].flatMap(([{ cell, quantity }, { why, row }]) =>
+    row && why === 'changed' && cell.anyway ? { row, quantity } : []
   );
-  const title = lines.some(({ row }) => row) ? Infinity : 4;
-  const about = lines.filter(({ row, cells, text, talk }, at) => {
-    if (row) return cells[0]?.role === 'load' && !PLACE.test(row.note);
-    const said = talk ? sensesOf(withoutStamps(text)) : [];
-    const unknown = said.filter((sense) => sense === 'word').length;
-    return has(said, 'void', 'deduction') || unknown > (at > end ? 0 : title);
+  const added = entries.flatMap((entry) => {
+    const { line, cell, quantity } = entry;
+    const why = repeats.get(entry)?.why;
+    if (quantity === 0 || why === 'changed' || (why && !cell.anyway)) return [];
+    const count = Math.min(line.cells[cell.times ?? -1]?.value ?? 1, 99);
+    return indexesTo(Math.floor(count)).map(() => entry);
   });
-  if (about.length > 0) ask({ about, ...words.paste.remark });
+  return { added, changed, repeats };
 }
 
-function valuesOf({ cells }: Line, role: Cell['role']): number[] {
-  const own = cells.filter((one) => one.role === role);
-  return own.map(({ value, count }) => value * count);
-}
-
-/** Shows a total that is neither the whole sum nor that of the loads above it. */
-function checkTotals(lines: Line[], { ask }: Context): void {
-  const sum = total(lines.flatMap((line) => valuesOf(line, 'load')));
-  const net = sum - total(lines.flatMap((line) => valuesOf(line, 'deduction')));
-  const last = lines.findLast((line) => valuesOf(line, 'total').length > 0);
-  let [above, before] = [0, 0];
-  const about = lines.filter((line) => {
-    above += total(valuesOf(line, 'load'));
-    const totals = valuesOf(line, 'total');
-    if (totals.length === 0) return false;
-    const sums = [sum, net, sum / LB_PER_TON];
-    if (line !== last || agree(above, sum)) sums.push(above, above - before);
-    before = above;
-    return !totals.some((stated) => sums.some((one) => agree(stated, one)));
-  });
-  const stated = about.flatMap((line) => valuesOf(line, 'total')).at(-1);
-  if (stated !== undefined) ask({ about, ...words.paste.total(stated, sum) });
+function numbersOf(cells: readonly Pick<Cell, 'ticketNo'>[]): Set<string> {
+  return new Set(cells.flatMap(({ ticketNo }) => numberKey(ticketNo) || []));
 }
 
 /** What the list would change, and what must be answered first. */
-export function previewOf(list: List, given: Omit<Context, 'ask'>): Preview {
-  const asked = new Map<string, Question>();
-  const ask: Context['ask'] = (question, usual) => {
-    const answer = given.answers[question.id] ?? usual;
-    asked.set(question.id, { ...question, answer });
-    return answer;
-  };
-  const context = { ...given, ask };
-  const lines = readLines(list, context);
-  const entries = readEntries(lines, context);
-  checkLoads(entries, context);
-  checkRemarks(lines, context);
-  checkTotals(lines, context);
-  const changes = compare(oldestFirst(entries), context);
-  return { ...changes, lines, questions: [...asked.values()] };
+export function previewOf(
+  list: List,
+  known: readonly Known[],
+  context: Context
+): Preview {
+  const read = readLines(list, context);
+  const entries = read.lines.flatMap((line) =>
+    line.cells
+      .filter(({ role }) => role !== 'off')
+      .map((cell) => {
+        return {
+          line,
+          cell,
+          quantity: quantityOf(cell, context) * SIGN[cell.role],
+        };
+      })
+  );
+  const changes = changesOf(entries, known);
+  const { added, changed } = changes;
+  const net = exactSum([
+    ...[...added, ...changed].map(({ quantity }) => quantity),
+    ...changed.map(({ row, quantity }) => -(quantity ? row.quantity : row.net)),
+  ]);
+
+  const repeats = new Map(
+    [...changes.repeats].map(([{ cell }, one]) => [cell, one])
+  );
+  const adding = new Set(added.map(({ cell }) => cell));
+  const lines = read.lines.map((line): ShownLine => {
+    const cells = line.cells.map((cell) => {
+      const repeat = repeats.get(cell);
+      return {
+        ...cell,
+        repeat,
+        ticked:
+          adding.has(cell) || !!(repeat?.why === 'changed' && cell.anyway),
+      };
+    });
+    const asks = cells.some(
+      ({ doubt, repeat }) => doubt ?? (repeat && repeat.why !== 'already')
+    );
+    return {
+      ...line,
+      cells,
+      doubted: line.form === 'odd' || (asks && !line.excluded),
+    };
+  });
+
+  const counting = entries.map(({ cell }) => cell);
+  const unseen = !context.answers.seen && lines.some(({ doubted }) => doubted);
+  const choice = read.choice ?? unitChoice(counting, context);
+  const left = numbersOf(lines.flatMap(({ cells }) => cells));
+  for (const number of numbersOf(counting)) left.delete(number);
+  const dropped = known.filter(
+    (one) => one.quantity > 0 && left.has(numberKey(one.ticketNo))
+  );
+  const step = choice ?? (unseen ? 'review' : undefined);
+  return { ...changes, net, lines, step, dropped };
 }

@@ -1,76 +1,82 @@
-import { words } from '@/core/words';
-import { exactSum } from '@/roadway/rounding';
+import { grouped } from '@/core/helpers/lists';
 
-import type { Entry } from './entries';
-import type { Context, Known } from './list';
+import { numberKey } from '../../domain/record/ticket-numbers';
+import type { Cell, Line } from './list';
 
-const { paste } = words;
-
-export interface Changes {
-  /** Oldest first. */
-  readonly added: readonly Entry[];
-  /** Entries whose quantity replaces that of a `row`. */
-  readonly changed: readonly (Entry & { readonly row: Known })[];
-  readonly already: readonly Entry[];
+/** A ticket of the calculation or, with a negative quantity, a deduction. */
+export interface Known {
+  readonly id: string;
+  readonly ticketNo: string;
+  readonly quantity: number;
+  /** What removing it would take off the net. */
   readonly net: number;
 }
 
-/** The same for one ticket, though a spreadsheet drops its leading zeros. */
-export function ticketKey({ ticketNo }: Pick<Entry, 'ticketNo'>): string {
-  return ticketNo.toUpperCase().replace(/^[\s#'0]+|\s/g, '');
+/** A load or, with a negative quantity, a deduction that the list holds. */
+export interface Entry {
+  readonly line: Line;
+  readonly cell: Cell;
+  readonly quantity: number;
 }
 
-/** Without repeated numbers, or exact weights that come again side by side. */
-function withoutRepeats(all: Entry[]): Entry[] {
-  const pairs = all.map((one, at) =>
-    [one.quantity, all[at + 1]?.quantity].join()
-  );
-  const firsts = new Map(
-    pairs.map((pair, at) => [pair, at] as const).reverse()
-  );
-  const again = (at: number) => (firsts.get(pairs[at] ?? '') ?? at) < at;
-  const keyed = all.flatMap((one, at): [unknown, Entry][] => {
-    if (ticketKey(one))
-      return [[[ticketKey(one), Math.min(0, one.quantity)].join(), one]];
-    const echo =
-      again(at) || again(at - 1) || one.quantity === all[at - 1]?.quantity;
-    return echo && one.quantity % 0.25 ? [] : [[one, one]];
+/** Why an entry is not added unless the user says so. */
+export interface Repeat {
+  readonly why: 'already' | 'changed' | 'alike' | 'twice';
+  readonly row?: Known;
+}
+
+/** One weight comes again by chance, but not this many in a row. */
+const RUN = 3;
+
+/** Entries whose number came before, or that repeat a run of exact weights. */
+function listedTwice(all: readonly Entry[]): Entry[] {
+  const length = Math.max(2, Math.min(RUN, all.length >> 1));
+  const seen = new Set<string>();
+  return all.flatMap((one, at) => {
+    const number = numberKey(one.cell.ticketNo);
+    const run = number ? [one] : all.slice(at, at + length);
+    const weights = run.map(({ quantity }) => quantity);
+    const exact = new Set(weights.filter((it) => !Number.isInteger(it * 20)));
+    if (!number && (run.length < length || exact.size < 2)) return [];
+    const key = number
+      ? `${number} ${Math.min(0, one.quantity)}`
+      : weights.join();
+    const again = seen.has(key);
+    seen.add(key);
+    return again ? run : [];
   });
-  return [...new Map(keyed).values()];
 }
 
-/** Leaves out what the list repeats and what the calculation already has. */
-export function compare(all: Entry[], { ask, known }: Context): Changes {
-  const once = withoutRepeats(all);
-  const twice = all.length - once.length;
-  const kept = twice > 0 && ask(paste.repeated(twice)) !== 'add' ? once : all;
-  const left = new Map(kept.map((one) => [one, ticketKey(one)]));
-  const free = new Map(known.map((row) => [row, ticketKey(row)]));
-  const pair = (numbered: boolean, fits: (ratio: number) => boolean) =>
-    [...left].flatMap(([one, key]) => {
-      for (const [row, own] of free) {
-        const named = numbered ? key && key === own : !key || !own;
-        if (!named || !fits(one.quantity / row.quantity)) continue;
-        if (free.delete(row) && left.delete(one)) return { ...one, one, row };
-      }
-      return [];
-    });
-  const same = pair(true, (ratio) => ratio === 1);
-  const other = pair(true, (ratio) => ratio > 0);
-  const alike = pair(false, (ratio) => ratio === 1);
-
-  // Deductions that come with tickets already here are no coincidence.
-  const credits = same.length > 0 && alike.every((one) => one.quantity < 0);
-  const usual = credits ? 'skip' : undefined;
-  const weights = other.length > 0 && ask(paste.changed(other));
-  const again = alike.length > 0 && ask(paste.alike(alike.length), usual);
-  const both = [weights === 'add' ? other : [], again === 'add' ? alike : []];
-  for (const { one } of both.flat()) left.set(one, '');
-  const added = kept.filter((one) => left.has(one));
-  const changed = weights === 'replace' ? other : [];
-  const gained = [...added, ...changed].map(({ quantity }) => quantity);
-  const net = exactSum([...gained, ...changed.map(({ row }) => -row.quantity)]);
-  const moved = new Set([...added, ...changed.map(({ one }) => one)]);
-  const already = kept.filter((one) => one.quantity > 0 && !moved.has(one));
-  return { added, changed, already, net };
+/** What the calculation already has, each row matched once, and what the list repeats. */
+export function repeatsIn(
+  all: readonly Entry[],
+  known: readonly Known[]
+): Map<Entry, Repeat> {
+  const found = new Map<Entry, Repeat>();
+  const free = new Set(known);
+  type Row = Pick<Known, 'ticketNo' | 'quantity'>;
+  const pair = (why: Repeat['why'], keyOf: (row: Row) => unknown) => {
+    const rows = grouped([...free], keyOf);
+    for (const entry of all.filter((one) => !found.has(one))) {
+      const { ticketNo } = entry.cell;
+      const key = keyOf({ ticketNo, quantity: entry.quantity });
+      const row = (key ? rows.get(key) : [])?.find(
+        (one) =>
+          free.has(one) && (why !== 'alike' || !ticketNo || !one.ticketNo)
+      );
+      if (row && free.delete(row)) found.set(entry, { why, row });
+    }
+  };
+  pair(
+    'already',
+    (one) => one.ticketNo && [numberKey(one.ticketNo), one.quantity].join()
+  );
+  pair(
+    'changed',
+    (one) => one.ticketNo && [numberKey(one.ticketNo), one.quantity < 0].join()
+  );
+  pair('alike', ({ quantity }) => quantity);
+  for (const entry of listedTwice(all.filter(({ quantity }) => quantity !== 0)))
+    if (!found.has(entry)) found.set(entry, { why: 'twice' });
+  return found;
 }

@@ -3,98 +3,90 @@ import Papa from 'papaparse';
 
 import { middleOf, mostly, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
+import { fromScale } from '@/roadway/weights';
 
 import { type Figure, figuresIn } from './figures';
-import { has, LOAD, sensesOf } from './vocabulary';
+import { QUANTITY, says, saysOnly } from './vocabulary';
 
 const { refusals } = words.paste;
-const MOST = { characters: 1_000_000, pieces: 60_000, columns: 100 };
+const MOST = { characters: 1e6, line: 20_000, pieces: 60_000, columns: 100 };
 const SPACES = '  ';
 const MARKS = ['\t', ';', '|', ',', SPACES];
 
-interface Row {
+export interface Row {
   readonly number: number;
   readonly fields: readonly string[];
   /** The number that fills each field, if one does. */
   readonly figures: readonly (Figure | undefined)[];
 }
 
-export interface Table {
-  readonly header: Row | undefined;
-  readonly rows: readonly Row[];
-  readonly width: number;
-  /** Lines that are headers, or that belong to a table of stretches. */
-  readonly explained: ReadonlySet<number>;
-}
+export type Table = Readonly<{ header?: Row; rows: readonly Row[] }>;
+export type List = Readonly<{ texts: readonly string[]; table?: Table }>;
 
 function splitBy(lines: readonly string[], delimiter: string): Row[] {
   const squeeze = (line: string) => line.trim().replace(/\s{2,}/g, SPACES);
-  const text = (delimiter === SPACES ? lines.map(squeeze) : lines).join('\n');
-  const parse = (fastMode?: true) =>
-    Papa.parse<string[]>(text, { delimiter, newline: '\n', fastMode });
-  const quoted = parse();
-  let next = 1;
-  // An unclosed quote would swallow the lines after it.
-  return (quoted.errors.length > 0 ? parse(true) : quoted).data.map((raw) => {
-    const number = next;
+  return lines.map((line, at) => {
+    const text = delimiter === SPACES ? squeeze(line) : line;
+    const [raw = []] = Papa.parse<string[]>(text, { delimiter }).data;
     const fields = raw.map((field) => field.trim());
     const figures = fields.map((field) => {
       const bare = field.replace(/^'?\+?|\.$/g, '');
       const [one] = /^,.*,\d\d$/.test(delimiter + bare) ? [] : figuresIn(bare);
-      const fills = one?.text === bare && !one.marked && one.count === 1;
-      return fills ? one : undefined;
+      return one?.text === bare ? one : undefined;
     });
-    next += raw.join().split('\n').length;
-    return { number, fields, figures };
+    return { number: at + 1, fields, figures };
   });
 }
 
 /** How well a line would head a list of tickets: 0 if it is no header. */
 function headerScore({ fields }: Row): number {
-  const names = present(fields).map(sensesOf);
-  const known = names.filter((name) => name.some((sense) => sense !== 'word'));
-  const numbered = fields.some((field) => /^\W?\d|\d[.\d]\d/.test(field));
-  if (numbered || names.length < 2 || known.length < names.length / 2) return 0;
-  return 1 + +has(known.flat(), ...LOAD) + 2 * +has(known.flat(), 'ticket');
+  if (fields.some((field) => /^\W?\d|\d[.\d]\d/.test(field))) return 0;
+  const [names, all] = [present(fields), fields.join()];
+  const known = names.filter((name) => !saysOnly(name, 'word'));
+  if (names.length < 2 || known.length < names.length / 3) return 0;
+  return 1 + +says(all, ...QUANTITY, 'gross') + 2 * +says(all, 'ticket');
+}
+
+/** With no header, a row needs more than loads, and to be no sentence. */
+function isRecord({ fields, figures }: Row): boolean {
+  const more = figures.some(
+    (one, at) =>
+      fields[at] && !(one && (one.value < 100 || fromScale([one.value])))
+  );
+  return more && present(fields).length > 2;
 }
 
 function tableBy(lines: readonly string[], mark: string): Table | undefined {
   const all = splitBy(lines, mark);
   const scores = all.map(headerScore);
   const header = all[scores.indexOf(Math.max(1, ...scores))];
-  const explained = new Set<number>();
-  let [own, stretches] = [!header, false];
-  const body = all.filter((line, index) => {
-    const heads = line === header || (scores[index] ?? 0) > 1;
-    if (heads) own = line.fields.join() === header?.fields.join();
-    if (heads) stretches = !own && has(sensesOf(line.fields.join()), 'stretch');
-    if (heads || stretches) explained.add(line.number);
-    return own && !heads && /\d/.test(line.fields.join());
+  let own = !header;
+  const body = all.filter((line, at) => {
+    if (line === header || (scores[at] ?? 0) > 1)
+      own = line.fields.join() === header?.fields.join();
+    return own && line.figures.some(Boolean);
   });
   const widths = body.map(({ fields }) => fields.length);
   const width = header?.fields.length ?? middleOf(widths) ?? 0;
-  const ragged = header && mark !== SPACES;
   const rows = body.filter(({ fields }) =>
-    ragged ? !fields.slice(width).some(Boolean) : fields.length === width
+    header && mark !== SPACES
+      ? fields.length > 1 && !fields.slice(width).some(Boolean)
+      : fields.length === width
   );
-  const enough = rows.length >= Math.max(header ? 1 : 2, body.length / 2);
-  const split = mostly(
-    rows,
-    (row) => row.fields.length > 1 && row.figures.some(Boolean)
-  );
-  if (!enough || !split || width > MOST.columns) return;
-  return { header, rows, width, explained };
+  const prose = mark === ',' && lines.some((line) => line.includes(', '));
+  const clear = header ?? (rows[1] && !prose && mostly(rows, isRecord));
+  const enough = rows.length >= Math.max(1, body.length / 2);
+  if (clear && enough && width <= MOST.columns) return { header, rows };
 }
 
-export type List = Readonly<{ texts: readonly string[]; table?: Table }>;
-
-/** Takes a list apart once. What counts is decided afresh at each choice. */
+/** Takes a list apart once. What counts is decided afresh at each tap. */
 export function splitList(text: string): Result<List, string> {
   if (text.length > MOST.characters) return err(refusals.tooLarge);
+  if (!/\d/.test(text)) return err(refusals.noNumbers);
   const texts = text.split(/\r\n|[\r\n\u2028]/);
   const pieces = text.match(/\d[\d.]*|[,;|\t]| {2,}/g)?.length ?? 0;
-  if (!/\d/.test(text)) return err(refusals.noNumbers);
-  if (texts.length + pieces > MOST.pieces) return err(refusals.tooLong);
+  const long = texts.some(({ length }) => length > MOST.line);
+  if (long || texts.length + pieces > MOST.pieces) return err(refusals.tooLong);
   const marks = MARKS.filter((mark) => text.includes(mark));
   const found = marks.flatMap((mark) => tableBy(texts, mark) ?? []);
   return ok({ texts, table: found.find(({ header }) => header) ?? found[0] });

@@ -1,70 +1,125 @@
-import { mostly, present } from '@/core/helpers/lists';
+import { dotted, grouped, mostly, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
-import { type Column, columnsOf, guessLoads } from './columns';
-import { DATE, nearMiddle, TIME } from './figures';
-import type { Cell, Context, Line } from './list';
+import { type Column, columnsOf, ticketColumn } from './columns';
+import type { Cell, Choice, Context, Line } from './list';
+import { quantityIn } from './quantity';
 import type { Table } from './split';
-import { has, LOAD, only, sensesOf, unitIn } from './vocabulary';
+import { QUANTITY, says, saysOnly, unitIn, wordsOf } from './vocabulary';
 
 const { paste } = words;
-const WORDS = /^\D*$|^\w+3$/;
+/** A note that only names a place, such as `left lane`, takes nothing back. */
+const PLACE = /^$|^(\S+ )?(edge|joint|lane|shoulder|ramp|turnout)$/i;
+const UNIT_HEADING = /^(uom|units?)\b/i;
+const NOTHING = { at: 0, value: 0, whole: true, negative: false };
+
+/** Whether rows that all have this value still need asking about. */
+function isUnusual({ name, fields: [value = ''] }: Column): boolean {
+  if (says(name, 'void')) return !/^(n|no|false|0|)$/i.test(value);
+  if (UNIT_HEADING.test(name)) return value !== '' && !unitIn(value);
+  return says(value, 'void', 'minus') || /^(n|no|false)$/i.test(value);
+}
+
+/** The columns that tell these rows apart, and one of any that do so alike. */
+function sortingColumns(all: Column[], rows: number[]): Column[] {
+  const splits = new Map<string, Column>();
+  for (const column of all) {
+    const fields = column.fields.map((field) =>
+      column.holds === 'filled' ? field && paste.filled : field.toUpperCase()
+    );
+    const firsts = new Map(rows.map((at) => [fields[at], at]));
+    const split = rows.map((at) => firsts.get(fields[at])).join();
+    const tells = firsts.size > 1 || isUnusual(column);
+    // A status says more than a mix code that happens to follow it.
+    if (tells && (!splits.has(split) || says(fields.join(), 'void')))
+      splits.set(
+        split,
+        column.holds === 'kind' ? column : { ...column, fields }
+      );
+  }
+  return [...splits.values()];
+}
+
+/** A total or the like, which is no ticket though it stands among them. */
+function isSummary(field: string): boolean {
+  const plain = says(field, 'total') && !says(field, 'word');
+  return plain || /totals?\W*$/i.test(field);
+}
 
 /** Reads the rows that are shaped like the rest. */
-export function readTable(table: Table, context: Context): Line[] {
+export function readTable(
+  table: Table,
+  context: Context
+): { rows: Line[]; choice?: Choice } {
   const all = columnsOf(table);
-  const choose = (id: 'quantity' | 'ticket', of: Column[], usual?: unknown) =>
-    all[Number(context.ask(paste.columns(id, of), usual?.toString()))];
-  const numeric = all.filter((one) => one.numeric);
-  const loads = choose('quantity', numeric, guessLoads(numeric, context.unit));
-  const others = all.filter((one) => one !== loads);
-  const holding = (content: Column['holds']) =>
-    others.filter(({ holds }) => holds === content);
-  const [[numbers], [notes]] = [holding('ticket'), holding('note')];
-  const ticket = choose('ticket', others, numbers?.index ?? 'none');
-  const coded = others.filter(
-    (one) =>
-      one !== notes && mostly(one.fields, (field) => /^\S*\d/.test(field))
-  );
-  const wastes = [...holding('waste'), ...holding('doubt')];
-  const weighed = context.unit === 'tons' && loads?.fine;
-  const last = weighed && table.rows.at(-1)?.number;
-  const near = nearMiddle(loads?.figures ?? []);
-
-  return table.rows.flatMap(({ number, fields, figures }): Line | [] => {
-    const field = (column?: Column) => fields[column?.index ?? -1] ?? '';
-    const [figure, text] = [figures[loads?.index ?? -1], fields.join(' ')];
-    const said = others.map((one) => sensesOf(WORDS.exec(field(one))?.[0]));
-    const summary = said.some(
-      (one) => has(one, 'total', 'measure', 'plural') && !has(one, 'word')
-    );
-    const unlike = coded.some((one) => /^\D+$/.test(fields[one.index] ?? '-'));
-    const cut = figures[notes?.index ?? -1] ?? present(fields).length < 2;
-    const unread = loads && !figure && !has(sensesOf(field(loads)), 'void');
-    if (summary || unlike || unread || cut) return [];
-
-    const unit =
-      unitIn(said.filter((one) => only(one, ...LOAD)).flat()) ?? loads?.unit;
-    const unsorted = others.filter(({ holds }) => holds !== 'kind').map(field);
-    const voided = has(sensesOf(unsorted.join()), 'void');
-    // A whole number unlike the weights above it is a count, or was cut off.
-    const stub = number === last && figure?.whole && !near(figure);
-    const doubted = voided || stub || has(sensesOf(text), 'deduction');
-    const role = figure?.negative ? 'deduction' : doubted ? null : 'load';
-    const group = [loads?.index, role, voided].join();
-    const cells: Cell[] = figure ? [{ unit, ...figure, group, role }] : [];
-    for (const { index, name, holds, unit: own = unit } of wastes) {
-      const waste = figure && figures[index];
-      const role = holds === 'waste' ? 'deduction' : null;
-      if (waste?.value) cells.push({ unit: own, ...waste, group: name, role });
-    }
-    const kinds = holding('kind').map((one) => {
-      const kind = TIME.test(field(one)) ? paste.timed : field(one);
-      const value = DATE.exec(field(one))?.[0] ?? kind;
-      return { name: paste.column(one), value };
-    });
-    kinds.push(paste.mark(/\d([^\d"]*)"?$/.exec(field(ticket))?.[1]));
-    const row = { ticketNo: field(ticket), note: field(notes), fields };
-    return { number, text, cells, kinds, row };
+  const { loads, choice } = quantityIn(all, context);
+  const ticket = ticketColumn(all.filter((one) => one !== loads));
+  const others = all.filter((one) => one !== loads && one !== ticket);
+  const holding = (...wanted: Column['holds'][]) =>
+    others.filter(({ holds }) => wanted.includes(holds));
+  const end = table.rows.findLastIndex((row) => row.fields.some(isSummary));
+  const kept = table.rows.flatMap(({ number, fields }, at) => {
+    const text = loads?.fields[at] ?? '';
+    const voided = says(text, 'void') && !/\d/.test(text);
+    const figure = voided ? { ...NOTHING, text } : loads?.figures[at];
+    const ticketNo = ticket?.fields[at] ?? '';
+    const footer = ticketNo === '' && end > 0 && at > end;
+    const unlike = footer || /^\D+$/.test(ticketNo) || fields.some(isSummary);
+    return unlike || (loads && !figure) ? [] : { at, number, figure, ticketNo };
   });
+  const units = others.find(({ fields }) =>
+    mostly(fields, (one) => saysOnly(one, ...QUANTITY) && unitIn(one))
+  );
+  // A row's ticket number, or else its truck, is written like the others'.
+  const keys = (ticket ?? holding('other')[0])?.fields.map((one) =>
+    one.replace(/\d+/g, '0')
+  );
+  const usual = [...grouped(keys ?? [], String)].find(
+    ([key, { length }]) => key.includes('0') && length >= kept.length / 2
+  )?.[0];
+  const places = kept.map(({ at }) => at);
+  const sorting = sortingColumns(holding('kind', 'filled'), places);
+
+  const rows = kept.map(({ at, number, figure, ticketNo }): Line => {
+    const of = (some: Column[]) => present(some.map((one) => one.fields[at]));
+    const note = dotted(of(holding('note')));
+    const remarks = present([
+      !PLACE.test(note) && note,
+      usual && keys?.[at] !== usual && `${keys?.[at]}?`,
+      ...of(holding('other', 'filled', 'figure')).filter((one) =>
+        says(one, 'void')
+      ),
+    ]);
+
+    const unit = unitIn(units?.fields[at]) ?? figure?.unit;
+    const cells: Cell[] = [];
+    if (figure) {
+      const role = figure.negative ? 'deduction' : 'load';
+      const doubt = remarks.length > 0 ? 'note' : undefined;
+      cells.push({ ...figure, id: `${number}`, ticketNo, unit, role, doubt });
+    }
+    for (const { name, holds, figures } of holding('waste', 'doubt')) {
+      const one = figure && figures[at];
+      if (!one?.value) continue;
+      const doubt = holds === 'doubt' ? 'column' : undefined;
+      const own = { id: `${number}${name}`, name, unit: one.unit ?? unit };
+      cells.push({ ...one, ...own, ticketNo, role: 'deduction', doubt });
+    }
+    const kinds = sorting.map((one) => paste.kind(one.name, one.fields[at]));
+    const text = dotted([
+      ticketNo,
+      ...of(others.filter(({ holds }) => holds !== 'waste')),
+    ]);
+    const wording = wordsOf(remarks.join()).join(' ');
+    return {
+      number,
+      text,
+      cells,
+      wording,
+      form: 'row',
+      kind: dotted(kinds),
+      note,
+    };
+  });
+  return { rows, choice };
 }

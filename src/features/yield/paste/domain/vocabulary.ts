@@ -4,66 +4,74 @@ import { keysOf } from '@/core/helpers/records';
 const UNITS = ['kg', 'm3', 'tonnes', 'lb', 'cy', 'tons'] as const;
 export type ListUnit = (typeof UNITS)[number];
 
+/** These read headings. In any other text they can only raise a doubt. */
 const VOCABULARY = {
   kg: 'kg kilo kilogram',
-  m3: 'm3 m³ cm cbm meter metre',
+  m3: 'm m3 m³ cm cbm meter metre',
   tonnes: 'tonne tonelada metric mt mg',
   lb: 'lb pound',
-  cy: 'cy cuyd yd yd3 yd³ yard',
+  cy: 'cy cuyd yd yd3 yd³ yard yardage',
   tons: 'tn ton tonnage',
-  net: 'net',
-  quantity: 'qty quantity weight wt volume size batched',
-  total: 'total subtotal sum',
-  deduction: `return returned waste wasted credit credited cr less minus back
-    deduct deduction unused leftover diverted`,
+  quantity: 'net qty quantity weight wt volume batched',
+  load: 'load',
+  gross: 'gross',
+  tare: 'tare',
+  total: 'total subtotal sum average avg mean remaining count loads trips',
+  minus: `return returned waste wasted credit credited less minus back deduct
+    deduction unused leftover left diverted short dock adj rej`,
   void: `void voided cancel canceled cancelled reject rejected refused deleted
-    duplicate transit enroute en way pending not wrong`,
-  ticket: 'ticket tkt tix slip bol docket',
-  number: '# no num number id ref load',
-  name: `truck trk vehicle hauler carrier driver lane page sr time axle silo
-    name company route hwy`,
-  measure: `gross tare running cum cumulative acc accum accumulated ordered
-    remaining average avg count price cost rate $ mean temp temperature
-    slump water air moisture depth width target max capacity thickness mile
-    hour lat long latitude longitude sta ac rap w daily`,
-  kind: `mix material product jmf status kind type uom unit date day shift job
-    project contract customer plant item code phase lot grade order po`,
-  note: 'note comment remark memo',
-  stretch: 'station stretch segment area yield theoretical',
-  plural: 'tickets loads trips',
-  filler: `and here are is the this of in us cu cubic tonight delivered
-    grand sub thank`,
+    duplicate transit enroute way pending scheduled not wrong fail failed skip`,
+
+  ticket: 'ticket tkt tix slip bol docket receipt',
+  number: '# no num number id ref',
+  kind: `mix material product jmf formula design description course psi grade
+    status state disposition kind type uom unit date day shift job project
+    contract customer item code phase order po`,
+  other: `truck trk vehicle trailer plate license hauler carrier driver inspector plant supplier source
+    weighmaster operator foreman crew paver trucker vendor scale weather side direction
+   
+    lane time axle silo running cum cumulative accum accumulated today daily
+    ordered price cost rate fee toll tax surcharge amount $ temp temperature
+    slump water air moisture depth width target max capacity mile hour min
+    minute sta station rap zip phone`,
+  note: 'note comment remark memo reason',
+  filler: 'of in is this us cu cubic size grand sub name delivered',
 };
 
-/** What a word says of the numbers near it. `word` is one not known. */
+/** What a word is about. `word` is one not known. */
 export type Sense = keyof typeof VOCABULARY | 'word';
-export const LOAD: readonly Sense[] = [...UNITS, 'net', 'quantity'];
+export const QUANTITY: readonly Sense[] = [...UNITS, 'quantity'];
 export const UNIT_NAMES = UNITS.flatMap((unit) => VOCABULARY[unit].split(' '));
 
 /** Letters, or any mark but plain punctuation: a cross may strike a load out. */
-const WORD = /[a-z][a-z'’]*[3³]?|[^\s\w.,;:+(){}|'•\u200e–—-]/g;
+const WORD = /[a-z][a-z'’]*[3³]?|[^\s\w.,;:+()|'•@\u200e–—-]/g;
 const SENSES = new Map(
   keysOf(VOCABULARY).flatMap((sense) =>
     VOCABULARY[sense].split(/\s+/).map((word) => [word, sense] as const)
   )
 );
 
-/** The senses in `NetTons`, `net_tons` or `Net (tons)`, without the filler. */
-export function sensesOf(text = ''): Sense[] {
+/** The words of `NetTons`, `net_tons` or `Net (tons)`. */
+export function wordsOf(text: string): string[] {
   const spaced = text.replace(/([a-z])([A-Z])/g, '$1 $2').toLowerCase();
-  return (spaced.match(WORD) ?? [])
+  return spaced.match(WORD) ?? [];
+}
+
+export function sensesOf(text = ''): Sense[] {
+  return wordsOf(text)
     .map((word) => SENSES.get(word) ?? SENSES.get(word.replace(/s$/, '')))
     .flatMap((sense) => (sense === 'filler' ? [] : (sense ?? 'word')));
 }
 
-export function has(senses: readonly Sense[], ...wanted: Sense[]): boolean {
-  return wanted.some((sense) => senses.includes(sense));
+export function says(text: string, ...wanted: Sense[]): boolean {
+  return sensesOf(text).some((sense) => wanted.includes(sense));
 }
 
-export function only(senses: readonly Sense[], ...allowed: Sense[]): boolean {
-  return senses.every((sense) => allowed.includes(sense));
+export function saysOnly(text: string, ...allowed: Sense[]): boolean {
+  return sensesOf(text).every((sense) => allowed.includes(sense));
 }
 
-export function unitIn(senses: readonly Sense[]): ListUnit | undefined {
+export function unitIn(text = ''): ListUnit | undefined {
+  const senses = sensesOf(text.replace(/\(t\)|\bm\W?t(ons?)?\b/i, ' tonnes'));
   return UNITS.find((unit) => senses.includes(unit));
 }

@@ -1,8 +1,7 @@
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
-import type { Known, Line } from '../domain/list';
-import { type Changes, ticketKey } from '../domain/repeats';
+import type { Changes } from '../domain/preview';
 
 const { paste } = words;
 
@@ -15,19 +14,4 @@ export function summaryOf({ added, changed }: Changes): string {
     deductions > 0 && paste.deductions(deductions),
     changed.length > 0 && paste.weights(changed.length),
   ]);
-}
-
-/** Tickets that the calculation counts, though their rows here are unticked. */
-export function droppedFrom(
-  known: readonly Known[],
-  lines: readonly Line[]
-): string[] {
-  const rows = lines.flatMap(({ row, cells }) =>
-    row ? { ...row, on: cells[0]?.role !== 'other' && cells.length > 0 } : []
-  );
-  const on = new Set(rows.filter((row) => row.on).map(ticketKey));
-  const off = new Set(rows.map(ticketKey).filter((key) => key && !on.has(key)));
-  return known
-    .filter((one) => one.quantity > 0 && off.has(ticketKey(one)))
-    .map(({ ticketNo }) => ticketNo);
 }

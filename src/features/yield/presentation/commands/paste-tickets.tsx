@@ -1,14 +1,11 @@
 import { readClipboard } from '@/calculation/data/clipboard';
+import { keysOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { unitOf } from '@/roadway/materials';
 
 import { knownIn, withPasted } from '../../domain/kinds/pasted-rows';
-import {
-  overfullKind,
-  ROW_TABLES,
-  type YieldRows,
-} from '../../domain/record/rows';
-import type { Changes } from '../../paste/domain/repeats';
+import { ROW_TABLES, type YieldRows } from '../../domain/record/rows';
+import type { Changes } from '../../paste/domain/preview';
 import { splitList } from '../../paste/domain/split';
 import { PastePanel } from '../../paste/presentation/paste-panel';
 import { summaryOf } from '../../paste/presentation/summary';
@@ -17,9 +14,11 @@ import { changeRows, moveOn, stampOf } from './commit';
 
 const { paste } = words;
 
-function refusalOf(rows: YieldRows, changes: Changes): string | null {
-  const full = overfullKind(
-    withPasted(rows, changes, () => ({ id: '', order: 0 }))
+function refusalOf(rows: YieldRows, { added }: Changes): string | null {
+  const tickets = added.filter(({ quantity }) => quantity > 0).length;
+  const more = { ticket: tickets, deduction: added.length - tickets };
+  const full = keysOf(more).find(
+    (kind) => rows[kind].length + more[kind] > ROW_TABLES[kind].most
   );
   return full
     ? paste.tooMany(ROW_TABLES[full].most, words.rows.noun[full])

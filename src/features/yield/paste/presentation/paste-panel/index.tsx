@@ -1,136 +1,106 @@
-import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
-import { VStack } from '@/core/components/layout';
-import { ListPanel } from '@/core/components/list-panel';
-import { useTokens } from '@/core/tokens';
-import { words } from '@/core/words';
 
-import { type Cell, cellId, type Context, type Line } from '../../domain/list';
-import { previewOf } from '../../domain/preview';
-import type { Changes } from '../../domain/repeats';
+import { ListPanel } from '@/core/components/list-panel';
+import { Notice } from '@/core/components/notice';
+import { indexesTo } from '@/core/helpers/lists';
+import { useAnnouncement } from '@/core/helpers/use-announcement';
+
+import { words } from '@/core/words';
+import type { QuantityUnit } from '@/roadway/materials';
+
+import type { Answers } from '../../domain/list';
+import { type Changes, previewOf, type ShownCell } from '../../domain/preview';
+import type { Known } from '../../domain/repeats';
 import type { List } from '../../domain/split';
-import { type Answers, toggled, withAnswer } from '../answers';
-import { type Item, itemsOf, linesShown } from '../items';
-import { droppedFrom } from '../summary';
-import { OpenQuestion, Sum } from './_footer';
-import { RoleBar } from './_role-bar';
-import { Settings } from './_settings';
-import { TableHeader, TableRow } from './_table-row';
-import { TextLine } from './_text-line';
+import { offersFor, toggled, withAnswers } from '../taps';
+import { ChoicePlate } from './_choice';
+import { Footer } from './_footer';
+import { CELLS_PER_PART, LineView } from './_line';
 
 const { paste } = words;
-/** More than fit on a small phone, over a question. */
-const FEW_LINES = 6;
 
-interface PastePanelProps extends Pick<Context, 'unit' | 'known'> {
+interface PastePanelProps {
   readonly list: List;
+  readonly unit: QuantityUnit;
+  readonly known: readonly Known[];
   /** Why the calculation cannot take these changes, if it cannot. */
   readonly refusalOf: (changes: Changes) => string | null;
   readonly onConfirm: (changes: Changes) => void;
   readonly onClose: () => void;
 }
 
-/** Shows how each number of a pasted list counts, and asks about the rest. */
-export function PastePanel({
-  list,
-  unit,
-  known,
-  refusalOf,
-  onConfirm,
-  onClose,
-}: PastePanelProps): ReactNode {
-  const { space } = useTokens();
+/** Shows what a pasted list would add, after its choices and its lines in doubt. */
+export function PastePanel(props: PastePanelProps): ReactNode {
+  const { list, unit, known, refusalOf, onConfirm, onClose } = props;
   const [answers, setAnswers] = useState<Answers>({});
-  const [tapped, setTapped] = useState<{ number: number; id: string }>();
-  const [narrowed, setNarrowed] = useState(false);
+  const [tapped, setTapped] = useState<string>();
+  const [unfolded, setUnfolded] = useState(false);
   const preview = useMemo(
-    () => previewOf(list, { unit, known, answers }),
+    () => previewOf(list, known, { unit, answers }),
     [answers, known, list, unit]
   );
-  const { lines, questions } = preview;
-  const open = questions.find(({ answer }) => answer === undefined);
-  const answerTo = (id: string) =>
-    questions.find((one) => one.id === id)?.answer;
-  const tabled = lines.some(({ row }) => row);
-  const columns = {
-    ticket: Number(answerTo('ticket')),
-    quantity: Number(answerTo('quantity')),
-  };
-  const already = new Set(open ? [] : preview.already.map(({ line }) => line));
-  const asked = new Set(open?.about?.map(({ number }) => number));
-  const narrows = asked.size > 0 && lines.length > FEW_LINES;
-  const items = linesShown(list, lines)
-    .filter(({ number }) => !narrows || !narrowed || asked.has(number))
-    .flatMap(itemsOf);
+  const { lines, step } = preview;
+  const reviewing = step === 'review';
+  const doubted = lines.filter((line) => line.doubted);
+  const items = (reviewing && !unfolded ? doubted : lines).flatMap((line) =>
+    indexesTo(Math.ceil(line.cells.length / CELLS_PER_PART) || 1).map(
+      (part) => ({ line, from: part * CELLS_PER_PART })
+    )
+  );
+  const question = reviewing ? paste.review(doubted.length) : step?.text;
+  useAnnouncement(question ?? '');
 
-  const onAnswer = (id: string, value: string): void =>
-    setAnswers((before) => withAnswer(before, id, value));
-  const tap = (line: Line, cell: Cell): void => {
-    const isWaste = line.row !== undefined && cell !== line.cells[0];
-    onAnswer(cellId(line, cell), toggled(cell, isWaste));
-    setTapped({ number: line.number, id: cellId(line, cell) });
+  const onAnswer = (sets: Answers): void => {
+    setAnswers((before) => withAnswers(before, sets));
+    if (sets.seen) setTapped(undefined);
+  };
+  const onTap = (cell: ShownCell): void => {
+    onAnswer(toggled(cell));
+    setTapped(cell.id);
   };
 
-  const renderItem = (item: Item): ReactElement => {
-    const { line, cells } = item;
-    const header = list.table?.header;
-    if (tabled && line.number === header?.number)
-      return <TableHeader fields={header.fields} columns={columns} />;
-    const onTap = (cell: Cell): void => tap(line, cell);
-    const odd = tabled && cells.some(({ role }) => role === null);
-    return line.row ? (
-      <TableRow
-        {...{ line, columns, onTap }}
-        waiting={open?.several === true}
-        already={already.has(line)}
-      />
-    ) : (
-      <TextLine {...item} {...{ odd, onTap }} asking={open?.id} />
-    );
-  };
-
-  const header = (
-    <VStack style={{ marginBottom: space.s }}>
-      <Settings questions={questions} {...{ answers, onAnswer }} />
-      {narrows ? (
+  const header = reviewing ? (
+    <Notice testID="paste-question" kind="warning" text={question ?? ''}>
+      {doubted.length < lines.length && (
         <Button
           testID="paste-narrow"
-          label={narrowed ? paste.everyLine : paste.onlyAsked(asked.size)}
-          onPress={() => setNarrowed(!narrowed)}
+          label={unfolded ? paste.onlyDoubted : paste.everyLine}
+          look="raised"
+          onPress={() => setUnfolded(!unfolded)}
         />
-      ) : (
-        <Label size="small" tone="muted">
-          {tabled ? paste.rowHint : paste.hint}
-        </Label>
       )}
-    </VStack>
-  );
-  const line = lines.find(({ number }) => number === tapped?.number);
-  const cell = line?.cells.find((one) => cellId(line, one) === tapped?.id);
-  // The roles are pinned, so that no row moves under the thumb that ticks them.
-  const footer = open ? (
-    <OpenQuestion key={open.id} question={open} {...{ answers, onAnswer }} />
+    </Notice>
   ) : (
-    <VStack>
-      {line && cell && <RoleBar {...{ line, cell, lines, onAnswer }} />}
-      <Sum
-        changes={preview}
-        unit={unit}
+    <Label size="small" tone="muted">
+      {!step && paste.hint}
+    </Label>
+  );
+  const footer =
+    step && !reviewing ? (
+      <ChoicePlate
+        choice={step}
+
+        onAnswer={onAnswer}
+      />
+    ) : (
+      <Footer
+        {...{ preview, unit, onAnswer }}
+        offers={offersFor(lines, tapped)}
         refusal={refusalOf(preview)}
-        dropped={droppedFrom(known, lines)}
         onConfirm={() => onConfirm(preview)}
       />
-    </VStack>
-  );
+    );
 
   return (
     <View testID="paste-preview" style={StyleSheet.absoluteFill}>
       <ListPanel
         title={paste.title}
-        {...{ onClose, header, items, renderItem, footer }}
+        {...{ onClose, header, items, footer }}
+        renderItem={(item) => <LineView {...item} onTap={onTap} />}
       />
     </View>
   );

@@ -1,0 +1,69 @@
+import { present } from '@/core/helpers/lists';
+
+const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTH = `(?:${MONTHS.join('|')})[a-z]{0,6}`;
+export const DATE = new RegExp(
+  `\\b(?:\\d\\d?([/.-])\\d\\d?\\1(?:\\d\\d){1,2}(?!\\.?\\d)|\\d{4}-\\d\\d-\\d\\dT?|` +
+    `\\d\\d?-${MONTH}-\\d{2,4}|${MONTH}\\.? \\d\\d?(?![.\\d])(?:, \\d{4})?)`,
+  'i'
+);
+export const TIME =
+  /(?<![\d.])(\d\d?):([0-5]\d)(?::\d\d|(?!\.?\d))(?:\s?([ap])\.?m\b)?/i;
+const HOURS = { clock: 12, day: 24, betweenShifts: 7 };
+
+/** Hours since midnight, or NaN. */
+function hourIn(text: string): number {
+  const [, hour, minute, half] = TIME.exec(text) ?? [];
+  const noon = half?.toLowerCase() === 'p' ? HOURS.clock : 0;
+  const round = half ? HOURS.clock : HOURS.day;
+  return (Number(hour) % round) + noon + Number(minute) / 60;
+}
+
+/** Hours from the start of the year to a date's midnight, or NaN. */
+function dayOf(date: string): number {
+  const parts = date.replace(/^\d{4}/, '').match(/\d+/g) ?? [];
+  const named = MONTHS.findIndex((name) => date.toLowerCase().includes(name));
+  const [month, day] = named < 0 ? parts : [named + 1, parts[0]];
+  return Date.UTC(1970, Number(month) - 1, Number(day)) / 3_600_000;
+}
+
+/** The first hour after the longest pause, on a clock that goes round. */
+function startOf(hours: readonly number[], round: number): number {
+  const sorted = hours.map((hour) => hour % round).sort((a, b) => a - b);
+  const pauses = sorted.map(
+    (hour, at) => hour - (sorted[at - 1] ?? (sorted.at(-1) ?? 0) - round)
+  );
+  return sorted[pauses.indexOf(Math.max(...pauses))] ?? 0;
+}
+
+/** Each line's hour, or NaN, and the start of its shift. A date holds until the next. */
+export function timesOf(
+  texts: readonly string[]
+): { hour: number; shift: string }[] {
+  let date = '';
+  const all = texts.map((text) => {
+    date = DATE.exec(text)?.[0].replace(/T$/, '') ?? date;
+    const shift = present([date, TIME.exec(text)?.[0]]).join(' ');
+    return { date, shift, hour: hourIn(text), day: dayOf(date) };
+  });
+  if (new Set(present(all.map((one) => one.date))).size < 2) {
+    const hours = all.map(({ hour }) => hour).filter(Number.isFinite);
+    const round = hours.some((hour) => hour < 1 || hour >= 13) ? 24 : 12;
+    const start = startOf(hours, round) - 1e-6;
+    return all.map(({ hour }) => ({
+      hour: (hour - start + round) % round,
+      shift: '',
+    }));
+  }
+  const dated = all.map(({ day, hour, shift }) => {
+    return { hour: day + hour, shift, from: day + (hour || 0) || 0 };
+  });
+  [...dated]
+    .sort((a, b) => a.from - b.from)
+    .forEach((one, at, sorted) => {
+      const before = sorted[at - 1];
+      if (before && one.from - before.from < HOURS.betweenShifts)
+        one.shift = before.shift;
+    });
+  return dated;
+}

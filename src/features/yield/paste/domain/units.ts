@@ -1,0 +1,54 @@
+import { words } from '@/core/words';
+import type { QuantityUnit } from '@/roadway/materials';
+import { exactProduct } from '@/roadway/rounding';
+import { looksLikePounds, poundsAsTons } from '@/roadway/typos';
+import { fromMetric, isMetric } from '@/roadway/weights';
+
+import type { Figure } from './figures';
+import type { Choice, Context } from './list';
+
+const { paste } = words;
+
+/** The units that a figure of this size could be in. In `comma`, 21,620 is 21.620. */
+function unitsFor({ value, text }: Figure, unit: QuantityUnit) {
+  const metric = unit === 'cy' ? 'm3' : 'tonnes';
+  if (!looksLikePounds(value)) return [unit, metric] as const;
+  const comma = text.includes(',') ? (['comma'] as const) : [];
+  return [...(unit === 'cy' ? [unit] : (['lb', 'kg'] as const)), ...comma];
+}
+
+/** Figures of one size that name one unit are asked about together. */
+function sizeOf({ value, unit }: Figure): string {
+  return [looksLikePounds(value), unit].join();
+}
+
+/** A figure's unit, or none while only the user can say. */
+function unitOf(figure: Figure, { unit, answers }: Context) {
+  const large = looksLikePounds(figure.value);
+  const usual = large ? unit === 'tons' && 'lb' : unit;
+  const clear = figure.unit ? figure.unit === usual : !large || figure.weighed;
+  return (clear && usual) || answers.units?.[sizeOf(figure)];
+}
+
+/** In the calculation's unit. Zero until its own is known. */
+export function quantityOf(figure: Figure, context: Context): number {
+  const unit = unitOf(figure, context);
+  if (!unit) return 0;
+  if (isMetric(unit)) return fromMetric(figure.value, unit);
+  if (unit === 'comma') return exactProduct(figure.value, 0.001);
+  return unit === 'lb' ? poundsAsTons(figure.value) : figure.value;
+}
+
+export function unitChoice(
+  all: readonly Figure[],
+  context: Context
+): Choice | undefined {
+  const one = all.find((figure) => !unitOf(figure, context));
+  if (!one) return undefined;
+  const options = unitsFor(one, context.unit).map((id) => ({
+    id,
+    label: paste.unit(id, one.text),
+    sets: { units: { ...context.answers.units, [sizeOf(one)]: id } },
+  }));
+  return { id: 'unit', text: paste.whichUnit(one.text, one.unit), options };
+}
