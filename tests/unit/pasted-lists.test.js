@@ -250,6 +250,7 @@ describe('a table', () => {
     ['Inspector', 'KL', 'JD'],
     ['Plate', 'KX 101', 'KX 207'],
     ['Fee', '0', '12.50'],
+    ['Remarks', 'checked', 'checked'],
     ['Running Total', '21.62', '42.80'],
     ['Loaded', '6/30/2026 23:40', '7/1/2026 00:02'],
   ])('does not ask about %s', (name, one, other) => {
@@ -342,7 +343,7 @@ describe('deductions', () => {
         quantity: 3,
         reason: 'returned',
         ticketId: ticket[1].id,
-        note: 'rejected, cold',
+        note: 'Returned · rejected, cold',
       },
       { quantity: 1, reason: 'unused', ticketId: null },
     ]);

@@ -33,9 +33,7 @@ function numbersHeld(name: string, all: readonly string[]) {
   if (says(name, 'kind')) return 'kind';
   if (says(name, 'ticket', 'number')) return 'other';
   if (says(name, 'load') && saysOnly(name, 'load')) return 'load';
-  const codes =
-    all.every((field) => /^\d+$/.test(field)) &&
-    new Set(all).size <= all.length / 2;
+  const codes = new Set(all).size <= all.length / 2;
   return gaps ? 'doubt' : codes && name ? 'kind' : 'figure';
 }
 

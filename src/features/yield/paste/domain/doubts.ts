@@ -10,7 +10,7 @@ import { quantityOf } from './units';
 import { QUANTITY, says, saysOnly } from './vocabulary';
 
 /** Above a message, more words than this are a sentence. */
-const TITLE_WORDS = 6;
+const TITLE_WORDS = 5;
 
 function loadsOf({ cells }: Line): Cell[] {
   return cells.filter(({ role }) => role === 'load');
@@ -56,13 +56,16 @@ function withTitles(lines: Line[], { unit }: Context): Line[] {
   });
 }
 
-/** For each ticket number and weight, the wordings of the odd lines that hold it. */
+/** For each ticket number and weight, the wordings of the odd or voided lines that hold it. */
 function mentionsIn(lines: Line[]): Map<string | number, Set<string>> {
   const found = new Map<string | number, Set<string>>();
   for (const { form, wording, text, cells } of lines) {
-    if (form !== 'odd' || saysOnly(wording || '?', 'total', ...QUANTITY))
-      continue;
-    const numbers = text.match(/[a-z]*-?\d{3,}\b(?!\.\d)|(?<=#)\d+/gi) ?? [];
+    const zeroed = form === 'row' && cells[0]?.value === 0;
+    const remark =
+      form === 'odd' && !saysOnly(wording || '?', 'total', ...QUANTITY);
+    if (!zeroed && !remark) continue;
+    const said = zeroed ? (cells[0]?.ticketNo ?? '') : text;
+    const numbers = said.match(/[a-z]*-?\d{3,}\b(?!\.\d)|(?<=#)\d+/gi) ?? [];
     for (const key of [
       ...numbers.map(numberKey),
       ...cells.map(({ value }) => value),

@@ -126,7 +126,7 @@ export function readText(texts: Map<number, string>, tabled: boolean): Line[] {
   const each = (count: number) =>
     (bearing.length >= count ||
       (!/[,+a]/.test(bearing[0]?.text ?? '') && count === 2)) &&
-    mostly(bearing, (one) => one.loads.length - one.tickets.length === count);
+    mostly(bearing, (one) => one.loads.length === count);
   const unclear = tabled || each(2) || each(3);
   let above = '';
 

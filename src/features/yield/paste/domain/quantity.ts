@@ -51,9 +51,9 @@ function onlyLoad(could: Column[], unit: QuantityUnit): Column | undefined {
     const pairs = valuesOf(one).map((value, at) => [value, loads[at] ?? NaN]);
     const differs = pairs.some(([a = 0, b = 0]) => Math.abs(a - b) > 0.011);
     const near = mostly(pairs, ([a = 0, b = 0]) => Math.abs(a / b - 1) < 0.25);
-    return (
-      differs && (near || headed.includes(one) || !best.figures[0]?.weighed)
-    );
+    const weighed = one.figures[0]?.weighed && !/net/i.test(best.name);
+    const vague = headed.includes(one) || !best.figures[0]?.weighed;
+    return differs && (near || weighed || vague);
   });
   // Whole numbers that no heading calls weights may be trucks' or loads' numbers.
   const sure = best.figures.some((one) => one && (one.weighed || !one.whole));

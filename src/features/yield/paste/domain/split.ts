@@ -9,7 +9,13 @@ import { type Figure, figuresIn } from './figures';
 import { QUANTITY, says, saysOnly } from './vocabulary';
 
 const { refusals } = words.paste;
-const MOST = { characters: 1e6, line: 20_000, pieces: 60_000, columns: 100 };
+const MOST = {
+  characters: 1e6,
+  lines: 1e4,
+  line: 2e4,
+  pieces: 6e4,
+  columns: 100,
+};
 const SPACES = '  ';
 const MARKS = ['\t', ';', '|', ',', SPACES];
 
@@ -86,7 +92,8 @@ export function splitList(text: string): Result<List, string> {
   const texts = text.split(/\r\n|[\r\n\u2028]/);
   const pieces = text.match(/\d[\d.]*|[,;|\t]| {2,}/g)?.length ?? 0;
   const long = texts.some(({ length }) => length > MOST.line);
-  if (long || texts.length + pieces > MOST.pieces) return err(refusals.tooLong);
+  if (long || texts.length > MOST.lines || pieces > MOST.pieces)
+    return err(refusals.tooLong);
   const marks = MARKS.filter((mark) => text.includes(mark));
   const found = marks.flatMap((mark) => tableBy(texts, mark) ?? []);
   return ok({ texts, table: found.find(({ header }) => header) ?? found[0] });

@@ -1,15 +1,14 @@
-import { dotted, grouped, mostly, present } from '@/core/helpers/lists';
+import { dotted, mostly, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import { type Column, columnsOf, ticketColumn } from './columns';
 import type { Cell, Choice, Context, Line } from './list';
 import { quantityIn } from './quantity';
+import { remarksOf } from './remarks';
 import type { Table } from './split';
 import { QUANTITY, says, saysOnly, unitIn, wordsOf } from './vocabulary';
 
 const { paste } = words;
-/** A note that only names a place, such as `left lane`, takes nothing back. */
-const PLACE = /^$|^(\S+ )?(edge|joint|lane|shoulder|ramp|turnout)$/i;
 const UNIT_HEADING = /^(uom|units?)\b/i;
 const NOTHING = { at: 0, value: 0, whole: true, negative: false };
 
@@ -63,39 +62,29 @@ export function readTable(
     const voided = says(text, 'void') && !/\d/.test(text);
     const figure = voided ? { ...NOTHING, text } : loads?.figures[at];
     const ticketNo = ticket?.fields[at] ?? '';
-    const footer = ticketNo === '' && end > 0 && at > end;
+    const footer =
+      !ticketNo &&
+      ((end > 0 && at > end) ||
+        (!ticket && !fields[0] && !!table.rows[0]?.fields[0]));
     const unlike = footer || /^\D+$/.test(ticketNo) || fields.some(isSummary);
     return unlike || (loads && !figure) ? [] : { at, number, figure, ticketNo };
   });
   const units = others.find(({ fields }) =>
     mostly(fields, (one) => saysOnly(one, ...QUANTITY) && unitIn(one))
   );
-  // A row's ticket number, or else its truck, is written like the others'.
-  const keys = (ticket ?? holding('other')[0])?.fields.map((one) =>
-    one.replace(/\d+/g, '0')
-  );
-  const usual = [...grouped(keys ?? [], String)].find(
-    ([key, { length }]) => key.includes('0') && length >= kept.length / 2
-  )?.[0];
+  const remarkOn = remarksOf(others, ticket);
   const places = kept.map(({ at }) => at);
   const sorting = sortingColumns(holding('kind', 'filled'), places);
 
   const rows = kept.map(({ at, number, figure, ticketNo }): Line => {
     const of = (some: Column[]) => present(some.map((one) => one.fields[at]));
     const note = dotted(of(holding('note')));
-    const remarks = present([
-      !PLACE.test(note) && note,
-      usual && keys?.[at] !== usual && `${keys?.[at]}?`,
-      ...of(holding('other', 'filled', 'figure')).filter((one) =>
-        says(one, 'void')
-      ),
-    ]);
-
+    const remark = remarkOn(at);
     const unit = unitIn(units?.fields[at]) ?? figure?.unit;
     const cells: Cell[] = [];
     if (figure) {
       const role = figure.negative ? 'deduction' : 'load';
-      const doubt = remarks.length > 0 ? 'note' : undefined;
+      const doubt = remark ? 'note' : undefined;
       cells.push({ ...figure, id: `${number}`, ticketNo, unit, role, doubt });
     }
     for (const { name, holds, figures } of holding('waste', 'doubt')) {
@@ -110,7 +99,7 @@ export function readTable(
       ticketNo,
       ...of(others.filter(({ holds }) => holds !== 'waste')),
     ]);
-    const wording = wordsOf(remarks.join()).join(' ');
+    const wording = wordsOf(remark).join(' ');
     return {
       number,
       text,

@@ -57,7 +57,7 @@ export function wordsOf(text: string): string[] {
   return spaced.match(WORD) ?? [];
 }
 
-export function sensesOf(text = ''): Sense[] {
+function sensesOf(text: string): Sense[] {
   return wordsOf(text)
     .map((word) => SENSES.get(word) ?? SENSES.get(word.replace(/s$/, '')))
     .flatMap((sense) => (sense === 'filler' ? [] : (sense ?? 'word')));

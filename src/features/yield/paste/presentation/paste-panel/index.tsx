@@ -3,12 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
-
 import { ListPanel } from '@/core/components/list-panel';
 import { Notice } from '@/core/components/notice';
 import { indexesTo } from '@/core/helpers/lists';
 import { useAnnouncement } from '@/core/helpers/use-announcement';
-
 import { words } from '@/core/words';
 import type { QuantityUnit } from '@/roadway/materials';
 

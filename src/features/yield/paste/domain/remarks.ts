@@ -1,0 +1,45 @@
+import { grouped, mostly, present } from '@/core/helpers/lists';
+
+import type { Column } from './columns';
+import { says } from './vocabulary';
+
+/** A note that only names a place, such as `left lane`, takes nothing back. */
+const PLACE = /^(\S+ )?(edge|joint|lane|shoulder|ramp|turnout)$/i;
+const COUNT = /\b(loads|trucks|trips)$/i;
+
+/** For each row, what in a column puts it in doubt: a note, or words among numbers. */
+function remarksIn(
+  { name, fields, holds }: Column,
+  numbered: boolean
+): string[] {
+  const numeric = mostly(fields, (field) => /\d/.test(field));
+  const counts = !numbered && COUNT.test(name);
+  const shared = fields.length > 1 && new Set(fields).size === 1;
+  return fields.map((field) => {
+    const warns = says(field, 'void', 'minus');
+    if (holds === 'note')
+      return PLACE.test(field) || (shared && !warns) ? '' : field;
+    const stray = (numeric && !/\d/.test(field)) || says(field, 'void');
+    if (counts) return name;
+    return stray && holds !== 'kind' ? field : '';
+  });
+}
+
+/** For each row, any mark on its ticket number that most do not have. */
+function marksIn({ fields }: Column): string[] {
+  const forms = fields.map((field) => `#${field.replace(/\d+/g, '0')}`);
+  const groups = grouped(forms, String);
+  return forms.map((form) =>
+    (groups.get(form) ?? []).length < forms.length / 2 ? form : ''
+  );
+}
+
+/** For each row of a table, the words that keep it from counting unseen. */
+export function remarksOf(
+  others: Column[],
+  ticket?: Column
+): (at: number) => string {
+  const all = others.map((one) => remarksIn(one, ticket !== undefined));
+  if (ticket) all.push(marksIn(ticket));
+  return (at) => present(all.map((remarks) => remarks[at])).join(' ');
+}
