@@ -83,17 +83,17 @@ test('a failed PDF offers the text instead, and cancelling that is no error', as
 });
 
 test('the preview copies the report that it shows', async () => {
-  await tap('report');
+  await tap('more-hand-over', 'report');
   expect(byId('report-text')).toHaveTextContent(/Net placed: 156\.00 tons/);
   await tap('copy');
   expect(setStringAsync.mock.calls[0][0]).toMatch(
-    /^Ramp "C" \/ lift 2\n.*Net placed: 156\.00 tons/s
+    /^Ramp "C" \/ lift 2 · Jan 6, 2027\n.*Net placed: 156\.00 tons/s
   );
 });
 
 test('CSV writes a named file and opens the share sheet', async () => {
-  await tap('share-csv');
-  const named = 'file:///cache/Ramp C lift 2 2027-01-06.csv';
+  await tap('more-hand-over', 'share-csv');
+  const named = 'file:///cache/Ramp C lift 2 Stretches 2027-01-06.csv';
   expect(mockFiles[named]).toContain(
     ',1333.333333,156.00,156.00,234.0,234.0,100.0,'
   );

@@ -134,7 +134,7 @@ test('an idle input leaves touches to its box, and TalkBack still finds it', asy
 
 test('Back on the report is not taken by the open sheet beneath it', async () => {
   await launch('/turnout');
-  await tap('results-toggle', 'report');
+  await tap('results-toggle', 'more-hand-over', 'report');
   if (Platform.OS === 'android') await pressBack();
   else await tap('back');
   expect(screen).toHavePathname('/turnout');

@@ -181,6 +181,12 @@ export function reportOf(values, added = NO_ADDITIONS) {
   });
 }
 
+export const textOfHtml = (html) =>
+  html
+    .replace(/<style>.*<\/style>/s, '')
+    .replace(/<[^>]+>/g, '')
+    .replaceAll('&#39;', "'");
+
 export function prefixed(prefix, figures) {
   return Object.fromEntries(
     Object.entries(figures).map(([key, text]) => [

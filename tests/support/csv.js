@@ -14,22 +14,16 @@ function readCsv(text, delimiter = ',') {
   }
 }
 
-/** The app's two tables, each row by its headers. */
-function readTables(text, delimiter) {
-  const rows = readCsv(text, delimiter);
-  const gap = rows.findIndex((row) => row.length === 1);
-  const named = ([header, ...body]) =>
-    body.map((row) => {
-      if (row.length !== header.length) throw new Error(`Ragged row: ${row}`);
-      return Object.fromEntries(header.map((name, at) => [name, row[at]]));
-    });
-  return {
-    stretches: named(rows.slice(0, gap)),
-    loads: named(rows.slice(gap + 1)),
-  };
+/** The one table of a file or a copy, each row by its headers. */
+function readTable(text, delimiter) {
+  const [header, ...body] = readCsv(text, delimiter);
+  return body.map((row) => {
+    if (row.length !== header.length) throw new Error(`Ragged row: ${row}`);
+    return Object.fromEntries(header.map((name, at) => [name, row[at]]));
+  });
 }
 
 const sumOf = (rows, column) =>
   rows.reduce((sum, row) => sum + Number(row[column]), 0);
 
-module.exports = { readTables, sumOf };
+module.exports = { readTable, sumOf };

@@ -67,3 +67,63 @@ export const WHOLE_SHIFT = {
   ...shiftToCheck(SHIFT.checks.length),
   finish: '140+00',
 };
+
+const loads = (count, quantity) => Array(count).fill(quantity);
+const dayOfWeek = (day, more) => ({
+  ...{ job: 'SR 50', course: 'SP-12.5', rate: '165', width: '12' },
+  ...{ pavingDate: `2027-01-0${day}`, ...more },
+});
+const LEVELING = { course: 'Leveling', rate: '75', finish: 'as planned' };
+
+/**
+ * A foot of lane takes 0.11 ton of SP-12.5, or 0.05 ton of leveling. Wednesday
+ * starts at Tuesday's check, 380 ft short of where Tuesday was later finished.
+ */
+export const WEEK = {
+  monday: dayOfWeek(4, {
+    start: '10000',
+    tickets: loads(5, '22.4'),
+    finish: '110+00',
+  }),
+  mondayLeveling: dayOfWeek(4, {
+    ...LEVELING,
+    start: '12000',
+    end: '16000',
+    total: '206',
+  }),
+  tuesday: dayOfWeek(5, {
+    start: '11000',
+    tickets: loads(8, '22.5'),
+    areas: [{ afterTicket: 2, label: 'Driveway', sy: '100' }],
+    checks: [{ afterTicket: 6, station: '122+50' }],
+    finish: '126+30',
+  }),
+  wednesday: dayOfWeek(6, {
+    start: '12250',
+    tickets: loads(5, '22.1'),
+    finish: '136+30',
+  }),
+  turnLane: dayOfWeek(6, {
+    title: 'Turn lane',
+    start: '20000',
+    end: '20200',
+    total: '23',
+  }),
+  thursday: dayOfWeek(7, {
+    start: '13630',
+    tickets: loads(5, '21.8'),
+    checks: [{ afterTicket: 3, station: '142+30' }],
+  }),
+  thursdayLeveling: dayOfWeek(7, {
+    ...LEVELING,
+    start: '16000',
+    end: '18000',
+    total: '98',
+  }),
+  friday: dayOfWeek(8, {
+    start: '14630',
+    end: '15430',
+    total: '90',
+    deductions: [{ quantity: '3' }],
+  }),
+};

@@ -34,6 +34,7 @@ export function draftOf(id, calcId, given) {
   return {
     ...{ id, calcId, tool: tool.id, createdAt: NOW, updatedAt: NOW },
     title: values.title,
+    gist: '',
     material: values.material,
     body: {
       savedAt: null,

@@ -2,6 +2,8 @@ import { createMemoryRepository } from '@/calculation/data/memory-repository';
 import { loadCarryOver } from '@/features/distance/domain/carry-over';
 import { TOOLS } from '@/wiring/tools';
 
+import { figuresOf, outcomeOf } from '../support/cases';
+import { open } from '../support/editor';
 import { recordOf, valueOf } from '../support/records';
 
 /** The offer after these cases are saved, a day apart. */
@@ -28,10 +30,10 @@ test('there is no offer without a Yield check that has a run', async () => {
   expect(await offerAfter([{ rate: '165' }])).toBeNull();
 });
 
-test('the last check saved is offered, with only the fields that it used', async () => {
+test('the latest day’s check is offered, with only the fields that it used', async () => {
   const cases = [
-    { ...SLAB, end: '900' },
-    { ...SLAB, title: 'Apron', density: '100' },
+    { ...SLAB, end: '900', pavingDate: '2027-01-04' },
+    { ...SLAB, title: 'Apron', pavingDate: '2027-01-05', density: '100' },
     { tool: 'distance' },
   ];
   const { title, values } = await offerAfter(cases, 'explicit');
@@ -67,4 +69,52 @@ test('mid-shift it is the latest check’s station, lane and own rate', async ()
       direction: 'down',
     },
   });
+});
+
+test('with no load yet it starts at the first segment’s start', async () => {
+  const segments = [
+    { start: '10000', end: '11500', width: '12' },
+    { start: '11500', end: '13000', width: '12' },
+  ];
+  const { values } = await offerAfter([{ rate: '165', segments, tickets: [] }]);
+  expect(
+    figuresOf({ tool: 'distance', ...values, available: '22' })['end-station']
+  ).toBe('102+00.00');
+});
+
+describe('mid-shift', () => {
+  // The last 1000 ft, 11 ft wide, take 100.83 tons, of which 55 have come.
+  const SHIFT = {
+    ...{ rate: '165', start: '10000', end: '12000', width: '11' },
+    tickets: ['20', '20', '20', '20', '20', '22', '22', '11'],
+    checks: [{ afterTicket: 5, station: '110+00' }],
+  };
+
+  test('Distance orders what Yield does', async () => {
+    const { values } = await offerAfter([SHIFT]);
+    expect(outcomeOf(SHIFT).sideQuestion.headline().figure).toBe('45.83 tons');
+    expect(
+      figuresOf({ tool: 'distance', ...values, target: '12000' }).needed
+    ).toBe('45.83');
+  });
+
+  test.each(['2027-01-04', '2027-01-05'])(
+    'the check in progress comes before one of %s that was only renamed',
+    async (pavingDate) => {
+      const repository = createMemoryRepository(TOOLS);
+      const cases = [
+        { ...SHIFT, pavingDate: '2027-01-05' },
+        { ...SLAB, pavingDate },
+      ];
+      for (const [index, title] of ['Tonight', 'Renamed'].entries()) {
+        await repository.save(recordOf(title, cases[index]), 'none');
+        const app = await open(repository, { id: title });
+        app.type({ title });
+        await app.saver.save();
+      }
+      expect(
+        (await valueOf(loadCarryOver(repository, TOOLS, 'autoPlus'))).title
+      ).toBe('Tonight');
+    }
+  );
 });

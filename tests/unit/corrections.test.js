@@ -106,6 +106,10 @@ test.each([
 test.each([
   [['21.62', '21.18'], '2162', 21.62],
   [[], '2162', 21.62],
+  [[], '2190', 21.9],
+  [['22', '22'], '1400', 14],
+  [[], '80', 80],
+  [['80'], '82', 82],
   [['21.62'], '2162', 21.62],
   [['22', '21.5'], '2162', 21.62],
   [['21.50', '22.10'], '2162', 21.62],
@@ -130,6 +134,44 @@ test.each([
     expect(app.quantities('ticket')).toEqual([21.62, 21.18, quantity]);
   }
 );
+
+test.each([
+  ['950', 'ticket-point', 9.5],
+  ['43240', 'ticket-convert', 21.62],
+  ['100', 'ticket-keep', 100],
+])(
+  '%s is asked about before it is added, and %s gives %d',
+  async (keys, answer, quantity) => {
+    const app = await openCase({ tickets: [] });
+    app.add({ kind: 'ticket' }, { 'ticket-quantity': keys });
+    expect(app.quantities('ticket')).toEqual([]);
+    await app.answer(answer);
+    expect(app.quantities('ticket')).toEqual([quantity]);
+  }
+);
+
+test('a heavy ticket that was kept answers for others like it, and for no others', async () => {
+  const app = await openCase({ tickets: ['120'] });
+  app.add({ kind: 'ticket' }, { 'ticket-quantity': '135' });
+  expect(app.question()).toBeNull();
+  app.add({ kind: 'ticket' }, { 'ticket-quantity': '950' });
+  expect(app.question()).not.toBeNull();
+  expect(app.quantities('ticket')).toEqual([120, 135]);
+});
+
+test('ticket 99 is a repeat of 0099', async () => {
+  const app = await openCase({ tickets: [] });
+  app.add(
+    { kind: 'ticket' },
+    { 'ticket-number': '0099', 'ticket-quantity': '20' }
+  );
+  app.add(
+    { kind: 'ticket' },
+    { 'ticket-number': '99', 'ticket-quantity': '21' }
+  );
+  await app.answer('ticket-replace');
+  expect(app.quantities('ticket')).toEqual([21]);
+});
 
 test.each([
   [

@@ -23,15 +23,15 @@ test.each([
     '156.00 tons',
     '144.30 tons',
   ],
-  [{ start: '0', end: '1000', total: '144.3' }, '11.70 tons under', 'The same'],
+  [{ start: '0', end: '1000', total: '144.3' }, '11.70 tons under', 'the same'],
   [
     {
       segments: [{ start: '0', end: '3000', width: '12', depth: '2' }],
       tickets: ['144.3'],
       checks: [{ station: '1000', afterTicket: 1 }],
     },
-    '7.5 % under 234.0',
-    'the same as 216.5',
+    'yield 92.5 %',
+    'yield 100.0 %',
   ],
 ])('the report of %j leads with %s and %s', (work, full, typical) => {
   const values = { ...UNCHOSEN, ...work };

@@ -3,6 +3,7 @@ import { errAsync } from 'neverthrow';
 
 import { createMemoryRepository } from '@/calculation/data/memory-repository';
 import { inputsOf as storedInputs } from '@/calculation/domain/form-values';
+import { NO_ADDITIONS } from '@/calculation/domain/report/blocks';
 import { daysAfter } from '@/core/helpers/dates';
 import { dayOf } from '@/features/yield/domain/hand-over/job/day';
 import {
@@ -16,7 +17,7 @@ import {
   jobAround,
 } from '@/features/yield/domain/hand-over/job/totals';
 import {
-  nextDay,
+  carriedOn,
   sameSection,
 } from '@/features/yield/domain/hand-over/templates';
 import { YIELD_TOOL } from '@/features/yield/domain/tool';
@@ -124,7 +125,7 @@ describe.each([
     expect(await netOf(`%'); --`)).toBe('96.00');
     expect(
       (await seenFrom(repository, day('02', 1, '1', { job: ' ' }))).report
-    ).toBe('[]');
+    ).toBe(JSON.stringify(NO_ADDITIONS));
   });
 });
 
@@ -197,8 +198,9 @@ test('an unfinished day counts to its latest check, and is marked', async () => 
     areas: [],
     deductions: [],
   };
-  const noCheck = begun('05', { job: FIRST.job });
-  const planned = day('05', 5000, '', { job: FIRST.job, finish: undefined });
+  const ofJob = { job: FIRST.job, rate: FIRST.rate };
+  const noCheck = begun('05', ofJob);
+  const planned = day('05', 5000, '', { ...ofJob, finish: undefined });
   const figures = await seenFrom(await saving([midShift, noCheck, planned]), {
     ...SECOND,
     pavingDate: '2027-01-06',
@@ -208,8 +210,8 @@ test('an unfinished day counts to its latest check, and is marked', async () => 
     'previous-area-sy': '1320.00',
     'previous-theoretical': '108.90',
     notes: [
-      'Jan 4, 2027: Unfinished, and counted to 109+90.00. That leaves out 21.98 tons.',
-      'Jan 5, 2027: Unfinished, with no check to count to. That leaves out 20.00 tons.',
+      'Jan 4, 2027: Unfinished, and counted to 109+90.00. That leaves out 21.98 tons delivered.',
+      'Jan 5, 2027: Unfinished, with no check to count to. That leaves out 20.00 tons delivered.',
     ],
   });
   expect(figures.report).toContain('counted to 109+90.00');
@@ -266,7 +268,8 @@ test('a damaged day is named too, and a failed read is tried again', async () =>
   expect(await faultOf(jobs.toDate(outcomeOf(SECOND), TODAY))).toBe(
     'readFailed'
   );
-  expect(await valueOf(jobs.toDate(outcomeOf(SECOND), TODAY))).toHaveLength(1);
+  const { blocks } = await valueOf(jobs.toDate(outcomeOf(SECOND), TODAY));
+  expect(blocks).toHaveLength(1);
 });
 
 test('days that are figured at different densities say so', async () => {
@@ -286,7 +289,13 @@ test('days that are figured at different densities say so', async () => {
 
 test('a long job takes a few queries, not some for each day', async () => {
   const repository = await saving(
-    Array(60).fill(FIRST),
+    Array.from({ length: 60 }, (_day, index) => ({
+      ...FIRST,
+      segments: FIRST.segments.map((one) => ({
+        ...one,
+        label: `${one.label} of road ${index}`,
+      })),
+    })),
     await sqliteRepository()
   );
   const before = disk.statements;
@@ -352,14 +361,13 @@ describe('starting from a day', () => {
       },
       'autoPlus'
     );
-  const next = (values) =>
-    started(nextDay(outcomeOf(values).numbers, NOW, NOW));
+  const next = (values) => started(carriedOn(outcomeOf(values).numbers));
 
   test('Next day opens the last lane where it stopped, with nothing placed', () => {
     const { values, rows } = next({ ...FIRST, title: 'Rain', notes: 'Wet' });
     expect(values).toMatchObject({
       ...{ job: real.job, rate: '165', mode: 'tickets', direction: 'down' },
-      ...{ title: '', notes: '', pavingDate: '2027-01-06' },
+      ...{ title: '', notes: '' },
     });
     expect(rows).toEqual({
       segment: [
@@ -381,7 +389,7 @@ describe('starting from a day', () => {
     });
   });
 
-  test('Next day keeps a plain form plain, and is never dated earlier', () => {
+  test('Next day keeps a plain form plain', () => {
     expect(
       next(day('09', 1250, '120', { material: 'concrete', depth: '2' })).values
     ).toMatchObject({
@@ -392,18 +400,26 @@ describe('starting from a day', () => {
         width: '12',
         depth: '2',
       },
-      ...{ total: '', pavingDate: '2027-01-09' },
+      total: '',
     });
   });
 
-  test('Next day guesses no station where no check gives one', () => {
-    expect(next(begun('01')).values.start).toBe('');
+  test('Next day after a day with nothing placed starts where that was to', () => {
+    expect(next(begun('01', { start: '300', tickets: [] })).values.start).toBe(
+      '300'
+    );
   });
 
-  test('New from this keeps the section, as far as an open segment went, and not the job', () => {
-    const { values, rows } = started(sameSection(outcomeOf(FIRST).numbers));
-    expect(values).toMatchObject({ job: '', rate: '165' });
-    expect(rows.segment.map(({ endStaFt }) => endStaFt)).toEqual([12735, 9000]);
+  test('New from this keeps the job and the road that was paved, and asks for the course', () => {
+    const template = sameSection(
+      outcomeOf({ ...FIRST, course: 'SP-12.5' }).numbers
+    );
+    const { values, rows } = started(template);
+    expect(values).toMatchObject({ job: real.job, course: '', rate: '165' });
+    expect(template.focus).toBe('course');
+    expect(rows.segment.map(({ endStaFt }) => endStaFt)).toEqual([
+      12735, 10755,
+    ]);
     expect([
       ...rows.ticket,
       ...rows.check,

@@ -16,10 +16,17 @@ describe('Yield', () => {
 
   test.each([
     [{ total: '240000' }, 'Is 240000 pounds?', {}],
+    [{ end: '6800', total: '1360000' }, 'Is 1360000 pounds?', {}],
     [{ end: '12', total: '120' }, 'Did you mean 12+00?', {}],
     [{ start: '10', end: '22', total: '120' }, 'mean 10+00 to 22+00?', {}],
     [{ start: '10000', end: '112', total: '120' }, 'mean 112+00?', {}],
     [{ rate: '110', total: '176' }, '110 lb/sy per inch?', { depth: '2' }],
+    [{ rate: '110', total: '110' }, '110 lb/sy per inch?', { depth: '1.25' }],
+    [
+      { rateBasis: 'perInch', rate: '145', depth: '2', total: '174' },
+      '145 pcf?',
+      {},
+    ],
     [{ rate: '145', total: '174' }, '145 pcf?', { depth: '2' }],
   ])('%j: %s', (typed, question, asked) => {
     const values = { ...RUN, ...typed };
@@ -31,6 +38,17 @@ describe('Yield', () => {
     const checks = [{ station: '450', afterTicket: 3 }];
     const values = { ...SHIFT, checks };
     expect(unitMistakeOf(values).values).toEqual({ rateBasis: 'perInch' });
+  });
+
+  test.each([
+    ['its yield', { rate: '165', total: '220' }],
+    ['its yield, at a rate that could be pcf', { total: '200' }],
+    ['its length, before any load', { tickets: [] }],
+  ])('one segment’s 30 for 30+00 is named by %s', (_name, placed) => {
+    const segments = [{ start: '1000', end: '30', width: '12' }];
+    const { text, rows } = unitMistakeOf({ rate: '150', segments, ...placed });
+    expect(text).toContain('Did you mean 30+00?');
+    expect(rows.segment).toMatchObject([{ startStaFt: 1000, endStaFt: 3000 }]);
   });
 
   test('segments typed as bare stations are mended together', () => {
@@ -107,6 +125,17 @@ describe('Distance', () => {
     expect(unitMistakeOf(values).text).toContain(question);
     expect(figuresOf(mended(values))).toMatchObject(figures);
     expect(unitMistakeOf(mended(values))).toBeNull();
+  });
+
+  test('where the plus is typed, the mend writes it', () => {
+    const values = {
+      ...LANE,
+      stationStyle: 'explicit',
+      start: '10+00',
+      target: '20',
+    };
+    expect(unitMistakeOf(values).label).toBe('Use 20+00');
+    expect(figuresOf(mended(values)).needed).toBe('100.00');
   });
 
   test.each([

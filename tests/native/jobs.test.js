@@ -1,0 +1,123 @@
+import { setStringAsync } from 'expo-clipboard';
+import { printToFileAsync } from 'expo-print';
+import { fireEvent, screen } from 'expo-router/testing-library';
+
+import { textOfHtml } from '../support/cases';
+import { readTable, sumOf } from '../support/csv';
+import { WEEK } from '../support/nights';
+import { byId, launch, settle, shows, tap, wipePhone } from '../support/phone';
+import { recordOf, sqliteRepository } from '../support/records';
+import { query } from '../support/sqlite';
+
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(() => new Promise(() => {})),
+}));
+jest.mock('expo-clipboard', () => ({
+  setStringAsync: jest.fn(async () => true),
+}));
+
+const copied = () => setStringAsync.mock.calls.at(-1)[0];
+
+async function reopen(id) {
+  await launch(`/yield?id=${id}`);
+  await settle(1000);
+}
+
+async function launchOn(id, records) {
+  jest.clearAllMocks();
+  await wipePhone();
+  const repository = await sqliteRepository();
+  for (const [index, [one, values]] of Object.entries(records).entries()) {
+    const createdAt = `2027-01-06T12:0${index}:00.000Z`;
+    await repository.save({ ...recordOf(one, values), createdAt }, 'none');
+  }
+  await reopen(id);
+}
+
+test('an overlap stops the spreadsheet until one tap mends it, and then the week adds up', async () => {
+  await launchOn('wednesday', WEEK);
+  await tap('results-toggle');
+  expect(byId('to-date-error')).toHaveTextContent(/380\.00.ft/);
+  expect(shows('overlap-mend')).toBe(true);
+  await tap('job-days', 'copy-job-table');
+  expect(setStringAsync).not.toHaveBeenCalled();
+  expect(byId('toast')).toHaveTextContent(/Jan 6, 2027.*380\.00.ft/);
+
+  screen.unmount();
+  await reopen('wednesday');
+  await tap('results-toggle', 'overlap-mend', 'save');
+  screen.unmount();
+  await reopen('friday');
+  await tap('results-toggle');
+
+  // 5230 ft at 0.11 ton, and a driveway of 8.25.
+  expect(byId('result-to-date-theoretical')).toHaveTextContent(/583\.55/);
+  expect(byId('result-to-date-net')).toHaveTextContent(/577\.90/);
+  await tap('copy', 'pdf');
+  const [[{ html }]] = printToFileAsync.mock.calls;
+  for (const form of [copied(), textOfHtml(html)])
+    expect(form).toContain('To date, 5 days: 577.90 tons placed, yield 99.0 %');
+  await tap('job-days', 'copy-job-table');
+  const rows = readTable(copied(), '\t');
+  expect(sumOf(rows, 'Net (tons)')).toBeCloseTo(577.9, 4);
+  expect(sumOf(rows, 'Theoretical (tons)')).toBeCloseTo(583.55, 4);
+});
+
+describe('a target far from its course’s', () => {
+  const records = {
+    monday: WEEK.monday,
+    other: { ...WEEK.thursdayLeveling, course: 'SP-12.5' },
+  };
+
+  test('is asked about once', async () => {
+    await launchOn('other', records);
+    await tap('course-same', 'save');
+    expect(shows('course-same')).toBe(false);
+    screen.unmount();
+    await reopen('other');
+    expect(shows('course-same')).toBe(false);
+  });
+
+  test('is given another course from those used', async () => {
+    await launchOn('other', { leveling: WEEK.mondayLeveling, ...records });
+    await tap('course-another');
+    fireEvent.changeText(byId('course'), 'lev');
+    await settle();
+    await tap('course-offer', 'results-toggle');
+    expect(byId('result-to-date-net')).toHaveTextContent(/304\.00/);
+  });
+});
+
+test('with no job, Next day asks for one and gives it to both days', async () => {
+  await launchOn('monday', { monday: { ...WEEK.monday, job: '' } });
+  await tap('next-day');
+  expect(byId('name-hint')).toHaveTextContent(/Name the job/);
+  fireEvent.changeText(byId('job'), 'I-4');
+  await settle();
+  await tap('next-day');
+  await settle(1000);
+  await tap('leave-save');
+  await settle(1000);
+  expect(byId('job').props.value).toBe('I-4');
+  expect(byId('start').props.value).toBe('110+00');
+  expect(query(`SELECT job FROM Calculation WHERE id = 'monday'`)).toEqual([
+    { job: 'I-4' },
+  ]);
+});
+
+test('an empty form keeps Share text, Copy and PDF in view, and gathers the rest', async () => {
+  await wipePhone();
+  await launch('/yield');
+  await tap('results-toggle');
+  const ways = [
+    'share',
+    'copy',
+    'pdf',
+    'report',
+    'copy-table',
+    'share-csv',
+    'next-day',
+    'new-from-this',
+  ];
+  expect(ways.filter(shows)).toEqual(ways.slice(0, 3));
+});

@@ -1,0 +1,183 @@
+import { createMemoryRepository } from '@/calculation/data/memory-repository';
+import {
+  beforeHandOver,
+  choose,
+} from '@/calculation/presentation/editor/hand-over';
+import { DISTANCE_TOOL } from '@/features/distance/domain/tool';
+import { otherOrderGroups } from '@/features/yield/domain/wording/how-much-more';
+import { setUpLine } from '@/features/yield/domain/wording/set-up-line';
+import { TOOLS } from '@/wiring/tools';
+
+import { figuresOf, outcomeOf } from '../support/cases';
+import { open } from '../support/editor';
+import { inspect } from '../support/inspector';
+import { valueOf } from '../support/records';
+
+// A foot takes 0.11 ton.
+const LANE = { rate: '165', start: '0', width: '12' };
+const THIN = { ...LANE, end: '1000', tickets: Array(5).fill('19.6') };
+const RUNNING = { ...LANE, end: '3000', mode: 'total', total: '126' };
+const said = ({ lead, figure, rest }) => [lead, figure, rest].join(' ').trim();
+const shown = (values) => JSON.stringify(outcomeOf(values).groups);
+
+test.each([
+  ['116', '6.00 tons over'],
+  ['104', '6.00 tons under'],
+])('%s tons on 110 is %s', (total, figure) => {
+  expect(outcomeOf({ ...LANE, end: '1000', total }).headline.figure).toBe(
+    figure
+  );
+});
+
+test.each([
+  ['720', 'Last 4 loads 182.5 lb/sy, 10.6 % over 165.0', 180],
+  ['876', 'Last 4 loads 150.0 lb/sy, 9.1 % under 165.0', 219],
+])(
+  'a check at %s ft says "%s", and how far a load goes',
+  (station, sentence, feet) => {
+    const { headline } = outcomeOf({
+      ...LANE,
+      tickets: Array(4).fill('21.9'),
+      checks: [{ afterTicket: 4, station }],
+    });
+    expect(said(headline)).toBe(sentence);
+    expect(headline.detail).toBe(
+      `A load goes ${feet} ft, and should go 199 ft`
+    );
+  }
+);
+
+describe.each([
+  ['tickets', THIN, '89.1 %', '8+90.91'],
+  ['a total', RUNNING, '38.2 %', '11+45.45'],
+])(
+  'a short result from %s, with no check',
+  (_name, values, percent, station) => {
+    test.each([
+      [0, percent],
+      [1, station],
+    ])(
+      'has two readings, and choosing %d leaves %s',
+      async (index, reading) => {
+        const app = await inspect(values);
+        const option = app.state().outcome.choice.options[index];
+        expect(JSON.stringify(option.reading)).toContain(reading);
+        choose(app.editor, option);
+        const { choice, headline } = app.state().outcome;
+        expect(choice).toBeNull();
+        expect(JSON.stringify(headline)).toContain(reading);
+      }
+    );
+
+    test('is asked about before a report', async () => {
+      const app = await inspect(values);
+      const handOver = jest.fn();
+      beforeHandOver(app.editor, handOver);
+      await app.answer('dialog-cancel');
+      expect(handOver).not.toHaveBeenCalled();
+      beforeHandOver(app.editor, handOver);
+      await app.answer('progress-finished');
+      expect(handOver).toHaveBeenCalledTimes(1);
+    });
+
+    test('is in no job’s total until it is answered', async () => {
+      expect((await inspect(values)).day()).toMatchObject({
+        counted: null,
+        problem: expect.stringContaining('whether it is finished'),
+      });
+    });
+  }
+);
+
+test.each([
+  { ...THIN, tickets: Array(5).fill('21.5') },
+  { ...RUNNING, total: '320' },
+])('a result near the plan asks nothing, %#', (values) => {
+  expect(outcomeOf(values).choice).toBeNull();
+});
+
+describe('each figure means what its heading says', () => {
+  const CHECKED = {
+    ...LANE,
+    tickets: Array(7).fill('22'),
+    checks: [
+      { afterTicket: 2, station: '400' },
+      { afterTicket: 5, station: '1000' },
+    ],
+  };
+
+  test('with 98 of 110 tons placed, 12 are still needed', () => {
+    const values = { ...THIN, stillPaving: true };
+    expect(figuresOf(values).order).toBe('12.00');
+    expect(shown(values)).not.toMatch(/needed/i);
+  });
+
+  test('an open lane has no plan, and no yield as a whole', () => {
+    expect(shown(CHECKED)).not.toMatch(/Whole|The plan|140\.0/);
+    expect(figuresOf(CHECKED).yield).toBeUndefined();
+  });
+
+  test('mid-shift shows so far and the last stretch, and finished shows the whole', () => {
+    expect(figuresOf(CHECKED)).toMatchObject({
+      'so-far-net': '110.00',
+      'since-last-net': '66.00',
+    });
+    const { groups } = outcomeOf({ ...CHECKED, finish: '1400' });
+    expect(groups.map(({ title }) => title)).toEqual(['Whole section']);
+  });
+});
+
+// A foot of this sidewalk is 1/12 cy, so each half is 20. Of the second, 18.4 have come.
+test.each([
+  ['11.5', 'Order 3.10 cy to 4+80.00, at the rate so far', '1.60 cy'],
+  ['9', 'Order 1.60 cy to 4+80.00, at the plan rate', '0.60 cy'],
+])(
+  'after loads of 10 and %s cy, the larger order leads, once: %s',
+  (second, sentence, other) => {
+    const { sideQuestion, numbers } = outcomeOf({
+      ...{
+        material: 'concrete',
+        start: '0',
+        end: '480',
+        width: '6',
+        depth: '4.5',
+      },
+      tickets: ['10', second, '9.2', '9.2'],
+      checks: [{ afterTicket: 2, station: '240' }],
+    });
+    expect(said(sideQuestion.headline())).toBe(sentence);
+    expect(
+      otherOrderGroups(numbers).map(({ figures }) => figures[0].text)
+    ).toEqual([other]);
+  }
+);
+
+test('a long label leaves the set-up line room for the width and rate', () => {
+  const label = 'Northbound outside travel lane at the mall';
+  const segments = [{ start: '0', end: '500', width: '12', label }];
+  expect(setUpLine(outcomeOf({ rate: '165', segments }).numbers)).toMatch(
+    /^Northbound.{0,10}… · 12 ft · 165\.0 lb\/sy$/
+  );
+});
+
+test('two drafts are told apart by their job and figures', async () => {
+  const repository = createMemoryRepository(TOOLS);
+  for (const typed of [{ job: 'SR 50', total: '116' }, { total: '104' }]) {
+    const app = await open(repository);
+    app.type({ ...LANE, end: '1000', ...typed });
+    await app.saver.flush();
+  }
+  const drafts = await valueOf(repository.listDrafts());
+  expect(drafts.map(({ summary }) => summary.gist).sort()).toEqual([
+    '104.00 tons · 94.5 %',
+    'SR 50 · 116.00 tons · 105.5 %',
+  ]);
+});
+
+test('a Distance with only a target has a figure on Home', async () => {
+  const app = await open(createMemoryRepository(TOOLS), {}, DISTANCE_TOOL);
+  app.type({ ...LANE, target: '1000' });
+  await app.saver.save();
+  const [{ summary }] = await valueOf(app.repository.list(1));
+  expect(DISTANCE_TOOL.summarize(summary)).toBe('110.00 tons to 10+00.00');
+});

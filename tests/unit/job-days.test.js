@@ -1,0 +1,303 @@
+import { createMemoryRepository } from '@/calculation/data/memory-repository';
+import { reportHtml } from '@/calculation/domain/report/report-html';
+import { reportText } from '@/calculation/domain/report/report-text';
+import { dayOf } from '@/features/yield/domain/hand-over/job/day';
+import {
+  toDateGroups,
+  toDateReport,
+  totalNotes,
+} from '@/features/yield/domain/hand-over/job/describe';
+import { shiftDateOf } from '@/features/yield/domain/hand-over/job/filing';
+import {
+  daysToDate,
+  jobAround,
+} from '@/features/yield/domain/hand-over/job/totals';
+import { linesOf } from '@/features/yield/domain/hand-over/spreadsheet/sheet';
+import { asCsv } from '@/features/yield/domain/hand-over/spreadsheet/write';
+import { finishRow } from '@/features/yield/presentation/commands/rows';
+import { createJobStore } from '@/features/yield/presentation/job/job-store';
+import { startNextDay } from '@/features/yield/presentation/job/next-day';
+import { TOOLS } from '@/wiring/tools';
+
+import { NOW, outcomeOf, reportOf, textOfHtml } from '../support/cases';
+import { readTable, sumOf } from '../support/csv';
+import { open } from '../support/editor';
+import { WEEK } from '../support/nights';
+import { recordOf } from '../support/records';
+
+const MENDED = { ...WEEK, wednesday: { ...WEEK.wednesday, start: '12630' } };
+
+/** The job of these records in every form, as the one with this id has it. */
+function seenFrom(id, records) {
+  const analysisOf = (one) => outcomeOf(records[one]).numbers;
+  const days = Object.keys(records).map((one, index) =>
+    dayOf(analysisOf(one), {
+      id: one,
+      createdAt: NOW.replace('000Z', `00${index}Z`),
+    })
+  );
+  const analysis = analysisOf(id);
+  const job = jobAround(
+    days.find((day) => day.id === id),
+    days
+  );
+  const report = reportOf(records[id], toDateReport(job, analysis));
+  const figures = toDateGroups(job, analysis).flatMap((group) => group.figures);
+  return {
+    job,
+    figures: Object.fromEntries(
+      figures.map(({ key, text }) => [key, text.split(' ')[0]])
+    ),
+    notes: totalNotes(daysToDate(job), analysis.unit),
+    text: reportText(report),
+    page: textOfHtml(reportHtml(report)),
+    rows: (table) =>
+      readTable(
+        asCsv(
+          daysToDate(job).flatMap((day) =>
+            linesOf(table, day, analysisOf(day.id))
+          )
+        )
+      ),
+  };
+}
+
+describe('a week with two courses, a shared date, an unfinished night and a corrected one', () => {
+  const tons = (...parts) => parts.reduce((sum, part) => sum + part);
+  // Thursday counts to its check, and Tuesday has a driveway of 100 sy.
+  const surface = {
+    net: tons(5 * 22.4, 8 * 22.5, 5 * 22.1, 23, 3 * 21.8, 90 - 3),
+    sy: ((1000 + 1630 + 1000 + 200 + 600 + 800) * 12) / 9 + 100,
+  };
+  const leveling = { net: 206 + 98, sy: ((4000 + 2000) * 12) / 9 };
+
+  test.each([
+    ['friday', surface, 5, 2 * 21.8],
+    ['thursdayLeveling', leveling, 2, 0],
+  ])(
+    'from %s, every form has the totals of separate arithmetic',
+    (id, { net, sy }, days, uncounted) => {
+      const theoretical = (sy * MENDED[id].rate) / 2000;
+      const percent = ((100 * net) / theoretical).toFixed(1);
+      const [placed, planned, area] = [net, theoretical, sy].map((one) =>
+        one.toFixed(2)
+      );
+      const { figures, text, page, rows } = seenFrom(id, MENDED);
+
+      expect(figures).toMatchObject({
+        'to-date-net': placed,
+        'to-date-theoretical': planned,
+        'to-date-area-sy': area,
+        'to-date-yield': percent,
+      });
+      for (const form of [text, page]) {
+        expect(form).toContain(
+          `To date, ${days} days: ${placed} tons placed, yield ${percent} %`
+        );
+        expect(form).toMatch(
+          new RegExp(
+            `To date:?( Theoretical )?${planned} tons[^\\n]*${placed} tons[^\\n]*${area} sy`
+          )
+        );
+      }
+      const stretches = rows('stretches');
+      expect(sumOf(stretches, 'Net (tons)')).toBeCloseTo(net, 4);
+      expect(sumOf(stretches, 'Theoretical (tons)')).toBeCloseTo(
+        theoretical,
+        4
+      );
+      expect(sumOf(stretches, 'Area (sy)')).toBeCloseTo(sy, 4);
+      expect(new Set(stretches.map((row) => row.Course))).toEqual(
+        new Set([MENDED[id].course])
+      );
+      expect(sumOf(rows('tickets'), 'Quantity (tons)')).toBeCloseTo(
+        net + uncounted,
+        4
+      );
+    }
+  );
+
+  test('the first lines are the engineer’s message', () => {
+    expect(seenFrom('friday', MENDED).text.split('\n').slice(0, 4)).toEqual([
+      'SR 50 · SP-12.5 · Jan 8, 2027',
+      expect.stringMatching(/^87\.00 tons placed, yield 98\.9 %/),
+      'To date, 5 days: 577.90 tons placed, yield 99.0 %',
+      'Estimate. Not for acceptance or payment.',
+    ]);
+  });
+
+  test('the days that make up Previous are listed, with what Thursday leaves out', () => {
+    const { text, page } = seenFrom('friday', MENDED);
+    for (const form of [text, page]) {
+      expect(form).toMatch(
+        /Jan 4, 2027\W*112\.00.*Jan 5, 2027\W*180\.00.*Jan 6, 2027\W*110\.50.*Turn lane\W*23\.00.*Jan 7, 2027\W*65\.40/s
+      );
+      expect(form).toContain('leaves out 43.60 tons');
+    }
+  });
+
+  test.each(['wednesday', 'turnLane'])(
+    'from %s, two records of one date are Today, and one day',
+    (id) => {
+      const { figures, text } = seenFrom(id, MENDED);
+      expect(figures).toMatchObject({
+        'previous-net': '292.00',
+        'today-net': '133.50',
+      });
+      expect(text).toContain('To date, 3 days: 425.50 tons');
+    }
+  );
+
+  test('until the overlap is mended there is no total, and both days are named', () => {
+    const { figures, text, page } = seenFrom('friday', WEEK);
+    expect(figures['to-date-yield']).toBe('—');
+    for (const form of [text, page])
+      expect(form).toMatch(/Jan 6, 2027: .*380\.00 ft.*Jan 5/);
+    expect(seenFrom('wednesday', WEEK).job.open.doubt.mend).toEqual({
+      fromFt: 12250,
+      toFt: 12630,
+    });
+  });
+});
+
+test('a short day that lies wholly within a corrected one is an overlap too', () => {
+  const wednesday = { ...WEEK.wednesday, tickets: ['22'], finish: '124+50' };
+  const { job } = seenFrom('wednesday', { tuesday: WEEK.tuesday, wednesday });
+  expect(job.open.doubt).toMatchObject({
+    kind: 'overlap',
+    length: '200.00 ft',
+  });
+});
+
+test('the same stations in another lane are no overlap', () => {
+  const inLane = (label, { start, width, ...day }) => ({
+    ...day,
+    segments: [{ label, start, width }],
+  });
+  const records = {
+    tuesday: inLane('R1', WEEK.tuesday),
+    wednesday: inLane('L1', WEEK.wednesday),
+  };
+  expect(seenFrom('wednesday', records).figures['to-date-net']).toBe('290.50');
+});
+
+test('a target far from its course’s is in no total until it is said to belong', () => {
+  const leveling = { ...WEEK.thursdayLeveling, course: 'sp-12.5' };
+  const asked = seenFrom('leveling', { monday: WEEK.monday, leveling });
+  expect(asked.job.open.doubt).toEqual({ kind: 'course' });
+  expect(asked.figures['to-date-net']).toBe('—');
+  const kept = {
+    monday: WEEK.monday,
+    leveling: { ...leveling, sameCourse: true },
+  };
+  expect(seenFrom('leveling', kept).figures['to-date-net']).toBe('210.00');
+});
+
+test('what an unfinished day leaves out is said, also when it is a deduction', () => {
+  const night = {
+    ...WEEK.thursday,
+    tickets: ['22', '22'],
+    checks: [{ afterTicket: 2, station: '140+30' }],
+    deductions: [{ quantity: '10', reason: 'unused' }],
+  };
+  const { figures, notes, text, page, rows } = seenFrom('night', { night });
+  expect(figures['to-date-net']).toBe('44.00');
+  for (const form of [notes[0], text, page, rows('stretches')[0].Remark])
+    expect(form).toContain('leaves out 10.00 tons deducted');
+});
+
+test('a total that was cleared after a check is no deduction', () => {
+  const checks = [{ afterTicket: 1, station: '142+30', runningTotal: '66' }];
+  const night = { ...WEEK.thursday, tickets: undefined, checks };
+  const { notes, text, rows } = seenFrom('night', { night });
+  for (const form of [notes[0], text, rows('stretches')[0].Remark])
+    expect(form).not.toContain('tons deducted');
+});
+
+test.each([
+  [1, '2027-01-07', '2027-01-06'],
+  [1, '2027-01-06', null],
+  [21, '2027-01-07', null],
+])(
+  'begun at %d o’clock on Jan 7 and dated %s, the shift’s date on offer is %s',
+  (hour, pavingDate, offer) => {
+    expect(
+      shiftDateOf({ pavingDate }, new Date(2027, 0, 7, hour).toISOString())
+    ).toBe(offer);
+  }
+);
+
+describe('Next day', () => {
+  const UNFINISHED = { ...WEEK.tuesday, finish: undefined };
+  const settle = () => jest.advanceTimersByTimeAsync(100);
+  beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 6, 12) }));
+  afterEach(() => jest.useRealTimers());
+
+  async function tapped(id, records) {
+    const repository = createMemoryRepository(TOOLS);
+    for (const [one, values] of Object.entries(records))
+      await repository.save(recordOf(one, values), 'none');
+    const app = await open(repository, { id });
+    const steps = { askJob: jest.fn(), open: jest.fn(), start: jest.fn() };
+    startNextDay(app.editor, createJobStore(repository), steps);
+    await settle();
+    return {
+      ...app,
+      steps,
+      started: () => steps.start.mock.calls[0]?.[0].values,
+    };
+  }
+
+  test('first asks where an unfinished day ended, and starts there', async () => {
+    const app = await tapped('night', { night: UNFINISHED });
+    expect(app.started()).toBeUndefined();
+    await app.answer('run-end-other');
+    app.type({ 'run-end-station': '12630' });
+    finishRow(app.editor);
+    await settle();
+    expect(app.started()).toMatchObject({
+      job: 'SR 50',
+      course: 'SP-12.5',
+      start: 12630,
+    });
+  });
+
+  test.each([
+    ['after its check', UNFINISHED],
+    ['with no check', { ...UNFINISHED, checks: [] }],
+  ])('guesses no station for loads %s', async (_name, night) => {
+    const app = await tapped('night', { night });
+    await app.answer('dialog-cancel');
+    await settle();
+    expect(app.started()).toBeUndefined();
+  });
+
+  test('goes on from the course’s latest day', async () => {
+    const { monday, tuesday, thursdayLeveling } = WEEK;
+    const app = await tapped('monday', { monday, tuesday, thursdayLeveling });
+    expect(app.started()).toMatchObject({
+      start: 12630,
+      rate: '165',
+      pavingDate: '2027-01-06',
+    });
+  });
+
+  test('leads to the latest day where that is unfinished', async () => {
+    const app = await tapped('monday', {
+      monday: WEEK.monday,
+      night: UNFINISHED,
+    });
+    await app.answer('dialog-confirm');
+    expect(app.steps.open.mock.calls).toMatchObject([[{ id: 'night' }]]);
+    expect(app.started()).toBeUndefined();
+  });
+
+  test.each([
+    ['2027-01-02', '2027-01-06'],
+    ['2027-01-06', '2027-01-07'],
+    ['2027-01-09', '2027-01-10'],
+  ])('on Jan 6, the day after %s is %s', async (pavingDate, next) => {
+    const app = await tapped('day', { day: { ...WEEK.monday, pavingDate } });
+    expect(app.started().pavingDate).toBe(next);
+  });
+});
