@@ -96,7 +96,7 @@ describe('a week with two courses, a shared date, an unfinished night and a corr
         );
         expect(form).toMatch(
           new RegExp(
-            `To date:?( Theoretical )?${planned} tons[^\\n]*${placed} tons[^\\n]*${area} sy`
+            `To date:? ?${planned} tons[^\\n]*${placed} tons[^\\n]*${area} sy`
           )
         );
       }

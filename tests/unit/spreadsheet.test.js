@@ -318,7 +318,7 @@ describe.each([
     ],
   ])('the ticket rows of %s paste back to the same net', (_what, days, net) => {
     // A list of several days asks which of them count.
-    const taps = days.length > 1 ? [['2027-01-04', '2027-01-05']] : [];
+    const taps = days.length > 1 ? ['Count all'] : [];
     const text = write(sheetFor('tickets', ...days));
     const { ticket, deduction } = paste(text, { taps }).confirm();
     expect(

@@ -72,6 +72,12 @@ export const job = {
   deductedSince: (quantity: string): string => `${quantity} deducted`,
   leftOut: (parts: readonly string[]): string =>
     `That leaves out ${parts.join(' and ')}.`,
+  said: (
+    of: Readonly<
+      Record<'theoretical' | 'net' | 'area' | 'spread' | 'percent', string>
+    >
+  ): string =>
+    `${of.theoretical} theoretical, and ${of.net} placed on ${of.area}${of.spread && ` at ${of.spread}`}. Yield ${of.percent}.`,
   moreUnfinished: (count: number): string =>
     `Also unfinished: ${counted(count, 'earlier day')}.`,
   mixedBases: (bases: readonly string[]): string =>

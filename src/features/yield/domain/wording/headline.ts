@@ -132,7 +132,7 @@ export function shouldReachText(analysis: Analysis): string | null {
 
 /** What was entered after the latest check, which its figures leave out. */
 function sinceText({ net }: Tally, { placed, unit }: Analysis): string | null {
-  const since = (placed.net ?? 0) - (net ?? 0);
+  const since = (placed.net ?? net ?? 0) - (net ?? 0);
   if (shownSign(since) === 0) return null;
   const amount = format.quantity(Math.abs(since), unit);
   return words.job.leftOut([

@@ -176,7 +176,7 @@ export function unitMistakeOf(analysis: Analysis): UnitMistake | null {
   return (
     perInchMistake(analysis.parser) ??
     totalInPounds(analysis) ??
-    rateForOneInch(analysis) ??
-    bareStations(analysis)
+    bareStations(analysis) ??
+    rateForOneInch(analysis)
   );
 }

@@ -21,10 +21,10 @@ function valuesOf({ figures }: Column): number[] {
 /** The size of a load, and neither a load's number nor a running total. */
 function couldBeLoad(column: Column, all: Column[], unit: QuantityUnit) {
   const [figures, values] = [present(column.figures), valuesOf(column)];
-  const sized = mostly(figures, ({ value, weighed }) =>
+  const sized = mostly(figures, ({ value, weighed, negative }) =>
     isLoadInPounds(value)
       ? weighed || fromScale([value])
-      : value !== 1 && value <= FULL_TRUCK[unit] * 1.5
+      : (negative || value !== 1) && value <= FULL_TRUCK[unit] * 1.5
   );
   const runs = (by: (at: number) => number) =>
     values.length > 1 &&
@@ -65,7 +65,9 @@ export function quantityIn(
   all: Column[],
   context: Context
 ): { loads?: Column; choice?: Choice } {
-  const numeric = all.filter(({ figures }) => figures.some(Boolean));
+  const numeric = all.filter(({ figures }) =>
+    figures.some((one) => one?.value)
+  );
   const could = numeric
     .filter(({ holds }) => holds === 'load' || holds === 'figure')
     .filter((one) => couldBeLoad(one, numeric, context.unit));

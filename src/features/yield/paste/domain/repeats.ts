@@ -28,15 +28,25 @@ export interface Repeat {
 /** One weight comes again by chance, but not this many in a row. */
 const RUN = 3;
 
-/** Entries whose number came before, or that repeat a run of exact weights. */
+/** What tells a load from any other: its number, or an exact weight's minute. */
+function identityOf({ cell, line, quantity }: Entry): string {
+  const timed = Number.isFinite(line.hour) && isExact(quantity);
+  return numberKey(cell.ticketNo) || (timed ? `${line.hour} ${quantity}` : '');
+}
+
+function isExact(quantity: number): boolean {
+  return !Number.isInteger(quantity * 20);
+}
+
+/** Entries that came before, or that repeat a run of exact weights. */
 function listedTwice(all: readonly Entry[]): Entry[] {
   const length = Math.max(2, Math.min(RUN, all.length >> 1));
   const seen = new Set<string>();
   return all.flatMap((one, at) => {
-    const number = numberKey(one.cell.ticketNo);
+    const number = identityOf(one);
     const run = number ? [one] : all.slice(at, at + length);
     const weights = run.map(({ quantity }) => quantity);
-    const exact = new Set(weights.filter((it) => !Number.isInteger(it * 20)));
+    const exact = new Set(weights.filter(isExact));
     if (!number && (run.length < length || exact.size < 2)) return [];
     const key = number
       ? `${number} ${Math.min(0, one.quantity)}`

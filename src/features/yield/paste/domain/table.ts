@@ -20,15 +20,25 @@ function isUnusual({ name, fields: [value = ''] }: Column): boolean {
 }
 
 /** The columns that tell these rows apart, and one of any that do so alike. */
-function sortingColumns(all: Column[], rows: number[]): Column[] {
+function sortingColumns(
+  all: Column[],
+  rows: number[],
+  loads?: Column
+): Column[] {
+  const splitBy = (fields: readonly unknown[]) => {
+    const firsts = new Map(rows.map((at) => [fields[at], at]));
+    return rows.map((at) => firsts.get(fields[at])).join();
+  };
+  const unsplit = splitBy([]);
+  // A column that only follows the sign, as Ticket and Deduction do, adds nothing.
+  const bySign = splitBy(loads?.figures.map((one) => one?.negative) ?? []);
   const splits = new Map<string, Column>();
   for (const column of all) {
     const fields = column.fields.map((field) =>
       column.holds === 'filled' ? field && paste.filled : field.toUpperCase()
     );
-    const firsts = new Map(rows.map((at) => [fields[at], at]));
-    const split = rows.map((at) => firsts.get(fields[at])).join();
-    const tells = firsts.size > 1 || isUnusual(column);
+    const split = splitBy(fields);
+    const tells = (split !== unsplit && split !== bySign) || isUnusual(column);
     // A status says more than a mix code that happens to follow it.
     if (tells && (!splits.has(split) || says(fields.join(), 'void')))
       splits.set(
@@ -53,7 +63,12 @@ export function readTable(
   const all = columnsOf(table);
   const { loads, choice } = quantityIn(all, context);
   const ticket = ticketColumn(all.filter((one) => one !== loads));
-  const others = all.filter((one) => one !== loads && one !== ticket);
+  const others = all.filter(
+    (one) =>
+      one !== loads &&
+      one !== ticket &&
+      one.fields[0] !== words.disclaimer.short
+  );
   const holding = (...wanted: Column['holds'][]) =>
     others.filter(({ holds }) => wanted.includes(holds));
   const end = table.rows.findLastIndex((row) => row.fields.some(isSummary));
@@ -74,7 +89,7 @@ export function readTable(
   );
   const remarkOn = remarksOf(others, ticket);
   const places = kept.map(({ at }) => at);
-  const sorting = sortingColumns(holding('kind', 'filled'), places);
+  const sorting = sortingColumns(holding('kind', 'filled'), places, loads);
 
   const rows = kept.map(({ at, number, figure, ticketNo }): Line => {
     const of = (some: Column[]) => present(some.map((one) => one.fields[at]));
@@ -84,7 +99,7 @@ export function readTable(
     const cells: Cell[] = [];
     if (figure) {
       const role = figure.negative ? 'deduction' : 'load';
-      const doubt = remark ? 'note' : undefined;
+      const doubt = remark && !figure.negative ? 'note' : undefined;
       cells.push({ ...figure, id: `${number}`, ticketNo, unit, role, doubt });
     }
     for (const { name, holds, figures } of holding('waste', 'doubt')) {

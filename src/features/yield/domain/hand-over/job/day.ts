@@ -124,7 +124,10 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
       stage === 'paving'
         ? {
             stationFt: counted && (rows.check.at(-1)?.stationFt ?? null),
-            net: exactSum([placed.net ?? 0, -(counted?.net ?? 0)]),
+            net:
+              placed.net === null
+                ? 0
+                : exactSum([placed.net, -(counted?.net ?? 0)]),
             areas: areas.length - (tally?.areas ?? 0),
           }
         : null,

@@ -13,7 +13,11 @@ import type { QuantityUnit } from '@/roadway/materials';
 import { shownSign } from '@/roadway/rounding';
 
 import type { Analysis } from '../../analysis';
-import { type Comparison, yieldOf } from '../../analysis/comparison';
+import {
+  type Comparison,
+  spreadOver,
+  yieldOf,
+} from '../../analysis/comparison';
 import { figuresOf } from '../../wording/figures';
 import type { Day } from './day';
 import { dateCount, daysToDate, type Job, sumOf, withProblems } from './totals';
@@ -100,6 +104,26 @@ function totalGroup(
   };
 }
 
+function totalText(
+  key: keyof typeof text.totals,
+  days: readonly Day[],
+  { unit, asphalt }: Measure
+): string {
+  const sum = sumOf(days);
+  return words.common.named(
+    text.totals[key],
+    sum.net === null
+      ? text.nothingCounted
+      : text.said({
+          theoretical: format.quantity(sum.theoretical, unit),
+          net: format.quantity(sum.net, unit),
+          area: format.squareYards(sum.areaSf),
+          spread: asphalt ? format.spread(spreadOver(sum, sum.net)) : '',
+          percent: format.percent(yieldOf(sum)),
+        })
+  );
+}
+
 /** A first day has nothing previous, and its total stands alone. */
 export function toDateGroups(job: Job, measure: Measure): FigureGroup[] {
   const toDate = totalGroup('to-date', daysToDate(job), measure);
@@ -134,6 +158,12 @@ export function toDateReport(job: Job, measure: Measure): Additions {
     );
   };
   const groups = toDateGroups(job, measure);
+  const footnote = totalNotes(days, unit).join(' ');
+  const sentences = present([
+    job.previous.length > 0 && totalText('previous', job.previous, measure),
+    job.previous.length > 0 && totalText('today', job.today, measure),
+    totalText('to-date', days, measure),
+  ]);
   const others = days.filter((day) => day !== job.open);
   return {
     lines: present([
@@ -147,7 +177,8 @@ export function toDateReport(job: Job, measure: Measure): Additions {
             {
               ...groupsBlock(groups),
               title,
-              footnote: totalNotes(days, unit).join(' '),
+              footnote,
+              asText: [{ ...paragraphs(title, sentences), footnote }],
             },
             lines(
               text.otherDays,

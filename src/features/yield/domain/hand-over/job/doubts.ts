@@ -51,7 +51,7 @@ function startsWithin(span: Span, earlier: Span): boolean {
   return (
     (span.fromFt - earlier.fromFt) * sign > 0 &&
     (earlier.toFt - span.fromFt) * sign > 0 &&
-    (span.toFt - earlier.toFt) * sign > 0
+    (earlier.toFt - earlier.fromFt) * sign > 0
   );
 }
 
@@ -84,7 +84,9 @@ function withOverlap(day: Day, covered: Covered): JobDay {
     const length = other && format.feet(sharedBy(span, other.span));
     if (!other || !length || length === day.agreed.overlap) continue;
     const { toFt } = other.span;
-    const mend = joint(other.span) ? { fromFt: span.fromFt, toFt } : null;
+    const goesOn = (span.toFt - toFt) * (span.toFt - span.fromFt) > 0;
+    const mend =
+      joint(other.span) && goesOn ? { fromFt: span.fromFt, toFt } : null;
     return {
       ...day,
       doubt: { kind: 'overlap', length, mend },

@@ -9,7 +9,13 @@ import { spreadOver, yieldOf } from '../../analysis/comparison';
 import { soFarAt } from '../../analysis/tallies';
 import { stretchRowsOf } from './stretch-rows';
 
-const { columns, said } = words.spreadsheet;
+const { columns, said, withUnit } = words.spreadsheet;
+const { units } = words;
+
+/** A figure without its unit, which heads its column. */
+function bare(figure: string): string {
+  return figure.split(' ')[0] ?? '';
+}
 
 /** The one table of a report that tells the road. */
 export function stretchTable(analysis: Analysis): Table {
@@ -42,14 +48,22 @@ export function stretchTable(analysis: Analysis): Table {
       columns.road,
       columns.time,
       columns.loads,
-      columns.area,
-      columns.net,
-      columns.theoretical,
-      columns.actual,
+      withUnit(columns.area, units.sy),
+      withUnit(columns.net, units[unit]),
+      withUnit(columns.theoretical, units[unit]),
+      withUnit(columns.actual, units.lbSy),
       columns.yield,
       words.checks.soFar,
     ],
-    rows: rows.map(Object.values),
+    rows: rows.map((row) =>
+      Object.values({
+        ...row,
+        area: bare(row.area),
+        net: bare(row.net),
+        theoretical: bare(row.theoretical),
+        spread: bare(row.spread),
+      })
+    ),
     sentences: rows.map(said),
   };
 }
