@@ -2,7 +2,7 @@ import { beforeHandOver } from '@/calculation/presentation/editor/hand-over';
 import { dayOf } from '@/features/yield/domain/hand-over/job/day';
 import { stretchRowsOf } from '@/features/yield/domain/hand-over/spreadsheet/stretch-rows';
 import { typedOnTheWay } from '@/features/yield/domain/record/on-the-way';
-import { openOver } from '@/features/yield/presentation/commands/bar';
+import { openMove } from '@/features/yield/presentation/commands/bar';
 import {
   dismissRow,
   finishRow,
@@ -53,7 +53,7 @@ export async function inspect(values) {
     /** From the check bar, as its button does. */
     openMove() {
       if (app.state().bar?.kind !== 'check') openRow(editor, { kind: 'check' });
-      openOver(editor, { kind: 'move' });
+      openMove(editor);
     },
     move(left, segmentId, start, more = {}) {
       if (app.state().bar?.kind !== 'move') inspector.openMove();

@@ -105,7 +105,7 @@ export const finish = {
   atCheck: (place: string): string => `At the last check, ${place}`,
   atPlanned: (station: string, lane: string): string =>
     `At ${lane ? `the end of ${lane}` : 'the planned end'}, ${station}`,
-  atOther: 'At another station',
+  atOther: 'Type the station',
   asPlanned: 'Finished as planned',
   endedAt: (station: string, lane: string): string =>
     `Ended at ${inLane(station, lane)}`,

@@ -139,6 +139,8 @@ export const MOVE: Kind = {
 
   skipped: () => ['move-end'],
 
+  leadsToTicket: () => true,
+
   read(parser, analysis, rowId) {
     const { inputs, plan } = analysis;
     const { 'move-segment': chosen, 'move-oldLabel': oldLabel } = parser.values;

@@ -59,6 +59,17 @@ export function openOver(editor: YieldEditor, target: RowTarget): void {
   openBar(editor, target, bar && { ...bar, submitted: false, values });
 }
 
+/** The check that a move is opened from waits for it, if it has loads to count. */
+export function openMove(editor: YieldEditor): void {
+  const { barEdited, rows } = editor.store.getState();
+  const [ticket, check] = [rows.ticket.at(-1), rows.check.at(-1)];
+  const waits =
+    barEdited ||
+    !analysisOf(editor).placed.totals.byTicket ||
+    (ticket?.order ?? 0) > (check?.order ?? 0);
+  (waits ? openOver : openBar)(editor, { kind: 'move' });
+}
+
 /** The bar once its row is done with: the row that waited under it, or none. */
 export function barAfter({ under }: Bar): {
   readonly bar: Bar | null;

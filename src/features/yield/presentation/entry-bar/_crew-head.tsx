@@ -7,7 +7,7 @@ import { shortStation } from '@/roadway/stations';
 
 import { crewBefore } from '../../domain/kinds/move';
 import { laneName } from '../../domain/wording/places';
-import { openOver } from '../commands/bar';
+import { openMove } from '../commands/bar';
 import { useAnalysis, useYieldEditor } from '../use-yield';
 import { BarHead, useRowId } from './_bar-parts';
 
@@ -44,7 +44,7 @@ export function CrewHead({
           testID="add-move"
           label={text.moveOrSkip}
           pinned
-          onPress={() => openOver(editor, { kind: 'move' })}
+          onPress={() => openMove(editor)}
         />
       )}
     </BarHead>
