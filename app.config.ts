@@ -32,7 +32,7 @@ const config: ExpoConfig = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: IDENTIFIER,
-    buildNumber: '2',
+    buildNumber: '3',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
@@ -49,7 +49,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: IDENTIFIER,
-    versionCode: 2,
+    versionCode: 3,
     allowBackup: true,
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',

@@ -38,7 +38,7 @@ export function correctionsFor(
   typed: number,
   unit: QuantityUnit
 ): Correction[] {
-  const corrections: Correction[] = [0.01, 0.1]
+  const corrections: Correction[] = [0.1, 0.01]
     .map((by) => ({
       typo: 'point' as const,
       quantity: exactProduct(typed, by),

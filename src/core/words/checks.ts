@@ -110,6 +110,16 @@ export const more = {
     `${counted(count, 'truck')} will reach`,
   quantityReaches: (quantity: string): string => `${quantity} will reach`,
   past: (station: string): string => `past ${station}`,
+  settle: {
+    title: (place: string): string => `Were those loads all down at ${place}?`,
+    why: (net: string, theoretical: string): string =>
+      `The log has ${net} before that move, on road that takes ${theoretical}.`,
+    yes: 'Yes, log a check there',
+    no: 'No, log where the work is now',
+    logged: 'Check added',
+    needed: 'Log a check',
+    advice: 'The order depends on where the loads ended.',
+  },
   noLoadSize: 'What load size?',
   noLoadSizeAdvice: 'There are no tickets to take it from.',
   noEnd: 'How many trucks?',

@@ -80,8 +80,14 @@ export const job = {
     `${of.theoretical} theoretical, and ${of.net} placed on ${of.area}${of.spread && ` at ${of.spread}`}. Yield ${of.percent}.`,
   moreUnfinished: (count: number): string =>
     `Also unfinished: ${counted(count, 'earlier day')}.`,
-  mixedBases: (bases: readonly string[]): string =>
-    `The days are not all figured alike: some are ${bases.join(', some ')}. Open each to check its material.`,
+  mixedBases:
+    'The days are not all figured at the same density or moisture. The list of days gives each one’s.',
+  unlike: '(days figured differently)',
+  partly: '(unfinished days to their last check)',
+  goOnFrom: {
+    title: 'Go on from where?',
+    message: 'The latest day is on other road than this one.',
+  },
 };
 
 export const spreadsheet = {
@@ -134,7 +140,7 @@ export const spreadsheet = {
       >
     >
   ): string =>
-    `${row.number}. ${row.road}${row.time && `, at ${row.time}`}: ${row.loads && `${counted(Number(row.loads), 'load')}, `}${row.net} on ${row.area}${row.spread && ` is ${row.spread}`}. Yield ${row.percent} of ${row.theoretical}; ${row.soFar} so far.`,
+    `${row.number}. ${row.road}${row.time && `, at ${row.time}`}: ${row.loads && `${counted(Number(row.loads), 'load')}, `}${row.net} on ${row.area}${row.spread && ` is ${row.spread}`}. Yield ${row.percent} of ${row.theoretical}${row.soFar && `; ${row.soFar} so far`}.`,
   covers: (parts: readonly string[]): string => `Covers ${parts.join('; ')}.`,
   nothingPlaced: 'Nothing is placed yet.',
   density: (percent: string): string => `Theoretical at ${percent} density.`,

@@ -69,8 +69,8 @@ export const gate = {
     up: 'The work is set to go up-station, and this is down.',
     down: 'The work is set to go down-station, and this is up.',
   },
-  off: (net: string, percent: string): string =>
-    `${net} on that stretch would be a yield of ${percent}.`,
+  off: (net: string, width: string, percent: string): string =>
+    `${net} on that stretch, ${width} wide, would be a yield of ${percent}.`,
   noRoad: (net: string): string => `${net} would have no road to be on.`,
   outside: (lane: string): string => `It is outside ${lane || 'the section'}.`,
   paved: (lane: string): string =>

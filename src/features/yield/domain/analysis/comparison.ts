@@ -1,3 +1,4 @@
+import { isWithin } from '@/roadway/limits';
 import { spreadOf } from '@/roadway/materials';
 
 /** Net placed beside theoretical, over some area. Null is not known yet. */
@@ -22,6 +23,22 @@ export function yieldOf({ net, theoretical }: Comparison): number | null {
   return net === null || net < 0 || !theoretical
     ? null
     : (net / theoretical) * 100;
+}
+
+/** A stretch is in doubt when it is outside these percents, and so many loads off. */
+const PLAUSIBLE = { min: 67, max: 150 };
+export const LOADS_OFF = 1.5;
+
+/** How far a stretch's net is from theory. */
+export function missOf(stretch: Comparison | null): number {
+  return Math.abs((stretch?.net ?? 0) - (stretch?.theoretical ?? 0));
+}
+
+export function isPlausible(stretch: Comparison, load: number): boolean {
+  return (
+    isWithin(yieldOf(stretch) ?? Infinity, PLAUSIBLE) ||
+    missOf(stretch) <= LOADS_OFF * load
+  );
 }
 
 export function spreadOver(

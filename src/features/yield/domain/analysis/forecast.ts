@@ -8,9 +8,9 @@ import type { Road } from '../road/ahead';
 import { isOpenEnded, type Path } from '../road/path';
 import { endOf, pieceOf, placeAtArea, reaches } from '../road/pieces';
 import { isPastEnd, laneEndOf, type Place, type Planned } from '../road/plan';
-import { yieldOf } from './comparison';
+import { type Comparison, isPlausible, missOf, yieldOf } from './comparison';
 import type { Placed } from './placed';
-import { soFarAt, type Tally } from './tallies';
+import { between, type Mark, soFarAt, type Tally } from './tallies';
 import { sumBetween, type Theory } from './theory';
 
 /** A place ahead, with the theoretical quantity from the latest check to it. */
@@ -35,6 +35,11 @@ export interface Forecast {
   readonly targets: readonly Target[];
   /** Not on the road at the latest check, so it covers road ahead of it. */
   readonly sinceCheck: number;
+  /**
+   * The work from the latest check to a later move, where it misses theory by
+   * half a load. Only the user knows which side of the move that is on, so there is no order.
+   */
+  readonly unsettled: Comparison | null;
   /** What the extra areas after the check take. */
   readonly onAreas: number;
   /** Where the loads so far should reach at the plan rate. */
@@ -55,6 +60,7 @@ interface Standing {
   readonly theory: Theory | null;
   readonly placed: Placed;
   readonly latest: Tally | null;
+  readonly lastMark: Mark | undefined;
 }
 
 type Parser = FieldParser<YieldValues>;
@@ -134,11 +140,29 @@ function targetsAt(
   ];
 }
 
+function unsettledAt({
+  lastMark,
+  latest,
+  theory,
+  placed,
+}: Standing): Comparison | null {
+  const { tally, netBefore: net } = lastMark ?? {};
+  const load = placed.totals.usual;
+  if (!tally || !net || !load || tally.loads === latest?.loads) return null;
+  const work = between(latest, { ...tally, net }, theory);
+  const inDoubt =
+    (work.theoretical ?? 0) > 0 &&
+    missOf(work) >= load / 2 &&
+    isPlausible(work, load);
+  return inDoubt ? work : null;
+}
+
 /** How far what is coming goes, and how much more it takes. */
 export function readForecast(
   parser: Parser,
-  { path, road, theory, placed, latest }: Standing
+  standing: Standing
 ): Forecast | null {
+  const { path, road, theory, placed, latest } = standing;
   const coming = readOnTheWay(parser, placed);
   const stationFt = parser.number('more-station', { optional: true });
   const unreadable =
@@ -171,8 +195,16 @@ export function readForecast(
 
   const sinceCheck = Math.max(0, (placed.net ?? 0) - (latest?.net ?? 0));
   const onAreas = sumBetween(theory.onAreas, latest?.areas ?? 0);
+  const unsettled = unsettledAt(standing);
+  // Road that the crew has left is paved, however little it took.
+  const behind = sumBetween(theory.onRoad, first, path.pieces.length);
   const reachOf = (quantity: number): Place | null =>
-    placeAfter(road, theory, first, quantity - onAreas);
+    placeAfter(
+      road,
+      theory,
+      path.pieces.length,
+      Math.max(0, quantity - onAreas - behind)
+    );
   const supply = sinceCheck + (coming.onTheWay ?? 0);
   const orderAt = (basis: Order['basis'], ratio: number): Order => {
     const needed = to && (to.theoretical + onAreas) * ratio;
@@ -192,6 +224,7 @@ export function readForecast(
     to,
     targets,
     sinceCheck,
+    unsettled,
     onAreas,
     shouldReach: reachOf(sinceCheck),
     orders: atActual ? [atPlan, atActual] : [atPlan],

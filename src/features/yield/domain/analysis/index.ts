@@ -119,7 +119,7 @@ export function analyse(inputs: YieldInputs): Analysis {
     (finish?.stationFt ?? null) !== null || !(road.endless || check);
   const whole = sound && bounded ? tallies.whole : null;
   const short = whole !== null && isShort(soFarAt(whole, theory), placed);
-  const going = !bounded || (short && values.stillPaving);
+  const going = !bounded || (short && (values.stillPaving || marks.length > 0));
   const stage = finish
     ? 'whole'
     : going
@@ -154,6 +154,7 @@ export function analyse(inputs: YieldInputs): Analysis {
           theory: sound && (latest || !check) ? theory : null,
           placed,
           latest,
+          lastMark: marks.at(-1),
         }),
   };
 }

@@ -41,6 +41,8 @@ export interface Mark {
   readonly point: Point;
   readonly flaw: Flaw | null;
   readonly tally: Tally | null;
+  /** A move's tally has every load. This is the net of those before it in the log. */
+  readonly netBefore?: number | null;
 }
 
 /** The least net that shows as more than nothing. */
@@ -159,7 +161,13 @@ export const tallyUp = memoizeOne(
       const surface = point.kind === 'check' ? tally.areaSf : tally.lengthFt;
       return point === last && surface === 0 && (tally.net ?? 0) > 0
         ? { point, flaw: 'noRoad', tally: null }
-        : { point, flaw: null, tally };
+        : {
+            point,
+            flaw: null,
+            tally,
+            netBefore:
+              byTicket && point.kind === 'move' ? netBefore(point.order) : null,
+          };
     });
     const finish = marks.at(-1);
     return {

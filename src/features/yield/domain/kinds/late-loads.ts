@@ -3,8 +3,8 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../analysis';
+import { LOADS_OFF } from '../analysis/comparison';
 import { between } from '../analysis/tallies';
-import { LOADS_OFF } from './gate/trial';
 import { countingLoads } from './last-load';
 
 /** The last check has far more road than loads, and the tickets entered after it would make that up. */

@@ -2,6 +2,7 @@ import { format } from '@/calculation/domain/format';
 import { readLoad } from '@/calculation/domain/load-size';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
+import { FULL_TRUCK } from '@/roadway/limits';
 import { correctionsFor, withImpliedPoint } from '@/roadway/typos';
 
 import type { Analysis } from '../analysis';
@@ -15,6 +16,8 @@ const { columns, repeat, heavy } = words.rows;
 
 /** From here up, a ticket is asked about before it is added. */
 const ASKED_FROM = 100;
+/** So is one this many times both a full truck and the usual load: `85` for 8.5 cy. */
+const TIMES_USUAL = 3;
 /** A ticket within this factor of one that was kept is like it. */
 const ALIKE_WITHIN = 2;
 
@@ -47,10 +50,14 @@ function weighed(
   { placed, unit }: Analysis,
   proposalFor: (quantity: number) => Proposal
 ): Proposal {
+  const askedFrom = Math.min(
+    ASKED_FROM,
+    Math.max(FULL_TRUCK[unit], placed.totals.usual ?? Infinity) * TIMES_USUAL
+  );
   const known = ({ quantity }: Ticket): boolean =>
-    quantity >= ASKED_FROM &&
+    quantity >= askedFrom &&
     Math.max(quantity / typed, typed / quantity) <= ALIKE_WITHIN;
-  if (typed < ASKED_FROM || placed.totals.tickets.some(known))
+  if (typed < askedFrom || placed.totals.tickets.some(known))
     return proposalFor(typed);
   const asTyped = format.input(typed, words.units[unit]);
   return {
@@ -62,7 +69,7 @@ function weighed(
           typo === 'pounds'
             ? 'ticket-convert'
             : index > 0
-              ? 'ticket-tenths'
+              ? 'ticket-hundredths'
               : 'ticket-point',
         label: words.rows.mend[typo](format.entered(quantity, unit)),
         change: proposalFor(quantity),

@@ -84,7 +84,7 @@ export function leftOutText(analysis: Analysis): string | null {
 /** The answers at the plan rate and the rate so far, as the columns of a table. */
 export function orderGroups(analysis: Analysis): FigureGroup[] {
   const { forecast, unit } = analysis;
-  if (!forecast) return [];
+  if (!forecast || forecast.unsettled) return [];
   const { to, sinceCheck, onTheWay, orders } = forecast;
   const footnote = present([
     to && more.reaching(placeText(to, analysis)),
@@ -129,6 +129,8 @@ export function orderHeadline(analysis: Analysis): Headline | null {
     : more.quantityReaches(format.quantity(onTheWay, unit));
   const reach = reachText(leading.reach, analysis);
 
+  if (forecast.unsettled)
+    return { figure: more.settle.needed, rest: more.settle.advice };
   if (trucks && loadSize === null)
     return { figure: more.noLoadSize, rest: more.noLoadSizeAdvice };
   if (leading.toOrder === null) {

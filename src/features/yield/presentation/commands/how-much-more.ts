@@ -1,11 +1,24 @@
-import type { YieldEditor } from '../use-yield';
-import { focusBar } from './bar';
-import { moveOn } from './commit';
+import { words } from '@/core/words';
+
+import { settling } from '../../domain/kinds/settle';
+import { analysisOf, type YieldEditor } from '../use-yield';
+import { focusBar, openBar } from './bar';
+import { changeRows, decide, moveOn, stampOf } from './commit';
 
 export function openHowMuchMore(editor: YieldEditor): void {
-  moveOn(editor, () => {
+  const open = (): void => {
     editor.view.askSideQuestion();
     editor.pad.focus('more-trucks');
+  };
+  moveOn(editor, () => {
+    const question = settling(analysisOf(editor), stampOf(editor));
+    if (!question) return open();
+    decide(editor, question, ({ change, opens }) => {
+      if (opens) openBar(editor, opens);
+      if (!change) return;
+      changeRows(editor, change, words.more.settle.logged);
+      open();
+    });
   });
 }
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { useFormValues } from '@/calculation/presentation/editor/form';
@@ -10,6 +10,7 @@ import {
   dayOf,
   daysAfter,
   noonOn,
+  sortableDateOf,
   weekdayOf,
 } from '@/core/helpers/dates';
 import { dotted } from '@/core/helpers/lists';
@@ -54,7 +55,8 @@ export function PavingDate(): ReactNode {
     />
   );
 
-  const shift = shiftDateOf({ pavingDate }, createdAt);
+  const [opened] = useState(() => sortableDateOf(new Date()));
+  const shift = date === opened && shiftDateOf({ pavingDate }, createdAt);
 
   return (
     <>

@@ -3,8 +3,9 @@ import { daysAfter, sortableDateOf } from '@/core/helpers/dates';
 import { words } from '@/core/words';
 
 import type { Day } from '../../domain/hand-over/job/day';
-import { dayName } from '../../domain/hand-over/job/describe';
-import { allDays } from '../../domain/hand-over/job/totals';
+import { dayName, endText } from '../../domain/hand-over/job/describe';
+import { type JobDay, lastCarryingOn } from '../../domain/hand-over/job/doubts';
+import { allDays, type Job } from '../../domain/hand-over/job/totals';
 import { afterClosing } from '../commands/commit';
 import { finishSection } from '../commands/section';
 import { analysisOf, type YieldEditor } from '../use-yield';
@@ -18,6 +19,29 @@ export interface NextDaySteps {
   start(template: Template): void;
 }
 
+/** The course's latest day or, where that is on other road, the one that the user picks. */
+async function dayToFollow(
+  editor: YieldEditor,
+  job: Job
+): Promise<JobDay | null> {
+  const days = allDays(job);
+  const latest = days.at(-1) ?? job.open;
+  const own = lastCarryingOn(job.open, days.slice(days.indexOf(job.open) + 1));
+  if (own === latest) return latest;
+  const choices = { 'next-day-own': own, 'next-day-latest': latest };
+  const answer = await editor.feedback.ask({
+    ...words.job.goOnFrom,
+    answers: [
+      ...Object.entries(choices).map(([id, day]) => ({
+        id,
+        label: endText(day),
+      })),
+      { id: 'dialog-cancel', label: words.common.cancel },
+    ],
+  });
+  return Object.entries(choices).find(([id]) => id === answer)?.[1] ?? null;
+}
+
 async function fromLatest(
   editor: YieldEditor,
   jobs: JobStore,
@@ -27,7 +51,8 @@ async function fromLatest(
   const saved = await jobs.load(editor.form.getValues());
   if (saved.isErr()) return editor.feedback.showFault(saved.error);
   const job = jobOf(editor, saved.value);
-  const latest = allDays(job).at(-1) ?? job.open;
+  const latest = await dayToFollow(editor, job);
+  if (!latest) return;
   const unended =
     (latest.unfinished !== null &&
       (latest.counted !== null || latest.unfinished.net > 0)) ||
@@ -46,7 +71,8 @@ async function fromLatest(
     if (answer === 'dialog-confirm') steps.open(latest);
     return;
   }
-  const dates = [daysAfter(latest.date, 1), sortableDateOf(new Date())];
+  const { date } = allDays(job).at(-1) ?? latest;
+  const dates = [daysAfter(date, 1), sortableDateOf(new Date())];
   const pavingDate = dates.sort().at(-1) ?? null;
   steps.start({
     ...latest.next,

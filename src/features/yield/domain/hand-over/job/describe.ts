@@ -11,6 +11,7 @@ import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import type { QuantityUnit } from '@/roadway/materials';
 import { shownSign } from '@/roadway/rounding';
+import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../../analysis';
 import {
@@ -30,6 +31,15 @@ type Measure = Pick<Analysis, 'unit' | 'asphalt'>;
 
 export function dayName({ date, title }: Day): string {
   return dotted([date ? dateOf(noonOn(date)) : words.home.damaged, title]);
+}
+
+/** Where a day's road ends, and which day it is. */
+export function endText(day: Day): string {
+  const end = day.spans.at(-1);
+  return dotted([
+    end && words.road.stationIn(shortStation(end.toFt), end.label),
+    dayName(day),
+  ]);
 }
 
 export function problemText(day: Day): string {
@@ -71,13 +81,16 @@ export function unfinishedText(
   ]).join(' ');
 }
 
+function basesOf(days: readonly Day[]): (string | null)[] {
+  return [
+    ...new Set(days.filter((day) => day.counted).map(({ basis }) => basis)),
+  ];
+}
+
 /** What a reader of these days' total must know. */
 export function totalNotes(days: readonly Day[], unit: QuantityUnit): string[] {
   const unfinished = days.filter((day) => day.unfinished);
   const unnamed = unfinished.length - MOST_NAMED;
-  const bases = [
-    ...new Set(days.filter((day) => day.counted).map(({ basis }) => basis)),
-  ];
   return present([
     ...unfinished
       .slice(-MOST_NAMED)
@@ -85,7 +98,7 @@ export function totalNotes(days: readonly Day[], unit: QuantityUnit): string[] {
         words.common.named(dayName(day), unfinishedText(day, unit) ?? '')
       ),
     unnamed > 0 && text.moreUnfinished(unnamed),
-    bases.length > 1 && text.mixedBases(present(bases)),
+    basesOf(days).length > 1 && text.mixedBases,
   ]);
 }
 
@@ -149,7 +162,13 @@ export function toDateReport(job: Job, measure: Measure): Additions {
   }
   const line = (label: string, of: readonly Day[]): string => {
     const sum = sumOf(of);
-    const percent = format.percent(yieldOf(sum));
+    const [basis, ...others] = basesOf(of);
+    const percent = present([
+      format.percent(yieldOf(sum)),
+      others.length > 0 ? text.unlike : basis,
+      of.some(({ unfinished }) => shownSign(unfinished?.net ?? 0) !== 0) &&
+        text.partly,
+    ]).join(' ');
     return words.common.named(
       label,
       sum.net === null
@@ -184,7 +203,7 @@ export function toDateReport(job: Job, measure: Measure): Additions {
               text.otherDays,
               others.map((day) => ({
                 label: dayName(day),
-                text: countedText(day.counted, unit),
+                text: countedText(day.counted, unit, day.basis),
               }))
             ),
           ],

@@ -1,5 +1,6 @@
 import { format } from '@/calculation/domain/format';
 import { dayOf as dayText, noonOn } from '@/core/helpers/dates';
+import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { distanceBetween } from '@/roadway/sections';
 import { shortStation } from '@/roadway/stations';
@@ -67,8 +68,21 @@ function sharedBy(span: Span, earlier: Span): number {
   return high > low ? distanceBetween(low, high) : 0;
 }
 
+/** The last of the days that carry on from one, each from where the one before ended. */
+export function lastCarryingOn(first: Day, later: readonly Day[]): Day {
+  return later.reduce((last, day) => {
+    const [end, [start]] = [last.spans.at(-1), day.spans];
+    const joins =
+      !end ||
+      !start ||
+      (start.key === end.key &&
+        (start.fromFt === end.toFt || startsWithin(start, end)));
+    return joins ? day : last;
+  }, first);
+}
+
 /** The earlier days' road, by lane. */
-type Covered = Map<string, { readonly span: Span; readonly date: string }[]>;
+type Covered = Map<string, { readonly span: Span; readonly day: Day }[]>;
 
 function withOverlap(day: Day, covered: Covered): JobDay {
   for (const span of day.spans) {
@@ -93,7 +107,7 @@ function withOverlap(day: Day, covered: Covered): JobDay {
       problem: words.job.overlap(
         length,
         span.label,
-        dayText(noonOn(other.date)),
+        dotted([dayText(noonOn(other.day.date)), other.day.title]),
         shortStation(toFt)
       ),
     };
@@ -113,7 +127,7 @@ export function withDoubts(days: readonly Day[]): JobDay[] {
     for (const span of day.spans) {
       const lane = covered.get(span.key) ?? [];
       if (span.key !== '' || span === day.spans.at(-1))
-        lane.push({ span, date: day.date });
+        lane.push({ span, day });
       covered.set(span.key, lane);
     }
     return checked;

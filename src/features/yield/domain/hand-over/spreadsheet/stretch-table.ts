@@ -37,7 +37,10 @@ export function stretchTable(analysis: Analysis): Table {
       theoretical: format.quantity(row.theoretical, unit),
       spread: asphalt ? format.spread(spreadOver(row, row.net)) : '',
       percent: format.percent(yieldOf(row)),
-      soFar: format.percent(yieldOf(soFarAt(row.tally, theory))),
+      soFar:
+        analysis.stage === 'whole'
+          ? ''
+          : format.percent(yieldOf(soFarAt(row.tally, theory))),
     };
   });
   return {

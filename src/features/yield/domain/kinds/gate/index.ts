@@ -105,7 +105,11 @@ function doubtText(trial: Trial): string {
     flawText(mark) ??
     (percent === null
       ? text.noRoad(net)
-      : text.off(net, format.percent(percent)))
+      : text.off(
+          net,
+          format.input(from?.segment.widthFt ?? 0, words.units.ft),
+          format.percent(percent)
+        ))
   );
 }
 

@@ -1,6 +1,7 @@
 import { present } from '@/core/helpers/lists';
 
 import type { Analysis } from '../../analysis';
+import { missOf } from '../../analysis/comparison';
 import {
   type Hop,
   hopsThrough,
@@ -17,7 +18,7 @@ import {
   type Planned,
   startOf,
 } from '../../road/plan';
-import { type Entry, missOf, retried, rowsOf, type Trial } from './trial';
+import { type Entry, retried, rowsOf, type Trial } from './trial';
 
 /** Trying more lanes than this would only slow the question down. */
 const MOST_LANES = 6;
@@ -66,10 +67,12 @@ export function movesThatFit(entry: Entry, typed: Trial): Moved[] {
   const end = isOpenEnded(crew) ? null : laneEndOf(crew.segment);
   const stops = present([
     end && { left: end, stop: stopAtEnd(end) },
-    end?.stationFt !== crew.stationFt && {
-      left: crew,
-      stop: stopAt(crew, last),
-    },
+    // The crew did not move to a lane only to leave it at once.
+    end?.stationFt !== crew.stationFt &&
+      last?.kind !== 'move' && {
+        left: crew,
+        stop: stopAt(crew, last),
+      },
   ]);
 
   const ways = lanesWith(entry.stationFt, crew, analysis).flatMap((lane) => {

@@ -1,17 +1,17 @@
-import { isWithin } from '@/roadway/limits';
 import { shownSign } from '@/roadway/rounding';
 
 import { analyse, type Analysis } from '../../analysis';
-import { type Comparison, yieldOf } from '../../analysis/comparison';
+import {
+  type Comparison,
+  differenceOf,
+  isPlausible,
+} from '../../analysis/comparison';
 import { between, type Mark } from '../../analysis/tallies';
 import type { Stamp } from '../../record/log';
 import type { BarValues, YieldRows } from '../../record/rows';
 import type { Stop } from '../../road/moves';
 import type { RowChange } from '../kind';
 
-/** A stretch is in doubt when it is outside these percents, and so many loads off. */
-const PLAUSIBLE = { min: 67, max: 150 };
-export const LOADS_OFF = 1.5;
 /** What to judge by in Total mode, where no ticket gives a load's size. */
 const USUAL_LOAD = { tons: 22, cy: 10 } as const;
 
@@ -56,22 +56,14 @@ function judged(
   );
 }
 
-/** How far a stretch's net is from theory. */
-export function missOf(stretch: Comparison | null): number {
-  return Math.abs((stretch?.net ?? 0) - (stretch?.theoretical ?? 0));
-}
-
 export function isOff(mark: Mark, analysis: Analysis): boolean {
   const stretch = judged(mark, analysis);
   if (stretch === null) return false;
-  const percent = yieldOf(stretch) ?? Infinity;
   // The loads since the last check may well have gone on past a move.
-  const max = mark.point.kind === 'move' ? Infinity : PLAUSIBLE.max;
+  if (mark.point.kind === 'move' && (differenceOf(stretch) ?? 0) > 0)
+    return false;
   const load = analysis.placed.totals.usual ?? USUAL_LOAD[analysis.unit];
-  return (
-    !isWithin(percent, { min: PLAUSIBLE.min, max }) &&
-    missOf(stretch) > LOADS_OFF * load
-  );
+  return !isPlausible(stretch, load);
 }
 
 export function rowsOf({ analysis }: Trial): YieldRows {
