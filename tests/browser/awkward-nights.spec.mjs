@@ -125,7 +125,7 @@ const AS_ENTERED = {
   'a shoulder, and back to the lane': {
     ending: 'run-end-planned',
     async afterwards(app, { expect: figures }) {
-      await app.tap('results-toggle', 'new-from-this', 'leave-discard');
+      await app.tap('new-from-this', 'leave-discard');
       await app.id('add-segment').waitFor();
       await expectInSheet(app, {
         'area-sy': figures['area-sy'],

@@ -65,6 +65,8 @@ async function tour(app, look) {
   await app.copiedReport();
   await look('toast');
   await app.dismissToast();
+  await app.tap('more-hand-over');
+  await look('more ways to hand over');
   await app.tap('report');
   await look('report');
   await app.tap('back', 'open-methods');

@@ -115,3 +115,25 @@ test('long and wide text spills no page, and the first has what matters', async 
   );
   expect(pages.join(' ').match(/7\d{3} 21\.50 tons/g)).toHaveLength(80);
 });
+
+test.describe('a night with one check', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.start('yield', { rate: '165' });
+    await app.fill({ start: '0', width: '12' });
+    await app.addTickets(22.2, 22.4);
+    await app.tap('add-check');
+    await app.keys('400 ');
+  });
+
+  test('does not repeat "So far" as its last stretch', async ({ app }) => {
+    const report = await app.copiedReport();
+    expect(report.match(/^Difference: \+0\.60 tons/gm)).toHaveLength(1);
+  });
+
+  test('says nothing of "so far" once it is finished', async ({ app }) => {
+    await app.tap('section-finished');
+    const report = await app.copiedReport();
+    expect(report).toContain('44.60 tons placed, yield 101.4 %');
+    expect(report).not.toMatch(/so far/i);
+  });
+});

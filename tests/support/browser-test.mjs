@@ -104,3 +104,16 @@ export function ticketList(count) {
     (_, index) => `${7001 + index}\t21.5`
   ).join('\n');
 }
+
+/** A spreadsheet's one table, each row by its headers. No row may be ragged. */
+export function rowsOf(text, delimiter) {
+  const outsideQuotes = new RegExp(`${delimiter}(?=(?:[^"]*"[^"]*")*[^"]*$)`);
+  const [header, ...rows] = text
+    .replace(/^\ufeff/, '')
+    .split(/\r?\n/)
+    .map((line) => line.split(outsideQuotes));
+  return rows.map((row) => {
+    expect(row).toHaveLength(header.length);
+    return Object.fromEntries(header.map((name, at) => [name, row[at]]));
+  });
+}
