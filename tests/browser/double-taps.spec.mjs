@@ -176,6 +176,10 @@ for (const [width, height] of [
 
     // Save and Delete come last, so until then each record reopens whole.
     for (const address of editors) await explore(address);
+    // The tour may have been to Settings, and the scenes type no plus.
+    await app.launch();
+    await app.tap('open-settings', 'stations-autoPlus', 'back');
+    await app.id('new-yield').waitFor();
     for (const scene of SCENES) await explore(editors[0], scene);
     await explore(`${origin}/settings`);
     writing = true;
