@@ -181,3 +181,14 @@ test('a Distance with only a target has a figure on Home', async () => {
   const [{ summary }] = await valueOf(app.repository.list(1));
   expect(DISTANCE_TOOL.summarize(summary)).toBe('110.00 tons to 10+00.00');
 });
+
+test('85 among concrete loads is asked about, with 8.5 first', async () => {
+  const app = await inspect({
+    material: 'concrete',
+    ...{ start: '0', end: '1000', width: '5', depth: '4' },
+  });
+  app.loads(4, '10');
+  app.loads(1, '85');
+  await app.answer('ticket-point');
+  expect(app.figures().net).toBe('48.50');
+});

@@ -45,9 +45,11 @@ test('a record whose rows all fitted has the same figures', () => {
   for (const { name, old, now, outcome } of fitting()) {
     const { figures, unfinished } = old;
     const soFar = 'so-far-net' in figures ? SO_FAR : [];
-    // A forecast no longer runs on past an open segment.
+    // A forecast stops at an open segment, and waits where it must ask.
     const ahead =
-      old.onOpenRunWithLater || outcome.numbers.road.endless
+      old.onOpenRunWithLater ||
+      outcome.numbers.road.endless ||
+      outcome.numbers.forecast?.unsettled
         ? []
         : AHEAD.filter((key) => key in figures);
     const keys = unfinished ? ['net', ...soFar, ...ahead] : WHOLE;

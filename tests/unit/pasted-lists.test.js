@@ -389,6 +389,70 @@ describe('a longer list of the same day', () => {
     }
   );
 
+  const WEIGHTS = ['21.62', '22.07', '21.93', '21.48', '22.13', '22.41'];
+  const listOf = (head, numbers) =>
+    [head, ...numbers.map((one, at) => `${one},${WEIGHTS[at]}`)].join('\n');
+  const EXPORT = listOf(
+    'Ticket,Tons',
+    [48101, 48102, 48104, 48109, 48113, 48116]
+  );
+
+  test.each([
+    ['offered numbers', [48101, 48102, 48104, 48105, 48106], [22.41]],
+    ['a skipped number', [48101, 48102, 48103, 48104, 48105], [22.41]],
+    ['last digits', [101, 102, 104], [21.48, 22.13, 22.41]],
+  ])('does not add again loads logged under %s', (_how, numbers, fresh) => {
+    const given = paste(listOf('Ticket,Tons', numbers)).confirm();
+    expect(paste(EXPORT, { rows: given })).toMatchObject({
+      step: 'review',
+      quantities: fresh,
+      changed: [],
+    });
+  });
+
+  test.each([
+    ['passes over', 'Ticket,Tons,Waste\n0701,21.62,1.5\n0703,21.81,', '0702'],
+    ['remarks on', '0703 21.81\n0704 22.46\n0702 was rejected', '0702'],
+    [
+      'deducts elsewhere',
+      'Ticket,Tons,Waste\n0701,21.62,\n0702,21.18,2',
+      '0701',
+    ],
+  ])('names a logged row that it %s', (_how, text, ticketNo) => {
+    expect(paste(text, { rows: rows() }).dropped).toMatchObject([{ ticketNo }]);
+  });
+
+  test('keeps the order of a message whose numbers are times', () => {
+    const first = '2302 21.62\n2315 22.07';
+    const given = paste(first).confirm();
+    const later = paste(`${first}\n2351 21.48\n0012 22.13`, { rows: given });
+    expect(quantitiesOf(later.confirm())).toEqual([21.62, 22.07, 21.48, 22.13]);
+  });
+
+  test('asks which night counts where one date holds two', () => {
+    const text = ['12:15 AM', '1:05 AM', '9:02 PM', '9:15 PM']
+      .map((time, at) => `4810${at},1/6/2027,${time},${WEIGHTS[at]}`)
+      .join('\n');
+    const list = `Ticket,Date,Time,Net Tons\n${text}`;
+    const taps = ['1/6/2027 9:02 PM', 'Count the ticked'];
+    expect(paste(list).steps).toEqual(['kind']);
+    expect(paste(list, { taps }).net).toBe(43.41);
+  });
+
+  test('a running total does not hide a printout’s first load', () => {
+    const text = [
+      [21.62, 21.62],
+      [22.07, 43.69],
+    ]
+      .map(
+        ([net, sum], at) =>
+          `Ticket 4810${at}\nNet Tons ${net}\nTons Today ${sum}`
+      )
+      .join('\n');
+    const taps = [{ tap: '22.07' }, 'Same for', 'Done'];
+    expect(paste(text, { taps }).net).toBe(43.69);
+  });
+
   test('a zeroed ticket takes its waste with it', () => {
     const later = paste(early.replace('21.62,1.5', '0,'), {
       rows: rows(),

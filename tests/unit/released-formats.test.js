@@ -127,6 +127,39 @@ describe('a database of format 2', () => {
   });
 });
 
+describe('a database of format 3', () => {
+  let repository;
+  beforeAll(async () => {
+    repository = await sqliteRepository(
+      readFileSync('tests/fixtures/format-3.sql', 'utf8')
+    );
+  });
+
+  test.each([
+    // 1500 ft at 0.11 tons, and 90 sy. Eight loads of 22, less 2 unused.
+    ['two lanes', { theoretical: '172.43', net: '174.00', yield: '100.9' }],
+    ['mid-shift', { 'so-far-yield': '101.8' }],
+    ['distance', { 'end-station': '11+06.29' }],
+    ['turnout', { quantity: '18.30' }],
+  ])('opens "%s" with its figures', async (title, figures) => {
+    const listed = await valueOf(repository.list(99));
+    const { id, summary } = listed.find((one) => one.summary.title === title);
+    const tool = toolWithId(TOOLS, summary.tool);
+    const app = await openEditor(repository, { id }, tool);
+    expect(app.figures()).toMatchObject(figures);
+  });
+
+  test('keeps its courses, its draft and its settings', async () => {
+    const courses = await valueOf(repository.listValuesOf('course'));
+    expect(courses.sort()).toEqual(['Leveling', 'SP-12.5']);
+    const [{ id: draft }] = query('SELECT id FROM Draft');
+    const resumed = await openEditor(repository, { draft });
+    expect(resumed.quantities('ticket')).toEqual([22, 22]);
+    expect(resumed.state().typed['ticket-quantity']).toBe('21.');
+    expect(await valueOf(repository.loadDefaultDensity())).toBe(93);
+  });
+});
+
 test('a conversion that fails at any statement leaves the old file whole', async () => {
   const contents = () => [
     query('PRAGMA user_version'),

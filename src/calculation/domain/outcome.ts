@@ -38,6 +38,8 @@ export interface Figure {
 }
 
 export interface FigureGroup {
+  /** Its figures are another group's, so a report leaves it out. */
+  readonly repeats?: boolean;
   readonly key: string;
   readonly title: string;
   readonly figures: readonly Figure[];

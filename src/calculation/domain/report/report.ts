@@ -123,7 +123,7 @@ export function buildReport(subject: Subject): Report {
   const problems = problemsOf(outcome);
   const material = words.choices.material[values.material];
 
-  const results = figureBlocks(outcome.groups);
+  const results = figureBlocks(outcome.groups.filter((one) => !one.repeats));
   const tables = outcome.tables();
   const typed = values.title.trim();
   const filing = filingOf(subject.tool, values, createdAt);

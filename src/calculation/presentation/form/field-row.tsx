@@ -123,7 +123,7 @@ export function FieldRow({
         {messages}
         {children}
       </InViewWhileTyping>
-      {largeText && beside}
+      {largeText && beside && <View style={styles.row}>{beside}</View>}
     </>
   );
 }

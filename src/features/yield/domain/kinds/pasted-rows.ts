@@ -3,7 +3,7 @@ import { MOST_CHARACTERS } from '@/roadway/limits';
 import { exactSum } from '@/roadway/rounding';
 
 import type { Changes } from '../../paste/domain/preview';
-import type { Entry, Known } from '../../paste/domain/repeats';
+import { type Entry, isExact, type Known } from '../../paste/domain/repeats';
 import type { Deduction } from '../record/deduction';
 import { placedBefore, type Stamp } from '../record/log';
 import { rowWithId, type YieldRows } from '../record/rows';
@@ -72,7 +72,11 @@ function oldestFirst({
   repeats,
 }: Changes): { entry: Entry; before?: string }[] {
   const olds = [...repeats].flatMap(([entry, { why, row }]) =>
-    row && why !== 'alike' && row.quantity > 0 ? { entry, id: row.id } : []
+    row &&
+    row.quantity > 0 &&
+    (why !== 'alike' || (isExact(row.quantity) && !added.includes(entry)))
+      ? { entry, id: row.id }
+      : []
   );
   const all = [...added.map((entry) => ({ entry, id: '' })), ...olds].map(
     (one) => ({
@@ -83,8 +87,14 @@ function oldestFirst({
   );
   const serials = all.map(({ serial }) => serial);
   const timed = all.every(({ hour }) => Number.isFinite(hour));
-  if (!timed && !(Math.max(...serials) - Math.min(...serials) < ONE_SERIES))
-    return added.map((entry) => ({ entry }));
+  const range = Math.max(...serials) - Math.min(...serials);
+  // In a message, short numbers that are no series may be times or trucks.
+  const short = all.some(
+    ({ entry }) => entry.line.form !== 'row' && entry.cell.ticketNo.length < 5
+  );
+  if (!timed && short && range > all.length * 2)
+    return added.map((entry) => ({ entry, before: '' }));
+  if (!timed && !(range < ONE_SERIES)) return added.map((entry) => ({ entry }));
   all.sort((a, b) => (timed && a.hour - b.hour) || a.serial - b.serial || 0);
   return all.flatMap(({ entry, id }, at) =>
     id ? [] : { entry, before: all.slice(at).find((one) => one.id)?.id }

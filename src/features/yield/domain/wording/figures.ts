@@ -85,6 +85,7 @@ function checkGroups(analysis: Analysis): FigureGroup[] {
         figuresOf(stretch, analysis, 'spread')
       ),
       column: { table, heading: checks.lastStretch },
+      repeats: !latest?.from,
     },
   ];
 }

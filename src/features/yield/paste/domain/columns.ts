@@ -22,7 +22,7 @@ export interface Column {
 /** A column of numbers. A `figure` may be the load, and a `doubt` may be waste. */
 function numbersHeld(name: string, all: readonly string[]) {
   const gaps = all.some((field) => /^[0.]*$/.test(field));
-  if (says(name, 'minus', 'void')) {
+  if (says(name, 'minus', 'void') && !/time/i.test(name)) {
     const plain = saysOnly(name, 'minus', 'void', ...QUANTITY);
     return plain && (gaps || says(name, ...QUANTITY)) ? 'waste' : 'doubt';
   }

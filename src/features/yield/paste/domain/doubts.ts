@@ -62,7 +62,8 @@ function mentionsIn(lines: Line[]): Map<string | number, Set<string>> {
   for (const { form, wording, text, cells } of lines) {
     const zeroed = form === 'row' && cells[0]?.value === 0;
     const remark =
-      form === 'odd' && !saysOnly(wording || '?', 'total', ...QUANTITY);
+      form === 'odd' &&
+      !saysOnly(wording || '?', 'total', 'other', ...QUANTITY);
     if (!zeroed && !remark) continue;
     const said = zeroed ? (cells[0]?.ticketNo ?? '') : text;
     const numbers = said.match(/[a-z]*-?\d{3,}\b(?!\.\d)|(?<=#)\d+/gi) ?? [];

@@ -1,4 +1,4 @@
-import { indexesTo } from '@/core/helpers/lists';
+import { indexesTo, present } from '@/core/helpers/lists';
 import { exactSum } from '@/roadway/rounding';
 
 import { numberKey } from '../../domain/record/ticket-numbers';
@@ -33,7 +33,7 @@ export interface Preview extends Changes {
   readonly lines: readonly ShownLine[];
   /** What Add waits for. */
   readonly step: Choice | 'review' | undefined;
-  /** Tickets that stay in the calculation, though left out here. */
+  /** Rows that stay in the calculation, though left out here. */
   readonly dropped: readonly Known[];
 }
 
@@ -54,6 +54,31 @@ function changesOf(entries: Entry[], known: readonly Known[]): Changes {
 
 function numbersOf(cells: readonly Pick<Cell, 'ticketNo'>[]): Set<string> {
   return new Set(cells.flatMap(({ ticketNo }) => numberKey(ticketNo) || []));
+}
+
+/** Rows of the calculation that the list leaves out, remarks on, or passes over in its numbering. */
+function droppedFrom(
+  known: readonly Known[],
+  lines: readonly Line[],
+  counting: readonly Cell[],
+  { repeats }: Changes
+): Known[] {
+  const counted = numbersOf(counting);
+  const left = numbersOf(lines.flatMap(({ cells }) => cells));
+  for (const { form, text } of lines)
+    for (const number of form === 'odd' ? (text.match(/\d{3,}/g) ?? []) : [])
+      left.add(numberKey(number));
+  const matched = new Set(present([...repeats.values()].map(({ row }) => row)));
+  const serials = [...counted].map(Number);
+  const [least, most] = [Math.min(...serials), Math.max(...serials)];
+  const deducts = counting.some(({ role }) => role === 'deduction');
+  return known.filter((one) => {
+    const key = numberKey(one.ticketNo);
+    if (matched.has(one)) return false;
+    if (one.quantity < 0) return deducts && counted.has(key);
+    const passed = matched.size > 0 && +key > least && +key < most;
+    return !counted.has(key) && (left.has(key) || passed);
+  });
 }
 
 /** What the list would change, and what must be answered first. */
@@ -108,11 +133,7 @@ export function previewOf(
   const counting = entries.map(({ cell }) => cell);
   const unseen = !context.answers.seen && lines.some(({ doubted }) => doubted);
   const choice = read.choice ?? unitChoice(counting, context);
-  const left = numbersOf(lines.flatMap(({ cells }) => cells));
-  for (const number of numbersOf(counting)) left.delete(number);
-  const dropped = known.filter(
-    (one) => one.quantity > 0 && left.has(numberKey(one.ticketNo))
-  );
+  const dropped = droppedFrom(known, lines, counting, changes);
   const step = choice ?? (unseen ? 'review' : undefined);
   return { ...changes, net, lines, step, dropped };
 }

@@ -34,7 +34,7 @@ function identityOf({ cell, line, quantity }: Entry): string {
   return numberKey(cell.ticketNo) || (timed ? `${line.hour} ${quantity}` : '');
 }
 
-function isExact(quantity: number): boolean {
+export function isExact(quantity: number): boolean {
   return !Number.isInteger(quantity * 20);
 }
 
@@ -65,14 +65,17 @@ export function repeatsIn(
   const found = new Map<Entry, Repeat>();
   const free = new Set(known);
   type Row = Pick<Known, 'ticketNo' | 'quantity'>;
-  const pair = (why: Repeat['why'], keyOf: (row: Row) => unknown) => {
+  const pair = (
+    why: Repeat['why'],
+    keyOf: (row: Row) => unknown,
+    fits = (_entry: Row, _row: Row) => true
+  ) => {
     const rows = grouped([...free], keyOf);
     for (const entry of all.filter((one) => !found.has(one))) {
-      const { ticketNo } = entry.cell;
-      const key = keyOf({ ticketNo, quantity: entry.quantity });
+      const own = { ticketNo: entry.cell.ticketNo, quantity: entry.quantity };
+      const key = keyOf(own);
       const row = (key ? rows.get(key) : [])?.find(
-        (one) =>
-          free.has(one) && (why !== 'alike' || !ticketNo || !one.ticketNo)
+        (one) => free.has(one) && fits(own, one)
       );
       if (row && free.delete(row)) found.set(entry, { why, row });
     }
@@ -81,11 +84,21 @@ export function repeatsIn(
     'already',
     (one) => one.ticketNo && [numberKey(one.ticketNo), one.quantity].join()
   );
+  // A list that goes over the same loads may number them otherwise.
+  const weights = new Set(all.map(({ quantity }) => quantity));
+  const exact = known.filter(({ quantity }) => isExact(quantity));
+  const shared = exact.filter(({ quantity }) => weights.has(quantity));
+  const again = found.size > 0 || shared.length > exact.length / 2;
+  if (again) pair('alike', ({ quantity }) => isExact(quantity) && quantity);
   pair(
     'changed',
     (one) => one.ticketNo && [numberKey(one.ticketNo), one.quantity < 0].join()
   );
-  pair('alike', ({ quantity }) => quantity);
+  pair(
+    'alike',
+    ({ quantity }) => quantity,
+    (entry, row) => again || !entry.ticketNo || !row.ticketNo
+  );
   for (const entry of listedTwice(all.filter(({ quantity }) => quantity !== 0)))
     if (!found.has(entry)) found.set(entry, { why: 'twice' });
   return found;

@@ -1,0 +1,71 @@
+import { stoppedAt } from '@/features/yield/domain/hand-over/templates';
+import { openHowMuchMore } from '@/features/yield/presentation/commands/how-much-more';
+
+import { inspect } from '../support/inspector';
+
+// At 165 lb/sy and 12 ft, a 22-ton load goes 200 ft, and this lane takes ten.
+const LANE = { start: '10000', end: '12000', width: '12' };
+
+async function secondLaneAfter(loads, width = '12') {
+  const app = await inspect(LANE);
+  app.loads(loads);
+  app.move(12000, 'new', 10000, { 'move-end': '12000', 'move-width': width });
+  app.close();
+  return app;
+}
+
+describe('with no check at the move', () => {
+  test.each([
+    [11, { 'to-order': '110.00', 'atActual-order': '132.00' }],
+    [9, { 'to-order': '110.00', 'atActual-order': '88.00' }],
+  ])('%i loads give no order until their place is known', async (n, order) => {
+    const app = await secondLaneAfter(n);
+    app.loads(5);
+    expect(app.figures()['to-order']).toBeUndefined();
+    openHowMuchMore(app.editor);
+    await app.answer('move-settle');
+    expect(app.figures()).toMatchObject(order);
+  });
+
+  test('a move that was entered late leads to a check instead', async () => {
+    const app = await secondLaneAfter(13);
+    openHowMuchMore(app.editor);
+    await app.answer('move-unsettled');
+    app.check(10600);
+    expect(app.figures()['to-order']).toBe('154.00');
+  });
+
+  test('loads that fit their lane are not asked about', async () => {
+    const app = await secondLaneAfter(10);
+    openHowMuchMore(app.editor);
+    expect(app.question()).toBeNull();
+    expect(app.figures()['to-order']).toBe('220.00');
+  });
+
+  test('a thin lane that was left is not still ahead', async () => {
+    const app = await secondLaneAfter(9, '14');
+    expect(app.analysis().stage).toBe('paving');
+    expect(stoppedAt(app.analysis())).toMatchObject({
+      stationFt: 10000,
+      widthFt: 14,
+    });
+  });
+});
+
+test('a mistyped width is named, and no offer takes the move back', async () => {
+  const app = await inspect(LANE);
+  app.loads(7);
+  app.move(11400, 'new', 11400, { 'move-width': '160' });
+  app.loads(4);
+  app.check(12000);
+  expect(app.question().message).toContain('160 ft wide');
+  expect(app.offered()).not.toContain('station-move');
+});
+
+test('a move with no load to check leads on to the next ticket', async () => {
+  const app = await inspect(LANE);
+  app.loads(5);
+  app.check(11000);
+  app.move(11000, 'new', 10000, { 'move-width': '12' });
+  expect(app.state().bar.kind).toBe('ticket');
+});
