@@ -86,6 +86,8 @@ async function saveOneOfEach(app) {
 /** States of the saved Yield check that taps alone may never reach. */
 const SCENES = [
   async function doubtfulStation(app) {
+    await app.tap('add-ticket');
+    await app.keys('24 ');
     await app.tap('add-check');
     await app.keys('9000 ');
     await app.id('run-extend').waitFor();

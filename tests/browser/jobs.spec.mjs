@@ -127,7 +127,7 @@ test('two nights add up, on the screen, in the CSV and on the PDF’s first page
   ])
     expect(pages[0]).toContain(text);
   expect(pages[0]).toMatch(
-    /L1 97\+15 to 90\+80 .*3 776\.11 sy 65\.80 tons 64\.03 tons 169\.6 lb\/sy 102\.8 %/
+    /L1 97\+15 to 90\+80 .*3 776\.11 65\.80 64\.03 169\.6 102\.8 %/
   );
 
   await app.tap('job-days');

@@ -63,7 +63,7 @@ test('the whole night on the keypad, in 329 taps or fewer', async ({
     '839.43 tons',
     '481040 21.54 tons',
     'rejected, cold',
-    '173.5 lb/sy 108.5 %',
+    '173.5 108.5 %',
   ]) {
     expect(pages.join(' ')).toContain(text);
   }

@@ -73,9 +73,9 @@ test('with 500 tickets the table’s header repeats, and no row splits', async (
 }, info) => {
   await app.tap('new-yield', 'mode-tickets');
   await app.paste(
-    ticketList(500).replaceAll('21.5', `21.5\t${'cold edge '.repeat(9)}end`)
+    `Ticket\tTons\tNote\n${ticketList(500).replaceAll('21.5', `21.5\t${'cold edge '.repeat(9)}end`)}`
   );
-  await app.tap('paste-answer-yes', 'paste-confirm');
+  await app.tap('paste-confirm');
   const { pages } = await printedPdf(app, info.outputPath('500-tickets.pdf'));
   const rowsOn = (page) =>
     page.match(/\d+ 7\d{3} 21\.50 tons (cold edge ){9}end/g) ?? [];
@@ -105,10 +105,11 @@ test('long and wide text spills no page, and the first has what matters', async 
   await app.tap('mode-tickets');
   const lines = Array.from(
     { length: 80 },
-    (_, index) => `${7001 + index}\t21.5\tNote ${text(index, 2 * index + 9)}`
+    (_, index) =>
+      `${7001 + index}\t21.5\tNote ${texts.map((_text, at) => text(at, 40)).join('')}`
   );
   await app.paste(['Ticket\tTons\tNote', ...lines].join('\n'));
-  await app.tap('paste-answer-yes', 'paste-confirm');
+  await app.tap('paste-confirm');
   const { pages } = await printedPdf(app, info.outputPath('wide.pdf'));
   expect(pages[0]).toMatch(
     /dry tons.*Not for acceptance or payment.*Net placed 1720\.00 tons/

@@ -422,6 +422,41 @@ describe('a longer list of the same day', () => {
     expect(paste(text, { rows: rows() }).dropped).toMatchObject([{ ticketNo }]);
   });
 
+  test.each([
+    ['mistyped', '21.62\n22.70\n21.93', { dropped: [{ quantity: 22.7 }] }],
+    [
+      'typed to tenths',
+      '21.6\n22.1\n21.9',
+      { quantities: [21.48, 22.13, 22.41] },
+    ],
+  ])('sees through tickets with no number that were %s', (_how, text, seen) => {
+    const given = paste(text).confirm();
+    expect(paste(EXPORT, { rows: given })).toMatchObject(seen);
+  });
+
+  test('puts a missed ticket among those typed with no number', () => {
+    const given = paste('21.62\n21.90').confirm();
+    const later = 'Ticket,Tons\n48101,21.62\n48102,22.31\n48103,21.90';
+    const both = paste(later, { rows: given, taps: ['Done'] }).confirm();
+    expect(quantitiesOf(both)).toEqual([21.62, 22.31, 21.9]);
+  });
+
+  test('asks about a truck on its second round', () => {
+    const given = {
+      unit: 'cy',
+      rows: paste('#41 10 yd', { unit: 'cy' }).confirm(),
+    };
+    const taps = [{ tap: '10 yd' }, 'Done'];
+    expect(paste('#41 10 yd', given).step).toBe('review');
+    expect(paste('#41 10 yd', { ...given, taps }).net).toBe(10);
+  });
+
+  test('doubts a row with words after a figure in another column', () => {
+    const text =
+      'Ticket,Tons,Temp\n501,21.62,300\n502,22.07,240 too cold\n503,21.93,305';
+    expect(paste(text)).toMatchObject({ doubted: [3], net: 43.55 });
+  });
+
   test('keeps the order of a message whose numbers are times', () => {
     const first = '2302 21.62\n2315 22.07';
     const given = paste(first).confirm();

@@ -51,6 +51,8 @@ export const job = {
   ): string =>
     `It counts ${length}${lane && ` of ${lane}`} that ${day} also counts, up to ${station}.`,
   startAt: (station: string): string => `Start it at ${station}`,
+  overlapAdvice:
+    'Correct a station in one of the two. If this is another lane or lift, both count.',
   bothCount: 'Both count',
   latestOpen: {
     title: (day: string): string => `${day} is not finished`,

@@ -78,7 +78,7 @@ export const paste = {
   weights: (count: number): string => `${count} changed`,
   already: (count: number): string => `${count} already here`,
   dropped: (numbers: readonly string[]): string =>
-    `Left out here, but already in the calculation: ${cut(numbers.join(', '))}. Remove or deduct any that was not placed.`,
+    `Not counted in this list, but still in the calculation: ${cut(numbers.join(', '))}. Remove any that was mistyped or not placed.`,
   nothing: 'Nothing to add',
   tooMany: (most: number, noun: string): string =>
     `That would be more than ${most} ${noun}s in this calculation. Leave some out, or start another calculation.`,

@@ -71,13 +71,12 @@ function oldestFirst({
   added,
   repeats,
 }: Changes): { entry: Entry; before?: string }[] {
-  const olds = [...repeats].flatMap(([entry, { why, row }]) =>
-    row &&
-    row.quantity > 0 &&
-    (why !== 'alike' || (isExact(row.quantity) && !added.includes(entry)))
-      ? { entry, id: row.id }
-      : []
-  );
+  // Among round quantities, the same figure need not be the same load.
+  const weighed = [...repeats.keys()].some(({ quantity }) => isExact(quantity));
+  const olds = [...repeats].flatMap(([entry, { why, row }]) => {
+    const same = why !== 'alike' || (weighed && !added.includes(entry));
+    return row && row.quantity > 0 && same ? { entry, id: row.id } : [];
+  });
   const all = [...added.map((entry) => ({ entry, id: '' })), ...olds].map(
     (one) => ({
       ...one,

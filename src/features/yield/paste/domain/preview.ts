@@ -56,7 +56,7 @@ function numbersOf(cells: readonly Pick<Cell, 'ticketNo'>[]): Set<string> {
   return new Set(cells.flatMap(({ ticketNo }) => numberKey(ticketNo) || []));
 }
 
-/** Rows of the calculation that the list leaves out, remarks on, or passes over in its numbering. */
+/** Rows of the calculation that the list leaves out, remarks on, or lacks among others that it has. */
 function droppedFrom(
   known: readonly Known[],
   lines: readonly Line[],
@@ -72,12 +72,14 @@ function droppedFrom(
   const serials = [...counted].map(Number);
   const [least, most] = [Math.min(...serials), Math.max(...serials)];
   const deducts = counting.some(({ role }) => role === 'deduction');
+  const tickets = known.filter(({ quantity }) => quantity > 0);
+  const overMost = matched.size >= tickets.length / 2;
   return known.filter((one) => {
     const key = numberKey(one.ticketNo);
     if (matched.has(one)) return false;
     if (one.quantity < 0) return deducts && counted.has(key);
     const passed = matched.size > 0 && +key > least && +key < most;
-    return !counted.has(key) && (left.has(key) || passed);
+    return !counted.has(key) && (left.has(key) || passed || overMost);
   });
 }
 

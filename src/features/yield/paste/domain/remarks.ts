@@ -5,6 +5,7 @@ import { says } from './vocabulary';
 
 /** A note that only names a place, such as `left lane`, takes nothing back. */
 const PLACE = /^(\S+ )?(edge|joint|lane|shoulder|ramp|turnout)$/i;
+const WORD = /[a-z]{3}/i;
 const COUNT = /\b(loads|trucks|trips)$/i;
 
 /** For each row, what in a column puts it in doubt: a note, or words among numbers. */
@@ -13,13 +14,15 @@ function remarksIn(
   numbered: boolean
 ): string[] {
   const numeric = mostly(fields, (field) => /\d/.test(field));
+  const bare = mostly(fields, (field) => !WORD.test(field));
   const counts = !numbered && COUNT.test(name);
   const shared = fields.length > 1 && new Set(fields).size === 1;
   return fields.map((field) => {
     const warns = says(field, 'void', 'minus');
     if (holds === 'note')
       return PLACE.test(field) || (shared && !warns) ? '' : field;
-    const stray = (numeric && !/\d/.test(field)) || says(field, 'void');
+    const worded = !/\d/.test(field) || (bare && WORD.test(field));
+    const stray = (numeric && worded) || says(field, 'void');
     if (counts) return name;
     return stray && holds !== 'kind' ? field : '';
   });

@@ -28,10 +28,18 @@ export interface Repeat {
 /** One weight comes again by chance, but not this many in a row. */
 const RUN = 3;
 
+/** In a message, `#41` may be a truck, which comes round again. */
+function ticketNoOf({ cell: { ticketNo }, line }: Entry): string {
+  return line.form === 'row' || ticketNo.length > 2 ? ticketNo : '';
+}
+
 /** What tells a load from any other: its number, or an exact weight's minute. */
-function identityOf({ cell, line, quantity }: Entry): string {
+function identityOf(entry: Entry): string {
+  const { line, quantity } = entry;
   const timed = Number.isFinite(line.hour) && isExact(quantity);
-  return numberKey(cell.ticketNo) || (timed ? `${line.hour} ${quantity}` : '');
+  return (
+    numberKey(ticketNoOf(entry)) || (timed ? `${line.hour} ${quantity}` : '')
+  );
 }
 
 export function isExact(quantity: number): boolean {
@@ -72,7 +80,7 @@ export function repeatsIn(
   ) => {
     const rows = grouped([...free], keyOf);
     for (const entry of all.filter((one) => !found.has(one))) {
-      const own = { ticketNo: entry.cell.ticketNo, quantity: entry.quantity };
+      const own = { ticketNo: ticketNoOf(entry), quantity: entry.quantity };
       const key = keyOf(own);
       const row = (key ? rows.get(key) : [])?.find(
         (one) => free.has(one) && fits(own, one)
@@ -99,6 +107,14 @@ export function repeatsIn(
     ({ quantity }) => quantity,
     (entry, row) => again || !entry.ticketNo || !row.ticketNo
   );
+  // Weights that were typed to tenths, with no number.
+  if (exact.length === 0)
+    pair(
+      'changed',
+      ({ quantity }) => Math.sign(quantity),
+      (entry, row) =>
+        !row.ticketNo && Math.abs(entry.quantity - row.quantity) < 0.1
+    );
   for (const entry of listedTwice(all.filter(({ quantity }) => quantity !== 0)))
     if (!found.has(entry)) found.set(entry, { why: 'twice' });
   return found;

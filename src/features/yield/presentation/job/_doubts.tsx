@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useEditorState } from '@/calculation/presentation/editor/editor';
 import { editWithUndo } from '@/calculation/presentation/editor/undoable';
 import { Button } from '@/core/components/button';
+import { Label } from '@/core/components/label';
 import { HStack } from '@/core/components/layout';
 import { words } from '@/core/words';
 import { shortStation, stationKeys } from '@/roadway/stations';
@@ -96,25 +97,28 @@ export function DoubtAnswers({ day }: { readonly day: JobDay }): ReactNode {
       />
     );
   }
-  const { mend, length } = doubt;
+  const { mend, kept } = doubt;
   return (
-    <HStack>
-      {mend && mend.fromFt === startFt && (
+    <>
+      <Label size="small">{text.overlapAdvice}</Label>
+      <HStack>
+        {mend && mend.fromFt === startFt && (
+          <Button
+            testID="overlap-mend"
+            label={text.startAt(shortStation(mend.toFt))}
+            look="raised"
+            grow
+            onPress={() => startAt(editor, mend.toFt)}
+          />
+        )}
         <Button
-          testID="overlap-mend"
-          label={text.startAt(shortStation(mend.toFt))}
+          testID="overlap-keep"
+          label={text.bothCount}
           look="raised"
           grow
-          onPress={() => startAt(editor, mend.toFt)}
+          onPress={() => editor.edit({ values: { overlapKept: kept } })}
         />
-      )}
-      <Button
-        testID="overlap-keep"
-        label={text.bothCount}
-        look="raised"
-        grow
-        onPress={() => editor.edit({ values: { overlapKept: length } })}
-      />
-    </HStack>
+      </HStack>
+    </>
   );
 }

@@ -52,7 +52,7 @@ export interface Day extends DayIdentity {
   /** Each segment's quantity on a square foot, and how to say it. */
   readonly targets: ReadonlyMap<number, string>;
   readonly spans: readonly Span[];
-  /** The user's answers: it belongs in its course, and this much road counts twice. */
+  /** The user's answers: it belongs in its course, and which overlaps count twice. */
   readonly agreed: { readonly course: boolean; readonly overlap: string };
   /** What the day after it starts from. */
   readonly next: Template | null;

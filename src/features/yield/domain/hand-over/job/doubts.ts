@@ -15,7 +15,8 @@ export type Doubt =
   | { readonly kind: 'course' }
   | {
       readonly kind: 'overlap';
-      readonly length: string;
+      /** What the day has agreed to, once this counts twice as well. */
+      readonly kept: string;
       /** Where it starts, and where the day before ended, if that is the whole cause. */
       readonly mend: { readonly fromFt: number; readonly toFt: number } | null;
     };
@@ -81,36 +82,51 @@ export function lastCarryingOn(first: Day, later: readonly Day[]): Day {
   }, first);
 }
 
+interface Earlier {
+  readonly span: Span;
+  readonly day: Day;
+}
+
 /** The earlier days' road, by lane. */
-type Covered = Map<string, { readonly span: Span; readonly day: Day }[]>;
+type Covered = Map<string, Earlier[]>;
+
+/** The earlier spans that may be in one lane with this one, the latest first. */
+function sameLane(span: Span, { spans }: Day, covered: Covered): Earlier[] {
+  const lane = [...(covered.get(span.key) ?? [])].reverse();
+  if (span.key !== '') return lane;
+  // With no label, the same stations may well be another lane, unless a day starts within one and follows on from none.
+  const follows = lane.some((one) => one.span.toFt === span.fromFt);
+  return span === spans[0] && !follows
+    ? lane.filter((one) => startsWithin(span, one.span))
+    : [];
+}
 
 function withOverlap(day: Day, covered: Covered): JobDay {
   for (const span of day.spans) {
-    const joint = (earlier: Span): boolean =>
-      span === day.spans[0] && startsWithin(span, earlier);
-    // With no label, the same stations may well be another lane, unless one day carries on into the next.
-    if (span.key === '' && span !== day.spans[0]) continue;
-    const other = covered
-      .get(span.key)
-      ?.find((one) =>
-        span.key === '' ? joint(one.span) : sharedBy(span, one.span) > 0
-      );
-    const length = other && format.feet(sharedBy(span, other.span));
-    if (!other || !length || length === day.agreed.overlap) continue;
-    const { toFt } = other.span;
-    const goesOn = (span.toFt - toFt) * (span.toFt - span.fromFt) > 0;
-    const mend =
-      joint(other.span) && goesOn ? { fromFt: span.fromFt, toFt } : null;
-    return {
-      ...day,
-      doubt: { kind: 'overlap', length, mend },
-      problem: words.job.overlap(
-        length,
-        span.label,
-        dotted([dayText(noonOn(other.day.date)), other.day.title]),
-        shortStation(toFt)
-      ),
-    };
+    for (const other of sameLane(span, day, covered)) {
+      const sharedFt = sharedBy(span, other.span);
+      const key = `(${other.day.id} ${sharedFt})`;
+      if (sharedFt === 0 || day.agreed.overlap.includes(key)) continue;
+      const { toFt } = other.span;
+      const mends =
+        span === day.spans[0] &&
+        startsWithin(span, other.span) &&
+        (span.toFt - toFt) * (span.toFt - span.fromFt) > 0;
+      return {
+        ...day,
+        doubt: {
+          kind: 'overlap',
+          kept: day.agreed.overlap + key,
+          mend: mends ? { fromFt: span.fromFt, toFt } : null,
+        },
+        problem: words.job.overlap(
+          format.feet(sharedFt),
+          span.label,
+          dotted([dayText(noonOn(other.day.date)), other.day.title]),
+          shortStation(toFt)
+        ),
+      };
+    }
   }
   return day;
 }

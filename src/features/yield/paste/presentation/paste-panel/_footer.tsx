@@ -52,7 +52,11 @@ export function Footer(props: FooterProps): ReactNode {
         <Notice
           testID="paste-dropped"
           kind="warning"
-          text={paste.dropped(dropped.map(({ ticketNo }) => ticketNo))}
+          text={paste.dropped(
+            dropped.map(
+              (one) => one.ticketNo || format.entered(one.quantity, unit)
+            )
+          )}
         />
       )}
       <HStack>
