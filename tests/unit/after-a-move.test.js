@@ -69,3 +69,15 @@ test('a move with no load to check leads on to the next ticket', async () => {
   app.move(11000, 'new', 10000, { 'move-width': '12' });
   expect(app.state().bar.kind).toBe('ticket');
 });
+
+test('a gap in the lane before, remembered late, goes back into that lane', async () => {
+  const app = await inspect({ start: '31000', width: '12' });
+  app.loads(5);
+  app.check(32100);
+  app.move(32100, 'new', 31000, { 'move-width': '24' });
+  app.loads(4);
+  app.check(31400);
+  app.move(31700, app.rows().segment[0].id, 31800);
+  await app.answer('station-earlier');
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+});

@@ -192,3 +192,22 @@ test('85 among concrete loads is asked about, with 8.5 first', async () => {
   await app.answer('ticket-point');
   expect(app.figures().net).toBe('48.50');
 });
+
+test('a running total that did not rise is asked about', async () => {
+  const app = await inspect({
+    ...{ material: 'concrete', mode: 'total' },
+    ...{ start: '0', end: '810', width: '5', depth: '4' },
+  });
+  app.check(160, { 'check-total': '10' });
+  app.check(320, { 'check-total': '10' });
+  expect(app.question().title).toBe('Are 3+20 and 10.00 cy right?');
+});
+
+test.each([
+  [{ available: '2162' }, { available: '21.62' }],
+  [{ available: '66', loadSize: '2200' }, { loadSize: '22.00' }],
+  [{ available: '2000' }, undefined],
+])('Distance offers the point that %j lacks', (typed, values) => {
+  const lane = { tool: 'distance', rate: '165', start: '0', width: '12' };
+  expect(outcomeOf({ ...lane, ...typed }).mistake?.values).toEqual(values);
+});

@@ -1,10 +1,16 @@
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { isWithin } from '@/roadway/limits';
+import { unitOf } from '@/roadway/materials';
 import { parseNumber } from '@/roadway/numbers';
 import { inFull } from '@/roadway/rounding';
 import { LAST_STATION_FT, shortStation, stationKeys } from '@/roadway/stations';
-import { poundsAsTons, stationsAsFeet, USUAL_RATES } from '@/roadway/typos';
+import {
+  poundsAsTons,
+  stationsAsFeet,
+  USUAL_RATES,
+  withImpliedPoint,
+} from '@/roadway/typos';
 
 import type { CommonValues } from './common-fields';
 import type { FieldParser, NameIn } from './field-parser';
@@ -23,6 +29,23 @@ export function poundsMistake(name: string, pounds: number): UnitMistake {
     label: unitMistakes.use(mended),
     done: unitMistakes.changedTo(mended),
     values: { [name]: inFull(tons) },
+  };
+}
+
+/** A field of four digits that would be a truckload with a point. */
+export function pointMistake<Values extends CommonValues>(
+  { values }: FieldParser<Values>,
+  name: NameIn<Values>
+): UnitMistake | null {
+  const [keys, unit] = [String(values[name]), unitOf(values.material)];
+  const meant = withImpliedPoint(keys, unit);
+  if (meant === keys) return null;
+  const mended = format.entered(Number(meant), unit);
+  return {
+    text: unitMistakes.point(format.input(Number(keys), units[unit]), mended),
+    label: unitMistakes.use(mended),
+    done: unitMistakes.changedTo(mended),
+    values: { [name]: meant },
   };
 }
 

@@ -58,7 +58,8 @@ export const rows = {
   after: (station: string): string => `After ${station}`,
   belongsBefore: (ticket: string, station: string): string =>
     `Count ${ticket} in the check at ${station}`,
-  moved: (name: string): string => `${name} moved`,
+  moved: (name: string): string =>
+    name === 'Move' ? 'Move reordered' : `${name} moved`,
   added: (name: string): string => `${name} added`,
   withDeductions: (count: number): string =>
     `Its ${count === 1 ? 'deduction' : `${count} deductions`} went too.`,

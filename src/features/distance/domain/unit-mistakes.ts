@@ -1,6 +1,7 @@
 import type { UnitMistake } from '@/calculation/domain/outcome';
 import {
   perInchMistake,
+  pointMistake,
   poundsMistake,
   stationMistake,
 } from '@/calculation/domain/unit-mistakes';
@@ -10,6 +11,8 @@ import type { Estimate } from './estimate';
 
 /** Ten tons in pounds. As tons, it is a thousand trucks. */
 const POUNDS_FROM = 20_000;
+/** A day's order is a multiple of this, and a ticket's digits seldom are. */
+const ROUND_ORDER = 500;
 /** Material that goes this many times as far as its target is far off. */
 const FAR_OFF = 20;
 /** A target within this many times the reach, or half a mile, is believable. */
@@ -27,6 +30,18 @@ function poundsIn(estimate: Estimate): UnitMistake | null {
   return parser.values.availableAs === 'quantity' && available >= least
     ? poundsMistake('available', available)
     : null;
+}
+
+function pointIn({ parser, needed }: Estimate): UnitMistake | null {
+  const available = parseNumber(parser.values.available).unwrapOr(0);
+  const meant =
+    parser.values.availableAs !== 'quantity' ||
+    available % ROUND_ORDER === 0 ||
+    available < FAR_OFF * (needed ?? 0);
+  return (
+    pointMistake(parser, 'loadSize') ??
+    (meant ? null : pointMistake(parser, 'available'))
+  );
 }
 
 function bareTarget(estimate: Estimate): UnitMistake | null {
@@ -51,6 +66,7 @@ export function unitMistakeOf(estimate: Estimate): UnitMistake | null {
   return (
     perInchMistake(estimate.parser) ??
     poundsIn(estimate) ??
+    pointIn(estimate) ??
     bareTarget(estimate)
   );
 }

@@ -162,6 +162,9 @@ export const CHECK: Kind = {
       aside: timeOf(row.loggedAt),
       detail: dotted([
         stretchText(mark, analysis),
+        !analysis.placed.totals.byTicket &&
+          row.runningTotal !== null &&
+          words.rows.runningTotal(format.amount(row.runningTotal)),
         row.unlaid !== null &&
           text.unlaid(format.entered(row.unlaid, analysis.unit)),
       ]),

@@ -2,6 +2,7 @@ import type { UnitMistake } from '@/calculation/domain/outcome';
 import {
   basisMistake,
   perInchMistake,
+  pointMistake,
   poundsMistake,
   stationMistake,
 } from '@/calculation/domain/unit-mistakes';
@@ -176,6 +177,7 @@ export function unitMistakeOf(analysis: Analysis): UnitMistake | null {
   return (
     perInchMistake(analysis.parser) ??
     totalInPounds(analysis) ??
+    pointMistake(analysis.parser, 'more-loadSize') ??
     bareStations(analysis) ??
     rateForOneInch(analysis)
   );

@@ -63,6 +63,7 @@ function SegmentPicker(): ReactNode {
 
 /** In the order that it happened: left off at, went on in, from. */
 export function MoveBar(): ReactNode {
+  const editor = useYieldEditor();
   const id = useRowId();
   const isNew = useBarValues(
     (values) => values['move-segment'] === NEW_SEGMENT
@@ -70,12 +71,22 @@ export function MoveBar(): ReactNode {
   const unnamed = useAnalysis(
     (analysis) => crewBefore(analysis, id)?.segment.lane[0]?.label === ''
   );
+  // A change of width goes on from where it left off, and still does after a correction.
+  const onChange = (keys: string): void => {
+    const { 'move-left': left, 'move-start': start } =
+      editor.barForm.getValues();
+    const follows = start === left && (left !== '' || id !== null);
+    editor.edit({
+      barValues: { 'move-left': keys, ...(follows && { 'move-start': keys }) },
+    });
+  };
   const done = <DoneButton testID="move-done" />;
   return (
     <>
       <CrewHead kind="move" />
       <FieldRow
         names={['move-left']}
+        options={{ 'move-left': { onChange } }}
         beside={
           <View style={HALF}>
             <SegmentPicker />

@@ -3,10 +3,11 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../../analysis';
+import { placedBefore } from '../../record/log';
 import { reaches } from '../../road/pieces';
 import { holds, isPastEnd, laneEndOf, type Planned } from '../../road/plan';
 import { laneName } from '../../wording/places';
-import type { Proposal } from '../kind';
+import type { Proposal, RowAnswer } from '../kind';
 import { markOf } from '../waypoint-text';
 import { nearerStations } from '.';
 
@@ -20,13 +21,37 @@ interface Start {
   readonly named: Planned | undefined;
 }
 
+/** Where both stations lie along road of that lane that the log has, it may be a gap remembered late. */
+function asGap(
+  { startFt, leftFt, named }: Start,
+  { path, inputs }: Analysis,
+  proposal: Proposal
+): RowAnswer | null {
+  const at = path.pieces.findIndex(
+    (piece) =>
+      piece.segment.lane === named?.lane &&
+      reaches(piece, leftFt) &&
+      (startFt - leftFt) * (piece.toFt - piece.fromFt) > 0
+  );
+  const before = at >= 0 && path.points.find(({ pieces }) => pieces > at);
+  if (!before) return null;
+  const station = shortStation(before.row.stationFt ?? 0);
+  const answer = { id: 'station-earlier', label: text.before(station, '') };
+  if ('answers' in proposal) return { ...answer, change: proposal };
+  const rows = { ...inputs.rows, ...proposal.rows };
+  const made = rows.move.filter((one) => !inputs.rows.move.includes(one));
+  const ids = made.map(({ id }) => id);
+  return { ...answer, change: { rows: placedBefore(rows, ids, before.order) } };
+}
+
 /** No loads follow a move yet, so its second station is judged by the plan and the path. */
 export function startGate(
-  { keys, startFt, leftFt, named }: Start,
+  start: Start,
   analysis: Analysis,
   rowId: string | null,
   goingOn: (startFt: number, pastPlan: boolean) => Proposal
 ): Proposal {
+  const { keys, startFt, leftFt, named } = start;
   const { path, plan } = analysis;
   const old = markOf(analysis, rowId)?.point;
   const end = named && laneEndOf(named);
@@ -82,6 +107,7 @@ export function startGate(
     title: text.fromTitle(station),
     message,
     answers: present([
+      paved && !old && asGap(start, analysis, goingOn(startFt, false)),
       meantFt !== undefined && {
         id: 'station-meant',
         label: text.use(shortStation(meantFt)),

@@ -56,6 +56,18 @@ function judged(
   );
 }
 
+/** A running total that was left as it stood, though the road since takes half a load. */
+function isStale(
+  { tally, point }: Mark,
+  { theory, placed }: Analysis,
+  load: number
+): boolean {
+  if (!tally?.previous || point.kind !== 'check' || placed.totals.byTicket)
+    return false;
+  const { net, theoretical } = between(tally.previous, tally, theory);
+  return net === 0 && (theoretical ?? 0) >= load / 2;
+}
+
 export function isOff(mark: Mark, analysis: Analysis): boolean {
   const stretch = judged(mark, analysis);
   if (stretch === null) return false;
@@ -63,7 +75,7 @@ export function isOff(mark: Mark, analysis: Analysis): boolean {
   if (mark.point.kind === 'move' && (differenceOf(stretch) ?? 0) > 0)
     return false;
   const load = analysis.placed.totals.usual ?? USUAL_LOAD[analysis.unit];
-  return !isPlausible(stretch, load);
+  return !isPlausible(stretch, load) || isStale(mark, analysis, load);
 }
 
 export function rowsOf({ analysis }: Trial): YieldRows {
