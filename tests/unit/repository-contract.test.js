@@ -40,6 +40,25 @@ describe.each([
     }
   });
 
+  test('keeps a list as it grows, shrinks and changes between saves', async () => {
+    const whole = recordOf('a', WHOLE_SHIFT);
+    const { ticket, segment } = whole.rows;
+    const reweighed = [{ ...ticket[0], quantity: 9 }, ...ticket.slice(1)];
+    for (const lists of [
+      [{ ticket: ticket.slice(0, 2), segment: segment.slice(0, 1) }, {}],
+      [{}, { ticket: ticket.slice(0, 3), segment: [] }],
+      [{}, { ticket: reweighed, segment: [...segment].reverse() }],
+    ]) {
+      const records = lists.map((rows) => ({
+        ...whole,
+        rows: { ...whole.rows, ...rows },
+      }));
+      for (const record of records)
+        await valueOf(repository.save(record, 'none'));
+      expect(await valueOf(repository.load('a'))).toEqual(records[1]);
+    }
+  });
+
   test('lists the newest first, up to a limit', async () => {
     for (const day of ['02', '03', '01']) {
       await repository.save(

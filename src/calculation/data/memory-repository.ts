@@ -75,7 +75,9 @@ export function createMemoryRepository(
         calculations.set(calculation.id, calculationRow(tool, calculation));
         children.set(
           calculation.id,
-          Object.fromEntries(childRows(tool, calculation))
+          Object.fromEntries(
+            childRows(tool, calculation).map(({ table, rows }) => [table, rows])
+          )
         );
         drafts.delete(draftId);
       }),

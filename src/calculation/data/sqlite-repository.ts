@@ -34,8 +34,8 @@ export function createSqliteRepository(
   // Overlapping transactions on one connection corrupt each other, so every
   // access waits its turn. The order also keeps a draft from outliving a save.
   let last: Promise<unknown> = Promise.resolve();
-  // The record last read or written. Its lists are never changed in place, so a
-  // save that brings the same list again leaves that table alone.
+  // The record last read or written. Its rows are never changed in place, so
+  // where a list has only grown, a save writes just its new rows.
   let stored: Calculation | null = null;
 
   function queued<Value>(
@@ -156,8 +156,8 @@ export function createSqliteRepository(
     );
     await database.withTransactionAsync(async () => {
       await put('Calculation', calculationRow(tool, calculation));
-      for (const [table, rows] of changed) {
-        await removeChildren([table], id);
+      for (const { table, rows, replaces } of changed) {
+        if (replaces) await removeChildren([table], id);
         await putChildren(table, id, rows);
       }
       await removeDraft(draftId);

@@ -97,20 +97,24 @@ export function calculationRow(
 }
 
 /**
- * The tables whose lists are not `stored` already. A row's `order` is its place
+ * Each table's rows that are not `stored` already. A row's `order` is its place
  * in its list, unless it carries its own.
  */
 export function childRows(
   { rowTables }: Tool,
   { rows }: Calculation,
   stored: Rows = {}
-): [table: string, rows: TableRow[]][] {
-  return Object.entries(rowTables)
-    .filter(([kind]) => !stored[kind] || stored[kind] !== rows[kind])
-    .map(([kind, { table }]) => [
-      table,
-      (rows[kind] ?? []).map((row, order) => ({ order, ...row })),
-    ]);
+): { table: string; rows: TableRow[]; replaces: boolean }[] {
+  return Object.entries(rowTables).flatMap(([kind, { table }]) => {
+    const [list = [], old] = [rows[kind], stored[kind]];
+    const grown = old?.every((row, index) => row === list[index]) && old;
+    const fresh = list
+      .map((row, order) => ({ order, ...row }))
+      .slice(grown ? grown.length : 0);
+    return grown && fresh.length === 0
+      ? []
+      : { table, rows: fresh, replaces: !grown };
+  });
 }
 
 function parseSummary(tools: readonly Tool[], row: TableRow): Summary {

@@ -1,5 +1,6 @@
 import type * as z from 'zod/mini';
 
+import { total } from '@/core/helpers/lists';
 import type { words } from '@/core/words';
 import type { StationStyle } from '@/roadway/stations';
 
@@ -76,4 +77,11 @@ export function toolWithId(tools: readonly Tool[], id: unknown): Tool {
   const tool = tools.find((one) => one.id === id);
   if (tool === undefined) throw new Error(`No tool is named ${String(id)}`);
   return tool;
+}
+
+/** More rows than an ordinary shift has. */
+const MANY_ROWS = 100;
+
+export function isLarge(rows: Rows): boolean {
+  return total(Object.values(rows).map(({ length }) => length)) > MANY_ROWS;
 }

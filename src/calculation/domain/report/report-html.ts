@@ -159,7 +159,7 @@ export function reportHtml(
   const opening = firstPageTop(report);
   const header = (page: number, count: number): Fragment =>
     paragraph(dotted([report.title, words.report.page(page, count)]));
-  const pages = paginate(report.blocks.map(flowOf), {
+  const pages = paginate(report.blocks().map(flowOf), {
     first: opening.height,
     later: header(999, 999).height,
   });

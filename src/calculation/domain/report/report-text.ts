@@ -40,10 +40,13 @@ function linesOf(block: Block): readonly string[] {
 }
 
 /** The report's paragraphs, each of one or more lines. */
-export function reportParts(report: Report): string[][] {
+export function reportParts(
+  report: Report,
+  blocks = report.blocks()
+): string[][] {
   return [
     [report.title, ...report.headline],
-    ...report.blocks
+    ...blocks
       .flatMap((block) => block.asText ?? [block])
       .map((block) => [
         block.title.toUpperCase(),

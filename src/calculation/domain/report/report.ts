@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import { dateAndTimeOf, dateOf, noonOn } from '@/core/helpers/dates';
 import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
@@ -8,8 +10,14 @@ import { filingOf, titleOf } from '../calculation';
 import { fieldNamed, labelOf, unitLabelOf } from '../fields';
 import { readsDifferently, typicalOutcomeOf } from '../material/density';
 import { constantsOf } from '../material/working';
-import { type Issue, type Line, type Outcome, problemsOf } from '../outcome';
-import type { Inputs, Tool } from '../tool';
+import {
+  type Issue,
+  type Line,
+  type Outcome,
+  problemsOf,
+  type Table,
+} from '../outcome';
+import { type Inputs, isLarge, type Tool } from '../tool';
 import {
   type Additions,
   type Block,
@@ -30,7 +38,10 @@ export interface Report {
   /** What made it, and when. */
   readonly origin: readonly string[];
   readonly headline: readonly string[];
-  readonly blocks: readonly Block[];
+  /** The notes and results, which a long report shows while it works out the rest. */
+  readonly opening: readonly Block[];
+  readonly blocks: () => readonly Block[];
+  readonly long: boolean;
 }
 
 interface Subject {
@@ -114,6 +125,10 @@ function notesOf(notes: string): string[] {
   return notes.trim() ? notes.trim().split('\n') : [];
 }
 
+function filled(blocks: readonly Block[]): Block[] {
+  return blocks.filter(({ items }) => items.length > 0);
+}
+
 export function buildReport(subject: Subject): Report {
   const { inputs, outcome, createdAt, savedAt, now } = subject;
   const { values } = inputs;
@@ -124,11 +139,10 @@ export function buildReport(subject: Subject): Report {
   const material = words.choices.material[values.material];
 
   const results = figureBlocks(outcome.groups.filter((one) => !one.repeats));
-  const tables = outcome.tables();
   const typed = values.title.trim();
   const filing = filingOf(subject.tool, values, createdAt);
 
-  const blocks: Block[] = [
+  const opening = filled([
     lines(
       report.problems,
       present([...problems, subject.unadded]).map(({ label, message }) => ({
@@ -142,6 +156,8 @@ export function buildReport(subject: Subject): Report {
     ),
     ...results.slice(0, 1),
     ...subject.added.blocks,
+  ]);
+  const rest = (tables: readonly Table[]): Block[] => [
     ...tables.filter(({ leading }) => leading).map(tableBlock),
     ...results.slice(1),
     paragraphs(report.userNotes, notesOf(values.notes)),
@@ -179,7 +195,9 @@ export function buildReport(subject: Subject): Report {
       savedAt && subject.unsaved && report.unsaved,
     ]),
     headline: headlineOf(subject, problems),
-    blocks: blocks.filter(({ items }) => items.length > 0),
+    opening,
+    blocks: memoizeOne(() => [...opening, ...filled(rest(outcome.tables()))]),
+    long: isLarge(inputs.rows),
   };
 }
 

@@ -2,9 +2,8 @@ import { startTransition, useEffect, useState } from 'react';
 
 import { useTokens } from '@/core/tokens';
 
-import type { ToolTypes } from '../../domain/tool';
+import { isLarge, type ToolTypes } from '../../domain/tool';
 import type { Editor, EditorState } from './editor';
-import { isLarge } from './use-rest-shown';
 
 /**
  * The outcome as it stood when typing last paused. Lists and drawings follow
@@ -24,10 +23,16 @@ export function useDebouncedOutcome<Types extends ToolTypes>({
       if (now.outcome === before.outcome) return;
       clearTimeout(timer);
       const catchUp = (): void =>
-        startTransition(() => setOutcome(now.outcome));
+        startTransition(() => setOutcome(store.getState().outcome));
       const changed = now.rows !== before.rows;
       if (changed && !isLarge(now.rows)) setOutcome(now.outcome);
-      else if (changed || pad.store.getState().active === null) catchUp();
+      // A timer that is set within a frame runs once that frame is painted.
+      else if (changed)
+        requestAnimationFrame(() => {
+          clearTimeout(timer);
+          timer = setTimeout(catchUp);
+        });
+      else if (pad.store.getState().active === null) catchUp();
       else timer = setTimeout(catchUp, debounce);
     });
     return () => {

@@ -18,10 +18,6 @@ import { ReportActions } from '../report-actions';
 import { useServices } from '../services';
 import { PreparedBy } from './prepared-by';
 
-const LONG_REPORT_LINES = 300;
-/** The heading and the results: more than a screenful. */
-const FIRST_PARTS = 6;
-
 /** The text report just as it is shared, with the ways to send it. */
 export function ReportScreen(): ReactNode {
   const styles = useStyles();
@@ -30,9 +26,10 @@ export function ReportScreen(): ReactNode {
   const [pad] = useState(createPad);
   const report = useStore(handoff, (state) => state.report);
   const author = useStore(preferences.store, (values) => values.preparedBy);
-  const parts = report ? reportParts(signedBy(author, report)) : [];
-  const whole = useSecondFrame(parts.flat().length > LONG_REPORT_LINES);
+  const whole = useSecondFrame(report?.long ?? false);
   if (report === null) return <Redirect href="/" />;
+  const signed = signedBy(author, report);
+  const parts = reportParts(signed, whole ? undefined : report.opening);
 
   const footer = (
     <View style={[column, styles.footer]}>
@@ -47,20 +44,18 @@ export function ReportScreen(): ReactNode {
         <PreparedBy />
       </PadContext>
       <Plate testID="report-text" style={styles.paper}>
-        {(whole ? parts : parts.slice(0, FIRST_PARTS)).map(
-          ([heading, ...lines], index) => (
-            <View key={index}>
-              <Label size="row" strong selectable>
-                {heading}
+        {parts.map(([heading, ...lines], index) => (
+          <View key={index}>
+            <Label size="row" strong selectable>
+              {heading}
+            </Label>
+            {lines.length > 0 && (
+              <Label size="small" selectable>
+                {lines.join('\n')}
               </Label>
-              {lines.length > 0 && (
-                <Label size="small" selectable>
-                  {lines.join('\n')}
-                </Label>
-              )}
-            </View>
-          )
-        )}
+            )}
+          </View>
+        ))}
       </Plate>
     </Page>
   );

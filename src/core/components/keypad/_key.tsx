@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { tokenStyles } from '../../tokens';
@@ -11,7 +11,7 @@ interface KeyProps {
   readonly column: number;
   /** Its height, in rows. */
   readonly rows: number;
-  readonly viewRef: Ref<View>;
+  readonly views: WeakMap<PadKey, View | null>;
   readonly onPress: (key: PadKey) => void;
 }
 
@@ -24,12 +24,12 @@ function share(cells: number): `${number}%` {
  * sends those to the view under the first finger, so that view stays when the
  * spare key changes or goes.
  */
-export function Key({
+export const Key = memo(function Key({
   padKey,
   row,
   column,
   rows,
-  viewRef,
+  views,
   onPress,
 }: KeyProps): ReactNode {
   const styles = useStyles();
@@ -41,7 +41,7 @@ export function Key({
       ]}
     >
       <View
-        ref={viewRef}
+        ref={(view) => void (padKey && views.set(padKey, view))}
         collapsable={false}
         {...(padKey && {
           testID: `key-${padKey.id}`,
@@ -56,7 +56,7 @@ export function Key({
       </View>
     </View>
   );
-}
+});
 
 const useStyles = tokenStyles(({ color, corner, space }) => ({
   cell: { position: 'absolute', width: share(1), padding: space.xs / 2 },

@@ -1,4 +1,4 @@
-import { type Ref, useEffect, useRef } from 'react';
+import { type Ref, useEffect, useRef, useState } from 'react';
 import type { GestureResponderEvent, View, ViewProps } from 'react-native';
 
 import {
@@ -28,7 +28,8 @@ interface Finger {
 interface Touches {
   /** For the one view that holds all of the keys. */
   readonly surfaceProps: ViewProps & { readonly ref: Ref<View> };
-  readonly keyRef: (key: PadKey | null) => Ref<View>;
+  /** Each key puts its view here. */
+  readonly views: WeakMap<PadKey, View | null>;
 }
 
 function keyAt(grid: Grid, frame: Frame, x: number, y: number): PadKey | null {
@@ -44,7 +45,7 @@ function keyAt(grid: Grid, frame: Frame, x: number, y: number): PadKey | null {
  */
 export function useTouches(grid: Grid, press: (key: PadKey) => void): Touches {
   const surface = useRef<View>(null);
-  const views = useRef(new WeakMap<PadKey, View | null>());
+  const [views] = useState(() => new WeakMap<PadKey, View | null>());
   const down = useRef(new Map<string, Finger>());
   const latest = useRef<Finger | null>(null);
 
@@ -57,7 +58,7 @@ export function useTouches(grid: Grid, press: (key: PadKey) => void): Touches {
     const touches = Array.from(event.nativeEvent.changedTouches);
     for (const { identifier, pageX, pageY } of touches) {
       const key = keyAt(grid, frame, pageX, pageY);
-      const view = key && views.current.get(key);
+      const view = key && views.get(key);
       // iOS reports fingers that land together once for each view under them.
       const heard = down.current.get(identifier)?.tap.timestamp === timestamp;
       if (!view || heard) continue;
@@ -83,7 +84,7 @@ export function useTouches(grid: Grid, press: (key: PadKey) => void): Touches {
   }
 
   return {
-    keyRef: (key) => (view) => void (key && views.current.set(key, view)),
+    views,
     surfaceProps: {
       ref: surface,
       onTouchStart(event) {

@@ -21,7 +21,7 @@ const Keys = memo(function Keys({
   const styles = useStyles();
   const spare = useStore(usePad().store, (state) => state.spareKey);
   const grid = useMemo(() => gridWith(spare), [spare]);
-  const { keyRef, surfaceProps } = useTouches(grid, onPress);
+  const { views, surfaceProps } = useTouches(grid, onPress);
 
   return (
     <View testID="keys" style={styles.keys} {...surfaceProps}>
@@ -35,7 +35,7 @@ const Keys = memo(function Keys({
                 row={row}
                 column={column}
                 rows={key === grid[row + 1]?.[column] ? 2 : 1}
-                viewRef={keyRef(key)}
+                views={views}
                 onPress={onPress}
               />
             )

@@ -4,10 +4,10 @@ export const aboveZero = z.number().check(z.positive());
 export const zeroOrMore = z.number().check(z.nonnegative());
 
 /** The log's rows share one `order`. A check counts what has a lower one. */
-export const logged = { id: z.string(), order: z.int() };
+export const logged = { id: z.string(), order: z.number() };
 
 /** The `order` that a row was entered with, which moving it does not change. */
-export const entered = z.int();
+export const entered = z.number();
 
 /**
  * What the user has said of a row's station. Without `pastPlan`, one beyond the
