@@ -211,3 +211,41 @@ test.each([
   const lane = { tool: 'distance', rate: '165', start: '0', width: '12' };
   expect(outcomeOf({ ...lane, ...typed }).mistake?.values).toEqual(values);
 });
+
+test.each(['21.80', '10.00'])(
+  'a rejected truck stays rejected when its ticket becomes %s',
+  async (quantity) => {
+    const app = await inspect({ start: '0', end: '1000', width: '12' });
+    app.loads(5);
+    app.loads(1, '12.80');
+    const given = { 'deduction-ticket': app.rows().ticket[5].id };
+    app.add({ kind: 'deduction', given }, {});
+    app.correct('ticket', 5, { 'ticket-quantity': quantity });
+    expect(app.figures()).toMatchObject({
+      gross: (110 + +quantity).toFixed(2),
+      net: '110.00',
+    });
+  }
+);
+
+test('how far a load goes is for the width being paved', async () => {
+  const app = await inspect({ start: '10000', end: '11000', width: '12' });
+  app.loads(6);
+  app.move(11000, 'new', 10000, { 'move-width': '4' });
+  app.check(10600);
+  // 22 tons cover 2400 sf.
+  expect(app.figures()).toMatchObject({
+    'load-goes': '600',
+    'load-should': '600',
+  });
+});
+
+test.each([
+  ['9800', '98.00'],
+  ['1162', '116.20'],
+])('a total of %s on 110 tons is offered as %s', (total, meant) => {
+  const lane = { rate: '165', start: '10000', end: '11000', width: '12' };
+  expect(outcomeOf({ ...lane, total }).mistake.values).toEqual({
+    total: meant,
+  });
+});

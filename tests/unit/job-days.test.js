@@ -1,6 +1,7 @@
 import { createMemoryRepository } from '@/calculation/data/memory-repository';
 import { reportHtml } from '@/calculation/domain/report/report-html';
 import { reportText } from '@/calculation/domain/report/report-text';
+import { analyse } from '@/features/yield/domain/analysis';
 import { dayOf } from '@/features/yield/domain/hand-over/job/day';
 import {
   toDateGroups,
@@ -331,6 +332,29 @@ describe('a second lane with no label', () => {
     const third = day(6, '10800', '11600', { course: 'sp 12.5' });
     const { figures } = seenFrom('third', { first, second, third });
     expect(figures['to-date-net']).toBe('328.00');
+  });
+
+  test('a gap between days is named', () => {
+    const { notes, text } = seenFrom('second', {
+      first,
+      second: day(5, '11480', '12280'),
+    });
+    expect(notes).toEqual([expect.stringContaining('100.00 ft')]);
+    expect(text.split('\n\n')[0]).toContain('gap');
+  });
+
+  test('tickets that two days share are named', () => {
+    const night = (...where) => {
+      const values = day(...where, { mode: 'tickets', tickets: ['22.3'] });
+      const inputs = outcomeOf(values).numbers.inputs;
+      const ticket = [{ ...inputs.rows.ticket[0], ticketNo: '77204' }];
+      const analysis = analyse({ ...inputs, rows: { ...inputs.rows, ticket } });
+      return dayOf(analysis, { id: where[0], createdAt: NOW });
+    };
+    const days = [night(4, '0', '200'), night(5, '200', '400')];
+    expect(totalNotes(days, 'tons')).toEqual([
+      expect.stringContaining('Jan 5 has 1 ticket that Jan 4 also has'),
+    ]);
   });
 
   test('agrees to one overlap at a time', () => {

@@ -248,7 +248,7 @@ describe('each part of a report means what its heading says', () => {
   });
 
   test('the whole night’s gross is not given to "So far"', () => {
-    const { blocks } = reportOf(MID_SHIFT);
+    const blocks = reportOf(MID_SHIFT).blocks();
     const withGross = blocks.filter(
       (block) => /Gross/.test(JSON.stringify(block)) && block.kind !== 'steps'
     );

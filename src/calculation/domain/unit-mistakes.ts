@@ -1,7 +1,7 @@
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { isWithin } from '@/roadway/limits';
-import { unitOf } from '@/roadway/materials';
+import { type QuantityUnit, unitOf } from '@/roadway/materials';
 import { parseNumber } from '@/roadway/numbers';
 import { inFull } from '@/roadway/rounding';
 import { LAST_STATION_FT, shortStation, stationKeys } from '@/roadway/stations';
@@ -32,6 +32,21 @@ export function poundsMistake(name: string, pounds: number): UnitMistake {
   };
 }
 
+export function missingPoint(
+  name: string,
+  typed: number,
+  meant: number,
+  unit: QuantityUnit
+): UnitMistake {
+  const mended = format.entered(meant, unit);
+  return {
+    text: unitMistakes.point(format.input(typed, units[unit]), mended),
+    label: unitMistakes.use(mended),
+    done: unitMistakes.changedTo(mended),
+    values: { [name]: inFull(meant, 2) },
+  };
+}
+
 /** A field of four digits that would be a truckload with a point. */
 export function pointMistake<Values extends CommonValues>(
   { values }: FieldParser<Values>,
@@ -39,14 +54,9 @@ export function pointMistake<Values extends CommonValues>(
 ): UnitMistake | null {
   const [keys, unit] = [String(values[name]), unitOf(values.material)];
   const meant = withImpliedPoint(keys, unit);
-  if (meant === keys) return null;
-  const mended = format.entered(Number(meant), unit);
-  return {
-    text: unitMistakes.point(format.input(Number(keys), units[unit]), mended),
-    label: unitMistakes.use(mended),
-    done: unitMistakes.changedTo(mended),
-    values: { [name]: meant },
-  };
+  return meant === keys
+    ? null
+    : missingPoint(name, Number(keys), Number(meant), unit);
 }
 
 /** A rate that is the usual one in another basis than it was given in. */

@@ -84,6 +84,11 @@ export const job = {
     `Also unfinished: ${counted(count, 'earlier day')}.`,
   mixedBases:
     'The days are not all figured at the same density or moisture. The list of days gives each one’s.',
+  gap: (length: string, from: string, to: string): string =>
+    `No day counts the ${length} between the end of ${from} and the start of ${to}.`,
+  sharedTickets: (count: number, day: string, other: string): string =>
+    `${day} has ${counted(count, 'ticket')} that ${other} also has, counted twice here.`,
+  seeNote: '(with a gap or a repeated ticket: see below)',
   unlike: '(days figured differently)',
   partly: '(unfinished days to their last check)',
   goOnFrom: {

@@ -73,15 +73,18 @@ export function HomeScreen(): ReactNode {
         onEndReached={whole ? loadMore : undefined}
         ListHeaderComponent={header}
         ListFooterComponent={HomeBarRoom}
-        renderItem={({ item }) => (
-          <View style={column}>
-            <SavedRow
-              record={item}
-              hasDraft={drafted.includes(item.id)}
-              onChange={refresh}
-            />
-          </View>
-        )}
+        // A deferred render that was dropped leaves the list asking for rows past the end.
+        renderItem={({ item }) =>
+          item && (
+            <View style={column}>
+              <SavedRow
+                record={item}
+                hasDraft={drafted.includes(item.id)}
+                onChange={refresh}
+              />
+            </View>
+          )
+        }
       />
     </Screen>
   );

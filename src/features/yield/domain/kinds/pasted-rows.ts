@@ -6,6 +6,7 @@ import type { Changes } from '../../paste/domain/preview';
 import { type Entry, isExact, type Known } from '../../paste/domain/repeats';
 import type { Deduction } from '../record/deduction';
 import { placedBefore, type Stamp } from '../record/log';
+import { keepingRejections } from '../record/rejections';
 import { rowWithId, type YieldRows } from '../record/rows';
 import type { Ticket } from '../record/ticket';
 import { numberKey, placeByNumber } from '../record/ticket-numbers';
@@ -52,7 +53,8 @@ function reweighed(rows: YieldRows, { changed }: Changes): YieldRows {
   const deduction = rows.deduction
     .filter(({ ticketId }) => weights.get(ticketId ?? '') !== 0)
     .flatMap(weighed);
-  return { ...rows, ticket: rows.ticket.flatMap(weighed), deduction };
+  const ticket = rows.ticket.flatMap(weighed);
+  return { ...rows, ...keepingRejections(rows, { ticket, deduction }) };
 }
 
 /** A deduction belongs to the ticket of its number, or else of its table row. */

@@ -6,6 +6,7 @@ import { FULL_TRUCK } from '@/roadway/limits';
 import { correctionsFor, withImpliedPoint } from '@/roadway/typos';
 
 import type { Analysis } from '../analysis';
+import { keepingRejections } from '../record/rejections';
 import { except, rowWithId, upsert, type YieldRows } from '../record/rows';
 import type { Ticket } from '../record/ticket';
 import { numberKey, offeredNumber } from '../record/ticket-numbers';
@@ -125,7 +126,11 @@ export const TICKET: Kind = {
     const typed = readLoad(parser, 'ticket-quantity');
     if (typed === null) return null;
     const deducted = placed.totals.deductedFrom.get(rowId ?? '') ?? 0;
-    if (typed < deducted) {
+    const whole = rowWithId(rows.ticket, rowId)?.quantity;
+    const rejected = rows.deduction.some(
+      (one) => one.ticketId === rowId && one.quantity === whole
+    );
+    if (typed < deducted && !rejected) {
       const message = words.rows.belowDeducted(format.entered(deducted, unit));
       parser.rejectOnLeaving('ticket-quantity', message);
     }
@@ -143,7 +148,9 @@ export const TICKET: Kind = {
           ...rowWithId(rows.ticket, rowId),
           ...typedRow,
         });
-        if (!other) return { rows: { ticket } };
+        const loads = { ticket, deduction: rows.deduction };
+        const added = { rows: rowId ? keepingRejections(rows, loads) : loads };
+        if (!other) return added;
         // An old ticket that takes another's number and place is no longer two loads.
         const kept = without(rows, rowId);
         const replaced = { ...other, ...typedRow, note: note || other.note };
@@ -155,13 +162,16 @@ export const TICKET: Kind = {
               id: 'ticket-replace',
               label: repeat.replace,
               change: {
-                rows: { ...kept, ticket: upsert(kept.ticket, replaced) },
+                rows: keepingRejections(rows, {
+                  ...kept,
+                  ticket: upsert(kept.ticket, replaced),
+                }),
               },
             },
             {
               id: 'ticket-another',
               label: repeat.another,
-              change: { rows: { ticket } },
+              change: added,
             },
           ],
           cancel: words.common.cancel,

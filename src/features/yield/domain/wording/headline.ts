@@ -17,6 +17,7 @@ import { loadsLaid } from '../analysis/placed';
 import { soFarAt, stretchTo, type Tally } from '../analysis/tallies';
 import { sumBetween } from '../analysis/theory';
 import { headingOf } from '../road/path';
+import { widthAt } from '../road/plan';
 import { placeText, reachText } from './places';
 
 const text = words.yield;
@@ -104,22 +105,28 @@ function stretchHeadline(latest: Tally, analysis: Analysis): Headline | null {
   };
 }
 
-/** How far an average load went on the last stretch's road, and how far it should. */
+/** How far an average load goes where the crew is now: at the last stretch's rate, and at the plan's. */
 export function loadReachOf({
   latest,
   theory,
   placed,
+  path: { crew },
 }: Analysis): { readonly goes: string; readonly should: string } | null {
   const load = averageLoad(placed);
-  if (!latest || !theory || !load) return null;
-  const { from } = latest;
-  const lengthFt = latest.lengthFt - (from?.lengthFt ?? 0);
-  const planned = sumBetween(theory.onRoad, from?.pieces ?? 0, latest.pieces);
+  if (!latest || !theory || !load || !crew) return null;
+  const { segment, stationFt } = crew;
+  const perFoot =
+    widthAt(segment, stationFt) * (theory.perSquareFoot[segment.index] ?? 0);
+  const planned = sumBetween(
+    theory.onRoad,
+    latest.from?.pieces ?? 0,
+    latest.pieces
+  );
   const used = planned + (differenceOf(stretchTo(latest, theory)) ?? -planned);
-  const feet = (quantity: number): string =>
-    `${fixed((lengthFt * load) / quantity, 0)} ${words.units.ft}`;
-  return planned > 0 && shownSign(used) > 0
-    ? { goes: feet(used), should: feet(planned) }
+  const feet = (ratio: number): string =>
+    `${fixed(load / (perFoot * ratio), 0)} ${words.units.ft}`;
+  return perFoot > 0 && planned > 0 && shownSign(used) > 0
+    ? { goes: feet(used / planned), should: feet(1) }
     : null;
 }
 

@@ -1,6 +1,7 @@
 import type { UnitMistake } from '@/calculation/domain/outcome';
 import {
   basisMistake,
+  missingPoint,
   perInchMistake,
   pointMistake,
   poundsMistake,
@@ -9,7 +10,7 @@ import {
 import { words } from '@/core/words';
 import { isWithin } from '@/roadway/limits';
 import { parseNumber } from '@/roadway/numbers';
-import { inFull } from '@/roadway/rounding';
+import { exactProduct, inFull } from '@/roadway/rounding';
 import { LAST_STATION_FT, shortStation } from '@/roadway/stations';
 import { looksLikePounds, poundsAsTons, stationsAsFeet } from '@/roadway/typos';
 
@@ -158,6 +159,20 @@ function totalInPounds(analysis: Analysis): UnitMistake | null {
     : null;
 }
 
+/** A total typed as tickets are, with no point. */
+function totalWithoutPoint(analysis: Analysis): UnitMistake | null {
+  const { unit, placed, inputs } = analysis;
+  const whole = wholeOf(analysis);
+  const { gross } = placed;
+  const typed = !placed.totals.byTicket && inputs.typing !== 'total';
+  if (!typed || !gross || !/^\d{4,}$/.test(inputs.values.total)) return null;
+  if ((yieldOf(whole) ?? 0) < FAR_OVER) return null;
+  const meant = [0.1, 0.01]
+    .map((by) => exactProduct(gross, by))
+    .find((net) => isWithin(yieldOf({ ...whole, net }) ?? 0, NEAR_TARGET));
+  return meant ? missingPoint('total', gross, meant, unit) : null;
+}
+
 function rateForOneInch(analysis: Analysis): UnitMistake | null {
   const { stage, latest, placed, inputs } = analysis;
   const counted = countedOf(analysis);
@@ -179,6 +194,7 @@ export function unitMistakeOf(analysis: Analysis): UnitMistake | null {
     totalInPounds(analysis) ??
     pointMistake(analysis.parser, 'more-loadSize') ??
     bareStations(analysis) ??
+    totalWithoutPoint(analysis) ??
     rateForOneInch(analysis)
   );
 }

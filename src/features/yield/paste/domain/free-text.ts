@@ -8,7 +8,7 @@ import { QUANTITY, says, saysOnly, unitIn, wordsOf } from './vocabulary';
 
 /** What a chat app puts first: `[1/6/27, 9:15 PM] Joe: `. */
 const SENDER =
-  /^.{8,16}:\d\d.{0,8}?(?:\]| -) (?!ticket)([a-z+~][^:.]{0,40}): /i;
+  /^.{1,16}:\d\d.{0,8}?(?:\]| -) (?!ticket)([a-z+~][^:.]{0,40}): /i;
 const NUMBERING = /^ *\d{1,3}(?:\)|\. )(?= *\S)/;
 const TICKET_LABEL =
   /(\b(ticket|tkt|tix|slip|receipt)\W{0,2}(no|num|number)?|#)[ .:#]{0,9}$/i;

@@ -66,7 +66,11 @@ export function offersFor(lines: readonly ShownLine[], id?: string): Option[] {
     (one) => one !== cell && /^([2-9]|\d\d)$/.test(one.text)
   );
   const multiplies =
-    by && line.form === 'odd' && role === 'load' && times === undefined;
+    by &&
+    cell.value % 0.25 === 0 &&
+    line.form === 'odd' &&
+    role === 'load' &&
+    times === undefined;
   return present([
     rest[0] &&
       offer('apply', paste.same(rest.length), { role, times, anyway }, rest),

@@ -14,6 +14,9 @@ import { carriedOn } from '../templates';
 import { pavingDateOf } from './filing';
 import { jobKeyOf } from './names';
 
+/** Shorter numbers count loads, and start again each day. */
+const SERIAL_DIGITS = 4;
+
 /** A comparison in which everything is known, so that it can be added. */
 export interface Quantities {
   readonly areaSf: number;
@@ -52,6 +55,8 @@ export interface Day extends DayIdentity {
   /** Each segment's quantity on a square foot, and how to say it. */
   readonly targets: ReadonlyMap<number, string>;
   readonly spans: readonly Span[];
+  /** Each plant's ticket, as its number and quantity. */
+  readonly tickets: readonly string[];
   /** The user's answers: it belongs in its course, and which overlaps count twice. */
   readonly agreed: { readonly course: boolean; readonly overlap: string };
   /** What the day after it starts from. */
@@ -141,6 +146,9 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
         toFt,
       })
     ),
+    tickets: placed.totals.tickets
+      .filter(({ ticketNo }) => ticketNo.length >= SERIAL_DIGITS)
+      .map(({ ticketNo, quantity }) => `${ticketNo} ${quantity}`),
     agreed: { course: values.sameCourse, overlap: values.overlapKept },
     next: carriedOn(analysis),
   };
@@ -159,6 +167,7 @@ export function damagedDay(id: string, summary: Summary | null): Day {
     basis: null,
     targets: new Map(),
     spans: [],
+    tickets: [],
     agreed: { course: true, overlap: '' },
     next: null,
   };

@@ -20,6 +20,7 @@ import {
   yieldOf,
 } from '../../analysis/comparison';
 import { figuresOf } from '../../wording/figures';
+import { betweenDays } from './between-days';
 import type { Day } from './day';
 import { dateCount, daysToDate, type Job, sumOf, withProblems } from './totals';
 
@@ -99,6 +100,7 @@ export function totalNotes(days: readonly Day[], unit: QuantityUnit): string[] {
       ),
     unnamed > 0 && text.moreUnfinished(unnamed),
     basesOf(days).length > 1 && text.mixedBases,
+    ...betweenDays(days),
   ]);
 }
 
@@ -168,6 +170,7 @@ export function toDateReport(job: Job, measure: Measure): Additions {
       others.length > 0 ? text.unlike : basis,
       of.some(({ unfinished }) => shownSign(unfinished?.net ?? 0) !== 0) &&
         text.partly,
+      betweenDays(of).length > 0 && text.seeNote,
     ]).join(' ');
     return words.common.named(
       label,

@@ -1,0 +1,67 @@
+import { format } from '@/calculation/domain/format';
+import { dayOf as dayText, noonOn } from '@/core/helpers/dates';
+import { present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { shortStation } from '@/roadway/stations';
+
+import type { Day } from './day';
+
+/** A day that starts further than this past another's end is on other road. */
+const NEAR_FT = 1000;
+/** A day is set beside so many before it, and the latest few gaps are named. */
+const RECENT_DAYS = 10;
+const MOST_GAPS = 3;
+
+function nameOf({ date }: Day): string {
+  return dayText(noonOn(date));
+}
+
+/** Road that is left out where a day starts a little past the end of the one before. */
+function gapBefore(day: Day, earlier: readonly Day[]): string | null {
+  const [start] = day.spans;
+  const ends = earlier
+    .flatMap((one) => one.spans.map((span) => ({ one, span })))
+    .filter(({ span }) => span.key === start?.key);
+  const last = ends.at(-1);
+  // An unfinished day says for itself how far it counts.
+  if (
+    !start ||
+    !last ||
+    last.one.unfinished ||
+    ends.some(({ span }) => span.toFt === start.fromFt)
+  )
+    return null;
+  const { fromFt, toFt } = last.span;
+  const sign = Math.sign(toFt - fromFt);
+  const gapFt = (start.fromFt - toFt) * sign;
+  const onward = (start.toFt - start.fromFt) * sign > 0;
+  return onward && gapFt > 0 && gapFt <= NEAR_FT
+    ? words.job.gap(
+        format.feet(gapFt),
+        `${nameOf(last.one)}, ${shortStation(toFt)}`,
+        `${nameOf(day)}, ${shortStation(start.fromFt)}`
+      )
+    : null;
+}
+
+/** Days that have a ticket of the same number and quantity. */
+function sharedTickets(days: readonly Day[]): string | null {
+  const seen = new Map<string, Day>();
+  for (const day of days) {
+    const shared = day.tickets.filter((key) => seen.has(key));
+    const other = seen.get(shared[0] ?? '');
+    if (other)
+      return words.job.sharedTickets(shared.length, nameOf(day), nameOf(other));
+    for (const key of day.tickets) seen.set(key, day);
+  }
+  return null;
+}
+
+/** What may be counted twice, or not at all, between a course's days. */
+export function betweenDays(days: readonly Day[]): string[] {
+  const counted = days.filter((day) => day.counted);
+  const gaps = counted.map((day, at) =>
+    gapBefore(day, counted.slice(Math.max(0, at - RECENT_DAYS), at))
+  );
+  return present([sharedTickets(counted), ...present(gaps).slice(-MOST_GAPS)]);
+}
