@@ -120,7 +120,7 @@ export function truthOf({ lanes, stretches }) {
   });
 }
 
-export const setUp = ({ lanes }) =>
+const setUp = ({ lanes }) =>
   inspect({ rate: '180', segments: segmentsOf(lanes) });
 
 /** Insists on what was typed, through every question. */

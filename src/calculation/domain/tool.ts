@@ -82,6 +82,6 @@ export function toolWithId(tools: readonly Tool[], id: unknown): Tool {
 /** More rows than an ordinary shift has. */
 const MANY_ROWS = 100;
 
-export function isLarge(rows: Rows): boolean {
-  return total(Object.values(rows).map(({ length }) => length)) > MANY_ROWS;
+export function isLarge(rows: Rows, most = MANY_ROWS): boolean {
+  return total(Object.values(rows).map(({ length }) => length)) > most;
 }
