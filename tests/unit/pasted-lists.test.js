@@ -434,6 +434,18 @@ describe('a longer list of the same day', () => {
     expect(paste(EXPORT, { rows: given })).toMatchObject(seen);
   });
 
+  test.each([[401], [61401]])(
+    'knows round weights that were numbered on from %i',
+    (first) => {
+      const tons = ['22.10', '21.90', '22.25', '21.75', '22.00'];
+      const lines = (numbers) =>
+        numbers.map((one, at) => `${one} ${tons[at]}`).join('\n');
+      const given = paste(lines([0, 1, 2, 3].map((at) => first + at)));
+      const later = lines([61401, 61403, 61406, 61407, 61410]);
+      expect(paste(later, { rows: given.confirm() }).quantities).toEqual([22]);
+    }
+  );
+
   test('puts a missed ticket among those typed with no number', () => {
     const given = paste('21.62\n21.90').confirm();
     const later = 'Ticket,Tons\n48101,21.62\n48102,22.31\n48103,21.90';

@@ -3,7 +3,7 @@ import { MOST_CHARACTERS } from '@/roadway/limits';
 import { exactSum } from '@/roadway/rounding';
 
 import type { Changes } from '../../paste/domain/preview';
-import { type Entry, isExact, type Known } from '../../paste/domain/repeats';
+import { areWeighed, type Entry, type Known } from '../../paste/domain/repeats';
 import type { Deduction } from '../record/deduction';
 import { placedBefore, type Stamp } from '../record/log';
 import { keepingRejections } from '../record/rejections';
@@ -73,8 +73,7 @@ function oldestFirst({
   added,
   repeats,
 }: Changes): { entry: Entry; before?: string }[] {
-  // Among round quantities, the same figure need not be the same load.
-  const weighed = [...repeats.keys()].some(({ quantity }) => isExact(quantity));
+  const weighed = areWeighed([...repeats.keys()]);
   const olds = [...repeats].flatMap(([entry, { why, row }]) => {
     const same = why !== 'alike' || (weighed && !added.includes(entry));
     return row && row.quantity > 0 && same ? { entry, id: row.id } : [];

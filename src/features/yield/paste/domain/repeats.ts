@@ -42,7 +42,12 @@ function identityOf(entry: Entry): string {
   );
 }
 
-export function isExact(quantity: number): boolean {
+/** Batched loads come in round quantities, so the same figure need not be the same load. */
+export function areWeighed(loads: readonly Pick<Known, 'quantity'>[]): boolean {
+  return loads.some(({ quantity }) => quantity % 0.25 !== 0);
+}
+
+function isExact(quantity: number): boolean {
   return !Number.isInteger(quantity * 20);
 }
 
@@ -94,10 +99,12 @@ export function repeatsIn(
   );
   // A list that goes over the same loads may number them otherwise.
   const weights = new Set(all.map(({ quantity }) => quantity));
-  const exact = known.filter(({ quantity }) => isExact(quantity));
-  const shared = exact.filter(({ quantity }) => weights.has(quantity));
-  const again = found.size > 0 || shared.length > exact.length / 2;
-  if (again) pair('alike', ({ quantity }) => isExact(quantity) && quantity);
+  const loads = known.filter(({ quantity }) => quantity > 0);
+  const shared = loads.filter(({ quantity }) => weights.has(quantity));
+  const weighed = areWeighed(loads);
+  const again = found.size > 0 || (weighed && shared.length > loads.length / 2);
+  if (again && weighed)
+    pair('alike', ({ quantity }) => quantity > 0 && quantity);
   pair(
     'changed',
     (one) => one.ticketNo && [numberKey(one.ticketNo), one.quantity < 0].join()
@@ -108,7 +115,7 @@ export function repeatsIn(
     (entry, row) => again || !entry.ticketNo || !row.ticketNo
   );
   // Weights that were typed to tenths, with no number.
-  if (exact.length === 0)
+  if (!loads.some(({ quantity }) => isExact(quantity)))
     pair(
       'changed',
       ({ quantity }) => Math.sign(quantity),
