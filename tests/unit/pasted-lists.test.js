@@ -486,6 +486,19 @@ describe('a longer list of the same day', () => {
     expect(paste(list, { taps }).net).toBe(43.41);
   });
 
+  test('asks the same of a calendar day with no date', () => {
+    const list = `Ticket,Time,Net Tons\n${[
+      '1:15 AM',
+      '1:50 AM',
+      '10:41 PM',
+      '11:05 PM',
+    ]
+      .map((time, at) => `7022${at},${time},${WEIGHTS[at]}`)
+      .join('\n')}`;
+    const taps = ['10:41 PM', 'Count the ticked'];
+    expect(paste(list, { taps }).net).toBe(43.41);
+  });
+
   test('a running total does not hide a printout’s first load', () => {
     const text = [
       [21.62, 21.62],

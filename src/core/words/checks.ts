@@ -5,7 +5,7 @@ export const checks = {
   soFarTo: (station: string): string => `So far, to ${station}`,
   percentSoFar: (percent: string): string => `${percent} so far`,
   percentInAll: (percent: string): string => `${percent} in all`,
-  ofStretch: (percent: string): string => `Stretch ${percent}`,
+  ofStretch: (figure: string): string => `Stretch ${figure}`,
   lastLoads: (count: number): string =>
     count === 1 ? 'Last load' : `Last ${count} loads`,
   lastStretch: 'Last stretch',

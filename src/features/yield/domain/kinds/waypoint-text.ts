@@ -24,9 +24,14 @@ export function stretchText(
   const percent = yieldOf(stretch);
   if (percent === null) return '';
   const soFar = format.percent(yieldOf(soFarAt(tally, theory)));
+  const spread = format.spread(spreadOver(stretch, stretch.net));
+  // Beside "in all", a bare spread would be read as the whole night's.
+  const partial = point.kind === 'finish' && tally.from !== null;
   return dotted([
     asphalt
-      ? format.spread(spreadOver(stretch, stretch.net))
+      ? partial
+        ? words.checks.ofStretch(spread)
+        : spread
       : words.checks.ofStretch(format.percent(percent)),
     words.checks[point.kind === 'finish' ? 'percentInAll' : 'percentSoFar'](
       soFar

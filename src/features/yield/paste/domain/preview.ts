@@ -76,7 +76,7 @@ function droppedFrom(
   const overMost = matched.size >= tickets.length / 2;
   return known.filter((one) => {
     const key = numberKey(one.ticketNo);
-    if (matched.has(one)) return false;
+    if (matched.has(one) || one.net === 0) return false;
     if (one.quantity < 0) return deducts && counted.has(key);
     const passed = matched.size > 0 && +key > least && +key < most;
     return !counted.has(key) && (left.has(key) || passed || overMost);

@@ -44,16 +44,17 @@ export function timesOf(
   const all = texts.map((text) => {
     date = DATE.exec(text)?.[0].replace(/T$/, '') ?? date;
     const shift = present([date, TIME.exec(text)?.[0]]).join(' ');
-    return { date, shift, hour: hourIn(text), day: dayOf(date) };
+    return { date, shift, hour: hourIn(text), day: date ? dayOf(date) : 0 };
   });
   const dates = new Set(present(all.map((one) => one.date))).size;
   const hours = all.map(({ hour }) => hour).filter(Number.isFinite);
   const round = hours.some((hour) => hour < 1 || hour >= 13) ? 24 : 12;
-  // Under one date, times that never pass midnight are of that calendar day.
+  // Times that never pass midnight are one calendar day's, which may hold two nights.
   const steps = hours.slice(1).map((hour, at) => hour - (hours[at] ?? 0));
   const oneWay =
     steps.every((step) => step >= 0) || steps.every((step) => step <= 0);
-  if (dates < (oneWay && round === HOURS.day ? 1 : 2)) {
+  const paused = steps.some((step) => Math.abs(step) >= HOURS.betweenShifts);
+  if (dates < 2 && !(oneWay && paused && round === HOURS.day)) {
     const start = startOf(hours, round) - 1e-6;
     return all.map(({ hour }) => ({
       hour: (hour - start + round) % round,

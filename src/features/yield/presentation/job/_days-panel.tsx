@@ -7,6 +7,7 @@ import { Notice } from '@/core/components/notice';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
+import { betweenDays } from '../../domain/hand-over/job/between-days';
 import { countedText } from '../../domain/hand-over/job/describe';
 import {
   allDays,
@@ -30,6 +31,7 @@ export function DaysPanel({ job, jobs }: DaysPanelProps): ReactNode {
   const analysis = analysisOf(editor);
   const { values } = analysis.inputs;
   const days = allDays(job);
+  const notes = betweenDays(days).join('\n');
   const material = words.choices.material[values.material];
 
   return (
@@ -50,6 +52,9 @@ export function DaysPanel({ job, jobs }: DaysPanelProps): ReactNode {
                 countedText(sumOf(days), analysis.unit)
               )}
             </Label>
+          )}
+          {notes !== '' && (
+            <Notice testID="all-days-note" kind="warning" text={notes} />
           )}
         </VStack>
       }
