@@ -59,15 +59,28 @@ export function exactSum(values: readonly number[]): number {
   return runningTotals(values).at(-1) ?? 0;
 }
 
-/** Null where a value has more decimals, or it or a total is too large. */
+/** NaN where a value has more decimals, or is too large. */
+function millionthsOf(value: number): number {
+  const millionths = Math.round(value * MILLION);
+  const exact = millionths / MILLION === value;
+  return exact && Math.abs(millionths) < MOST_MILLIONTHS ? millionths : NaN;
+}
+
+/** Subtracts in decimal. A long log does so for every row, so it makes no list. */
+export function exactDifference(from: number, less: number): number {
+  const millionths = millionthsOf(from) - millionthsOf(less);
+  return Number.isNaN(millionths)
+    ? exactSum([from, -less])
+    : millionths / MILLION;
+}
+
+/** Null where a value or a total is no count of millionths. */
 function totalsByMillionths(values: readonly number[]): number[] | null {
   const totals: number[] = [];
   let sum = 0;
   for (const value of values) {
-    const millionths = Math.round(value * MILLION);
-    sum += millionths;
-    const size = Math.abs(millionths) + Math.abs(sum);
-    if (millionths / MILLION !== value || size >= MOST_MILLIONTHS) return null;
+    sum += millionthsOf(value);
+    if (!(Math.abs(sum) < MOST_MILLIONTHS)) return null;
     totals.push(sum / MILLION);
   }
   return totals;

@@ -1,4 +1,4 @@
-import { exactSum } from './rounding';
+import { exactDifference } from './rounding';
 
 /** Road whose width changes in a straight line from one station to another. */
 interface Shape {
@@ -29,7 +29,7 @@ export function stationAlong(
 }
 
 export function distanceBetween(fromFt: number, toFt: number): number {
-  return Math.abs(exactSum([toFt, -fromFt]));
+  return Math.abs(exactDifference(toFt, fromFt));
 }
 
 /** The station at which a shape has covered an area. */

@@ -5,6 +5,7 @@ import { explain } from '@/calculation/domain/field-parser';
 import { LIMITS } from '@/roadway/limits';
 import { parseNumber, parseWithin } from '@/roadway/numbers';
 import {
+  exactDifference,
   exactSum,
   fixed,
   inFull,
@@ -130,6 +131,9 @@ test('totals and rounding agree with decimal arithmetic at any size', () => {
         values.map((value) => Number((sum = sum.plus(value))))
       );
       for (const value of values) {
+        expect(exactDifference(Number(value), Number(values[0]))).toBe(
+          Number(value.minus(values[0]))
+        );
         const rounded = value.round(places, Big.roundHalfUp);
         expect(fixed(Number(value), places)).toBe(rounded.toFixed(places));
       }

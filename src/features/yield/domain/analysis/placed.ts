@@ -5,7 +5,7 @@ import { format } from '@/calculation/domain/format';
 import { middleOf } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { unitOf } from '@/roadway/materials';
-import { exactSum, runningTotals } from '@/roadway/rounding';
+import { exactDifference, exactSum, runningTotals } from '@/roadway/rounding';
 
 import type { Deduction } from '../record/deduction';
 import { usesTickets, type YieldValues } from '../record/fields';
@@ -144,7 +144,7 @@ export function readPlaced(
   const totals = loadTotalsOf(rows.ticket, rows.deduction, usesTickets(values));
   const { overdrawn, deductions, deducted } = totals;
   const gross = readGross(parser, totals);
-  const net = gross === null ? null : exactSum([gross, -deducted]);
+  const net = gross === null ? null : exactDifference(gross, deducted);
 
   if (gross !== null && net !== null && net < 0) {
     parser.report({

@@ -1,6 +1,6 @@
 import memoizeOne from 'memoize-one';
 
-import { exactSum, runningTotals } from '@/roadway/rounding';
+import { exactDifference, runningTotals } from '@/roadway/rounding';
 
 import type { Check } from '../record/check';
 import { countBefore } from '../record/log';
@@ -41,7 +41,7 @@ export interface Mark {
   readonly point: Point;
   readonly flaw: Flaw | null;
   readonly tally: Tally | null;
-  /** A move's tally has every load. This is the net of those before it in the log. */
+  /** A move's tally has every load. For one that ends the path, this is the net of those before it. */
   readonly netBefore?: number | null;
 }
 
@@ -130,7 +130,7 @@ export const tallyUp = memoizeOne(
         : lastTotal;
       const less = deducted[countBefore(inOrder, order) - 1];
       if (gross === undefined) return null;
-      return less ? exactSum([gross, -less]) : gross;
+      return less ? exactDifference(gross, less) : gross;
     }
 
     function tallyOf(point: Point): Tally | Flaw {
@@ -149,11 +149,13 @@ export const tallyUp = memoizeOne(
       const delivered = netBefore(order);
       if ((delivered ?? 0) < 0) return 'negative';
       if ((unlaid ?? 0) > (delivered ?? 0)) return 'overUnlaid';
-      const laid = unlaid ? exactSum([delivered ?? 0, -unlaid]) : delivered;
+      const laid = unlaid ? exactDifference(delivered ?? 0, unlaid) : delivered;
       return (previous = tallyAt(pieces, order, laid));
     }
 
     const last = path.points.findLast(({ kind }) => kind !== 'move');
+    const end = path.points.at(-1);
+    const lastMove = end?.kind === 'move' && end;
     const marks = path.points.map((point): Mark => {
       const tally = tallyOf(point);
       if (typeof tally === 'string') return { point, flaw: tally, tally: null };
@@ -166,7 +168,7 @@ export const tallyUp = memoizeOne(
             flaw: null,
             tally,
             netBefore:
-              byTicket && point.kind === 'move' ? netBefore(point.order) : null,
+              byTicket && point === lastMove ? netBefore(point.order) : null,
           };
     });
     const finish = marks.at(-1);
@@ -191,7 +193,10 @@ export function between(
       theory &&
       sumBetween(theory.onRoad, from?.pieces ?? 0, to.pieces) +
         sumBetween(theory.onAreas, from?.areas ?? 0, to.areas),
-    net: to.net === null || !from?.net ? to.net : exactSum([to.net, -from.net]),
+    net:
+      to.net === null || !from?.net
+        ? to.net
+        : exactDifference(to.net, from.net),
   };
 }
 

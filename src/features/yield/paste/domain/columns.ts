@@ -1,6 +1,6 @@
 import { mostly, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import { exactSum } from '@/roadway/rounding';
+import { exactDifference } from '@/roadway/rounding';
 
 import type { Figure } from './figures';
 import type { Table } from './split';
@@ -54,7 +54,7 @@ function differenceOf(gross: Column, tare: Column): Column {
   const figures = gross.figures.map((one, at) => {
     const off = tare.figures[at]?.value;
     if (!one || !off || off > one.value) return undefined;
-    const value = exactSum([one.value, -off]);
+    const value = exactDifference(one.value, off);
     return { ...one, value, text: String(value) };
   });
   const fields = figures.map((one) => one?.text ?? '');

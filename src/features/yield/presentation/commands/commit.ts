@@ -43,7 +43,7 @@ function applyChange(
   editor: YieldEditor,
   { rows, values, remark }: RowChange,
   title: string,
-  { quiet = false, bar = {} } = {}
+  quiet = false
 ): string | null {
   const before = analysisOf(editor);
   const full = overfullKind({ ...before.inputs.rows, ...rows });
@@ -51,7 +51,7 @@ function applyChange(
     sayFull(editor, full);
     return fullMessage(full);
   }
-  editWithUndo(editor, { rows, values, ...bar }, () => {
+  editWithUndo(editor, { rows, values }, () => {
     const { placed, unit } = analysisOf(editor);
     const message = present([
       remark,
@@ -108,11 +108,15 @@ interface Unadded extends Issue {
   readonly asked?: boolean;
 }
 
-/** The one way that the bar's row gets into its list. */
+/**
+ * The one way that the bar's row gets into its list. `toTicket` is asked once it
+ * has, and a ticket then takes the bar with no closing in between.
+ */
 export function commitBar(
   editor: YieldEditor,
   bar: Bar,
-  then: (unadded: Unadded | null) => void
+  then: (unadded: Unadded | null) => void,
+  toTicket: () => boolean = () => false
 ): void {
   const kind = kindOf(bar);
   const isNew = bar.rowId === null;
@@ -139,16 +143,16 @@ export function commitBar(
       else focusBar(editor);
       return refuse({ message: question?.title, asked: true });
     }
-    // The ticket bar stays open for the next load.
-    const again = isNew && kind === 'ticket';
     const refusal = applyChange(
       editor,
       change,
       text[isNew ? 'added' : 'changed'](text.name[kind]),
-      { quiet: isNew && KINDS[kind].quiet, bar: again ? {} : barAfter(bar) }
+      isNew && KINDS[kind].quiet
     );
     if (refusal !== null) return refuse({ message: refusal });
-    if (again) fillBar(editor, { kind });
+    if (isNew && (kind === 'ticket' || toTicket()))
+      fillBar(editor, { kind: 'ticket' });
+    else editor.edit(barAfter(bar));
     then(null);
     if (opens) openBar(editor, opens);
   });

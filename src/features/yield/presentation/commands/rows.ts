@@ -56,18 +56,19 @@ export function finishRow(editor: YieldEditor): void {
   if (!isNew && !barEdited && !markOf(analysisOf(editor), bar.rowId)?.flaw)
     return closeBar(editor);
 
-  const values = editor.barForm.getValues();
-  commitBar(editor, bar, (unadded) => {
-    if (unadded?.asked) return;
-    if (unadded?.field) return editor.pad.focus(unadded.field);
-    const carryOn =
-      isNew &&
-      editor.store.getState().bar === null &&
-      KINDS[kindOf(bar)].leadsToTicket?.(values) &&
-      takesTickets(editor);
-    if (carryOn) openBar(editor, { kind: 'ticket' });
-    else focusBar(editor);
-  });
+  const leads =
+    !bar.under &&
+    KINDS[kindOf(bar)].leadsToTicket?.(editor.barForm.getValues());
+  commitBar(
+    editor,
+    bar,
+    (unadded) => {
+      if (unadded?.asked) return;
+      if (unadded?.field) editor.pad.focus(unadded.field);
+      else focusBar(editor);
+    },
+    () => leads === true && takesTickets(editor)
+  );
 }
 
 /** Closes the bar without adding. What was typed can be brought back. */

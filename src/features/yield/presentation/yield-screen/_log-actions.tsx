@@ -73,15 +73,23 @@ export function Direction(): ReactNode {
   );
 }
 
+/** For what the bar of a new ticket has at hand, so that it stands only once. */
+function UnlessInBar({
+  children,
+}: {
+  readonly children: ReactNode;
+}): ReactNode {
+  const inBar = useEditorState(
+    ({ bar }) => bar?.kind === 'ticket' && bar.rowId === null
+  );
+  return !inBar && children;
+}
+
 /** Everything that adds to the log, the most used first. */
 export function LogActions(): ReactNode {
   const editor = useYieldEditor();
   const byTicket = useAnalysis(({ placed }) => placed.totals.byTicket);
   const begun = useHasLoads();
-  // The bar for a new ticket has these two at hand, and they stand only once.
-  const inTicketBar = useEditorState(
-    ({ bar }) => bar?.kind === 'ticket' && bar.rowId === null
-  );
   const underWay = useAnalysis(
     (analysis) =>
       isFinished(analysis) ||
@@ -91,11 +99,15 @@ export function LogActions(): ReactNode {
     <VStack>
       <HStack>
         {byTicket && <AddRow kind="ticket" main />}
-        {!inTicketBar && <AddCheck />}
+        <UnlessInBar>
+          <AddCheck />
+        </UnlessInBar>
       </HStack>
       {(begun || underWay) && (
         <HStack>
-          {!inTicketBar && <HowMuchMoreButton />}
+          <UnlessInBar>
+            <HowMuchMoreButton />
+          </UnlessInBar>
           <FinishButton />
         </HStack>
       )}

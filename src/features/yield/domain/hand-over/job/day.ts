@@ -6,7 +6,7 @@ import { problemsOf } from '@/calculation/domain/outcome';
 import type { Template } from '@/calculation/domain/tool';
 import { words } from '@/core/words';
 import { spreadOf } from '@/roadway/materials';
-import { exactSum } from '@/roadway/rounding';
+import { exactDifference } from '@/roadway/rounding';
 
 import { type Analysis, countedOf } from '../../analysis';
 import { joined } from '../../road/pieces';
@@ -132,7 +132,7 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
             net:
               placed.net === null
                 ? 0
-                : exactSum([placed.net, -(counted?.net ?? 0)]),
+                : exactDifference(placed.net, counted?.net ?? 0),
             areas: areas.length - (tally?.areas ?? 0),
           }
         : null,
