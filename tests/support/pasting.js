@@ -15,12 +15,19 @@ let made = 0;
  * The preview of a pasted list after some taps. A tap is the start of a button's
  * label, or `{ tap, line }` on a number. `steps` holds each question that was put.
  */
-export function paste(text, { unit = 'tons', taps = [], rows = NO_ROWS } = {}) {
+export function paste(
+  text,
+  { unit = 'tons', taps = [], rows = NO_ROWS, otherDays = new Set() } = {}
+) {
   const list = splitList(text)._unsafeUnwrap();
   const steps = new Set();
   let [answers, tapped] = [{}, undefined];
   const look = () => {
-    const preview = previewOf(list, knownIn(rows), { unit, answers });
+    const preview = previewOf(list, knownIn(rows), {
+      unit,
+      answers,
+      otherDays,
+    });
     if (preview.step) steps.add(preview.step.id ?? preview.step);
     return preview;
   };

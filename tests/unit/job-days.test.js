@@ -5,6 +5,7 @@ import { analyse } from '@/features/yield/domain/analysis';
 import { dayOf } from '@/features/yield/domain/hand-over/job/day';
 import {
   toDateGroups,
+  toDateNotes,
   toDateReport,
   totalNotes,
 } from '@/features/yield/domain/hand-over/job/describe';
@@ -49,7 +50,7 @@ function seenFrom(id, records) {
     figures: Object.fromEntries(
       figures.map(({ key, text }) => [key, text.split(' ')[0]])
     ),
-    notes: totalNotes(daysToDate(job), analysis.unit),
+    notes: toDateNotes(job, analysis.unit),
     text: reportText(report),
     page: textOfHtml(reportHtml(report)),
     rows: (table) =>
@@ -300,6 +301,23 @@ describe('Next day', () => {
     expect(app.started()).toMatchObject(next);
   });
 
+  test('takes the date of a day that was set up and never begun', async () => {
+    const { job, course, rate } = WEEK.monday;
+    const app = await tapped('monday', {
+      monday: WEEK.monday,
+      empty: {
+        job,
+        course,
+        rate,
+        start: '11000',
+        width: '12',
+        tickets: [],
+        pavingDate: '2027-01-06',
+      },
+    });
+    expect(app.started().pavingDate).toBe('2027-01-06');
+  });
+
   test('leads to the latest day where that is unfinished', async () => {
     const app = await tapped('monday', {
       monday: WEEK.monday,
@@ -353,7 +371,18 @@ describe('a second lane with no label', () => {
     };
     const days = [night(4, '0', '200'), night(5, '200', '400')];
     expect(totalNotes(days, 'tons')).toEqual([
-      expect.stringContaining('Jan 5 has 1 ticket that Jan 4 also has'),
+      expect.stringContaining(
+        'Jan 5 has 1 ticket that Jan 4 also has, counted twice here: 77204 (22.3).'
+      ),
+    ]);
+  });
+
+  test('an overlap is also named on the day that runs into the next', () => {
+    const second = day(5, '11330', '12130');
+    expect(seenFrom('first', { first, second }).notes).toEqual([
+      expect.stringMatching(
+        /^Jan 5.*It counts 50.00 ft that Jan 4 also counts/
+      ),
     ]);
   });
 

@@ -321,6 +321,7 @@ test('each job is offered once, under the spelling used last', () => {
     'SR 50 SP-12.5',
   ]);
   expect(namesToOffer(used, 'sr 50 s')).toEqual(['SR 50 SP-12.5']);
+  expect(namesToOffer(used, 'sr-50 s')).toEqual(['SR 50 SP-12.5']);
   expect(namesToOffer(used, 'i-4 RAMP')).toEqual([]);
 });
 
@@ -387,6 +388,30 @@ describe('starting from a day', () => {
         finish: [],
       },
     });
+  });
+
+  test.each([
+    ['a widening', {}, [600, null, 14, null]],
+    ['a taper', { endWidth: '12' }, [600, 2000, 14, 12]],
+  ])('Next day keeps %s that lies ahead', (_name, shape, ahead) => {
+    const { rows } = next({
+      rate: '165',
+      segments: [
+        { label: 'R1', start: '0', end: '600', width: '12' },
+        { start: '600', end: '2000', width: '14', ...shape },
+        { label: 'L1', start: '2000', end: '0', width: '12' },
+      ],
+      tickets: ['22', '22'],
+      checks: [{ station: '400', afterTicket: 2 }],
+    });
+    expect(
+      rows.segment.map((one) => [
+        one.startStaFt,
+        one.endStaFt,
+        one.widthFt,
+        one.endWidthFt,
+      ])
+    ).toEqual([[400, 600, 12, null], ahead]);
   });
 
   test('Next day keeps a plain form plain', () => {

@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
+import { ticketKey } from '@/features/yield/domain/record/ticket-numbers';
 import { splitList } from '@/features/yield/paste/domain/split';
 
 import LISTS from '../fixtures/pasted-lists.json';
@@ -41,6 +42,19 @@ test.each(LISTS)(
 
 test.each(
   Object.entries({
+    'a truck and a ticket': list(
+      (no, tons, at) => `Tkt ${no} Trk ${12 + at} ${tons} tn`
+    ),
+    'a truck first': list(
+      (no, tons, at) => `Truck ${12 + at} ticket ${no} ${tons}`
+    ),
+    'a truck alone': list((_, tons, at) => `Truck ${20 + at} - ${tons}`),
+    'numbered loads': list((_, tons, at) => `Load ${at + 1} ${tons}`),
+    'one weight in three units': list(
+      (no, tons) =>
+        `${no},${pounds(tons)},${tons},${(tons * 0.90718474).toFixed(2)}`,
+      'Ticket,Net lb,Net tons,Net Mg\n'
+    ),
     'no header': list((no, tons) => `${no},${tons}`),
     'quantity first': list((no, tons) => `${tons}\t${no}`),
     'a comma and a space': list((no, tons) => `${no}, ${tons}`),
@@ -158,7 +172,7 @@ test('the column and its unit are one choice, and the rows another', () => {
 
 test('two taps settle 500 lines, or 100 tickets on one line', () => {
   const taps = [{ tap: '21.50' }, 'Same', 'Done'];
-  const lines = Array.from({ length: 500 }, (_, at) => `Truck ${at % 9} 21.50`);
+  const lines = Array.from({ length: 500 }, (_, at) => `Silo ${at % 9} 21.50`);
   expect(paste(lines.join('\n'), { taps }).net).toBe(10_750);
   const run = Array.from(
     { length: 100 },
@@ -532,7 +546,7 @@ describe('a longer list of the same day', () => {
 
   test('lines that are tapped on are still not added twice', () => {
     const taps = [{ tap: '21.81' }, 'Same', 'Done'];
-    const text = '701 truck 4 21.62\n702 truck 5 21.18\n703 truck 6 21.81';
+    const text = '701 silo 4 21.62\n702 silo 5 21.18\n703 silo 6 21.81';
     expect(paste(text, { rows: rows(), taps }).quantities).toEqual([21.81]);
   });
 
@@ -583,4 +597,34 @@ test.each([
   ['x'.repeat(1_000_001), 'over 1 MB'],
 ])('refusal %#', (text, cause) => {
   expect(splitList(text)._unsafeUnwrapErr()).toContain(cause);
+});
+
+test.each([
+  ['FPN', '437341-1-52-01', '440900-1-52-01'],
+  ['Control', '0015-01-123', '0015-01-124'],
+  ['Proj No', 'T5712', 'T5800'],
+  ['Acct #', '2201', '2207'],
+  ['Prod', '125', '95'],
+])('a column of codes headed %s asks which rows count', (name, ours, other) => {
+  const text = `Ticket,Net Tons,${name}\n48101,21.50,${ours}\n48102,22.10,${other}\n48103,21.83,${ours}`;
+  const own = paste(text).buttons.find((label) => label.includes(ours));
+  expect(paste(text, { taps: [own, 'Count the ticked'] }).net).toBe(43.33);
+});
+
+test('one sender’s remark puts only itself in doubt, and what it names', () => {
+  const { doubted, net } = paste(
+    ['Load 1 21.62', 'Load 2 21.18', 'Load 3 21.81', 'load 2 was too cold']
+      .map((text, at) => `[1/6/27, 9:1${at} PM] Plant: ${text}`)
+      .join('\n')
+  );
+  expect([doubted, net]).toEqual([[2, 4], 43.43]);
+});
+
+test('a ticket that another record of the job has starts unticked', () => {
+  const otherDays = new Set([
+    ticketKey({ ticketNo: '048104', quantity: 22.4 }),
+  ]);
+  const text = '48104 22.40\n48201 22.05\n48202 21.95';
+  expect(paste(text, { otherDays })).toMatchObject({ doubted: [1], net: 44 });
+  expect(paste(text, { otherDays, taps: [{ tap: '22.40' }] }).net).toBe(66.4);
 });

@@ -312,10 +312,9 @@ test('9. "New from this" and "Next day" count no road twice', () =>
 
     const again = figuresIn({ tool, ...start(sameSection(app.analysis())) });
     expect(again.theoretical).toBe((sumOf(truth, 'roadSf') / 100).toFixed(2));
-    const [segment, ...others] = start(carriedOn(app.analysis())).rows.segment;
-    expect([segment.startStaFt, segment.endStaFt, others]).toEqual([
+    const { segment } = start(carriedOn(app.analysis())).rows;
+    expect([...segment.map(({ startStaFt }) => startStaFt), null]).toEqual([
       truth.at(-1).station,
-      null,
-      [],
+      ...segment.map(({ endStaFt }) => endStaFt),
     ]);
   }));

@@ -86,8 +86,12 @@ export const job = {
     'The days are not all figured at the same density or moisture. The list of days gives each one’s.',
   gap: (length: string, from: string, to: string): string =>
     `No day counts the ${length} between the end of ${from} and the start of ${to}.`,
-  sharedTickets: (count: number, day: string, other: string): string =>
-    `${day} has ${counted(count, 'ticket')} that ${other} also has, counted twice here.`,
+  sharedTickets: (
+    tickets: readonly string[],
+    day: string,
+    other: string
+  ): string =>
+    `${day} has ${counted(tickets.length, 'ticket')} that ${other} also has, counted twice here: ${tickets.slice(0, 3).join(', ')}${tickets.length > 3 ? ' and others' : ''}.`,
   seeNote: '(with a gap or a repeated ticket: see below)',
   unlike: '(days figured differently)',
   partly: '(unfinished days to their last check)',

@@ -46,13 +46,14 @@ export const paste = {
   kindsDone: 'Count the ticked',
   countAll: 'Count all',
 
-  review: (count: number): string =>
-    `Check ${count === 1 ? 'this line' : `these ${count} lines`}. Tap any number that should count.`,
+  review: (count: number, numbered: boolean): string =>
+    `Check ${count === 1 ? 'this line' : `these ${count} lines`}. ${numbered ? 'Tap any number that should count.' : 'Words may take a load back.'}`,
   reviewed: 'Done',
   everyLine: 'Show every line',
   onlyDoubted: 'Show only the lines to check',
   hint: 'Tap a number to count it or leave it out.',
   doubts: {
+    otherDay: 'Another record of this job has this ticket.',
     named: 'Another line mentions this load.',
     size: 'Not the size of the other loads, or too much for one truck.',
     sum: 'Equals the other loads added up.',

@@ -131,7 +131,23 @@ export function sameSection(analysis: Analysis): Template<RecordTypes> {
   };
 }
 
-/** The same job, course and material, on an open segment from where the work ended. */
+/** The plan that carries straight on from a place, where it changes on the way. It ends open, unless in a taper. */
+function planFrom({ stationFt }: Place, { road, path }: Analysis): Segment[] {
+  const ahead: Piece[] = [];
+  for (const piece of road.pieces.slice(path.pieces.length)) {
+    const { fromFt, toFt } = ahead.at(-1) ?? { fromFt: NaN, toFt: stationFt };
+    const turns = (piece.toFt - toFt) * (toFt - fromFt) < 0;
+    if (piece.fromFt !== toFt || turns) break;
+    ahead.push(piece);
+  }
+  const last = ahead.at(-1);
+  const even = last?.segment.endWidthFt === null;
+  return even && ahead.length === 1
+    ? []
+    : segmentsOver(ahead, even ? last : undefined);
+}
+
+/** The same job, course and material from where the work ended: on the rest of the plan, or an open segment. */
 export function carriedOn(analysis: Analysis): Template<RecordTypes> {
   const { inputs } = analysis;
   const { values } = inputs;
@@ -147,6 +163,11 @@ export function carriedOn(analysis: Analysis): Template<RecordTypes> {
   const point = pavingPointOf(place, analysis);
   const { stationFt, widthFt, depthIn, label, spreadRateLbSy = null } = point;
   const next = { ...carried, direction: point.direction };
+  const [first, ...rest] = planFrom(place, analysis);
+  if (first) {
+    const segment = [{ ...first, label: first.label || label }, ...rest];
+    return { values: { ...next, section: 'segments' }, rows: { segment } };
+  }
   // Only a segment can keep a lane's label or its own rate.
   if (label === '' && spreadRateLbSy === null)
     return {

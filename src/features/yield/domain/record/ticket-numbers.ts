@@ -78,3 +78,16 @@ export function placeByNumber(
   );
   return lower ? { check, higher } : undefined;
 }
+
+/** Shorter numbers count loads, and start again each day. */
+const SERIAL_DIGITS = 4;
+
+/** What makes a plant's ticket the same on any day. Blank where nothing does. */
+export function ticketKey({
+  ticketNo,
+  quantity,
+}: Pick<Ticket, 'ticketNo' | 'quantity'>): string {
+  return ticketNo.length < SERIAL_DIGITS
+    ? ''
+    : `${numberKey(ticketNo)} (${quantity})`;
+}

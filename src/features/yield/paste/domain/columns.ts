@@ -10,7 +10,7 @@ import { QUANTITY, says, saysOnly, unitIn } from './vocabulary';
 const FEW_KINDS = 8;
 const SERIAL = /^[\w#'-]{0,9}\d{3}\w?$/;
 const FLAG = /^([01xyn]|yes|no|true|false)$/i;
-const TRUCK_OR_STATION = /^t-?\d+$|^\d+\+\d\d/i;
+const TRUCK_OR_STATION = /^t-?\d{1,3}$|^\d+\+\d\d/i;
 
 export interface Column {
   readonly name: string;
@@ -31,9 +31,15 @@ function numbersHeld(name: string, all: readonly string[]) {
     return saysOnly(name, ...QUANTITY, 'load', 'ticket') ? 'load' : 'figure';
   if (says(name, 'total') || /^units$/i.test(name)) return 'figure';
   if (says(name, 'kind')) return 'kind';
-  if (says(name, 'ticket', 'number')) return 'other';
+  const repeats = new Set(all).size < all.length;
+  if (says(name, 'ticket', 'number'))
+    return repeats && says(name, 'word') && !says(name, 'ticket')
+      ? 'kind'
+      : 'other';
   if (says(name, 'load') && saysOnly(name, 'load')) return 'load';
-  const codes = new Set(all).size <= all.length / 2;
+  const codes =
+    new Set(all).size <= all.length / 2 ||
+    (repeats && all.length <= FEW_KINDS && !all.join().includes('.'));
   return gaps ? 'doubt' : codes && name ? 'kind' : 'figure';
 }
 

@@ -4,7 +4,7 @@ import { LB_PER_TON } from '@/roadway/materials';
 import { looksLikePounds } from '@/roadway/typos';
 import { agree, fromScale } from '@/roadway/weights';
 
-import { numberKey } from '../../domain/record/ticket-numbers';
+import { numberKey, ticketKey } from '../../domain/record/ticket-numbers';
 import { type Cell, type Context, type Line, SIGN } from './list';
 import { quantityOf } from './units';
 import { QUANTITY, says, saysOnly } from './vocabulary';
@@ -66,7 +66,8 @@ function mentionsIn(lines: Line[]): Map<string | number, Set<string>> {
       !saysOnly(wording || '?', 'total', 'other', ...QUANTITY);
     if (!zeroed && !remark) continue;
     const said = zeroed ? (cells[0]?.ticketNo ?? '') : text;
-    const numbers = said.match(/[a-z]*-?\d{3,}\b(?!\.\d)|(?<=#)\d+/gi) ?? [];
+    const numbers =
+      said.match(/[a-z]*-?\d{3,}\b(?!\.\d)|(?<=#|load )\d+/gi) ?? [];
     for (const key of [
       ...numbers.map(numberKey),
       ...cells.map(({ value }) => value),
@@ -88,13 +89,19 @@ export function withDoubts(read: Line[], context: Context): Line[] {
   const mixed =
     loads.filter(({ whole }) => whole).length > Math.max(1, loads.length / 3);
 
-  const doubtOf = (cell: Cell, { wording, form }: Line): Cell['doubt'] => {
+  const doubtOf = (
+    cell: Cell,
+    { wording, form, truck = NaN }: Line
+  ): Cell['doubt'] => {
     const { value, ticketNo, role, whole } = cell;
-    const named = [value, numberKey(ticketNo)].some((key) => {
+    const quantity = quantityOf(cell, context);
+    const named = [value, numberKey(ticketNo), truck].some((key) => {
       const by = mentions.get(key);
       return by && by.size > (form === 'odd' && by.has(wording) ? 1 : 0);
     });
     if (role === 'deduction' || value === 0) return undefined;
+    if (context.otherDays.has(ticketKey({ ticketNo, quantity })))
+      return 'otherDay';
     if (named) return 'named';
     if (role === 'off') return undefined;
     if (!ticketNo && loads.length > 2 && agree(value * 2, net)) return 'sum';
@@ -102,7 +109,7 @@ export function withDoubts(read: Line[], context: Context): Line[] {
       exact &&
       whole &&
       (value < middle * 0.75 || (mixed && !ticketNo && form === 'plain'));
-    const heavy = quantityOf(cell, context) > FULL_TRUCK[context.unit];
+    const heavy = quantity > FULL_TRUCK[context.unit];
     const unlike = looksLikePounds(value) !== looksLikePounds(middle);
     const tiny = exact && value < middle / 4;
     return stray || heavy || unlike || tiny ? 'size' : undefined;

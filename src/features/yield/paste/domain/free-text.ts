@@ -10,17 +10,23 @@ import { QUANTITY, says, saysOnly, unitIn, wordsOf } from './vocabulary';
 const SENDER =
   /^.{1,16}:\d\d.{0,8}?(?:\]| -) (?!ticket)([a-z+~][^:.]{0,40}): /i;
 const NUMBERING = /^ *\d{1,3}(?:\)|\. )(?= *\S)/;
+/** A truck's or a load's number, where one figure follows it, with at most a ticket. */
+const TRUCK =
+  /\b(?:truck|trk)[ #]{0,3}(\d{1,4})(?=[ :,-]+(\D{0,9}\d{4,}[ :,-]+)?\d[\d.]*\D*$)/i;
+const LOAD = /\bload (?=\d\d?[ :-]+\d[\d.]*\D*$)/i;
 const TICKET_LABEL =
   /(\b(ticket|tkt|tix|slip|receipt)\W{0,2}(no|num|number)?|#)[ .:#]{0,9}$/i;
 const BETWEEN_LOADS = /^[\s,;+|]*(and )?$/i;
 
 /** A line's numbers and its words, less its sender, date, time and numbering. */
 function scan(text: string, number: number) {
-  const bare = [SENDER, DATE, TIME, NUMBERING].reduce(
-    (rest, form) => rest.replace(form, (found) => ' '.repeat(found.length)),
-    // Alone on its line, 22:15 may be a mistyped load.
-    text.replace(/^(\d\d):(\d\d)$/, '$1?$2')
-  );
+  const bare = [SENDER, DATE, TIME, NUMBERING, TRUCK]
+    .reduce(
+      (rest, form) => rest.replace(form, (found) => ' '.repeat(found.length)),
+      // Alone on its line, 22:15 may be a mistyped load.
+      text.replace(/^(\d\d):(\d\d)$/, '$1?$2')
+    )
+    .replace(LOAD, '    #');
   let end = 0;
   const figures = figuresIn(bare).map((one) => {
     const gap = bare.slice(end, one.at);
@@ -47,15 +53,15 @@ function scan(text: string, number: number) {
     .join(' ')
     .replace(/\b(at|and)\b|(?<=\bt)-?\d+/gi, '');
   const wording = present([
-    SENDER.exec(text)?.[1],
     /^\s*[-–] /.test(bare) && '-',
     ...wordsOf(said),
     ...(said.match(/\d+/g) ?? []),
   ]).join(' ');
-  return { number, text, said, wording, figures };
+  const sender = SENDER.exec(text)?.[1];
+  return { number, text, said, wording, sender, figures };
 }
 
-/** Parts each line's ticket numbers from what may be its loads. */
+/** Parts each line's ticket numbers from what may be its loads. A sender of every number is no word. */
 function scanAll(texts: Map<number, string>) {
   const lines = [...texts].map(([number, text]) => scan(text, number));
   const serials = lines.flatMap(({ figures }) =>
@@ -65,14 +71,19 @@ function scanAll(texts: Map<number, string>) {
   const scaled =
     (serials.length > 1 || lines.length > 1) &&
     fromScale(serials.map(({ value }) => value));
+  const senders = new Set(
+    lines.filter(({ figures }) => figures[0]).map(({ sender }) => sender)
+  );
   return lines.map((line) => {
+    const shared = senders.size === 1 && senders.has(line.sender);
+    const wording = present([!shared && line.sender, line.wording]).join(' ');
     const tickets = line.figures.filter(
       (one) => one.labelled || (one.serial && !scaled)
     );
     const loads = line.figures.filter(
       (one) => !one.labelled && (!one.serial || scaled)
     );
-    return { ...line, tickets, loads };
+    return { ...line, wording, tickets, loads };
   });
 }
 
@@ -148,6 +159,7 @@ export function readText(texts: Map<number, string>, tabled: boolean): Line[] {
       return { ...one, id: `${number}.${one.at}`, ticketNo, role };
     });
     const form = plain ? 'plain' : shared && empty ? 'passed' : 'odd';
-    return { number, text, wording, cells, form };
+    const truck = Number(TRUCK.exec(text)?.[1]);
+    return { number, text, wording, cells, form, truck };
   });
 }

@@ -21,7 +21,7 @@ export interface Cell extends Figure, Mark {
   /** The heading of a column that takes something off the load. */
   readonly name?: string;
   /** Why it starts unticked. */
-  readonly doubt?: 'named' | 'size' | 'sum' | 'note' | 'column';
+  readonly doubt?: 'otherDay' | 'named' | 'size' | 'sum' | 'note' | 'column';
 }
 
 export interface Line {
@@ -37,6 +37,7 @@ export interface Line {
   readonly kind?: string;
   readonly note?: string;
   readonly hour?: number;
+  readonly truck?: number;
   /** Its kind is not one of those ticked. */
   readonly excluded?: boolean;
 }
@@ -73,4 +74,6 @@ export interface Choice {
 export interface Context {
   readonly unit: QuantityUnit;
   readonly answers: Answers;
+  /** Each ticket of the job's other records, by its `ticketKey`. */
+  readonly otherDays: ReadonlySet<string>;
 }

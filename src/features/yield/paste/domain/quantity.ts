@@ -3,7 +3,13 @@ import { words } from '@/core/words';
 import { FULL_TRUCK } from '@/roadway/limits';
 import { LB_PER_TON, type QuantityUnit } from '@/roadway/materials';
 import { looksLikePounds } from '@/roadway/typos';
-import { agree, fromScale, isLoadInPounds } from '@/roadway/weights';
+import {
+  agree,
+  fromMetric,
+  fromScale,
+  isLoadInPounds,
+  isMetric,
+} from '@/roadway/weights';
 
 import type { Column } from './columns';
 import type { Choice, Context } from './list';
@@ -14,6 +20,7 @@ const { paste } = words;
 function valuesOf({ figures }: Column): number[] {
   return figures.map((one) => {
     const value = one?.value ?? NaN;
+    if (one?.unit && isMetric(one.unit)) return fromMetric(value, one.unit);
     return looksLikePounds(value) ? value / LB_PER_TON : value;
   });
 }

@@ -3,7 +3,7 @@ import { present } from '@/core/helpers/lists';
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH = `(?:${MONTHS.join('|')})[a-z]{0,6}`;
 export const DATE = new RegExp(
-  `\\b(?:\\d\\d?([/.-])\\d\\d?\\1(?:\\d\\d){1,2}(?!\\.?\\d)|\\d{4}-\\d\\d-\\d\\dT?|` +
+  `\\b(?<!\\d-)(?:\\d\\d?([/.-])\\d\\d?\\1(?:\\d\\d){1,2}(?!\\.?\\d)|20\\d\\d-\\d\\d-\\d\\d(?!\\d)T?|` +
     `\\d\\d?-${MONTH}-\\d{2,4}|${MONTH}\\.? \\d\\d?(?![.\\d])(?:, \\d{4})?)`,
   'i'
 );

@@ -26,7 +26,7 @@ const VOCABULARY = {
   number: '# no num number id ref',
   kind: `mix material product jmf formula design description course psi grade
     status state disposition kind type uom unit date day shift job project
-    contract customer item code phase order po`,
+    contract customer item code phase order po proj fpn fpid csj matl mtl cust`,
   other: `truck trk vehicle trailer plate license hauler carrier driver inspector plant supplier source
     weighmaster operator foreman crew paver trucker vendor scale weather side direction
     lane time axle silo running cum cumulative accum accumulated today daily

@@ -42,6 +42,10 @@ async function dayToFollow(
   return Object.entries(choices).find(([id]) => id === answer)?.[1] ?? null;
 }
 
+function isBegun({ counted, unfinished }: Day): boolean {
+  return counted !== null || (unfinished?.net ?? 0) > 0;
+}
+
 async function fromLatest(
   editor: YieldEditor,
   jobs: JobStore,
@@ -54,8 +58,7 @@ async function fromLatest(
   const latest = await dayToFollow(editor, job);
   if (!latest) return;
   const unended =
-    (latest.unfinished !== null &&
-      (latest.counted !== null || latest.unfinished.net > 0)) ||
+    (latest.unfinished !== null && isBegun(latest)) ||
     (latest.problem !== null && !latest.doubt);
 
   if (latest !== job.open && unended) {
@@ -71,7 +74,9 @@ async function fromLatest(
     if (answer === 'dialog-confirm') steps.open(latest);
     return;
   }
-  const { date } = allDays(job).at(-1) ?? latest;
+  // A day that was set up and never begun holds no date.
+  const { date } =
+    allDays(job).findLast((day) => day === job.open || isBegun(day)) ?? latest;
   const dates = [daysAfter(date, 1), sortableDateOf(new Date())];
   const pavingDate = dates.sort().at(-1) ?? null;
   steps.start({

@@ -9,7 +9,7 @@ import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import { type Day, dayOf } from '../../domain/hand-over/job/day';
-import { toDateGroups, totalNotes } from '../../domain/hand-over/job/describe';
+import { toDateGroups, toDateNotes } from '../../domain/hand-over/job/describe';
 import {
   allDays,
   dateCount,
@@ -43,7 +43,7 @@ function Totals({ jobs, saved }: TotalsProps): ReactNode {
   );
   const days = daysToDate(job);
   const broken = withProblems(days);
-  const notes = totalNotes(days, analysis.unit).join('\n');
+  const notes = toDateNotes(job, analysis.unit).join('\n');
 
   return (
     <Section

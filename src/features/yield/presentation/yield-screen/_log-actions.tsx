@@ -9,11 +9,12 @@ import { directionOf } from '@/roadway/sections';
 
 import { isFinished } from '../../domain/analysis';
 import { headingOf } from '../../domain/road/path';
-import { pasteTickets } from '../commands/paste-tickets';
 import { openRow } from '../commands/rows';
 import { finishSection, resumeSection, turnSegment } from '../commands/section';
+import type { JobStore } from '../job/job-store';
 import { AddCheck, HowMuchMoreButton } from '../shift-buttons';
 import { useAnalysis, useHasLoads, useYieldEditor } from '../use-yield';
+import { pasteTickets } from './_paste-tickets';
 
 const { rows, checks } = words;
 
@@ -86,7 +87,7 @@ function UnlessInBar({
 }
 
 /** Everything that adds to the log, the most used first. */
-export function LogActions(): ReactNode {
+export function LogActions({ jobs }: { readonly jobs: JobStore }): ReactNode {
   const editor = useYieldEditor();
   const byTicket = useAnalysis(({ placed }) => placed.totals.byTicket);
   const begun = useHasLoads();
@@ -119,7 +120,7 @@ export function LogActions(): ReactNode {
             testID="paste-tickets"
             label={words.rows.paste}
             grow
-            onPress={() => pasteTickets(editor)}
+            onPress={() => pasteTickets(editor, jobs)}
           />
         )}
       </HStack>

@@ -26,7 +26,7 @@ export function YieldScreen(): ReactNode {
       entryBar={<EntryBar />}
     >
       <SetUp />
-      <LogActions />
+      <LogActions jobs={jobs} />
       <Direction />
       <EntryBarInForm />
       <Log />

@@ -51,7 +51,7 @@ function sharedTickets(days: readonly Day[]): string | null {
     const shared = day.tickets.filter((key) => seen.has(key));
     const other = seen.get(shared[0] ?? '');
     if (other)
-      return words.job.sharedTickets(shared.length, nameOf(day), nameOf(other));
+      return words.job.sharedTickets(shared, nameOf(day), nameOf(other));
     for (const key of day.tickets) seen.set(key, day);
   }
   return null;

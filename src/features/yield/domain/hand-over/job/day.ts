@@ -4,18 +4,17 @@ import { liftText } from '@/calculation/domain/material/lift';
 import { basisOf } from '@/calculation/domain/material/notes';
 import { problemsOf } from '@/calculation/domain/outcome';
 import type { Template } from '@/calculation/domain/tool';
+import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { spreadOf } from '@/roadway/materials';
 import { exactDifference } from '@/roadway/rounding';
 
 import { type Analysis, countedOf } from '../../analysis';
+import { ticketKey } from '../../record/ticket-numbers';
 import { joined } from '../../road/pieces';
 import { carriedOn } from '../templates';
 import { pavingDateOf } from './filing';
 import { jobKeyOf } from './names';
-
-/** Shorter numbers count loads, and start again each day. */
-const SERIAL_DIGITS = 4;
 
 /** A comparison in which everything is known, so that it can be added. */
 export interface Quantities {
@@ -55,7 +54,7 @@ export interface Day extends DayIdentity {
   /** Each segment's quantity on a square foot, and how to say it. */
   readonly targets: ReadonlyMap<number, string>;
   readonly spans: readonly Span[];
-  /** Each plant's ticket, as its number and quantity. */
+  /** Each plant's ticket, by its `ticketKey`. */
   readonly tickets: readonly string[];
   /** The user's answers: it belongs in its course, and which overlaps count twice. */
   readonly agreed: { readonly course: boolean; readonly overlap: string };
@@ -146,9 +145,7 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
         toFt,
       })
     ),
-    tickets: placed.totals.tickets
-      .filter(({ ticketNo }) => ticketNo.length >= SERIAL_DIGITS)
-      .map(({ ticketNo, quantity }) => `${ticketNo} ${quantity}`),
+    tickets: present(placed.totals.tickets.map(ticketKey)),
     agreed: { course: values.sameCourse, overlap: values.overlapKept },
     next: carriedOn(analysis),
   };

@@ -104,6 +104,14 @@ export function totalNotes(days: readonly Day[], unit: QuantityUnit): string[] {
   ]);
 }
 
+/** The notes on the total to date, and any later day that the open one now runs into. */
+export function toDateNotes(job: Job, unit: QuantityUnit): string[] {
+  const overrun = job.later.filter(
+    ({ doubt }) => doubt?.kind === 'overlap' && doubt.withId === job.open.id
+  );
+  return [...overrun.map(problemText), ...totalNotes(daysToDate(job), unit)];
+}
+
 function totalGroup(
   key: keyof typeof text.totals,
   days: readonly Day[],
@@ -180,7 +188,7 @@ export function toDateReport(job: Job, measure: Measure): Additions {
     );
   };
   const groups = toDateGroups(job, measure);
-  const footnote = totalNotes(days, unit).join(' ');
+  const footnote = toDateNotes(job, unit).join(' ');
   const sentences = present([
     job.previous.length > 0 && totalText('previous', job.previous, measure),
     job.previous.length > 0 && totalText('today', job.today, measure),

@@ -15,6 +15,7 @@ export type Doubt =
   | { readonly kind: 'course' }
   | {
       readonly kind: 'overlap';
+      readonly withId: string;
       /** What the day has agreed to, once this counts twice as well. */
       readonly kept: string;
       /** Where it starts, and where the day before ended, if that is the whole cause. */
@@ -116,6 +117,7 @@ function withOverlap(day: Day, covered: Covered): JobDay {
         ...day,
         doubt: {
           kind: 'overlap',
+          withId: other.day.id,
           kept: day.agreed.overlap + key,
           mend: mends ? { fromFt: span.fromFt, toFt } : null,
         },

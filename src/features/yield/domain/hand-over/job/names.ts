@@ -10,13 +10,13 @@ export function courseKeyOf(name: string): string {
 
 /** The used names that hold what is typed, one for each job, in their order. */
 export function namesToOffer(used: readonly string[], typed: string): string[] {
-  const part = jobKeyOf(typed);
+  const part = courseKeyOf(typed);
   const byKey = new Map<string, string>();
   for (const name of used) {
     const key = jobKeyOf(name);
-    if (key && key.includes(part) && !byKey.has(key))
+    if (key && courseKeyOf(name).includes(part) && !byKey.has(key))
       byKey.set(key, name.trim());
   }
-  byKey.delete(part);
+  byKey.delete(jobKeyOf(typed));
   return [...byKey.values()];
 }

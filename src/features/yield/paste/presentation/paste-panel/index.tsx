@@ -25,6 +25,7 @@ interface PastePanelProps {
   readonly list: List;
   readonly unit: QuantityUnit;
   readonly known: readonly Known[];
+  readonly otherDays: ReadonlySet<string>;
   /** Why the calculation cannot take these changes, if it cannot. */
   readonly refusalOf: (changes: Changes) => string | null;
   readonly onConfirm: (changes: Changes) => void;
@@ -33,13 +34,13 @@ interface PastePanelProps {
 
 /** Shows what a pasted list would add, after its choices and its lines in doubt. */
 export function PastePanel(props: PastePanelProps): ReactNode {
-  const { list, unit, known, refusalOf, onConfirm, onClose } = props;
+  const { list, unit, known, otherDays, refusalOf, onConfirm, onClose } = props;
   const [answers, setAnswers] = useState<Answers>({});
   const [tapped, setTapped] = useState<string>();
   const [unfolded, setUnfolded] = useState(false);
   const preview = useMemo(
-    () => previewOf(list, known, { unit, answers }),
-    [answers, known, list, unit]
+    () => previewOf(list, known, { unit, answers, otherDays }),
+    [answers, known, list, otherDays, unit]
   );
   const { lines, step } = preview;
   const reviewing = step === 'review';
@@ -49,7 +50,12 @@ export function PastePanel(props: PastePanelProps): ReactNode {
       (part) => ({ line, from: part * CELLS_PER_PART })
     )
   );
-  const question = reviewing ? paste.review(doubted.length) : step?.text;
+  const question = reviewing
+    ? paste.review(
+        doubted.length,
+        doubted.some(({ cells }) => cells[0])
+      )
+    : step?.text;
   useAnnouncement(question ?? '');
 
   const onAnswer = (sets: Answers): void => {

@@ -9,8 +9,9 @@ import type { Changes } from '../../paste/domain/preview';
 import { splitList } from '../../paste/domain/split';
 import { PastePanel } from '../../paste/presentation/paste-panel';
 import { summaryOf } from '../../paste/presentation/summary';
+import { changeRows, moveOn, stampOf } from '../commands/commit';
+import type { JobStore } from '../job/job-store';
 import type { YieldEditor } from '../use-yield';
-import { changeRows, moveOn, stampOf } from './commit';
 
 const { paste } = words;
 
@@ -35,7 +36,7 @@ function apply(editor: YieldEditor, changes: Changes): void {
   );
 }
 
-async function preview(editor: YieldEditor): Promise<void> {
+async function preview(editor: YieldEditor, jobs: JobStore): Promise<void> {
   const text = await readClipboard();
   if (text.isErr()) return editor.feedback.showFault(text.error);
   const list = splitList(text.value);
@@ -46,12 +47,16 @@ async function preview(editor: YieldEditor): Promise<void> {
       message: list.error,
     });
 
-  const { rows } = editor.store.getState();
+  const saved = await jobs.load(editor.form.getValues());
+  if (saved.isErr()) return editor.feedback.showFault(saved.error);
+  const { rows, identity } = editor.store.getState();
+  const others = saved.value.filter(({ id }) => id !== identity.id);
   editor.view.showPanel(
     <PastePanel
       list={list.value}
       unit={unitOf(editor.form.getValues().material)}
       known={knownIn(rows)}
+      otherDays={new Set(others.flatMap(({ tickets }) => tickets))}
       refusalOf={(changes) => refusalOf(rows, changes)}
       onConfirm={(changes) => apply(editor, changes)}
       onClose={editor.view.showForm}
@@ -60,6 +65,6 @@ async function preview(editor: YieldEditor): Promise<void> {
 }
 
 /** Reads the clipboard and shows what it would add. Nothing is added yet. */
-export function pasteTickets(editor: YieldEditor): void {
-  moveOn(editor, () => void preview(editor));
+export function pasteTickets(editor: YieldEditor, jobs: JobStore): void {
+  moveOn(editor, () => void preview(editor, jobs));
 }
