@@ -81,3 +81,15 @@ test('a gap in the lane before, remembered late, goes back into that lane', asyn
   await app.answer('station-earlier');
   expect(app.figures()['so-far-yield']).toBe('100.0');
 });
+
+test('correcting a move corrects the open segment that it made', async () => {
+  const app = await inspect(LANE);
+  app.loads(5);
+  app.check(11000);
+  app.move(11000, 'new', 10100, { 'move-width': '12' });
+  app.correct('move', 0, { 'move-start': '10000' });
+  expect(app.rows().segment[1].startStaFt).toBe(10000);
+  app.loads(2);
+  app.check(10400);
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+});

@@ -233,3 +233,36 @@ test('a ticket is in the draft at once, and only once', async () => {
   await resumed.saver.save();
   expect(resumed.quantities('ticket')).toEqual([20, 21]);
 });
+
+test.each([
+  ['250', 'deduction-hundredths', 2.5],
+  ['1250', 'deduction-point', 12.5],
+  ['110', 'deduction-keep', 110],
+])('a deduction of %s is asked about: %s', async (typed, answer, quantity) => {
+  const app = await openCase({ total: '1500' });
+  app.add({ kind: 'deduction' }, { 'deduction-quantity': typed });
+  expect(app.quantities('deduction')).toEqual([]);
+  await app.answer(answer);
+  expect(app.quantities('deduction')).toEqual([quantity]);
+});
+
+// At 165 lb/sy and 12 ft, 100 ft takes 11 tons.
+test.each([
+  [{ 'more-station': '115' }, 'Use 115+00', '143.00'],
+  [{ 'more-onTheWay': '4400' }, 'Use 44.00 tons', '154.00'],
+])('How much more offers a mend for %j', async (typed, label, order) => {
+  const app = await openCase({
+    rate: '165',
+    start: '10000',
+    end: '12000',
+    width: '12',
+    tickets: ['22'],
+  });
+  app.type(typed);
+  const { mistake } = app.state().outcome;
+  expect(mistake.label).toBe(label);
+  app.editor.edit(mistake);
+  expect(app.figures()['to-order']).toBe(order);
+  app.add({ kind: 'deduction' }, { 'deduction-quantity': '1' });
+  expect(Number(app.figures()['to-order'])).toBe(Number(order) + 1);
+});

@@ -89,18 +89,20 @@ export function perInchMistake({
 /**
  * Road with one end, or both, typed as `12` for 12+00.
  * `explains` is asked about each pair of stations that a mend would give. With no end
- * station, the start is never mended alone.
+ * station, the start is never mended alone, and with no field, never.
  */
 export function stationMistake<Values>(
   { values, typing, stationStyle }: FieldParser<Values>,
-  [start, end]: readonly [NameIn<Values>, NameIn<Values>],
+  [start, end]: readonly [NameIn<Values> | null, NameIn<Values>],
   [startFt, endFt]: readonly [number, number | null],
   explains: (fromFt: number, toFt: number) => boolean
 ): UnitMistake | null {
   // A plus was typed on purpose, and more digits may follow while typing.
-  const bare = (name: NameIn<Values>): number =>
-    name === typing ? 0 : parseNumber(String(values[name])).unwrapOr(0);
-  if (typing === start) return null;
+  const bare = (name: NameIn<Values> | null): number =>
+    !name || name === typing
+      ? 0
+      : parseNumber(String(values[name])).unwrapOr(0);
+  if (start && typing === start) return null;
 
   const [fromFt, toFt] = [
     stationsAsFeet(bare(start)),
@@ -130,9 +132,10 @@ export function stationMistake<Values>(
       both ? span : meant
     ),
     label: both ? unitMistakes.useBoth : unitMistakes.use(meant),
-    done: unitMistakes.changedTo(span),
+    done: unitMistakes.changedTo(start ? span : meant),
     values: {
-      ...(from !== startFt && { [start]: stationKeys(from, stationStyle) }),
+      ...(start &&
+        from !== startFt && { [start]: stationKeys(from, stationStyle) }),
       ...(to === toFt && { [end]: stationKeys(to, stationStyle) }),
     },
   };

@@ -5,6 +5,7 @@ import {
   useCallback,
   useEffect,
   useRef,
+  useState,
 } from 'react';
 import {
   ScrollView,
@@ -16,6 +17,7 @@ import {
 import { useTokens } from '../tokens';
 
 const SCROLL_REPORT_MS = 16;
+const LAYOUT_MS = 300;
 
 type Follow = (view: View) => () => void;
 
@@ -96,4 +98,17 @@ export function KeptInView({
     if (when && view.current) return follow?.(view.current);
   }, [follow, when]);
   return <View ref={view} collapsable={false} {...rest} />;
+}
+
+/** A view that is kept in sight only as it appears. */
+export function BroughtIntoView({
+  when,
+  ...rest
+}: ViewProps & { readonly when: boolean }): ReactNode {
+  const [appearing, setAppearing] = useState(when);
+  useEffect(() => {
+    const timer = setTimeout(() => setAppearing(false), LAYOUT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <KeptInView when={appearing} {...rest} />;
 }

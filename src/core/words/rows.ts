@@ -74,7 +74,8 @@ export const rows = {
   notPlacedFrom: (ticket: string): string => `Not placed: ${ticket}`,
   notPlacedAmount: (quantity: string): string => `${quantity} not placed`,
   heavy: {
-    title: (quantity: string): string => `${quantity} on one ticket?`,
+    title: (quantity: string, noun: string): string =>
+      `${quantity} on one ${noun}?`,
     message: 'That is far more than a truck carries.',
   },
   mend: {

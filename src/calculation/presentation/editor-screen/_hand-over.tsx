@@ -3,7 +3,8 @@ import { okAsync, type ResultAsync } from 'neverthrow';
 import { memo, type ReactNode, useState } from 'react';
 
 import { Button } from '@/core/components/button';
-import { HStack, Section } from '@/core/components/layout';
+import { HStack, Section, VStack } from '@/core/components/layout';
+import { BroughtIntoView } from '@/core/components/reveal-scroll';
 import type { Fault } from '@/core/faults';
 import { useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
@@ -73,32 +74,35 @@ export const HandOver = memo(function HandOver(): ReactNode {
         />
       )}
       {(wide || more) && (
-        <>
-          <HStack>
-            <Button
-              testID="report"
-              label={words.editor.report}
-              glyph="report"
-              grow
-              onPress={() =>
-                withReport(
-                  (made) => void made.match(preview, editor.feedback.showFault)
-                )
-              }
-            />
-            <Button
-              testID="open-methods"
-              label={words.guide.title}
-              glyph="methods"
-              grow
-              onPress={() => {
-                editor.pad.close();
-                router.navigate('/methods');
-              }}
-            />
-          </HStack>
-          {slots.actions}
-        </>
+        <BroughtIntoView when={more}>
+          <VStack>
+            <HStack>
+              <Button
+                testID="report"
+                label={words.editor.report}
+                glyph="report"
+                grow
+                onPress={() =>
+                  withReport(
+                    (made) =>
+                      void made.match(preview, editor.feedback.showFault)
+                  )
+                }
+              />
+              <Button
+                testID="open-methods"
+                label={words.guide.title}
+                glyph="methods"
+                grow
+                onPress={() => {
+                  editor.pad.close();
+                  router.navigate('/methods');
+                }}
+              />
+            </HStack>
+            {slots.actions}
+          </VStack>
+        </BroughtIntoView>
       )}
     </Section>
   );

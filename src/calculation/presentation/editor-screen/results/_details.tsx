@@ -1,7 +1,8 @@
 import { memo, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Glyph } from '@/core/components/glyph';
+import { RevealScroll } from '@/core/components/reveal-scroll';
 import { Row } from '@/core/components/row';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
@@ -63,16 +64,13 @@ export const Details = memo(function Details(): ReactNode {
   const styles = useStyles();
   const { results } = useSlots();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="always"
-      contentContainerStyle={styles.content}
-    >
+    <RevealScroll contentContainerStyle={styles.content}>
       <Figures />
       <ProblemsAndNotes />
       {results}
       <Working />
       <HandOver />
-    </ScrollView>
+    </RevealScroll>
   );
 });
 

@@ -7,7 +7,8 @@ import type { Analysis } from '../analysis';
 import { ticketName } from '../analysis/placed';
 import type { Deduction } from '../record/deduction';
 import { rowWithId, upsert, type YieldRows } from '../record/rows';
-import { type Kind, numberedTable } from './kind';
+import { type Kind, numberedTable, type RowChange } from './kind';
+import { ASKED_FROM, tooHeavy } from './too-heavy';
 
 const { columns } = words.rows;
 
@@ -54,28 +55,39 @@ export const DEDUCTION: Kind = {
 
   leadsToTicket: (values) => values['deduction-ticket'] !== '',
 
-  read(parser, { inputs: { rows }, unit }, rowId) {
+  read(parser, { inputs: { rows }, placed, unit }, rowId) {
     const reason = parser.value('reason');
     const ticketId = parser.values['deduction-ticket'] || null;
-    const quantity = parser.number('deduction-quantity');
-    if (quantity === null) return null;
+    const typed = parser.number('deduction-quantity');
+    if (typed === null) return null;
     const left = ticketId ? leftOnTicket(rows, ticketId, rowId) : Infinity;
-    if (quantity > left) {
+    if (typed > left) {
       const message = words.rows.leftOnTicket(format.entered(left, unit));
       parser.reject('deduction-quantity', message);
     }
-    return (stamp) => ({
-      rows: {
-        deduction: upsert(rows.deduction, {
-          ...stamp(),
-          ...rowWithId(rows.deduction, rowId),
-          reason,
-          quantity,
-          ticketId,
-          note: parser.values['deduction-note'].trim(),
-        }),
-      },
-    });
+    return (stamp) => {
+      const row = { ...stamp(), ...rowWithId(rows.deduction, rowId) };
+      const taking = (quantity: number): RowChange => ({
+        rows: {
+          deduction: upsert(rows.deduction, {
+            ...row,
+            reason,
+            quantity,
+            ticketId,
+            note: parser.values['deduction-note'].trim(),
+          }),
+        },
+      });
+      // A night of tickets typed with no point makes `250` of 2.50.
+      const slipped =
+        typed >= ASKED_FROM &&
+        !ticketId &&
+        Number.isInteger(typed) &&
+        typed !== row.quantity;
+      return slipped
+        ? tooHeavy('deduction', typed, unit, taking)
+        : taking(typed);
+    };
   },
 
   places: ({ placed }) => placed.totals.inOrder.map(({ order }) => order),

@@ -165,6 +165,8 @@ export const MOVE: Kind = {
       const fresh = { ...stamp(), causeId: null };
       const { id, order } = rowWithId(inputs.rows.move, rowId) ?? fresh;
       const segmentId = named?.id ?? (rowId ? stamp().id : id);
+      // An open segment that this move made has no start but the move's.
+      const own = named?.id === id && named.endStaFt === null ? named : null;
       const hidden =
         made && inputs.values.section === 'constant'
           ? except(inputs.rows.segment, plan[0]?.id ?? null)
@@ -188,10 +190,21 @@ export const MOVE: Kind = {
                 ...(past && { standing: 'pastPlan' }),
                 segmentId,
                 startFt:
-                  added || startFt === named?.startStaFt ? null : startFt,
+                  added || own || startFt === named?.startStaFt
+                    ? null
+                    : startFt,
                 causeId: null,
               };
-              const put = { ...rows, move: upsert(rows.move, move) };
+              const put = {
+                ...rows,
+                move: upsert(rows.move, move),
+                ...(own && {
+                  segment: upsert(rows.segment, {
+                    ...segmentOf(own),
+                    startStaFt: startFt,
+                  }),
+                }),
+              };
               if (!added || !crew) return { rows: put };
               const segment = planWith(added, oldLabel.trim(), crew, analysis);
               return {

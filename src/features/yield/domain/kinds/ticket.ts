@@ -3,7 +3,7 @@ import { readLoad } from '@/calculation/domain/load-size';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { FULL_TRUCK } from '@/roadway/limits';
-import { correctionsFor, withImpliedPoint } from '@/roadway/typos';
+import { withImpliedPoint } from '@/roadway/typos';
 
 import type { Analysis } from '../analysis';
 import { keepingRejections } from '../record/rejections';
@@ -12,12 +12,11 @@ import type { Ticket } from '../record/ticket';
 import { numberKey, offeredNumber } from '../record/ticket-numbers';
 import { ticketWarning } from '../wording/ticket-warning';
 import { type Kind, numberedTable, type Proposal } from './kind';
+import { ASKED_FROM, tooHeavy } from './too-heavy';
 
-const { columns, repeat, heavy } = words.rows;
+const { columns, repeat } = words.rows;
 
-/** From here up, a ticket is asked about before it is added. */
-const ASKED_FROM = 100;
-/** So is one this many times both a full truck and the usual load: `85` for 8.5 cy. */
+/** A ticket this many times both a full truck and the usual load is asked about: `85` for 8.5 cy. */
 const TIMES_USUAL = 3;
 /** A ticket within this factor of one that was kept is like it. */
 const ALIKE_WITHIN = 2;
@@ -58,32 +57,9 @@ function weighed(
   const known = ({ quantity }: Ticket): boolean =>
     quantity >= askedFrom &&
     Math.max(quantity / typed, typed / quantity) <= ALIKE_WITHIN;
-  if (typed < askedFrom || placed.totals.tickets.some(known))
-    return proposalFor(typed);
-  const asTyped = format.input(typed, words.units[unit]);
-  return {
-    title: heavy.title(asTyped),
-    message: heavy.message,
-    answers: [
-      ...correctionsFor(typed, unit).map(({ typo, quantity }, index) => ({
-        id:
-          typo === 'pounds'
-            ? 'ticket-convert'
-            : index > 0
-              ? 'ticket-hundredths'
-              : 'ticket-point',
-        label: words.rows.mend[typo](format.entered(quantity, unit)),
-        change: proposalFor(quantity),
-      })),
-      {
-        id: 'ticket-keep',
-        label: words.common.keep(asTyped),
-        change: proposalFor(typed),
-      },
-    ],
-    cancel: words.common.retype,
-    field: 'ticket-quantity',
-  };
+  return typed < askedFrom || placed.totals.tickets.some(known)
+    ? proposalFor(typed)
+    : tooHeavy('ticket', typed, unit, proposalFor);
 }
 
 function notPlacedText({ id }: Ticket, { placed, unit }: Analysis): string {

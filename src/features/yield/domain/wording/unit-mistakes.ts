@@ -17,7 +17,9 @@ import { looksLikePounds, poundsAsTons, stationsAsFeet } from '@/roadway/typos';
 import { type Analysis, countedOf, wholeOf } from '../analysis';
 import { yieldOf } from '../analysis/comparison';
 import { sumBetween } from '../analysis/theory';
+import { typedOnTheWay } from '../record/on-the-way';
 import { upsert } from '../record/rows';
+import { reaches } from '../road/pieces';
 
 const { unitMistakes } = words;
 
@@ -173,6 +175,35 @@ function totalWithoutPoint(analysis: Analysis): UnitMistake | null {
   return meant ? missingPoint('total', gross, meant, unit) : null;
 }
 
+/** Thousands are never on the way, so `4400` was typed as tickets are. */
+function onTheWayWithoutPoint({ inputs, unit }: Analysis): UnitMistake | null {
+  const keys = inputs.values['more-onTheWay'];
+  if (!/^\d{4,5}$/.test(keys)) return null;
+  const meant = exactProduct(Number(keys), 0.01);
+  return {
+    ...missingPoint('more-onTheWay', Number(keys), meant, unit),
+    values: typedOnTheWay('more-onTheWay', inFull(meant, 2), inputs.rows),
+  };
+}
+
+function bareTarget({
+  parser,
+  forecast,
+  road,
+  path,
+}: Analysis): UnitMistake | null {
+  if (forecast?.targets.length !== 0 || !path.crew) return null;
+  const { stationFt } = path.crew;
+  return stationMistake(
+    parser,
+    [null, 'more-station'],
+    [stationFt, null],
+    (_fromFt, toFt) =>
+      Math.abs(toFt - stationFt) <= LONGEST_SHIFT_FT &&
+      road.pieces.slice(path.pieces.length).some((one) => reaches(one, toFt))
+  );
+}
+
 function rateForOneInch(analysis: Analysis): UnitMistake | null {
   const { stage, latest, placed, inputs } = analysis;
   const counted = countedOf(analysis);
@@ -193,6 +224,8 @@ export function unitMistakeOf(analysis: Analysis): UnitMistake | null {
     perInchMistake(analysis.parser) ??
     totalInPounds(analysis) ??
     pointMistake(analysis.parser, 'more-loadSize') ??
+    onTheWayWithoutPoint(analysis) ??
+    bareTarget(analysis) ??
     bareStations(analysis) ??
     totalWithoutPoint(analysis) ??
     rateForOneInch(analysis)

@@ -64,6 +64,7 @@ export function HowMuchMore(): ReactNode {
   const close = (): void => closeHowMuchMore(editor);
   useBackPress(true, close);
   const leftOut = useAnalysis(leftOutText);
+  const endless = useAnalysis(({ road }) => road.endless);
   const average = useAnalysis(({ placed }) => averageLoad(placed));
   const onTheWay = (name: OnTheWayField) => (keys: string) =>
     editor.edit({
@@ -84,7 +85,7 @@ export function HowMuchMore(): ReactNode {
     },
     'more-station': {
       testID: 'finish-station',
-      placeholder: more.toEnd,
+      placeholder: endless ? words.common.optional : more.toEnd,
       onChange: (keys: string) =>
         editor.edit({ values: { 'more-station': keys, 'more-segment': '' } }),
     },
