@@ -41,12 +41,9 @@ export function ListPanel<Item>({
           data={items}
           tabIndex={0}
           ListHeaderComponent={<View style={column}>{header}</View>}
-          // A deferred render that was dropped leaves the list asking for rows past the end.
-          renderItem={({ item, index }) =>
-            item === undefined ? null : (
-              <View style={column}>{renderItem(item, index)}</View>
-            )
-          }
+          renderItem={({ item, index }) => (
+            <View style={column}>{renderItem(item, index)}</View>
+          )}
         />
         {footer && <View style={[column, styles.edge]}>{footer}</View>}
         <HomeBarRoom />

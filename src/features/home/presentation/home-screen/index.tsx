@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -32,7 +32,10 @@ export function HomeScreen(): ReactNode {
   const loaded = state.status === 'loaded' ? state : null;
   const drafted = loaded?.drafts.map(({ summary }) => summary?.calcId) ?? [];
   // The list would otherwise draw three screens of rows before it shows one.
-  const whole = useDeferredValue(loaded !== null);
+  const [whole, setWhole] = useState(false);
+  useEffect(() => {
+    if (loaded) requestAnimationFrame(() => setWhole(true));
+  }, [loaded]);
   useFocusEffect(refresh);
 
   const header = (
@@ -73,18 +76,15 @@ export function HomeScreen(): ReactNode {
         onEndReached={whole ? loadMore : undefined}
         ListHeaderComponent={header}
         ListFooterComponent={HomeBarRoom}
-        // A deferred render that was dropped leaves the list asking for rows past the end.
-        renderItem={({ item }) =>
-          item && (
-            <View style={column}>
-              <SavedRow
-                record={item}
-                hasDraft={drafted.includes(item.id)}
-                onChange={refresh}
-              />
-            </View>
-          )
-        }
+        renderItem={({ item }) => (
+          <View style={column}>
+            <SavedRow
+              record={item}
+              hasDraft={drafted.includes(item.id)}
+              onChange={refresh}
+            />
+          </View>
+        )}
       />
     </Screen>
   );

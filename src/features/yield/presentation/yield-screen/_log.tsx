@@ -15,7 +15,11 @@ import { words } from '@/core/words';
 
 import type { Analysis } from '../../domain/analysis';
 import { logEntriesOf, type LogEntry } from '../../domain/kinds';
-import { useDebouncedAnalysis, useYieldEditor } from '../use-yield';
+import {
+  useAnalysis,
+  useDebouncedAnalysis,
+  useYieldEditor,
+} from '../use-yield';
 import { EntryRow, type ListedRow, listedRow } from './_entry-row';
 import { StretchChart } from './_stretch-chart';
 
@@ -33,7 +37,7 @@ interface AllRowsProps {
 
 function AllRows({ title, entriesOf }: AllRowsProps): ReactNode {
   const { view } = useYieldEditor();
-  const analysis = useDebouncedAnalysis();
+  const analysis = useAnalysis((all) => all);
   return (
     <ListPanel
       title={title}
