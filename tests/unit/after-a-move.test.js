@@ -93,3 +93,41 @@ test('correcting a move corrects the open segment that it made', async () => {
   app.check(10400);
   expect(app.figures()['so-far-yield']).toBe('100.0');
 });
+
+describe('a paver that turns round into a lane planned the other way', () => {
+  // L1's last 400 ft are twice as wide, and take four loads. The rest take three.
+  async function turnedAt(station, loads) {
+    const app = await inspect({
+      segments: [
+        { label: 'R1', start: '10000', end: '11000', width: '12' },
+        { label: 'L1', start: '10000', end: '10600', width: '12' },
+        { start: '10600', end: '11000', width: '24' },
+      ],
+    });
+    app.loads(loads);
+    app.check(station);
+    app.move(station, 's2', station);
+    return app;
+  }
+
+  test('is asked about at that lane’s end', async () => {
+    const app = await turnedAt(11000, 5);
+    await app.answer('lane-turned');
+    app.loads(2);
+    expect(app.figures()['to-order']).toBe('110.00');
+    app.loads(5);
+    await app.finish('run-end-planned');
+    expect(app.figures().yield).toBe('100.0');
+  });
+
+  test('is offered at the first check, from part of the way along', async () => {
+    const app = await turnedAt(10800, 4);
+    app.loads(3);
+    app.check(10400);
+    await app.answer('lane-turned');
+    expect(app.figures()).toMatchObject({
+      'so-far-yield': '100.0',
+      'to-order': '44.00',
+    });
+  });
+});

@@ -98,6 +98,25 @@ describe('mid-shift', () => {
     ).toBe('45.83');
   });
 
+  test.each([
+    ['22', undefined],
+    ['66', expect.stringContaining('Holds only to 110+00')],
+  ])('%s tons, with a widening 22 tons ahead', async (available, detail) => {
+    const { values } = await offerAfter([
+      {
+        rate: '165',
+        segments: [
+          { start: '10000', end: '11000', width: '12' },
+          { start: '11000', end: '12000', width: '24' },
+        ],
+        tickets: ['22', '22', '22', '22'],
+      },
+    ]);
+    expect(
+      outcomeOf({ tool: 'distance', ...values, available }).headline.detail
+    ).toEqual(detail);
+  });
+
   test.each(['2027-01-04', '2027-01-05'])(
     'the check in progress comes before one of %s that was only renamed',
     async (pavingDate) => {

@@ -119,6 +119,8 @@ export interface PavingPoint extends Lift {
   readonly direction: 'up' | 'down';
   readonly widthFt: number;
   readonly label: string;
+  /** Where the plan ahead first has another width, depth or rate. */
+  readonly changeFt?: number;
 }
 
 export interface Note {

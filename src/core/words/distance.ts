@@ -44,6 +44,8 @@ export const distance = {
     `${direction} from ${station}`,
   fillFrom: (title: string): string => `Fill in from ${title}`,
   filledFrom: (title: string): string => `Filled in from ${title}`,
+  planChanges: (station: string): string =>
+    `Holds only to ${station}, where the plan changes. Past that, use How much more in Yield.`,
 
   loadList: 'Where each load ends',
   load: 'Load',

@@ -92,6 +92,8 @@ export const gate = {
   correct: (station: string): string => `Yes, and correct ${station}`,
   enterMove: 'Say where the crew moved',
   extend: 'It went on past the plan',
+  otherWay: (lane: string, station: string): string =>
+    `Turn ${lane} round, to end at ${station}`,
   placed: (station: string): string => `It goes before ${station}.`,
   finished: 'The section is finished',
   resumeWhy: 'This comes after where the work ended.',

@@ -12,6 +12,7 @@ import { type Saver, useSaver } from '../editor/saver';
 async function mayLeave(editor: Editor, saver: Saver): Promise<boolean> {
   const { leave, save } = words.editor;
   editor.pad.close();
+  if (await saver.underWay()) return true;
   const answer = await editor.feedback.ask({
     title: leave.title,
     message: leave.message,

@@ -20,6 +20,8 @@ const DRAFT_DELAY_MS = 300;
 export interface Saver {
   /** Resolves true when everything that was typed is saved. */
   save(): Promise<boolean>;
+  /** The save that is under way, if one is. */
+  underWay(): Promise<boolean> | null;
   /** Writes a waiting draft at once. */
   flush(): void;
   /** Drops the draft, and writes no other. */
@@ -153,6 +155,7 @@ export function createSaver(
 
   return {
     flush,
+    underWay: () => saving,
     save: () =>
       (saving ??= new Promise<boolean>((saved) =>
         afterCommit(editor, (unadded) => saved(write(unadded)))

@@ -75,6 +75,9 @@ function carryOverOf(
       width: inFull(widthFt),
       ...(depthIn !== null && { depth: inFull(depthIn) }),
       direction,
+      ...(point.changeFt !== undefined && {
+        planChange: inFull(point.changeFt),
+      }),
     },
   };
 }

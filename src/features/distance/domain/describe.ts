@@ -15,6 +15,7 @@ import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { SF_PER_SY } from '@/roadway/materials';
 import { shownSign } from '@/roadway/rounding';
+import { shortStation } from '@/roadway/stations';
 
 import { type Estimate, estimateOf, figuresFor } from './estimate';
 import { loadPlanOf } from './loads';
@@ -47,6 +48,22 @@ function inLoads(
     : format.order(quantity, loadSize, unit);
 }
 
+/** An estimate is at one width, which the plan that filled it in may not be. */
+function pastChange({
+  parser,
+  startFt,
+  endFt,
+  targetFt,
+  sign,
+}: Estimate): string | undefined {
+  const changeFt = Number(parser.values.planChange || NaN);
+  const past = (feet: number | null): boolean =>
+    feet !== null && (feet - changeFt) * sign > 0;
+  return !past(startFt) && (past(endFt) || past(targetFt))
+    ? text.planChanges(shortStation(changeFt))
+    : undefined;
+}
+
 /** The ending station leads, since that is what is painted on the road. */
 function reachOf({ lengthFt, endFt }: Estimate): Headline {
   const length = format.feet(lengthFt);
@@ -63,17 +80,19 @@ function headlineOf(estimate: Estimate): Headline | null {
   const withBasis = (lead: string | null): string =>
     present([lead, basisOf(params)]).join(' ');
   const coverage = format.feetPer(perFoot && 1 / perFoot, unit);
+  const detail = pastChange(estimate);
 
   if (lengthFt !== null) {
     const reach = reachOf(estimate);
     const caption = balanceOf(estimate) ?? coverage;
-    return { ...reach, rest: withBasis(reach.rest), caption };
+    return { ...reach, rest: withBasis(reach.rest), caption, detail };
   }
   if (needed !== null) {
     return {
       figure: format.quantity(needed, unit),
       rest: withBasis(text.reaches(format.station(estimate.targetFt))),
       caption: inLoads(needed, estimate) ?? coverage,
+      detail,
     };
   }
   return perFoot === null ? null : { figure: coverage, rest: withBasis(null) };
@@ -133,6 +152,7 @@ function notesOf(estimate: Estimate): Note[] {
   const { parser, params, unit, lengthFt, needed, depthIn, endFt } = estimate;
   const { effect } = text;
   const overrun = endFt === null ? null : overrunOf(endFt);
+  const changed = pastChange(estimate);
   const fit = materialNotes(parser, params, {
     resultWith(other) {
       const then = figuresFor({ ...estimate, params: other });
@@ -160,6 +180,11 @@ function notesOf(estimate: Estimate): Note[] {
       key: 'overrun',
       kind: 'warning',
       text: text.overrun(overrun),
+    },
+    changed !== undefined && {
+      key: 'plan-change',
+      kind: 'warning',
+      text: changed,
     },
     ...fit,
     (lengthFt ?? needed) !== null && {

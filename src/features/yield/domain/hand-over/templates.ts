@@ -9,6 +9,7 @@ import { type Analysis, isFinished } from '../analysis';
 import { YIELD_FIELDS } from '../record/fields';
 import type { RecordTypes } from '../record/rows';
 import { CONSTANT_SEGMENT, type Segment } from '../record/segment';
+import { straightOn } from '../road/ahead';
 import { headingOf } from '../road/path';
 import { distinct, endOf, type Piece } from '../road/pieces';
 import { type Place, segmentOf, widthAt } from '../road/plan';
@@ -22,6 +23,8 @@ const KEPT_FIELDS = {
   'more-loadSize': YIELD_FIELDS['more-loadSize'],
 };
 
+const MAT = ['widthFt', 'depthIn', 'spreadRateLbSy'] as const;
+
 function hundredths(value: number): number {
   return Math.round(value * 100) / 100;
 }
@@ -31,6 +34,18 @@ function lastPlaceOf({ stage, whole, road, path }: Analysis): Place | null {
   const ended = stage === 'whole' && whole?.net != null;
   const last = ended ? road.pieces[whole.pieces - 1] : undefined;
   return last ? endOf(last) : path.crew;
+}
+
+/** None is left where the whole plan counts as paved. */
+function roadLeft(
+  place: Place,
+  { stage, whole, path, road }: Analysis
+): Piece[] {
+  const paved =
+    stage === 'whole' &&
+    whole?.net != null &&
+    whole.pieces === road.pieces.length;
+  return paved ? [] : straightOn(place, path, road);
 }
 
 function pavingPointOf(
@@ -58,7 +73,14 @@ export function stoppedAt(analysis: Analysis): PavingPoint | null {
   const place = laying
     ? (forecast.shouldReach ?? (last && endOf(last)))
     : lastPlaceOf(analysis);
-  return place ? pavingPointOf(place, analysis) : null;
+  if (!place) return null;
+  const point = pavingPointOf(place, analysis);
+  const change = roadLeft(place, analysis).find(
+    ({ segment }) =>
+      segment.endWidthFt !== null ||
+      MAT.some((name) => segment[name] !== point[name])
+  );
+  return { ...point, changeFt: change && hundredths(change.fromFt) };
 }
 
 /** Each piece of road as a segment. The endless piece stays open. */
@@ -132,14 +154,8 @@ export function sameSection(analysis: Analysis): Template<RecordTypes> {
 }
 
 /** The plan that carries straight on from a place, where it changes on the way. It ends open, unless in a taper. */
-function planFrom({ stationFt }: Place, { road, path }: Analysis): Segment[] {
-  const ahead: Piece[] = [];
-  for (const piece of road.pieces.slice(path.pieces.length)) {
-    const { fromFt, toFt } = ahead.at(-1) ?? { fromFt: NaN, toFt: stationFt };
-    const turns = (piece.toFt - toFt) * (toFt - fromFt) < 0;
-    if (piece.fromFt !== toFt || turns) break;
-    ahead.push(piece);
-  }
+function planFrom(place: Place, analysis: Analysis): Segment[] {
+  const ahead = roadLeft(place, analysis);
   const last = ahead.at(-1);
   const even = last?.segment.endWidthFt === null;
   return even && ahead.length === 1

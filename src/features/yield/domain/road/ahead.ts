@@ -65,3 +65,24 @@ export function lanesLeftOut(plan: Plan, path: Path, road: Road): Place[] {
     return (end.stationFt - from.stationFt) * sign > 0 ? from : [];
   });
 }
+
+/** The road ahead from a place on, for as far as it carries straight on. */
+export function straightOn(place: Place, path: Path, road: Road): Piece[] {
+  const { segment, stationFt } = place;
+  const run: Piece[] = [];
+  for (const piece of road.pieces.slice(path.pieces.length)) {
+    const last = run.at(-1);
+    const { fromFt, toFt } = piece;
+    if (last) {
+      const turns = (toFt - fromFt) * (last.toFt - last.fromFt) < 0;
+      if (fromFt !== last.toFt || turns) break;
+      run.push(piece);
+    } else if (
+      piece.segment === segment &&
+      (toFt - stationFt) * (stationFt - fromFt) > 0
+    )
+      run.push(pieceOf(segment, stationFt, toFt));
+    else if (fromFt === stationFt) run.push(piece);
+  }
+  return run;
+}

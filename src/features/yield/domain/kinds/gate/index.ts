@@ -15,7 +15,15 @@ import { laneName } from '../../wording/places';
 import type { Proposal, RowAnswer } from '../kind';
 import { earlierChecks, earlierMoves } from './earlier-places';
 import { type Moved, movesThatFit } from './other-lanes';
-import { type Entry, isOff, rowsOf, type Trial, tryOut } from './trial';
+import {
+  type Entry,
+  isOff,
+  retried,
+  rowsOf,
+  type Trial,
+  tryOut,
+} from './trial';
+import { turnAnswer, turnedRound } from './turned-lane';
 
 const text = words.gate;
 
@@ -135,7 +143,15 @@ function offersFor(entry: Entry, typed: Trial, stop: Stop): RowAnswer[] {
     label,
     change: beyondFinish(entry, trial),
   });
-  const crewFt = typed.mark.point.from?.stationFt ?? 0;
+  const { from, misfit, pieces } = typed.mark.point;
+  const crewFt = from?.stationFt ?? 0;
+  const turn =
+    misfit === 'behind' &&
+    from &&
+    turnAnswer(from.segment, typed.analysis, pieces);
+  const turned =
+    turn && retried(entry, typed, turnedRound(rowsOf(typed), from.segment));
+  const back = turned && turned.fits && answer(turn.id, turn.label, turned);
   const mends = nearerStations(keys, stationFt, null).flatMap((meantFt) => {
     const trial = tryAt(entry, rowsOf(typed), {
       ...stop,
@@ -172,7 +188,10 @@ function offersFor(entry: Entry, typed: Trial, stop: Stop): RowAnswer[] {
     label: text.before(before, through),
     change: { ...earlier.trial.change, remark: text.placed(before) },
   };
-  return present([mends[0], move, place, otherMove]).slice(0, MOST_OFFERS);
+  return present([mends[0], back, move, place, otherMove]).slice(
+    0,
+    MOST_OFFERS
+  );
 }
 
 function question(

@@ -10,6 +10,7 @@ import { laneName } from '../../wording/places';
 import type { Proposal, RowAnswer } from '../kind';
 import { markOf } from '../waypoint-text';
 import { nearerStations } from '.';
+import { turnAnswer, withLaneTurned } from './turned-lane';
 
 const text = words.gate;
 
@@ -93,13 +94,20 @@ export function startGate(
           (startFt === piece.fromFt || reaches(piece, startFt))
       );
   const name = named ? laneName(named, analysis) : '';
-  const message = !within(startFt)
-    ? text.outside(name)
-    : paved
-      ? text.paved(name)
-      : meantFt !== undefined && !familiar
-        ? text.far
-        : null;
+  // A move to the very end of another lane leaves none of it to pave.
+  const atEnd =
+    startFt === end?.stationFt &&
+    named?.lane !== (old?.from ?? path.crew)?.segment.lane;
+  const turn = atEnd && named && turnAnswer(named, analysis, old?.pieces);
+  const message = atEnd
+    ? text.pastEnd(name, shortStation(startFt))
+    : !within(startFt)
+      ? text.outside(name)
+      : paved
+        ? text.paved(name)
+        : meantFt !== undefined && !familiar
+          ? text.far
+          : null;
   if (message === null) return goingOn(startFt, false);
 
   const station = shortStation(startFt);
@@ -107,6 +115,14 @@ export function startGate(
     title: text.fromTitle(station),
     message,
     answers: present([
+      turn && {
+        ...turn,
+        change: withLaneTurned(
+          goingOn(startFt, false),
+          named,
+          analysis.inputs.rows
+        ),
+      },
       paved && !old && asGap(start, analysis, goingOn(startFt, false)),
       meantFt !== undefined && {
         id: 'station-meant',
