@@ -70,6 +70,7 @@ export const WHOLE_SHIFT = {
 
 const loads = (count, quantity) => Array(count).fill(quantity);
 const dayOfWeek = (day, more) => ({
+  firstTicketNo: 1000 * day,
   ...{ job: 'SR 50', course: 'SP-12.5', rate: '165', width: '12' },
   ...{ pavingDate: `2027-01-0${day}`, ...more },
 });

@@ -132,7 +132,7 @@ describe('a week with two courses, a shared date, an unfinished night and a corr
     const { text, page } = seenFrom('friday', MENDED);
     for (const form of [text, page]) {
       expect(form).toMatch(
-        /Jan 4, 2027\W*112\.00.*Jan 5, 2027\W*180\.00.*Jan 6, 2027\W*110\.50.*Turn lane\W*23\.00.*Jan 7, 2027\W*65\.40/s
+        /Jan 4, 2027 · 100\+00 to 110\+00\W*112\.00.*Jan 5, 2027 · 110\+00 to 126\+30\W*180\.00.*Jan 6, 2027 · 126\+30 to 136\+30\W*110\.50.*Turn lane · 200\+00 to 202\+00\W*23\.00.*Jan 7, 2027 · 136\+30 to 142\+30\W*65\.40/s
       );
       expect(form).toContain('leaves out 43.60 tons');
     }
@@ -237,7 +237,12 @@ describe('Next day', () => {
     for (const [one, values] of Object.entries(records))
       await repository.save(recordOf(one, values), 'none');
     const app = await open(repository, { id });
-    const steps = { askJob: jest.fn(), open: jest.fn(), start: jest.fn() };
+    const steps = {
+      askJob: jest.fn(),
+      open: jest.fn(),
+      start: jest.fn(),
+      save: app.saver.save,
+    };
     startNextDay(app.editor, createJobStore(repository), steps);
     await settle();
     return {
@@ -259,6 +264,7 @@ describe('Next day', () => {
       course: 'SP-12.5',
       start: 12630,
     });
+    expect(app.state().dirty).toBe(false);
   });
 
   test.each([
@@ -372,7 +378,7 @@ describe('a second lane with no label', () => {
     const days = [night(4, '0', '200'), night(5, '200', '400')];
     expect(totalNotes(days, 'tons')).toEqual([
       expect.stringContaining(
-        'Jan 5 has 1 ticket that Jan 4 also has, counted twice here: 77204 (22.3).'
+        'Jan 5 has 1 ticket that Jan 4 also has, counted twice here: 77204.'
       ),
     ]);
   });

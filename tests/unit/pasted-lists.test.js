@@ -55,6 +55,12 @@ test.each(
         `${no},${pounds(tons)},${tons},${(tons * 0.90718474).toFixed(2)}`,
       'Ticket,Net lb,Net tons,Net Mg\n'
     ),
+    'a date with no year': list((_, tons, at) => `1/11 9:1${at} PM ${tons}`),
+    'an unlabelled sum': list(
+      (no, tons) => `${no},12,${tons}`,
+      'Ticket,Truck,Tons\n',
+      '\n,,128.97'
+    ),
     'no header': list((no, tons) => `${no},${tons}`),
     'quantity first': list((no, tons) => `${tons}\t${no}`),
     'a comma and a space': list((no, tons) => `${no}, ${tons}`),
@@ -621,10 +627,18 @@ test('one sender’s remark puts only itself in doubt, and what it names', () =>
 });
 
 test('a ticket that another record of the job has starts unticked', () => {
-  const otherDays = new Set([
-    ticketKey({ ticketNo: '048104', quantity: 22.4 }),
-  ]);
+  const otherDays = new Set([ticketKey({ ticketNo: '048104' })]);
   const text = '48104 22.40\n48201 22.05\n48202 21.95';
   expect(paste(text, { otherDays })).toMatchObject({ doubted: [1], net: 44 });
   expect(paste(text, { otherDays, taps: [{ tap: '22.40' }] }).net).toBe(66.4);
+});
+
+test.each([
+  ['01/11/2027,9:20 PM', '01/11/2027'],
+  ['01/12/2027,9:20 PM', undefined],
+  ['01/13/2027,12:00 AM', undefined],
+  ['2027-01-13,21:20', '2027-01-13'],
+])('in a record of Jan 12, a list of %s names the date %s', (when, named) => {
+  const text = `Ticket,Date,Time,Net Tons\n48101,${when},21.62`;
+  expect(paste(text).otherDate).toBe(named);
 });

@@ -53,7 +53,7 @@ export const paste = {
   onlyDoubted: 'Show only the lines to check',
   hint: 'Tap a number to count it or leave it out.',
   doubts: {
-    otherDay: 'Another record of this job has this ticket.',
+    otherDay: 'Another record of this job has this ticket number.',
     named: 'Another line mentions this load.',
     size: 'Not the size of the other loads, or too much for one truck.',
     sum: 'Equals the other loads added up.',
@@ -80,6 +80,8 @@ export const paste = {
   already: (count: number): string => `${count} already here`,
   dropped: (numbers: readonly string[]): string =>
     `Not counted in this list, but still in the calculation: ${cut(numbers.join(', '))}. Remove any that was mistyped or not placed.`,
+  otherDate: (list: string, record: string): string =>
+    `The list is dated ${list}, and this record ${record}.`,
   nothing: 'Nothing to add',
   tooMany: (most: number, noun: string): string =>
     `That would be more than ${most} ${noun}s in this calculation. Leave some out, or start another calculation.`,

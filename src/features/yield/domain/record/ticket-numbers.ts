@@ -83,11 +83,6 @@ export function placeByNumber(
 const SERIAL_DIGITS = 4;
 
 /** What makes a plant's ticket the same on any day. Blank where nothing does. */
-export function ticketKey({
-  ticketNo,
-  quantity,
-}: Pick<Ticket, 'ticketNo' | 'quantity'>): string {
-  return ticketNo.length < SERIAL_DIGITS
-    ? ''
-    : `${numberKey(ticketNo)} (${quantity})`;
+export function ticketKey({ ticketNo }: Pick<Ticket, 'ticketNo'>): string {
+  return ticketNo.length < SERIAL_DIGITS ? '' : numberKey(ticketNo);
 }

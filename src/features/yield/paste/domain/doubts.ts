@@ -22,7 +22,8 @@ function netOf(lines: Line[]): number {
 }
 
 /** Passes a title above the first load, and a total that the loads add up to. */
-function withTitles(lines: Line[], { unit }: Context): Line[] {
+function withTitles(lines: Line[], context: Context): Line[] {
+  const { unit } = context;
   const loads = lines.flatMap(loadsOf);
   const numbers = new Set(loads.map(({ ticketNo }) => numberKey(ticketNo)));
   const exact = loads.some(({ whole }) => !whole) && unit === 'tons';
@@ -41,6 +42,15 @@ function withTitles(lines: Line[], { unit }: Context): Line[] {
   return lines.map((line, at): Line => {
     const { form, wording, cells } = line;
     above += netOf([line]);
+    const [foot] = form === 'row' && line === lines.at(-1) ? cells : [];
+    if (
+      foot &&
+      !foot.ticketNo &&
+      loads.length > 2 &&
+      agree(foot.value * 2, net) &&
+      quantityOf(foot, context) > FULL_TRUCK[unit]
+    )
+      return { ...line, form: 'passed', text: foot.text, cells: [] };
     if (form !== 'odd' || says(wording, 'void', 'minus', 'gross', 'tare'))
       return line;
     const sums = [net, above, above - before, net / LB_PER_TON];
@@ -94,14 +104,12 @@ export function withDoubts(read: Line[], context: Context): Line[] {
     { wording, form, truck = NaN }: Line
   ): Cell['doubt'] => {
     const { value, ticketNo, role, whole } = cell;
-    const quantity = quantityOf(cell, context);
     const named = [value, numberKey(ticketNo), truck].some((key) => {
       const by = mentions.get(key);
       return by && by.size > (form === 'odd' && by.has(wording) ? 1 : 0);
     });
     if (role === 'deduction' || value === 0) return undefined;
-    if (context.otherDays.has(ticketKey({ ticketNo, quantity })))
-      return 'otherDay';
+    if (context.otherDays.has(ticketKey(cell))) return 'otherDay';
     if (named) return 'named';
     if (role === 'off') return undefined;
     if (!ticketNo && loads.length > 2 && agree(value * 2, net)) return 'sum';
@@ -109,7 +117,7 @@ export function withDoubts(read: Line[], context: Context): Line[] {
       exact &&
       whole &&
       (value < middle * 0.75 || (mixed && !ticketNo && form === 'plain'));
-    const heavy = quantity > FULL_TRUCK[context.unit];
+    const heavy = quantityOf(cell, context) > FULL_TRUCK[context.unit];
     const unlike = looksLikePounds(value) !== looksLikePounds(middle);
     const tiny = exact && value < middle / 4;
     return stray || heavy || unlike || tiny ? 'size' : undefined;

@@ -74,6 +74,7 @@ export interface Choice {
 export interface Context {
   readonly unit: QuantityUnit;
   readonly answers: Answers;
+  readonly pavingDate: string;
   /** Each ticket of the job's other records, by its `ticketKey`. */
   readonly otherDays: ReadonlySet<string>;
 }

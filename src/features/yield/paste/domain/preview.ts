@@ -6,6 +6,7 @@ import { readLines } from './lines';
 import { type Cell, type Choice, type Context, type Line, SIGN } from './list';
 import { type Entry, type Known, type Repeat, repeatsIn } from './repeats';
 import type { List } from './split';
+import { dateOtherThan } from './times';
 import { quantityOf, unitChoice } from './units';
 
 export interface ShownCell extends Cell {
@@ -35,6 +36,8 @@ export interface Preview extends Changes {
   readonly step: Choice | 'review' | undefined;
   /** Rows that stay in the calculation, though left out here. */
   readonly dropped: readonly Known[];
+  /** The list's date, where that is not the record's. */
+  readonly otherDate: string | undefined;
 }
 
 function changesOf(entries: Entry[], known: readonly Known[]): Changes {
@@ -137,5 +140,9 @@ export function previewOf(
   const choice = read.choice ?? unitChoice(counting, context);
   const dropped = droppedFrom(known, lines, counting, changes);
   const step = choice ?? (unseen ? 'review' : undefined);
-  return { ...changes, net, lines, step, dropped };
+  const otherDate = dateOtherThan(
+    context.pavingDate,
+    lines.flatMap(({ text, excluded }) => (excluded ? [] : text))
+  );
+  return { ...changes, net, lines, step, dropped, otherDate };
 }

@@ -4,7 +4,7 @@ const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH = `(?:${MONTHS.join('|')})[a-z]{0,6}`;
 export const DATE = new RegExp(
   `\\b(?<!\\d-)(?:\\d\\d?([/.-])\\d\\d?\\1(?:\\d\\d){1,2}(?!\\.?\\d)|20\\d\\d-\\d\\d-\\d\\d(?!\\d)T?|` +
-    `\\d\\d?-${MONTH}-\\d{2,4}|${MONTH}\\.? \\d\\d?(?![.\\d])(?:, \\d{4})?)`,
+    `\\d\\d?/\\d\\d?(?=,? \\d\\d?:\\d\\d)|\\d\\d?-${MONTH}-\\d{2,4}|${MONTH}\\.? \\d\\d?(?![.\\d])(?:, \\d{4})?)`,
   'i'
 );
 export const TIME =
@@ -72,4 +72,27 @@ export function timesOf(
         one.shift = before.shift;
     });
   return dated;
+}
+
+/** The first date of a list that has none in the shift of a day, given as `yyyy-MM-dd`. */
+export function dateOtherThan(
+  day: string,
+  texts: readonly string[]
+): string | undefined {
+  const dated = texts.flatMap((text) => {
+    const date = DATE.exec(text)?.[0].replace(/T$/, '');
+    return date
+      ? {
+          date,
+          hour:
+            dayOf(date) -
+            dayOf(day) +
+            (TIME.test(text) ? hourIn(text) : HOURS.clock),
+        }
+      : [];
+  });
+  const own = dated.some(
+    ({ hour }) => hour >= 0 && hour < HOURS.day + HOURS.clock
+  );
+  return own ? undefined : dated[0]?.date;
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { useSaver } from '@/calculation/presentation/editor/saver';
 import { startFrom } from '@/calculation/presentation/editor/start-from';
 import { useServices } from '@/calculation/presentation/services';
 import { Button } from '@/core/components/button';
@@ -29,6 +30,7 @@ export function JobFields({ jobs }: { readonly jobs: JobStore }): ReactNode {
 
   const steps: NextDaySteps = {
     open: openDay,
+    save: useSaver().save,
     start: (template) => startFrom(editor, services, template),
     askJob(then) {
       const { pad, form, view } = editor;

@@ -16,6 +16,7 @@ export interface NextDaySteps {
   /** Has the user name the job, and then goes on. */
   askJob(then: () => void): void;
   open(day: Day): void;
+  save(): Promise<boolean>;
   start(template: Template): void;
 }
 
@@ -91,7 +92,13 @@ export function startNextDay(
   jobs: JobStore,
   steps: NextDaySteps
 ): void {
-  const goOn = (): void => void fromLatest(editor, jobs, steps);
+  const { dirty, identity } = editor.store.getState();
+  // A saved day that has only these answers to lose is not asked about saving them.
+  const kept = dirty || !identity.savedAt ? async () => true : steps.save;
+  const goOn = (): void =>
+    void kept().then((saved) =>
+      saved ? fromLatest(editor, jobs, steps) : null
+    );
   const named = (): void =>
     keyOf(editor.form.getValues()) === null ? steps.askJob(goOn) : goOn();
   afterClosing(editor, () => {

@@ -3,6 +3,7 @@ import { keysOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { unitOf } from '@/roadway/materials';
 
+import { pavingDateOf } from '../../domain/hand-over/job/filing';
 import { knownIn, withPasted } from '../../domain/kinds/pasted-rows';
 import { ROW_TABLES, type YieldRows } from '../../domain/record/rows';
 import type { Changes } from '../../paste/domain/preview';
@@ -47,16 +48,20 @@ async function preview(editor: YieldEditor, jobs: JobStore): Promise<void> {
       message: list.error,
     });
 
-  const saved = await jobs.load(editor.form.getValues());
+  const values = editor.form.getValues();
+  const saved = await jobs.load(values);
   if (saved.isErr()) return editor.feedback.showFault(saved.error);
   const { rows, identity } = editor.store.getState();
   const others = saved.value.filter(({ id }) => id !== identity.id);
   editor.view.showPanel(
     <PastePanel
       list={list.value}
-      unit={unitOf(editor.form.getValues().material)}
+      record={{
+        unit: unitOf(values.material),
+        pavingDate: pavingDateOf(values, identity.createdAt),
+        otherDays: new Set(others.flatMap(({ tickets }) => tickets)),
+      }}
       known={knownIn(rows)}
-      otherDays={new Set(others.flatMap(({ tickets }) => tickets))}
       refusalOf={(changes) => refusalOf(rows, changes)}
       onConfirm={(changes) => apply(editor, changes)}
       onClose={editor.view.showForm}

@@ -43,6 +43,17 @@ export function endText(day: Day): string {
   ]);
 }
 
+/** A day's road, where that can be said in a line. */
+function roadText({ spans }: Day): string {
+  const lanes = spans.map(({ label, fromFt, toFt }) =>
+    words.road.stationIn(
+      words.common.span(shortStation(fromFt), shortStation(toFt)),
+      label
+    )
+  );
+  return lanes.length > MOST_NAMED ? '' : lanes.join(', ');
+}
+
 export function problemText(day: Day): string {
   return words.common.named(dayName(day), day.problem ?? '');
 }
@@ -213,7 +224,7 @@ export function toDateReport(job: Job, measure: Measure): Additions {
             lines(
               text.otherDays,
               others.map((day) => ({
-                label: dayName(day),
+                label: dotted([dayName(day), roadText(day)]),
                 text: countedText(day.counted, unit, day.basis),
               }))
             ),

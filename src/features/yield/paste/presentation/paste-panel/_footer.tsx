@@ -6,11 +6,11 @@ import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
 import { HStack, VStack } from '@/core/components/layout';
 import { Notice } from '@/core/components/notice';
+import { dayOf, noonOn } from '@/core/helpers/dates';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import type { QuantityUnit } from '@/roadway/materials';
 
-import type { Answers, Option } from '../../domain/list';
+import type { Answers, Context, Option } from '../../domain/list';
 import type { Preview } from '../../domain/preview';
 import { summaryOf } from '../summary';
 
@@ -18,7 +18,7 @@ const { paste } = words;
 
 interface FooterProps {
   readonly preview: Preview;
-  readonly unit: QuantityUnit;
+  readonly record: Omit<Context, 'answers'>;
   readonly offers: readonly Option[];
   readonly refusal: string | null;
   readonly onAnswer: (sets: Answers) => void;
@@ -27,8 +27,9 @@ interface FooterProps {
 
 /** What the list would add. It is pinned, so that no line moves under the thumb. */
 export function Footer(props: FooterProps): ReactNode {
-  const { preview, unit, offers, refusal, onAnswer, onConfirm } = props;
-  const { net, repeats, dropped, step } = preview;
+  const { preview, record, offers, refusal, onAnswer, onConfirm } = props;
+  const { unit, pavingDate } = record;
+  const { net, repeats, dropped, step, otherDate } = preview;
   const already = [...repeats].filter(
     ([{ quantity }, { why }]) => why === 'already' && quantity > 0
   ).length;
@@ -48,6 +49,13 @@ export function Footer(props: FooterProps): ReactNode {
         ))}
       </HStack>
       {refusal && <Notice testID="paste-refusal" kind="error" text={refusal} />}
+      {!step && otherDate && (
+        <Notice
+          testID="paste-date"
+          kind="warning"
+          text={paste.otherDate(otherDate, dayOf(noonOn(pavingDate)))}
+        />
+      )}
       {!step && dropped.length > 0 && (
         <Notice
           testID="paste-dropped"

@@ -8,9 +8,8 @@ import { Notice } from '@/core/components/notice';
 import { indexesTo } from '@/core/helpers/lists';
 import { useAnnouncement } from '@/core/helpers/use-announcement';
 import { words } from '@/core/words';
-import type { QuantityUnit } from '@/roadway/materials';
 
-import type { Answers } from '../../domain/list';
+import type { Answers, Context } from '../../domain/list';
 import { type Changes, previewOf, type ShownCell } from '../../domain/preview';
 import type { Known } from '../../domain/repeats';
 import type { List } from '../../domain/split';
@@ -23,9 +22,8 @@ const { paste } = words;
 
 interface PastePanelProps {
   readonly list: List;
-  readonly unit: QuantityUnit;
+  readonly record: Omit<Context, 'answers'>;
   readonly known: readonly Known[];
-  readonly otherDays: ReadonlySet<string>;
   /** Why the calculation cannot take these changes, if it cannot. */
   readonly refusalOf: (changes: Changes) => string | null;
   readonly onConfirm: (changes: Changes) => void;
@@ -34,13 +32,13 @@ interface PastePanelProps {
 
 /** Shows what a pasted list would add, after its choices and its lines in doubt. */
 export function PastePanel(props: PastePanelProps): ReactNode {
-  const { list, unit, known, otherDays, refusalOf, onConfirm, onClose } = props;
+  const { list, record, known, refusalOf, onConfirm, onClose } = props;
   const [answers, setAnswers] = useState<Answers>({});
   const [tapped, setTapped] = useState<string>();
   const [unfolded, setUnfolded] = useState(false);
   const preview = useMemo(
-    () => previewOf(list, known, { unit, answers, otherDays }),
-    [answers, known, list, otherDays, unit]
+    () => previewOf(list, known, { ...record, answers }),
+    [answers, known, list, record]
   );
   const { lines, step } = preview;
   const reviewing = step === 'review';
@@ -85,14 +83,12 @@ export function PastePanel(props: PastePanelProps): ReactNode {
   );
   const footer =
     step && !reviewing ? (
-      <ChoicePlate
-        choice={step}
-
-        onAnswer={onAnswer}
-      />
+      <ChoicePlate choice={step} onAnswer={onAnswer} />
     ) : (
       <Footer
-        {...{ preview, unit, onAnswer }}
+        preview={preview}
+        record={record}
+        onAnswer={onAnswer}
         offers={offersFor(lines, tapped)}
         refusal={refusalOf(preview)}
         onConfirm={() => onConfirm(preview)}
@@ -103,7 +99,10 @@ export function PastePanel(props: PastePanelProps): ReactNode {
     <View testID="paste-preview" style={StyleSheet.absoluteFill}>
       <ListPanel
         title={paste.title}
-        {...{ onClose, header, items, footer }}
+        header={header}
+        items={items}
+        footer={footer}
+        onClose={onClose}
         renderItem={(item) => <LineView {...item} onTap={onTap} />}
       />
     </View>
