@@ -57,8 +57,8 @@ test.each(
     ),
     'a date with no year': list((_, tons, at) => `1/11 9:1${at} PM ${tons}`),
     'an unlabelled sum': list(
-      (no, tons) => `${no},12,${tons}`,
-      'Ticket,Truck,Tons\n',
+      (no, tons) => `${no},1/12/27,${tons}`,
+      'Ticket,Date,Tons\n',
       '\n,,128.97'
     ),
     'no header': list((no, tons) => `${no},${tons}`),

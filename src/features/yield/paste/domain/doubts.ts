@@ -22,8 +22,7 @@ function netOf(lines: Line[]): number {
 }
 
 /** Passes a title above the first load, and a total that the loads add up to. */
-function withTitles(lines: Line[], context: Context): Line[] {
-  const { unit } = context;
+function withTitles(lines: Line[], { unit }: Context): Line[] {
   const loads = lines.flatMap(loadsOf);
   const numbers = new Set(loads.map(({ ticketNo }) => numberKey(ticketNo)));
   const exact = loads.some(({ whole }) => !whole) && unit === 'tons';
@@ -42,19 +41,15 @@ function withTitles(lines: Line[], context: Context): Line[] {
   return lines.map((line, at): Line => {
     const { form, wording, cells } = line;
     above += netOf([line]);
-    const [foot] = form === 'row' && line === lines.at(-1) ? cells : [];
-    if (
-      foot &&
-      !foot.ticketNo &&
-      loads.length > 2 &&
-      agree(foot.value * 2, net) &&
-      quantityOf(foot, context) > FULL_TRUCK[unit]
-    )
-      return { ...line, form: 'passed', text: foot.text, cells: [] };
     if (form !== 'odd' || says(wording, 'void', 'minus', 'gross', 'tare'))
       return line;
     const sums = [net, above, above - before, net / LB_PER_TON];
-    const totalled = says(wording, 'total') && !says(wording, 'word');
+    const foot =
+      !wording &&
+      lines[first]?.form === 'row' &&
+      loads.length > 1 &&
+      net > FULL_TRUCK[unit];
+    const totalled = foot || (says(wording, 'total') && !says(wording, 'word'));
     if (totalled) before = above;
     const agrees = cells.some(({ value }) =>
       sums.some((sum) => agree(sum, value))

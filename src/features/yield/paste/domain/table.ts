@@ -80,7 +80,9 @@ export function readTable(
     const footer =
       !ticketNo &&
       ((end > 0 && at > end) ||
-        (!ticket && !fields[0] && !!table.rows[0]?.fields[0]));
+        ((!ticket || at === table.rows.length - 1) &&
+          !fields[0] &&
+          !!table.rows[0]?.fields[0]));
     const unlike = footer || /^\D+$/.test(ticketNo) || fields.some(isSummary);
     return unlike || (loads && !figure) ? [] : { at, number, figure, ticketNo };
   });
