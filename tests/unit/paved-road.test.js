@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { inputsOf } from '@/calculation/domain/form-values';
 import { mapValues } from '@/core/helpers/records';
+import { analyse } from '@/features/yield/domain/analysis';
 import {
   carriedOn,
   sameSection,
@@ -312,7 +313,7 @@ test('9. "New from this" and "Next day" count no road twice', () =>
 
     const again = figuresIn({ tool, ...start(sameSection(app.analysis())) });
     expect(again.theoretical).toBe((sumOf(truth, 'roadSf') / 100).toFixed(2));
-    const { segment } = start(carriedOn(app.analysis())).rows;
+    const { lane: segment } = analyse(start(carriedOn(app.analysis()))).plan[0];
     expect([...segment.map(({ startStaFt }) => startStaFt), null]).toEqual([
       truth.at(-1).station,
       ...segment.map(({ endStaFt }) => endStaFt),

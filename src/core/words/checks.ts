@@ -95,6 +95,8 @@ export const more = {
   upToIn: (lane: string): string => `Use that station in ${lane}`,
   leavesOut: (lanes: readonly string[]): string =>
     `It leaves out the rest of ${lanes.slice(0, 3).join(', ')}${lanes.length > 3 ? ' and others' : ''}.`,
+  pastPlan: (station: string, lane: string): string =>
+    `${station}, with ${lane || 'the section'} carried on past its end`,
   toEnd: 'The end',
   toStation: (station: string, basis: string): string =>
     `to ${station}, ${basis}`,

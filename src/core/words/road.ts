@@ -16,7 +16,7 @@ export const road = {
   wentOnIn: 'Went on in',
   chooseSegment: 'Choose the segment that the crew went on in.',
   sameLane: 'Same lane',
-  newSegment: 'New lane',
+  newSegment: 'New lane or lift',
   theStart: 'Where the work began',
   began: (station: string, lane: string): string =>
     `Began at ${inLane(station, lane)}`,
@@ -105,8 +105,12 @@ export const finish = {
   since: (quantity: string, checked: boolean, reach: string): string =>
     `The ${quantity} placed${checked ? ' since the last check' : ''} should reach ${reach}.`,
   atCheck: (place: string): string => `At the last check, ${place}`,
-  atPlanned: (station: string, lane: string): string =>
-    `At ${lane ? `the end of ${lane}` : 'the planned end'}, ${station}`,
+  atPlanned: (
+    station: string,
+    lane: string,
+    after: readonly string[]
+  ): string =>
+    `At ${lane ? `the end of ${lane}` : 'the planned end'}, ${station}${after.length > 0 ? `, after ${after.length > 2 ? `${after.length} more lanes` : after.join(' and ')}` : ''}`,
   atOther: 'Type the station',
   asPlanned: 'Finished as planned',
   endedAt: (station: string, lane: string): string =>

@@ -47,10 +47,13 @@ function pointIn({ parser, needed }: Estimate): UnitMistake | null {
 function bareTarget(estimate: Estimate): UnitMistake | null {
   const { parser, startFt, lengthFt, targetLengthFt, sign } = estimate;
   const reachFt = lengthFt ?? 0;
-  // With a target typed, there is no length only where it was refused.
-  const farOff = targetLengthFt === null || reachFt > FAR_OFF * targetLengthFt;
-  if (startFt === null || !farOff) return null;
   const mostFt = Math.max(BELIEVABLE.feet, BELIEVABLE.times * reachFt);
+  // With a target typed, there is no length only where it was refused.
+  const farOff =
+    targetLengthFt === null ||
+    reachFt > FAR_OFF * targetLengthFt ||
+    targetLengthFt > mostFt;
+  if (startFt === null || !farOff) return null;
   return stationMistake(
     parser,
     ['start', 'target'],

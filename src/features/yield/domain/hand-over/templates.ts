@@ -9,7 +9,7 @@ import { type Analysis, isFinished } from '../analysis';
 import { YIELD_FIELDS } from '../record/fields';
 import type { RecordTypes } from '../record/rows';
 import { CONSTANT_SEGMENT, type Segment } from '../record/segment';
-import { straightOn } from '../road/ahead';
+import { lanesAhead, lanesLeftOut, straightOn } from '../road/ahead';
 import { headingOf } from '../road/path';
 import { distinct, endOf, type Piece } from '../road/pieces';
 import { type Place, segmentOf, widthAt } from '../road/plan';
@@ -36,16 +36,37 @@ function lastPlaceOf({ stage, whole, road, path }: Analysis): Place | null {
   return last ? endOf(last) : path.crew;
 }
 
-/** None is left where the whole plan counts as paved. */
-function roadLeft(
-  place: Place,
-  { stage, whole, path, road }: Analysis
-): Piece[] {
-  const paved =
+function isAllPaved({ stage, whole, road }: Analysis): boolean {
+  return (
     stage === 'whole' &&
     whole?.net != null &&
-    whole.pieces === road.pieces.length;
-  return paved ? [] : straightOn(place, path, road);
+    whole.pieces === road.pieces.length
+  );
+}
+
+function roadLeft(place: Place, analysis: Analysis): Piece[] {
+  const { path, road } = analysis;
+  return isAllPaved(analysis) ? [] : straightOn(place, path, road);
+}
+
+/** What is left to pave of each lane with a label that these segments do not have. */
+function lanesLeft(analysis: Analysis, taken: readonly Segment[]): Segment[] {
+  const { plan, path, road } = analysis;
+  const ahead = isAllPaved(analysis) ? [] : lanesAhead(path, road);
+  return [...ahead, ...lanesLeftOut(plan, path, road)].flatMap(
+    ({ segment, stationFt }) => {
+      const { lane, indexInLane } = segment;
+      const label = lane[0]?.label ?? '';
+      const first = {
+        ...segmentOf(segment),
+        label,
+        startStaFt: stationFt,
+        widthFt: hundredths(widthAt(segment, stationFt)),
+      };
+      const all = [first, ...lane.slice(indexInLane + 1).map(segmentOf)];
+      return label && taken.every((one) => one.label !== label) ? all : [];
+    }
+  );
 }
 
 function pavingPointOf(
@@ -179,27 +200,25 @@ export function carriedOn(analysis: Analysis): Template<RecordTypes> {
   const point = pavingPointOf(place, analysis);
   const { stationFt, widthFt, depthIn, label, spreadRateLbSy = null } = point;
   const next = { ...carried, direction: point.direction };
-  const [first, ...rest] = planFrom(place, analysis);
-  if (first) {
-    const segment = [{ ...first, label: first.label || label }, ...rest];
-    return { values: { ...next, section: 'segments' }, rows: { segment } };
-  }
-  // Only a segment can keep a lane's label or its own rate.
-  if (label === '' && spreadRateLbSy === null)
-    return {
-      values: { ...next, start: stationFt, width: widthFt, depth: depthIn },
-    };
-  const segment = {
+  const [planned, ...rest] = planFrom(place, analysis);
+  const first = planned ?? {
     ...segmentOf(place.segment),
-    label,
     startStaFt: stationFt,
     endStaFt: null,
     direction: point.direction,
     widthFt,
     endWidthFt: null,
   };
-  return {
-    values: { ...next, section: 'segments' },
-    rows: { segment: [segment] },
-  };
+  const own = [{ ...first, label: first.label || label }, ...rest];
+  const others = lanesLeft(analysis, own);
+  // Only a segment can keep a lane's label or its own rate.
+  if (!planned && !others[0] && label === '' && spreadRateLbSy === null)
+    return {
+      values: { ...next, start: stationFt, width: widthFt, depth: depthIn },
+    };
+  const segment = [...own, ...others].map((one, index) => ({
+    ...one,
+    id: index === 0 ? CONSTANT_SEGMENT : `carried ${index}`,
+  }));
+  return { values: { ...next, section: 'segments' }, rows: { segment } };
 }

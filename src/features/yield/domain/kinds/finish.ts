@@ -8,7 +8,7 @@ import { analyse, type Analysis, flawText, wholeOf } from '../analysis';
 import { differenceOf } from '../analysis/comparison';
 import type { Finish } from '../record/finish';
 import type { Stamp } from '../record/log';
-import { lanesLeftOut } from '../road/ahead';
+import { lanesAhead } from '../road/ahead';
 import {
   hopsThrough,
   stopAt,
@@ -20,7 +20,7 @@ import { isOpenEnded } from '../road/path';
 import { laneEndOf, type Place } from '../road/plan';
 import { laneName, placeText, reachText } from '../wording/places';
 import { gate } from './gate';
-import { lanesAhead } from './gate/other-lanes';
+import { routesOn } from './gate/other-lanes';
 import type { Kind, Proposal, RowAnswer, RowChange } from './kind';
 import { markOf, stretchText } from './waypoint-text';
 
@@ -39,14 +39,15 @@ export function resuming({ inputs: { rows }, path }: Analysis): RowChange {
 export function finishingAsPlanned(
   analysis: Analysis,
   stamp: Stamp,
-  entries: readonly Place[] = lanesAhead(analysis)
+  entries: readonly Place[] = lanesAhead(analysis.path, analysis.road)
 ): RowChange {
-  const { path, inputs } = analysis;
+  const { path, road, inputs } = analysis;
   const { id } = stamp();
   const last = entries.at(-1) ?? path.crew;
   const end = last && laneEndOf(last.segment);
   const all =
-    path.points.length === 0 && entries.length === lanesAhead(analysis).length;
+    path.points.length === 0 &&
+    entries.length === lanesAhead(path, road).length;
   if (!path.crew || !end || all) {
     const finish = {
       id,
@@ -63,8 +64,8 @@ export function finishingAsPlanned(
 
 /** The lanes that the work may have gone through after the crew's own: none, unless the loads reach beyond it. */
 function waysOn(analysis: Analysis, crew: Place): Place[][] {
-  const { forecast, plan, path, road } = analysis;
-  const ahead = lanesAhead(analysis);
+  const { forecast, path, road } = analysis;
+  const ahead = lanesAhead(path, road);
   if (!forecast?.sinceCheck)
     return path.points.length === 0 ? [ahead, []] : [[]];
   const lane = forecast.shouldReach?.segment.lane;
@@ -75,9 +76,7 @@ function waysOn(analysis: Analysis, crew: Place): Place[][] {
     ...[...new Set([0, count - 1, count])].flatMap((end) =>
       end < 0 ? [] : [ahead.slice(0, end)]
     ),
-    ...lanesLeftOut(plan, path, road)
-      .slice(0, MOST_ENDS)
-      .map((place) => [place]),
+    ...routesOn(analysis),
   ];
 }
 
@@ -101,7 +100,8 @@ function plannedAnswers(analysis: Analysis, stamp: Stamp): RowAnswer[] {
     const named = plan.some(({ lane }) => lane !== crew.segment.lane);
     const label = text.atPlanned(
       shortStation(end.stationFt),
-      named ? laneName(end.segment, analysis) : ''
+      named ? laneName(end.segment, analysis) : '',
+      entries.slice(0, -1).map(({ segment }) => laneName(segment, analysis))
     );
     return { label, change, miss: Math.abs(differenceOf(wholeOf(ended)) ?? 0) };
   });

@@ -43,6 +43,17 @@ export const roadOf = memoizeOne((plan: Plan, path: Path): Road => {
   return { pieces, endless: false };
 });
 
+/** Where each later lane starts that the road ahead runs on into. */
+export function lanesAhead(path: Path, road: Road): Place[] {
+  return road.pieces
+    .slice(path.pieces.length)
+    .filter(
+      ({ segment }) =>
+        segment.lane[0] === segment && segment.lane !== path.crew?.segment.lane
+    )
+    .map(({ segment }) => startOf(segment));
+}
+
 /** Where each planned lane goes on that has road left, but none of it in the road ahead. */
 export function lanesLeftOut(plan: Plan, path: Path, road: Road): Place[] {
   const ahead = new Set(

@@ -11,6 +11,7 @@ import { orderOf, shownSign } from '@/roadway/rounding';
 import type { Analysis } from '../analysis';
 import type { Forecast, Order } from '../analysis/forecast';
 import { lanesLeftOut } from '../road/ahead';
+import { isPastEnd } from '../road/plan';
 import { laneName, placeText, reachText } from './places';
 
 const { more } = words;
@@ -37,6 +38,7 @@ function targetText({ forecast, path, ...known }: Analysis): string {
   const to = forecast?.to;
   if (!to) return '';
   const station = format.station(to.stationFt);
+  if (isPastEnd(to)) return more.pastPlan(station, laneName(to.segment, known));
   return to.segment.lane === path.crew?.segment.lane
     ? station
     : words.road.stationIn(station, laneName(to.segment, known));
@@ -74,7 +76,8 @@ function orderFigures(
 /** Names the planned road that an order to the end does not cover. */
 export function leftOutText(analysis: Analysis): string | null {
   const { plan, path, road, forecast } = analysis;
-  if (!forecast?.to || forecast.targets.includes(forecast.to)) return null;
+  const to = forecast?.to;
+  if (!to || (forecast.targets.includes(to) && !isPastEnd(to))) return null;
   const names = lanesLeftOut(plan, path, road).map(({ segment }) =>
     laneName(segment, analysis)
   );

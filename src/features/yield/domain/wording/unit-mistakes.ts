@@ -192,14 +192,17 @@ function bareTarget({
   road,
   path,
 }: Analysis): UnitMistake | null {
-  if (forecast?.targets.length !== 0 || !path.crew) return null;
+  if (!forecast || !path.crew) return null;
   const { stationFt } = path.crew;
+  const typedFt = Math.abs(
+    (forecast.targets[0]?.stationFt ?? Infinity) - stationFt
+  );
   return stationMistake(
     parser,
     [null, 'more-station'],
     [stationFt, null],
     (_fromFt, toFt) =>
-      Math.abs(toFt - stationFt) <= LONGEST_SHIFT_FT &&
+      Math.abs(toFt - stationFt) < Math.min(typedFt, LONGEST_SHIFT_FT) &&
       road.pieces.slice(path.pieces.length).some((one) => reaches(one, toFt))
   );
 }

@@ -63,5 +63,7 @@ export function summarize(summary: Cached): string {
       format.percent
     ),
   ]);
-  return figures && result.unfinished ? words.job.soFar(figures) : figures;
+  if (!figures || !result.unfinished) return figures;
+  const checked = typeof result.soFarYieldPct === 'number';
+  return words.job[checked ? 'atCheck' : 'soFar'](figures);
 }

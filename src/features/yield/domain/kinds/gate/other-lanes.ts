@@ -2,6 +2,7 @@ import { present } from '@/core/helpers/lists';
 
 import type { Analysis } from '../../analysis';
 import { missOf } from '../../analysis/comparison';
+import { lanesAhead, lanesLeftOut } from '../../road/ahead';
 import {
   type Hop,
   hopsThrough,
@@ -11,27 +12,21 @@ import {
   withHops,
 } from '../../road/moves';
 import { isOpenEnded } from '../../road/path';
-import {
-  holds,
-  laneEndOf,
-  type Place,
-  type Planned,
-  startOf,
-} from '../../road/plan';
+import { holds, laneEndOf, type Place, type Planned } from '../../road/plan';
 import { type Entry, retried, rowsOf, type Trial } from './trial';
 
 /** Trying more lanes than this would only slow the question down. */
 const MOST_LANES = 6;
 
-/** Where each later lane starts that the road ahead runs on into. */
-export function lanesAhead({ road, path }: Analysis): Place[] {
-  return road.pieces
-    .slice(path.pieces.length)
-    .filter(
-      ({ segment }) =>
-        segment.lane[0] === segment && segment.lane !== path.crew?.segment.lane
-    )
-    .map(({ segment }) => startOf(segment));
+/** The ways on through the lanes that are left: each run of them, in the plan's order. */
+export function routesOn({ plan, path, road }: Analysis): Place[][] {
+  const left = [
+    ...lanesAhead(path, road),
+    ...lanesLeftOut(plan, path, road),
+  ].slice(0, MOST_LANES);
+  return left.flatMap((_first, from) =>
+    left.slice(from).map((_last, more) => left.slice(from, from + more + 1))
+  );
 }
 
 /** The other lanes that have a station, those later in the plan first. */
@@ -61,7 +56,7 @@ export function movesThatFit(entry: Entry, typed: Trial): Moved[] {
   const crew = point.from;
   if (!crew) return [];
   const last = analysis.path.points[analysis.path.points.indexOf(point) - 1];
-  const ahead = lanesAhead(entry.analysis);
+  const ahead = lanesAhead(entry.analysis.path, entry.analysis.road);
 
   const pieces = analysis.path.pieces.slice(0, last?.pieces ?? 0);
   const end = isOpenEnded(crew) ? null : laneEndOf(crew.segment);
@@ -75,6 +70,7 @@ export function movesThatFit(entry: Entry, typed: Trial): Moved[] {
       },
   ]);
 
+  const routes = end ? routesOn(entry.analysis) : [];
   const ways = lanesWith(entry.stationFt, crew, analysis).flatMap((lane) => {
     const skipped = ahead.findIndex(
       ({ segment }) => segment.id === lane[0]?.id
@@ -84,9 +80,12 @@ export function movesThatFit(entry: Entry, typed: Trial): Moved[] {
         { left, stop, to },
       ])
     );
-    const through =
-      skipped > 0 ? hopsThrough(crew, ahead.slice(0, skipped + 1)) : [];
-    return through.length > 0 ? [...direct, through] : direct;
+    const far = skipped >= MOST_LANES ? [ahead.slice(0, skipped + 1)] : [];
+    const through = [...routes, ...far].filter(
+      (route) =>
+        route.length > 1 && route.at(-1)?.segment.lane[0]?.id === lane[0]?.id
+    );
+    return [...direct, ...through.map((route) => hopsThrough(crew, route))];
   });
   return ways
     .map((hops) => {
