@@ -192,6 +192,18 @@ test('a target far from its course’s is in no total until it is said to belong
   expect(seenFrom('leveling', kept).figures['to-date-net']).toBe('210.00');
 });
 
+test.each([
+  ['2.38', 'Its Gmm, 2.38, is far from this course’s 2.5.'],
+  ['2.48', null],
+])('a Gmm of %s in a course of 2.5', (gmm, problem) => {
+  const mat = { method: 'thicknessGmm', density: '93', depth: '1.5' };
+  const monday = { ...WEEK.monday, ...mat, gmm: '2.5' };
+  const tuesday = { ...WEEK.tuesday, ...mat, gmm };
+  expect(seenFrom('tuesday', { monday, tuesday }).job.open.problem).toBe(
+    problem
+  );
+});
+
 test('what an unfinished day leaves out is said, also when it is a deduction', () => {
   const night = {
     ...WEEK.thursday,
@@ -385,7 +397,9 @@ describe('a second lane with no label', () => {
 
   test('an overlap is also named on the day that runs into the next', () => {
     const second = day(5, '11330', '12130');
-    expect(seenFrom('first', { first, second }).notes).toEqual([
+    const { notes, text } = seenFrom('first', { first, second });
+    expect(text).toContain('It counts 50.00 ft');
+    expect(notes).toEqual([
       expect.stringMatching(
         /^Jan 5.*It counts 50.00 ft that Jan 4 also counts/
       ),

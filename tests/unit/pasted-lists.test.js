@@ -642,3 +642,46 @@ test.each([
   const text = `Ticket,Date,Time,Net Tons\n48101,${when},21.62`;
   expect(paste(text).otherDate).toBe(named);
 });
+
+describe('ready-mix', () => {
+  const unit = 'cy';
+  const returning = (cy) =>
+    `Ticket,Qty,Returned\n7710231,10,0\n7710236,10,${cy}`;
+
+  test('a return is set beside a deduction that has no ticket', () => {
+    const rows = {
+      ...paste(returning(0), { unit }).confirm(),
+      deduction: [{ id: 'd', order: 9, quantity: 2, ticketId: null }],
+    };
+    expect(paste(returning(2.5), { unit, rows })).toMatchObject({
+      step: 'review',
+      net: 0,
+    });
+  });
+
+  test('a return that a later list drops is named', () => {
+    const rows = paste(returning(3), { unit }).confirm();
+    expect(paste(returning(0), { unit, rows }).dropped).toMatchObject([
+      { quantity: -3 },
+    ]);
+  });
+
+  test('a truck’s second round is asked about', () => {
+    const rows = paste('7:05 412 10 cy\n7:25 388 10 cy', { unit }).confirm();
+    expect(
+      paste('8:30 412 10 cy\n9:10 401 7 cy', { unit, rows }).doubted
+    ).toEqual([1]);
+  });
+
+  test('what was placed is offered beside what was batched', () => {
+    const text = 'Ticket,Batched CY,Placed\n9001,10,10\n9002,10,10\n9003,6.5,4';
+    expect(paste(text, { unit, taps: ['Placed'] }).net).toBe(24);
+  });
+});
+
+test.each([
+  ['22\n22.1\n22.2\n22.3\n21', 'tons', 109.6],
+  ['3/2 sidewalk\n10\n10\n3', 'cy', 23],
+])('%j needs no question', (text, unit, net) => {
+  expect(paste(text, { unit })).toMatchObject({ step: undefined, net });
+});

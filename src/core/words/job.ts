@@ -39,10 +39,13 @@ export const job = {
   otherDays: 'The other records in this total',
   farTarget: (own: string, usual: string): string =>
     `Its target, ${own}, is far from this course’s ${usual}.`,
+  farGmm: (own: number, usual: number): string =>
+    `Its Gmm, ${own}, is far from this course’s ${usual}.`,
   anotherCourse: {
     title: 'Is this another course?',
     yes: 'Yes, name it',
     no: 'No, add it to this one',
+    correct: 'No, I will correct it',
   },
   overlap: (
     length: string,

@@ -64,8 +64,10 @@ export const paste = {
     already: (): string => 'Already here.',
     changed: (quantity?: number): string =>
       `Already here as ${figure(quantity)}. A tick replaces that.`,
-    alike: (): string =>
-      'The same figure is already here. Tick it if this is another load.',
+    alike: (quantity = 0): string =>
+      quantity < 0
+        ? `A deduction of ${figure(quantity)} is already here. Tick this if it is another.`
+        : 'The same figure is already here. Tick it if this is another load.',
     twice: (): string => 'In the list twice.',
   },
   noQuantity: (number: number): string => `Line ${number} has no quantity.`,

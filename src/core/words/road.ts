@@ -16,7 +16,7 @@ export const road = {
   wentOnIn: 'Went on in',
   chooseSegment: 'Choose the segment that the crew went on in.',
   sameLane: 'Same lane',
-  newSegment: 'New lane or lift',
+  newSegment: 'New lane',
   theStart: 'Where the work began',
   began: (station: string, lane: string): string =>
     `Began at ${inLane(station, lane)}`,

@@ -29,7 +29,8 @@ function numbersHeld(name: string, all: readonly string[]) {
   if (says(name, 'other', 'gross', 'tare')) return 'other';
   if (says(name, ...QUANTITY))
     return saysOnly(name, ...QUANTITY, 'load', 'ticket') ? 'load' : 'figure';
-  if (says(name, 'total') || /^units$/i.test(name)) return 'figure';
+  if (says(name, 'total') || /^(units|placed|used|poured)$/i.test(name))
+    return 'figure';
   if (says(name, 'kind')) return 'kind';
   const repeats = new Set(all).size < all.length;
   if (says(name, 'ticket', 'number'))

@@ -90,9 +90,11 @@ export function withDoubts(read: Line[], context: Context): Line[] {
   const middle = -(middleOf(loads.map(({ value }) => -value)) ?? 0);
   const exact =
     context.unit === 'tons' && loads.some(({ value }) => value % 0.25);
-  // Among exact weights, many whole numbers are something else.
+  const wholes = loads.filter(({ whole }) => whole);
+  // Among exact weights, many whole numbers that stray are something else.
   const mixed =
-    loads.filter(({ whole }) => whole).length > Math.max(1, loads.length / 3);
+    wholes.length > Math.max(1, loads.length / 3) &&
+    wholes.some(({ value }) => Math.abs(value / middle - 1) > 0.1);
 
   const doubtOf = (
     cell: Cell,

@@ -8,6 +8,7 @@ import { type Entry, type Known, type Repeat, repeatsIn } from './repeats';
 import type { List } from './split';
 import { dateOtherThan } from './times';
 import { quantityOf, unitChoice } from './units';
+import { says } from './vocabulary';
 
 export interface ShownCell extends Cell {
   /** Add adds it. */
@@ -64,7 +65,8 @@ function droppedFrom(
   known: readonly Known[],
   lines: readonly Line[],
   counting: readonly Cell[],
-  { repeats }: Changes
+  { repeats }: Changes,
+  { table }: List
 ): Known[] {
   const counted = numbersOf(counting);
   const left = numbersOf(lines.flatMap(({ cells }) => cells));
@@ -74,7 +76,11 @@ function droppedFrom(
   const matched = new Set(present([...repeats.values()].map(({ row }) => row)));
   const serials = [...counted].map(Number);
   const [least, most] = [Math.min(...serials), Math.max(...serials)];
-  const deducts = counting.some(({ role }) => role === 'deduction');
+  const deducts =
+    counting.some(({ role }) => role === 'deduction') ||
+    (table?.header?.fields ?? []).some(
+      (name) => says(name, 'minus') && !says(name, 'other', 'word')
+    );
   const tickets = known.filter(({ quantity }) => quantity > 0);
   const overMost = matched.size >= tickets.length / 2;
   return known.filter((one) => {
@@ -138,7 +144,7 @@ export function previewOf(
   const counting = entries.map(({ cell }) => cell);
   const unseen = !context.answers.seen && lines.some(({ doubted }) => doubted);
   const choice = read.choice ?? unitChoice(counting, context);
-  const dropped = droppedFrom(known, lines, counting, changes);
+  const dropped = droppedFrom(known, lines, counting, changes, list);
   const step = choice ?? (unseen ? 'review' : undefined);
   const otherDate = dateOtherThan(
     context.pavingDate,

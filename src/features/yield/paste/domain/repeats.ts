@@ -1,4 +1,5 @@
 import { grouped } from '@/core/helpers/lists';
+import { FULL_TRUCK } from '@/roadway/limits';
 
 import { numberKey } from '../../domain/record/ticket-numbers';
 import type { Cell, Line } from './list';
@@ -28,9 +29,12 @@ export interface Repeat {
 /** One weight comes again by chance, but not this many in a row. */
 const RUN = 3;
 
-/** In a message, `#41` may be a truck, which comes round again. */
-function ticketNoOf({ cell: { ticketNo }, line }: Entry): string {
-  return line.form === 'row' || ticketNo.length > 2 ? ticketNo : '';
+/** In a message, `#41` may be a truck, which comes round again. So may `412` with a batched load. */
+function ticketNoOf({ cell: { ticketNo }, line, quantity }: Entry): string {
+  const batched = quantity <= FULL_TRUCK.cy && !areWeighed([{ quantity }]);
+  return line.form === 'row' || ticketNo.length > (batched ? 3 : 2)
+    ? ticketNo
+    : '';
 }
 
 /** What tells a load from any other: its number, or an exact weight's minute. */
@@ -122,6 +126,12 @@ export function repeatsIn(
       (entry, row) =>
         !row.ticketNo && Math.abs(entry.quantity - row.quantity) < 0.1
     );
+  // A deduction with no ticket may be an estimate of one that the list has.
+  pair(
+    'alike',
+    ({ quantity }) => quantity < 0,
+    (_entry, row) => !row.ticketNo
+  );
   for (const entry of listedTwice(all.filter(({ quantity }) => quantity !== 0)))
     if (!found.has(entry)) found.set(entry, { why: 'twice' });
   return found;

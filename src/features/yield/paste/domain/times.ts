@@ -4,7 +4,7 @@ const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH = `(?:${MONTHS.join('|')})[a-z]{0,6}`;
 export const DATE = new RegExp(
   `\\b(?<!\\d-)(?:\\d\\d?([/.-])\\d\\d?\\1(?:\\d\\d){1,2}(?!\\.?\\d)|20\\d\\d-\\d\\d-\\d\\d(?!\\d)T?|` +
-    `\\d\\d?/\\d\\d?(?=,? \\d\\d?:\\d\\d)|\\d\\d?-${MONTH}-\\d{2,4}|${MONTH}\\.? \\d\\d?(?![.\\d])(?:, \\d{4})?)`,
+    `\\d\\d?/\\d\\d?(?=,? \\d\\d?:\\d\\d)|^(?!1/[24] |3/4 )\\d\\d?/\\d\\d?(?= [a-z])|\\d\\d?-${MONTH}-\\d{2,4}|${MONTH}\\.? \\d\\d?(?![.\\d])(?:, \\d{4})?)`,
   'i'
 );
 export const TIME =

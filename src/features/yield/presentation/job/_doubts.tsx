@@ -27,13 +27,14 @@ async function askAboutCourse(
   editor: YieldEditor,
   { problem }: Day
 ): Promise<void> {
-  const { title, yes, no } = text.anotherCourse;
+  const { title, yes, no, correct } = text.anotherCourse;
   const answer = await editor.feedback.ask({
     title,
     message: problem ?? '',
     answers: [
       { id: 'course-another', label: yes },
       { id: 'course-same', label: no },
+      { id: 'dialog-cancel', label: correct },
     ],
   });
   if (answer === 'course-same') editor.edit({ values: { sameCourse: true } });

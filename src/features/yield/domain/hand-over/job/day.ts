@@ -53,6 +53,7 @@ export interface Day extends DayIdentity {
   readonly basis: string | null;
   /** Each segment's quantity on a square foot, and how to say it. */
   readonly targets: ReadonlyMap<number, string>;
+  readonly gmm: number | null;
   readonly spans: readonly Span[];
   /** Each plant's ticket, by its `ticketKey`. */
   readonly tickets: readonly string[];
@@ -137,6 +138,7 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
         : null,
     basis: basisOf(params),
     targets: targetsOf(analysis),
+    gmm: params?.method === 'thicknessGmm' ? params.gmm : null,
     spans: joined(road.pieces.slice(0, tally?.pieces ?? 0)).map(
       ({ segment, fromFt, toFt }) => ({
         label: segment.lane[0]?.label ?? '',
@@ -163,6 +165,7 @@ export function damagedDay(id: string, summary: Summary | null): Day {
     problem: words.job.damaged,
     basis: null,
     targets: new Map(),
+    gmm: null,
     spans: [],
     tickets: [],
     agreed: { course: true, overlap: '' },

@@ -115,12 +115,18 @@ export function totalNotes(days: readonly Day[], unit: QuantityUnit): string[] {
   ]);
 }
 
-/** The notes on the total to date, and any later day that the open one now runs into. */
-export function toDateNotes(job: Job, unit: QuantityUnit): string[] {
-  const overrun = job.later.filter(
-    ({ doubt }) => doubt?.kind === 'overlap' && doubt.withId === job.open.id
+/** The later days that the open one now runs into. */
+function overrunBy({ later, open }: Job): Day[] {
+  return later.filter(
+    ({ doubt }) => doubt?.kind === 'overlap' && doubt.withId === open.id
   );
-  return [...overrun.map(problemText), ...totalNotes(daysToDate(job), unit)];
+}
+
+export function toDateNotes(job: Job, unit: QuantityUnit): string[] {
+  return [
+    ...overrunBy(job).map(problemText),
+    ...totalNotes(daysToDate(job), unit),
+  ];
 }
 
 function totalGroup(
@@ -213,7 +219,7 @@ export function toDateReport(job: Job, measure: Measure): Additions {
     ]),
     blocks:
       others.length === 0
-        ? []
+        ? overrunBy(job).map((day) => paragraphs(title, [problemText(day)]))
         : [
             {
               ...groupsBlock(groups),

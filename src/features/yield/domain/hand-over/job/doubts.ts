@@ -9,6 +9,8 @@ import type { Day, Span } from './day';
 
 /** A target further than this from its course's, as a share, may be another course. */
 const FAR_SHARE = 0.15;
+/** One mix's Gmm moves by less than this from day to day. */
+const FAR_GMM = 0.045;
 
 /** What only the user can settle before a day is added to the others. */
 export type Doubt =
@@ -26,10 +28,11 @@ export interface JobDay extends Day {
   readonly doubt?: Doubt;
 }
 
-/** The days whose target is far from all that the course had before them. */
+/** The days whose target or Gmm is far from all that the course had before them. */
 function farTargets(days: readonly Day[]): Map<Day, string> {
   const known = new Map<number, string>();
   const far = new Map<Day, string>();
+  const gmms = new Set<number>();
   const made = [...days].sort(
     (a, b) =>
       Number(a.createdAt > b.createdAt) - Number(a.createdAt < b.createdAt)
@@ -41,9 +44,21 @@ function farTargets(days: readonly Day[]): Map<Day, string> {
         if (Math.abs(each / other - 1) <= FAR_SHARE) return true;
       return false;
     });
-    if (usual && own && !near && !day.agreed.course)
-      far.set(day, words.job.farTarget(own, usual));
-    else for (const [each, text] of day.targets) known.set(each, text);
+    const { gmm } = day;
+    const [usualGmm] = gmms;
+    const otherMix =
+      gmm &&
+      usualGmm &&
+      [...gmms].every((one) => Math.abs(one - gmm) > FAR_GMM);
+    const why =
+      usual && own && !near
+        ? words.job.farTarget(own, usual)
+        : otherMix && words.job.farGmm(gmm, usualGmm);
+    if (why && !day.agreed.course) far.set(day, why);
+    else {
+      for (const [each, text] of day.targets) known.set(each, text);
+      if (gmm) gmms.add(gmm);
+    }
   }
   return far;
 }

@@ -45,7 +45,7 @@ export function LineView({ line, from, onTap }: LineViewProps): ReactNode {
   const empty = form === 'row' && cells[0]?.value === 0 && !cells[0].repeat;
   const remark = empty
     ? paste.noQuantity(number)
-    : cells.map(remarkOn).find(Boolean);
+    : cells.map(remarkOn).findLast(Boolean);
   const last = from + CELLS_PER_PART >= line.cells.length;
   return (
     <View testID={empty ? 'paste-unread' : 'paste-line'} style={styles.line}>
