@@ -27,6 +27,7 @@ export function paste(
       unit,
       answers,
       otherDays,
+      course: 'SP 12.5',
       pavingDate: '2027-01-12',
     });
     if (preview.step) steps.add(preview.step.id ?? preview.step);

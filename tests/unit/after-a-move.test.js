@@ -131,3 +131,16 @@ describe('a paver that turns round into a lane planned the other way', () => {
     });
   });
 });
+
+test('a second pass over the same lane has the lane ahead of it again', async () => {
+  const app = await inspect(LANE);
+  app.loads(10);
+  app.check(12000);
+  app.move(12000, app.analysis().plan[0].id, 10000);
+  await app.answer('station-keep');
+  app.loads(3);
+  expect(app.figures()).toMatchObject({
+    'should-reach': '106+00.00',
+    'to-order': '154.00',
+  });
+});

@@ -14,6 +14,7 @@ import {
 } from '@/features/yield/presentation/commands/rows';
 
 import { openCase } from '../support/editor';
+import { inspect } from '../support/inspector';
 
 // 12 ft at 150 lb/sy is 0.1 ton for each foot.
 const LANE = {
@@ -184,3 +185,40 @@ test('a night entered out of order and mended is the same night, and its stretch
     }),
     { numRuns: 40 }
   ));
+
+describe('at 22 tons to 200 ft', () => {
+  const LANE = { start: '1000', end: '4000', width: '12' };
+
+  test.each([
+    [1900, 'Was that area already done at 19+00?'],
+    [2000, undefined],
+  ])(
+    'an area of 11 tons, entered just after five loads and a check at %d',
+    async (station, question) => {
+      const app = await inspect(LANE);
+      app.loads(5);
+      app.check(station);
+      app.add({ kind: 'area' }, { 'area-size': '133.33' });
+      const { mistake } = app.state().outcome;
+      expect(mistake?.text).toBe(question);
+      app.editor.edit(mistake ?? {});
+      expect(app.figures()['so-far-yield']).toBe('100.0');
+    }
+  );
+
+  test('the strip says that an area is taken as done', async () => {
+    const app = await inspect(LANE);
+    app.add({ kind: 'area' }, { 'area-size': '200' });
+    app.loads(1);
+    expect(app.state().outcome.barHeadline().rest).toContain(
+      '1 extra area done'
+    );
+  });
+
+  test('a finish beyond the last check says that it has no load', async () => {
+    const app = await inspect({ ...LANE, mode: 'total' });
+    app.check(3800, { 'check-total': '308' });
+    await app.finish('run-end-planned');
+    expect(app.state().outcome.headline.detail).toContain('No load');
+  });
+});

@@ -640,7 +640,7 @@ test.each([
   ['2027-01-13,21:20', '2027-01-13'],
 ])('in a record of Jan 12, a list of %s names the date %s', (when, named) => {
   const text = `Ticket,Date,Time,Net Tons\n48101,${when},21.62`;
-  expect(paste(text).otherDate).toBe(named);
+  expect(/dated (.*),/.exec(paste(text).mismatch)?.[1]).toBe(named);
 });
 
 describe('ready-mix', () => {
@@ -684,4 +684,36 @@ test.each([
   ['3/2 sidewalk\n10\n10\n3', 'cy', 23],
 ])('%j needs no question', (text, unit, net) => {
   expect(paste(text, { unit })).toMatchObject({ step: undefined, net });
+});
+
+test.each([
+  ['SP-9.5', 'The list is of SP-9.5, and this record of SP 12.5.'],
+  ['SP-12.5 TL-C', ''],
+])('a list that is all %s', (mix, said) => {
+  expect(paste(`Ticket,Mix,Tons\n48101,${mix},21.62`).mismatch).toBe(said);
+});
+
+test('a voided ticket is named, though its reissue weighs the same', () => {
+  const rows = paste('48102 22.10\n48103 21.80').confirm();
+  const text =
+    'Ticket,Tons,Status\n48102,22.10,Delivered\n48103,21.80,Voided\n48104,21.80,Delivered';
+  expect(paste(text, { rows, taps: ['Delivered', 'Count the'] })).toMatchObject(
+    {
+      net: 21.8,
+      dropped: [{ ticketNo: '48103' }],
+    }
+  );
+});
+
+test('texted loads take an export’s numbers, and are asked about once', () => {
+  const texted = paste('Load 1 21.80\nLoad 2 21.48').confirm();
+  const text = '48101 21.80\n48102 21.48\n48103 22.05';
+  const rows = paste(text, { rows: texted, taps: ['Done'] }).confirm();
+  expect(numbersOf(rows)).toEqual(['48101', '48102', '48103']);
+});
+
+test('a name before every line leaves the plain ones plain', () => {
+  const text =
+    'Plant: 48104 21.48\nPlant: 48105 22.05\nPlant: void 48102 wrong mix';
+  expect(paste(text)).toMatchObject({ doubted: [3], net: 43.53 });
 });

@@ -65,6 +65,15 @@ export const checks = {
     done: (count: number): string =>
       `${counted(count, 'load')} counted in the check`,
   },
+  lateAreas: {
+    question: (count: number, station: string): string =>
+      `${count === 1 ? 'Was that area' : `Were those ${count} areas`} already done at ${station}?`,
+    done: (count: number): string =>
+      `${counted(count, 'extra area')} counted in the check`,
+  },
+  withAreas: (rest: string, count: number): string =>
+    count > 0 ? `${rest}, with ${counted(count, 'extra area')} done` : rest,
+  areaCounts: 'It counts as done from now',
   nothingBefore: 'No ticket was entered before this check.',
   math: {
     yieldLabel: 'Yield so far',

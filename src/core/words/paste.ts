@@ -84,6 +84,10 @@ export const paste = {
     `Not counted in this list, but still in the calculation: ${cut(numbers.join(', '))}. Remove any that was mistyped or not placed.`,
   otherDate: (list: string, record: string): string =>
     `The list is dated ${list}, and this record ${record}.`,
+  otherMix: (mix: string, course: string): string =>
+    `The list is of ${cut(mix)}, and this record of ${cut(course)}.`,
+  backFilled: (numbers: readonly string[]): string =>
+    `Put before an earlier check: ${cut(numbers.join(', '))}. Open a ticket to move it.`,
   nothing: 'Nothing to add',
   tooMany: (most: number, noun: string): string =>
     `That would be more than ${most} ${noun}s in this calculation. Leave some out, or start another calculation.`,

@@ -12,7 +12,7 @@ import { asCopy, filingOf, summarize } from './hand-over/job/filing';
 import { stretchTable } from './hand-over/spreadsheet/stretch-table';
 import { stoppedAt } from './hand-over/templates';
 import { KINDS } from './kinds';
-import { lateLoads } from './kinds/late-loads';
+import { lateAreas, lateLoads } from './kinds/late-rows';
 import { progressChoice } from './kinds/progress';
 import { MORE_FIELDS } from './record/fields';
 import { BAR_FIELDS, type RecordTypes, YIELD_RECORD } from './record/rows';
@@ -51,7 +51,8 @@ function outcomeOf(analysis: Analysis): Outcome<Analysis> {
     sideQuestion: { fields: MORE, headline: () => orderHeadline(analysis) },
     unfinished: stage === 'whole' ? undefined : words.report.unfinished,
     choice: progressChoice(analysis),
-    mistake: unitMistakeOf(analysis) ?? lateLoads(analysis),
+    mistake:
+      unitMistakeOf(analysis) ?? lateLoads(analysis) ?? lateAreas(analysis),
     stoppedAt: () => stoppedAt(analysis),
     get groups() {
       return groups(analysis);

@@ -38,8 +38,13 @@ export const HowMuchMoreButton = memo(function HowMuchMoreButton({
   inBar,
 }: Props): ReactNode {
   const editor = useYieldEditor();
+  // Extra areas alone have no road ahead, and the strip says what they lack.
+  const ahead = useAnalysis(
+    (analysis) =>
+      !isFinished(analysis) && (analysis.plan.length > 0 || !analysis.theory)
+  );
   return (
-    !useAnalysis(isFinished) && (
+    ahead && (
       <Button
         testID="open-to-finish"
         label={words.more.title}

@@ -145,7 +145,9 @@ export function finishing(analysis: Analysis, stamp: Stamp): Proposal {
             analysis.latest !== null,
             reachText(forecast?.shouldReach ?? null, analysis)
           )
-        : text.why,
+        : atCheck
+          ? words.gate.noLoad
+          : text.why,
     answers: present<RowAnswer>([
       atCheck && {
         id: 'run-end-check',

@@ -9,7 +9,7 @@ import { placedBefore, type Stamp } from '../record/log';
 import { keepingRejections } from '../record/rejections';
 import { rowWithId, type YieldRows } from '../record/rows';
 import type { Ticket } from '../record/ticket';
-import { numberKey, placeByNumber } from '../record/ticket-numbers';
+import { numberKey, placeByNumber, ticketKey } from '../record/ticket-numbers';
 
 /** The rows that a pasted list is compared with. */
 export function knownIn({ ticket, deduction }: YieldRows): Known[] {
@@ -55,6 +55,25 @@ function reweighed(rows: YieldRows, { changed }: Changes): YieldRows {
     .flatMap(weighed);
   const ticket = rows.ticket.flatMap(weighed);
   return { ...rows, ...keepingRejections(rows, { ticket, deduction }) };
+}
+
+/** A weighed load that the user took for one already here gives that its plant's number. */
+function renumbered(rows: YieldRows, { added, repeats }: Changes): YieldRows {
+  const numbers = new Map<string, string>();
+  for (const [entry, { why, row }] of repeats) {
+    const same =
+      why === 'alike' && areWeighed([entry]) && !added.includes(entry);
+    if (row && same && ticketKey(entry.cell) && !ticketKey(row))
+      numbers.set(
+        row.id,
+        asText(entry.cell.ticketNo, MOST_CHARACTERS.ticketNumber)
+      );
+  }
+  const ticket = rows.ticket.map((one) => {
+    const ticketNo = numbers.get(one.id);
+    return ticketNo ? { ...one, ticketNo } : one;
+  });
+  return { ...rows, ticket };
 }
 
 /** A deduction belongs to the ticket of its number, or else of its table row. */
@@ -133,7 +152,7 @@ export function withPasted(
   changes: Changes,
   next: Stamp
 ): YieldRows {
-  const rows = reweighed(old, changes);
+  const rows = renumbered(reweighed(old, changes), changes);
   const placed = oldestFirst(changes).map(({ entry, before }) => ({
     entry,
     before,

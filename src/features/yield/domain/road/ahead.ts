@@ -3,7 +3,7 @@ import memoizeOne from 'memoize-one';
 import { LAST_STATION_FT } from '@/roadway/stations';
 
 import { headingOf, type Path } from './path';
-import { endOf, type Piece, pieceOf, uncovered } from './pieces';
+import { endOf, type Piece, pieceOf, reaches, uncovered } from './pieces';
 import { isPastEnd, laneEndOf, type Place, type Plan, startOf } from './plan';
 
 /** The path, and then the road that the plan has ahead of the crew. */
@@ -13,6 +13,21 @@ export interface Road {
   readonly endless: boolean;
 }
 
+/** The road that is done with. A move back onto it begins another pass, with only its own behind it. */
+function thisPass({ points, pieces }: Path): readonly Piece[] {
+  const move = points.findLast(({ kind }) => kind === 'move');
+  if (!move?.onward) return pieces;
+  const { segment, stationFt } = move.onward;
+  const again = pieces.some(
+    (piece, index) =>
+      piece.segment === segment &&
+      index < move.pieces &&
+      stationFt !== piece.toFt &&
+      (stationFt === piece.fromFt || reaches(piece, stationFt))
+  );
+  return again ? pieces.slice(move.pieces) : pieces;
+}
+
 /** The rest of the crew's lane, then the later segments that are untouched. It never leaves an open lane. */
 export const roadOf = memoizeOne((plan: Plan, path: Path): Road => {
   const { crew } = path;
@@ -20,6 +35,7 @@ export const roadOf = memoizeOne((plan: Plan, path: Path): Road => {
   if (!crew) return { pieces, endless: false };
 
   const { lane, index } = crew.segment;
+  const done = thisPass(path);
   const touched = new Set(path.pieces.map(({ segment }) => segment.lane));
   const later = plan
     .slice(index + 1)
@@ -35,7 +51,7 @@ export const roadOf = memoizeOne((plan: Plan, path: Path): Road => {
     const rest = fromFt === toFt ? [] : [pieceOf(segment, fromFt, toFt)];
     pieces.push(
       ...(touched.has(segment.lane)
-        ? rest.flatMap((piece) => uncovered(piece, path.pieces))
+        ? rest.flatMap((piece) => uncovered(piece, done))
         : rest)
     );
     if (endFt === null) return { pieces, endless: true };

@@ -100,7 +100,10 @@ function stretchHeadline(latest: Tally, analysis: Analysis): Headline | null {
   return {
     lead,
     figure: `${figure},`,
-    rest: withBasis(rest, analysis),
+    rest: checks.withAreas(
+      withBasis(rest, analysis),
+      latest.areas - (latest.from?.areas ?? 0)
+    ),
     reading: { figure, detail: rest },
   };
 }
@@ -201,17 +204,28 @@ export function reachHeadline(analysis: Analysis): Headline | null {
     lead: loads > 0 ? checks.loadsShouldReach(loads) : checks.shouldReachLabel,
     figure,
     reading: { lead: notes.shouldReach, figure },
-    rest: withBasis(
-      crew?.sign === null
-        ? checks.going[headingOf(crew) > 0 ? 'up' : 'down']
-        : words.more.atPlan,
-      analysis
+    rest: checks.withAreas(
+      withBasis(
+        crew?.sign === null
+          ? checks.going[headingOf(crew) > 0 ? 'up' : 'down']
+          : words.more.atPlan,
+        analysis
+      ),
+      analysis.areas.length
     ),
     caption:
       whole.theoretical === null
         ? checks.placed(net)
         : checks.placedOf(format.amount(whole.net), planned),
   };
+}
+
+/** The work is finished beyond its last check, with nothing placed since. */
+function endsUnloaded({ stage, whole, latest }: Analysis): boolean {
+  if (stage !== 'whole' || !whole || !latest) return false;
+  return (
+    whole.lengthFt > latest.lengthFt && (whole.net ?? 0) <= (latest.net ?? 0)
+  );
 }
 
 export function headlineOf(analysis: Analysis): Headline | null {
@@ -226,6 +240,8 @@ export function headlineOf(analysis: Analysis): Headline | null {
         : reachHeadline(analysis);
   if (main && stage === 'unsaid')
     return { ...main, rest: text.ifFinished(main.rest) };
+  if (main && endsUnloaded(analysis))
+    return { ...main, detail: words.gate.noLoad };
   if (main) return main;
   if (whole.net !== null)
     return { figure: format.quantity(whole.net, unit), rest: text.isNet };

@@ -63,7 +63,15 @@ function scan(text: string, number: number) {
 
 /** Parts each line's ticket numbers from what may be its loads. A sender of every number is no word. */
 function scanAll(texts: Map<number, string>) {
-  const lines = [...texts].map(([number, text]) => scan(text, number));
+  const numbered = [...texts.values()].filter((text) => /\d/.test(text));
+  const name = /^[a-z ]{1,20}: /i.exec(numbered[0] ?? '')?.[0] ?? '';
+  const sent =
+    saysOnly(name.replace(/plant/i, ''), 'word') &&
+    numbered.every((text) => text.startsWith(name));
+  const lines = [...texts].map(([number, text]) => ({
+    ...scan(sent ? text.replace(name, ' '.repeat(name.length)) : text, number),
+    text,
+  }));
   const serials = lines.flatMap(({ figures }) =>
     figures.filter((one) => one.serial)
   );

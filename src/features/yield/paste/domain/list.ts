@@ -75,6 +75,7 @@ export interface Context {
   readonly unit: QuantityUnit;
   readonly answers: Answers;
   readonly pavingDate: string;
+  readonly course: string;
   /** Each ticket of the job's other records, by its `ticketKey`. */
   readonly otherDays: ReadonlySet<string>;
 }

@@ -1,12 +1,12 @@
 import { indexesTo, present } from '@/core/helpers/lists';
 import { exactSum } from '@/roadway/rounding';
 
-import { numberKey } from '../../domain/record/ticket-numbers';
+import { numberKey, ticketKey } from '../../domain/record/ticket-numbers';
 import { readLines } from './lines';
 import { type Cell, type Choice, type Context, type Line, SIGN } from './list';
+import { mismatchOf } from './mismatch';
 import { type Entry, type Known, type Repeat, repeatsIn } from './repeats';
 import type { List } from './split';
-import { dateOtherThan } from './times';
 import { quantityOf, unitChoice } from './units';
 import { says } from './vocabulary';
 
@@ -37,8 +37,8 @@ export interface Preview extends Changes {
   readonly step: Choice | 'review' | undefined;
   /** Rows that stay in the calculation, though left out here. */
   readonly dropped: readonly Known[];
-  /** The list's date, where that is not the record's. */
-  readonly otherDate: string | undefined;
+  /** How the list's date or mix differs from the record's. */
+  readonly mismatch: string;
 }
 
 function changesOf(entries: Entry[], known: readonly Known[]): Changes {
@@ -82,7 +82,8 @@ function droppedFrom(
       (name) => says(name, 'minus') && !says(name, 'other', 'word')
     );
   const tickets = known.filter(({ quantity }) => quantity > 0);
-  const overMost = matched.size >= tickets.length / 2;
+  const overMost =
+    matched.size >= tickets.length / 2 && counting.length >= tickets.length;
   return known.filter((one) => {
     const key = numberKey(one.ticketNo);
     if (matched.has(one) || one.net === 0) return false;
@@ -110,7 +111,15 @@ export function previewOf(
         };
       })
   );
-  const changes = changesOf(entries, known);
+  const counting = entries.map(({ cell }) => cell);
+  const counted = numbersOf(counting);
+  const listed = numbersOf(read.lines.flatMap(({ cells }) => cells));
+  // A ticket that the list leaves out is not its reissue under another number.
+  const standing = known.filter((one) => {
+    const key = ticketKey(one);
+    return counted.has(key) || !listed.has(key);
+  });
+  const changes = changesOf(entries, standing);
   const { added, changed } = changes;
   const net = exactSum([
     ...[...added, ...changed].map(({ quantity }) => quantity),
@@ -141,14 +150,10 @@ export function previewOf(
     };
   });
 
-  const counting = entries.map(({ cell }) => cell);
   const unseen = !context.answers.seen && lines.some(({ doubted }) => doubted);
   const choice = read.choice ?? unitChoice(counting, context);
   const dropped = droppedFrom(known, lines, counting, changes, list);
   const step = choice ?? (unseen ? 'review' : undefined);
-  const otherDate = dateOtherThan(
-    context.pavingDate,
-    lines.flatMap(({ text, excluded }) => (excluded ? [] : text))
-  );
-  return { ...changes, net, lines, step, dropped, otherDate };
+  const mismatch = mismatchOf(list, lines, context);
+  return { ...changes, net, lines, step, dropped, mismatch };
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { FieldRow } from '@/calculation/presentation/form/field-row';
+import { words } from '@/core/words';
 
 import { depthInDoubt } from '../../domain/kinds/area';
 import { useAnalysis } from '../use-yield';
@@ -10,10 +11,11 @@ import { BarHead, DoneButton, MoreButton, useRowId } from './_bar-parts';
 export function AreaBar(): ReactNode {
   const [asked, setAsked] = useState(false);
   const inDoubt = useAnalysis((analysis) => depthInDoubt(analysis, null));
-  const more = useRowId() !== null || asked || inDoubt;
+  const isNew = useRowId() === null;
+  const more = !isNew || asked || inDoubt;
   return (
     <>
-      <BarHead kind="area">
+      <BarHead kind="area" detail={isNew ? words.checks.areaCounts : undefined}>
         {!more && (
           <MoreButton testID="area-more" onPress={() => setAsked(true)} />
         )}

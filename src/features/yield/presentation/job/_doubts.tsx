@@ -55,8 +55,9 @@ export function CourseQuestion({
     editor.feedback.store,
     ({ question }) => question !== null
   );
+  const covered = useStore(editor.view.store, ({ panel }) => panel !== null);
   const resting = useEditorState(
-    ({ bar, outcome }) => !typing && !prompting && !bar && outcome
+    ({ bar, outcome }) => !typing && !prompting && !covered && !bar && outcome
   );
   const asked = useRef(new Set<string>());
   useEffect(() => {

@@ -5,7 +5,11 @@ import { unitOf } from '@/roadway/materials';
 
 import { pavingDateOf } from '../../domain/hand-over/job/filing';
 import { knownIn, withPasted } from '../../domain/kinds/pasted-rows';
-import { ROW_TABLES, type YieldRows } from '../../domain/record/rows';
+import {
+  ROW_TABLES,
+  rowWithId,
+  type YieldRows,
+} from '../../domain/record/rows';
 import type { Changes } from '../../paste/domain/preview';
 import { splitList } from '../../paste/domain/split';
 import { PastePanel } from '../../paste/presentation/paste-panel';
@@ -29,10 +33,14 @@ function refusalOf(rows: YieldRows, { added }: Changes): string | null {
 
 function apply(editor: YieldEditor, changes: Changes): void {
   const before = editor.store.getState().rows;
+  const rows = withPasted(before, changes, stampOf(editor));
+  const late = rows.ticket
+    .filter(({ id, entered }) => entered === 0 && !rowWithId(before.ticket, id))
+    .map(({ ticketNo, quantity }) => ticketNo || String(quantity));
   editor.view.showForm();
   changeRows(
     editor,
-    { rows: withPasted(before, changes, stampOf(editor)) },
+    { rows, remark: late[0] && paste.backFilled(late) },
     paste.added(summaryOf(changes))
   );
 }
@@ -58,6 +66,7 @@ async function preview(editor: YieldEditor, jobs: JobStore): Promise<void> {
       list={list.value}
       record={{
         unit: unitOf(values.material),
+        course: values.course,
         pavingDate: pavingDateOf(values, identity.createdAt),
         otherDays: new Set(others.flatMap(({ tickets }) => tickets)),
       }}

@@ -6,11 +6,11 @@ import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
 import { HStack, VStack } from '@/core/components/layout';
 import { Notice } from '@/core/components/notice';
-import { dayOf, noonOn } from '@/core/helpers/dates';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
+import type { QuantityUnit } from '@/roadway/materials';
 
-import type { Answers, Context, Option } from '../../domain/list';
+import type { Answers, Option } from '../../domain/list';
 import type { Preview } from '../../domain/preview';
 import { summaryOf } from '../summary';
 
@@ -18,7 +18,7 @@ const { paste } = words;
 
 interface FooterProps {
   readonly preview: Preview;
-  readonly record: Omit<Context, 'answers'>;
+  readonly unit: QuantityUnit;
   readonly offers: readonly Option[];
   readonly refusal: string | null;
   readonly onAnswer: (sets: Answers) => void;
@@ -27,9 +27,8 @@ interface FooterProps {
 
 /** What the list would add. It is pinned, so that no line moves under the thumb. */
 export function Footer(props: FooterProps): ReactNode {
-  const { preview, record, offers, refusal, onAnswer, onConfirm } = props;
-  const { unit, pavingDate } = record;
-  const { net, repeats, dropped, step, otherDate } = preview;
+  const { preview, unit, offers, refusal, onAnswer, onConfirm } = props;
+  const { net, repeats, dropped, step, mismatch } = preview;
   const already = [...repeats].filter(
     ([{ quantity }, { why }]) => why === 'already' && quantity > 0
   ).length;
@@ -49,12 +48,8 @@ export function Footer(props: FooterProps): ReactNode {
         ))}
       </HStack>
       {refusal && <Notice testID="paste-refusal" kind="error" text={refusal} />}
-      {!step && otherDate && (
-        <Notice
-          testID="paste-date"
-          kind="warning"
-          text={paste.otherDate(otherDate, dayOf(noonOn(pavingDate)))}
-        />
+      {!step && mismatch && (
+        <Notice testID="paste-mismatch" kind="warning" text={mismatch} />
       )}
       {!step && dropped.length > 0 && (
         <Notice

@@ -10,7 +10,12 @@ import { useAnnouncement } from '@/core/helpers/use-announcement';
 import { words } from '@/core/words';
 
 import type { Answers, Context } from '../../domain/list';
-import { type Changes, previewOf, type ShownCell } from '../../domain/preview';
+import {
+  type Changes,
+  previewOf,
+  type ShownCell,
+  type ShownLine,
+} from '../../domain/preview';
 import type { Known } from '../../domain/repeats';
 import type { List } from '../../domain/split';
 import { offersFor, toggled, withAnswers } from '../taps';
@@ -43,7 +48,12 @@ export function PastePanel(props: PastePanelProps): ReactNode {
   const { lines, step } = preview;
   const reviewing = step === 'review';
   const doubted = lines.filter((line) => line.doubted);
-  const items = (reviewing && !unfolded ? doubted : lines).flatMap((line) =>
+  // Words with no number may be about the load above them, or below.
+  const wordy = (line?: ShownLine) => line?.doubted && !line.cells[0];
+  const toCheck = lines.filter(
+    (line, at) => line.doubted || wordy(lines[at - 1]) || wordy(lines[at + 1])
+  );
+  const items = (reviewing && !unfolded ? toCheck : lines).flatMap((line) =>
     indexesTo(Math.ceil(line.cells.length / CELLS_PER_PART) || 1).map(
       (part) => ({ line, from: part * CELLS_PER_PART })
     )
@@ -87,7 +97,7 @@ export function PastePanel(props: PastePanelProps): ReactNode {
     ) : (
       <Footer
         preview={preview}
-        record={record}
+        unit={record.unit}
         onAnswer={onAnswer}
         offers={offersFor(lines, tapped)}
         refusal={refusalOf(preview)}

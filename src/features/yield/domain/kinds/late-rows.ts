@@ -3,8 +3,10 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../analysis';
-import { LOADS_OFF } from '../analysis/comparison';
+import { differenceOf, LOADS_OFF } from '../analysis/comparison';
 import { between } from '../analysis/tallies';
+import { sumBetween } from '../analysis/theory';
+import { placedBefore } from '../record/log';
 import { countingLoads } from './last-load';
 
 /** The last check has far more road than loads, and the tickets entered after it would make that up. */
@@ -32,5 +34,32 @@ export function lateLoads({
     done: text.done(count),
     values: {},
     rows: countingLoads(inputs.rows, check.id, latest.loads + count),
+  };
+}
+
+/** The last check has more loads than road, and the extra areas entered straight after it would take them. */
+export function lateAreas({
+  latest,
+  theory,
+  placed,
+  inputs,
+  areas,
+}: Analysis): UnitMistake | null {
+  const { rows } = inputs;
+  const check = rows.check.at(-1);
+  if (!latest || !check || !theory || latest.areas === areas.length)
+    return null;
+  const over = differenceOf(between(latest.previous, latest, theory)) ?? 0;
+  const taken = sumBetween(theory.onAreas, latest.areas);
+  const since = (placed.net ?? 0) - (latest.net ?? 0);
+  if (over <= taken / 2 || since > 0 || rows.finish.length > 0) return null;
+  const ids = rows.area.slice(latest.areas).map(({ id }) => id);
+  const text = words.checks.lateAreas;
+  return {
+    text: text.question(ids.length, shortStation(check.stationFt)),
+    label: words.checks.lateLoads.mend,
+    done: text.done(ids.length),
+    values: {},
+    rows: placedBefore(rows, ids, check.order),
   };
 }
