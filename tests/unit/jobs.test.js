@@ -11,7 +11,10 @@ import {
   totalNotes,
 } from '@/features/yield/domain/hand-over/job/describe';
 import { pavingDateOf } from '@/features/yield/domain/hand-over/job/filing';
-import { namesToOffer } from '@/features/yield/domain/hand-over/job/names';
+import {
+  jobKeyOf,
+  namesToOffer,
+} from '@/features/yield/domain/hand-over/job/names';
 import {
   daysToDate,
   jobAround,
@@ -469,4 +472,15 @@ test.each([
   const [{ summary }] = await valueOf(app.repository.list(1));
   expect(summary.inputs.job).toBe(values.job);
   expect(YIELD_TOOL.summarize(summary)).toBe(figures);
+});
+
+test.each([
+  ['Oak St.', 'oak st', true],
+  ['SR-50', 'SR 50', true],
+  ['SR 50 - east', 'SR 50, East', true],
+  ['SP-12.5', 'SP-1.25', false],
+  ['Phase 1-2', 'Phase 12', false],
+  ['-', '', false],
+])('%s and %s are one name: %s', (one, other, same) => {
+  expect(jobKeyOf(one) === jobKeyOf(other)).toBe(same);
 });

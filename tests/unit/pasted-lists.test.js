@@ -717,3 +717,10 @@ test('a name before every line leaves the plain ones plain', () => {
     'Plant: 48104 21.48\nPlant: 48105 22.05\nPlant: void 48102 wrong mix';
   expect(paste(text)).toMatchObject({ doubted: [3], net: 43.53 });
 });
+
+test.each([
+  ['Correction: 21.50', ['Done'], 0],
+  ['14 loads @ 22 tons', [{ tap: '22 tons' }, '14 ×', 'Done'], 308],
+])('%j waits, and gives its sum', (text, taps, net) => {
+  expect(paste(text, { taps })).toMatchObject({ steps: ['review'], net });
+});

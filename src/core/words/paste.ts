@@ -31,7 +31,7 @@ export const paste = {
     `${cut(name) || `Column ${at + 1}`} (${cut(sample)})`,
   difference: (gross: string, tare: string): string => `${gross} − ${tare}`,
   whichUnit: (text = '', stated?: Unit): string =>
-    `${stated ? `The list says ${stated === 'tons' ? units.spelled.tons : UNITS[stated].toLowerCase()}. ` : ''}Which unit is ${cut(text)} in?`,
+    `${stated ? `The list says ${stated === 'tons' ? units.spelled.tons : UNITS[stated].toLowerCase()}${stated === 'cy' || stated === 'tons' ? ', and yards and tons are never converted' : ''}. ` : ''}Which unit is ${cut(text)} in?`,
   unit: (unit: Unit | 'comma', text = ''): string =>
     unit === 'comma' ? `It is ${cut(text).replace(',', '.')}` : UNITS[unit],
   whichRows: 'Which rows count? Tick each kind.',

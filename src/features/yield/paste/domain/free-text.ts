@@ -67,6 +67,7 @@ function scanAll(texts: Map<number, string>) {
   const name = /^[a-z ]{1,20}: /i.exec(numbered[0] ?? '')?.[0] ?? '';
   const sent =
     saysOnly(name.replace(/plant/i, ''), 'word') &&
+    numbered.length > 1 &&
     numbered.every((text) => text.startsWith(name));
   const lines = [...texts].map(([number, text]) => ({
     ...scan(sent ? text.replace(name, ' '.repeat(name.length)) : text, number),
@@ -132,7 +133,9 @@ function sharedLabel([first, ...rest]: Scanned[]): string | undefined {
   const counts =
     loads.every(({ whole }) => whole) && says(said, 'other', 'total', 'load');
   const warned = counts || says(said, 'void', 'minus', 'gross', 'tare');
-  if (!warned && (rest.length > 0 || /[a-z]: /i.test(text))) return wording;
+  const heads = /[a-z]: /i.test(text) && loads.length > 1;
+  if (!warned && (rest.length > 0 || heads || saysOnly(said, ...QUANTITY)))
+    return wording;
 }
 
 /** Reads the lines that are no table's rows. Beside a table, none is plain. */

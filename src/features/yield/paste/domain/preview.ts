@@ -120,7 +120,9 @@ export function previewOf(
     return counted.has(key) || !listed.has(key);
   });
   const changes = changesOf(entries, standing);
-  const { added, changed } = changes;
+  const { added } = changes;
+  // A rejected truck stays rejected, whatever it weighed.
+  const changed = changes.changed.filter(({ row }) => row.net !== 0);
   const net = exactSum([
     ...[...added, ...changed].map(({ quantity }) => quantity),
     ...changed.map(({ row, quantity }) => -(quantity ? row.quantity : row.net)),

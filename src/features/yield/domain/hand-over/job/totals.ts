@@ -4,7 +4,7 @@ import { exactSum } from '@/roadway/rounding';
 import { type Comparison, UNKNOWN } from '../../analysis/comparison';
 import { byDate, type Day } from './day';
 import { type JobDay, withDoubts } from './doubts';
-import { courseKeyOf } from './names';
+import { jobKeyOf } from './names';
 
 /** One course of a job, as one of its records sees it. Each list is in paving order. */
 export interface Job {
@@ -17,9 +17,9 @@ export interface Job {
 
 /** The open calculation stands in for its own saved version. */
 export function jobAround(open: Day, saved: readonly Day[]): Job {
-  const course = courseKeyOf(open.course);
+  const course = jobKeyOf(open.course);
   const others = saved.filter(
-    (day) => day.id !== open.id && courseKeyOf(day.course) === course
+    (day) => day.id !== open.id && jobKeyOf(day.course) === course
   );
   const days = withDoubts([...others, open].sort(byDate));
   return {
