@@ -144,3 +144,44 @@ test('a second pass over the same lane has the lane ahead of it again', async ()
     'to-order': '154.00',
   });
 });
+
+describe('a bridge from 110+00 to 112+50 that two lanes cross, remembered late', () => {
+  const ROAD = { start: '10000', end: '12500', width: '12' };
+  const skip = (app, index, left = 11000, start = 11250) =>
+    app.move(left, app.analysis().plan[index].id, start);
+
+  test('goes into an unlabelled lane that comes back from the first one’s end', async () => {
+    const app = await inspect(ROAD);
+    app.loads(5);
+    skip(app, 0);
+    app.loads(6);
+    app.check(12450);
+    app.move(12450, 'new', 12500, { 'move-width': '12' });
+    app.loads(7);
+    app.check(10850);
+    skip(app, 1, 11250, 11000);
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+
+  test.each([0, 1])(
+    'goes into the first lane, with segment %d picked',
+    async (picked) => {
+      const app = await inspect(ROAD);
+      app.loads(6);
+      app.check(11450);
+      app.loads(5);
+      app.move(12450, 'new', 10000, {
+        'move-width': '10',
+        'move-oldLabel': 'Lane',
+        'move-label': 'Shoulder',
+      });
+      app.loads(5);
+      app.check(11450);
+      skip(app, 1);
+      skip(app, picked);
+      await app.answer('station-earlier');
+      expect(app.question()).toBeNull();
+      expect(app.figures()['so-far-yield']).toBe('100.0');
+    }
+  );
+});

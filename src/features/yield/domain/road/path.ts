@@ -96,13 +96,19 @@ function stationOf(
   return followsId === (last?.row.id ?? THE_START) ? crew.stationFt : null;
 }
 
-/** Where a move goes on from: anywhere in its segment's lane. */
-function entryOf(move: Move, named: Planned | undefined): Place | Misfit {
+/** Where a move goes on from: anywhere in its segment's lane, unless the crew has turned back along that. */
+function entryOf(
+  move: Move,
+  named: Planned | undefined,
+  travelled: ReadonlyMap<Planned, Sign | null>
+): Place | Misfit {
   if (!named) return 'noSegment';
   const stationFt = move.startFt ?? named.startStaFt;
-  const segment = holds(named, stationFt)
-    ? named
-    : named.lane.find((one) => holds(one, stationFt));
+  const turned = travelled.get(named) === -named.sign;
+  const segment =
+    turned || holds(named, stationFt)
+      ? named
+      : named.lane.find((one) => holds(one, stationFt));
   if (segment) return { segment, stationFt };
   if (named.endStaFt === null) return { segment: named, stationFt };
   const last = laneEndOf(named)?.segment;
@@ -164,7 +170,11 @@ export const trace = memoizeOne(
         crew = went.at;
       }
       if (waypoint.kind === 'move') {
-        const entry = entryOf(waypoint.row, byId.get(waypoint.row.segmentId));
+        const entry = entryOf(
+          waypoint.row,
+          byId.get(waypoint.row.segmentId),
+          travelled
+        );
         crew = typeof entry === 'string' ? null : crewAt(entry);
         if (typeof entry === 'string' && first) misfit ??= entry;
       }

@@ -83,7 +83,35 @@ export function earlierChecks(entry: Entry, typed: Trial): Earlier[] {
     .filter(({ trial }) => trial.fits && isSoundAfter(trial));
 }
 
-/** A late move's place before an earlier row, where every row after it still fits. */
+/** Whether a move goes on in the lane that it leaves. */
+export function isSkip({ mark: { point } }: Trial): boolean {
+  return point.from?.segment.lane === point.onward?.segment.lane;
+}
+
+/** A move just before an earlier row. A skip stays a skip, in whichever lane the crew then was. */
+function movedBefore(entry: Entry, typed: Trial, { point }: Mark): Trial {
+  const rows = placedBefore(rowsOf(typed), [entry.id], point.order);
+  const { onward } = typed.mark.point;
+  const there = point.from?.segment;
+  const move = rows.move.map((row) =>
+    row.id === entry.id &&
+    there &&
+    onward &&
+    isSkip(typed) &&
+    there.lane[0]?.id !== onward.segment.lane[0]?.id
+      ? { ...row, segmentId: there.id, startFt: onward.stationFt }
+      : row
+  );
+  return retried(entry, typed, { ...rows, move });
+}
+
+function skipsBack(trial: Trial): boolean {
+  const { at, onward } = trial.mark.point;
+  if (!at || !onward || !isSkip(trial)) return false;
+  return (onward.stationFt - at.stationFt) * (at.sign ?? 0) < 0;
+}
+
+/** A late move's places before earlier rows, where every row after it still fits. Skips come first. */
 export function earlierMoves(entry: Entry, typed: Trial): Earlier[] {
   const { analysis } = entry;
   const places = typed.mark.flaw ? rowsOver(entry, analysis) : [];
@@ -92,13 +120,15 @@ export function earlierMoves(entry: Entry, typed: Trial): Earlier[] {
       mark.point.kind === 'check' && (mark.flaw || isOff(mark, analysis))
   );
   return [...new Set([...places, ...doubted.slice(-MOST_PLACES)])]
-    .map((before) => {
-      const rows = placedBefore(rowsOf(typed), [entry.id], before.point.order);
-      return { before, trial: retried(entry, typed, rows) };
-    })
-    .filter(({ trial }) => {
+    .map((before) => ({ before, trial: movedBefore(entry, typed, before) }))
+    .filter(({ before, trial }) => {
       const next = checkAfter(trial);
       const fits = !next || !isOff(next, trial.analysis);
-      return fits && !trial.mark.flaw && isSoundAfter(trial);
-    });
+      // Going back over road is believed only where it mends a check.
+      const likely = !skipsBack(trial) || doubted.includes(before);
+      return fits && likely && !trial.mark.flaw && isSoundAfter(trial);
+    })
+    .sort(
+      (one, other) => Number(isSkip(other.trial)) - Number(isSkip(one.trial))
+    );
 }

@@ -13,7 +13,7 @@ import { headingOf } from '../../road/path';
 import { isPastEnd, laneEndOf } from '../../road/plan';
 import { laneName } from '../../wording/places';
 import type { Proposal, RowAnswer } from '../kind';
-import { earlierChecks, earlierMoves } from './earlier-places';
+import { earlierChecks, earlierMoves, isSkip } from './earlier-places';
 import { type Moved, movesThatFit } from './other-lanes';
 import {
   type Entry,
@@ -183,9 +183,17 @@ function offersFor(entry: Entry, typed: Trial, stop: Stop): RowAnswer[] {
   const before = shortStation(earlier?.before.point.row.stationFt ?? 0);
   const through =
     kind === 'check' ? ticketName(totals, totals.tickets[loads - 1]?.id) : '';
+  const there = earlier?.trial.mark.point.at?.segment;
+  const elsewhere = there && there.lane[0]?.id !== from?.segment.lane[0]?.id;
   const place = earlier && {
     id: 'station-earlier',
-    label: text.before(before, through),
+    label: text.before(
+      words.road.stationIn(
+        before,
+        elsewhere ? laneName(there, typed.analysis) : ''
+      ),
+      through
+    ),
     change: { ...earlier.trial.change, remark: text.placed(before) },
   };
   return present([mends[0], back, move, place, otherMove]).slice(
@@ -276,9 +284,14 @@ export function gate(entry: Entry): Proposal {
 
   const [late] = kind === 'move' && !old ? earlierMoves(entry, typed) : [];
   const lateAt = shortStation(late?.before.point.row.stationFt ?? 0);
-  const { at, onward } = late?.trial.mark.point ?? {};
-  // A gap with both its ends in one earlier stretch can have no other place.
-  if (late && typed.mark.flaw && at?.segment.lane === onward?.segment.lane)
+  const laneOf = ({ mark }: Trial) => mark.point.onward?.segment.lane[0]?.id;
+  // A gap with both its ends in an earlier stretch of the lane named can have no other place.
+  if (
+    late &&
+    typed.mark.flaw &&
+    isSkip(late.trial) &&
+    laneOf(late.trial) === laneOf(typed)
+  )
     return { ...late.trial.change, remark: text.placed(lateAt) };
   if (!typed.fits || isTurned(typed))
     return question(entry, typed, stop, doubtText(typed));
