@@ -1,0 +1,311 @@
+// A pasted list, set beside what its record and its job already hold.
+import { ticketKey } from '@/features/yield/domain/record/ticket-numbers';
+
+import { paste } from '../support/pasting';
+
+const quantitiesOf = ({ ticket }) => ticket.map(({ quantity }) => quantity);
+const numbersOf = ({ ticket }) => ticket.map(({ ticketNo }) => ticketNo);
+
+describe('a longer list of the same day', () => {
+  const early = 'Ticket,Tons,Waste\n0701,21.62,1.5\n0702,21.18,';
+  const rows = () => paste(early).confirm();
+
+  test('adds only its new tickets and deductions', () => {
+    const later = paste(`${early.replaceAll('\n0', '\n')}\n703,21.81,0.5`, {
+      rows: rows(),
+    });
+    expect(later).toMatchObject({
+      step: undefined,
+      quantities: [21.81, -0.5],
+      net: 21.31,
+    });
+  });
+
+  test.each(['Ticket', 'Load #', 'Receipt', 'Doc'])(
+    'asks about a changed or zeroed weight under %s',
+    (name) => {
+      const list = (tons) => `${name},Tons\n5001,21.62\n5002,${tons}`;
+      const given = { rows: paste(list('21.18')).confirm() };
+      for (const [tap, net, quantities] of [
+        ['20.00', -1.18, [21.62, 20]],
+        ['0.00', -21.18, [21.62]],
+        ['VOID', -21.18, [21.62]],
+      ]) {
+        expect(paste(list(tap), given)).toMatchObject({
+          step: 'review',
+          doubted: [3],
+          net: 0,
+        });
+        const later = paste(list(tap), { ...given, taps: [{ tap }, 'Done'] });
+        expect([later.net, quantitiesOf(later.confirm())]).toEqual([
+          net,
+          quantities,
+        ]);
+      }
+    }
+  );
+
+  const WEIGHTS = ['21.62', '22.07', '21.93', '21.48', '22.13', '22.41'];
+  const listOf = (head, numbers) =>
+    [head, ...numbers.map((one, at) => `${one},${WEIGHTS[at]}`)].join('\n');
+  const EXPORT = listOf(
+    'Ticket,Tons',
+    [48101, 48102, 48104, 48109, 48113, 48116]
+  );
+
+  test.each([
+    ['offered numbers', [48101, 48102, 48104, 48105, 48106], [22.41]],
+    ['a skipped number', [48101, 48102, 48103, 48104, 48105], [22.41]],
+    ['last digits', [101, 102, 104], [21.48, 22.13, 22.41]],
+  ])('does not add again loads logged under %s', (_how, numbers, fresh) => {
+    const given = paste(listOf('Ticket,Tons', numbers)).confirm();
+    expect(paste(EXPORT, { rows: given })).toMatchObject({
+      step: 'review',
+      quantities: fresh,
+      changed: [],
+    });
+  });
+
+  test.each([
+    ['passes over', 'Ticket,Tons,Waste\n0701,21.62,1.5\n0703,21.81,', '0702'],
+    ['remarks on', '0703 21.81\n0704 22.46\n0702 was rejected', '0702'],
+    [
+      'deducts elsewhere',
+      'Ticket,Tons,Waste\n0701,21.62,\n0702,21.18,2',
+      '0701',
+    ],
+  ])('names a logged row that it %s', (_how, text, ticketNo) => {
+    expect(paste(text, { rows: rows() }).dropped).toMatchObject([{ ticketNo }]);
+  });
+
+  test.each([
+    ['mistyped', '21.62\n22.70\n21.93', { dropped: [{ quantity: 22.7 }] }],
+    [
+      'typed to tenths',
+      '21.6\n22.1\n21.9',
+      { quantities: [21.48, 22.13, 22.41] },
+    ],
+  ])('sees through tickets with no number that were %s', (_how, text, seen) => {
+    const given = paste(text).confirm();
+    expect(paste(EXPORT, { rows: given })).toMatchObject(seen);
+  });
+
+  test.each([[401], [61401]])(
+    'knows round weights that were numbered on from %i',
+    (first) => {
+      const tons = ['22.10', '21.90', '22.25', '21.75', '22.00'];
+      const lines = (numbers) =>
+        numbers.map((one, at) => `${one} ${tons[at]}`).join('\n');
+      const given = paste(lines([0, 1, 2, 3].map((at) => first + at)));
+      const later = lines([61401, 61403, 61406, 61407, 61410]);
+      expect(paste(later, { rows: given.confirm() }).quantities).toEqual([22]);
+    }
+  );
+
+  test('puts a missed ticket among those typed with no number', () => {
+    const given = paste('21.62\n21.90').confirm();
+    const later = 'Ticket,Tons\n48101,21.62\n48102,22.31\n48103,21.90';
+    const both = paste(later, { rows: given, taps: ['Done'] }).confirm();
+    expect(quantitiesOf(both)).toEqual([21.62, 22.31, 21.9]);
+  });
+
+  test('asks about a truck on its second round', () => {
+    const given = {
+      unit: 'cy',
+      rows: paste('#41 10 yd', { unit: 'cy' }).confirm(),
+    };
+    const taps = [{ tap: '10 yd' }, 'Done'];
+    expect(paste('#41 10 yd', given).step).toBe('review');
+    expect(paste('#41 10 yd', { ...given, taps }).net).toBe(10);
+  });
+
+  test('doubts a row with words after a figure in another column', () => {
+    const text =
+      'Ticket,Tons,Temp\n501,21.62,300\n502,22.07,240 too cold\n503,21.93,305';
+    expect(paste(text)).toMatchObject({ doubted: [3], net: 43.55 });
+  });
+
+  test('keeps the order of a message whose numbers are times', () => {
+    const first = '2302 21.62\n2315 22.07';
+    const given = paste(first).confirm();
+    const later = paste(`${first}\n2351 21.48\n0012 22.13`, { rows: given });
+    expect(quantitiesOf(later.confirm())).toEqual([21.62, 22.07, 21.48, 22.13]);
+  });
+
+  test('asks which night counts where one date holds two', () => {
+    const text = ['12:15 AM', '1:05 AM', '9:02 PM', '9:15 PM']
+      .map((time, at) => `4810${at},1/6/2027,${time},${WEIGHTS[at]}`)
+      .join('\n');
+    const list = `Ticket,Date,Time,Net Tons\n${text}`;
+    const taps = ['1/6/2027 9:02 PM', 'Count the ticked'];
+    expect(paste(list).steps).toEqual(['kind']);
+    expect(paste(list, { taps }).net).toBe(43.41);
+  });
+
+  test('asks the same of a calendar day with no date', () => {
+    const list = `Ticket,Time,Net Tons\n${[
+      '1:15 AM',
+      '1:50 AM',
+      '10:41 PM',
+      '11:05 PM',
+    ]
+      .map((time, at) => `7022${at},${time},${WEIGHTS[at]}`)
+      .join('\n')}`;
+    const taps = ['10:41 PM', 'Count the ticked'];
+    expect(paste(list, { taps }).net).toBe(43.41);
+  });
+
+  test('a running total does not hide a printout’s first load', () => {
+    const text = [
+      [21.62, 21.62],
+      [22.07, 43.69],
+    ]
+      .map(
+        ([net, sum], at) =>
+          `Ticket 4810${at}\nNet Tons ${net}\nTons Today ${sum}`
+      )
+      .join('\n');
+    const taps = [{ tap: '22.07' }, 'Same for', 'Done'];
+    expect(paste(text, { taps }).net).toBe(43.69);
+  });
+
+  test('a zeroed ticket takes its waste with it', () => {
+    const later = paste(early.replace('21.62,1.5', '0,'), {
+      rows: rows(),
+      taps: [{ tap: '0' }, 'Done'],
+    });
+    expect([later.net, later.confirm().deduction]).toEqual([-20.12, []]);
+  });
+
+  test('replaces waste that has grown, when told to', () => {
+    const later = paste(early.replace('1.5', '2'), {
+      rows: rows(),
+      taps: [{ tap: '2' }, 'Done'],
+    });
+    expect(later.net).toBe(-0.5);
+    expect(later.confirm().deduction).toMatchObject([{ quantity: 2 }]);
+  });
+
+  test('lines that are tapped on are still not added twice', () => {
+    const taps = [{ tap: '21.81' }, 'Same', 'Done'];
+    const text = '701 silo 4 21.62\n702 silo 5 21.18\n703 silo 6 21.81';
+    expect(paste(text, { rows: rows(), taps }).quantities).toEqual([21.81]);
+  });
+
+  test.each([
+    ['a longer list', '501 20\n502 21\n503 22\n504 23\n505 24'],
+    ['a list of new ones', '502 21\n505 24'],
+  ])('a late ticket in %s goes into its own stretch', (_name, text) => {
+    const first = paste('501 20\n503 22\n504 23').confirm();
+    const checked = { ...first, check: [{ id: 'check', order: 4 }] };
+    const { ticket, check } = paste(text, { rows: checked }).confirm();
+    expect(
+      ticket.map(({ ticketNo, order, entered }) => [
+        ticketNo,
+        order < check[0].order,
+        entered > 0,
+      ])
+    ).toEqual([
+      ['501', true, true],
+      ['502', true, false],
+      ['503', true, true],
+      ['504', true, true],
+      ['505', false, true],
+    ]);
+  });
+
+  test.each([
+    [['Done'], [10, 9]],
+    [
+      [{ tap: '10' }, 'Same', 'Done'],
+      [10, 10, 10, 9],
+    ],
+  ])('asks about loads with no numbers: %j', (taps, quantities) => {
+    const given = {
+      unit: 'cy',
+      rows: paste('10\n10', { unit: 'cy' }).confirm(),
+    };
+    expect(paste('10\n10\n10\n9', { ...given, taps }).quantities).toEqual(
+      quantities
+    );
+  });
+});
+
+test('a ticket that another record of the job has starts unticked', () => {
+  const otherDays = new Set([ticketKey({ ticketNo: '048104' })]);
+  const text = '48104 22.40\n48201 22.05\n48202 21.95';
+  expect(paste(text, { otherDays })).toMatchObject({ doubted: [1], net: 44 });
+  expect(paste(text, { otherDays, taps: [{ tap: '22.40' }] }).net).toBe(66.4);
+});
+
+test.each([
+  ['01/11/2027,9:20 PM', '01/11/2027'],
+  ['01/12/2027,9:20 PM', undefined],
+  ['01/13/2027,12:00 AM', undefined],
+  ['2027-01-13,21:20', '2027-01-13'],
+])('in a record of Jan 12, a list of %s names the date %s', (when, named) => {
+  const text = `Ticket,Date,Time,Net Tons\n48101,${when},21.62`;
+  expect(/dated (.*),/.exec(paste(text).mismatch)?.[1]).toBe(named);
+});
+
+describe('ready-mix', () => {
+  const unit = 'cy';
+  const returning = (cy) =>
+    `Ticket,Qty,Returned\n7710231,10,0\n7710236,10,${cy}`;
+
+  test('a return is set beside a deduction that has no ticket', () => {
+    const rows = {
+      ...paste(returning(0), { unit }).confirm(),
+      deduction: [{ id: 'd', order: 9, quantity: 2, ticketId: null }],
+    };
+    expect(paste(returning(2.5), { unit, rows })).toMatchObject({
+      step: 'review',
+      net: 0,
+    });
+  });
+
+  test('a return that a later list drops is named', () => {
+    const rows = paste(returning(3), { unit }).confirm();
+    expect(paste(returning(0), { unit, rows }).dropped).toMatchObject([
+      { quantity: -3 },
+    ]);
+  });
+
+  test('a truck’s second round is asked about', () => {
+    const rows = paste('7:05 412 10 cy\n7:25 388 10 cy', { unit }).confirm();
+    expect(
+      paste('8:30 412 10 cy\n9:10 401 7 cy', { unit, rows }).doubted
+    ).toEqual([1]);
+  });
+
+  test('what was placed is offered beside what was batched', () => {
+    const text = 'Ticket,Batched CY,Placed\n9001,10,10\n9002,10,10\n9003,6.5,4';
+    expect(paste(text, { unit, taps: ['Placed'] }).net).toBe(24);
+  });
+});
+
+test.each([
+  ['SP-9.5', 'The list is of SP-9.5, and this record of SP 12.5.'],
+  ['SP-12.5 TL-C', ''],
+])('a list that is all %s', (mix, said) => {
+  expect(paste(`Ticket,Mix,Tons\n48101,${mix},21.62`).mismatch).toBe(said);
+});
+
+test('a voided ticket is named, though its reissue weighs the same', () => {
+  const rows = paste('48102 22.10\n48103 21.80').confirm();
+  const text =
+    'Ticket,Tons,Status\n48102,22.10,Delivered\n48103,21.80,Voided\n48104,21.80,Delivered';
+  expect(paste(text, { rows, taps: ['Delivered', 'Count the'] })).toMatchObject(
+    {
+      net: 21.8,
+      dropped: [{ ticketNo: '48103' }],
+    }
+  );
+});
+
+test('texted loads take an export’s numbers, and are asked about once', () => {
+  const texted = paste('Load 1 21.80\nLoad 2 21.48').confirm();
+  const text = '48101 21.80\n48102 21.48\n48103 22.05';
+  const rows = paste(text, { rows: texted, taps: ['Done'] }).confirm();
+  expect(numbersOf(rows)).toEqual(['48101', '48102', '48103']);
+});
