@@ -1,4 +1,4 @@
-import { stoppedAt } from '@/features/yield/domain/hand-over/templates';
+import { stoppedAt } from '@/features/yield/domain/hand-over/paving-point';
 import { openHowMuchMore } from '@/features/yield/presentation/commands/how-much-more';
 
 import { inspect } from '../support/inspector';

@@ -1,4 +1,4 @@
-import { carriedOn } from '@/features/yield/domain/hand-over/templates';
+import { carriedOn } from '@/features/yield/domain/hand-over/next-day';
 import { leftOutText } from '@/features/yield/domain/wording/how-much-more';
 import { finishSection } from '@/features/yield/presentation/commands/section';
 
@@ -92,4 +92,45 @@ test('down-station, a target of 238 is offered as 238+00', async () => {
   });
   for (const { mistake } of [app.state().outcome, distance])
     expect(mistake.label).toBe('Use 238+00');
+});
+
+describe('out to 30+00 and back', () => {
+  async function checkedAt(station) {
+    const app = await inspect({
+      segments: [
+        { label: 'EB', start: '1000', end: '3000', width: '12' },
+        { label: 'WB', start: '3000', end: '1000', width: '12' },
+      ],
+    });
+    app.loads((station - 1000) / 200);
+    app.check(station);
+    return app;
+  }
+
+  test('a check just after the turn is offered in the lane back', async () => {
+    const app = await checkedAt(2000);
+    app.loads(6);
+    app.check(2800);
+    await app.answer('station-move');
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+
+  test('a check at the turn, with a load in hand, asks nothing', async () => {
+    const app = await checkedAt(2000);
+    app.loads(6);
+    app.check(3000);
+    expect(app.question()).toBeNull();
+  });
+
+  test.each([
+    [1600, ['EB 1600 3000', 'WB 3000 1000']],
+    [3000, ['WB 3000 1000']],
+  ])('Next day from %d keeps the rest of the plan', async (station, left) => {
+    const { rows } = carriedOn((await checkedAt(station)).analysis());
+    expect(
+      rows.segment.map(
+        (one) => `${one.label} ${one.startStaFt} ${one.endStaFt}`
+      )
+    ).toEqual(left);
+  });
 });

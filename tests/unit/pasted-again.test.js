@@ -309,3 +309,30 @@ test('texted loads take an export’s numbers, and are asked about once', () => 
   const rows = paste(text, { rows: texted, taps: ['Done'] }).confirm();
   expect(numbersOf(rows)).toEqual(['48101', '48102', '48103']);
 });
+
+test('a reversal of another record’s ticket is in doubt', () => {
+  const text = 'Ticket,Net\n48102,-22.00\n48201,21.10';
+  expect(paste(text, { otherDays: new Set(['48102']) })).toMatchObject({
+    doubted: [2],
+    net: 21.1,
+  });
+});
+
+test('a late deduction goes into its own stretch', () => {
+  const rows = ['48101,22:00,22.00', '48103,22:50,-11.00', '48104,23:30,16.50'];
+  const listOf = (some) => `Ticket,Time,Net\n${some.join('\n')}`;
+  const first = paste(listOf([rows[0], rows[2]])).confirm();
+  const checked = { ...first, check: [{ id: 'check', order: 3 }] };
+  const { deduction, check } = paste(listOf(rows), { rows: checked }).confirm();
+  expect(deduction[0].order).toBeLessThan(check[0].order);
+});
+
+test.each([
+  ['Load 2 21.00', [{ tap: '21.00' }, 'Done'], [21.5, 21, 20.8]],
+  ['Load 4 22.00', [], [21.5, 22, 20.8, 22]],
+])('a texted load goes by its number: %s', (text, taps, quantities) => {
+  const rows = paste('Load 1 21.50\nLoad 2 22.00\nLoad 3 20.80').confirm();
+  expect(quantitiesOf(paste(text, { rows, taps }).confirm())).toEqual(
+    quantities
+  );
+});

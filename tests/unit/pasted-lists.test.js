@@ -60,6 +60,7 @@ test.each(
       'Ticket,Date,Tons\n',
       '\n,,128.97'
     ),
+    'a mix with a space': list((no, tons) => `${no} SP 12.5 ${tons}`),
     'no header': list((no, tons) => `${no},${tons}`),
     'quantity first': list((no, tons) => `${tons}\t${no}`),
     'a comma and a space': list((no, tons) => `${no}, ${tons}`),

@@ -121,16 +121,18 @@ function oldestFirst({
 }
 
 /**
- * Moves each new ticket in front of the old one that follows it in the list, or
+ * Moves each new row in front of the old ticket that follows it in the list, or
  * else in its series. In an earlier stretch it is no truck that has just arrived.
  */
 function backFilled(
   rows: YieldRows,
   old: readonly Ticket[],
-  added: ReadonlyMap<Ticket, string | undefined>
+  added: ReadonlyMap<Ticket | Deduction, string | undefined>
 ): YieldRows {
-  const higherOf = (one: Ticket) =>
-    placeByNumber(one, [...old, one], rows.check)?.higher.id;
+  const higherOf = (one: Ticket | Deduction) =>
+    'ticketNo' in one
+      ? placeByNumber(one, [...old, one], rows.check)?.higher.id
+      : undefined;
   const late = grouped([...added], ([one, before]) => before ?? higherOf(one));
   let placed = rows;
   for (const [id, group] of late) {
@@ -179,7 +181,10 @@ export function withPasted(
     owners.set(ownerKey(entry), one);
   }
   const deduction = [...rows.deduction];
-  for (const { entry, row } of placed.filter((one) => one.entry.quantity < 0)) {
+  const all = new Map<Ticket | Deduction, string | undefined>(added);
+  for (const { entry, before, row } of placed.filter(
+    (one) => one.entry.quantity < 0
+  )) {
     const [owner, quantity] = [owners.get(ownerKey(entry)), -entry.quantity];
     const taken = owner
       ? deduction.filter(({ ticketId }) => ticketId === owner.id)
@@ -188,13 +193,15 @@ export function withPasted(
       owner &&
       exactSum([quantity, ...taken.map((one) => one.quantity)]) <=
         owner.quantity;
-    deduction.push({
+    const one = {
       ...row,
       quantity,
       reason: reasonOf(entry),
       ticketId: fits ? owner.id : null,
-    });
+    };
+    deduction.push(one);
+    all.set(one, before);
   }
   const ticket = [...rows.ticket, ...added.keys()];
-  return backFilled({ ...rows, ticket, deduction }, rows.ticket, added);
+  return backFilled({ ...rows, ticket, deduction }, rows.ticket, all);
 }

@@ -105,8 +105,8 @@ export function withDoubts(read: Line[], context: Context): Line[] {
       const by = mentions.get(key);
       return by && by.size > (form === 'odd' && by.has(wording) ? 1 : 0);
     });
-    if (role === 'deduction' || value === 0) return undefined;
     if (context.otherDays.has(ticketKey(cell))) return 'otherDay';
+    if (role === 'deduction' || value === 0) return undefined;
     if (named) return 'named';
     if (role === 'off') return undefined;
     if (!ticketNo && loads.length > 2 && agree(value * 2, net)) return 'sum';

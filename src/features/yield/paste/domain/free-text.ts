@@ -14,6 +14,8 @@ const NUMBERING = /^ *\d{1,3}(?:\)|\. )(?= *\S)/;
 const TRUCK =
   /\b(?:truck|trk)[ #]{0,3}(\d{1,4})(?=[ :,-]+(\D{0,9}\d{4,}[ :,-]+)?\d[\d.]*\D*$)/i;
 const LOAD = /\bload (?=\d\d?[ :-]+\d[\d.]*\D*$)/i;
+/** `SP 12.5` is a word, as `SP-12.5` is. */
+const MIX = /\b(sp|fc) (?=\d[\d.]* .*\d)/i;
 const TICKET_LABEL =
   /(\b(ticket|tkt|tix|slip|receipt)\W{0,2}(no|num|number)?|#)[ .:#]{0,9}$/i;
 const BETWEEN_LOADS = /^[\s,;+|]*(and )?$/i;
@@ -26,7 +28,8 @@ function scan(text: string, number: number) {
       // Alone on its line, 22:15 may be a mistyped load.
       text.replace(/^(\d\d):(\d\d)$/, '$1?$2')
     )
-    .replace(LOAD, '    #');
+    .replace(LOAD, '    #')
+    .replace(MIX, '$1-');
   let end = 0;
   const figures = figuresIn(bare).map((one) => {
     const gap = bare.slice(end, one.at);

@@ -1,7 +1,7 @@
 import { grouped } from '@/core/helpers/lists';
 import { FULL_TRUCK } from '@/roadway/limits';
 
-import { numberKey } from '../../domain/record/ticket-numbers';
+import { numberKey, ticketKey } from '../../domain/record/ticket-numbers';
 import type { Cell, Line } from './list';
 
 /** A ticket of the calculation or, with a negative quantity, a deduction. */
@@ -32,9 +32,8 @@ const RUN = 3;
 /** In a message, `#41` may be a truck, which comes round again. So may `412` with a batched load. */
 function ticketNoOf({ cell: { ticketNo }, line, quantity }: Entry): string {
   const batched = quantity <= FULL_TRUCK.cy && !areWeighed([{ quantity }]);
-  return line.form === 'row' || ticketNo.length > (batched ? 3 : 2)
-    ? ticketNo
-    : '';
+  const named = line.form === 'row' || /\bload \d/i.test(line.text);
+  return named || ticketNo.length > (batched ? 3 : 2) ? ticketNo : '';
 }
 
 /** What tells a load from any other: its number, or an exact weight's minute. */
@@ -116,7 +115,11 @@ export function repeatsIn(
   pair(
     'alike',
     ({ quantity }) => quantity,
-    (entry, row) => again || !entry.ticketNo || !row.ticketNo
+    (entry, row) =>
+      again ||
+      !entry.ticketNo ||
+      !row.ticketNo ||
+      !ticketKey(entry) !== !ticketKey(row)
   );
   // Weights that were typed to tenths, with no number.
   if (!loads.some(({ quantity }) => isExact(quantity)))

@@ -12,7 +12,7 @@ import { exactDifference } from '@/roadway/rounding';
 import { type Analysis, countedOf } from '../../analysis';
 import { ticketKey } from '../../record/ticket-numbers';
 import { joined } from '../../road/pieces';
-import { carriedOn } from '../templates';
+import { carriedOn } from '../next-day';
 import { pavingDateOf } from './filing';
 import { jobKeyOf } from './names';
 

@@ -14,7 +14,7 @@ import { isPastEnd, laneEndOf } from '../../road/plan';
 import { laneName } from '../../wording/places';
 import type { Proposal, RowAnswer } from '../kind';
 import { earlierChecks, earlierMoves, isSkip } from './earlier-places';
-import { type Moved, movesThatFit } from './other-lanes';
+import { fitsNextLane, type Moved, movesThatFit } from './other-lanes';
 import {
   type Entry,
   isOff,
@@ -293,7 +293,7 @@ export function gate(entry: Entry): Proposal {
     laneOf(late.trial) === laneOf(typed)
   )
     return { ...late.trial.change, remark: text.placed(lateAt) };
-  if (!typed.fits || isTurned(typed))
+  if (!typed.fits || isTurned(typed) || fitsNextLane(entry, typed))
     return question(entry, typed, stop, doubtText(typed));
   return late
     ? question(entry, typed, stop, text.mends(lateAt))

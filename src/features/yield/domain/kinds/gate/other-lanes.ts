@@ -1,7 +1,7 @@
 import { present } from '@/core/helpers/lists';
 
 import type { Analysis } from '../../analysis';
-import { missOf } from '../../analysis/comparison';
+import { differenceOf, missOf } from '../../analysis/comparison';
 import { lanesAhead, lanesLeftOut } from '../../road/ahead';
 import {
   type Hop,
@@ -13,7 +13,7 @@ import {
 } from '../../road/moves';
 import { isOpenEnded } from '../../road/path';
 import { holds, laneEndOf, type Place, type Planned } from '../../road/plan';
-import { type Entry, retried, rowsOf, type Trial } from './trial';
+import { type Entry, retried, rowsOf, type Trial, usualLoad } from './trial';
 
 /** Trying more lanes than this would only slow the question down. */
 const MOST_LANES = 6;
@@ -97,6 +97,20 @@ export function movesThatFit(entry: Entry, typed: Trial): Moved[] {
     .sort(
       (one, other) => missOf(one.trial.stretch) - missOf(other.trial.stretch)
     );
+}
+
+/** Whether the loads run on past the lane's end, to where the next lane has the same station. */
+export function fitsNextLane(entry: Entry, typed: Trial): boolean {
+  const { forecast, path } = entry.analysis;
+  const half = usualLoad(typed.analysis) / 2;
+  const runsOn =
+    forecast && forecast.shouldReach?.segment.lane !== path.crew?.segment.lane;
+  const over = (typed.stretch && differenceOf(typed.stretch)) ?? 0;
+  if (entry.kind === 'move' || !runsOn || over <= half) return false;
+  return movesThatFit(entry, typed).some(
+    ({ hops: [first], trial }) =>
+      first?.stop.standing === 'atEnd' && missOf(trial.stretch) < over - half
+  );
 }
 
 /** Whether the rows after it still stand. The finish is asked about by itself. */

@@ -68,13 +68,17 @@ function isStale(
   return net === 0 && (theoretical ?? 0) >= load / 2;
 }
 
+export function usualLoad({ placed, unit }: Analysis): number {
+  return placed.totals.usual ?? USUAL_LOAD[unit];
+}
+
 export function isOff(mark: Mark, analysis: Analysis): boolean {
   const stretch = judged(mark, analysis);
   if (stretch === null) return false;
   // The loads since the last check may well have gone on past a move.
   if (mark.point.kind === 'move' && (differenceOf(stretch) ?? 0) > 0)
     return false;
-  const load = analysis.placed.totals.usual ?? USUAL_LOAD[analysis.unit];
+  const load = usualLoad(analysis);
   return !isPlausible(stretch, load) || isStale(mark, analysis, load);
 }
 

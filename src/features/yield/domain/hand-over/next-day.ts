@@ -1,0 +1,109 @@
+import { materialValuesOf } from '@/calculation/domain/common-fields';
+import { storedValuesOf } from '@/calculation/domain/form-values';
+import type { Template } from '@/calculation/domain/tool';
+
+import type { Analysis } from '../analysis';
+import type { RecordTypes } from '../record/rows';
+import { CONSTANT_SEGMENT, type Segment } from '../record/segment';
+import { lanesAhead, lanesLeftOut } from '../road/ahead';
+import type { Piece } from '../road/pieces';
+import { segmentOf, widthAt } from '../road/plan';
+import {
+  hundredths,
+  isAllPaved,
+  lastPlaceOf,
+  pavingPointOf,
+  roadLeft,
+} from './paving-point';
+import { KEPT_FIELDS, segmentsOver } from './templates';
+
+/** What is left to pave of each lane with a label that these segments do not have. */
+function lanesLeft(analysis: Analysis, taken: readonly Segment[]): Segment[] {
+  const { plan, path, road } = analysis;
+  const ahead = isAllPaved(analysis) ? [] : lanesAhead(path, road);
+  return [...ahead, ...lanesLeftOut(plan, path, road)].flatMap(
+    ({ segment, stationFt }) => {
+      const { lane, indexInLane } = segment;
+      const label = lane[0]?.label ?? '';
+      const first = {
+        ...segmentOf(segment),
+        label,
+        startStaFt: stationFt,
+        widthFt: hundredths(widthAt(segment, stationFt)),
+      };
+      const all = [first, ...lane.slice(indexInLane + 1).map(segmentOf)];
+      return label && taken.every((one) => one.label !== label) ? all : [];
+    }
+  );
+}
+
+/**
+ * The same job, course and material from where the work ended, on what is left of
+ * the plan. A lone lane's end was only that day's, so it is opened, unless it tapers.
+ */
+export function carriedOn(analysis: Analysis): Template<RecordTypes> {
+  const { inputs, path, road } = analysis;
+  const carried = {
+    ...materialValuesOf(inputs.values),
+    ...storedValuesOf(KEPT_FIELDS, inputs),
+    job: inputs.values.job,
+    course: inputs.values.course,
+  };
+  const place = lastPlaceOf(analysis);
+  if (place === null) return { values: carried };
+
+  const { stationFt, widthFt, label, direction } = pavingPointOf(
+    place,
+    analysis
+  );
+  const onward = {
+    ...segmentOf(place.segment),
+    label,
+    startStaFt: stationFt,
+    endStaFt: null,
+    direction,
+    widthFt,
+    endWidthFt: null,
+  };
+  const ahead = roadLeft(place, analysis);
+  const others = lanesLeft(analysis, [
+    onward,
+    ...ahead.map(({ segment }) => segment),
+  ]);
+  const last = ahead.at(-1);
+  const isOwn = (piece?: Piece) => piece?.segment.lane === place.segment.lane;
+  const opens =
+    isOwn(last) && !others[0]
+      ? last?.segment.endWidthFt === null
+      : road.endless && last?.segment === road.pieces.at(-1)?.segment;
+  const [first, ...rest] = segmentsOver(ahead, opens ? last : undefined);
+  const nextLane =
+    others[0] &&
+    lanesAhead(path, road).some(({ segment }) => segment.id === others[0]?.id);
+  const own = first
+    ? [{ ...first, label: isOwn(ahead[0]) ? label : first.label }, ...rest]
+    : nextLane
+      ? []
+      : [onward];
+  const segment = [...own, ...others].map((one, index) => ({
+    ...one,
+    id: index === 0 ? CONSTANT_SEGMENT : `carried ${index}`,
+  }));
+  const [only = onward] = segment;
+  // Only a segment can keep a lane's label, its own rate, or a plan.
+  const plain =
+    segment.length === 1 &&
+    !only.label &&
+    (only.endStaFt ?? only.spreadRateLbSy) === null;
+  const values = { ...carried, direction: only.direction };
+  return plain
+    ? {
+        values: {
+          ...values,
+          start: stationFt,
+          width: only.widthFt,
+          depth: only.depthIn,
+        },
+      }
+    : { values: { ...values, section: 'segments' }, rows: { segment } };
+}

@@ -1,0 +1,75 @@
+import type { PavingPoint } from '@/calculation/domain/outcome';
+import { shownSign } from '@/roadway/rounding';
+import { directionOf } from '@/roadway/sections';
+
+import type { Analysis } from '../analysis';
+import { straightOn } from '../road/ahead';
+import { headingOf } from '../road/path';
+import { endOf, type Piece } from '../road/pieces';
+import { type Place, widthAt } from '../road/plan';
+
+const MAT = ['widthFt', 'depthIn', 'spreadRateLbSy'] as const;
+
+export function hundredths(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
+/** Where the work ended or, mid-shift, where the log last has the crew. */
+export function lastPlaceOf({
+  stage,
+  whole,
+  road,
+  path,
+}: Analysis): Place | null {
+  const ended = stage === 'whole' && whole?.net != null;
+  const last = ended ? road.pieces[whole.pieces - 1] : undefined;
+  return last ? endOf(last) : path.crew;
+}
+
+export function isAllPaved({ stage, whole, road }: Analysis): boolean {
+  return (
+    stage === 'whole' &&
+    whole?.net != null &&
+    whole.pieces === road.pieces.length
+  );
+}
+
+export function roadLeft(place: Place, analysis: Analysis): Piece[] {
+  const { path, road } = analysis;
+  return isAllPaved(analysis) ? [] : straightOn(place, path, road);
+}
+
+export function pavingPointOf(
+  { segment, stationFt }: Place,
+  { path: { crew } }: Analysis
+): PavingPoint {
+  const { depthIn, spreadRateLbSy, label, sign } = segment;
+  return {
+    stationFt: hundredths(stationFt),
+    direction: directionOf(crew?.segment === segment ? headingOf(crew) : sign),
+    // Where a taper has run out, the next piece of work is as wide as its start.
+    widthFt: hundredths(widthAt(segment, stationFt)) || segment.widthFt,
+    depthIn,
+    spreadRateLbSy,
+    label: label || (segment.lane[0]?.label ?? ''),
+  };
+}
+
+/** Where the loads so far end, for an estimate to carry on from. */
+export function stoppedAt(analysis: Analysis): PavingPoint | null {
+  const { forecast, stage, road } = analysis;
+  const last = road.pieces.at(-1);
+  const laying =
+    stage !== 'whole' && forecast && shownSign(forecast.sinceCheck) > 0;
+  const place = laying
+    ? (forecast.shouldReach ?? (last && endOf(last)))
+    : lastPlaceOf(analysis);
+  if (!place) return null;
+  const point = pavingPointOf(place, analysis);
+  const change = roadLeft(place, analysis).find(
+    ({ segment }) =>
+      segment.endWidthFt !== null ||
+      MAT.some((name) => segment[name] !== point[name])
+  );
+  return { ...point, changeFt: change && hundredths(change.fromFt) };
+}
