@@ -336,3 +336,10 @@ test.each([
     quantities
   );
 });
+
+test('a ticket that an earlier list left out is named', () => {
+  const text = '48601 22.00\n48603 21.50\n48604 22.30\n48606 22.05';
+  const rows = paste('48601 22.00\n48604 22.30').confirm();
+  for (const given of [{ rows }, { otherDays: new Set(['48601', '48604']) }])
+    expect(paste(text, given).mismatch).toContain('entered: 48603.');
+});

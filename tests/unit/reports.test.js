@@ -345,3 +345,15 @@ test.each([
 ])('the title "%s" is filed as %s', (title, name) => {
   expect(reportOf({ title }).fileName).toBe(name);
 });
+
+test('an end that the work did not reach is reported as the plan’s', () => {
+  const report = reportOf({
+    rate: '165',
+    start: '0',
+    end: '1000',
+    width: '12',
+    total: '88',
+    finish: '8+00',
+  });
+  expect(reportText(report)).toContain('Planned end station: 10+00.00');
+});

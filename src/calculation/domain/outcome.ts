@@ -184,6 +184,8 @@ export interface Outcome<Numbers = unknown> extends Validation {
   readonly choice?: OpenChoice | null;
   /** Says, at the top of a report, that the work is still going on. */
   readonly unfinished?: string;
+  /** What a report calls a field, where its own label would mislead. */
+  readonly reportedAs?: Readonly<Record<string, string>>;
   readonly groups: readonly FigureGroup[];
   /** The most important first. */
   readonly notes: readonly Note[];

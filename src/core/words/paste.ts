@@ -47,7 +47,7 @@ export const paste = {
   countAll: 'Count all',
 
   review: (count: number, numbered: boolean): string =>
-    `Check ${count === 1 ? 'this line' : `these ${count} lines`}. ${numbered ? 'Tap any number that should count.' : 'Words may take a load back.'}`,
+    `Check ${count === 1 ? 'this line' : `these ${count} lines`}. ${numbered ? 'Tap any number that should count.' : 'Untick any load that should not count.'}`,
   reviewed: 'Done',
   everyLine: 'Show every line',
   onlyDoubted: 'Show only the lines to check',
@@ -86,6 +86,8 @@ export const paste = {
     `The list is dated ${list}, and this record ${record}.`,
   otherMix: (mix: string, course: string): string =>
     `The list is of ${cut(mix)}, and this record of ${cut(course)}.`,
+  older: (numbers: readonly string[]): string =>
+    `Older than tickets already entered: ${cut(numbers.join(', '))}. Untick any that you left out on purpose.`,
   backFilled: (numbers: readonly string[]): string =>
     `Put before an earlier check: ${cut(numbers.join(', '))}. Open a ticket to move it.`,
   nothing: 'Nothing to add',

@@ -66,7 +66,7 @@ function inputLines({ tool, inputs, outcome }: Subject): Line[] {
   const typed: Line[] = [];
   for (const name of outcome.fields) {
     const field = fieldNamed(tool.fields, name);
-    const label = labelOf(field);
+    const label = outcome.reportedAs?.[name] ?? labelOf(field);
     const keys = String(values[name]).trim();
     if (keys === '' && outcome.skipped?.includes(name)) continue;
     if (field.kind === 'choice') {

@@ -50,6 +50,7 @@ function outcomeOf(analysis: Analysis): Outcome<Analysis> {
     ),
     sideQuestion: { fields: MORE, headline: () => orderHeadline(analysis) },
     unfinished: stage === 'whole' ? undefined : words.report.unfinished,
+    reportedAs: analysis.path.pieces[0] && { end: words.report.plannedEnd },
     choice: progressChoice(analysis),
     mistake:
       unitMistakeOf(analysis) ?? lateLoads(analysis) ?? lateAreas(analysis),

@@ -2,7 +2,9 @@ import { dayOf, noonOn } from '@/core/helpers/dates';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
-import type { Context, Line } from './list';
+import { ticketKey } from '../../domain/record/ticket-numbers';
+import type { Cell, Context, Line } from './list';
+import type { Entry, Repeat } from './repeats';
 import type { List } from './split';
 import { dateOtherThan } from './times';
 
@@ -36,4 +38,26 @@ export function mismatchOf(
       !bare(texts.join()).includes(own) &&
       words.paste.otherMix(mix, course),
   ]).join(' ');
+}
+
+/** Names the new tickets that are older than ones already entered, which may have been left out on purpose. */
+export function olderText(
+  lines: readonly Line[],
+  added: readonly Entry[],
+  repeats: ReadonlyMap<Entry, Repeat>
+): string {
+  const serialOf = (cell: Cell) => Number(ticketKey(cell)) || 0;
+  const entered = [
+    ...[...repeats].flatMap(([{ cell }, { row }]) => (row ? cell : [])),
+    ...lines
+      .flatMap(({ cells }) => cells)
+      .filter(({ doubt }) => doubt === 'otherDay'),
+  ];
+  const newest = Math.max(...entered.map(serialOf));
+  const older = added.flatMap(({ cell, quantity }) =>
+    quantity > 0 && serialOf(cell) > 0 && serialOf(cell) < newest
+      ? cell.ticketNo
+      : []
+  );
+  return older[0] ? words.paste.older(older) : '';
 }

@@ -4,7 +4,7 @@ import { exactSum } from '@/roadway/rounding';
 import { numberKey, ticketKey } from '../../domain/record/ticket-numbers';
 import { readLines } from './lines';
 import { type Cell, type Choice, type Context, type Line, SIGN } from './list';
-import { mismatchOf } from './mismatch';
+import { mismatchOf, olderText } from './mismatch';
 import { type Entry, type Known, type Repeat, repeatsIn } from './repeats';
 import type { List } from './split';
 import { quantityOf, unitChoice } from './units';
@@ -37,7 +37,7 @@ export interface Preview extends Changes {
   readonly step: Choice | 'review' | undefined;
   /** Rows that stay in the calculation, though left out here. */
   readonly dropped: readonly Known[];
-  /** How the list's date or mix differs from the record's. */
+  /** Why the list, or some of it, may not belong in this record. */
   readonly mismatch: string;
 }
 
@@ -156,6 +156,9 @@ export function previewOf(
   const choice = read.choice ?? unitChoice(counting, context);
   const dropped = droppedFrom(known, lines, counting, changes, list);
   const step = choice ?? (unseen ? 'review' : undefined);
-  const mismatch = mismatchOf(list, lines, context);
+  const mismatch = present([
+    mismatchOf(list, lines, context),
+    olderText(lines, added, changes.repeats),
+  ]).join(' ');
   return { ...changes, net, lines, step, dropped, mismatch };
 }
