@@ -343,3 +343,39 @@ test('a ticket that an earlier list left out is named', () => {
   for (const given of [{ rows }, { otherDays: new Set(['48601', '48604']) }])
     expect(paste(text, given).mismatch).toContain('entered: 48603.');
 });
+
+test.each([
+  [
+    'Mixer,Delivery No,CY',
+    '4121,770101,10\n4135,770105,10',
+    '4121,770111,10\n4188,770119,8',
+    [],
+  ],
+  ['Ticket,CY', '770101,10\n770103,10', '770103,10\n770104,10', []],
+  [
+    'Load #,Time,CY',
+    '1,7:10,10\n2,7:40,10',
+    '1,13:10,10\n2,13:40,10\n3,14:30,5',
+    [2, 3],
+  ],
+  ['Ticket,CY', '5501,9\n5502,10', '5502,-10\n5502,10\n5503,8', [3]],
+])(
+  'under %s, %j and then %j doubt the lines %j',
+  (header, first, second, doubted) => {
+    const rows = paste(`${header}\n${first}`, { unit: 'cy' }).confirm();
+    const next = paste(`${header}\n${second}`, { unit: 'cy', rows });
+    expect(next.doubted).toEqual(doubted);
+    expect(
+      [...next.repeats.values()]
+        .filter(({ why }) => why === 'already')
+        .map(({ row }) => row.ticketNo)
+    ).toEqual(second.startsWith('770103') ? ['770103'] : []);
+  }
+);
+
+test('a remark on an earlier list’s weight names that ticket', () => {
+  const rows = paste('48101 21.62\n48102 22.10').confirm();
+  expect(
+    paste('48103 21.85\nthe 22.10 was rejected', { rows }).dropped
+  ).toMatchObject([{ ticketNo: '48102' }]);
+});

@@ -174,6 +174,14 @@ export function readText(texts: Map<number, string>, tabled: boolean): Line[] {
     });
     const form = plain ? 'plain' : shared && empty ? 'passed' : 'odd';
     const truck = Number(TRUCK.exec(text)?.[1]);
-    return { number, text, wording, cells, form, truck };
+    return {
+      number,
+      text,
+      wording,
+      cells,
+      form,
+      truck,
+      ticketed: says(text, 'ticket'),
+    };
   });
 }

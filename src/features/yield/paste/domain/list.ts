@@ -38,6 +38,8 @@ export interface Line {
   readonly note?: string;
   readonly hour?: number;
   readonly truck?: number;
+  /** It, or its heading, calls its number a ticket's. */
+  readonly ticketed: boolean;
   /** Its kind is not one of those ticked. */
   readonly excluded?: boolean;
 }

@@ -73,6 +73,15 @@ function droppedFrom(
   for (const { form, text } of lines)
     for (const number of form === 'odd' ? (text.match(/\d{3,}/g) ?? []) : [])
       left.add(numberKey(number));
+  const remarked = new Set(
+    lines.flatMap(({ form, cells }) =>
+      form === 'odd'
+        ? cells
+            .filter(({ whole, role }) => !whole && role === 'off')
+            .map(({ value }) => value)
+        : []
+    )
+  );
   const matched = new Set(present([...repeats.values()].map(({ row }) => row)));
   const serials = [...counted].map(Number);
   const [least, most] = [Math.min(...serials), Math.max(...serials)];
@@ -89,7 +98,10 @@ function droppedFrom(
     if (matched.has(one) || one.net === 0) return false;
     if (one.quantity < 0) return deducts && counted.has(key);
     const passed = matched.size > 0 && +key > least && +key < most;
-    return !counted.has(key) && (left.has(key) || passed || overMost);
+    return (
+      !counted.has(key) &&
+      (left.has(key) || remarked.has(one.quantity) || passed || overMost)
+    );
   });
 }
 

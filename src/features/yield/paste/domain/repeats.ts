@@ -29,11 +29,19 @@ export interface Repeat {
 /** One weight comes again by chance, but not this many in a row. */
 const RUN = 3;
 
-/** In a message, `#41` may be a truck, which comes round again. So may `412` with a batched load. */
-function ticketNoOf({ cell: { ticketNo }, line, quantity }: Entry): string {
+/** A batched load under a short number, which may be its truck's or start again with each order. */
+function mayRecur({ cell, line, quantity }: Entry): boolean {
   const batched = quantity <= FULL_TRUCK.cy && !areWeighed([{ quantity }]);
+  return batched && !line.ticketed && cell.ticketNo.length < 5;
+}
+
+/** In a message, `#41` may be a truck, which comes round again. */
+function ticketNoOf(entry: Entry): string {
+  const { cell, line } = entry;
   const named = line.form === 'row' || /\bload \d/i.test(line.text);
-  return named || ticketNo.length > (batched ? 3 : 2) ? ticketNo : '';
+  return named || (cell.ticketNo.length > 2 && !mayRecur(entry))
+    ? cell.ticketNo
+    : '';
 }
 
 /** What tells a load from any other: its number, or an exact weight's minute. */
@@ -100,6 +108,13 @@ export function repeatsIn(
     'already',
     (one) => one.ticketNo && [numberKey(one.ticketNo), one.quantity].join()
   );
+  const reversed = new Set<string>();
+  for (const entry of all) {
+    const [{ ticketNo }, row] = [entry.cell, found.get(entry)?.row];
+    if (entry.quantity < 0) reversed.add(ticketNo);
+    else if (row && (mayRecur(entry) || reversed.has(ticketNo)))
+      found.set(entry, { why: 'alike', row });
+  }
   // A list that goes over the same loads may number them otherwise.
   const weights = new Set(all.map(({ quantity }) => quantity));
   const loads = known.filter(({ quantity }) => quantity > 0);
@@ -116,7 +131,7 @@ export function repeatsIn(
     'alike',
     ({ quantity }) => quantity,
     (entry, row) =>
-      again ||
+      (again && (weighed || entry.quantity < 0)) ||
       !entry.ticketNo ||
       !row.ticketNo ||
       !ticketKey(entry) !== !ticketKey(row)

@@ -89,6 +89,7 @@ export function readTable(
   const units = others.find(({ fields }) =>
     mostly(fields, (one) => saysOnly(one, ...QUANTITY) && unitIn(one))
   );
+  const ticketed = says(ticket?.name ?? '', 'ticket');
   const remarkOn = remarksOf(others, ticket);
   const places = kept.map(({ at }) => at);
   const sorting = sortingColumns(holding('kind', 'filled'), places, loads);
@@ -123,6 +124,7 @@ export function readTable(
       cells,
       wording,
       form: 'row',
+      ticketed,
       kind: dotted(kinds),
       note,
     };

@@ -27,7 +27,7 @@ const VOCABULARY = {
   kind: `mix material product jmf formula design description course psi grade
     status state disposition kind type uom unit date day shift job project
     contract customer item code phase order po proj fpn fpid csj matl mtl cust`,
-  other: `truck trk vehicle trailer plate license hauler carrier driver inspector plant supplier source
+  other: `truck trk mixer vehicle trailer plate license hauler carrier driver inspector plant supplier source
     weighmaster operator foreman crew paver trucker vendor scale weather side direction
     lane time axle silo running cum cumulative accum accumulated today daily
     ordered price cost rate fee toll tax surcharge amount $ temp temperature

@@ -57,7 +57,9 @@ export function Footer(props: FooterProps): ReactNode {
           kind="warning"
           text={paste.dropped(
             dropped.map(
-              (one) => one.ticketNo || format.entered(one.quantity, unit)
+              (one) =>
+                (one.quantity > 0 && one.ticketNo) ||
+                format.entered(one.quantity, unit)
             )
           )}
         />
