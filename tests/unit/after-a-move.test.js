@@ -185,3 +185,14 @@ describe('a bridge from 110+00 to 112+50 that two lanes cross, remembered late',
     }
   );
 });
+
+test('a forecast in a new open lane says which way it goes', async () => {
+  const app = await inspect(LANE);
+  app.loads(10);
+  app.check(12000);
+  app.move(12000, 'new', 12000, { 'move-width': '12' });
+  app.loads(1);
+  expect(app.state().outcome.headline.detail).toBe(
+    'Loads should reach 122+00.00, up-station'
+  );
+});

@@ -23,10 +23,8 @@ export const checks = {
   shouldReach: (station: string): string => `Loads should reach ${station}`,
   loadsShouldReach: (count: number): string =>
     `${counted(count, 'load')} should reach`,
-  going: {
-    up: 'at the plan rate, up-station',
-    down: 'at the plan rate, down-station',
-  },
+  going: (text: string, way: 'up' | 'down'): string =>
+    `${text}, ${way}-station`,
   placed: (net: string): string => `${net} placed`,
   placedOf: (net: string, planned: string): string =>
     `${net} of ${planned} placed`,

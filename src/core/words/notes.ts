@@ -33,7 +33,7 @@ export const notes = {
   backwardMany: (count: number): string =>
     `${count} segments run backward, from a higher station to a lower one. Their lengths still count.`,
   overlap: (first: string, second: string, length: string): string =>
-    `${first} and ${second} overlap by ${length}, and both count. If they are separate lanes, label them.`,
+    `${first} and ${second} overlap by ${length}, and both count. If they are separate lanes or lifts, label them.`,
   pavedTwice: (length: string): string =>
     `The log covers ${length} of one lane twice, and both passes count.`,
   unreached: (count: number): string =>

@@ -17,7 +17,7 @@ import {
 } from './paving-point';
 import { KEPT_FIELDS, segmentsOver } from './templates';
 
-/** What is left to pave of each lane with a label that these segments do not have. */
+/** What is left to pave of each other lane. One with no label that was left part-way may only have changed width. */
 function lanesLeft(analysis: Analysis, taken: readonly Segment[]): Segment[] {
   const { plan, path, road } = analysis;
   const ahead = isAllPaved(analysis) ? [] : lanesAhead(path, road);
@@ -32,7 +32,11 @@ function lanesLeft(analysis: Analysis, taken: readonly Segment[]): Segment[] {
         widthFt: hundredths(widthAt(segment, stationFt)),
       };
       const all = [first, ...lane.slice(indexInLane + 1).map(segmentOf)];
-      return label && taken.every((one) => one.label !== label) ? all : [];
+      const own = taken.some((one) =>
+        label ? one.label === label : one.id === segment.id
+      );
+      const untouched = ahead.some((one) => one.segment === segment);
+      return !own && (label || untouched) ? all : [];
     }
   );
 }

@@ -18,6 +18,7 @@ import {
 import { soFarAt, stretchTo } from '../analysis/tallies';
 import { loadReachOf, shouldReachText, verdictOf } from './headline';
 import { orderGroups } from './how-much-more';
+import { withHeading } from './places';
 
 const text = words.yield;
 const { checks } = words;
@@ -130,7 +131,7 @@ function aheadGroups(analysis: Analysis): FigureGroup[] {
     load && { key: 'load-should', label: checks.loadShould, text: load.should },
     reach && {
       key: 'should-reach',
-      label: checks.shouldReachLabel,
+      label: withHeading(checks.shouldReachLabel, analysis),
       text: reach,
     },
   ]);

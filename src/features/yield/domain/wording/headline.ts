@@ -16,9 +16,8 @@ import { averageLoad } from '../analysis/forecast';
 import { loadsLaid } from '../analysis/placed';
 import { soFarAt, stretchTo, type Tally } from '../analysis/tallies';
 import { sumBetween } from '../analysis/theory';
-import { headingOf } from '../road/path';
 import { widthAt } from '../road/plan';
-import { placeText, reachText } from './places';
+import { placeText, reachText, withHeading } from './places';
 
 const text = words.yield;
 const { checks, notes } = words;
@@ -169,7 +168,7 @@ function checkHeadline(latest: Tally, analysis: Analysis): Headline | null {
           ? checks.soFarTo(station)
           : checks.soFarLead(format.percent(percent), station),
       detail: reach
-        ? checks.shouldReach(reach)
+        ? withHeading(checks.shouldReach(reach), analysis)
         : (sinceText(latest, analysis) ??
           (load ? checks.loadGoing(load.goes, load.should) : undefined)),
       caveat:
@@ -183,7 +182,7 @@ function checkHeadline(latest: Tally, analysis: Analysis): Headline | null {
 
 /** Before the first check, road that is not paved yet is no shortfall. */
 export function reachHeadline(analysis: Analysis): Headline | null {
-  const { forecast, placed, unit, inputs, path, plan } = analysis;
+  const { forecast, placed, unit, inputs, plan } = analysis;
   const whole = wholeOf(analysis);
   const short = whole.theoretical === null || verdictOf(whole) === 'under';
   const { check, finish } = inputs.rows;
@@ -199,18 +198,12 @@ export function reachHeadline(analysis: Analysis): Headline | null {
   }
   const loads = loadsLaid(placed.totals);
   const figure = placeText(place, analysis);
-  const { crew } = path;
   return {
     lead: loads > 0 ? checks.loadsShouldReach(loads) : checks.shouldReachLabel,
     figure,
     reading: { lead: notes.shouldReach, figure },
     rest: checks.withAreas(
-      withBasis(
-        crew?.sign === null
-          ? checks.going[headingOf(crew) > 0 ? 'up' : 'down']
-          : words.more.atPlan,
-        analysis
-      ),
+      withBasis(withHeading(words.more.atPlan, analysis), analysis),
       analysis.areas.length
     ),
     caption:

@@ -12,7 +12,7 @@ import type { Analysis } from '../analysis';
 import type { Forecast, Order } from '../analysis/forecast';
 import { lanesLeftOut } from '../road/ahead';
 import { isPastEnd } from '../road/plan';
-import { laneName, placeText, reachText } from './places';
+import { laneName, placeText, reachText, withHeading } from './places';
 
 const { more } = words;
 
@@ -126,7 +126,7 @@ export function orderHeadline(analysis: Analysis): Headline | null {
   const { forecast, unit } = analysis;
   if (!forecast) return null;
   const { leading, trucks, onTheWay, loadSize } = forecast;
-  const basis = more[leading.basis];
+  const basis = withHeading(more[leading.basis], analysis);
   const reaches = trucks
     ? more.trucksReach(trucks)
     : more.quantityReaches(format.quantity(onTheWay, unit));

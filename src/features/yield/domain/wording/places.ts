@@ -1,7 +1,9 @@
 import { format } from '@/calculation/domain/format';
 import { words } from '@/core/words';
+import { directionOf } from '@/roadway/sections';
 
 import type { Analysis } from '../analysis';
+import { headingOf } from '../road/path';
 import { holds, type Place, type Planned } from '../road/plan';
 
 type Known = Pick<Analysis, 'plan' | 'inputs'>;
@@ -34,4 +36,14 @@ export function reachText(place: Place | null, analysis: Analysis): string {
   return place
     ? placeText(place, analysis)
     : words.more.past(format.station(analysis.road.pieces.at(-1)?.toFt ?? 0));
+}
+
+/** Says which way a forecast goes, while the log has not shown it. */
+export function withHeading(
+  text: string,
+  { path: { crew } }: Analysis
+): string {
+  return crew?.sign === null
+    ? words.checks.going(text, directionOf(headingOf(crew)))
+    : text;
 }
