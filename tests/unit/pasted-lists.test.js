@@ -420,3 +420,27 @@ test.each([
 ])('%j waits, and gives its sum', (text, taps, net) => {
   expect(paste(text, { taps })).toMatchObject({ steps: ['review'], net });
 });
+
+test('a night sorted by its clock times is one shift, in its tickets’ order', () => {
+  const text =
+    'Ticket,Time,Tons\n48103,12:00 AM,21.5\n48104,12:20 AM,21.6\n48101,11:20 PM,21.7\n48102,11:40 PM,21.8';
+  expect(numbersOf(paste(text).confirm())).toEqual([
+    '48101',
+    '48102',
+    '48103',
+    '48104',
+  ]);
+});
+
+test.each([
+  ['Returned', ['0', '0', '1'], [{ tap: '1' }, 'Done'], 27],
+  ['Direction', ['Outbound', 'Inbound', 'Outbound'], ['Done'], 18],
+  ['Temp', ['78', '80', 'N/A'], [], 28],
+  ['Water Added', ['0', '5 gal', 'none'], [], 28],
+])('a column of %s holding %j', (name, [a, b, c], taps, net) => {
+  const text = `Ticket,CY,${name}\n7001,10,${a}\n7002,10,${b}\n7003,8,${c}`;
+  expect(paste(text, { unit: 'cy', taps })).toMatchObject({
+    step: undefined,
+    net,
+  });
+});

@@ -81,7 +81,11 @@ export function columnsOf({ header, rows }: Table): Column[] {
     const filled = present(fields);
     const flags = !weighed && filled.every((field) => FLAG.test(field));
     const numeric = !flags && present(figures).length >= filled.length / 2;
-    const holds = (numeric ? numbersHeld : wordsHeld)(name, fields);
+    // A return of 1 may be a yard, or a yes.
+    const either = flags && says(name, 'minus') && filled.includes('1');
+    const holds = either
+      ? 'doubt'
+      : (numeric ? numbersHeld : wordsHeld)(name, fields);
     return { name, fields, figures, holds };
   });
   const headed = (word: RegExp) => all.find(({ name }) => word.test(name));

@@ -10,13 +10,25 @@ function isLoaded({ form }: Line): boolean {
   return form === 'row' || form === 'plain';
 }
 
+/** A table's rows by ticket number, which shows a night's midnight however it was sorted. */
+function asIssued(lines: Line[]): Line[] {
+  const rows = lines.filter(({ form }) => form === 'row');
+  const serialOf = ({ cells }: Line) => Number(cells[0]?.ticketNo);
+  if (!rows.every(serialOf)) return lines;
+  rows.sort((one, other) => serialOf(other) - serialOf(one));
+  return lines.map((line) => (line.form === 'row' && rows.pop()) || line);
+}
+
 /** Asks which lines count, once for their mix, status and shift together. */
 export function withKinds(
   read: Line[],
   { kinds: ticked = [], kindsDone }: Answers
 ): { lines: Line[]; choice?: Choice } {
-  const times = timesOf(read.map(({ text }) => text));
-  const timed = read.map((line, at) => ({ ...line, ...times[at] }));
+  const issued = asIssued(read);
+  const times = new Map(
+    timesOf(issued.map(({ text }) => text)).map((one, at) => [issued[at], one])
+  );
+  const timed = read.map((line) => ({ ...line, ...times.get(line) }));
   const shifts = new Set(timed.filter(isLoaded).map(({ shift }) => shift));
   const all = timed.map((line) => ({
     ...line,

@@ -6,6 +6,7 @@ import { says } from './vocabulary';
 /** A note that only names a place, such as `left lane`, takes nothing back. */
 const PLACE = /^(\S+ )?(edge|joint|lane|shoulder|ramp|turnout)$/i;
 const WORD = /[a-z]{3}/i;
+const NONE = /^(n\/?a|none)$/i;
 const COUNT = /\b(loads|trucks|trips)$/i;
 
 /** For each row, what in a column puts it in doubt: a note, or words among numbers. */
@@ -22,7 +23,8 @@ function remarksIn(
     if (holds === 'note')
       return PLACE.test(field) || (shared && !warns) ? '' : field;
     const worded = !/\d/.test(field) || (bare && WORD.test(field));
-    const stray = (numeric && worded) || says(field, 'void');
+    const stray =
+      (numeric && worded && !NONE.test(field)) || says(field, 'void');
     if (counts) return name;
     return stray && holds !== 'kind' ? field : '';
   });

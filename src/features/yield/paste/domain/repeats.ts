@@ -39,7 +39,7 @@ function mayRecur({ cell, line, quantity }: Entry): boolean {
 function ticketNoOf(entry: Entry): string {
   const { cell, line } = entry;
   const named = line.form === 'row' || /\bload \d/i.test(line.text);
-  return named || (cell.ticketNo.length > 2 && !mayRecur(entry))
+  return named || cell.ticketNo.length > (mayRecur(entry) ? 3 : 2)
     ? cell.ticketNo
     : '';
 }

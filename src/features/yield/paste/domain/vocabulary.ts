@@ -20,7 +20,7 @@ const VOCABULARY = {
   minus: `return returned waste wasted credit credited less minus back deduct
     deduction unused leftover left diverted short dock adj rej`,
   void: `void voided cancel canceled cancelled reject rejected refused deleted
-    duplicate transit enroute way pending scheduled not wrong fail failed skip`,
+    duplicate transit enroute way pending scheduled not wrong fail failed skip inbound`,
 
   ticket: 'ticket tkt tix slip bol docket receipt',
   number: '# no num number id ref',
@@ -34,7 +34,7 @@ const VOCABULARY = {
     slump water air moisture depth width target max capacity mile hour min
     minute sta station rap zip phone`,
   note: 'note comment remark memo reason',
-  filler: 'of in is this us cu cubic size grand sub name delivered',
+  filler: 'of in is this us cu cubic size grand sub name delivered added',
 };
 
 /** What a word is about. `word` is one not known. */
