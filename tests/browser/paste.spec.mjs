@@ -54,6 +54,17 @@ test('a table asks which statuses count, and its waste is deducted once', async 
   await expectFigures(app, { net: '61.72' });
 });
 
+test('a logged ticket that a later message rejects is named, and can be removed', async ({
+  app,
+}) => {
+  await app.paste('5526 21.10\n5527 21.66');
+  await app.tap('paste-confirm');
+  await app.paste('5526 21.10\n5527 21.66\n5527 was rejected\n5528 22.00');
+  await expect(app.id('paste-dropped')).toContainText('5527');
+  await app.tap('paste-answer-yes', 'paste-drop', 'paste-confirm');
+  await expectFigures(app, { net: '43.10' });
+});
+
 test('lines with other words are shown together, and one tap does for those alike', async ({
   app,
 }) => {

@@ -4,6 +4,10 @@ import { ticketKey } from '@/features/yield/domain/record/ticket-numbers';
 import { paste } from '../support/pasting';
 
 const quantitiesOf = ({ ticket }) => ticket.map(({ quantity }) => quantity);
+const asTyped = (rows) => ({
+  ...rows,
+  ticket: rows.ticket.map((one) => ({ ...one, source: 'typed' })),
+});
 const numbersOf = ({ ticket }) => ticket.map(({ ticketNo }) => ticketNo);
 
 describe('a longer list of the same day', () => {
@@ -58,7 +62,7 @@ describe('a longer list of the same day', () => {
     ['a skipped number', [48101, 48102, 48103, 48104, 48105], [22.41]],
     ['last digits', [101, 102, 104], [21.48, 22.13, 22.41]],
   ])('does not add again loads logged under %s', (_how, numbers, fresh) => {
-    const given = paste(listOf('Ticket,Tons', numbers)).confirm();
+    const given = asTyped(paste(listOf('Ticket,Tons', numbers)).confirm());
     expect(paste(EXPORT, { rows: given })).toMatchObject({
       step: 'review',
       quantities: fresh,
@@ -98,7 +102,9 @@ describe('a longer list of the same day', () => {
         numbers.map((one, at) => `${one} ${tons[at]}`).join('\n');
       const given = paste(lines([0, 1, 2, 3].map((at) => first + at)));
       const later = lines([61401, 61403, 61406, 61407, 61410]);
-      expect(paste(later, { rows: given.confirm() }).quantities).toEqual([22]);
+      expect(
+        paste(later, { rows: asTyped(given.confirm()) }).quantities
+      ).toEqual([22]);
     }
   );
 
@@ -378,4 +384,12 @@ test('a remark on an earlier list’s weight names that ticket', () => {
   expect(
     paste('48103 21.85\nthe 22.10 was rejected', { rows }).dropped
   ).toMatchObject([{ ticketNo: '48102' }]);
+});
+
+test('a weight that comes again in an overlapping export is another load', () => {
+  const rows = paste('48102 21.20\n48104 21.40').confirm();
+  const { ticket } = paste('48104 21.40\n48105 21.50\n48107 21.20', {
+    rows,
+  }).confirm();
+  expect(numbersOf({ ticket })).toEqual(['48102', '48104', '48105', '48107']);
 });

@@ -444,3 +444,9 @@ test.each([
     net,
   });
 });
+
+test('a first ticket with no weight is no title', () => {
+  expect(
+    paste('Ticket,Tons\n48101,n/a\n48102,21.5\n48103,21.6').doubted
+  ).toEqual([2]);
+});

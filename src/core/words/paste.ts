@@ -81,7 +81,9 @@ export const paste = {
   weights: (count: number): string => `${count} changed`,
   already: (count: number): string => `${count} already here`,
   dropped: (numbers: readonly string[]): string =>
-    `Not counted in this list, but still in the calculation: ${cut(numbers.join(', '))}. Remove any that was mistyped or not placed.`,
+    `Not counted in this list, but still in the calculation: ${cut(numbers.join(', '))}.`,
+  drop: (count: number): string =>
+    `Remove ${count === 1 ? 'it' : `all ${count}`} too`,
   otherDate: (list: string, record: string): string =>
     `The list is dated ${list}, and this record ${record}.`,
   otherMix: (mix: string, course: string): string =>

@@ -16,9 +16,15 @@ export function knownIn({ ticket, deduction }: YieldRows): Known[] {
   const numberOf = new Map(ticket.map(({ id, ticketNo }) => [id, ticketNo]));
   const taken = grouped(deduction, ({ ticketId }) => ticketId);
   return [
-    ...ticket.map(({ id, ticketNo, quantity }) => {
+    ...ticket.map(({ id, ticketNo, quantity, source }) => {
       const off = (taken.get(id) ?? []).map((one) => -one.quantity);
-      return { id, ticketNo, quantity, net: exactSum([quantity, ...off]) };
+      return {
+        id,
+        ticketNo,
+        quantity,
+        net: exactSum([quantity, ...off]),
+        pasted: source === 'pasted',
+      };
     }),
     ...deduction.map(({ id, ticketId, quantity }) => ({
       id,

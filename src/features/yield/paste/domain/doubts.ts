@@ -11,6 +11,8 @@ import { QUANTITY, says, saysOnly } from './vocabulary';
 
 /** Above a message, more words than this are a sentence. */
 const TITLE_WORDS = 5;
+/** A number this near the first ticket's is a ticket's too. */
+const NEAR_SERIAL = 10;
 
 function loadsOf({ cells }: Line): Cell[] {
   return cells.filter(({ role }) => role === 'load');
@@ -26,12 +28,14 @@ function withTitles(lines: Line[], { unit }: Context): Line[] {
   const loads = lines.flatMap(loadsOf);
   const numbers = new Set(loads.map(({ ticketNo }) => numberKey(ticketNo)));
   const exact = loads.some(({ whole }) => !whole) && unit === 'tons';
+  const serial = Number(loads[0] && ticketKey(loads[0])) || NaN;
   const least = exact ? FULL_TRUCK.tons / 4 : 0;
   const likeLoad = ({ value, text, whole, unit: own, ticketNo }: Cell) =>
     !whole ||
     own ||
     ticketNo ||
     numbers.has(numberKey(text)) ||
+    Math.abs(value - serial) < NEAR_SERIAL ||
     fromScale([value]) ||
     (value >= least && value <= FULL_TRUCK[unit]);
   const first = lines.findIndex((line) => loadsOf(line).length > 0);

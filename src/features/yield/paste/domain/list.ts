@@ -52,6 +52,8 @@ export interface Answers {
   readonly kindsDone?: boolean;
   /** The lines in doubt have been looked at. */
   readonly seen?: boolean;
+  /** The rows that the list leaves out are to go from the calculation too. */
+  readonly drop?: boolean;
   /** By the id of a cell. */
   readonly marks?: Readonly<Record<string, Mark>>;
 }

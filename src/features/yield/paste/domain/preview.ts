@@ -131,7 +131,13 @@ export function previewOf(
     const key = ticketKey(one);
     return counted.has(key) || !listed.has(key);
   });
-  const changes = changesOf(entries, standing);
+  const own = changesOf(entries, standing);
+  const left = droppedFrom(known, read.lines, counting, own, list);
+  const [removed, dropped] = context.answers.drop ? [left, []] : [[], left];
+  const changes = {
+    ...own,
+    changed: [...own.changed, ...removed.map((row) => ({ row, quantity: 0 }))],
+  };
   const { added } = changes;
   // A rejected truck stays rejected, whatever it weighed.
   const changed = changes.changed.filter(({ row }) => row.net !== 0);
@@ -166,7 +172,6 @@ export function previewOf(
 
   const unseen = !context.answers.seen && lines.some(({ doubted }) => doubted);
   const choice = read.choice ?? unitChoice(counting, context);
-  const dropped = droppedFrom(known, lines, counting, changes, list);
   const step = choice ?? (unseen ? 'review' : undefined);
   const mismatch = present([
     mismatchOf(list, lines, context),

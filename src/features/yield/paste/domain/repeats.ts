@@ -11,6 +11,8 @@ export interface Known {
   readonly quantity: number;
   /** What removing it would take off the net. */
   readonly net: number;
+  /** Its number is the plant's own, where a typed one may only have followed the last. */
+  readonly pasted?: boolean;
 }
 
 /** A load or, with a negative quantity, a deduction that the list holds. */
@@ -92,7 +94,7 @@ export function repeatsIn(
   const pair = (
     why: Repeat['why'],
     keyOf: (row: Row) => unknown,
-    fits = (_entry: Row, _row: Row) => true
+    fits = (_entry: Row, _row: Known) => true
   ) => {
     const rows = grouped([...free], keyOf);
     for (const entry of all.filter((one) => !found.has(one))) {
@@ -121,8 +123,12 @@ export function repeatsIn(
   const shared = loads.filter(({ quantity }) => weights.has(quantity));
   const weighed = areWeighed(loads);
   const again = found.size > 0 || (weighed && shared.length > loads.length / 2);
+  const mayBeOne = (entry: Row, row: Known) =>
+    !row.pasted ||
+    !ticketKey(row) ||
+    ticketKey(row).length !== ticketKey(entry).length;
   if (again && weighed)
-    pair('alike', ({ quantity }) => quantity > 0 && quantity);
+    pair('alike', ({ quantity }) => quantity > 0 && quantity, mayBeOne);
   pair(
     'changed',
     (one) => one.ticketNo && [numberKey(one.ticketNo), one.quantity < 0].join()
@@ -131,7 +137,7 @@ export function repeatsIn(
     'alike',
     ({ quantity }) => quantity,
     (entry, row) =>
-      (again && (weighed || entry.quantity < 0)) ||
+      (again && mayBeOne(entry, row)) ||
       !entry.ticketNo ||
       !row.ticketNo ||
       !ticketKey(entry) !== !ticketKey(row)

@@ -7,7 +7,13 @@ import type { ShownCell, ShownLine } from '../domain/preview';
 const { paste } = words;
 
 export function withAnswers(before: Answers, sets: Answers): Answers {
-  return { ...before, ...sets, marks: { ...before.marks, ...sets.marks } };
+  // Any later tap may change which rows would be removed.
+  return {
+    ...before,
+    drop: false,
+    ...sets,
+    marks: { ...before.marks, ...sets.marks },
+  };
 }
 
 /** A tap turns a number off if it was ticked, and otherwise on. */

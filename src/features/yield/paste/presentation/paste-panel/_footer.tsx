@@ -15,6 +15,8 @@ import type { Preview } from '../../domain/preview';
 import { summaryOf } from '../summary';
 
 const { paste } = words;
+/** More than this are not all named, and so are not offered for removal. */
+const MOST_DROPPED = 3;
 
 interface FooterProps {
   readonly preview: Preview;
@@ -51,7 +53,7 @@ export function Footer(props: FooterProps): ReactNode {
       {!step && mismatch && (
         <Notice testID="paste-mismatch" kind="warning" text={mismatch} />
       )}
-      {!step && dropped.length > 0 && (
+      {dropped.length > 0 && (
         <Notice
           testID="paste-dropped"
           kind="warning"
@@ -62,7 +64,17 @@ export function Footer(props: FooterProps): ReactNode {
                 format.entered(one.quantity, unit)
             )
           )}
-        />
+        >
+          {!step && dropped.length <= MOST_DROPPED && (
+            <Button
+              testID="paste-drop"
+              label={paste.drop(dropped.length)}
+              look="raised"
+              pinned
+              onPress={() => onAnswer({ drop: true })}
+            />
+          )}
+        </Notice>
       )}
       <HStack>
         <View role="status" style={{ flex: 4 }}>
