@@ -393,3 +393,17 @@ test('a weight that comes again in an overlapping export is another load', () =>
   }).confirm();
   expect(numbersOf({ ticket })).toEqual(['48102', '48104', '48105', '48107']);
 });
+
+test('a texted correction moves no other load, and drops none', () => {
+  const rows = paste('7711 22.50\n7712 22.30\n7713 21.10').confirm();
+  const text =
+    '9:00 7714 21.15\n9:20 7715 21.25\n9:40 correction 7711 should be 20.50';
+  const next = paste(text, {
+    rows,
+    taps: ['Done', { tap: '20.50' }, { tap: '20.50' }],
+  });
+  expect(next.dropped).toEqual([]);
+  expect(quantitiesOf(next.confirm())).toEqual([
+    20.5, 22.3, 21.1, 21.15, 21.25,
+  ]);
+});

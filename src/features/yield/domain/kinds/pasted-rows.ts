@@ -101,7 +101,11 @@ function oldestFirst({
   const weighed = areWeighed([...repeats.keys()]);
   const olds = [...repeats].flatMap(([entry, { why, row }]) => {
     const same = why !== 'alike' || (weighed && !added.includes(entry));
-    return row && row.quantity > 0 && same ? { entry, id: row.id } : [];
+    // A correction is sent long after its load, so it gives no order.
+    const inTurn = entry.line.form !== 'odd' || why === 'already';
+    return row && row.quantity > 0 && same && inTurn
+      ? { entry, id: row.id }
+      : [];
   });
   const all = [...added.map((entry) => ({ entry, id: '' })), ...olds].map(
     (one) => ({

@@ -83,7 +83,12 @@ function droppedFrom(
     )
   );
   const matched = new Set(present([...repeats.values()].map(({ row }) => row)));
-  const serials = [...counted].map(Number);
+  const inTurn = lines.flatMap(({ form, cells }) =>
+    form === 'odd' ? [] : cells
+  );
+  const serials = [...numbersOf(inTurn)]
+    .filter((key) => counted.has(key))
+    .map(Number);
   const [least, most] = [Math.min(...serials), Math.max(...serials)];
   const deducts =
     counting.some(({ role }) => role === 'deduction') ||
