@@ -407,3 +407,8 @@ test('a texted correction moves no other load, and drops none', () => {
     20.5, 22.3, 21.1, 21.15, 21.25,
   ]);
 });
+
+test('a message that skips a logged ticket does not drop it', () => {
+  const rows = paste('48111 21.79\n48113 22.22').confirm();
+  expect(paste('48113 22.22\n48109 22.09', { rows }).dropped).toEqual([]);
+});

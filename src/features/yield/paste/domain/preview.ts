@@ -96,6 +96,8 @@ function droppedFrom(
       (name) => says(name, 'minus') && !says(name, 'other', 'word')
     );
   const tickets = known.filter(({ quantity }) => quantity > 0);
+  // Only a table claims to hold every load.
+  const complete = Boolean(table);
   const overMost =
     matched.size >= tickets.length / 2 && counting.length >= tickets.length;
   return known.filter((one) => {
@@ -105,7 +107,9 @@ function droppedFrom(
     const passed = matched.size > 0 && +key > least && +key < most;
     return (
       !counted.has(key) &&
-      (left.has(key) || remarked.has(one.quantity) || passed || overMost)
+      (left.has(key) ||
+        remarked.has(one.quantity) ||
+        (complete && (passed || overMost)))
     );
   });
 }
