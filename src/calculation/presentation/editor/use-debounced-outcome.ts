@@ -8,7 +8,7 @@ import type { Editor, EditorState } from './editor';
 /**
  * The outcome as it stood when typing last paused. Lists and drawings follow
  * this, so that a key never waits for them. A change of rows shows at once or,
- * in a large record, just after its result.
+ * in a record that was already large, just after its result.
  */
 export function useDebouncedOutcome<Types extends ToolTypes>({
   store,
@@ -25,7 +25,7 @@ export function useDebouncedOutcome<Types extends ToolTypes>({
       const catchUp = (): void =>
         startTransition(() => setOutcome(store.getState().outcome));
       const changed = now.rows !== before.rows;
-      if (changed && !isLarge(now.rows)) setOutcome(now.outcome);
+      if (changed && !isLarge(before.rows)) setOutcome(now.outcome);
       // A timer that is set within a frame runs once that frame is painted.
       else if (changed)
         requestAnimationFrame(() => {
