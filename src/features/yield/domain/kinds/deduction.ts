@@ -55,7 +55,7 @@ export const DEDUCTION: Kind = {
 
   leadsToTicket: (values) => values['deduction-ticket'] !== '',
 
-  read(parser, { inputs: { rows }, placed, unit }, rowId) {
+  read(parser, { inputs: { rows }, unit }, rowId) {
     const reason = parser.value('reason');
     const ticketId = parser.values['deduction-ticket'] || null;
     const typed = parser.number('deduction-quantity');

@@ -3,7 +3,7 @@ import memoizeOne from 'memoize-one';
 import { LAST_STATION_FT } from '@/roadway/stations';
 
 import { headingOf, type Path } from './path';
-import { endOf, type Piece, pieceOf, reaches, uncovered } from './pieces';
+import { endOf, goesOnFrom, type Piece, pieceOf, uncovered } from './pieces';
 import { isPastEnd, laneEndOf, type Place, type Plan, startOf } from './plan';
 
 /** The path, and then the road that the plan has ahead of the crew. */
@@ -22,8 +22,7 @@ function thisPass({ points, pieces }: Path): readonly Piece[] {
     (piece, index) =>
       piece.segment === segment &&
       index < move.pieces &&
-      stationFt !== piece.toFt &&
-      (stationFt === piece.fromFt || reaches(piece, stationFt))
+      goesOnFrom(piece, stationFt)
   );
   return again ? pieces.slice(move.pieces) : pieces;
 }

@@ -15,22 +15,22 @@ import {
 } from './plan';
 
 /** Where a move or the finish says that the crew stopped. */
-export type Stop = Pick<Move, 'stationFt' | 'standing' | 'followsId'>;
+export type LeftOff = Pick<Move, 'stationFt' | 'standing' | 'followsId'>;
 
 /** A move that is not in the log yet. */
 export interface Hop {
   readonly left: Place;
-  readonly stop: Stop;
+  readonly stop: LeftOff;
   readonly to: Place;
 }
 
 /** The stop at a segment's planned end. */
-export function stopAtEnd({ segment, stationFt }: Place): Stop {
+export function stopAtEnd({ segment, stationFt }: Place): LeftOff {
   return { stationFt, standing: 'atEnd', followsId: segment.id };
 }
 
 /** The stop with no road since the last point, or since the start. */
-export function stopAt({ stationFt }: Place, last: Point | undefined): Stop {
+export function stopAt({ stationFt }: Place, last: Point | undefined): LeftOff {
   return {
     stationFt,
     standing: 'inPlan',

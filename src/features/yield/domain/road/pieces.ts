@@ -28,6 +28,14 @@ export function reaches({ fromFt, toFt }: Piece, stationFt: number): boolean {
   return stationFt === toFt || (stationFt - fromFt) * (toFt - stationFt) > 0;
 }
 
+/** Whether a station is on a piece, before its last station. */
+export function goesOnFrom(piece: Piece, stationFt: number): boolean {
+  return (
+    stationFt !== piece.toFt &&
+    (stationFt === piece.fromFt || reaches(piece, stationFt))
+  );
+}
+
 /** Where a piece has covered an area. */
 export function placeAtArea(piece: Piece, areaSf: number): Place {
   const { segment, fromFt, toFt } = piece;

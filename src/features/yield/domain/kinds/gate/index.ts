@@ -8,7 +8,7 @@ import { flawText } from '../../analysis';
 import { yieldOf } from '../../analysis/comparison';
 import { ticketName } from '../../analysis/placed';
 import type { YieldRows } from '../../record/rows';
-import { type Stop, withoutItsMoves } from '../../road/moves';
+import { type LeftOff, withoutItsMoves } from '../../road/moves';
 import { headingOf } from '../../road/path';
 import { isPastEnd, laneEndOf } from '../../road/plan';
 import { laneName } from '../../wording/places';
@@ -50,7 +50,7 @@ export function nearerStations(
 }
 
 /** A row that goes on from past the planned end is not asked about that again. */
-function tryAt(entry: Entry, rows: YieldRows, stop: Stop): Trial {
+function tryAt(entry: Entry, rows: YieldRows, stop: LeftOff): Trial {
   const trial = tryOut(entry, entry.put(rows, stop));
   const { misfit, from } = trial.mark.point;
   const agreed =
@@ -136,7 +136,7 @@ function movedLabel({ hops, trial }: Moved): string {
 }
 
 /** The readings that fit the loads, to offer in place of the one typed. */
-function offersFor(entry: Entry, typed: Trial, stop: Stop): RowAnswer[] {
+function offersFor(entry: Entry, typed: Trial, stop: LeftOff): RowAnswer[] {
   const { kind, keys, stationFt } = entry;
   const answer = (id: string, label: string, trial: Trial): RowAnswer => ({
     id,
@@ -205,7 +205,7 @@ function offersFor(entry: Entry, typed: Trial, stop: Stop): RowAnswer[] {
 function question(
   entry: Entry,
   typed: Trial,
-  stop: Stop,
+  stop: LeftOff,
   message: string
 ): Proposal {
   const { mark, analysis } = typed;

@@ -4,7 +4,7 @@ import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../../analysis';
 import { placedBefore } from '../../record/log';
-import { reaches } from '../../road/pieces';
+import { goesOnFrom, reaches } from '../../road/pieces';
 import { holds, isPastEnd, laneEndOf, type Planned } from '../../road/plan';
 import { laneName } from '../../wording/places';
 import type { Proposal, RowAnswer } from '../kind';
@@ -89,9 +89,7 @@ export function startGate(
       .slice(0, old?.pieces)
       .some(
         (piece) =>
-          piece.segment.lane === named?.lane &&
-          startFt !== piece.toFt &&
-          (startFt === piece.fromFt || reaches(piece, startFt))
+          piece.segment.lane === named?.lane && goesOnFrom(piece, startFt)
       );
   const name = named ? laneName(named, analysis) : '';
   // A move to the very end of another lane leaves none of it to pave.

@@ -9,7 +9,7 @@ import {
 import { between, type Mark } from '../../analysis/tallies';
 import type { Stamp } from '../../record/log';
 import type { BarValues, YieldRows } from '../../record/rows';
-import type { Stop } from '../../road/moves';
+import type { LeftOff } from '../../road/moves';
 import type { RowChange } from '../kind';
 
 /** What to judge by in Total mode, where no ticket gives a load's size. */
@@ -27,7 +27,7 @@ export interface Entry {
   readonly analysis: Analysis;
   readonly stamp: Stamp;
   /** The change that puts its row into these rows, at a stop. */
-  put(rows: YieldRows, stop: Stop): RowChange;
+  put(rows: YieldRows, stop: LeftOff): RowChange;
 }
 
 /** One reading of an entry, and the log as it would then stand. */
