@@ -3,6 +3,7 @@ import { fromThrowable, type Result } from 'neverthrow';
 import * as z from 'zod/mini';
 
 import { type Fault, faultFrom } from '@/core/faults';
+import { sharedLength } from '@/core/helpers/lists';
 import { mapValues, recordOf } from '@/core/helpers/records';
 
 import {
@@ -107,10 +108,11 @@ export function childRows(
 ): { table: string; rows: TableRow[]; replaces: boolean }[] {
   return Object.entries(rowTables).flatMap(([kind, { table }]) => {
     const [list = [], old] = [rows[kind], stored[kind]];
-    const grown = old?.every((row, index) => row === list[index]) && old;
+    const grown = old && sharedLength(old, list) === old.length;
+    const from = grown ? old.length : 0;
     const fresh = list
-      .map((row, order) => ({ order, ...row }))
-      .slice(grown ? grown.length : 0);
+      .slice(from)
+      .map((row, index) => ({ order: from + index, ...row }));
     return grown && fresh.length === 0
       ? []
       : { table, rows: fresh, replaces: !grown };

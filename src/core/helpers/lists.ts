@@ -29,6 +29,16 @@ export function indexesTo(count: number): number[] {
   return [...Array(count).keys()];
 }
 
+/** How many items two lists have in common from their start. */
+export function sharedLength(
+  one: readonly unknown[],
+  other: readonly unknown[]
+): number {
+  let count = one === other ? one.length : 0;
+  while (count < one.length && one[count] === other[count]) count++;
+  return count;
+}
+
 /** Whether more than half of the items pass. */
 export function mostly<Item>(
   items: readonly Item[],

@@ -7,7 +7,7 @@ import { type Lift, SF_PER_SY } from '@/roadway/materials';
 
 import type { Area } from '../record/area';
 import type { YieldValues } from '../record/fields';
-import type { Plan } from '../road/plan';
+import { type Plan, plannedWithId } from '../road/plan';
 import type { Section } from './section';
 
 /** An extra area with its size, and the depth or rate that it is laid at. */
@@ -32,10 +32,10 @@ const layAreas = memoizeOne(
     plan: Plan,
     constantDepthIn: number | null
   ): readonly LaidArea[] => {
-    const depths = new Map(plan.map(({ id, depthIn }) => [id, depthIn]));
     const common = constantDepthIn ?? soleDepthOf(plan);
     return areas.map((area, index) => {
       const { areaSy, lengthFt, widthFt, segmentId } = area;
+      const like = plannedWithId(plan).get(segmentId ?? '');
       return {
         area,
         order: area.order,
@@ -46,7 +46,7 @@ const layAreas = memoizeOne(
             ? (lengthFt ?? 0) * (widthFt ?? 0)
             : areaSy * SF_PER_SY,
         lift: {
-          depthIn: area.depthIn ?? depths.get(segmentId ?? '') ?? common,
+          depthIn: area.depthIn ?? like?.depthIn ?? common,
           spreadRateLbSy: area.spreadRateLbSy,
         },
       };

@@ -146,10 +146,10 @@ function unsettledAt({
   theory,
   placed,
 }: Standing): Comparison | null {
-  const { tally, netBefore: net } = lastMark ?? {};
+  const tally = lastMark?.point.kind === 'move' ? lastMark.tally : null;
   const load = placed.totals.usual;
-  if (!tally || !net || !load || tally.loads === latest?.loads) return null;
-  const work = between(latest, { ...tally, net }, theory);
+  if (!tally?.net || !load || tally.loads === latest?.loads) return null;
+  const work = between(latest, tally, theory);
   const inDoubt =
     (work.theoretical ?? 0) > 0 &&
     missOf(work) >= load / 2 &&

@@ -21,7 +21,13 @@ import { type Comparison, differenceOf, UNKNOWN, yieldOf } from './comparison';
 import { type Forecast, readForecast } from './forecast';
 import { type Placed, readPlaced } from './placed';
 import { readSection } from './section';
-import { type Mark, soFarAt, type Tally, tallyUp } from './tallies';
+import {
+  type Mark,
+  needingRoad,
+  soFarAt,
+  type Tally,
+  tallyUp,
+} from './tallies';
 import { type Surfaces, type Theory, theoryOf } from './theory';
 
 /** With no check, a result under this may be a thin mat or a shift in progress. */
@@ -94,19 +100,16 @@ export function analyse(inputs: YieldInputs): Analysis {
   const params = readMaterial(parser);
   const section = readSection(parser, rows);
   const { plan, areasOnly } = section;
-  const path = trace(plan, rows.check, rows.move, rows.finish);
+  const path = trace(plan, rows);
   const road = roadOf(plan, path);
   const areas = readAreas(parser, rows.area, section);
   const placed = readPlaced(parser, rows);
   const { totals, gross, net } = placed;
   const total = totals.byTicket || inputs.typing === 'total' ? null : gross;
-  const tallies = tallyUp(path, road, areas, totals, total, net);
-  const { marks } = tallies;
+  const tallies = tallyUp({ path, road, areas, totals, total, net });
+  const marks = needingRoad(tallies.marks);
 
-  const flawed = areasOnly
-    ? undefined
-    : (marks.find(({ flaw }) => flaw && flaw !== 'lost') ??
-      marks.find(({ flaw }) => flaw));
+  const flawed = areasOnly ? undefined : marks.find(({ flaw }) => flaw);
   if (flawed) reportFlaw(parser, flawed);
   const known = plan.length > 0 || areasOnly;
   const theory = known ? theoryOf({ plan, road, areas }, params) : null;

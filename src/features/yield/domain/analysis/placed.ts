@@ -24,6 +24,8 @@ export interface LoadTotals {
   readonly inOrder: readonly Deduction[];
   /** The gross after each ticket, as the plant prints it. */
   readonly running: readonly number[];
+  /** What is deducted after each of `inOrder`. */
+  readonly runningLess: readonly number[];
   readonly ticketed: number;
   readonly deducted: number;
   readonly deductedFrom: ReadonlyMap<string, number>;
@@ -71,15 +73,16 @@ const loadTotalsOf = memoizeOne(
     byTicket: boolean
   ): LoadTotals => {
     const tickets = byTicket ? allTickets : [];
-    const deductions = allDeductions.filter(
-      ({ ticketId }) => byTicket || ticketId === null
-    );
+    const deductions = byTicket
+      ? allDeductions
+      : allDeductions.filter(({ ticketId }) => ticketId === null);
     const deductedFrom = new Map<string, number>();
     for (const { ticketId, quantity } of deductions) {
       if (ticketId === null) continue;
+      const before = deductedFrom.get(ticketId);
       deductedFrom.set(
         ticketId,
-        exactSum([deductedFrom.get(ticketId) ?? 0, quantity])
+        before ? exactSum([before, quantity]) : quantity
       );
     }
     const timesUsed = new Map<string, number>();
@@ -87,11 +90,8 @@ const loadTotalsOf = memoizeOne(
       const key = numberKey(ticketNo);
       if (key) timesUsed.set(key, (timesUsed.get(key) ?? 0) + 1);
     }
-    const orders = new Map(
-      tickets
-        .filter(({ id }) => deductedFrom.has(id))
-        .map(({ id, order }) => [id, order + 0.5])
-    );
+    const reduced = tickets.filter(({ id }) => deductedFrom.has(id));
+    const orders = new Map(reduced.map(({ id, order }) => [id, order + 0.5]));
     const inOrder = deductions
       .map((one) => {
         const order = orders.get(one.ticketId ?? '');
@@ -100,18 +100,20 @@ const loadTotalsOf = memoizeOne(
       .sort(byOrder);
     const quantities = tickets.map(({ quantity }) => quantity);
     const running = runningTotals(quantities);
+    const runningLess = runningTotals(inOrder.map(({ quantity }) => quantity));
     return {
       byTicket,
       tickets,
       deductions,
       inOrder,
       running,
+      runningLess,
       deductedFrom,
       timesUsed,
       ticketed: running.at(-1) ?? 0,
-      deducted: exactSum(deductions.map(({ quantity }) => quantity)),
+      deducted: runningLess.at(-1) ?? 0,
       usual: middleOf(quantities),
-      overdrawn: tickets.find(
+      overdrawn: reduced.find(
         ({ id, quantity }) => (deductedFrom.get(id) ?? 0) > quantity
       ),
     };

@@ -1,9 +1,9 @@
-import memoizeOne from 'memoize-one';
-
-import { exactDifference, runningTotals } from '@/roadway/rounding';
+import { sharedLength } from '@/core/helpers/lists';
+import { resumable } from '@/core/helpers/resumable';
+import { exactDifference } from '@/roadway/rounding';
 
 import type { Check } from '../record/check';
-import { countBefore } from '../record/log';
+import { countBefore, firstChange } from '../record/log';
 import type { Road } from '../road/ahead';
 import type { Misfit, Path, Point } from '../road/path';
 import type { LaidArea } from './areas';
@@ -41,8 +41,6 @@ export interface Mark {
   readonly point: Point;
   readonly flaw: Flaw | null;
   readonly tally: Tally | null;
-  /** A move's tally has every load. For one that ends the path, this is the net of those before it. */
-  readonly netBefore?: number | null;
 }
 
 /** The least net that shows as more than nothing. */
@@ -74,112 +72,137 @@ function stretchStart(
   return from;
 }
 
+function isSoundCheck({ point, tally }: Mark): boolean {
+  return point.kind === 'check' && tally !== null;
+}
+
 function totalFlaw(
   { runningTotal }: Check,
-  before: number,
+  before: Mark | undefined,
   total: number | null
 ): Flaw | null {
   if (runningTotal === null) return 'noTotal';
   if (runningTotal > (total ?? Infinity)) return 'overTotal';
-  return runningTotal < before ? 'totalDown' : null;
+  const least = before?.point.kind === 'check' && before.point.row.runningTotal;
+  return runningTotal < (least || 0) ? 'totalDown' : null;
 }
 
-/**
- * Everything about the log that does not depend on the material. `whole` is the
- * work to its finish or, before that, to the end of the road ahead.
- */
-export const tallyUp = memoizeOne(
-  (
-    path: Path,
-    road: Road,
-    areas: readonly LaidArea[],
-    totals: LoadTotals,
-    total: number | null,
-    net: number | null
-  ): { readonly marks: readonly Mark[]; readonly whole: Tally } => {
-    const { byTicket, tickets, running, inOrder } = totals;
-    const deducted = runningTotals(inOrder.map(({ quantity }) => quantity));
-    const lengths = sumsOver(road.pieces, ({ lengthFt }) => lengthFt);
-    const onRoad = sumsOver(road.pieces, ({ areaSf }) => areaSf);
-    const onAreas = sumsOver(areas, ({ areaSf }) => areaSf);
-    let previous: Tally | null = null;
-    let lastTotal = 0;
+type Logged = {
+  readonly path: Path;
+  readonly road: Road;
+  readonly areas: readonly LaidArea[];
+  readonly totals: LoadTotals;
+  /** The total quantity, which no running total may pass. */
+  readonly total: number | null;
+  readonly net: number | null;
+};
 
-    function tallyAt(
-      pieces: number,
-      order: number,
-      laid: number | null
-    ): Tally {
-      const count = countBefore(areas, order);
-      const lengthFt = lengths[pieces] ?? 0;
-      return {
-        pieces,
-        areas: count,
-        loads: countBefore(tickets, order),
-        lengthFt,
-        areaSf: (onRoad[pieces] ?? 0) + (onAreas[count] ?? 0),
-        net: laid,
-        previous,
-        from: stretchStart(previous, lengthFt, laid),
-      };
-    }
+interface Tallies {
+  readonly marks: readonly Mark[];
+  /** The work to its finish or, before that, to the end of the road ahead. */
+  readonly whole: Tally;
+}
 
-    function netBefore(order: number): number | null {
-      const gross = byTicket
-        ? running[countBefore(tickets, order) - 1]
-        : lastTotal;
-      const less = deducted[countBefore(inOrder, order) - 1];
-      if (gross === undefined) return null;
-      return less ? exactDifference(gross, less) : gross;
-    }
+/** How many points have the same road and loads behind them in both logs. */
+function pointsAlike(
+  old: Logged,
+  { path, areas, totals, total }: Logged
+): number {
+  const alike =
+    old.areas === areas &&
+    old.total === total &&
+    old.totals.byTicket === totals.byTicket &&
+    old.totals.deductions === totals.deductions;
+  return Math.min(
+    alike ? sharedLength(old.path.points, path.points) : 0,
+    countBefore(path.points, firstChange(old.totals.tickets, totals.tickets))
+  );
+}
 
-    function tallyOf(point: Point): Tally | Flaw {
-      const { misfit, pieces, order } = point;
-      if (misfit) return misfit;
-      if (point.kind !== 'check') {
-        const planned = point.row.stationFt === null;
-        return tallyAt(planned ? road.pieces.length : pieces, order, net);
-      }
-      const { runningTotal, unlaid } = point.row;
-      if (!byTicket) {
-        const flaw = totalFlaw(point.row, lastTotal, total);
-        if (flaw) return flaw;
-        lastTotal = runningTotal ?? 0;
-      }
-      const delivered = netBefore(order);
-      if ((delivered ?? 0) < 0) return 'negative';
-      if ((unlaid ?? 0) > (delivered ?? 0)) return 'overUnlaid';
-      const laid = unlaid ? exactDifference(delivered ?? 0, unlaid) : delivered;
-      return (previous = tallyAt(pieces, order, laid));
-    }
+/** Everything about the log that does not depend on the material. */
+export const tallyUp = resumable<Logged, Tallies>((logged, last) => {
+  const { path, road, areas, totals, total, net } = logged;
+  const { byTicket, tickets, running, inOrder, runningLess } = totals;
+  const lengths = sumsOver(road.pieces, ({ lengthFt }) => lengthFt);
+  const onRoad = sumsOver(road.pieces, ({ areaSf }) => areaSf);
+  const onAreas = sumsOver(areas, ({ areaSf }) => areaSf);
+  const marks = last?.result.marks.slice(0, pointsAlike(last, logged)) ?? [];
+  let checked = marks.findLast(isSoundCheck);
 
-    const last = path.points.findLast(({ kind }) => kind !== 'move');
-    const end = path.points.at(-1);
-    const lastMove = end?.kind === 'move' && end;
-    const marks = path.points.map((point): Mark => {
-      const tally = tallyOf(point);
-      if (typeof tally === 'string') return { point, flaw: tally, tally: null };
-      // Mid-shift, a night may well begin with an extra area.
-      const surface = point.kind === 'check' ? tally.areaSf : tally.lengthFt;
-      return point === last && surface === 0 && (tally.net ?? 0) > 0
-        ? { point, flaw: 'noRoad', tally: null }
-        : {
-            point,
-            flaw: null,
-            tally,
-            netBefore:
-              byTicket && point === lastMove ? netBefore(point.order) : null,
-          };
-    });
-    const finish = marks.at(-1);
+  function tallyAt(pieces: number, order: number, laid: number | null): Tally {
+    const count = countBefore(areas, order);
+    const lengthFt = lengths[pieces] ?? 0;
+    const previous = checked?.tally ?? null;
     return {
-      marks,
-      whole:
-        (finish?.point.kind === 'finish' ? finish.tally : null) ??
-        tallyAt(road.pieces.length, Infinity, net),
+      pieces,
+      areas: count,
+      loads: countBefore(tickets, order),
+      lengthFt,
+      areaSf: (onRoad[pieces] ?? 0) + (onAreas[count] ?? 0),
+      net: laid,
+      previous,
+      from: stretchStart(previous, lengthFt, laid),
     };
   }
-);
+
+  function tallyOf(point: Point): Tally | Flaw {
+    const { kind, row, misfit, pieces, order } = point;
+    if (misfit) return misfit;
+    if (kind === 'finish')
+      return tallyAt(
+        row.stationFt === null ? road.pieces.length : pieces,
+        order,
+        net
+      );
+
+    const check = kind === 'check' ? row : undefined;
+    const flaw = check && !byTicket && totalFlaw(check, checked, total);
+    if (flaw) return flaw;
+    const gross = byTicket
+      ? running[countBefore(tickets, order) - 1]
+      : check?.runningTotal;
+    const less = runningLess[countBefore(inOrder, order) - 1] ?? 0;
+    const delivered = gross ? exactDifference(gross, less) : null;
+    const unlaid = check?.unlaid ?? 0;
+    if (check && unlaid > (delivered ?? 0))
+      return (delivered ?? 0) < 0 ? 'negative' : 'overUnlaid';
+    return tallyAt(
+      pieces,
+      order,
+      delivered && exactDifference(delivered, unlaid)
+    );
+  }
+
+  for (const point of path.points.slice(marks.length)) {
+    const tally = tallyOf(point);
+    const mark =
+      typeof tally === 'string'
+        ? { point, flaw: tally, tally: null }
+        : { point, flaw: null, tally };
+    marks.push(mark);
+    if (isSoundCheck(mark)) checked = mark;
+  }
+  const end = marks.at(-1);
+  const finished = end?.point.kind === 'finish' ? end.tally : null;
+  return {
+    marks,
+    whole: finished ?? tallyAt(road.pieces.length, Infinity, net),
+  };
+});
+
+/** No load stands on no road. Only the last check or the finish is held to that, since an earlier stretch joins the next. */
+export function needingRoad(marks: readonly Mark[]): readonly Mark[] {
+  const last = marks.findLast(({ point }) => point.kind !== 'move');
+  if (!last?.tally) return marks;
+  const { areaSf, lengthFt, net } = last.tally;
+  // Mid-shift, a night may well begin with an extra area.
+  const surface = last.point.kind === 'check' ? areaSf : lengthFt;
+  return surface === 0 && (net ?? 0) > 0
+    ? marks.map((one) =>
+        one === last ? { ...one, flaw: 'noRoad', tally: null } : one
+      )
+    : marks;
+}
 
 /** The work after one tally, or from the start, up to another. */
 export function between(

@@ -29,8 +29,10 @@ export function sumsOver<Item>(
   items: readonly Item[],
   valueOf: (item: Item) => number
 ): number[] {
+  const sums = [0];
   let sum = 0;
-  return [0].concat(items.map((item) => (sum += valueOf(item))));
+  for (const value of items.map(valueOf)) sums.push((sum += value));
+  return sums;
 }
 
 /** What the items from one index up to another add to their sums. */

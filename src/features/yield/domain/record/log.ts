@@ -1,3 +1,5 @@
+import { sharedLength } from '@/core/helpers/lists';
+
 import type { YieldInputs, YieldRows } from './rows';
 
 /** The kinds of row that share the log's one sequence. */
@@ -38,6 +40,15 @@ export function countBefore(
     else high = middle;
   }
   return low;
+}
+
+/** The place in the log from which two lists in log order differ. */
+export function firstChange(
+  old: readonly Logged[],
+  now: readonly Logged[]
+): number {
+  const at = sharedLength(old, now);
+  return Math.min(old[at]?.order ?? Infinity, now[at]?.order ?? Infinity);
 }
 
 export function newestOrder(rows: YieldRows): number {

@@ -114,7 +114,7 @@ export function withSegments(
   segments: readonly Segment[],
   stamp: Stamp
 ): YieldRows {
-  const path = trace(planOf(rows.segment), rows.check, rows.move, rows.finish);
+  const path = trace(planOf(rows.segment), rows);
   const plan = planOf(segments);
   // A move may have gone on further along the lane than the segment that it names.
   const move = path.points.flatMap(({ kind, row, onward }) =>

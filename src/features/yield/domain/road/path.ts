@@ -1,11 +1,11 @@
-import memoizeOne from 'memoize-one';
-
+import { resumable } from '@/core/helpers/resumable';
 import type { Sign } from '@/roadway/sections';
 
 import type { Check } from '../record/check';
 import type { Finish } from '../record/finish';
+import { byOrder, countBefore, firstChange } from '../record/log';
 import { type Move, THE_START } from '../record/move';
-import { rowWithId } from '../record/rows';
+import { rowWithId, type YieldRows } from '../record/rows';
 import { type Piece, pieceOf } from './pieces';
 import {
   holds,
@@ -14,7 +14,8 @@ import {
   nextOf,
   type Place,
   type Plan,
-  type Planned,
+  plannedWithId,
+  startOf,
   widthAt,
 } from './plan';
 
@@ -96,15 +97,25 @@ function stationOf(
   return followsId === (last?.row.id ?? THE_START) ? crew.stationFt : null;
 }
 
+/** The crew as it enters a segment. An open one goes the way that it was last travelled. */
+function crewAt({ segment, stationFt }: Place, before: readonly Point[]): Crew {
+  const sign =
+    segment.endStaFt === null
+      ? before.findLast(({ at }) => at?.segment === segment)?.at?.sign
+      : segment.sign;
+  return { segment, stationFt, sign: sign ?? null };
+}
+
 /** Where a move goes on from: anywhere in its segment's lane, unless the crew has turned back along that. */
 function entryOf(
   move: Move,
-  named: Planned | undefined,
-  travelled: ReadonlyMap<Planned, Sign | null>
+  plan: Plan,
+  before: readonly Point[]
 ): Place | Misfit {
+  const named = plannedWithId(plan).get(move.segmentId);
   if (!named) return 'noSegment';
   const stationFt = move.startFt ?? named.startStaFt;
-  const turned = travelled.get(named) === -named.sign;
+  const turned = crewAt(startOf(named), before).sign === -named.sign;
   const segment =
     turned || holds(named, stationFt)
       ? named
@@ -118,79 +129,70 @@ function entryOf(
     : 'outside';
 }
 
-/** Follows the log from the first segment's start. A row that does not fit is passed over. */
-export const trace = memoizeOne(
-  (
-    plan: Plan,
-    checks: readonly Check[],
-    moves: readonly Move[],
-    finishes: readonly Finish[]
-  ): Path => {
-    const waypoints = [
-      ...checks.map(
-        (row) => ({ kind: 'check', row, order: row.order }) as const
-      ),
-      ...moves.map((row) => ({ kind: 'move', row, order: row.order }) as const),
-      ...finishes.map(
-        (row) => ({ kind: 'finish', row, order: Infinity }) as const
-      ),
-    ].sort((one, other) => one.order - other.order);
-    const byId = new Map(plan.map((segment) => [segment.id, segment]));
-    const travelled = new Map<Planned, Sign | null>();
-    const crewAt = ({ segment, stationFt }: Place): Crew => ({
-      segment,
-      stationFt,
-      sign:
-        segment.endStaFt === null
-          ? (travelled.get(segment) ?? null)
-          : segment.sign,
+type Traced = Pick<YieldRows, 'check' | 'move' | 'finish'> & {
+  readonly plan: Plan;
+};
+
+function waypointsFrom(order: number, rows: Traced): Waypoint[] {
+  return [
+    ...rows.check
+      .slice(countBefore(rows.check, order))
+      .map((row) => ({ kind: 'check', row, order: row.order }) as const),
+    ...rows.move
+      .slice(countBefore(rows.move, order))
+      .map((row) => ({ kind: 'move', row, order: row.order }) as const),
+    ...rows.finish.map(
+      (row) => ({ kind: 'finish', row, order: Infinity }) as const
+    ),
+  ].sort(byOrder);
+}
+
+/** The path up to the first changed row is kept from the last call. */
+const traced = resumable<Traced, Path>((rows, last) => {
+  const { plan, check, move } = rows;
+  const old = last?.plan === plan ? last : undefined;
+  const changed = old
+    ? Math.min(firstChange(old.check, check), firstChange(old.move, move))
+    : -Infinity;
+  const kept = old?.result ?? { points: [], pieces: [] };
+  const points = kept.points.slice(0, countBefore(kept.points, changed));
+  const resumed = points.at(-1);
+  const pieces = kept.pieces.slice(0, resumed?.pieces ?? 0);
+  const start = plan[0] ? crewAt(startOf(plan[0]), []) : null;
+  let crew = resumed ? resumed.onward : start;
+
+  for (const waypoint of waypointsFrom(changed, rows)) {
+    const from: Crew | null = crew;
+    const stationFt = from && stationOf(waypoint, from, points.at(-1));
+    const went =
+      from === null
+        ? 'lost'
+        : stationFt === null
+          ? 'unconfirmed'
+          : travel(from, stationFt, waypoint.row.standing === 'pastPlan');
+    const stuck = typeof went === 'string';
+    const point = Object.assign(waypoint, {
+      misfit: stuck ? went : null,
+      from,
+      at: stuck ? null : went.at,
+      onward: stuck ? from : went.at,
+      pieces: stuck ? pieces.length : pieces.push(...went.pieces),
     });
-
-    const points: Point[] = [];
-    const pieces: Piece[] = [];
-    const [first] = plan;
-    let crew = first
-      ? crewAt({ segment: first, stationFt: first.startStaFt })
-      : null;
-
-    for (const waypoint of waypoints) {
-      const from: Crew | null = crew;
-      const stationFt = from && stationOf(waypoint, from, points.at(-1));
-      const went =
-        from === null
-          ? 'lost'
-          : stationFt === null
-            ? 'unconfirmed'
-            : travel(from, stationFt, waypoint.row.standing === 'pastPlan');
-      let misfit = typeof went === 'string' ? went : null;
-      const at = typeof went === 'string' ? null : went.at;
-      if (typeof went !== 'string') {
-        for (const piece of went.pieces) pieces.push(piece);
-        travelled.set(went.at.segment, went.at.sign);
-        crew = went.at;
-      }
-      if (waypoint.kind === 'move') {
-        const entry = entryOf(
-          waypoint.row,
-          byId.get(waypoint.row.segmentId),
-          travelled
-        );
-        crew = typeof entry === 'string' ? null : crewAt(entry);
-        if (typeof entry === 'string' && first) misfit ??= entry;
-      }
-      points.push(
-        Object.assign(waypoint, {
-          misfit,
-          from,
-          at,
-          onward: crew,
-          pieces: pieces.length,
-        })
-      );
+    points.push(point);
+    if (point.kind === 'move' && start) {
+      const entry = entryOf(point.row, plan, points);
+      point.onward = typeof entry === 'string' ? null : crewAt(entry, points);
+      if (typeof entry === 'string') point.misfit ??= entry;
     }
-    return { points, pieces, crew };
+    crew = point.onward;
   }
-);
+  return { points, pieces, crew };
+});
+
+/** Follows the log from the first segment's start. A row that does not fit is passed over. */
+export function trace(plan: Plan, { check, move, finish }: YieldRows): Path {
+  return traced({ plan, check, move, finish });
+}
 
 /** The way that the crew is going, or is shown to be until the log says. */
 export function headingOf({ sign, segment }: Crew): Sign {

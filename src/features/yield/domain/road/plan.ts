@@ -58,6 +58,11 @@ export const planOf = memoizeOne((segments: readonly Segment[]): Plan => {
   });
 });
 
+export const plannedWithId = memoizeOne(
+  (plan: Plan): ReadonlyMap<string, Planned> =>
+    new Map(plan.map((segment) => [segment.id, segment]))
+);
+
 /** The segment as it is stored. */
 export function segmentOf(planned: Planned): Segment {
   const {

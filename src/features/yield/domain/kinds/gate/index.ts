@@ -105,7 +105,7 @@ function doubtText(trial: Trial): string {
     );
   if (isTurned(trial) && from)
     return text.turned[headingOf(from) > 0 ? 'up' : 'down'];
-  const { tally } = mark;
+  const tally = mark.point.kind === 'move' ? null : mark.tally;
   if (tally?.previous && tally.net === tally.previous.net) return text.noLoad;
   const percent = stretch && yieldOf(stretch);
   const net = format.quantity(stretch?.net ?? null, analysis.unit);

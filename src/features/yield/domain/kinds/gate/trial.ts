@@ -44,16 +44,15 @@ export interface Trial {
 /** The work since the check before a mark or, with no load since, the stretch that it would join. */
 function judged(
   { tally, point }: Mark,
-  { theory }: Analysis
+  { theory, placed }: Analysis
 ): Comparison | null {
   if (!tally || !theory) return null;
-  const starts =
-    point.kind === 'check' ? [tally.previous, tally.from] : [tally.previous];
-  return (
-    starts
-      .map((from) => between(from, tally, theory))
-      .find(({ net }) => shownSign(net ?? 0) > 0) ?? null
-  );
+  const stretches =
+    point.kind === 'check'
+      ? [tally.previous, tally.from].map((from) => between(from, tally, theory))
+      : // Any load, even one entered later, may have gone down before a move.
+        [between(tally.previous, { ...tally, net: placed.net }, theory)];
+  return stretches.find(({ net }) => shownSign(net ?? 0) > 0) ?? null;
 }
 
 /** A running total that was left as it stood, though the road since takes half a load. */
