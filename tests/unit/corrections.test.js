@@ -29,6 +29,7 @@ test.each([
     const app = await openCase({ rate: '165', segments: [RUN] });
     openRow(app.editor, { kind: 'segment', ...target });
     app.type(typed);
+    app.editor.pad.close();
     expect(barProblemOf(app.state())).toMatchObject({
       field: Object.keys(typed)[0],
     });

@@ -23,6 +23,8 @@ export interface Validation {
   readonly fields: readonly string[];
   /** Optional ones among them, which Next passes over. */
   readonly skipped?: readonly string[];
+  /** For some of them, a value that one key types again. */
+  readonly again?: Readonly<Partial<Record<string, string>>>;
   readonly issues: readonly Issue[];
 }
 

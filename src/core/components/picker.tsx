@@ -102,7 +102,7 @@ export function Picker<Value extends string>({
       </View>
       <Tappable
         testID={id}
-        style={field.box}
+        style={[field.box, field.line]}
         onAccessibilityTap={() => void askInstead()}
         onPress={() => {
           pad.close();

@@ -2,11 +2,6 @@ import { createStore, type StoreApi } from 'zustand';
 
 import { requiredContext } from '../helpers/required-context';
 
-/** The keypad key that changes with the field. */
-export type SpareKey =
-  | { readonly kind: 'plus' | 'letters' }
-  | { readonly kind: 'fill'; readonly label: string; readonly text: string };
-
 /** A mounted field, as the keypad drives it. */
 export interface PadTarget {
   focus(): void;
@@ -22,7 +17,6 @@ interface PadState {
   /** The field being typed in. */
   readonly active: string | null;
   readonly keypadOpen: boolean;
-  readonly spareKey: SpareKey | null;
 }
 
 /** Joins one screen's fields to its keypad. */
@@ -37,7 +31,7 @@ export interface Pad {
   close(): void;
 }
 
-const CLOSED: PadState = { active: null, keypadOpen: false, spareKey: null };
+const CLOSED: PadState = { active: null, keypadOpen: false };
 
 // A blur comes just before the next field's focus. Waiting this long keeps the
 // keypad from closing and reopening between the two.

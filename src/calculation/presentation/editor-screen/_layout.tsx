@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Keypad } from '@/core/components/keypad';
 import { Screen } from '@/core/components/page';
 import { outOfReach } from '@/core/helpers/out-of-reach';
 import { tokenStyles, useViewport } from '@/core/tokens';
 
 import { useEditor } from '../editor/editor';
+import { EditorKeypad } from './_keypad';
 import { LastChange } from './_last-change';
 import { ResultsColumn, ResultsSheet } from './results';
 
@@ -38,7 +38,7 @@ export function Layout({ form, entryBar }: LayoutProps): ReactNode {
               {!expanded && <LastChange />}
               {!expanded && entryBar}
               {!wide && <ResultsSheet />}
-              <Keypad />
+              <EditorKeypad />
             </View>
             {wide && <ResultsColumn />}
           </View>

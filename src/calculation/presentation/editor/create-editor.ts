@@ -38,6 +38,7 @@ export function createEditor(
   const blankBar = mapValues(tool.barFields, (field) =>
     String(formValueOf(field, null, stationStyle))
   );
+  const barNames = Object.keys(blankBar);
   const pad = createPad();
   const view = createView(pad);
   const form = createForm(initial.inputs.values);
@@ -61,13 +62,18 @@ export function createEditor(
     return { values: form.getValues(), rows, stationStyle, typing };
   }
 
+  function differs(
+    values: Edit['barValues'],
+    { prefill }: Pick<Bar, 'prefill'>
+  ): boolean {
+    return barNames.some(
+      (name) => values?.[name] !== (prefill[name] ?? blankBar[name])
+    );
+  }
+
   function edit(change: Edit): void {
     const state = store.getState();
-    const bar = change.bar === undefined ? state.bar : change.bar;
     if (change.values) form.setValues(change.values);
-    if (change.bar === null) barForm.setValues(blankBar);
-    else if (change.barValues) barForm.setValues(change.barValues);
-
     const rows = change.rows
       ? mapValues(state.rows, (list, kind) => change.rows?.[kind] ?? list)
       : state.rows;
@@ -79,12 +85,12 @@ export function createEditor(
       change.values ?? change.rows ?? inputs.typing !== evaluatedTyping;
     evaluatedTyping = inputs.typing;
     const outcome = stale ? tool.evaluate(inputs) : state.outcome;
+
+    const { bar = state.bar, barValues } = change.barFor?.(outcome) ?? change;
+    if (bar !== null && barValues) barForm.setValues(barValues);
+    if (bar === null && state.bar !== null) barForm.setValues(blankBar);
     const barValidation =
       (bar && rowEntry?.validate(editor, bar, outcome)) ?? null;
-    const differs = (
-      values: object,
-      { prefill }: Pick<Bar, 'prefill'>
-    ): boolean => !shallow(values, { ...blankBar, ...prefill });
     const barEdited =
       bar !== null &&
       (differs(barForm.getValues(), bar) ||

@@ -71,6 +71,10 @@ export interface Edit<Types extends ToolTypes = ToolTypes> {
   readonly rows?: Partial<Types['rows']>;
   readonly bar?: Bar | null;
   readonly barValues?: Partial<Types['barValues']>;
+  /** Takes the place of those two, where they follow from the edit's result. */
+  barFor?(
+    outcome: Outcome<Types['numbers']>
+  ): Pick<Edit<Types>, 'bar' | 'barValues'>;
 }
 
 /** One open editor. */

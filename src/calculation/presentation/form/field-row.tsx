@@ -92,12 +92,7 @@ export function FieldRow({
     />
   ));
   const field = (name: string): ReactNode => (
-    <FormField
-      key={name}
-      name={name}
-      {...options?.[name]}
-      style={[styles.field, options?.[name]?.style]}
-    />
+    <FormField key={name} name={name} {...options?.[name]} />
   );
 
   if (largeText && names.length > 1) {
@@ -132,5 +127,4 @@ const useStyles = tokenStyles(({ space }) => ({
   stack: { gap: space.s },
   block: { gap: space.xs },
   row: { flexDirection: 'row', gap: space.s },
-  field: { flex: 1 },
 }));

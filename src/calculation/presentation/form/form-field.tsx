@@ -1,5 +1,5 @@
-import { type ReactNode, useMemo } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { memo, type ReactNode, useMemo } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 
 import { FieldBox } from '@/core/components/field/field-box';
 import {
@@ -7,7 +7,6 @@ import {
   type FieldProps,
 } from '@/core/components/field/field-input';
 import type { Mask } from '@/core/pad/masked-keys';
-import type { SpareKey } from '@/core/pad/pad-store';
 import { words } from '@/core/words';
 import {
   parseStation,
@@ -20,9 +19,6 @@ import { labelOf, maxLengthOf, unitLabelOf } from '../../domain/fields';
 import { fieldIn, useEditor, useEditorState } from '../editor/editor';
 import { focusNext } from '../editor/focus';
 import { useField } from '../editor/form';
-
-const PLUS: SpareKey = { kind: 'plus' };
-const LETTERS: SpareKey = { kind: 'letters' };
 
 function stationMask(style: StationStyle): Mask {
   return {
@@ -42,14 +38,14 @@ export interface FieldOptions {
   readonly testID?: string;
   readonly mask?: Mask;
   readonly placeholder?: string;
-  readonly spareKey?: SpareKey;
   /** Takes the place of simply storing the keys. */
   readonly onChange?: (keys: string) => void;
   /** For a narrow field: the unit joins the label, to leave the value room. */
   readonly unitAbove?: boolean;
   /** A picker beside the field shows its unit. */
   readonly unitBeside?: boolean;
-  readonly style?: StyleProp<ViewStyle>;
+  readonly style?: ViewStyle;
+  readonly activeStyle?: ViewStyle;
 }
 
 export const OPTIONAL: FieldOptions = { placeholder: words.common.optional };
@@ -63,9 +59,8 @@ function FormInput(props: Omit<FieldProps, 'keys'>): ReactNode {
 }
 
 /** One of the editor's fields, with its label, unit and keypad by its name. */
-export function FormField({
+export const FormField = memo(function FormField({
   name,
-  spareKey,
   unitAbove,
   unitBeside,
   onChange,
@@ -74,6 +69,7 @@ export function FormField({
   placeholder,
   testID,
   style,
+  activeStyle,
 }: FieldOptions & { readonly name: string }): ReactNode {
   const editor = useEditor();
   const { field, form, setValue } = fieldIn(editor, name);
@@ -114,16 +110,22 @@ export function FormField({
     multiline: typing === 'multiline',
   };
   return (
-    <FieldBox {...box} unit={unitBeside ? undefined : box.unit} style={style}>
+    <FieldBox
+      {...box}
+      unit={unitBeside ? undefined : box.unit}
+      style={[styles.share, style]}
+      activeStyle={activeStyle}
+    >
       <FormInput
         {...box}
         testID={testID}
         placeholder={placeholder}
-        spareKey={mask ? PLUS : typing === 'digits' ? LETTERS : spareKey}
         mask={mask ?? ownMask}
         onChange={change}
         onNext={() => focusNext(editor, name)}
       />
     </FieldBox>
   );
-}
+});
+
+const styles = StyleSheet.create({ share: { flex: 1 } });

@@ -10,7 +10,7 @@ import { Keyboard, Platform, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
 import { keysAfter, type Mask } from '../../pad/masked-keys';
-import { type SpareKey, usePad } from '../../pad/pad-store';
+import { usePad } from '../../pad/pad-store';
 import { select, watchReplacing } from './_selection';
 
 export interface Typing {
@@ -20,7 +20,6 @@ export interface Typing {
   readonly keys: string;
   /** Typed on the app's keypad rather than the system's keyboard. */
   readonly keypad: boolean;
-  readonly spareKey?: SpareKey;
   readonly mask?: Mask;
   readonly onChange: (keys: string) => void;
   readonly onNext: () => void;
@@ -38,7 +37,7 @@ interface Wired {
 /** Lets the keypad, a hardware keyboard and paste all type in one input. */
 export function usePadTarget(
   input: RefObject<TextInput | null>,
-  { id, keys, keypad, spareKey, mask, onChange, onNext }: Typing
+  { id, keys, keypad, mask, onChange, onNext }: Typing
 ): Wired {
   const pad = usePad();
   const active = useStore(pad.store, (state) => state.active === id);
@@ -116,10 +115,6 @@ export function usePadTarget(
     const hidden = Keyboard.addListener('keyboardDidHide', pad.close);
     return () => hidden.remove();
   }, [active, pad, systemKeyboard]);
-
-  useLayoutEffect(() => {
-    if (active) pad.store.setState({ spareKey: spareKey ?? null });
-  }, [active, pad, spareKey]);
 
   return {
     shown,

@@ -21,6 +21,8 @@ export interface FieldBoxProps extends Pick<Typing, 'id' | 'keypad'> {
   readonly invalid?: boolean;
   readonly multiline?: boolean;
   readonly style?: StyleProp<ViewStyle>;
+  /** While it is typed in. */
+  readonly activeStyle?: ViewStyle;
 }
 
 /** The label and unit around an input. The whole box takes the tap. */
@@ -32,6 +34,7 @@ export function FieldBox({
   invalid,
   multiline,
   style,
+  activeStyle,
   children,
 }: FieldBoxProps & { readonly children: ReactNode }): ReactNode {
   const styles = useFieldStyles();
@@ -51,37 +54,36 @@ export function FieldBox({
         (active || invalid) && styles.active,
         invalid && styles.invalid,
         style,
+        active && activeStyle,
       ]}
     >
-      <View style={styles.text}>
-        <Label aria-hidden size="caption" tone={invalid ? 'error' : 'muted'}>
-          {label}
-        </Label>
-        <View style={styles.line}>
-          <View style={styles.text}>
-            {!multiline && <Label aria-hidden>{ONE_LINE}</Label>}
-            {children}
-            {!active && <Cover />}
-          </View>
-          {unit ? (
-            <Label aria-hidden size="small" tone="muted">
-              {unit}
-            </Label>
-          ) : null}
+      <Label aria-hidden size="caption" tone={invalid ? 'error' : 'muted'}>
+        {label}
+      </Label>
+      <View style={styles.line}>
+        <View style={styles.text}>
+          {!multiline && <Label aria-hidden>{ONE_LINE}</Label>}
+          {children}
+          {!active && <Cover />}
         </View>
+        {unit ? (
+          <Label aria-hidden size="small" tone="muted">
+            {unit}
+          </Label>
+        ) : null}
+        {/* Here Return starts a new line, and an iPhone has no other way out. */}
+        {multiline && active && (
+          <Button
+            testID={`${id}-done`}
+            label={words.keypad.hideKeyboard}
+            glyph="hideKeys"
+            look="raised"
+            round
+            style={styles.done}
+            onPress={pad.close}
+          />
+        )}
       </View>
-      {/* Here Return starts a new line, and an iPhone has no other way out. */}
-      {multiline && active && (
-        <Button
-          testID={`${id}-done`}
-          label={words.keypad.hideKeyboard}
-          glyph="hideKeys"
-          look="raised"
-          round
-          style={styles.done}
-          onPress={pad.close}
-        />
-      )}
     </Pressable>
   );
 }

@@ -4,8 +4,7 @@ import { STRONG, TYPE_SCALE } from '../../tokens/type-scale';
 export const useFieldStyles = tokenStyles(({ color, corner, size, space }) => ({
   box: {
     minHeight: size.field,
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     paddingHorizontal: space.s,
     paddingVertical: space.xs,
     borderRadius: corner.field,

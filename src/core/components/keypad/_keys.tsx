@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Pad, SpareKey } from '../../pad/pad-store';
+import type { Pad } from '../../pad/pad-store';
 import type { Tap } from '../../taps/second-tap';
 import { words } from '../../words';
 import { Glyph } from '../glyph';
@@ -64,6 +64,10 @@ const NEXT: PadKey = {
 };
 
 /** Plus for a station, ABC for a number with letters, or a value to use again. */
+export type SpareKey =
+  | { readonly kind: 'plus' | 'letters' }
+  | { readonly kind: 'same'; readonly text: string };
+
 function spareKeyOf(spare: SpareKey): PadKey {
   switch (spare.kind) {
     case 'plus':
@@ -79,13 +83,13 @@ function spareKeyOf(spare: SpareKey): PadKey {
         ),
         act: (pad) => pad.target()?.switchToLetters(),
       };
-    case 'fill':
+    case 'same':
       return {
         id: 'same',
         look: 'command',
         face: (
           <>
-            <Label size="pinnedCaption">{spare.label}</Label>
+            <Label size="pinnedCaption">{words.keypad.same}</Label>
             <Label size="pinnedRow" strong>
               {spare.text}
             </Label>
@@ -104,6 +108,6 @@ const UPPER_ROWS: Grid = [
 ];
 const ZERO = typing('0');
 
-export function gridWith(spare: SpareKey | null): Grid {
-  return [...UPPER_ROWS, [POINT, ZERO, spare && spareKeyOf(spare), NEXT]];
+export function gridWith(spare?: SpareKey): Grid {
+  return [...UPPER_ROWS, [POINT, ZERO, spare ? spareKeyOf(spare) : null, NEXT]];
 }

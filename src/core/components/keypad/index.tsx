@@ -9,17 +9,21 @@ import { usePad } from '../../pad/pad-store';
 import { tokenStyles, useViewport } from '../../tokens';
 import { HomeBarRoom } from '../page';
 import { Key } from './_key';
-import { gridWith, type PadKey } from './_keys';
+import { gridWith, type PadKey, type SpareKey } from './_keys';
 import { useTouches } from './_use-touches';
 import { useTurns } from './_use-turns';
 
+interface KeypadProps {
+  readonly spare?: SpareKey;
+}
+
 const Keys = memo(function Keys({
+  spare,
   onPress,
-}: {
+}: KeypadProps & {
   readonly onPress: (key: PadKey) => void;
 }): ReactNode {
   const styles = useStyles();
-  const spare = useStore(usePad().store, (state) => state.spareKey);
   const grid = useMemo(() => gridWith(spare), [spare]);
   const { views, surfaceProps } = useTouches(grid, onPress);
 
@@ -46,7 +50,7 @@ const Keys = memo(function Keys({
 });
 
 /** Apart from the keys, so that a turn renders none of them. */
-function KeysInTurn(): ReactNode {
+function KeysInTurn({ spare }: KeypadProps): ReactNode {
   const pad = usePad();
   const inTurn = useTurns();
   const press = useCallback(
@@ -56,11 +60,11 @@ function KeysInTurn(): ReactNode {
     },
     [inTurn, pad]
   );
-  return <Keys onPress={press} />;
+  return <Keys spare={spare} onPress={press} />;
 }
 
 /** The app's own number pad, shown while a number field has focus. */
-export const Keypad = memo(function Keypad(): ReactNode {
+export const Keypad = memo(function Keypad({ spare }: KeypadProps): ReactNode {
   const styles = useStyles();
   const { short } = useViewport();
   const pad = usePad();
@@ -71,7 +75,7 @@ export const Keypad = memo(function Keypad(): ReactNode {
   return (
     <View testID="keypad" style={styles.tray} {...KEEPS_FOCUS}>
       <View style={[styles.room, short && styles.shortRoom]}>
-        <KeysInTurn />
+        <KeysInTurn spare={spare} />
       </View>
       <HomeBarRoom />
     </View>

@@ -4,11 +4,10 @@ import {
   type Editor,
   useEditorOf,
 } from '@/calculation/presentation/editor/editor';
-import { useFormValues } from '@/calculation/presentation/editor/form';
 import { useDebouncedOutcome } from '@/calculation/presentation/editor/use-debounced-outcome';
 
 import type { Analysis } from '../domain/analysis';
-import type { BarValues } from '../domain/record/rows';
+import type { OfBar } from '../domain/kinds/kind';
 import { YIELD_TOOL, type YieldTypes } from '../domain/tool';
 
 export type YieldEditor = Editor<YieldTypes>;
@@ -35,10 +34,16 @@ export function useDebouncedAnalysis(): Analysis {
   return useDebouncedOutcome(useYieldEditor()).numbers;
 }
 
-export function useBarValues<Value>(
-  select: (values: BarValues) => Value
-): Value {
-  return useFormValues(useYieldEditor().barForm, select);
+/** One value of the open row. The store changes with every key in the bar. */
+export function useBar<Value>(select: OfBar<Value>): Value {
+  const { store, barForm } = useYieldEditor();
+  return useStore(store, ({ outcome, bar }) =>
+    select(outcome.numbers, bar?.rowId ?? null, barForm.getValues())
+  );
+}
+
+export function useRowId(): string | null {
+  return useBar((_analysis, id) => id);
 }
 
 /** Whether a shift is under way: there are tickets that count, or the path has begun. */

@@ -19,7 +19,7 @@ import { type Kind, numberedTable } from './kind';
 const { columns } = words.rows;
 
 /** Where the segments have no one depth, a new area must be told its own. */
-export function depthInDoubt(
+function depthInDoubt(
   { plan, inputs: { values, rows } }: Analysis,
   rowId: string | null
 ): boolean {
@@ -72,6 +72,8 @@ export const AREA: Kind = {
 
   firstField: ({ inputs }, { id }) =>
     rowWithId(inputs.rows.area, id)?.lengthFt ? 'area-length' : 'area-size',
+
+  barDetail: (_analysis, id) => (id ? null : words.checks.areaCounts),
 
   skipped: (values) => [
     'area-depth',

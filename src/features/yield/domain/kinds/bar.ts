@@ -30,8 +30,8 @@ export function openedBar(
   target: RowTarget,
   under: Bar['under'] = null
 ): { readonly bar: Bar; readonly barValues: Partial<BarValues> } {
-  const { kind, id = null, given, preset } = target;
-  const values = { ...KINDS[kind].prefill(analysis, target), ...preset };
+  const { kind, id = null, given } = target;
+  const values = KINDS[kind].prefill(analysis, target);
   const prefill: Bar['prefill'] = mapValues(BAR_FIELDS, (field, name) =>
     String(formValueOf(field, values[name], analysis.inputs.stationStyle))
   );
@@ -48,7 +48,7 @@ export function readBar(
   typing: string | null
 ): BarReading {
   const { values, stationStyle } = analysis.inputs;
-  const { read, skipped, interpret } = KINDS[kindOf(bar)];
+  const { read, skipped, interpret, again } = KINDS[kindOf(bar)];
   const parser = createParser(BAR_FIELDS, {
     values: {
       ...values,
@@ -65,6 +65,7 @@ export function readBar(
     fields: parser.fields,
     issues: parser.issues,
     skipped: skipped?.(barValues, bar.prefill),
+    again: bar.rowId ? undefined : again?.(analysis),
     propose: problemsOf(parser).length === 0 ? propose : null,
   };
 }

@@ -14,7 +14,7 @@ import { laneName } from '../wording/places';
 import { gate } from './gate';
 import type { BarParser, Kind } from './kind';
 import { countingLoads, loadRangeOf } from './last-load';
-import { markOf, stretchText } from './waypoint-text';
+import { fromText, laneText, markOf, stretchText } from './waypoint-text';
 
 const text = words.checks;
 
@@ -54,6 +54,10 @@ export const CHECK: Kind = {
   },
 
   firstField: () => 'check-station',
+
+  barTitle: (analysis, id) => laneText(analysis, id) || words.rows.name.check,
+
+  barDetail: fromText,
 
   skipped: (_values, prefill) =>
     prefill['check-total'] ? ['check-total', 'check-unlaid'] : ['check-unlaid'],

@@ -53,6 +53,13 @@ export const DEDUCTION: Kind = {
 
   firstField: () => 'deduction-quantity',
 
+  barTitle({ placed }, _id, values) {
+    const ticket = ticketName(placed.totals, values['deduction-ticket']);
+    return ticket && words.rows.notPlacedFrom(ticket);
+  },
+
+  barDetail: () => words.rows.reasons,
+
   leadsToTicket: (values) => values['deduction-ticket'] !== '',
 
   read(parser, { inputs: { rows }, unit }, rowId) {

@@ -22,7 +22,7 @@ import { laneName, placeText, reachText } from '../wording/places';
 import { gate } from './gate';
 import { routesOn } from './gate/other-lanes';
 import type { Kind, Proposal, RowAnswer, RowChange } from './kind';
-import { markOf, stretchText } from './waypoint-text';
+import { fromText, laneText, markOf, stretchText } from './waypoint-text';
 
 const text = words.finish;
 
@@ -179,6 +179,10 @@ export const FINISH: Kind = {
   },
 
   firstField: () => 'run-end-station',
+
+  barTitle: (analysis, id) => laneText(analysis, id) || words.rows.name.finish,
+
+  barDetail: fromText,
 
   read(parser, analysis, rowId) {
     const stationFt = parser.number('run-end-station');

@@ -15,8 +15,6 @@ export interface RowTarget {
   readonly id?: string | null;
   /** Values that the user has already given, by the tap that opens the bar. */
   readonly given?: Partial<BarValues>;
-  /** Values to start with that, like a prefill, do not count as typed. */
-  readonly preset?: Partial<BarValues>;
 }
 
 export type BarParser = FieldParser<YieldValues & BarValues>;
@@ -62,6 +60,13 @@ export interface RowText {
   readonly aside?: string;
 }
 
+/** Something about the open row. A new one has no id. */
+export type OfBar<Value> = (
+  analysis: Analysis,
+  rowId: string | null,
+  values: BarValues
+) => Value;
+
 /** All that is particular to one kind of row: its bar, its changes and its words. */
 export interface Kind {
   /** Numbers are written as their keys. */
@@ -70,6 +75,11 @@ export interface Kind {
     target: RowTarget
   ): Partial<Record<keyof BarValues, string | number | null>>;
   firstField(analysis: Analysis, target: RowTarget): keyof BarValues;
+  /** The bar's head. With no title, it has the kind's name. */
+  readonly barTitle?: OfBar<string | null | undefined>;
+  readonly barDetail?: OfBar<string | null | undefined>;
+  /** What one key types again, in a new row. */
+  again?(analysis: Analysis): Partial<BarValues>;
   /** Optional fields: Next finishes the row without visiting them. */
   skipped?(
     values: BarValues,

@@ -16,20 +16,9 @@ import { laneName } from '../wording/places';
 import { gate } from './gate';
 import { startGate } from './gate/start';
 import type { BarParser, Kind, Proposal } from './kind';
-import { markOf } from './waypoint-text';
+import { crewBefore, fromText, laneText, markOf } from './waypoint-text';
 
 const text = words.road;
-
-/** Where the crew is before a row or, for a new one, now. */
-export function crewBefore(
-  analysis: Analysis,
-  rowId: string | null
-): Crew | null {
-  const { points, crew } = analysis.path;
-  const last = points.at(-1);
-  const mark = markOf(analysis, rowId)?.point;
-  return mark ? mark.from : last?.kind === 'finish' ? last.from : crew;
-}
 
 /** The station to offer for going on in a segment. Where there could be two, or in a skip, it offers none. */
 export function likelyStart(
@@ -136,6 +125,11 @@ export const MOVE: Kind = {
   },
 
   firstField: () => 'move-left',
+
+  barTitle: () => text.moveOrSkip,
+
+  barDetail: (analysis, id) =>
+    dotted([laneText(analysis, id), fromText(analysis, id)]),
 
   skipped: () => ['move-end'],
 

@@ -119,6 +119,20 @@ export const SEGMENT: Kind = {
   firstField: ({ plan }, { id }) =>
     !id && plan.at(-1)?.endStaFt != null ? 'segment-end' : 'segment-start',
 
+  barTitle: ({ plan }, id) =>
+    id &&
+    words.rows.numbered(
+      words.rows.name.segment,
+      (rowWithId(plan, id)?.index ?? 0) + 1
+    ),
+
+  barDetail: ({ inputs }, _id, values) =>
+    lengthText(
+      values['segment-start'],
+      values['segment-end'],
+      inputs.stationStyle
+    ),
+
   read(parser, { inputs: { rows, values }, plan }, rowId) {
     const old = rowWithId(rows.segment, rowId);
     const tapers = !parser.isBlank('segment-endWidth');

@@ -1,11 +1,14 @@
+import type { Bar } from '@/calculation/domain/draft';
 import { format } from '@/calculation/domain/format';
 import { readLoad } from '@/calculation/domain/load-size';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { FULL_TRUCK } from '@/roadway/limits';
+import { inFull } from '@/roadway/rounding';
 import { withImpliedPoint } from '@/roadway/typos';
 
 import type { Analysis } from '../analysis';
+import { ticketName } from '../analysis/placed';
 import { keepingRejections } from '../record/rejections';
 import { except, rowWithId, upsert, type YieldRows } from '../record/rows';
 import type { Ticket } from '../record/ticket';
@@ -69,6 +72,17 @@ function notPlacedText({ id }: Ticket, { placed, unit }: Analysis): string {
     : '';
 }
 
+/** Four digits with no point may be a truckload. What the row already held stays as it is. */
+export function quantityAsMeant(
+  keys: string,
+  { unit }: Analysis,
+  prefill?: Bar['prefill']
+): string {
+  return keys === prefill?.['ticket-quantity']
+    ? keys
+    : withImpliedPoint(keys, unit);
+}
+
 export const TICKET: Kind = {
   quiet: true,
 
@@ -87,10 +101,27 @@ export const TICKET: Kind = {
 
   leadsToTicket: () => true,
 
-  interpret: ({ 'ticket-quantity': keys }, { unit }, prefill) =>
-    keys === prefill['ticket-quantity']
-      ? {}
-      : { 'ticket-quantity': withImpliedPoint(keys, unit) },
+  barTitle: ({ placed: { totals, net }, unit }, id) =>
+    ticketName(totals, id) ||
+    (totals.tickets[0] && words.rows.net(format.quantity(net, unit))),
+
+  barDetail({ placed: { totals } }, id) {
+    const last = id ? undefined : totals.tickets.at(-1);
+    const count = words.rows.count(
+      totals.tickets.length,
+      words.rows.noun.ticket
+    );
+    return last && dotted([count, words.rows.last(inFull(last.quantity, 2))]);
+  },
+
+  again({ placed }) {
+    const last = placed.totals.tickets.at(-1);
+    return { 'ticket-quantity': last && inFull(last.quantity, 2) };
+  },
+
+  interpret: ({ 'ticket-quantity': keys }, analysis, prefill) => ({
+    'ticket-quantity': quantityAsMeant(keys, analysis, prefill),
+  }),
 
   read(parser, analysis, rowId) {
     const { inputs, placed, unit } = analysis;

@@ -10,9 +10,8 @@ export const LOGGED_KINDS = [
   'check',
   'move',
 ] as const;
-export type LoggedKind = (typeof LOGGED_KINDS)[number];
 
-interface Logged {
+export interface Logged {
   readonly id: string;
   readonly order: number;
 }

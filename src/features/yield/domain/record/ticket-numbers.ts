@@ -1,6 +1,8 @@
 import Big from 'big.js';
+import memoizeOne from 'memoize-one';
 
 import type { Check } from './check';
+import { rowWithId, type YieldRows } from './rows';
 import type { Ticket } from './ticket';
 
 const LAST_DIGITS = /\d+(?=\D*$)/;
@@ -78,6 +80,13 @@ export function placeByNumber(
   );
   return lower ? { check, higher } : undefined;
 }
+
+/** A ticket, or else the newest, with its place if it is a late one. */
+export const lateTicket = memoizeOne((rows: YieldRows, id: string | null) => {
+  const ticket = rowWithId(rows.ticket, id) ?? rows.ticket.at(-1);
+  const place = ticket && placeByNumber(ticket, rows.ticket, rows.check);
+  return place && { ...place, ticket };
+});
 
 /** Shorter numbers count loads, and start again each day. */
 const SERIAL_DIGITS = 4;

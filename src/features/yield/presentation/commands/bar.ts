@@ -26,16 +26,15 @@ export function sayFull(editor: YieldEditor, kind: RowKind): void {
   });
 }
 
-export function fillBar(editor: YieldEditor, target: RowTarget): void {
-  editor.edit(openedBar(analysisOf(editor), target));
-}
-
 /** Puts the focus in the open row, or closes the keypad where there is none. */
 export function focusBar(editor: YieldEditor): void {
   const { bar } = editor.store.getState();
   if (bar === null) return editor.pad.close();
   const target = { kind: kindOf(bar), id: bar.rowId };
-  editor.pad.focus(KINDS[target.kind].firstField(analysisOf(editor), target));
+  const first = KINDS[target.kind].firstField(analysisOf(editor), target);
+  // Said ahead of the field's mounting, so that the bar and keypad are drawn once.
+  editor.pad.entered(first, true);
+  editor.pad.focus(first);
 }
 
 /** Opens the bar on a row, in place of whatever it holds. */
@@ -88,5 +87,6 @@ export function refreshBar(editor: YieldEditor): void {
   const gone =
     bar.rowId !== null && !rows[kind].some(({ id }) => id === bar.rowId);
   if (gone) closeBar(editor);
-  else if (!barEdited && !bar.under) fillBar(editor, { kind, id: bar.rowId });
+  else if (!barEdited && !bar.under)
+    editor.edit(openedBar(analysisOf(editor), { kind, id: bar.rowId }));
 }

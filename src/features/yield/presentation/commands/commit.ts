@@ -1,13 +1,15 @@
 import type { Bar } from '@/calculation/domain/draft';
 import { format } from '@/calculation/domain/format';
 import { type Issue, problemsOf } from '@/calculation/domain/outcome';
+import type { Edit } from '@/calculation/presentation/editor/editor';
 import { editWithUndo } from '@/calculation/presentation/editor/undoable';
 import { present } from '@/core/helpers/lists';
 import { newId } from '@/core/helpers/new-id';
 import { words } from '@/core/words';
 
+import type { Analysis } from '../../domain/analysis';
 import { KINDS } from '../../domain/kinds';
-import { kindOf, readBar } from '../../domain/kinds/bar';
+import { kindOf, openedBar, readBar } from '../../domain/kinds/bar';
 import type {
   Proposal,
   RowChange,
@@ -16,11 +18,11 @@ import type {
 } from '../../domain/kinds/kind';
 import { type Stamp, stampFor } from '../../domain/record/log';
 import { overfullKind } from '../../domain/record/rows';
+import type { YieldTypes } from '../../domain/tool';
 import { analysisOf, type YieldEditor } from '../use-yield';
 import {
   barAfter,
   closeBar,
-  fillBar,
   focusBar,
   fullMessage,
   openBar,
@@ -43,7 +45,8 @@ function applyChange(
   editor: YieldEditor,
   { rows, values, remark }: RowChange,
   title: string,
-  quiet = false
+  quiet = false,
+  barFor?: Edit<YieldTypes>['barFor']
 ): string | null {
   const before = analysisOf(editor);
   const full = overfullKind({ ...before.inputs.rows, ...rows });
@@ -51,7 +54,7 @@ function applyChange(
     sayFull(editor, full);
     return fullMessage(full);
   }
-  editWithUndo(editor, { rows, values }, () => {
+  editWithUndo(editor, { rows, values, barFor }, () => {
     const { placed, unit } = analysisOf(editor);
     const message = present([
       remark,
@@ -116,7 +119,7 @@ export function commitBar(
   editor: YieldEditor,
   bar: Bar,
   then: (unadded: Unadded | null) => void,
-  toTicket: () => boolean = () => false
+  toTicket: (analysis: Analysis) => boolean = () => false
 ): void {
   const kind = kindOf(bar);
   const isNew = bar.rowId === null;
@@ -147,12 +150,13 @@ export function commitBar(
       editor,
       change,
       text[isNew ? 'added' : 'changed'](text.name[kind]),
-      isNew && KINDS[kind].quiet
+      isNew && KINDS[kind].quiet,
+      ({ numbers }) =>
+        isNew && (kind === 'ticket' || toTicket(numbers))
+          ? openedBar(numbers, { kind: 'ticket' })
+          : barAfter(bar)
     );
     if (refusal !== null) return refuse({ message: refusal });
-    if (isNew && (kind === 'ticket' || toTicket()))
-      fillBar(editor, { kind: 'ticket' });
-    else editor.edit(barAfter(bar));
     then(null);
     if (opens) openBar(editor, opens);
   });

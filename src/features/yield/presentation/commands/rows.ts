@@ -2,21 +2,22 @@ import type { RowEntry } from '@/calculation/presentation/editor/editor';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
-import { isFinished } from '../../domain/analysis';
+import { type Analysis, isFinished } from '../../domain/analysis';
 import { KINDS } from '../../domain/kinds';
 import { kindOf, readBar } from '../../domain/kinds/bar';
 import type { RowTarget } from '../../domain/kinds/kind';
 import { markOf } from '../../domain/kinds/waypoint-text';
-import { type LoggedKind, placedBefore } from '../../domain/record/log';
+import { type Logged, placedBefore } from '../../domain/record/log';
 import { stillOnTheWay } from '../../domain/record/on-the-way';
 import {
   except,
   type RowKind,
   rowWithId,
   upsert,
+  type YieldRows,
 } from '../../domain/record/rows';
 import { TICKETS } from '../../domain/record/ticket';
-import { placeByNumber } from '../../domain/record/ticket-numbers';
+import { lateTicket } from '../../domain/record/ticket-numbers';
 import type { YieldTypes } from '../../domain/tool';
 import { analysisOf, type YieldEditor } from '../use-yield';
 import { barAfter, closeBar, focusBar, openBar, refreshBar } from './bar';
@@ -42,8 +43,7 @@ export function openRow(
   });
 }
 
-function takesTickets(editor: YieldEditor): boolean {
-  const analysis = analysisOf(editor);
+function takesTickets(analysis: Analysis): boolean {
   const { byTicket, tickets } = analysis.placed.totals;
   return byTicket && !isFinished(analysis) && tickets.length < TICKETS.most;
 }
@@ -67,7 +67,7 @@ export function finishRow(editor: YieldEditor): void {
       if (unadded?.field) editor.pad.focus(unadded.field);
       else focusBar(editor);
     },
-    () => leads === true && takesTickets(editor)
+    (analysis) => leads === true && takesTickets(analysis)
   );
 }
 
@@ -102,16 +102,26 @@ export function removeRow(
   changeRows(editor, change, text.removed(text.name[kind]));
 }
 
+/** A row that can go to the other side of a check. A ticket's deduction only goes with its ticket. */
+export function movableRow(
+  rows: YieldRows,
+  id: string | null
+): Logged | undefined {
+  if (id === null) return undefined;
+  const loose = rows.deduction.filter(({ ticketId }) => ticketId === null);
+  return rowWithId([...rows.ticket, ...loose, ...rows.area, ...rows.move], id);
+}
+
 /** Moves a row to the other side of a check. */
 export function moveAcross(
   editor: YieldEditor,
-  kind: LoggedKind,
+  kind: RowKind,
   id: string,
   checkId: string
 ): void {
   moveOn(editor, () => {
     const { rows } = editor.store.getState();
-    const row = rows[kind].find((one) => one.id === id);
+    const row = movableRow(rows, id);
     const check = rowWithId(rows.check, checkId);
     if (!row || !check) return;
     const side = row.order > check.order ? 'before' : 'after';
@@ -128,13 +138,16 @@ export function moveAcross(
 }
 
 /** Puts a late ticket where its number belongs. It is then no truck that has just arrived. */
-export function placeLateTicket(editor: YieldEditor, id: string): void {
+export function placeLateTicket(
+  editor: YieldEditor,
+  rowId: string | null
+): void {
+  const id = lateTicket(editor.store.getState().rows, rowId)?.ticket.id;
   moveOn(editor, () => {
     const { rows } = editor.store.getState();
-    const late = rowWithId(rows.ticket, id);
-    const place = late && placeByNumber(late, rows.ticket, rows.check);
+    const place = id && lateTicket(rows, id);
     if (!place) return;
-    const ticket = upsert(rows.ticket, { ...late, entered: 0 });
+    const ticket = upsert(rows.ticket, { ...place.ticket, entered: 0 });
     changeRows(
       editor,
       {

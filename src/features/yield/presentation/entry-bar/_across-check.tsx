@@ -6,23 +6,18 @@ import { HStack } from '@/core/components/layout';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
-import { countBefore, type LoggedKind } from '../../domain/record/log';
-import { moveAcross } from '../commands/rows';
-import { useAnalysis, useYieldEditor } from '../use-yield';
-import { useRowId } from './_bar-parts';
+import { countBefore } from '../../domain/record/log';
+import type { RowKind } from '../../domain/record/rows';
+import { movableRow, moveAcross } from '../commands/rows';
+import { useBar, useYieldEditor } from '../use-yield';
 
 /** For a row in the log: a button for each check beside it. Neither ever changes sides. */
-export function AcrossCheck({
-  kind,
-}: {
-  readonly kind: LoggedKind;
-}): ReactNode {
+export function AcrossCheck({ kind }: { readonly kind: RowKind }): ReactNode {
   const editor = useYieldEditor();
-  const id = useRowId();
-  const rows = useAnalysis(({ inputs }) => inputs.rows);
-  const row = rows[kind].find((one) => one.id === id);
-  if (!row || rows.check.length === 0) return null;
-  const next = countBefore(rows.check, row.order);
+  const row = useBar(({ inputs }, id) => movableRow(inputs.rows, id));
+  const checks = useBar(({ inputs }) => row && inputs.rows.check);
+  if (!row || !checks?.[0]) return null;
+  const next = countBefore(checks, row.order);
   return (
     <HStack>
       {(
@@ -31,7 +26,7 @@ export function AcrossCheck({
           ['after', next],
         ] as const
       ).map(([side, index]) => {
-        const check = rows.check[index];
+        const check = checks[index];
         return (
           <View key={side} style={HALF}>
             {check && (

@@ -21,7 +21,7 @@ import {
 import { laneName } from '../../domain/wording/places';
 import { closeHowMuchMore } from '../commands/how-much-more';
 import { useAnalysis, useYieldEditor } from '../use-yield';
-import { CloseButton } from './_bar-parts';
+import { CloseButton } from './_bar-head';
 
 const { more } = words;
 
@@ -61,8 +61,7 @@ function TargetLane(): ReactNode {
 /** What is on the way, and where to. The strip has the answer. */
 export function HowMuchMore(): ReactNode {
   const editor = useYieldEditor();
-  const close = (): void => closeHowMuchMore(editor);
-  useBackPress(true, close);
+  useBackPress(true, () => closeHowMuchMore(editor));
   const leftOut = useAnalysis(leftOutText);
   const endless = useAnalysis(({ road }) => road.endless);
   const average = useAnalysis(({ placed }) => averageLoad(placed));
@@ -95,7 +94,7 @@ export function HowMuchMore(): ReactNode {
       <FieldRow
         names={['more-trucks', 'more-onTheWay']}
         options={options}
-        trailing={<CloseButton onPress={close} />}
+        trailing={<CloseButton close={closeHowMuchMore} />}
       />
       <FieldRow names={['more-loadSize', 'more-station']} options={options}>
         <TargetLane />

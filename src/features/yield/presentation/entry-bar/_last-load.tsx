@@ -15,8 +15,7 @@ import { words } from '@/core/words';
 import type { Analysis } from '../../domain/analysis';
 import { ticketName } from '../../domain/analysis/placed';
 import { type LoadRange, loadRangeOf } from '../../domain/kinds/last-load';
-import { useAnalysis, useBarValues, useYieldEditor } from '../use-yield';
-import { useRowId } from './_bar-parts';
+import { useAnalysis, useBar, useRowId, useYieldEditor } from '../use-yield';
 
 const text = words.checks;
 
@@ -79,7 +78,7 @@ export function LastLoad(): ReactNode {
   const editor = useYieldEditor();
   const analysis = useAnalysis((all) => all);
   const range = loadRangeOf(analysis, useRowId());
-  const chosen = useBarValues((values) => values['check-through']);
+  const chosen = useBar((_analysis, _id, values) => values['check-through']);
   const submitted = useEditorState(({ bar }) => bar?.submitted);
   if (range.most === 0) return null;
 

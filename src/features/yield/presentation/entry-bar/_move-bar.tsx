@@ -1,34 +1,48 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FieldRow } from '@/calculation/presentation/form/field-row';
+import { Button } from '@/core/components/button';
 import { Picker } from '@/core/components/picker';
 import { words } from '@/core/words';
 import { parseStation, stationKeys } from '@/roadway/stations';
 
-import { crewBefore, likelyStart } from '../../domain/kinds/move';
+import { likelyStart } from '../../domain/kinds/move';
+import { crewBefore } from '../../domain/kinds/waypoint-text';
 import { NEW_SEGMENT } from '../../domain/record/move';
 import { rowWithId } from '../../domain/record/rows';
+import { openMove } from '../commands/bar';
 import {
   analysisOf,
-  useAnalysis,
-  useBarValues,
+  useBar,
+  useRowId,
   useYieldEditor,
+  type YieldEditor,
 } from '../use-yield';
-import { AcrossCheck } from './_across-check';
-import { DoneButton, useRowId } from './_bar-parts';
-import { CrewHead } from './_crew-head';
+import type { BarLayout } from './_layout';
 
 const text = words.road;
 const HALF = { flexGrow: 1, flexBasis: 0 };
-const OPEN_END = { 'move-end': { placeholder: words.fields.open } };
+
+export function AddMove(): ReactNode {
+  const editor = useYieldEditor();
+  return (
+    useRowId() === null && (
+      <Button
+        testID="add-move"
+        label={text.moveOrSkip}
+        pinned
+        onPress={() => openMove(editor)}
+      />
+    )
+  );
+}
 
 /** The segments by their number, and then a new one. A choice fills in where it starts. */
 function SegmentPicker(): ReactNode {
   const editor = useYieldEditor();
   const rowId = useRowId();
-  const plan = useAnalysis((analysis) => analysis.plan);
-  const chosen = useBarValues((values) => values['move-segment']);
+  const plan = useBar((analysis) => analysis.plan);
+  const chosen = useBar((_analysis, _id, values) => values['move-segment']);
   const segmentAt = (value: string) => plan[Number(value) - 1];
   const index = rowWithId(plan, chosen)?.index;
 
@@ -61,52 +75,36 @@ function SegmentPicker(): ReactNode {
   );
 }
 
-/** In the order that it happened: left off at, went on in, from. */
-export function MoveBar(): ReactNode {
-  const editor = useYieldEditor();
-  const id = useRowId();
-  const isNew = useBarValues(
-    (values) => values['move-segment'] === NEW_SEGMENT
-  );
-  const unnamed = useAnalysis(
-    (analysis) => crewBefore(analysis, id)?.segment.lane[0]?.label === ''
-  );
-  // A change of width goes on from where it left off, and still does after a correction.
-  const onChange = (keys: string): void => {
-    const { 'move-left': left, 'move-start': start } =
-      editor.barForm.getValues();
-    const follows = start === left && (left !== '' || id !== null);
-    editor.edit({
-      barValues: { 'move-left': keys, ...(follows && { 'move-start': keys }) },
-    });
-  };
-  const done = <DoneButton testID="move-done" />;
-  return (
-    <>
-      <CrewHead kind="move" />
-      <FieldRow
-        names={['move-left']}
-        options={{ 'move-left': { onChange } }}
-        beside={
-          <View style={HALF}>
-            <SegmentPicker />
-          </View>
-        }
-      />
-      <FieldRow
-        names={['move-start', 'move-end']}
-        options={OPEN_END}
-        trailing={!isNew && done}
-      />
-      {isNew && (
-        <>
-          <FieldRow names={['move-width', 'move-depth']} trailing={done} />
-          <FieldRow
-            names={unnamed ? ['move-oldLabel', 'move-label'] : ['move-label']}
-          />
-        </>
-      )}
-      <AcrossCheck kind="move" />
-    </>
-  );
+/** A change of width goes on from where it left off, and still does after a correction. */
+function leaveOffAt(editor: YieldEditor, keys: string): void {
+  const { 'move-left': left, 'move-start': start } = editor.barForm.getValues();
+  const follows =
+    start === left && (left || editor.store.getState().bar?.rowId);
+  editor.edit({
+    barValues: { 'move-left': keys, ...(follows && { 'move-start': keys }) },
+  });
 }
+
+/** In the order that it happened: left off at, went on in, from. */
+export const MOVE_BAR: BarLayout = {
+  lines(analysis, id, values) {
+    const stations = [['move-left'], ['move-start', 'move-end']] as const;
+    if (values['move-segment'] !== NEW_SEGMENT) return stations;
+    const unnamed = crewBefore(analysis, id)?.segment.lane[0]?.label === '';
+    return [
+      ...stations,
+      ['move-width', 'move-depth'],
+      unnamed ? ['move-oldLabel', 'move-label'] : ['move-label'],
+    ];
+  },
+  options: (editor) => ({
+    'move-left': { onChange: (keys) => leaveOffAt(editor, keys) },
+    'move-end': { placeholder: words.fields.open },
+  }),
+  beside: (
+    <View style={HALF}>
+      <SegmentPicker />
+    </View>
+  ),
+  doneAt: 1,
+};

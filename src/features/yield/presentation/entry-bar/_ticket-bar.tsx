@@ -1,140 +1,116 @@
-import { type ReactNode, useMemo } from 'react';
-import { useStore } from 'zustand';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { format } from '@/calculation/domain/format';
-import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { Button } from '@/core/components/button';
-import { dotted } from '@/core/helpers/lists';
-import type { Mask } from '@/core/pad/masked-keys';
 import { words } from '@/core/words';
-import { inFull } from '@/roadway/rounding';
-import { withImpliedPoint } from '@/roadway/typos';
+import { shortStation } from '@/roadway/stations';
 
-import { ticketName } from '../../domain/analysis/placed';
-import { openRow } from '../commands/rows';
+import { isFinished } from '../../domain/analysis';
+import { quantityAsMeant } from '../../domain/kinds/ticket';
+import { lateTicket } from '../../domain/record/ticket-numbers';
+import { openBar } from '../commands/bar';
+import { openRow, placeLateTicket } from '../commands/rows';
+import { resumeSection } from '../commands/section';
 import { AddCheck, HowMuchMoreButton } from '../shift-buttons';
-import {
-  analysisOf,
-  useAnalysis,
-  useBarValues,
-  useYieldEditor,
-  type YieldEditor,
-} from '../use-yield';
-import { AcrossCheck } from './_across-check';
-import { BarHead, DoneButton, useRowId } from './_bar-parts';
-import { LateTicket, ResumeOffer } from './_ticket-offers';
+import { analysisOf, useBar, useRowId, useYieldEditor } from '../use-yield';
+import type { BarLayout } from './_layout';
 
-const { rows } = words;
-const NUMBERS = ['ticket-number', 'ticket-quantity'] as const;
-const SHARES = {
-  number: { flex: 2 },
-  quantity: { flex: 1.7 },
-  note: { flex: 1, minWidth: 52 },
-};
 /** A longer ticket number needs the note's share of the line. */
 const DIGITS_BESIDE_NOTE = 6;
-const NOTING = { flex: 3 };
+const SHARES = StyleSheet.create({
+  number: { flex: 2 },
+  quantity: { flex: 1.7 },
+  note: { minWidth: 52 },
+  noting: { flex: 3 },
+});
 
-function pointMask(editor: YieldEditor): Mask {
-  return {
-    show: (keys) =>
-      keys === editor.store.getState().bar?.prefill['ticket-quantity']
-        ? keys
-        : withImpliedPoint(keys, analysisOf(editor).unit),
-    adopt: (pasted) => pasted,
-  };
-}
-
-function NewTicketHead(): ReactNode {
-  const { totals, net } = useAnalysis(({ placed }) => placed);
-  const unit = useAnalysis((analysis) => analysis.unit);
-  const last = totals.tickets.at(-1);
-  return (
-    <BarHead
-      kind="ticket"
-      title={last && rows.net(format.quantity(net, unit))}
-      detail={
-        last &&
-        dotted([
-          rows.count(totals.tickets.length, rows.noun.ticket),
-          rows.last(inFull(last.quantity, 2)),
-        ])
-      }
-    >
-      <AddCheck inBar />
-      <HowMuchMoreButton inBar />
-    </BarHead>
-  );
-}
-
-function OldTicketHead({ id }: { readonly id: string }): ReactNode {
-  const editor = useYieldEditor();
-  const name = useAnalysis(({ placed }) => ticketName(placed.totals, id));
-  return (
-    <BarHead kind="ticket" title={name}>
-      <Button
-        testID="ticket-not-placed"
-        label={rows.notPlaced}
-        look="tinted"
-        pinned
-        onPress={() =>
-          openRow(editor, {
-            kind: 'deduction',
-            given: { 'deduction-ticket': id },
-          })
-        }
-      />
-    </BarHead>
-  );
-}
-
-export function TicketBar(): ReactNode {
+/** A ticket after the finish is a late one, unless paving went on. So is one whose number is in an earlier stretch. */
+function Offers(): ReactNode {
   const editor = useYieldEditor();
   const id = useRowId();
-  const noting = useStore(
-    editor.pad.store,
-    ({ active }) => active === 'ticket-note'
-  );
-  const longNumber = useBarValues(
-    (values) => values['ticket-number'].length > DIGITS_BESIDE_NOTE
-  );
-  const noteBelow = id !== null || longNumber;
-  const lastQuantity = useAnalysis(
-    ({ placed }) => placed.totals.tickets.at(-1)?.quantity
-  );
-  const mask = useMemo(() => pointMask(editor), [editor]);
-  const spareKey = useMemo(
-    () =>
-      lastQuantity === undefined || id !== null
-        ? undefined
-        : ({
-            kind: 'fill',
-            label: words.keypad.same,
-            text: inFull(lastQuantity, 2),
-          } as const),
-    [id, lastQuantity]
-  );
+  const finished = useBar((analysis) => !id && isFinished(analysis));
+  const belongs = useBar(({ inputs }) => {
+    const late = lateTicket(inputs.rows, id);
+    return (
+      late &&
+      words.rows.belongsBefore(
+        late.ticket.ticketNo,
+        shortStation(late.check.stationFt)
+      )
+    );
+  });
+  const resume = (): void =>
+    resumeSection(editor, () => openBar(editor, { kind: 'ticket' }));
   return (
     <>
-      {!id && <ResumeOffer />}
-      <LateTicket id={id} />
-      {id ? <OldTicketHead id={id} /> : <NewTicketHead />}
-      <FieldRow
-        names={noteBelow ? NUMBERS : [...NUMBERS, 'ticket-note']}
-        options={{
-          'ticket-number': { style: SHARES.number },
-          'ticket-quantity': {
-            style: SHARES.quantity,
-            spareKey,
-            mask,
-            unitAbove: !id,
-          },
-          'ticket-note': { style: noting ? NOTING : SHARES.note },
-        }}
-        trailing={<DoneButton testID="ticket-done" />}
-      />
-      {noteBelow && <FieldRow names={['ticket-note']} />}
-      {id && <AcrossCheck kind="ticket" />}
+      {finished && (
+        <Button
+          testID="resume-paving"
+          label={words.checks.stillFinished}
+          look="tinted"
+          pinned
+          onPress={resume}
+        />
+      )}
+      {belongs && (
+        <Button
+          testID="ticket-late"
+          label={belongs}
+          look="tinted"
+          pinned
+          onPress={() => placeLateTicket(editor, id)}
+        />
+      )}
     </>
   );
 }
+
+function Actions(): ReactNode {
+  const editor = useYieldEditor();
+  const id = useRowId();
+  return id ? (
+    <Button
+      testID="ticket-not-placed"
+      label={words.rows.notPlaced}
+      look="tinted"
+      pinned
+      onPress={() =>
+        openRow(editor, {
+          kind: 'deduction',
+          given: { 'deduction-ticket': id },
+        })
+      }
+    />
+  ) : (
+    <>
+      <AddCheck inBar />
+      <HowMuchMoreButton inBar />
+    </>
+  );
+}
+
+export const TICKET_BAR: BarLayout = {
+  offers: <Offers />,
+  actions: <Actions />,
+  lines: (_analysis, id, values) =>
+    id || values['ticket-number'].length > DIGITS_BESIDE_NOTE
+      ? [['ticket-number', 'ticket-quantity'], ['ticket-note']]
+      : [['ticket-number', 'ticket-quantity', 'ticket-note']],
+  options: (editor) => ({
+    'ticket-number': { style: SHARES.number },
+    'ticket-quantity': {
+      style: SHARES.quantity,
+      unitAbove: true,
+      mask: {
+        show: (keys) =>
+          quantityAsMeant(
+            keys,
+            analysisOf(editor),
+            editor.store.getState().bar?.prefill
+          ),
+        adopt: (pasted) => pasted,
+      },
+    },
+    'ticket-note': { style: SHARES.note, activeStyle: SHARES.noting },
+  }),
+};

@@ -12,30 +12,22 @@ import { KEEPS_FOCUS } from '@/core/helpers/keeps-focus';
 import { tokenStyles, useViewport } from '@/core/tokens';
 
 import { kindOf } from '../../domain/kinds/bar';
-import type { RowKind } from '../../domain/record/rows';
-import { AreaBar } from './_area-bar';
-import { CheckBar, FinishBar } from './_check-bar';
-import { DeductionBar } from './_deduction-bar';
 import { HowMuchMore } from './_how-much-more';
-import { MoveBar } from './_move-bar';
-import { SegmentBar } from './_segment-bar';
-import { TicketBar } from './_ticket-bar';
+import { RowBar } from './_row-bar';
 
-const BARS: Record<RowKind, ReactNode> = {
-  segment: <SegmentBar />,
-  ticket: <TicketBar />,
-  deduction: <DeductionBar />,
-  area: <AreaBar />,
-  check: <CheckBar />,
-  move: <MoveBar />,
-  finish: <FinishBar />,
-};
+function useAsking(): boolean {
+  return useStore(useEditor().view.store, (view) => view.sideQuestion);
+}
 
-/** What the bar holds: "How much more", an open row, or nothing. */
-function useContents(): ReactNode {
-  const asking = useStore(useEditor().view.store, (view) => view.sideQuestion);
+function useOpen(): boolean {
+  const asking = useAsking();
+  return useEditorState(({ bar }) => asking || bar !== null);
+}
+
+/** What the bar holds: "How much more", or the open row. */
+function Contents(): ReactNode {
   const kind = useEditorState(({ bar }) => bar && kindOf(bar));
-  return asking ? <HowMuchMore /> : kind && BARS[kind];
+  return useAsking() ? <HowMuchMore /> : kind && <RowBar kind={kind} />;
 }
 
 /** Edits one row at a time, so that a key never re-renders a list. */
@@ -43,8 +35,7 @@ export function EntryBar(): ReactNode {
   const styles = useStyles();
   const column = useColumnStyle();
   const { largeText } = useViewport();
-  const contents = useContents();
-  if (!contents || largeText) return null;
+  if (!useOpen() || largeText) return null;
   return (
     <RevealScroll
       testID="entry-bar"
@@ -52,7 +43,7 @@ export function EntryBar(): ReactNode {
       style={styles.bar}
       contentContainerStyle={[column, styles.content]}
     >
-      {contents}
+      <Contents />
     </RevealScroll>
   );
 }
@@ -60,9 +51,13 @@ export function EntryBar(): ReactNode {
 /** With large text there is no room to pin the bar, so it stands above the log. */
 export function EntryBarInForm(): ReactNode {
   const { largeText } = useViewport();
-  const contents = useContents();
   return (
-    contents && largeText && <VStack testID="entry-bar">{contents}</VStack>
+    useOpen() &&
+    largeText && (
+      <VStack testID="entry-bar">
+        <Contents />
+      </VStack>
+    )
   );
 }
 

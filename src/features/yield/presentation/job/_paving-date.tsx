@@ -30,7 +30,7 @@ const STEPS = {
 /** The date, stepped by the day or the week: a calendar's cells are too small for a glove. */
 export function PavingDate(): ReactNode {
   const styles = useStyles();
-  const { box } = useFieldStyles();
+  const { box, line } = useFieldStyles();
   const editor = useYieldEditor();
   const { createdAt } = editor.store.getState().identity;
   const pavingDate = useFormValues(editor.form, (values) => values.pavingDate);
@@ -60,7 +60,7 @@ export function PavingDate(): ReactNode {
 
   return (
     <>
-      <View role="group" aria-label={label} style={[box, styles.box]}>
+      <View role="group" aria-label={label} style={[box, line, styles.box]}>
         {step('week-earlier')}
         {step('earlier')}
         <View style={styles.text}>
@@ -87,6 +87,6 @@ export function PavingDate(): ReactNode {
 }
 
 const useStyles = tokenStyles(() => ({
-  box: { paddingHorizontal: 0 },
+  box: { paddingHorizontal: 0, gap: 0 },
   text: { flex: 1 },
 }));

@@ -72,21 +72,21 @@ export function ShowAll({
 
 /** While the keypad has the room, a row that was just added has its Undo beside it. */
 function UndoNewest(): ReactNode {
-  const typing = useStore(
-    useYieldEditor().pad.store,
-    ({ active }) => active !== null
+  const { pad, store } = useYieldEditor();
+  const typing = useStore(pad.store, ({ active }) => active !== null);
+  const title = useEditorState(({ undo }) =>
+    undo?.quiet ? undo.title : undefined
   );
-  const undo = useEditorState((state) => state.undo?.quiet && state.undo);
   return (
     typing &&
-    undo && (
+    title !== undefined && (
       <Button
         testID="undo"
-        label={words.common.named(words.common.undo, undo.title)}
+        label={words.common.named(words.common.undo, title)}
         glyph="undo"
         look="link"
         round
-        onPress={undo.run}
+        onPress={() => store.getState().undo?.run()}
       />
     )
   );
