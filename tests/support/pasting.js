@@ -1,9 +1,10 @@
 import { knownIn, withPasted } from '@/features/yield/domain/kinds/pasted-rows';
 import { newestOrder } from '@/features/yield/domain/record/log';
-import { previewOf } from '@/features/yield/paste/domain/preview';
+import { isDoubted, previewOf } from '@/features/yield/paste/domain/preview';
 import { splitList } from '@/features/yield/paste/domain/split';
 import {
   offersFor,
+  REVIEWED,
   toggled,
   withAnswers,
 } from '@/features/yield/paste/presentation/taps';
@@ -21,7 +22,7 @@ export function paste(
 ) {
   const list = splitList(text)._unsafeUnwrap();
   const steps = new Set();
-  let [answers, tapped] = [{}, undefined];
+  let answers = {};
   const look = () => {
     const preview = previewOf(list, knownIn(rows), {
       unit,
@@ -35,8 +36,7 @@ export function paste(
   };
   const buttonsOf = ({ step, lines }) => {
     if (step?.options) return step.options.concat(step.done ?? []);
-    const done = step ? { label: 'Done', sets: { seen: true } } : [];
-    return offersFor(lines, tapped).concat(done);
+    return offersFor(lines, answers.tapped).concat(step ? REVIEWED : []);
   };
 
   for (const tap of taps) {
@@ -50,7 +50,6 @@ export function paste(
       : buttonsOf(preview).find(({ label }) => label.startsWith(tap))?.sets;
     if (!sets) throw new Error(`Nothing to tap for ${JSON.stringify(tap)}`);
     answers = withAnswers(answers, sets);
-    tapped = cell?.id ?? tapped;
   }
   const preview = look();
   let order = newestOrder(rows);
@@ -59,9 +58,7 @@ export function paste(
     ...preview,
     steps: [...steps],
     buttons: buttonsOf(preview).map(({ label }) => label),
-    doubted: preview.lines
-      .filter((one) => one.doubted)
-      .map(({ number }) => number),
+    doubted: preview.lines.filter(isDoubted).map(({ number }) => number),
     quantities: preview.added.map(({ quantity }) => quantity),
     confirm() {
       expect(preview.step).toBeUndefined();

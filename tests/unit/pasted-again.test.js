@@ -372,7 +372,8 @@ test.each([
     const next = paste(`${header}\n${second}`, { unit: 'cy', rows });
     expect(next.doubted).toEqual(doubted);
     expect(
-      [...next.repeats.values()]
+      next.repeats
+        .map(({ cell }) => cell.repeat)
         .filter(({ why }) => why === 'already')
         .map(({ row }) => row.ticketNo)
     ).toEqual(second.startsWith('770103') ? ['770103'] : []);
@@ -411,4 +412,22 @@ test('a texted correction moves no other load, and drops none', () => {
 test('a message that skips a logged ticket does not drop it', () => {
   const rows = paste('48111 21.79\n48113 22.22').confirm();
   expect(paste('48113 22.22\n48109 22.09', { rows }).dropped).toEqual([]);
+});
+
+test('another source’s prefix does not make a ticket new', () => {
+  const unit = 'cy';
+  const rows = paste('854089 9\n854091 9', { unit }).confirm();
+  const text = 'eTicket,CY\nP2-854089,9\nP2-854091,9\nP2-854094,9';
+  expect(paste(text, { unit, rows })).toMatchObject({
+    doubted: [2, 3],
+    net: 9,
+  });
+});
+
+test('an export that starts halfway through the log drops nothing', () => {
+  const rows = paste(
+    '9492 20.51\n9494 19.46\n9500 22.55\n9506 23.10'
+  ).confirm();
+  const text = 'Ticket,Tons\n9500,22.55\n9506,23.10\n9509,19.82\n9511,21.69';
+  expect(paste(text, { rows })).toMatchObject({ dropped: [], net: 41.51 });
 });

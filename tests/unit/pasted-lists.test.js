@@ -435,6 +435,7 @@ test('a night sorted by its clock times is one shift, in its tickets’ order', 
 test.each([
   ['Returned', ['0', '0', '1'], [{ tap: '1' }, 'Done'], 27],
   ['Direction', ['Outbound', 'Inbound', 'Outbound'], ['Done'], 18],
+  ['Extended', ['$945.00', '$945.00', '$756.00'], [], 28],
   ['Temp', ['78', '80', 'N/A'], [], 28],
   ['Water Added', ['0', '5 gal', 'none'], [], 28],
 ])('a column of %s holding %j', (name, [a, b, c], taps, net) => {

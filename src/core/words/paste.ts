@@ -1,3 +1,4 @@
+import { dotted } from '../helpers/lists';
 import { units } from './common';
 import { counted } from './counted';
 
@@ -47,10 +48,8 @@ export const paste = {
   countAll: 'Count all',
 
   review: (count: number, numbered: boolean): string =>
-    `Check ${count === 1 ? 'this line' : `these ${count} lines`}. ${numbered ? 'Tap any number that should count.' : 'Untick any load that should not count.'}`,
+    `Check ${count === 1 ? 'this line' : `these ${count} lines`}. ${numbered ? 'Tap any number that should count. ' : ''}The whole list comes next.`,
   reviewed: 'Done',
-  everyLine: 'Show every line',
-  onlyDoubted: 'Show only the lines to check',
   hint: 'Tap a number to count it or leave it out.',
   doubts: {
     otherDay: 'Another record of this job has this ticket number.',
@@ -76,11 +75,16 @@ export const paste = {
 
   same: (count: number): string => `Same for ${count} more like it`,
 
-  tickets: (count: number): string => counted(count, 'ticket'),
-  deductions: (count: number): string => counted(count, 'deduction'),
-  weights: (count: number): string => `${count} changed`,
-  already: (count: number): string => `${count} already here`,
-  dropped: (numbers: readonly string[]): string =>
+  /** Empty where the list changes nothing. */
+  summary: (tickets: number, deductions: number, changed: number): string =>
+    dotted([
+      tickets > 0 && counted(tickets, 'ticket'),
+      deductions > 0 && counted(deductions, 'deduction'),
+      changed > 0 && `${changed} changed`,
+    ]),
+  count: (summary: string, already: number): string =>
+    `${summary || 'Nothing to add'}${already ? ` · ${already} already here` : ''}`,
+  left: (numbers: readonly string[]): string =>
     `Not counted in this list, but still in the calculation: ${cut(numbers.join(', '))}.`,
   drop: (count: number): string =>
     `Remove ${count === 1 ? 'it' : `all ${count}`} too`,
@@ -92,7 +96,6 @@ export const paste = {
     `Older than tickets already entered: ${cut(numbers.join(', '))}. Untick any that you left out on purpose.`,
   backFilled: (numbers: readonly string[]): string =>
     `Put before an earlier check: ${cut(numbers.join(', '))}. Open a ticket to move it.`,
-  nothing: 'Nothing to add',
   tooMany: (most: number, noun: string): string =>
     `That would be more than ${most} ${noun}s in this calculation. Leave some out, or start another calculation.`,
   confirm: 'Add',

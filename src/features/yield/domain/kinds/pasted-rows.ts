@@ -2,8 +2,9 @@ import { grouped } from '@/core/helpers/lists';
 import { MOST_CHARACTERS } from '@/roadway/limits';
 import { exactSum } from '@/roadway/rounding';
 
-import type { Changes } from '../../paste/domain/preview';
-import { areWeighed, type Entry, type Known } from '../../paste/domain/repeats';
+import type { Entry, Known } from '../../paste/domain/list';
+import type { Preview } from '../../paste/domain/preview';
+import { isWeighed } from '../../paste/domain/repeats';
 import type { Deduction } from '../record/deduction';
 import { placedBefore, type Stamp } from '../record/log';
 import { keepingRejections } from '../record/rejections';
@@ -13,22 +14,17 @@ import { numberKey, placeByNumber, ticketKey } from '../record/ticket-numbers';
 
 /** The rows that a pasted list is compared with. */
 export function knownIn({ ticket, deduction }: YieldRows): Known[] {
-  const numberOf = new Map(ticket.map(({ id, ticketNo }) => [id, ticketNo]));
+  const numbers = new Map(ticket.map(({ id, ticketNo }) => [id, ticketNo]));
   const taken = grouped(deduction, ({ ticketId }) => ticketId);
   return [
     ...ticket.map(({ id, ticketNo, quantity, source }) => {
       const off = (taken.get(id) ?? []).map((one) => -one.quantity);
-      return {
-        id,
-        ticketNo,
-        quantity,
-        net: exactSum([quantity, ...off]),
-        pasted: source === 'pasted',
-      };
+      const net = exactSum([quantity, ...off]);
+      return { id, ticketNo, quantity, net, pasted: source === 'pasted' };
     }),
     ...deduction.map(({ id, ticketId, quantity }) => ({
       id,
-      ticketNo: numberOf.get(ticketId ?? '') ?? '',
+      ticketNo: numbers.get(ticketId ?? '') ?? '',
       quantity: -quantity,
       net: -quantity,
     })),
@@ -46,8 +42,12 @@ function asText(field: string, most: number): string {
   return field.replace(/^'(?=[=+@-])/, '').slice(0, most);
 }
 
+function numberOf({ ticketNo }: Entry['cell']): string {
+  return asText(ticketNo, MOST_CHARACTERS.ticketNumber);
+}
+
 /** A ticket whose weight is now zero goes, and its deductions with it. */
-function reweighed(rows: YieldRows, { changed }: Changes): YieldRows {
+function reweighed(rows: YieldRows, { changed }: Preview): YieldRows {
   const weights = new Map(
     changed.map(({ row, quantity }) => [row.id, Math.abs(quantity)])
   );
@@ -64,20 +64,14 @@ function reweighed(rows: YieldRows, { changed }: Changes): YieldRows {
 }
 
 /** A weighed load that the user took for one already here gives that its plant's number. */
-function renumbered(rows: YieldRows, { added, repeats }: Changes): YieldRows {
-  const numbers = new Map<string, string>();
-  for (const [entry, { why, row }] of repeats) {
-    const same =
-      why === 'alike' && areWeighed([entry]) && !added.includes(entry);
-    if (row && same && ticketKey(entry.cell) && !ticketKey(row))
-      numbers.set(
-        row.id,
-        asText(entry.cell.ticketNo, MOST_CHARACTERS.ticketNumber)
-      );
-  }
+function renumbered(rows: YieldRows, { repeats }: Preview): YieldRows {
+  const listed = new Map(
+    repeats.filter(isWeighed).map(({ cell }) => [cell.repeat?.row?.id, cell])
+  );
   const ticket = rows.ticket.map((one) => {
-    const ticketNo = numbers.get(one.id);
-    return ticketNo ? { ...one, ticketNo } : one;
+    const cell = listed.get(one.id);
+    const better = cell && ticketKey(cell) && !ticketKey(one);
+    return better ? { ...one, ticketNo: numberOf(cell) } : one;
   });
   return { ...rows, ticket };
 }
@@ -94,18 +88,15 @@ const ONE_SERIES = 5000;
  * The new entries by time, or else by ticket number. With either to go by, each
  * has the id of the calculation's ticket that follows it in the list.
  */
-function oldestFirst({
-  added,
-  repeats,
-}: Changes): { entry: Entry; before?: string }[] {
-  const weighed = areWeighed([...repeats.keys()]);
-  const olds = [...repeats].flatMap(([entry, { why, row }]) => {
-    const same = why !== 'alike' || (weighed && !added.includes(entry));
+function oldestFirst(preview: Preview): { entry: Entry; before?: string }[] {
+  const { added, repeats } = preview;
+  const weighed = repeats.some(isWeighed);
+  const olds = repeats.flatMap((entry) => {
+    const { why, row } = entry.cell.repeat ?? {};
     // A correction is sent long after its load, so it gives no order.
-    const inTurn = entry.line.form !== 'odd' || why === 'already';
-    return row && row.quantity > 0 && same && inTurn
-      ? { entry, id: row.id }
-      : [];
+    const inTurn = entry.line.form !== 'odd' && (weighed || why === 'changed');
+    const same = row && row.quantity > 0 && (inTurn || why === 'already');
+    return same ? { entry, id: row.id } : [];
   });
   const all = [...added.map((entry) => ({ entry, id: '' })), ...olds].map(
     (one) => ({
@@ -161,57 +152,39 @@ function backFilled(
 /** The rows with a pasted list's changes. `next` gives a new row its place. */
 export function withPasted(
   old: YieldRows,
-  changes: Changes,
+  changes: Preview,
   next: Stamp
 ): YieldRows {
   const rows = renumbered(reweighed(old, changes), changes);
-  const placed = oldestFirst(changes).map(({ entry, before }) => ({
-    entry,
-    before,
-    row: {
-      ...next(),
-      note: asText(entry.line.note ?? '', MOST_CHARACTERS.rowNote),
-    },
-  }));
-
-  const added = new Map<Ticket, string | undefined>();
+  const [ticket, deduction] = [[...rows.ticket], [...rows.deduction]];
   const owners = new Map<unknown, Ticket>(
-    rows.ticket.map((one) => [numberKey(one.ticketNo), one])
+    ticket.map((one) => [numberKey(one.ticketNo), one])
   );
-  for (const { entry, before, row } of placed) {
-    if (entry.quantity < 0) continue;
-    const one: Ticket = {
-      ...row,
-      entered: row.order,
-      ticketNo: asText(entry.cell.ticketNo, MOST_CHARACTERS.ticketNumber),
-      quantity: entry.quantity,
-      source: 'pasted',
-    };
-    added.set(one, before);
-    owners.set(ownerKey(entry), one);
+  const added = new Map<Ticket | Deduction, string | undefined>();
+  const placed = oldestFirst(changes).map((one) => ({ ...one, at: next() }));
+  // A deduction can be listed above its ticket.
+  placed.sort((a, b) => +(a.entry.quantity < 0) - +(b.entry.quantity < 0));
+  for (const { entry, before, at } of placed) {
+    const note = asText(entry.line.note ?? '', MOST_CHARACTERS.rowNote);
+    const row = { ...at, note, quantity: Math.abs(entry.quantity) };
+    if (entry.quantity > 0) {
+      const [entered, ticketNo] = [at.order, numberOf(entry.cell)];
+      const one: Ticket = { ...row, entered, ticketNo, source: 'pasted' };
+      ticket.push(one);
+      added.set(one, before);
+      owners.set(ownerKey(entry), one);
+    } else {
+      const { id, quantity = 0 } = owners.get(ownerKey(entry)) ?? {};
+      const taken = [row, ...deduction.filter((one) => one.ticketId === id)];
+      const fits = id && exactSum(taken.map((one) => one.quantity)) <= quantity;
+      const one = {
+        ...row,
+        reason: reasonOf(entry),
+        ticketId: fits ? id : null,
+      };
+      deduction.push(one);
+      added.set(one, before);
+    }
   }
-  const deduction = [...rows.deduction];
-  const all = new Map<Ticket | Deduction, string | undefined>(added);
-  for (const { entry, before, row } of placed.filter(
-    (one) => one.entry.quantity < 0
-  )) {
-    const [owner, quantity] = [owners.get(ownerKey(entry)), -entry.quantity];
-    const taken = owner
-      ? deduction.filter(({ ticketId }) => ticketId === owner.id)
-      : [];
-    const fits =
-      owner &&
-      exactSum([quantity, ...taken.map((one) => one.quantity)]) <=
-        owner.quantity;
-    const one = {
-      ...row,
-      quantity,
-      reason: reasonOf(entry),
-      ticketId: fits ? owner.id : null,
-    };
-    deduction.push(one);
-    all.set(one, before);
-  }
-  const ticket = [...rows.ticket, ...added.keys()];
-  return backFilled({ ...rows, ticket, deduction }, rows.ticket, all);
+  return backFilled({ ...rows, ticket, deduction }, rows.ticket, added);
 }

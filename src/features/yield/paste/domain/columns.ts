@@ -8,9 +8,10 @@ import { DATE, TIME } from './times';
 import { QUANTITY, says, saysOnly, unitIn } from './vocabulary';
 
 const FEW_KINDS = 8;
+const CODE = /^[^\d/:]{0,12}\d[\w -]*$/;
 const SERIAL = /^[\w#'-]{0,9}\d{3}\w?$/;
 const FLAG = /^([01xyn]|yes|no|true|false)$/i;
-const TRUCK_OR_STATION = /^t-?\d{1,3}$|^\d+\+\d\d/i;
+const TRUCK_STATION_OR_PRICE = /^t-?\d{1,3}$|^\d+\+\d\d|^\$/i;
 
 export interface Column {
   readonly name: string;
@@ -33,10 +34,9 @@ function numbersHeld(name: string, all: readonly string[]) {
     return 'figure';
   if (says(name, 'kind')) return 'kind';
   const repeats = new Set(all).size < all.length;
-  if (says(name, 'ticket', 'number'))
-    return repeats && says(name, 'word') && !says(name, 'ticket')
-      ? 'kind'
-      : 'other';
+  if (says(name, 'ticket')) return 'other';
+  if (says(name, 'number'))
+    return repeats && says(name, 'word') ? 'kind' : 'other';
   if (says(name, 'load') && saysOnly(name, 'load')) return 'load';
   const codes =
     new Set(all).size <= all.length / 2 ||
@@ -52,7 +52,7 @@ function wordsHeld(name: string, all: readonly string[]) {
   if (most(TIME) || most(DATE) || /[^a-z]by$/i.test(name)) return 'filled';
   const other =
     says(name, 'other') && !says(name, 'word') && !/(status|mix)$/i.test(name);
-  if (other || most(TRUCK_OR_STATION)) return 'other';
+  if (other || most(TRUCK_STATION_OR_PRICE)) return 'other';
   if (values.length <= FEW_KINDS) return 'kind';
   return says(name, 'kind') || !mostly(all, Boolean) ? 'note' : 'other';
 }
@@ -83,10 +83,8 @@ export function columnsOf({ header, rows }: Table): Column[] {
     const numeric = !flags && present(figures).length >= filled.length / 2;
     // A return of 1 may be a yard, or a yes.
     const either = flags && says(name, 'minus') && filled.includes('1');
-    const holds = either
-      ? 'doubt'
-      : (numeric ? numbersHeld : wordsHeld)(name, fields);
-    return { name, fields, figures, holds };
+    const holds = (numeric ? numbersHeld : wordsHeld)(name, fields);
+    return { name, fields, figures, holds: either ? 'doubt' : holds };
   });
   const headed = (word: RegExp) => all.find(({ name }) => word.test(name));
   const tare = headed(/tare|empty/i);
@@ -97,21 +95,21 @@ export function columnsOf({ header, rows }: Table): Column[] {
 
 /** The column headed as the ticket's, or else any of distinct numbers like one. */
 export function ticketColumn(all: readonly Column[]): Column | undefined {
-  const coded = all.filter(({ name, fields }) => {
-    const code = (field: string) => /^[^\d/:]{0,12}\d[\w -]*$/.test(field);
-    const other = says(name, 'other', 'gross', 'tare', 'total', ...QUANTITY);
-    return !other && mostly(fields, (one) => code(one) && !DATE.test(one));
-  });
+  const isCode = (one: string) => CODE.test(one) && !DATE.test(one);
+  const coded = all
+    .filter(({ name }) => !says(name, 'other', 'gross', 'tare', 'total'))
+    .filter(
+      (one) => !says(one.name, ...QUANTITY) && mostly(one.fields, isCode)
+    );
   const distinct = coded.filter(
     ({ fields }) => new Set(fields).size > fields.length * 0.75
   );
+  const serial = ({ fields, name }: Column) =>
+    (fields[3] || !says(name, 'kind')) &&
+    mostly(fields, (one) => SERIAL.test(one));
   return (
     coded.find(({ name }) => says(name, 'ticket')) ??
-    distinct.find(
-      ({ fields, name }) =>
-        (!says(name, 'kind') || fields.length > 3) &&
-        mostly(fields, (field) => SERIAL.test(field))
-    ) ??
+    distinct.find(serial) ??
     distinct.find(({ name }) => says(name, 'load') && says(name, 'number'))
   );
 }

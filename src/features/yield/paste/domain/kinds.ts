@@ -25,23 +25,20 @@ export function withKinds(
   { kinds: ticked = [], kindsDone }: Answers
 ): { lines: Line[]; choice?: Choice } {
   const issued = asIssued(read);
-  const times = new Map(
-    timesOf(issued.map(({ text }) => text)).map((one, at) => [issued[at], one])
-  );
-  const timed = read.map((line) => ({ ...line, ...times.get(line) }));
-  const shifts = new Set(timed.filter(isLoaded).map(({ shift }) => shift));
-  const all = timed.map((line) => ({
-    ...line,
-    kind: dotted([shifts.size > 1 && line.shift, line.kind]),
-  }));
-  const groups = grouped(all.filter(isLoaded), ({ kind }) => kind);
+  const times = timesOf(issued.map(({ text }) => text));
+  const places = new Map(issued.map((line, at) => [line, at]));
+  const of = (line: Line) => times[places.get(line) ?? -1];
+  const shifts = new Set(read.filter(isLoaded).map((one) => of(one)?.shift));
+  const lines = read.map((line) => {
+    const kind = dotted([shifts.size > 1 && of(line)?.shift, line.kind]);
+    return { ...line, hour: of(line)?.hour, kind };
+  });
+  const groups = grouped(lines.filter(isLoaded), ({ kind }) => kind);
   const kinds = [...groups.keys()];
-  if (!kinds.some(Boolean)) return { lines: all };
+  if (!kinds.some(Boolean)) return { lines };
 
-  const lines = all.map((line) => ({
-    ...line,
-    excluded: isLoaded(line) && !ticked.includes(line.kind),
-  }));
+  for (const line of lines)
+    line.excluded = isLoaded(line) && !ticked.includes(line.kind);
   const options = [...groups].map(([id, { length }]) => {
     const on = ticked.includes(id);
     const next = on ? ticked.filter((one) => one !== id) : [...ticked, id];
@@ -50,7 +47,7 @@ export function withKinds(
   const on = ticked.length > 0;
   const label = on ? paste.kindsDone : paste.countAll;
   const sets = { kinds: on ? ticked : kinds, kindsDone: true };
-  const done = { id: 'paste-kinds-done', label, on, sets };
+  const done = { id: 'paste-kinds-done', label, sets };
   const choice: Choice = { id: 'kind', text: paste.whichRows, options, done };
   return kindsDone ? { lines } : { lines, choice };
 }

@@ -1,7 +1,8 @@
 import { withDoubts } from './doubts';
 import { readText } from './free-text';
 import { withKinds } from './kinds';
-import type { Cell, Choice, Context, Line } from './list';
+import type { Answers, Cell, Choice, Context, Line } from './list';
+import { withCells } from './list';
 import type { List } from './split';
 import { readTable } from './table';
 import { unitIn } from './vocabulary';
@@ -10,24 +11,19 @@ import { unitIn } from './vocabulary';
 function withUnit(lines: Line[]): Line[] {
   const titles = lines.filter(({ form, cells }) => form !== 'row' && !cells[0]);
   const named = unitIn(titles.map(({ text }) => text).join());
-  const unitOf = ({ unit }: Cell) =>
-    !unit || named === 'tonnes' ? named : unit;
-  return lines.map((line) => ({
-    ...line,
-    cells: line.cells.map((cell) => ({ ...cell, unit: unitOf(cell) })),
+  return withCells(lines, ({ unit }) => ({
+    unit: !unit || named === 'tonnes' ? named : unit,
   }));
 }
 
-/** A line after the user's taps. A row's waste goes with its load. */
-function withMarks(line: Line, { answers }: Context): Line {
-  const off = (cell: Cell): Cell => ({ ...cell, role: 'off' });
-  const cells = line.cells.map((cell) => {
-    const mark = answers.marks?.[cell.id];
-    if (mark) return { ...cell, ...mark };
-    return line.excluded || cell.doubt ? off(cell) : cell;
+/** The lines after the user's taps. A row's waste goes with its load. */
+function withMarks(lines: Line[], { marks }: Answers): Line[] {
+  return withCells(lines, (cell, { form, cells: [load = cell], excluded }) => {
+    const markOf = ({ id, role, doubt }: Cell) =>
+      marks?.[id] ?? { role: excluded || doubt ? 'off' : role };
+    const out = form === 'row' && markOf(load).role === 'off';
+    return out ? { role: 'off' } : markOf(cell);
   });
-  const out = line.form === 'row' && cells[0]?.role === 'off';
-  return { ...line, cells: out ? cells.map(off) : cells };
 }
 
 /** Every line with what its numbers count as, and any choice of columns or rows. */
@@ -47,6 +43,6 @@ export function readLines(
   const all = [...rows, ...readText(rest, rows.length > 0)];
   all.sort((a, b) => a.number - b.number);
   const kinds = withKinds(withDoubts(withUnit(all), context), context.answers);
-  const lines = kinds.lines.map((line) => withMarks(line, context));
+  const lines = withMarks(kinds.lines, context.answers);
   return { lines, choice: choice ?? kinds.choice };
 }

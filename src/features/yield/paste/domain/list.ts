@@ -14,6 +14,23 @@ export interface Mark {
   readonly anyway?: boolean;
 }
 
+/** A ticket of the calculation or, with a negative quantity, a deduction. */
+export interface Known {
+  readonly id: string;
+  readonly ticketNo: string;
+  readonly quantity: number;
+  /** What removing it would take off the net. */
+  readonly net: number;
+  /** Its number is the plant's own, where a typed one may only have followed the last. */
+  readonly pasted?: boolean;
+}
+
+/** Why a figure is not added unless the user says so. */
+export interface Repeat {
+  readonly why: 'already' | 'changed' | 'alike' | 'twice';
+  readonly row?: Known;
+}
+
 /** A number that a tap turns on or off. */
 export interface Cell extends Figure, Mark {
   readonly id: string;
@@ -22,6 +39,9 @@ export interface Cell extends Figure, Mark {
   readonly name?: string;
   /** Why it starts unticked. */
   readonly doubt?: 'otherDay' | 'named' | 'size' | 'sum' | 'note' | 'column';
+  readonly repeat?: Repeat;
+  /** Add adds it, or puts it in place of its repeat. */
+  readonly ticked?: boolean;
 }
 
 export interface Line {
@@ -37,12 +57,15 @@ export interface Line {
   readonly kind?: string;
   readonly note?: string;
   readonly hour?: number;
-  readonly truck?: number;
+  readonly truck?: string;
   /** It, or its heading, calls its number a ticket's. */
   readonly ticketed: boolean;
   /** Its kind is not one of those ticked. */
   readonly excluded?: boolean;
 }
+
+/** A load or, with a negative quantity, a deduction that the list holds. */
+export type Entry = Readonly<{ line: Line; cell: Cell; quantity: number }>;
 
 export interface Answers {
   /** The position of the column of loads. */
@@ -56,6 +79,7 @@ export interface Answers {
   readonly drop?: boolean;
   /** By the id of a cell. */
   readonly marks?: Readonly<Record<string, Mark>>;
+  readonly tapped?: string;
 }
 
 export interface Option {
@@ -69,7 +93,6 @@ export interface Option {
 export interface Choice {
   readonly id: 'quantity' | 'unit' | 'kind';
   readonly text: string;
-
   readonly options: readonly Option[];
   /** Ends a choice where several options can be ticked. */
   readonly done?: Option;
@@ -82,4 +105,18 @@ export interface Context {
   readonly course: string;
   /** Each ticket of the job's other records, by its `ticketKey`. */
   readonly otherDays: ReadonlySet<string>;
+}
+
+export function cellsOf(lines: readonly Line[]): Cell[] {
+  return lines.flatMap(({ cells }) => cells);
+}
+
+export function withCells(
+  lines: readonly Line[],
+  change: (cell: Cell, line: Line) => Partial<Cell> | undefined
+): Line[] {
+  return lines.map((line) => ({
+    ...line,
+    cells: line.cells.map((cell) => ({ ...cell, ...change(cell, line) })),
+  }));
 }

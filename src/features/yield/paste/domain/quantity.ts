@@ -1,27 +1,20 @@
 import { dotted, mostly, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { FULL_TRUCK } from '@/roadway/limits';
-import { LB_PER_TON, type QuantityUnit } from '@/roadway/materials';
+import { type QuantityUnit } from '@/roadway/materials';
 import { looksLikePounds } from '@/roadway/typos';
-import {
-  agree,
-  fromMetric,
-  fromScale,
-  isLoadInPounds,
-  isMetric,
-} from '@/roadway/weights';
+import { agree, fromScale, isLoadInPounds } from '@/roadway/weights';
 
 import type { Column } from './columns';
 import type { Choice, Context } from './list';
-import { unitChoice } from './units';
+import { converted, unitChoice } from './units';
 
 const { paste } = words;
 
 function valuesOf({ figures }: Column): number[] {
   return figures.map((one) => {
-    const value = one?.value ?? NaN;
-    if (one?.unit && isMetric(one.unit)) return fromMetric(value, one.unit);
-    return looksLikePounds(value) ? value / LB_PER_TON : value;
+    const pounds = one && looksLikePounds(one.value) && one.unit !== 'kg';
+    return one ? converted(one.value, pounds ? 'lb' : one.unit) : NaN;
   });
 }
 
@@ -33,18 +26,13 @@ function couldBeLoad(column: Column, all: Column[], unit: QuantityUnit) {
       ? weighed || fromScale([value])
       : (negative || value !== 1) && value <= FULL_TRUCK[unit] * 1.5
   );
-  const runs = (by: (at: number) => number) =>
-    values.length > 1 &&
-    values
-      .slice(1)
-      .every(
-        (sum, at) => by(at) >= 1 && agree(sum - (values[at] ?? 0), by(at))
-      );
-  const numbers = !figures[0]?.weighed && values.length > 2 && runs(() => 1);
-  const sums = all
-    .filter((one) => one !== column)
-    .map(valuesOf)
-    .some((of) => runs((at) => of[at + 1] ?? NaN));
+  const steps = values.slice(1).map((value, at) => value - (values[at] ?? 0));
+  const counts = steps.length > 1 && steps.every((step) => step === 1);
+  const numbers = counts && !figures[0]?.weighed;
+  const adds = ([, ...loads]: number[]) =>
+    steps.every((step, at) => step >= 1 && agree(step, loads[at] ?? NaN));
+  const others = all.filter((one) => one !== column);
+  const sums = steps[0] && others.map(valuesOf).some(adds);
   return sized && !numbers && !sums;
 }
 

@@ -9,13 +9,8 @@ import { type Figure, figuresIn } from './figures';
 import { QUANTITY, says, saysOnly } from './vocabulary';
 
 const { refusals } = words.paste;
-const MOST = {
-  characters: 1e6,
-  lines: 1e4,
-  line: 2e4,
-  pieces: 6e4,
-  columns: 100,
-};
+const MOST = { characters: 1e6, lines: 1e4, line: 2e4, pieces: 6e4 };
+const MOST_COLUMNS = 100;
 const SPACES = '  ';
 const MARKS = ['\t', ';', '|', ',', SPACES];
 
@@ -82,7 +77,7 @@ function tableBy(lines: readonly string[], mark: string): Table | undefined {
   const prose = mark === ',' && lines.some((line) => line.includes(', '));
   const clear = header ?? (rows[1] && !prose && mostly(rows, isRecord));
   const enough = rows.length >= Math.max(1, body.length / 2);
-  if (clear && enough && width <= MOST.columns) return { header, rows };
+  if (clear && enough && width <= MOST_COLUMNS) return { header, rows };
 }
 
 /** Takes a list apart once. What counts is decided afresh at each tap. */

@@ -20,31 +20,23 @@ function isUnusual({ name, fields: [value = ''] }: Column): boolean {
 }
 
 /** The columns that tell these rows apart, and one of any that do so alike. */
-function sortingColumns(
-  all: Column[],
-  rows: number[],
-  loads?: Column
-): Column[] {
-  const splitBy = (fields: readonly unknown[]) => {
+function sortersOf(all: Column[], rows: number[], loads?: Column): Column[] {
+  const splitBy = (fields: readonly unknown[] = []) => {
     const firsts = new Map(rows.map((at) => [fields[at], at]));
     return rows.map((at) => firsts.get(fields[at])).join();
   };
-  const unsplit = splitBy([]);
   // A column that only follows the sign, as Ticket and Deduction do, adds nothing.
-  const bySign = splitBy(loads?.figures.map((one) => one?.negative) ?? []);
+  const idle = [splitBy(), splitBy(loads?.figures.map((one) => one?.negative))];
   const splits = new Map<string, Column>();
   for (const column of all) {
     const fields = column.fields.map((field) =>
-      column.holds === 'filled' ? field && paste.filled : field.toUpperCase()
+      column.holds === 'filled' ? field && paste.filled : field
     );
-    const split = splitBy(fields);
-    const tells = (split !== unsplit && split !== bySign) || isUnusual(column);
+    const split = splitBy(fields.map((field) => field.toUpperCase()));
+    if (idle.includes(split) && !isUnusual(column)) continue;
     // A status says more than a mix code that happens to follow it.
-    if (tells && (!splits.has(split) || says(fields.join(), 'void')))
-      splits.set(
-        split,
-        column.holds === 'kind' ? column : { ...column, fields }
-      );
+    if (!splits.has(split) || says(fields.join(), 'void'))
+      splits.set(split, { ...column, fields });
   }
   return [...splits.values()];
 }
@@ -63,12 +55,9 @@ export function readTable(
   const all = columnsOf(table);
   const { loads, choice } = quantityIn(all, context);
   const ticket = ticketColumn(all.filter((one) => one !== loads));
-  const others = all.filter(
-    (one) =>
-      one !== loads &&
-      one !== ticket &&
-      one.fields[0] !== words.disclaimer.short
-  );
+  // The app's own rows end with its disclaimer.
+  const own = all.find(({ fields }) => fields[0] === words.disclaimer.short);
+  const others = all.filter((one) => ![loads, ticket, own].includes(one));
   const holding = (...wanted: Column['holds'][]) =>
     others.filter(({ holds }) => wanted.includes(holds));
   const end = table.rows.findLastIndex((row) => row.fields.some(isSummary));
@@ -77,12 +66,9 @@ export function readTable(
     const voided = says(text, 'void') && !/\d/.test(text);
     const figure = voided ? { ...NOTHING, text } : loads?.figures[at];
     const ticketNo = ticket?.fields[at] ?? '';
-    const footer =
-      !ticketNo &&
-      ((end > 0 && at > end) ||
-        ((!ticket || at === table.rows.length - 1) &&
-          !fields[0] &&
-          !!table.rows[0]?.fields[0]));
+    const indented = !fields[0] && table.rows[0]?.fields[0];
+    const last = !ticket || at === table.rows.length - 1;
+    const footer = !ticketNo && ((end > 0 && at > end) || (last && indented));
     const unlike = footer || /^\D+$/.test(ticketNo) || fields.some(isSummary);
     return unlike || (loads && !figure) ? [] : { at, number, figure, ticketNo };
   });
@@ -91,8 +77,9 @@ export function readTable(
   );
   const ticketed = says(ticket?.name ?? '', 'ticket');
   const remarkOn = remarksOf(others, ticket);
+  const shown = others.filter(({ holds }) => holds !== 'waste');
   const places = kept.map(({ at }) => at);
-  const sorting = sortingColumns(holding('kind', 'filled'), places, loads);
+  const sorting = sortersOf(holding('kind', 'filled'), places, loads);
 
   const rows = kept.map(({ at, number, figure, ticketNo }): Line => {
     const of = (some: Column[]) => present(some.map((one) => one.fields[at]));
@@ -112,22 +99,12 @@ export function readTable(
       const own = { id: `${number}${name}`, name, unit: one.unit ?? unit };
       cells.push({ ...one, ...own, ticketNo, role: 'deduction', doubt });
     }
-    const kinds = sorting.map((one) => paste.kind(one.name, one.fields[at]));
-    const text = dotted([
-      ticketNo,
-      ...of(others.filter(({ holds }) => holds !== 'waste')),
-    ]);
+    const kind = dotted(
+      sorting.map((one) => paste.kind(one.name, one.fields[at]))
+    );
+    const text = dotted([ticketNo, ...of(shown)]);
     const wording = wordsOf(remark).join(' ');
-    return {
-      number,
-      text,
-      cells,
-      wording,
-      form: 'row',
-      ticketed,
-      kind: dotted(kinds),
-      note,
-    };
+    return { number, text, cells, wording, form: 'row', ticketed, kind, note };
   });
   return { rows, choice };
 }

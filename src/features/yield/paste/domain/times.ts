@@ -36,63 +36,42 @@ function startOf(hours: readonly number[], round: number): number {
   return sorted[pauses.indexOf(Math.max(...pauses))] ?? 0;
 }
 
+export function dateIn(text: string): string | undefined {
+  return DATE.exec(text)?.[0].replace(/T$/, '');
+}
+
+/** Whether a text is dated in the shift of a day, given as `yyyy-MM-dd`. */
+export function isOfDay(text: string, day: string): boolean {
+  const time = TIME.test(text) ? hourIn(text) : HOURS.clock;
+  const hour = dayOf(dateIn(text) ?? '') - dayOf(day) + time;
+  return hour >= 0 && hour < HOURS.day + HOURS.clock;
+}
+
 /** Each line's hour, or NaN, and the start of its shift. A date holds until the next. */
-export function timesOf(
-  texts: readonly string[]
-): { hour: number; shift: string }[] {
-  let date = '';
-  const all = texts.map((text) => {
-    date = DATE.exec(text)?.[0].replace(/T$/, '') ?? date;
-    const shift = present([date, TIME.exec(text)?.[0]]).join(' ');
-    return { date, shift, hour: hourIn(text), day: date ? dayOf(date) : 0 };
-  });
-  const dates = new Set(present(all.map((one) => one.date))).size;
-  const hours = all.map(({ hour }) => hour).filter(Number.isFinite);
+export function timesOf(texts: string[]): { hour: number; shift: string }[] {
+  const clock = texts.map(hourIn);
+  const hours = clock.filter(Number.isFinite);
   const round = hours.some((hour) => hour < 1 || hour >= 13) ? 24 : 12;
   // Times that never pass midnight are one calendar day's, which may hold two nights.
   const steps = hours.slice(1).map((hour, at) => hour - (hours[at] ?? 0));
-  const oneWay =
-    steps.every((step) => step >= 0) || steps.every((step) => step <= 0);
+  const oneWay = Math.min(...steps) >= 0 || Math.max(...steps) <= 0;
   const paused = steps.some((step) => Math.abs(step) >= HOURS.betweenShifts);
+  const dates = new Set(present(texts.map(dateIn))).size;
   if (dates < 2 && !(oneWay && paused && round === HOURS.day)) {
-    const start = startOf(hours, round) - 1e-6;
-    return all.map(({ hour }) => ({
-      hour: (hour - start + round) % round,
-      shift: '',
-    }));
+    const start = startOf(hours, round) - 1e-6 - round;
+    return clock.map((hour) => ({ hour: (hour - start) % round, shift: '' }));
   }
-  const dated = all.map(({ day, hour, shift }) => {
+  let date = '';
+  const dated = texts.map((text) => {
+    date = dateIn(text) ?? date;
+    const [day, hour] = [date ? dayOf(date) : 0, hourIn(text)];
+    const shift = present([date, TIME.exec(text)?.[0]]).join(' ');
     return { hour: day + hour, shift, from: day + (hour || 0) || 0 };
   });
-  [...dated]
-    .sort((a, b) => a.from - b.from)
-    .forEach((one, at, sorted) => {
-      const before = sorted[at - 1];
-      if (before && one.from - before.from < HOURS.betweenShifts)
-        one.shift = before.shift;
-    });
+  let before = { from: -Infinity, shift: '' };
+  for (const one of [...dated].sort((a, b) => a.from - b.from)) {
+    if (one.from - before.from < HOURS.betweenShifts) one.shift = before.shift;
+    before = one;
+  }
   return dated;
-}
-
-/** The first date of a list that has none in the shift of a day, given as `yyyy-MM-dd`. */
-export function dateOtherThan(
-  day: string,
-  texts: readonly string[]
-): string | undefined {
-  const dated = texts.flatMap((text) => {
-    const date = DATE.exec(text)?.[0].replace(/T$/, '');
-    return date
-      ? {
-          date,
-          hour:
-            dayOf(date) -
-            dayOf(day) +
-            (TIME.test(text) ? hourIn(text) : HOURS.clock),
-        }
-      : [];
-  });
-  const own = dated.some(
-    ({ hour }) => hour >= 0 && hour < HOURS.day + HOURS.clock
-  );
-  return own ? undefined : dated[0]?.date;
 }

@@ -6,6 +6,7 @@ import { fromMetric, isMetric } from '@/roadway/weights';
 
 import type { Figure } from './figures';
 import type { Choice, Context } from './list';
+import type { ListUnit } from './vocabulary';
 
 const { paste } = words;
 
@@ -30,13 +31,17 @@ function unitOf(figure: Figure, { unit, answers }: Context) {
   return (clear && usual) || answers.units?.[sizeOf(figure)];
 }
 
+/** In tons or cubic yards. */
+export function converted(value: number, unit?: ListUnit | 'comma'): number {
+  if (isMetric(unit)) return fromMetric(value, unit);
+  if (unit === 'comma') return exactProduct(value, 0.001);
+  return unit === 'lb' ? poundsAsTons(value) : value;
+}
+
 /** In the calculation's unit. Zero until its own is known. */
 export function quantityOf(figure: Figure, context: Context): number {
   const unit = unitOf(figure, context);
-  if (!unit) return 0;
-  if (isMetric(unit)) return fromMetric(figure.value, unit);
-  if (unit === 'comma') return exactProduct(figure.value, 0.001);
-  return unit === 'lb' ? poundsAsTons(figure.value) : figure.value;
+  return unit ? converted(figure.value, unit) : 0;
 }
 
 export function unitChoice(

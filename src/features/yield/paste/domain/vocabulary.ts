@@ -21,7 +21,6 @@ const VOCABULARY = {
     deduction unused leftover left diverted short dock adj rej`,
   void: `void voided cancel canceled cancelled reject rejected refused deleted
     duplicate transit enroute way pending scheduled not wrong fail failed skip inbound`,
-
   ticket: 'ticket tkt tix slip bol docket receipt',
   number: '# no num number id ref',
   kind: `mix material product jmf formula design description course psi grade
@@ -68,6 +67,11 @@ export function says(text: string, ...wanted: Sense[]): boolean {
 
 export function saysOnly(text: string, ...allowed: Sense[]): boolean {
   return sensesOf(text).every((sense) => allowed.includes(sense));
+}
+
+/** Whether these words may take a load back, or make its figure no net. */
+export function warns(text: string): boolean {
+  return says(text, 'void', 'minus', 'gross', 'tare');
 }
 
 export function unitIn(text = ''): ListUnit | undefined {

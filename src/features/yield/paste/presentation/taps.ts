@@ -1,51 +1,43 @@
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
-import type { Answers, Mark, Option } from '../domain/list';
-import type { ShownCell, ShownLine } from '../domain/preview';
+import type { Answers, Cell, Line, Mark, Option } from '../domain/list';
+import { isDoubted } from '../domain/preview';
 
 const { paste } = words;
 
+export const REVIEWED: Option = {
+  id: 'paste-answer-yes',
+  label: paste.reviewed,
+  sets: { seen: true, tapped: undefined },
+};
+
 export function withAnswers(before: Answers, sets: Answers): Answers {
+  const marks = { ...before.marks, ...sets.marks };
   // Any later tap may change which rows would be removed.
-  return {
-    ...before,
-    drop: false,
-    ...sets,
-    marks: { ...before.marks, ...sets.marks },
-  };
+  return { ...before, drop: false, ...sets, marks };
 }
 
 /** A tap turns a number off if it was ticked, and otherwise on. */
-export function toggled({
-  id,
-  role,
-  ticked,
-  repeat,
-  negative,
-  name,
-}: ShownCell): Answers {
-  if (repeat) return { marks: { [id]: { role, anyway: !ticked } } };
+export function toggled(cell: Cell): Answers {
+  const { id, role, ticked, repeat, negative, name } = cell;
   const on = negative || name ? 'deduction' : 'load';
-  return { marks: { [id]: { role: role === 'off' ? on : 'off' } } };
+  const mark: Mark = { role: role === 'off' ? on : 'off' };
+  return {
+    tapped: id,
+    marks: { [id]: repeat ? { role, anyway: !ticked } : mark },
+  };
 }
 
 /** The numbers at a cell's place on lines with the same words, under the same heading. */
-function likeCells(
-  lines: readonly ShownLine[],
-  line: ShownLine,
-  cell: ShownCell
-): ShownCell[] {
-  const headed = (one: ShownLine) => one.form !== line.form && one.wording;
-  const at = lines.indexOf(line);
-  const start = lines.slice(0, at).findLastIndex(headed) + 1;
-  const end = lines.findIndex((one, index) => index > at && headed(one));
-  const open = line.doubted
-    ? lines
-    : lines.slice(start, end < 0 ? undefined : end);
-  const keyOf = ({ form, wording, kind }: ShownLine) =>
-    [form, wording, kind].join();
-  const same = open.filter((one) => keyOf(one) === keyOf(line));
+function likeCells(lines: readonly Line[], line: Line, cell: Cell): Cell[] {
+  let heading = 0;
+  const keys = lines.map(({ form, wording, kind, number }) => {
+    if (form !== line.form && wording && !isDoubted(line)) heading = number;
+    return [heading, form, wording, kind].join();
+  });
+  const key = keys[lines.indexOf(line)];
+  const same = lines.filter((_, at) => keys[at] === key);
   const placed = line.form === 'odd' && same.length > 1;
   const place = line.cells.indexOf(cell) - line.cells.length;
   return same
@@ -56,7 +48,7 @@ function likeCells(
 }
 
 /** What else can be done with the number last tapped. */
-export function offersFor(lines: readonly ShownLine[], id?: string): Option[] {
+export function offersFor(lines: readonly Line[], id?: string): Option[] {
   const line = lines.find(({ cells }) => cells.some((one) => one.id === id));
   const cell = line?.cells.find((one) => one.id === id);
   if (!line || !cell) return [];
@@ -68,25 +60,16 @@ export function offersFor(lines: readonly ShownLine[], id?: string): Option[] {
   const rest = likeCells(lines, line, cell).filter(
     (one) => one.role !== role || one.times !== times || !one.anyway !== !anyway
   );
-  const by = line.cells.find(
-    (one) => one !== cell && /^([2-9]|\d\d)$/.test(one.text)
-  );
-  const multiplies =
-    by &&
-    cell.value % 0.25 === 0 &&
-    line.form === 'odd' &&
-    role === 'load' &&
-    times === undefined;
+  const isCount = (one: Cell) =>
+    one !== cell && /^([2-9]|\d\d)$/.test(one.text);
+  const batch = line.form === 'odd' && role === 'load' && !(cell.value % 0.25);
+  const by = batch && times === undefined ? line.cells.findIndex(isCount) : -1;
+  const count = line.cells[by]?.value;
+  const deducts = !repeat && role !== 'deduction';
   return present([
     rest[0] &&
       offer('apply', paste.same(rest.length), { role, times, anyway }, rest),
-    multiplies &&
-      offer('times', paste.times(by.value, text), {
-        role,
-        times: line.cells.indexOf(by),
-      }),
-    !repeat &&
-      role !== 'deduction' &&
-      offer('deduct', paste.deduct, { role: 'deduction' }),
+    !!count && offer('times', paste.times(count, text), { role, times: by }),
+    deducts && offer('deduct', paste.deduct, { role: 'deduction' }),
   ]);
 }

@@ -10,17 +10,16 @@ import {
   rowWithId,
   type YieldRows,
 } from '../../domain/record/rows';
-import type { Changes } from '../../paste/domain/preview';
+import { type Preview, summaryOf } from '../../paste/domain/preview';
 import { splitList } from '../../paste/domain/split';
 import { PastePanel } from '../../paste/presentation/paste-panel';
-import { summaryOf } from '../../paste/presentation/summary';
 import { changeRows, moveOn, stampOf } from '../commands/commit';
 import type { JobStore } from '../job/job-store';
 import type { YieldEditor } from '../use-yield';
 
 const { paste } = words;
 
-function refusalOf(rows: YieldRows, { added }: Changes): string | null {
+function refusalOf(rows: YieldRows, { added }: Preview): string | null {
   const tickets = added.filter(({ quantity }) => quantity > 0).length;
   const more = { ticket: tickets, deduction: added.length - tickets };
   const full = keysOf(more).find(
@@ -31,7 +30,7 @@ function refusalOf(rows: YieldRows, { added }: Changes): string | null {
     : null;
 }
 
-function apply(editor: YieldEditor, changes: Changes): void {
+function apply(editor: YieldEditor, changes: Preview): void {
   const before = editor.store.getState().rows;
   const rows = withPasted(before, changes, stampOf(editor));
   const late = rows.ticket

@@ -1,25 +1,20 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
 import { HStack, Plate } from '@/core/components/layout';
 import { tokenStyles, useViewport } from '@/core/tokens';
 
-import type { Answers, Choice } from '../../domain/list';
+import type { Choice } from '../../domain/list';
+import { Answer } from './_answer';
 
 const SHARE_OF_SCREEN = 0.75;
 
-interface ChoicePlateProps {
-  readonly choice: Choice;
-  readonly onAnswer: (sets: Answers) => void;
-}
-
 /** A question with its answers: one of them, or several to tick. */
-export function ChoicePlate({ choice, onAnswer }: ChoicePlateProps): ReactNode {
-  const { id, text, options, done } = choice;
-  const styles = useStyles();
+export function ChoicePlate({ id, text, options, done }: Choice): ReactNode {
+  const { box } = useStyles();
   const maxHeight = useViewport().height * SHARE_OF_SCREEN;
+  const look = options.some(({ on }) => on) ? 'primary' : 'plain';
   return (
     <Plate testID="paste-question" style={{ maxHeight }}>
       <Label size="pinnedRow" strong>
@@ -27,35 +22,23 @@ export function ChoicePlate({ choice, onAnswer }: ChoicePlateProps): ReactNode {
       </Label>
       <ScrollView>
         <HStack role="group" aria-label={text}>
-          {options.map(({ id: value, label, on, sets }) => (
-            <Button
-              key={value}
-              testID={`paste-${id}-${value}`}
-              {...(done && { role: 'checkbox', 'aria-checked': on })}
-              style={done && styles.kind}
-              label={label}
-              glyph={on ? 'tickMark' : done && 'unticked'}
-              look={on ? 'tinted' : 'raised'}
+          {options.map((one) => (
+            <Answer
+              key={one.id}
+              {...one}
+              id={`paste-${id}-${one.id}`}
+              style={done && box}
+              look="raised"
               grow
-              pinned
-              onPress={() => onAnswer(sets)}
             />
           ))}
         </HStack>
       </ScrollView>
-      {done && (
-        <Button
-          testID={done.id}
-          label={done.label}
-          look={done.on ? 'primary' : 'plain'}
-          pinned
-          onPress={() => onAnswer(done.sets)}
-        />
-      )}
+      {done && <Answer {...done} look={look} />}
     </Plate>
   );
 }
 
 const useStyles = tokenStyles(({ space }) => ({
-  kind: { justifyContent: 'flex-start', paddingHorizontal: space.m },
+  box: { justifyContent: 'flex-start', paddingHorizontal: space.m },
 }));

@@ -6,74 +6,55 @@ import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
 import { HStack, VStack } from '@/core/components/layout';
 import { Notice } from '@/core/components/notice';
-import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import type { QuantityUnit } from '@/roadway/materials';
 
-import type { Answers, Option } from '../../domain/list';
-import type { Preview } from '../../domain/preview';
-import { summaryOf } from '../summary';
+import type { Context } from '../../domain/list';
+import { type Preview, summaryOf } from '../../domain/preview';
+import { offersFor, REVIEWED } from '../taps';
+import { Answer } from './_answer';
 
 const { paste } = words;
 /** More than this are not all named, and so are not offered for removal. */
 const MOST_DROPPED = 3;
 
-interface FooterProps {
-  readonly preview: Preview;
-  readonly unit: QuantityUnit;
-  readonly offers: readonly Option[];
-  readonly refusal: string | null;
-  readonly onAnswer: (sets: Answers) => void;
-  readonly onConfirm: () => void;
+export interface Adding {
+  readonly record: Omit<Context, 'answers'>;
+  /** Why the calculation cannot take these changes, if it cannot. */
+  readonly refusalOf: (preview: Preview) => string | null;
+  readonly onConfirm: (preview: Preview) => void;
 }
+
+type FooterProps = Adding & Readonly<{ preview: Preview; tapped?: string }>;
 
 /** What the list would add. It is pinned, so that no line moves under the thumb. */
 export function Footer(props: FooterProps): ReactNode {
-  const { preview, unit, offers, refusal, onAnswer, onConfirm } = props;
+  const { preview, tapped, onConfirm } = props;
+  const [{ unit }, refusal] = [props.record, props.refusalOf(preview)];
   const { net, repeats, dropped, step, mismatch } = preview;
-  const already = [...repeats].filter(
-    ([{ quantity }, { why }]) => why === 'already' && quantity > 0
-  ).length;
   const summary = summaryOf(preview);
+  const already = repeats.filter(
+    ({ cell }) => cell.role === 'load' && cell.repeat?.why === 'already'
+  );
+  const names = dropped.map(
+    (one) =>
+      (one.quantity > 0 && one.ticketNo) || format.entered(one.quantity, unit)
+  );
+  const drops = !step && names.length <= MOST_DROPPED;
+  const drop = { label: paste.drop(names.length), sets: { drop: true } };
   return (
     <VStack>
       <HStack>
-        {offers.map(({ id, label, sets }) => (
-          <Button
-            key={id}
-            testID={id}
-            label={label}
-            grow
-            pinned
-            onPress={() => onAnswer(sets)}
-          />
+        {offersFor(preview.lines, tapped).map((offer) => (
+          <Answer key={offer.id} {...offer} grow />
         ))}
       </HStack>
       {refusal && <Notice testID="paste-refusal" kind="error" text={refusal} />}
-      {!step && mismatch && (
+      {!step && mismatch !== '' && (
         <Notice testID="paste-mismatch" kind="warning" text={mismatch} />
       )}
-      {dropped.length > 0 && (
-        <Notice
-          testID="paste-dropped"
-          kind="warning"
-          text={paste.dropped(
-            dropped.map(
-              (one) =>
-                (one.quantity > 0 && one.ticketNo) ||
-                format.entered(one.quantity, unit)
-            )
-          )}
-        >
-          {!step && dropped.length <= MOST_DROPPED && (
-            <Button
-              testID="paste-drop"
-              label={paste.drop(dropped.length)}
-              look="raised"
-              pinned
-              onPress={() => onAnswer({ drop: true })}
-            />
-          )}
+      {dropped[0] && (
+        <Notice testID="paste-dropped" kind="warning" text={paste.left(names)}>
+          {drops && <Answer id="paste-drop" {...drop} look="raised" />}
         </Notice>
       )}
       <HStack>
@@ -82,22 +63,19 @@ export function Footer(props: FooterProps): ReactNode {
             {format.quantity(net, unit)}
           </Label>
           <Label testID="paste-count" size="pinnedSmall" tone="muted">
-            {dotted([
-              summary || paste.nothing,
-              already > 0 && paste.already(already),
-            ])}
+            {paste.count(summary, already.length)}
           </Label>
         </View>
-        {(step || (summary !== '' && !refusal)) && (
+        {step && <Answer {...REVIEWED} look="tinted" grow />}
+        {!step && summary !== '' && !refusal && (
           <Button
-            key={step ? 'done' : 'add'}
-            testID={step ? 'paste-answer-yes' : 'paste-confirm'}
-            label={step ? paste.reviewed : paste.confirm}
-            glyph={step ? undefined : 'add'}
-            look={step ? 'tinted' : 'primary'}
+            testID="paste-confirm"
+            label={paste.confirm}
+            glyph="add"
+            look="primary"
             grow
             pinned
-            onPress={step ? () => onAnswer({ seen: true }) : onConfirm}
+            onPress={() => onConfirm(preview)}
           />
         )}
       </HStack>

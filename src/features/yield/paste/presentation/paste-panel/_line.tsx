@@ -1,12 +1,14 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/core/components/button';
 import { Label } from '@/core/components/label';
 import { tokenStyles } from '@/core/tokens';
 import { words } from '@/core/words';
 
-import type { ShownCell, ShownLine } from '../../domain/preview';
+import type { Cell, Line } from '../../domain/list';
+import { isDoubted } from '../../domain/preview';
+import { toggled } from '../taps';
+import { Answer } from './_answer';
 
 const { paste } = words;
 const MOST_CHARACTERS = 300;
@@ -14,23 +16,22 @@ const MOST_CHARACTERS = 300;
 export const CELLS_PER_PART = 12;
 
 interface LineViewProps {
-  readonly line: ShownLine;
+  readonly line: Line;
   /** The first of the cells that this part shows. */
   readonly from: number;
-  readonly onTap: (cell: ShownCell) => void;
 }
 
-function remarkOn({ doubt, repeat }: ShownCell): string | undefined {
+function remarkOn({ doubt, repeat }: Cell): string | undefined {
   if (repeat) return paste.repeats[repeat.why](repeat.row?.quantity);
   return doubt && paste.doubts[doubt];
 }
 
 /** A line as it was pasted, with each number that could count to tap. */
-export function LineView({ line, from, onTap }: LineViewProps): ReactNode {
+export function LineView({ line, from }: LineViewProps): ReactNode {
   const styles = useStyles();
   const { text, number, form } = line;
   const cells = line.cells.slice(from, from + CELLS_PER_PART);
-  const endOf = (cell?: ShownCell) => (cell ? cell.at + cell.text.length : 0);
+  const endOf = (cell?: Cell) => (cell ? cell.at + cell.text.length : 0);
   const said = (start: number, end?: number) => {
     const part = text
       .slice(start, end)
@@ -46,36 +47,31 @@ export function LineView({ line, from, onTap }: LineViewProps): ReactNode {
   const remark = empty
     ? paste.noQuantity(number)
     : cells.map(remarkOn).findLast(Boolean);
+  const tone = isDoubted(line) ? 'warning' : 'muted';
   const last = from + CELLS_PER_PART >= line.cells.length;
   return (
     <View testID={empty ? 'paste-unread' : 'paste-line'} style={styles.line}>
       {form === 'row' && said(0)}
       {(empty ? [] : cells).map((cell, at) => {
-        const minus = cell.ticked && cell.role === 'deduction';
         const count = line.cells[cell.times ?? -1]?.value;
         const label = count ? paste.times(count, cell.text) : cell.text;
         return (
           <Fragment key={cell.id}>
             {form !== 'row' && said(endOf(line.cells[from + at - 1]), cell.at)}
-            <Button
-              testID="paste-number"
-              role="checkbox"
-              aria-checked={cell.ticked}
+            <Answer
+              id="paste-number"
+              on={cell.ticked}
               label={`${cell.name ?? ''} ${label}`.trim().slice(0, 40)}
-              glyph={cell.ticked ? (minus ? 'minus' : 'tickMark') : 'unticked'}
-              look={cell.ticked ? 'tinted' : 'plain'}
-              onPress={() => onTap(cell)}
+              glyph={cell.role === 'deduction' ? 'minus' : undefined}
+              pinned={false}
+              sets={toggled(cell)}
             />
           </Fragment>
         );
       })}
       {form !== 'row' && last && said(endOf(cells.at(-1)))}
       {remark && (
-        <Label
-          size="small"
-          tone={line.doubted ? 'warning' : 'muted'}
-          style={styles.remark}
-        >
+        <Label size="small" tone={tone} style={styles.remark}>
           {remark}
         </Label>
       )}
