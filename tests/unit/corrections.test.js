@@ -39,6 +39,17 @@ test.each([
 describe('every change to a row is announced, and can be undone', () => {
   const TICKETS = { tickets: ['20', '21'] };
 
+  test('a half-typed ticket left by tapping another row', async () => {
+    const app = await openCase(TICKETS);
+    openRow(app.editor, { kind: 'ticket' });
+    app.type({ 'ticket-quantity': '2' });
+    openRow(app.editor, { kind: 'ticket', id: 't1' });
+    expect(app.state().undo).toMatchObject({
+      quiet: false,
+      message: expect.stringMatching(/lighter.*43\.00/),
+    });
+  });
+
   test('an edit left by tapping another row', async () => {
     const app = await openCase(TICKETS);
     openRow(app.editor, { kind: 'ticket', id: 't1' });

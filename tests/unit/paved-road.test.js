@@ -317,3 +317,20 @@ test('9. "New from this" and "Next day" count no road twice', () =>
       ...segment.slice(0, -1).map(({ endStaFt }) => endStaFt),
     ]);
   }));
+
+test('an analysis that carries on from the last gives the figures of a fresh one', () =>
+  forAll(fc.nat(), async (night, pick) => {
+    const app = await enterUntidily(night);
+    const figuresOf = ({ marks }) =>
+      marks.map(({ flaw, tally }) => [flaw, tally?.areaSf, tally?.net]);
+    for (const kind of ['ticket', 'check', 'move', 'deduction']) {
+      const { length } = app.rows()[kind];
+      if (length === 0) continue;
+      analyse(app.editor.getInputs());
+      app.remove(kind, pick % length);
+      const copy = JSON.parse(JSON.stringify(app.editor.getInputs()));
+      expect(figuresOf(app.state().outcome.numbers)).toEqual(
+        figuresOf(analyse(copy))
+      );
+    }
+  }));

@@ -53,6 +53,7 @@ describe('a station that does not fit its loads', () => {
     app.check(200);
     app.loads(4);
     app.check(400);
+    expect(app.question().title).toBe('How did the crew get to 4+00?');
     expect(app.labelOf('station-move')).toBe(
       'Lift 1 to 6+00, then Lift 2 from 0+00'
     );

@@ -56,9 +56,9 @@ export const road = {
 };
 
 export const gate = {
-  title: (station: string): string => `Is ${station} right?`,
-  bothTitle: (station: string, total: string): string =>
-    `Are ${station} and ${total} right?`,
+  title: (station: string, total?: string): string =>
+    total ? `Are ${station} and ${total} right?` : `Is ${station} right?`,
+  howTitle: (station: string): string => `How did the crew get to ${station}?`,
   noLoad: 'No load has been entered since the last check.',
   fromTitle: (station: string): string => `Went on from ${station}?`,
   behind: (station: string): string =>

@@ -7,7 +7,7 @@ import type { RecordTypes } from '../record/rows';
 import { CONSTANT_SEGMENT, type Segment } from '../record/segment';
 import { lanesAhead, lanesLeftOut } from '../road/ahead';
 import type { Piece } from '../road/pieces';
-import { segmentOf, widthAt } from '../road/plan';
+import { laneLabel, segmentOf, widthAt } from '../road/plan';
 import {
   hundredths,
   isAllPaved,
@@ -24,7 +24,7 @@ function lanesLeft(analysis: Analysis, taken: readonly Segment[]): Segment[] {
   return [...ahead, ...lanesLeftOut(plan, path, road)].flatMap(
     ({ segment, stationFt }) => {
       const { lane, indexInLane } = segment;
-      const label = lane[0]?.label ?? '';
+      const label = laneLabel(segment);
       const first = {
         ...segmentOf(segment),
         label,

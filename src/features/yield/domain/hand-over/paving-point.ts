@@ -6,7 +6,7 @@ import type { Analysis } from '../analysis';
 import { straightOn } from '../road/ahead';
 import { headingOf } from '../road/path';
 import { endOf, type Piece } from '../road/pieces';
-import { type Place, widthAt } from '../road/plan';
+import { laneLabel, type Place, widthAt } from '../road/plan';
 
 const MAT = ['widthFt', 'depthIn', 'spreadRateLbSy'] as const;
 
@@ -51,7 +51,7 @@ export function pavingPointOf(
     widthFt: hundredths(widthAt(segment, stationFt)) || segment.widthFt,
     depthIn,
     spreadRateLbSy,
-    label: label || (segment.lane[0]?.label ?? ''),
+    label: label || laneLabel(segment),
   };
 }
 

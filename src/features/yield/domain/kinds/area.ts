@@ -3,9 +3,7 @@ import {
   liftText,
   liftWarning,
   needsDepth,
-  takesRate,
 } from '@/calculation/domain/material/lift';
-import { readDepth, readRate } from '@/calculation/domain/material/read';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { inFull } from '@/roadway/rounding';
@@ -15,6 +13,7 @@ import { type LaidArea, soleDepthOf } from '../analysis/areas';
 import { sumBetween } from '../analysis/theory';
 import { rowWithId, upsert } from '../record/rows';
 import { type Kind, numberedTable } from './kind';
+import { readLift } from './own-lift';
 
 const { columns } = words.rows;
 
@@ -82,7 +81,7 @@ export const AREA: Kind = {
   ],
 
   read(parser, analysis, rowId) {
-    const { rows, values } = analysis.inputs;
+    const { rows } = analysis.inputs;
     const old = rowWithId(rows.area, rowId);
     const bySides =
       !parser.isBlank('area-length') || !parser.isBlank('area-width');
@@ -93,14 +92,7 @@ export const AREA: Kind = {
     if (areaSy !== null && bySides)
       parser.reject('area-size', words.rows.sizeTwice);
 
-    // A field that the method hides keeps the value it had.
-    const depth = readDepth(parser, 'area-depth', {
-      optional: !depthInDoubt(analysis, rowId) || !parser.isBlank('area-rate'),
-    });
-    const depthIn = needsDepth(values) ? depth : (old?.depthIn ?? null);
-    const spreadRateLbSy = takesRate(values)
-      ? readRate(parser, 'area-rate', { optional: true })
-      : (old?.spreadRateLbSy ?? null);
+    const lift = readLift(parser, 'area', old, !depthInDoubt(analysis, rowId));
     return (stamp) => ({
       rows: {
         area: upsert(rows.area, {
@@ -111,8 +103,7 @@ export const AREA: Kind = {
           areaSy,
           lengthFt,
           widthFt,
-          depthIn,
-          spreadRateLbSy,
+          ...lift,
         }),
       },
     });

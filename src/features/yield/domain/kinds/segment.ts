@@ -6,9 +6,7 @@ import {
   liftText,
   liftWarning,
   needsDepth,
-  takesRate,
 } from '@/calculation/domain/material/lift';
-import { readDepth, readRate } from '@/calculation/domain/material/read';
 import { dotted, present, total } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { LIMITS } from '@/roadway/limits';
@@ -23,6 +21,7 @@ import { withSegments } from '../road/moves';
 import { pieceOf } from '../road/pieces';
 import type { Planned } from '../road/plan';
 import { type Kind, numberedTable } from './kind';
+import { readLift } from './own-lift';
 
 const { units, common } = words;
 const { columns } = words.rows;
@@ -142,14 +141,7 @@ export const SEGMENT: Kind = {
     const widthFt = parser.number('segment-width', {
       limit: LIMITS[tapers ? 'taperWidth' : 'width'],
     });
-    // A field that the method hides keeps the value it had.
-    const depth = readDepth(parser, 'segment-depth', {
-      optional: takesRate(values) && !parser.isBlank('segment-rate'),
-    });
-    const depthIn = needsDepth(values) ? depth : (old?.depthIn ?? null);
-    const spreadRateLbSy = takesRate(values)
-      ? readRate(parser, 'segment-rate', { optional: true })
-      : (old?.spreadRateLbSy ?? null);
+    const lift = readLift(parser, 'segment', old);
     const endWidthFt = parser.number('segment-endWidth', { optional: true });
     if (widthFt === 0 && endWidthFt === 0) {
       parser.rejectOnLeaving('segment-endWidth', words.misread.noWidth);
@@ -164,8 +156,7 @@ export const SEGMENT: Kind = {
         direction: directionOf(like?.sign ?? 1),
         widthFt,
         endWidthFt,
-        depthIn,
-        spreadRateLbSy,
+        ...lift,
         label: parser.values['segment-label'].trim(),
       });
       // Whether a new segment was placed too is for the user to say.

@@ -13,7 +13,7 @@ import { keepingRejections } from '../record/rejections';
 import { except, rowWithId, upsert, type YieldRows } from '../record/rows';
 import type { Ticket } from '../record/ticket';
 import { numberKey, offeredNumber } from '../record/ticket-numbers';
-import { ticketWarning } from '../wording/ticket-warning';
+import { isLight, ticketWarning } from '../wording/ticket-warning';
 import { type Kind, numberedTable, type Proposal } from './kind';
 import { ASKED_FROM, tooHeavy } from './too-heavy';
 
@@ -157,7 +157,11 @@ export const TICKET: Kind = {
         });
         const loads = { ticket, deduction: rows.deduction };
         const added = { rows: rowId ? keepingRejections(rows, loads) : loads };
-        if (!other) return added;
+        // The bar may hide the row that would show this.
+        const remark = isLight(quantity, placed.totals)
+          ? words.suspect.light
+          : '';
+        if (!other) return { ...added, remark };
         // An old ticket that takes another's number and place is no longer two loads.
         const kept = without(rows, rowId);
         const replaced = { ...other, ...typedRow, note: note || other.note };

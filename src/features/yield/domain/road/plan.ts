@@ -81,6 +81,15 @@ export function nextOf({ lane, indexInLane }: Planned): Planned | undefined {
   return lane[indexInLane + 1];
 }
 
+/** Whether two segments share a lane, in one plan or in two readings of it. */
+export function isOneLane(one?: Planned, other?: Planned): boolean {
+  return one?.lane[0]?.id === other?.lane[0]?.id;
+}
+
+export function laneLabel({ lane }: Planned): string {
+  return lane[0]?.label ?? '';
+}
+
 export function startOf(segment: Planned): Place {
   return { segment, stationFt: segment.startStaFt };
 }

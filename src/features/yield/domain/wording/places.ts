@@ -4,16 +4,14 @@ import { directionOf } from '@/roadway/sections';
 
 import type { Analysis } from '../analysis';
 import { headingOf } from '../road/path';
-import { holds, type Place, type Planned } from '../road/plan';
+import { holds, laneLabel, type Place, type Planned } from '../road/plan';
 
 type Known = Pick<Analysis, 'plan' | 'inputs'>;
 
 /** Its own label, or its lane's. Blank where the plan has nothing to tell it from. */
 export function laneName(segment: Planned, { plan }: Known): string {
   return (
-    segment.label ||
-    (segment.lane[0]?.label ?? '') ||
-    (plan.length > 1 ? segment.name : '')
+    segment.label || laneLabel(segment) || (plan.length > 1 ? segment.name : '')
   );
 }
 

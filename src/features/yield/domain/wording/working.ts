@@ -9,7 +9,7 @@ import {
   term,
 } from '@/calculation/domain/material/working';
 import type { Step, Term } from '@/calculation/domain/outcome';
-import { present, total } from '@/core/helpers/lists';
+import { grouped, present, total } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import {
   givenRateOf,
@@ -94,19 +94,6 @@ function areaSteps(parts: readonly Part[], areaSf: number): Step[] {
   ]);
 }
 
-/** The parts grouped by their depth or rate, which names each group. */
-function byLift(
-  parts: readonly Part[],
-  params: MaterialParams
-): Map<string, Part[]> {
-  const lifts = new Map<string, Part[]>();
-  for (const part of parts) {
-    const lift = liftName(params, part.lift);
-    lifts.set(lift, [...(lifts.get(lift) ?? []), part]);
-  }
-  return lifts;
-}
-
 function spreadTerm(tons: Term, areaSf: number): Term {
   return term`${tons} × ${LB_PER_TON} × ${SF_PER_SY} ÷ ${earlier(names.area, areaSf)}`;
 }
@@ -117,7 +104,7 @@ function theoreticalSteps(
   parts: readonly Part[],
   whole: Comparison
 ): Step[] {
-  const lifts = [...byLift(parts, params)];
+  const lifts = [...grouped(parts, ({ lift }) => liftName(params, lift))];
   const quantityIn = (group: readonly Part[]): number =>
     total(
       group.map(

@@ -12,6 +12,7 @@ import { exactDifference } from '@/roadway/rounding';
 import { type Analysis, countedOf } from '../../analysis';
 import { ticketKey } from '../../record/ticket-numbers';
 import { joined } from '../../road/pieces';
+import { laneLabel } from '../../road/plan';
 import { carriedOn } from '../next-day';
 import { pavingDateOf } from './filing';
 import { jobKeyOf } from './names';
@@ -141,8 +142,8 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
     gmm: params?.method === 'thicknessGmm' ? params.gmm : null,
     spans: joined(road.pieces.slice(0, tally?.pieces ?? 0)).map(
       ({ segment, fromFt, toFt }) => ({
-        label: segment.lane[0]?.label ?? '',
-        key: jobKeyOf(segment.lane[0]?.label ?? ''),
+        label: laneLabel(segment),
+        key: jobKeyOf(laneLabel(segment)),
         fromFt,
         toFt,
       })

@@ -4,6 +4,7 @@ import type { Analysis } from '../../analysis';
 import { between, type Mark } from '../../analysis/tallies';
 import { placedBefore } from '../../record/log';
 import { reaches } from '../../road/pieces';
+import { isOneLane } from '../../road/plan';
 import { countingLoads } from '../last-load';
 import { isSoundAfter } from './other-lanes';
 import { type Entry, isOff, retried, rowsOf, type Trial } from './trial';
@@ -98,7 +99,7 @@ function movedBefore(entry: Entry, typed: Trial, { point }: Mark): Trial {
     there &&
     onward &&
     isSkip(typed) &&
-    there.lane[0]?.id !== onward.segment.lane[0]?.id
+    !isOneLane(there, onward.segment)
       ? { ...row, segmentId: there.id, startFt: onward.stationFt }
       : row
   );

@@ -12,7 +12,13 @@ import {
   withHops,
 } from '../../road/moves';
 import { isOpenEnded } from '../../road/path';
-import { holds, laneEndOf, type Place, type Planned } from '../../road/plan';
+import {
+  holds,
+  isOneLane,
+  laneEndOf,
+  type Place,
+  type Planned,
+} from '../../road/plan';
 import { type Entry, retried, rowsOf, type Trial, usualLoad } from './trial';
 
 /** Trying more lanes than this would only slow the question down. */
@@ -82,8 +88,7 @@ export function movesThatFit(entry: Entry, typed: Trial): Moved[] {
     );
     const far = skipped >= MOST_LANES ? [ahead.slice(0, skipped + 1)] : [];
     const through = [...routes, ...far].filter(
-      (route) =>
-        route.length > 1 && route.at(-1)?.segment.lane[0]?.id === lane[0]?.id
+      (route) => route.length > 1 && isOneLane(route.at(-1)?.segment, lane[0])
     );
     return [...direct, ...through.map((route) => hopsThrough(crew, route))];
   });

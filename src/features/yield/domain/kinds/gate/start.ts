@@ -9,7 +9,7 @@ import { holds, isPastEnd, laneEndOf, type Planned } from '../../road/plan';
 import { laneName } from '../../wording/places';
 import type { Proposal, RowAnswer } from '../kind';
 import { markOf } from '../waypoint-text';
-import { nearerStations } from '.';
+import { nearerStations } from './offers';
 import { turnAnswer, withLaneTurned } from './turned-lane';
 
 const text = words.gate;

@@ -10,6 +10,8 @@ import { between, type Mark } from '../../analysis/tallies';
 import type { Stamp } from '../../record/log';
 import type { BarValues, YieldRows } from '../../record/rows';
 import type { LeftOff } from '../../road/moves';
+import { headingOf } from '../../road/path';
+import { isPastEnd } from '../../road/plan';
 import type { RowChange } from '../kind';
 
 /** What to judge by in Total mode, where no ticket gives a load's size. */
@@ -106,4 +108,26 @@ export function tryOut(entry: Entry, change: RowChange): Trial {
 /** The same reading, with its rows rearranged. */
 export function retried(entry: Entry, trial: Trial, rows: YieldRows): Trial {
   return tryOut(entry, { ...trial.change, rows });
+}
+
+/** A row that goes on from past the planned end is not asked about that again. */
+export function tryAt(entry: Entry, rows: YieldRows, stop: LeftOff): Trial {
+  const trial = tryOut(entry, entry.put(rows, stop));
+  const { misfit, from } = trial.mark.point;
+  const agreed =
+    (from && isPastEnd(from)) ||
+    entry.analysis.path.points.some(
+      ({ row }) => row.id === entry.id && row.standing === 'pastPlan'
+    );
+  return misfit === 'pastEnd' && agreed
+    ? tryOut(entry, entry.put(rows, { ...stop, standing: 'pastPlan' }))
+    : trial;
+}
+
+/** With no loads to show that it is right, going against the shown direction is a doubt. */
+export function isTurned({ mark: { point }, stretch }: Trial): boolean {
+  const { from, at } = point;
+  return Boolean(
+    stretch === null && from?.sign === null && at?.sign === -headingOf(from)
+  );
 }
