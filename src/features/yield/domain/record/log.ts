@@ -3,13 +3,7 @@ import { sharedLength } from '@/core/helpers/lists';
 import type { YieldInputs, YieldRows } from './rows';
 
 /** The kinds of row that share the log's one sequence. */
-export const LOGGED_KINDS = [
-  'ticket',
-  'deduction',
-  'area',
-  'check',
-  'move',
-] as const;
+const LOGGED_KINDS = ['ticket', 'deduction', 'area', 'check', 'move'] as const;
 
 export interface Logged {
   readonly id: string;
