@@ -99,6 +99,7 @@ const SCENES = [
   },
   (app) => app.tap('section-finished', 'run-end-other'),
   (app) => app.tap('check-row', 'check-remove'),
+  (app) => app.tap('more-hand-over'),
 ];
 
 for (const [width, height] of [

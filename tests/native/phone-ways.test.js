@@ -104,6 +104,21 @@ test('ABC focuses again only after the blur, when the new keyboard is set', asyn
   expect(byId('ticket-number').props.inputMode).toBe('text');
 });
 
+test('a row opens selected once its input has the focus, unless a key is already in', async () => {
+  await launch('/yield');
+  await tap('mode-tickets', 'add-ticket');
+  await keys('21.5 ');
+  await tap('close-bar', 'ticket-row');
+  const select = jest.spyOn(TextInput.prototype, 'setSelection');
+  fireEvent(byId('ticket-quantity'), 'focus');
+  expect(select.mock.calls).toEqual([[0, '21.5'.length]]);
+
+  await keys('1');
+  await keys('9', 'ticket-quantity');
+  expect(byId('ticket-quantity').props.value).toBe('19');
+  select.mockRestore();
+});
+
 test('Notes can be left: by its button, and by Back on Android', async () => {
   await launch('/turnout');
   await keys('', 'notes');

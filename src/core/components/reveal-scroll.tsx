@@ -69,6 +69,8 @@ export function RevealScroll({
       {...rest}
       ref={scroll}
       keyboardShouldPersistTaps="always"
+      // Android would scroll to a new input before it is laid out, at the top.
+      scrollsChildToFocus={false}
       scrollEventThrottle={SCROLL_REPORT_MS}
       onContentSizeChange={reveal}
       onLayout={({ nativeEvent }) => {

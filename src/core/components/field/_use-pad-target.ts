@@ -120,9 +120,10 @@ export function usePadTarget(
     shown,
     systemKeyboard,
     focus,
-    // A phone reports focus late. By then a key may be in, and must stay.
+    // A phone reports focus late. By then a key may be in, and must stay. With
+    // none, it selects again: Android selects nothing in an input as it mounts.
     onFocus: () =>
-      pad.store.getState().active === id
+      pad.store.getState().active === id && !replacing.current
         ? pad.entered(id, !systemKeyboard)
         : enter(),
     onBlur() {
