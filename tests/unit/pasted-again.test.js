@@ -49,6 +49,21 @@ describe('a longer list of the same day', () => {
     }
   );
 
+  test('asks about a ticket typed by its last digits, with another weight', () => {
+    const given = { rows: asTyped(paste('Ticket,Tons\n204,22.01').confirm()) };
+    const text = 'Ticket,Tons\n771204,22.10\n771208,20.50';
+    expect(paste(text, given).doubted).toEqual([2]);
+    const later = paste(text, { ...given, taps: [{ tap: '22.10' }, 'Done'] });
+    expect(quantitiesOf(later.confirm())).toEqual([22.1, 20.5]);
+  });
+
+  test('adds other loads under numbers that come round again', () => {
+    const given = { rows: paste('1142 21.51\n2088 22.10').confirm() };
+    const taps = [{ tap: '20.95' }, 'It is another', 'Same for 1'];
+    const later = paste('1142 20.95\n2088 21.40', { ...given, taps });
+    expect(quantitiesOf(later.confirm())).toEqual([21.51, 22.1, 20.95, 21.4]);
+  });
+
   const WEIGHTS = ['21.62', '22.07', '21.93', '21.48', '22.13', '22.41'];
   const listOf = (head, numbers) =>
     [head, ...numbers.map((one, at) => `${one},${WEIGHTS[at]}`)].join('\n');

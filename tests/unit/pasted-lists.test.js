@@ -264,7 +264,83 @@ describe('other words', () => {
   });
 });
 
+describe('a number among words', () => {
+  test('does not take the place of the ticket’s', () => {
+    const text =
+      'Ticket 771201 Truck 114 21.51 tons of 550\nTicket 771204 Truck 88 22.10 tons of 550';
+    const preview = paste(text, {
+      taps: [{ tap: '21.51 tons' }, 'Same', 'Done'],
+    });
+    expect(preview.net).toBe(43.61);
+    expect(numbersOf(preview.confirm())).toEqual(['771201', '771204']);
+  });
+
+  test('is like the others on its line only at about their size', () => {
+    const text = '21.51, 22.10, 20.95 = 64.56';
+    const taps = [{ tap: '21.51' }, 'Same for 2', 'Done'];
+    expect(paste(text, { taps }).net).toBe(64.56);
+  });
+
+  test('counts as a load where its dash was a bullet', () => {
+    const taps = [{ tap: '-21.51' }, 'Count it as a load', 'Same', 'Done'];
+    expect(paste('-21.51\n-22.10\n-20.95', { taps }).net).toBe(64.56);
+  });
+});
+
 describe('a table', () => {
+  test.each([
+    [
+      'Ticket,Tons,Waste,Net Tons\n7001,21.51,0,21.51\n7002,21.40,5.00,16.40',
+      { taps: ['Net Tons (16.40)'] },
+      37.91,
+    ],
+    [
+      'Ticket,Tons Wasted,Tons Placed\n7001,0,21.51\n7002,0.50,21.90',
+      { taps: ['Tons Placed'] },
+      43.41,
+    ],
+    [
+      'Ticket,Returned,Net CY\n7001,0,10\n7002,0,10\n7003,3,7',
+      { unit: 'cy' },
+      27,
+    ],
+  ])('asks before it takes waste off what may be net: %j', (text, how, net) => {
+    expect(paste(text, how)).toMatchObject({ step: 'review', net });
+  });
+
+  test('takes off waste that is given in pounds', () => {
+    const text = 'Ticket,Tons,Waste (lbs)\n7001,21.51,0\n7002,22.00,1000';
+    expect(paste(text, { taps: ['Pounds'] }).net).toBe(43.01);
+  });
+
+  test('asks between the net and what was placed', () => {
+    const text = 'Ticket,Net Tons,Placed\n7001,21.51,21.51\n7002,22.00,11.00';
+    expect(paste(text).buttons).toEqual(['Net Tons (22.00)', 'Placed (11.00)']);
+    expect(paste(text, { taps: ['Placed'] }).net).toBe(32.51);
+  });
+
+  test('offers a column of tons that is too heavy for one truck', () => {
+    const text = 'Truck,Loads,Tons\n114,3,68.70\n88,3,69.30\n90,3,69.90';
+    expect(paste(text).buttons).toContain('Tons (68.70)');
+  });
+
+  test('names long kinds by how they differ from the first', () => {
+    const rows = [
+      'SR 710 Widening,SP-12.5 TL-C,Delivered',
+      'SR 710 Widening,SP-12.5 TL-C,Rejected',
+      'SR 710 Widening,FC-5 PG 76-22,Delivered',
+      'I-95 Ramp North,SP-12.5 TL-C,Delivered',
+    ].map((kind, at) => `700${at},${kind},21.5${at}`);
+    const text = ['Ticket,Job,Mix,Status,Tons', ...rows].join('\n');
+    expect(paste(text).buttons).toEqual([
+      'SR 710 Widening · SP-12.5 TL-C · Delivered (1)',
+      '… Rejected (1)',
+      '… FC-5 PG 76-22 (1)',
+      '… I-95 Ramp North (1)',
+      'Count all',
+    ]);
+  });
+
   test.each([
     ['Truck Type', 'Quad', 'Tri-axle'],
     ['Inspector', 'KL', 'JD'],

@@ -17,7 +17,6 @@ const cut = (text = '', most = 32): string =>
 const figure = (value = 0): string => Math.abs(value).toFixed(2);
 
 export const paste = {
-  action: 'Paste a list',
   title: 'Pasted list',
   refused: 'Nothing was pasted',
   refusals: {
@@ -42,8 +41,14 @@ export const paste = {
       ? `${cut(name)}: ${value || 'blank'}`
       : value || 'Blank',
   filled: 'filled in',
-  rowsOf: (kind: string, count: number): string =>
-    `${cut(kind, 70) || 'Undated'} (${count})`,
+  /** A long kind says only how it differs from the first. */
+  rowsOf(kind: string, count: number, first = ''): string {
+    const shared = first.split(' · ');
+    const parts = kind.split(' · ');
+    const own = parts.filter((part, at) => part !== shared[at]);
+    const shorter = kind.length > 32 && own[0] && own.length < parts.length;
+    return `${cut(shorter ? `… ${dotted(own)}` : kind, 70) || 'Undated'} (${count})`;
+  },
   kindsDone: 'Count the ticked',
   countAll: 'Count all',
 
@@ -57,7 +62,7 @@ export const paste = {
     size: 'Not the size of the other loads, or too much for one truck.',
     sum: 'Equals the other loads added up.',
     note: 'Has a remark, or is not written like the other rows.',
-    column: 'Tap the other figure if it comes off the load.',
+    column: 'Tap the other figure if it has yet to come off the load.',
   },
   repeats: {
     already: (): string => 'Already here.',
@@ -71,6 +76,8 @@ export const paste = {
   },
   noQuantity: (number: number): string => `Line ${number} has no quantity.`,
   deduct: 'Deduct it',
+  asLoad: 'Count it as a load',
+  another: 'It is another load',
   times: (count: number, text: string): string => `${count} × ${cut(text, 12)}`,
 
   same: (count: number): string => `Same for ${count} more like it`,

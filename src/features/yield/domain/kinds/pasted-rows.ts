@@ -171,7 +171,8 @@ export function withPasted(
       const [entered, ticketNo] = [at.order, numberOf(entry.cell)];
       const one: Ticket = { ...row, entered, ticketNo, source: 'pasted' };
       ticket.push(one);
-      added.set(one, before);
+      // A number that comes round again says nothing of its place.
+      added.set(one, entry.cell.another ? '' : before);
       owners.set(ownerKey(entry), one);
     } else {
       const { id, quantity = 0 } = owners.get(ownerKey(entry)) ?? {};

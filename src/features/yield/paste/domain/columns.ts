@@ -28,10 +28,10 @@ function numbersHeld(name: string, all: readonly string[]) {
     return plain && (gaps || says(name, ...QUANTITY)) ? 'waste' : 'doubt';
   }
   if (says(name, 'other', 'gross', 'tare')) return 'other';
+  if (says(name, 'placed')) return 'figure';
   if (says(name, ...QUANTITY))
     return saysOnly(name, ...QUANTITY, 'load', 'ticket') ? 'load' : 'figure';
-  if (says(name, 'total') || /^(units|placed|used|poured)$/i.test(name))
-    return 'figure';
+  if (says(name, 'total') || /^units$/i.test(name)) return 'figure';
   if (says(name, 'kind')) return 'kind';
   const repeats = new Set(all).size < all.length;
   if (says(name, 'ticket')) return 'other';

@@ -1,6 +1,7 @@
 import { mostly, present, total } from '@/core/helpers/lists';
 import { agree, fromScale } from '@/roadway/weights';
 
+import { ticketKey } from '../../domain/record/ticket-numbers';
 import { figuresIn } from './figures';
 import type { Cell, Line } from './list';
 import { DATE, TIME } from './times';
@@ -128,9 +129,13 @@ export function readText(texts: Map<number, string>, tabled: boolean): Line[] {
     // A printed ticket has its number on a line above its weight.
     const heads = !loads[0] && tickets[0]?.labelled && !warns(wording);
     if (tickets[0]) above = heads ? tickets[0].text : '';
-    const own = new Map(loads.map((one, at) => [one, tickets[at]]));
+    // Among other words, a bare 310 may as well be degrees or an order.
+    const named = tickets.filter(
+      (one) => plain || one.labelled || ticketKey({ ticketNo: one.text })
+    );
+    const paired = named.length === loads.length;
     const cells = shown.map((one): Cell => {
-      const ticket = own.get(one) ?? tickets[0];
+      const ticket = named[paired ? loads.indexOf(one) : 0] ?? named[0];
       const ticketNo = ticket === one ? '' : (ticket?.text ?? above);
       const role = plain ? 'load' : 'off';
       return { ...one, id: `${number}.${one.at}`, ticketNo, role };

@@ -40,9 +40,10 @@ export function withKinds(
   for (const line of lines)
     line.excluded = isLoaded(line) && !ticked.includes(line.kind);
   const options = [...groups].map(([id, { length }]) => {
+    const label = paste.rowsOf(id, length, kinds[0]);
     const on = ticked.includes(id);
     const next = on ? ticked.filter((one) => one !== id) : [...ticked, id];
-    return { id, label: paste.rowsOf(id, length), on, sets: { kinds: next } };
+    return { id, label, on, sets: { kinds: next } };
   });
   const on = ticked.length > 0;
   const label = on ? paste.kindsDone : paste.countAll;

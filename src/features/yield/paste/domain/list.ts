@@ -12,6 +12,8 @@ export interface Mark {
   readonly times?: number;
   /** The user's word on one that the list or the calculation already has. */
   readonly anyway?: boolean;
+  /** It is another load than the calculation's of the same number. */
+  readonly another?: boolean;
 }
 
 /** A ticket of the calculation or, with a negative quantity, a deduction. */

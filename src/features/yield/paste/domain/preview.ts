@@ -60,7 +60,7 @@ function compared(lines: Line[], known: Known[], context: Context): Line[] {
   const standing = known.filter((one) => !left.has(ticketKey(one)));
   const repeats = repeatsIn(entries, standing);
   return withCells(lines, (cell) => {
-    const repeat = repeats.get(cell);
+    const repeat = cell.another ? undefined : repeats.get(cell);
     const counts = cell.role !== 'off' && quantityOf(cell, context) > 0;
     return { repeat, ticked: repeat ? cell.anyway === true : counts };
   });

@@ -8,8 +8,11 @@ import { agree, fromScale, isLoadInPounds } from '@/roadway/weights';
 import type { Column } from './columns';
 import type { Choice, Context } from './list';
 import { converted, unitChoice } from './units';
+import { says } from './vocabulary';
 
 const { paste } = words;
+/** How much heavier than the other loads one may be. */
+const USUAL_WITHIN = 1.03;
 
 function valuesOf({ figures }: Column): number[] {
   return figures.map((one) => {
@@ -48,11 +51,27 @@ function onlyLoad(could: Column[], unit: QuantityUnit): Column | undefined {
     const near = mostly(pairs, ([a = 0, b = 0]) => Math.abs(a / b - 1) < 0.25);
     const weighed = one.figures[0]?.weighed && !/net/i.test(best.name);
     const vague = headed.includes(one) || !best.figures[0]?.weighed;
-    return differs && (near || weighed || vague);
+    return differs && (near || weighed || vague || says(one.name, 'placed'));
   });
   // Whole numbers that no heading calls weights may be trucks' or loads' numbers.
   const sure = best.figures.some((one) => one && (one.weighed || !one.whole));
   return !rivalled && (sure || unit === 'cy') ? best : undefined;
+}
+
+/**
+ * Whether a row's load may be net of its waste already: the user had to pick
+ * its column, or the two together make no more than a usual load.
+ */
+export function mayBeNetOf(
+  waste: Column,
+  loads: Column,
+  { answers }: Context
+): (at: number) => boolean {
+  const [net, off] = [valuesOf(loads), valuesOf(waste)];
+  const usual = Math.max(...net.filter((value, at) => value && !off[at]), 0);
+  return (at) =>
+    answers.quantity !== undefined ||
+    (net[at] ?? 0) + (off[at] ?? 0) <= usual * USUAL_WITHIN;
 }
 
 /** The column of loads, or else a choice whose answers also settle its unit. */
@@ -69,9 +88,19 @@ export function quantityIn(
   const loads =
     all[context.answers.quantity ?? -1] ?? onlyLoad(could, context.unit);
   if (loads) return { loads };
-  const options = (could.length > 0 ? could : numeric).flatMap((one) => {
+  const offered = numeric.filter(
+    (one) => !could[0] || could.includes(one) || one.holds === 'load'
+  );
+  // The samples are from a row that tells the columns apart.
+  const telling = offered[0]?.fields.findIndex(
+    (_, at) =>
+      new Set(present(offered.map(({ fields }) => fields[at]))).size ===
+      offered.length
+  );
+  const options = offered.flatMap((one) => {
     const quantity = all.indexOf(one);
-    const name = paste.column(one.name, quantity, present(one.fields)[0]);
+    const sample = one.fields[telling ?? 0] ?? present(one.fields)[0];
+    const name = paste.column(one.name, quantity, sample);
     const units = unitChoice(present(one.figures), context)?.options;
     return (units ?? [undefined]).map((unit) => ({
       id: present([`${quantity}`, unit?.id]).join('-'),

@@ -76,7 +76,9 @@ export function repeatsIn(all: Entry[], known: Known[]): Map<Cell, Repeat> {
       found.set(cell, { why: 'alike', row });
   }
   // Another source may give the same ticket a prefix, or only its last digits.
-  pair('alike', ({ ticketNo }) => /\d{3}$/.exec(ticketNo)?.[0], equal);
+  const byEnding = ({ ticketNo, quantity }: Load) =>
+    /\d{3}$/.test(ticketNo) && `${ticketNo.slice(-3)} ${quantity < 0}`;
+  pair('alike', byEnding, equal);
 
   const weights = new Set(all.map(({ quantity }) => quantity));
   const loads = known.filter(({ quantity }) => quantity > 0);
@@ -92,6 +94,7 @@ export function repeatsIn(all: Entry[], known: Known[]): Map<Cell, Repeat> {
   if (weighed && overlaps)
     pair('alike', (one) => Math.max(0, one.quantity), mayBeOne);
   pair('changed', byNumber);
+  pair('changed', byEnding, (row, own) => own.ticketNo.endsWith(row.ticketNo));
   pair('alike', ({ quantity }) => quantity, mayBeOne);
   // With no number, a weight may have been typed to tenths, and a deduction guessed.
   const rounded = (row: Known, { quantity }: Load) =>

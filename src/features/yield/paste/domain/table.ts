@@ -3,7 +3,7 @@ import { words } from '@/core/words';
 
 import { type Column, columnsOf, ticketColumn } from './columns';
 import type { Cell, Choice, Context, Line } from './list';
-import { quantityIn } from './quantity';
+import { mayBeNetOf, quantityIn } from './quantity';
 import { remarksOf } from './remarks';
 import type { Table } from './split';
 import { QUANTITY, says, saysOnly, unitIn, wordsOf } from './vocabulary';
@@ -80,6 +80,13 @@ export function readTable(
   const shown = others.filter(({ holds }) => holds !== 'waste');
   const places = kept.map(({ at }) => at);
   const sorting = sortersOf(holding('kind', 'filled'), places, loads);
+  const wastes = holding('waste', 'doubt').map((one) => ({
+    ...one,
+    inDoubt:
+      loads && one.holds === 'waste'
+        ? mayBeNetOf(one, loads, context)
+        : () => true,
+  }));
 
   const rows = kept.map(({ at, number, figure, ticketNo }): Line => {
     const of = (some: Column[]) => present(some.map((one) => one.fields[at]));
@@ -92,10 +99,10 @@ export function readTable(
       const doubt = remark && !figure.negative ? 'note' : undefined;
       cells.push({ ...figure, id: `${number}`, ticketNo, unit, role, doubt });
     }
-    for (const { name, holds, figures } of holding('waste', 'doubt')) {
+    for (const { name, figures, inDoubt } of wastes) {
       const one = figure && figures[at];
       if (!one?.value) continue;
-      const doubt = holds === 'doubt' ? 'column' : undefined;
+      const doubt = inDoubt(at) ? 'column' : undefined;
       const own = { id: `${number}${name}`, name, unit: one.unit ?? unit };
       cells.push({ ...one, ...own, ticketNo, role: 'deduction', doubt });
     }

@@ -1,3 +1,4 @@
+import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import type { QuantityUnit } from '@/roadway/materials';
 import { exactProduct } from '@/roadway/rounding';
@@ -11,9 +12,10 @@ import type { ListUnit } from './vocabulary';
 const { paste } = words;
 
 /** The units that a figure of this size could be in. In `comma`, 21,620 is 21.620. */
-function unitsFor({ value, text }: Figure, unit: QuantityUnit) {
+function unitsFor({ value, text, unit: said }: Figure, unit: QuantityUnit) {
   const metric = unit === 'cy' ? 'm3' : 'tonnes';
-  if (!looksLikePounds(value)) return [unit, metric] as const;
+  const small = unit === 'tons' && (said === 'lb' || said === 'kg') && said;
+  if (!looksLikePounds(value)) return present<ListUnit>([small, unit, metric]);
   const comma = text.includes(',') ? (['comma'] as const) : [];
   return [...(unit === 'cy' ? [unit] : (['lb', 'kg'] as const)), ...comma];
 }

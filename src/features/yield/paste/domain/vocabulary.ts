@@ -14,6 +14,7 @@ const VOCABULARY = {
   tons: 'tn ton tonnage',
   quantity: 'net qty quantity weight wt volume batched',
   load: 'load',
+  placed: 'placed used poured laid',
   gross: 'gross',
   tare: 'tare',
   total: 'total subtotal sum average avg mean remaining count loads trips',

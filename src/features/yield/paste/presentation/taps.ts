@@ -5,6 +5,8 @@ import type { Answers, Cell, Line, Mark, Option } from '../domain/list';
 import { isDoubted } from '../domain/preview';
 
 const { paste } = words;
+/** On one line, a number this many times another may be a count or a sum. */
+const LIKE_WITHIN = 1.5;
 
 export const REVIEWED: Option = {
   id: 'paste-answer-yes',
@@ -29,6 +31,11 @@ export function toggled(cell: Cell): Answers {
   };
 }
 
+function isLike(one: Cell, other: Cell): boolean {
+  const ratio = Math.max(one.value / other.value, other.value / one.value);
+  return one.whole === other.whole && ratio <= LIKE_WITHIN;
+}
+
 /** The numbers at a cell's place on lines with the same words, under the same heading. */
 function likeCells(lines: readonly Line[], line: Line, cell: Cell): Cell[] {
   let heading = 0;
@@ -42,9 +49,10 @@ function likeCells(lines: readonly Line[], line: Line, cell: Cell): Cell[] {
   const place = line.cells.indexOf(cell) - line.cells.length;
   return same
     .flatMap(({ cells }) => (placed ? (cells.at(place) ?? []) : cells))
-    .filter((one) => line.form !== 'odd' || placed || one.whole === cell.whole)
+    .filter((one) => line.form !== 'odd' || placed || isLike(one, cell))
     .filter((one) => one.name === cell.name && one.doubt === cell.doubt)
-    .filter((one) => !cell.anyway || one.repeat?.why === cell.repeat?.why);
+    .filter((one) => !cell.anyway || one.repeat?.why === cell.repeat?.why)
+    .filter((one) => !cell.another || one.repeat?.why === 'changed');
 }
 
 /** What else can be done with the number last tapped. */
@@ -52,13 +60,17 @@ export function offersFor(lines: readonly Line[], id?: string): Option[] {
   const line = lines.find(({ cells }) => cells.some((one) => one.id === id));
   const cell = line?.cells.find((one) => one.id === id);
   if (!line || !cell) return [];
-  const { role, times, anyway, text, repeat } = cell;
+  const { role, times, anyway, another, text, repeat } = cell;
   const offer = (key: string, label: string, mark: Mark, cells = [cell]) => {
     const marks = Object.fromEntries(cells.map((one) => [one.id, mark]));
     return { id: `paste-${key}`, label, sets: { marks } };
   };
   const rest = likeCells(lines, line, cell).filter(
-    (one) => one.role !== role || one.times !== times || !one.anyway !== !anyway
+    (one) =>
+      another ||
+      one.role !== role ||
+      one.times !== times ||
+      !one.anyway !== !anyway
   );
   const isCount = (one: Cell) =>
     one !== cell && /^([2-9]|\d\d)$/.test(one.text);
@@ -66,10 +78,18 @@ export function offersFor(lines: readonly Line[], id?: string): Option[] {
   const by = batch && times === undefined ? line.cells.findIndex(isCount) : -1;
   const count = line.cells[by]?.value;
   const deducts = !repeat && role !== 'deduction';
+  const mark = { role, times, anyway, another };
   return present([
-    rest[0] &&
-      offer('apply', paste.same(rest.length), { role, times, anyway }, rest),
+    rest[0] && offer('apply', paste.same(rest.length), mark, rest),
     !!count && offer('times', paste.times(count, text), { role, times: by }),
     deducts && offer('deduct', paste.deduct, { role: 'deduction' }),
+    // A dash may be a bullet.
+    cell.negative &&
+      line.form === 'odd' &&
+      role === 'deduction' &&
+      offer('load', paste.asLoad, { role: 'load' }),
+    repeat?.why === 'changed' &&
+      cell.value > 0 &&
+      offer('another', paste.another, { role, another: true }),
   ]);
 }

@@ -37,7 +37,12 @@ export function PastePanel(props: PastePanelProps): ReactNode {
   const reviewing = step === 'review';
   const doubted = lines.filter(isDoubted);
   // Words with no number may be about the load above them, or below.
-  const wordy = lines.map((line) => isDoubted(line) && !line.cells[0]);
+  const wordy = lines.map(
+    (line) =>
+      isDoubted(line) &&
+      line.form === 'odd' &&
+      !line.cells.some(({ value }) => value)
+  );
   const toCheck = lines.filter(
     (line, at) => isDoubted(line) || wordy[at - 1] || wordy[at + 1]
   );
