@@ -155,6 +155,6 @@ test('a shift moves to another lane, says where the first was left, and goes on 
 
   await tap('open-to-finish');
   await keys('2');
-  // Two trucks at the average of 15 tons go 300 ft.
-  expect(byId('headline')).toHaveTextContent(/2 trucks will reach 4\+00/);
+  // Two trucks of 20 tons go 400 ft: the 10 was a part load.
+  expect(byId('headline')).toHaveTextContent(/2 trucks will reach 5\+00/);
 });

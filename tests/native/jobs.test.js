@@ -88,6 +88,47 @@ describe('a target far from its course’s', () => {
   });
 });
 
+test('an overlap and its mend stand above the form', async () => {
+  await launchOn('wednesday', WEEK);
+  expect(byId('job-doubt')).toHaveTextContent(/380\.00.ft/);
+  await tap('overlap-mend');
+  expect(shows('job-doubt')).toBe(false);
+});
+
+describe('a day with no course', () => {
+  const records = {
+    monday: { ...WEEK.monday, course: '' },
+    tuesday: WEEK.tuesday,
+  };
+
+  test.each(['monday', 'tuesday'])(
+    'holds up the total of the course that goes on from it, until one tap on %s',
+    async (id) => {
+      await launchOn(id, records);
+      await tap('copy');
+      expect(copied()).toMatch(/To date, .*: no total/);
+      await tap('course-name-all');
+      await settle(1000);
+      expect(shows('job-doubt')).toBe(false);
+      await tap('save');
+      screen.unmount();
+      await reopen('tuesday');
+      await tap('copy');
+      // 5 loads of 22.4, and 8 of 22.5.
+      expect(copied()).toContain('To date, 2 days: 292.00 tons');
+    }
+  );
+
+  test.each([
+    ['on the same road', { ...WEEK.monday, course: 'Lift 2' }],
+    ['at another rate', WEEK.thursdayLeveling],
+  ])('is apart from a course %s', async (_how, other) => {
+    await launchOn('other', { monday: records.monday, other });
+    await tap('copy');
+    expect(copied()).toMatch(/To date, 1 day: \d/);
+  });
+});
+
 test('with no job, Next day asks for one and gives it to both days', async () => {
   await launchOn('monday', { monday: { ...WEEK.monday, job: '' } });
   await tap('next-day');

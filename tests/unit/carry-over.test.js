@@ -98,6 +98,18 @@ describe('mid-shift', () => {
     ).toBe('45.83');
   });
 
+  test('Distance says that the check is running over its rate', async () => {
+    const tickets = Array(5).fill('24');
+    const { values } = await offerAfter([{ ...SHIFT, width: '12', tickets }]);
+    // 120 tons on 110.
+    expect(
+      outcomeOf({ tool: 'distance', ...values, target: '12000' }).headline
+    ).toMatchObject({
+      figure: '110.00 tons',
+      detail: expect.stringMatching(/^At the plan rate.* 9\.1 % over/),
+    });
+  });
+
   test.each([
     ['22', undefined],
     ['66', expect.stringContaining('Holds only to 110+00')],

@@ -112,6 +112,33 @@ describe('each figure means what its heading says', () => {
     expect(shown(values)).not.toMatch(/needed/i);
   });
 
+  test('a total that is still being paved stays so until it fills the plan', () => {
+    const total = (tons) =>
+      outcomeOf({
+        ...{ rate: '165', start: '10000', end: '20000', width: '12' },
+        ...{ total: tons, stillPaving: true },
+      });
+    expect(total('1056').headline.figure).toBe('196+00.00');
+    expect(total('1111').result.yieldPct).toBeCloseTo(101, 9);
+  });
+
+  test('a part load changes neither how far a load goes nor what a truck carries', () => {
+    // 10 cy of a 5 ft by 4 in walk go 162 ft.
+    const { headline, sideQuestion, groups } = outcomeOf({
+      ...{ material: 'concrete', start: '0', end: '1000', width: '5' },
+      ...{ depth: '4', tickets: ['10', '10', '4'], 'more-trucks': '2' },
+      checks: [{ afterTicket: 2, station: '300' }],
+    });
+    const { figures } = groups.find(({ key }) => key === 'ahead');
+    expect(figures.slice(0, 2).map(({ text }) => text)).toEqual([
+      '150 ft',
+      '162 ft',
+    ]);
+    // 700 ft at 20 cy to 300 ft, less 4 placed and 20 on the way.
+    expect(sideQuestion.headline().figure).toBe('22.67 cy');
+    expect(headline.lead).toBe('Last stretch');
+  });
+
   test('an open lane has no plan, and no yield as a whole', () => {
     expect(shown(CHECKED)).not.toMatch(/Whole|The plan|140\.0/);
     expect(figuresOf(CHECKED).yield).toBeUndefined();

@@ -110,6 +110,18 @@ describe.each([
     ]);
   });
 
+  test('setting a column changes only that, in the records named', async () => {
+    for (const id of ['a', 'b'])
+      await repository.save(recordOf(id, WHOLE_SHIFT), 'none');
+    await valueOf(repository.setValueOf('course', ['a'], "1'; --"));
+    expect(await valueOf(repository.load('a'))).toEqual(
+      recordOf('a', { ...WHOLE_SHIFT, course: "1'; --" })
+    );
+    expect(await valueOf(repository.load('b'))).toEqual(
+      recordOf('b', WHOLE_SHIFT)
+    );
+  });
+
   test('overlapping writes land in the order asked', async () => {
     await Promise.all([
       repository.saveDraft(draftOf('d', 'a', {})),

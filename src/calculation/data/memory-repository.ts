@@ -103,6 +103,12 @@ export function createMemoryRepository(
           )
           .map(([id]) => id)
       ),
+    setValueOf: (column, ids, value) =>
+      write('saveFailed', () => {
+        for (const [id, row] of calculations)
+          if (ids.includes(id))
+            calculations.set(id, { ...row, [column]: value });
+      }),
     loadMany: (ids) =>
       okAsync(
         [...calculations]

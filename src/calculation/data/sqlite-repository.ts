@@ -194,6 +194,14 @@ export function createSqliteRepository(
         [JSON.stringify(values), material]
       ),
 
+    setValueOf: (name, ids, value) =>
+      write('saveFailed', () =>
+        database.runAsync(
+          `UPDATE Calculation SET ${name} = ? WHERE id ${IN_LIST}`,
+          [value, JSON.stringify(ids)]
+        )
+      ),
+
     save: (calculation, draftId) =>
       queued('saveFailed', () => save(calculation, draftId)),
 

@@ -123,6 +123,8 @@ export interface PavingPoint extends Lift {
   readonly label: string;
   /** Where the plan ahead first has another width, depth or rate. */
   readonly changeFt?: number;
+  /** How many percent over theory the work in progress is, if it is over. */
+  readonly overPct?: number;
 }
 
 export interface Note {

@@ -34,6 +34,12 @@ export interface Repository {
     values: readonly string[],
     material: Summary['material']
   ): ResultAsync<readonly string[], Fault>;
+  /** Sets one of a tool's own columns in these records, and nothing else. */
+  setValueOf(
+    column: string,
+    ids: readonly string[],
+    value: string
+  ): ResultAsync<void, Fault>;
   /** In no set order, and without those that are gone. */
   loadMany(ids: readonly string[]): ResultAsync<readonly Fetched[], Fault>;
 

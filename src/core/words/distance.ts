@@ -46,6 +46,8 @@ export const distance = {
   filledFrom: (title: string): string => `Filled in from ${title}`,
   planChanges: (station: string): string =>
     `Holds only to ${station}, where the plan changes. Past that, use How much more in Yield.`,
+  checkOver: (percent: string): string =>
+    `At the plan rate. The Yield check is ${percent} over that, so order from How much more there.`,
 
   loadList: 'Where each load ends',
   load: 'Load',

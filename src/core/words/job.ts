@@ -33,7 +33,7 @@ export const job = {
   unread: 'The job’s other days could not be read, so there is no total.',
   noTotal:
     'There is no total until each day named here is mended or leaves the job.',
-  unsaid: 'It is short of its plan. Open it, and say whether it is finished.',
+  unsaid: 'It is short of its plan, and does not say whether it is finished.',
   withheld: 'no total, since a day needs mending',
   allToday: (count: number): string => `Today, ${counted(count, 'record')}`,
   otherDays: 'The other records in this total',
@@ -41,6 +41,12 @@ export const job = {
     `Its target, ${own}, is far from this course’s ${usual}.`,
   farGmm: (own: number, usual: number): string =>
     `Its Gmm, ${own}, is far from this course’s ${usual}.`,
+  unnamed: (course: string): string =>
+    `It has no course, and may be ${course}.`,
+  unnamedAdvice: (count: number, course: string): string =>
+    `${counted(count, 'record')} of this job with no course may be ${course}. If not, name the course there.`,
+  nameAll: (count: number, course: string): string =>
+    `Put ${count === 1 ? 'it' : 'them'} in ${course}`,
   anotherCourse: {
     title: 'Is this another course?',
     yes: 'Yes, name it',
@@ -67,7 +73,8 @@ export const job = {
   copyLeaves: 'The copy is in no job, so that the day is not counted twice.',
   days: 'Days',
   allDays: 'All days',
-  showDays: (count: number): string => `Show the ${counted(count, 'day')}`,
+  showDays: (count: number): string =>
+    count === 1 ? 'Show the day' : `Show the ${count} days`,
   thisDay: 'The record that is open',
   laterDay: 'Later, so not in “To date”',
   nothingCounted: 'Nothing counted',

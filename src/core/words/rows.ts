@@ -42,6 +42,7 @@ export const rows = {
   editSetUp: 'Edit the set-up',
   foldSetUp: 'Hide the set-up',
   runningTotal: (total: string): string => `Total ${total}`,
+  oneOf: (number: number, count: number): string => `${number} of ${count}`,
   openFrom: (station: string): string => `From ${station}, open`,
   sides: (length: string, width: string): string => `${length} by ${width}`,
   sizeTwice: 'Give square yards, or a length and width, but not both.',

@@ -5,6 +5,7 @@ import * as z from 'zod/mini';
 import { sortableDateOf } from '@/core/helpers/dates';
 import { grouped } from '@/core/helpers/lists';
 import { mapValues } from '@/core/helpers/records';
+import { exactSum, fixed } from '@/roadway/rounding';
 import { parseStation, shortStation } from '@/roadway/stations';
 
 import { asLog, oldRowsSchema, ROOM, type Shift } from './format-3-log';
@@ -67,6 +68,8 @@ const STORED_AS = {
   finished: 'finished',
   stillPaving: 'stillPaving',
   'more-askedAfter': 'onTheWayAfter',
+  'more-trucks': 'onTheWayTrucks',
+  'more-loadSize': 'loadSize',
 };
 const DROPPED_FROM_BAR =
   /^(check-(segment|extend|meant)|ticket-repeat|segment-after)$/;
@@ -109,8 +112,17 @@ function converted(values: Loose, oldRows: unknown, result: Loose = {}) {
   // Extra areas stand alone only under Constant, with its fields left blank.
   const areasOnly =
     !constant && old.segment.length === 0 && old.area.length > 0;
+  // Trucks on the way carried the average of all tickets, part loads included.
+  const loads = byTicket
+    ? old.ticket.map(({ quantity }) => Number(quantity))
+    : [];
+  const averaged =
+    Number(values['more-trucks']) > 0 && !values['more-loadSize'] && loads[0];
   const changed: Loose = {
     stillPaving: byTicket,
+    ...(averaged && {
+      'more-loadSize': fixed(exactSum(loads) / loads.length, 2),
+    }),
     'more-askedAfter': String(Number(values['more-askedAfter'] ?? 0) * ROOM),
     ...(areasOnly && {
       section: 'constant',

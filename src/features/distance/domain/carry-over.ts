@@ -78,6 +78,7 @@ function carryOverOf(
       ...(point.changeFt !== undefined && {
         planChange: inFull(point.changeFt),
       }),
+      ...(point.overPct && { checkOver: inFull(point.overPct) }),
     },
   };
 }

@@ -64,6 +64,12 @@ function pastChange({
     : undefined;
 }
 
+/** An estimate is at the plan rate, and the check that filled it in may be using more. */
+function checkOver({ parser }: Estimate): string | undefined {
+  const over = Number(parser.values.checkOver);
+  return over ? text.checkOver(format.percent(over)) : undefined;
+}
+
 /** The ending station leads, since that is what is painted on the road. */
 function reachOf({ lengthFt, endFt }: Estimate): Headline {
   const length = format.feet(lengthFt);
@@ -80,7 +86,7 @@ function headlineOf(estimate: Estimate): Headline | null {
   const withBasis = (lead: string | null): string =>
     present([lead, basisOf(params)]).join(' ');
   const coverage = format.feetPer(perFoot && 1 / perFoot, unit);
-  const detail = pastChange(estimate);
+  const detail = pastChange(estimate) ?? checkOver(estimate);
 
   if (lengthFt !== null) {
     const reach = reachOf(estimate);

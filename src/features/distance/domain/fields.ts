@@ -34,6 +34,8 @@ export const DISTANCE_FIELDS = {
   target: stored('distanceInput.targetStaFt', field.station(labels.target)),
   /** In feet: where the plan that it was filled in from has another width, depth or rate. */
   planChange: stored('distanceInput.planChangeFt', field.hidden()),
+  /** In percent: how far over theory that check was. */
+  checkOver: stored('distanceInput.checkOverPct', field.hidden()),
 };
 
 export type DistanceValues = ValuesOf<typeof DISTANCE_FIELDS>;

@@ -65,22 +65,16 @@ interface Standing {
 
 type Parser = FieldParser<YieldValues>;
 
-export function averageLoad({ totals }: Placed): number | null {
-  const { tickets, ticketed } = totals;
-  return tickets.length > 0
-    ? Number(fixed(ticketed / tickets.length, 2)) || null
-    : null;
-}
-
 function readOnTheWay(
   parser: Parser,
   placed: Placed
 ): Pick<Forecast, 'trucks' | 'onTheWay' | 'loadSize'> {
   const trucks = parser.number('more-trucks', { optional: true });
   const quantity = parser.number('more-onTheWay', { optional: true });
-  const average = averageLoad(placed);
   const typedSize = readLoad(parser, 'more-loadSize', { optional: true });
-  const loadSize = parser.isBlank('more-loadSize') ? average : typedSize;
+  const loadSize = parser.isBlank('more-loadSize')
+    ? placed.totals.fullLoad
+    : typedSize;
   const blank =
     parser.isBlank('more-trucks') && parser.isBlank('more-onTheWay');
   const inTrucks = trucks && loadSize && exactProduct(trucks, loadSize);

@@ -10,6 +10,7 @@ import {
   type QuantityUnit,
   unitOf,
 } from '@/roadway/materials';
+import { shownSign } from '@/roadway/rounding';
 import { shortStation } from '@/roadway/stations';
 
 import { YIELD_FIELDS, type YieldValues } from '../record/fields';
@@ -86,10 +87,20 @@ function reportFlaw(parser: FieldParser<YieldValues>, mark: Mark): void {
   });
 }
 
-/** Whether the plan has room for half a load more, or far more than was placed. */
-function isShort(whole: Comparison, { totals }: Placed): boolean {
+/**
+ * Whether the plan has room for half a load more, or far more than was placed.
+ * A total has no loads, and once it is said to be under way any room will do.
+ */
+function isShort(
+  whole: Comparison,
+  { totals }: Placed,
+  { stillPaving }: YieldValues
+): boolean {
+  const room = -(differenceOf(whole) ?? 0);
   return (
-    -(differenceOf(whole) ?? 0) >= (totals.usual ?? Infinity) / 2 ||
+    (totals.usual
+      ? room >= totals.usual / 2
+      : stillPaving && shownSign(room) > 0) ||
     (Boolean(whole.net) && (yieldOf(whole) ?? Infinity) < SHORT_BELOW_PCT)
   );
 }
@@ -121,7 +132,8 @@ export function analyse(inputs: YieldInputs): Analysis {
   const bounded =
     (finish?.stationFt ?? null) !== null || !(road.endless || check);
   const whole = sound && bounded ? tallies.whole : null;
-  const short = whole !== null && isShort(soFarAt(whole, theory), placed);
+  const short =
+    whole !== null && isShort(soFarAt(whole, theory), placed, values);
   const going = !bounded || (short && (values.stillPaving || marks.length > 0));
   const stage = finish
     ? 'whole'

@@ -2,10 +2,15 @@ import memoizeOne from 'memoize-one';
 
 import type { FieldParser } from '@/calculation/domain/field-parser';
 import { format } from '@/calculation/domain/format';
-import { middleOf } from '@/core/helpers/lists';
+import { middleOf, total } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { unitOf } from '@/roadway/materials';
-import { exactDifference, exactSum, runningTotals } from '@/roadway/rounding';
+import {
+  exactDifference,
+  exactSum,
+  fixed,
+  runningTotals,
+} from '@/roadway/rounding';
 
 import type { Deduction } from '../record/deduction';
 import { usesTickets, type YieldValues } from '../record/fields';
@@ -32,6 +37,8 @@ export interface LoadTotals {
   readonly timesUsed: ReadonlyMap<string, number>;
   /** The middle ticket's quantity. */
   readonly usual: number | null;
+  /** The average ticket, part loads aside. */
+  readonly fullLoad: number | null;
   readonly overdrawn: Ticket | undefined;
 }
 
@@ -64,6 +71,16 @@ export function loadsLaid(
   return tickets
     .slice(from, to)
     .filter(({ id, quantity }) => deductedFrom.get(id) !== quantity).length;
+}
+
+/** A ticket under this share of the middle one is a part load. */
+const FULL_FROM = 0.75;
+
+function fullLoadOf(quantities: readonly number[]): number | null {
+  // Of two middle tickets, the heavier.
+  const least = (middleOf([...quantities, Infinity]) ?? 0) * FULL_FROM;
+  const full = quantities.filter((quantity) => quantity >= least);
+  return (full[0] && Number(fixed(total(full) / full.length, 2))) || null;
 }
 
 const loadTotalsOf = memoizeOne(
@@ -113,6 +130,7 @@ const loadTotalsOf = memoizeOne(
       ticketed: running.at(-1) ?? 0,
       deducted: runningLess.at(-1) ?? 0,
       usual: middleOf(quantities),
+      fullLoad: fullLoadOf(quantities),
       overdrawn: reduced.find(
         ({ id, quantity }) => (deductedFrom.get(id) ?? 0) > quantity
       ),

@@ -1,8 +1,9 @@
 import type { PavingPoint } from '@/calculation/domain/outcome';
-import { shownSign } from '@/roadway/rounding';
+import { fixed, shownSign } from '@/roadway/rounding';
 import { directionOf } from '@/roadway/sections';
 
-import type { Analysis } from '../analysis';
+import { type Analysis, countedOf } from '../analysis';
+import { UNKNOWN, yieldOf } from '../analysis/comparison';
 import { straightOn } from '../road/ahead';
 import { headingOf } from '../road/path';
 import { endOf, type Piece } from '../road/pieces';
@@ -71,5 +72,11 @@ export function stoppedAt(analysis: Analysis): PavingPoint | null {
       segment.endWidthFt !== null ||
       MAT.some((name) => segment[name] !== point[name])
   );
-  return { ...point, changeFt: change && hundredths(change.fromFt) };
+  const over = stage !== 'whole' && forecast?.leading.basis === 'atActual';
+  const percent = (over && yieldOf(countedOf(analysis) ?? UNKNOWN)) || 100;
+  return {
+    ...point,
+    changeFt: change && hundredths(change.fromFt),
+    overPct: Number(fixed(percent - 100, 1)) || undefined,
+  };
 }

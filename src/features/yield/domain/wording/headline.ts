@@ -12,7 +12,6 @@ import {
   spreadOver,
   yieldOf,
 } from '../analysis/comparison';
-import { averageLoad } from '../analysis/forecast';
 import { loadsLaid } from '../analysis/placed';
 import { soFarAt, stretchTo, type Tally } from '../analysis/tallies';
 import { sumBetween } from '../analysis/theory';
@@ -77,7 +76,9 @@ function stretchHeadline(latest: Tally, analysis: Analysis): Headline | null {
     latest.from?.loads,
     latest.loads
   );
-  const lead = loads > 0 ? checks.lastLoads(loads) : checks.lastStretch;
+  const newest = latest.loads === analysis.placed.totals.tickets.length;
+  const lead =
+    loads > 0 && newest ? checks.lastLoads(loads) : checks.lastStretch;
   const points = Number(fixed(percent, 1)) - 100;
   const against = (target: string): string =>
     points === 0
@@ -107,14 +108,14 @@ function stretchHeadline(latest: Tally, analysis: Analysis): Headline | null {
   };
 }
 
-/** How far an average load goes where the crew is now: at the last stretch's rate, and at the plan's. */
+/** How far a full load goes where the crew is now: at the last stretch's rate, and at the plan's. */
 export function loadReachOf({
   latest,
   theory,
   placed,
   path: { crew },
 }: Analysis): { readonly goes: string; readonly should: string } | null {
-  const load = averageLoad(placed);
+  const load = placed.totals.fullLoad;
   if (!latest || !theory || !load || !crew) return null;
   const { segment, stationFt } = crew;
   const perFoot =

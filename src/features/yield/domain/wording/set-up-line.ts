@@ -13,6 +13,7 @@ const MOST_SHOWN = 18;
 /** The set-up in a few words: the segment being paved, and what goes on it. */
 export function setUpLine({
   inputs: { values },
+  plan,
   path,
   theory,
   asphalt,
@@ -32,5 +33,6 @@ export function setUpLine({
     each === undefined
       ? present([liftText(segment, values), material.toLowerCase()]).join(' ')
       : format.spread(spreadOf(each, 1)),
+    plan.length > 1 && words.rows.oneOf(index + 1, plan.length),
   ]);
 }

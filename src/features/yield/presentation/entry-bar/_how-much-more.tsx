@@ -9,7 +9,6 @@ import { useBackPress } from '@/core/helpers/use-back-press';
 import { useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
-import { averageLoad } from '../../domain/analysis/forecast';
 import {
   type OnTheWayField,
   typedOnTheWay,
@@ -64,7 +63,7 @@ export function HowMuchMore(): ReactNode {
   useBackPress(true, () => closeHowMuchMore(editor));
   const leftOut = useAnalysis(leftOutText);
   const endless = useAnalysis(({ road }) => road.endless);
-  const average = useAnalysis(({ placed }) => averageLoad(placed));
+  const average = useAnalysis(({ placed }) => placed.totals.fullLoad);
   const onTheWay = (name: OnTheWayField) => (keys: string) =>
     editor.edit({
       values: typedOnTheWay(name, keys, editor.store.getState().rows),

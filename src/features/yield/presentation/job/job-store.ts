@@ -31,14 +31,20 @@ import type { YieldEditor } from '../use-yield';
 type SavedDays = Readonly<Record<string, Result<readonly Day[], Fault>>>;
 
 /**
- * The saved days of the jobs that one editor asks about. No other record can
- * change while it is open, so each job is read once.
+ * The saved days of the jobs that one editor asks about. Other records change
+ * only through `nameCourse` while it is open, so each job is read once.
  */
 export interface JobStore {
   readonly store: StoreApi<SavedDays>;
   load(id: JobId): ResultAsync<readonly Day[], Fault>;
   /** Reads a job again, to keep more of each day than its totals. */
   read<Kept>(id: JobId, keep: Keep<Kept>): ResultAsync<Kept[], Fault>;
+  /** Gives saved records a course, and leaves the rest of them as it is. */
+  nameCourse(
+    id: JobId,
+    records: readonly string[],
+    course: string
+  ): ResultAsync<unknown, Fault>;
   /** Waits for the whole job, so that a report never has part of a total. */
   toDate(
     outcome: Outcome<Analysis>,
@@ -82,6 +88,11 @@ export function createJobStore(repository: Repository): JobStore {
     store,
     load,
     read,
+    nameCourse: (id, records, course) =>
+      repository.setValueOf('course', records, course).andThen(() => {
+        loads.delete(keyOf(id) ?? '');
+        return load(id);
+      }),
     toDate: ({ numbers: analysis }, identity) =>
       load(analysis.inputs.values).map((saved) =>
         keyOf(analysis.inputs.values) === null

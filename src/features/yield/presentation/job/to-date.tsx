@@ -21,7 +21,7 @@ import { moveOn } from '../commands/commit';
 import { useDebouncedAnalysis, useYieldEditor } from '../use-yield';
 import { DayRow } from './_day-row';
 import { DaysPanel } from './_days-panel';
-import { DoubtAnswers } from './_doubts';
+import { DoubtAnswers } from './doubts';
 import { jobOf, type JobStore, keyOf } from './job-store';
 import { useSavedDays } from './use-saved-days';
 
@@ -61,7 +61,7 @@ function Totals({ jobs, saved }: TotalsProps): ReactNode {
               today={job.open}
             />
           ))}
-          <DoubtAnswers day={job.open} />
+          <DoubtAnswers job={job} jobs={jobs} />
         </Notice>
       )}
       <FigureGroups groups={toDateGroups(job, analysis)} />

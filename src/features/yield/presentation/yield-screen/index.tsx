@@ -5,6 +5,7 @@ import { EditorScreen } from '@/calculation/presentation/editor-screen';
 import { YIELD_TOOL } from '../../domain/tool';
 import { ROW_ENTRY } from '../commands/rows';
 import { EntryBar, EntryBarInForm } from '../entry-bar';
+import { OpenDoubt } from '../job/doubts';
 import { JobFields } from '../job/job-fields';
 import { useJobStore } from '../job/job-store';
 import { Spreadsheets } from '../job/spreadsheets';
@@ -25,6 +26,7 @@ export function YieldScreen(): ReactNode {
       actions={<Spreadsheets />}
       entryBar={<EntryBar />}
     >
+      <OpenDoubt jobs={jobs} />
       <SetUp />
       <LogActions jobs={jobs} />
       <Direction />

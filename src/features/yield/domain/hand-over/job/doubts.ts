@@ -15,6 +15,7 @@ const FAR_GMM = 0.045;
 /** What only the user can settle before a day is added to the others. */
 export type Doubt =
   | { readonly kind: 'course' }
+  | { readonly kind: 'unnamed'; readonly course: string }
   | {
       readonly kind: 'overlap';
       readonly withId: string;
@@ -28,6 +29,14 @@ export interface JobDay extends Day {
   readonly doubt?: Doubt;
 }
 
+export function isNear({ targets }: Day, known: Day['targets']): boolean {
+  return [...targets.keys()].some((each) => {
+    for (const other of known.keys())
+      if (Math.abs(each / other - 1) <= FAR_SHARE) return true;
+    return false;
+  });
+}
+
 /** The days whose target or Gmm is far from all that the course had before them. */
 function farTargets(days: readonly Day[]): Map<Day, string> {
   const known = new Map<number, string>();
@@ -39,11 +48,6 @@ function farTargets(days: readonly Day[]): Map<Day, string> {
   );
   for (const day of made) {
     const [[usual], [own]] = [known.values(), day.targets.values()];
-    const near = [...day.targets.keys()].some((each) => {
-      for (const other of known.keys())
-        if (Math.abs(each / other - 1) <= FAR_SHARE) return true;
-      return false;
-    });
     const { gmm } = day;
     const [usualGmm] = gmms;
     const otherMix =
@@ -51,7 +55,7 @@ function farTargets(days: readonly Day[]): Map<Day, string> {
       usualGmm &&
       [...gmms].every((one) => Math.abs(one - gmm) > FAR_GMM);
     const why =
-      usual && own && !near
+      usual && own && !isNear(day, known)
         ? words.job.farTarget(own, usual)
         : otherMix && words.job.farGmm(gmm, usualGmm);
     if (why && !day.agreed.course) far.set(day, why);
@@ -73,7 +77,7 @@ function startsWithin(span: Span, earlier: Span): boolean {
   );
 }
 
-function sharedBy(span: Span, earlier: Span): number {
+export function sharedBy(span: Span, earlier: Span): number {
   const high = Math.min(
     Math.max(span.fromFt, span.toFt),
     Math.max(earlier.fromFt, earlier.toFt)

@@ -2,9 +2,9 @@ import { present, total } from '@/core/helpers/lists';
 import { exactSum } from '@/roadway/rounding';
 
 import { type Comparison, UNKNOWN } from '../../analysis/comparison';
+import { courseOf } from './course';
 import { byDate, type Day } from './day';
 import { type JobDay, withDoubts } from './doubts';
-import { jobKeyOf } from './names';
 
 /** One course of a job, as one of its records sees it. Each list is in paving order. */
 export interface Job {
@@ -17,11 +17,7 @@ export interface Job {
 
 /** The open calculation stands in for its own saved version. */
 export function jobAround(open: Day, saved: readonly Day[]): Job {
-  const course = jobKeyOf(open.course);
-  const others = saved.filter(
-    (day) => day.id !== open.id && jobKeyOf(day.course) === course
-  );
-  const days = withDoubts([...others, open].sort(byDate));
+  const days = withDoubts(courseOf(open, saved).sort(byDate));
   return {
     open: days.find(({ id }) => id === open.id) ?? open,
     previous: days.filter(({ date }) => date < open.date),
