@@ -56,8 +56,8 @@ export const road = {
 };
 
 export const gate = {
-  title: (station: string, total?: string): string =>
-    total ? `Are ${station} and ${total} right?` : `Is ${station} right?`,
+  title: (station: string, beside?: string): string =>
+    beside ? `Are ${station} and ${beside} right?` : `Is ${station} right?`,
   howTitle: (station: string): string => `How did the crew get to ${station}?`,
   noLoad: 'No load has been entered since the last check.',
   fromTitle: (station: string): string => `Went on from ${station}?`,
@@ -71,6 +71,8 @@ export const gate = {
   },
   off: (net: string, width: string, percent: string): string =>
     `${net} on that stretch, ${width} wide, would be a yield of ${percent}.`,
+  spoils: (station: string, percent: string): string =>
+    `The stretch to ${station} would then be a yield of ${percent}.`,
   noRoad: (net: string): string => `${net} would have no road to be on.`,
   outside: (lane: string): string => `It is outside ${lane || 'the section'}.`,
   paved: (lane: string): string =>
@@ -104,6 +106,8 @@ export const finish = {
   why: 'The section counts as far as it went.',
   since: (quantity: string, checked: boolean, reach: string): string =>
     `The ${quantity} placed${checked ? ' since the last check' : ''} should reach ${reach}.`,
+  sameTotal:
+    'The total is as it was at the last check. If more came, cancel and type it first.',
   atCheck: (place: string): string => `At the last check, ${place}`,
   atPlanned: (
     station: string,

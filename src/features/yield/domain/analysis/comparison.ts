@@ -29,6 +29,9 @@ export function yieldOf({ net, theoretical }: Comparison): number | null {
 const PLAUSIBLE = { min: 67, max: 150 };
 export const LOADS_OFF = 1.5;
 
+/** What to judge by in Total mode, where no ticket gives a load's size. */
+export const USUAL_LOAD = { tons: 22, cy: 10 } as const;
+
 /** How far a stretch's net is from theory. */
 export function missOf(stretch: Comparison | null): number {
   return Math.abs((stretch?.net ?? 0) - (stretch?.theoretical ?? 0));

@@ -1,6 +1,7 @@
 import type { FieldParser } from '@/calculation/domain/field-parser';
 import { readLoad } from '@/calculation/domain/load-size';
 import { words } from '@/core/words';
+import { unitOf } from '@/roadway/materials';
 import { exactProduct, fixed } from '@/roadway/rounding';
 
 import type { YieldValues } from '../record/fields';
@@ -8,7 +9,13 @@ import type { Road } from '../road/ahead';
 import { isOpenEnded, type Path } from '../road/path';
 import { endOf, pieceOf, placeAtArea, reaches } from '../road/pieces';
 import { isPastEnd, laneEndOf, type Place, type Planned } from '../road/plan';
-import { type Comparison, isPlausible, missOf, yieldOf } from './comparison';
+import {
+  type Comparison,
+  isPlausible,
+  missOf,
+  USUAL_LOAD,
+  yieldOf,
+} from './comparison';
 import type { Placed } from './placed';
 import { between, type Mark, soFarAt, type Tally } from './tallies';
 import { sumBetween, type Theory } from './theory';
@@ -190,15 +197,20 @@ export function readForecast(
   const sinceCheck = Math.max(0, (placed.net ?? 0) - (latest?.net ?? 0));
   const onAreas = sumBetween(theory.onAreas, latest?.areas ?? 0);
   const unsettled = unsettledAt(standing);
-  // Road that the crew has left is paved, however little it took.
+  // Road that the crew has left is paved, even thinly. Loads that are far too few
+  // for it have yet to get there, as with a bridge that is entered ahead of time.
   const behind = sumBetween(theory.onRoad, first, path.pieces.length);
-  const reachOf = (quantity: number): Place | null =>
-    placeAfter(
-      road,
-      theory,
-      path.pieces.length,
-      Math.max(0, quantity - onAreas - behind)
-    );
+  const load =
+    placed.totals.usual ?? USUAL_LOAD[unitOf(parser.values.material)];
+  const reachOf = (quantity: number): Place | null => {
+    const net = Math.max(0, quantity - onAreas);
+    const reached =
+      net >= behind ||
+      isPlausible({ areaSf: null, theoretical: behind, net }, load);
+    return reached
+      ? placeAfter(road, theory, path.pieces.length, Math.max(0, net - behind))
+      : placeAfter(road, theory, first, net);
+  };
   const supply = sinceCheck + (coming.onTheWay ?? 0);
   const orderAt = (basis: Order['basis'], ratio: number): Order => {
     const needed = to && (to.theoretical + onAreas) * ratio;

@@ -146,7 +146,9 @@ export function finishing(analysis: Analysis, stamp: Stamp): Proposal {
             reachText(forecast?.shouldReach ?? null, analysis)
           )
         : atCheck
-          ? words.gate.noLoad
+          ? analysis.placed.totals.byTicket
+            ? words.gate.noLoad
+            : text.sameTotal
           : text.why,
     answers: present<RowAnswer>([
       atCheck && {

@@ -174,6 +174,7 @@ export const MOVE: Kind = {
             field: 'move-left',
             keys: parser.values['move-left'],
             stationFt,
+            beside: startFt === stationFt ? undefined : shortStation(startFt),
             analysis,
             stamp,
             put(rows, stop) {

@@ -7,7 +7,14 @@ import { reaches } from '../../road/pieces';
 import { isOneLane } from '../../road/plan';
 import { countingLoads } from '../last-load';
 import { isSoundAfter } from './other-lanes';
-import { type Entry, isOff, retried, rowsOf, type Trial } from './trial';
+import {
+  checkAfter,
+  type Entry,
+  isOff,
+  retried,
+  rowsOf,
+  type Trial,
+} from './trial';
 
 /** More than this many earlier passes over one station are not tried. */
 const MOST_PLACES = 3;
@@ -35,25 +42,26 @@ function rowsOver({ stationFt, id }: Entry, { marks, path }: Analysis): Mark[] {
     .reverse();
 }
 
-function checkAfter({ analysis, mark }: Trial): Mark | undefined {
-  return analysis.marks.find(
-    ({ point }) => point.order > mark.point.order && point.kind !== 'move'
-  );
-}
-
-/** The count of loads that comes nearest to a check's share of its stretch. */
-function likelyLoads(trial: Trial): number | null {
-  const { theory, placed } = trial.analysis;
+/**
+ * The count of loads that comes nearest to a check's share of its stretch. With
+ * no check after it, that is every load, unless they would go on past the move.
+ */
+function likelyLoads(trial: Trial, before: Mark): number | null {
+  const { theory, placed, marks } = trial.analysis;
+  const { tickets, deductedFrom, byTicket } = placed.totals;
   const [own, next] = [trial.mark.tally, checkAfter(trial)?.tally];
-  if (!own || !next || !theory || !placed.totals.byTicket) return null;
+  const end =
+    next ??
+    marks.find(({ point }) => point.row.id === before.point.row.id)?.tally;
+  if (!own || !end || !theory || !byTicket) return null;
   const part = between(own.previous, own, theory).theoretical ?? 0;
-  const all = between(own.previous, next, theory).theoretical ?? 0;
+  const all = between(own.previous, end, theory).theoretical ?? 0;
   const least = own.previous?.loads ?? 0;
-  const { tickets, deductedFrom } = placed.totals;
   const nets = tickets
-    .slice(least, next.loads)
+    .slice(least, next?.loads)
     .map(({ id, quantity }) => quantity - (deductedFrom.get(id) ?? 0));
-  let left = all > 0 ? (total(nets) * part) / all : 0;
+  if (!next && total(nets) <= all) return tickets.length;
+  let left = next && all > 0 ? (total(nets) * part) / all : part;
   const count = nets.findIndex((net) => (left -= net) < -net / 2);
   return least + (count < 0 ? nets.length : count);
 }
@@ -65,13 +73,14 @@ export function earlierChecks(entry: Entry, typed: Trial): Earlier[] {
     .filter(
       (before) =>
         before.point.row.stationFt !== entry.stationFt &&
-        !isOff(before, typed.analysis)
+        // A bridge may be entered before the crew gets there.
+        (before.point.kind === 'move' || !isOff(before, typed.analysis))
     )
     .map((before) => {
       const { order } = before.point;
       const rows = placedBefore(rowsOf(typed), [id], order);
       const last = retried(entry, typed, rows);
-      const loads = likelyLoads(last);
+      const loads = likelyLoads(last, before);
       if (loads === null) return { before, trial: last };
       // It goes with its last load, so that later areas and waste stay after it.
       const { points } = last.analysis.path;

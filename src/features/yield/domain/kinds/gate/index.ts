@@ -4,7 +4,7 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import { flawText } from '../../analysis';
-import { yieldOf } from '../../analysis/comparison';
+import { UNKNOWN, yieldOf } from '../../analysis/comparison';
 import { type LeftOff, withoutItsMoves } from '../../road/moves';
 import { headingOf } from '../../road/path';
 import { isOneLane, laneEndOf } from '../../road/plan';
@@ -18,6 +18,7 @@ import {
   type Entry,
   isOff,
   isTurned,
+  judged,
   rowsOf,
   type Trial,
   tryAt,
@@ -27,7 +28,7 @@ import {
 const text = words.gate;
 
 function doubtText(trial: Trial): string {
-  const { mark, analysis, stretch } = trial;
+  const { mark, analysis, stretch, spoils } = trial;
   const { from, misfit } = mark.point;
   const end = from && laneEndOf(from.segment);
   if (misfit === 'behind')
@@ -39,6 +40,11 @@ function doubtText(trial: Trial): string {
     );
   if (isTurned(trial) && from)
     return text.turned[headingOf(from) > 0 ? 'up' : 'down'];
+  if (spoils && spoils !== mark && !isOff(mark, analysis))
+    return text.spoils(
+      shortStation(spoils.point.at?.stationFt ?? 0),
+      format.percent(yieldOf(judged(spoils, analysis) ?? UNKNOWN))
+    );
   const tally = mark.point.kind === 'move' ? null : mark.tally;
   if (tally?.previous && tally.net === tally.previous.net) return text.noLoad;
   const percent = stretch && yieldOf(stretch);
@@ -115,11 +121,11 @@ export function gate(entry: Entry): Proposal {
   if (old && !old.point.misfit && old.point.at?.stationFt === stationFt) {
     const { row } = old.point;
     const followsId = 'followsId' in row ? row.followsId : null;
-    return entry.put(inputs.rows, {
-      stationFt,
-      standing: row.standing,
-      followsId,
-    });
+    const same = { stationFt, standing: row.standing, followsId };
+    const kept = tryOut(entry, entry.put(inputs.rows, same));
+    return kept.spoils
+      ? question(entry, kept, same, doubtText(kept))
+      : kept.change;
   }
 
   // A stop at the last check's own station follows that check's correction.

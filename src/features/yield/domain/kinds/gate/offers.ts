@@ -8,7 +8,7 @@ import { type LeftOff } from '../../road/moves';
 import { isOneLane } from '../../road/plan';
 import { laneName } from '../../wording/places';
 import type { Proposal, RowAnswer } from '../kind';
-import { earlierChecks, earlierMoves } from './earlier-places';
+import { type Earlier, earlierChecks, earlierMoves } from './earlier-places';
 import { type Moved, movesThatFit } from './other-lanes';
 import {
   type Entry,
@@ -82,26 +82,32 @@ function movedLabel({ hops, trial }: Moved): string {
   );
 }
 
-/** A place among the rows before it, where it fits. */
-function earlierOffer(entry: Entry, typed: Trial): RowAnswer | undefined {
-  if (entry.kind === 'finish') return undefined;
+/** Its places among the rows before it, where it fits: one in each lane. */
+function earlierOffers(entry: Entry, typed: Trial): RowAnswer[] {
+  if (entry.kind === 'finish') return [];
   const isCheck = entry.kind === 'check';
-  const [earlier] = (isCheck ? earlierChecks : earlierMoves)(entry, typed);
-  if (!earlier) return undefined;
-  const { mark, analysis, change } = earlier.trial;
-  const { totals } = analysis.placed;
-  const last = totals.tickets[(mark.tally?.loads ?? 0) - 1];
-  const there = mark.point.at?.segment;
-  const elsewhere = there && !isOneLane(there, typed.mark.point.from?.segment);
-  const before = shortStation(earlier.before.point.row.stationFt ?? 0);
-  return {
-    id: 'station-earlier',
-    label: text.before(
-      words.road.stationIn(before, elsewhere ? laneName(there, analysis) : ''),
-      isCheck ? ticketName(totals, last?.id) : ''
-    ),
-    change: { ...change, remark: text.placed(before) },
-  };
+  const places = (isCheck ? earlierChecks : earlierMoves)(entry, typed);
+  const laneOf = ({ trial }: Earlier) => trial.mark.point.at?.segment;
+  const [first] = places;
+  const other =
+    first && places.find((one) => !isOneLane(laneOf(one), laneOf(first)));
+  return present([first, other]).map((earlier, index) => {
+    const { mark, analysis, change } = earlier.trial;
+    const { totals } = analysis.placed;
+    const last = totals.tickets[(mark.tally?.loads ?? 0) - 1];
+    const there = laneOf(earlier);
+    const named =
+      there && (other || !isOneLane(there, typed.mark.point.from?.segment));
+    const before = shortStation(earlier.before.point.row.stationFt ?? 0);
+    return {
+      id: index === 0 ? 'station-earlier' : 'station-other-earlier',
+      label: text.before(
+        words.road.stationIn(before, named ? laneName(there, analysis) : ''),
+        isCheck ? ticketName(totals, last?.id) : ''
+      ),
+      change: { ...change, remark: text.placed(before) },
+    };
+  });
 }
 
 /** The readings that fit the loads, to offer in place of the one typed. */
@@ -147,6 +153,11 @@ export function offersFor(
       moved.trial
     )
   );
-  const all = [mends[0], back, move, earlierOffer(entry, typed), otherMove];
-  return present(all).slice(0, MOST_OFFERS);
+  const [earlier, otherEarlier] = earlierOffers(entry, typed);
+  const best = present([mends[0], back, move, earlier, otherMove]).slice(
+    0,
+    MOST_OFFERS
+  );
+  // One lane's place alone would read as the only one.
+  return present([...best, earlier && best.includes(earlier) && otherEarlier]);
 }

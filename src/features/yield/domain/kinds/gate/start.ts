@@ -4,6 +4,7 @@ import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../../analysis';
 import { placedBefore } from '../../record/log';
+import { rowWithId } from '../../record/rows';
 import { goesOnFrom, reaches } from '../../road/pieces';
 import { holds, isPastEnd, laneEndOf, type Planned } from '../../road/plan';
 import { laneName } from '../../wording/places';
@@ -40,9 +41,13 @@ function asGap(
   const answer = { id: 'station-earlier', label: text.before(station, '') };
   if ('answers' in proposal) return { ...answer, change: proposal };
   const rows = { ...inputs.rows, ...proposal.rows };
-  const made = rows.move.filter((one) => !inputs.rows.move.includes(one));
-  const ids = made.map(({ id }) => id);
-  return { ...answer, change: { rows: placedBefore(rows, ids, before.order) } };
+  // The gate may have placed it already, and so renumbered the rest.
+  const ids = rows.move
+    .map(({ id }) => id)
+    .filter((id) => !rowWithId(inputs.rows.move, id));
+  const { order } =
+    rowWithId([...rows.check, ...rows.move], before.row.id) ?? before;
+  return { ...answer, change: { rows: placedBefore(rows, ids, order) } };
 }
 
 /** No loads follow a move yet, so its second station is judged by the plan and the path. */

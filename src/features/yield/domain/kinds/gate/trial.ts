@@ -5,6 +5,7 @@ import {
   type Comparison,
   differenceOf,
   isPlausible,
+  USUAL_LOAD,
 } from '../../analysis/comparison';
 import { between, type Mark } from '../../analysis/tallies';
 import type { Stamp } from '../../record/log';
@@ -13,9 +14,7 @@ import type { LeftOff } from '../../road/moves';
 import { headingOf } from '../../road/path';
 import { isPastEnd } from '../../road/plan';
 import type { RowChange } from '../kind';
-
-/** What to judge by in Total mode, where no ticket gives a load's size. */
-const USUAL_LOAD = { tons: 22, cy: 10 } as const;
+import { markOf } from '../waypoint-text';
 
 /** A station that is on its way into the log. */
 export interface Entry {
@@ -39,12 +38,14 @@ export interface Trial {
   readonly mark: Mark;
   /** From the check before it. Null with no loads to judge by. */
   readonly stretch: Comparison | null;
+  /** The check or finish, its own or the next, that fitted its loads before this correction. */
+  readonly spoils: Mark | undefined;
   /** It has its place in the path, and its loads do not speak against it. */
   readonly fits: boolean;
 }
 
 /** The work since the check before a mark or, with no load since, the stretch that it would join. */
-function judged(
+export function judged(
   { tally, point }: Mark,
   { theory, placed }: Analysis
 ): Comparison | null {
@@ -87,6 +88,27 @@ export function rowsOf({ analysis }: Trial): YieldRows {
   return analysis.inputs.rows;
 }
 
+export function checkAfter({
+  analysis,
+  mark,
+}: Pick<Trial, 'analysis' | 'mark'>): Mark | undefined {
+  return analysis.marks.find(
+    ({ point }) => point.order > mark.point.order && point.kind !== 'move'
+  );
+}
+
+function spoiledBy(
+  { id, analysis: before }: Entry,
+  mark: Mark,
+  analysis: Analysis
+): Mark | undefined {
+  if (!markOf(before, id)) return undefined;
+  return [mark, checkAfter({ analysis, mark })].find((one) => {
+    const old = markOf(before, one?.point.row.id);
+    return one && old && isOff(one, analysis) && !isOff(old, before);
+  });
+}
+
 export function tryOut(entry: Entry, change: RowChange): Trial {
   const { inputs } = entry.analysis;
   const rows = { ...inputs.rows, ...change.rows };
@@ -96,12 +118,14 @@ export function tryOut(entry: Entry, change: RowChange): Trial {
   if (!mark) throw new Error(`The ${entry.kind} is not in the log`);
   const { misfit } = mark.point;
   const placed = misfit === null || misfit === 'lost';
+  const spoils = spoiledBy(entry, mark, analysis);
   return {
     change: { ...change, rows },
+    spoils,
     analysis,
     mark,
     stretch: judged(mark, analysis),
-    fits: placed && mark.flaw !== 'noRoad' && !isOff(mark, analysis),
+    fits: placed && !spoils && mark.flaw !== 'noRoad' && !isOff(mark, analysis),
   };
 }
 

@@ -1,0 +1,104 @@
+// Rows that are corrected, or entered before or after their time.
+import { inspect } from '../support/inspector';
+
+// At 165 lb/sy and 12 ft, a 22-ton load goes 200 ft.
+const OPEN = { start: '10000', width: '12' };
+const PLANNED = { ...OPEN, end: '13000' };
+const skip = (app, left, start) =>
+  app.move(left, app.analysis().path.crew.segment.id, start);
+
+describe('a correction that would spoil a stretch', () => {
+  test.each([
+    [{ 'move-left': '10100' }, '181.8 %'],
+    [{ 'move-start': '12050' }, '181.8 %'],
+  ])('is asked about in a move: %j', async (typed, percent) => {
+    const app = await inspect(OPEN);
+    app.loads(10);
+    app.check(12150);
+    skip(app, 11000, 11150);
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+    app.correct('move', 0, typed);
+    expect(app.question().message).toContain(
+      `to 121+50 would then be a yield of ${percent}`
+    );
+    await app.answer('dialog-cancel');
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+
+  test('is asked about in a running total, once', async () => {
+    const app = await inspect({ ...PLANNED, mode: 'total' });
+    app.check(11000, { 'check-total': '110' });
+    app.correct('check', 0, { 'check-total': '1110' });
+    expect(app.question().title).toBe('Are 110+00 and 1110.00 tons right?');
+    await app.answer('station-keep');
+    app.correct('check', 0, { 'check-unlaid': '5' });
+    expect(app.question()).toBeNull();
+  });
+});
+
+test('a bridge that is entered ahead of the crew waits for it', async () => {
+  const app = await inspect(PLANNED);
+  skip(app, 11400, 11550);
+  app.close();
+  app.loads(3);
+  expect(app.figures()['should-reach']).toBe('106+00.00');
+  for (const [station, loads] of [
+    [10600, 3],
+    [11200, 3],
+  ]) {
+    app.check(station);
+    await app.answer('station-earlier');
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+    app.loads(loads);
+  }
+  app.check(11950);
+  expect(app.figures()).toMatchObject({
+    'so-far-net': '198.00',
+    'so-far-yield': '100.0',
+  });
+});
+
+describe('with two lanes over the same stations', () => {
+  async function inSecondLane(lastOfFirst) {
+    const lane = { start: '10000', end: '11550', width: '12' };
+    const app = await inspect({
+      segments: ['R1', 'L1'].map((label) => ({ ...lane, label })),
+    });
+    app.loads(7);
+    if (lastOfFirst) app.loads(1, lastOfFirst);
+    app.check(11550);
+    app.move(11550, app.rows().segment[1].id, 10000);
+    app.loads(6);
+    app.check(11200);
+    return app;
+  }
+
+  test('a forgotten check is offered a place in each', async () => {
+    const app = await inSecondLane('16.5');
+    app.check(10600);
+    expect(
+      ['station-earlier', 'station-other-earlier'].map(app.labelOf)
+    ).toEqual([
+      'It came before 112+00 in L1, through Load 11',
+      'It came before 115+50 in R1, through Load 3',
+    ]);
+    await app.answer('station-other-earlier');
+    expect(app.stretches().map(({ net }) => net)).toEqual([66, 104.5, 132]);
+  });
+
+  test('a forgotten skip in the first leaves the later move where it was', async () => {
+    const app = await inSecondLane();
+    app.move(11000, app.rows().segment[0].id, 11150);
+    await app.answer('station-earlier');
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+
+  test('a forgotten widening can go in the first', async () => {
+    // 1000 ft at 12 ft and 550 ft at 14 ft take 180.58 tons.
+    const app = await inSecondLane('26.58');
+    app.move(11000, 'new', 11000, { 'move-width': '14' });
+    expect(app.labelOf('station-other-earlier')).toContain('115+50 in R1');
+    await app.answer('station-other-earlier');
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+});
