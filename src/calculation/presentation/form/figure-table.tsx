@@ -76,7 +76,7 @@ export function FigureTable({
   ];
   const labelStyle = stacked
     ? styles.labelAbove
-    : [styles.label, dense && styles.shortLabel];
+    : [narrow ? styles.label : styles.evenLabel, dense && styles.shortLabel];
   const footnotes = new Set(present(groups.map(({ footnote }) => footnote)));
   const remark = groups[0]?.figures.find((figure) => figure.remark)?.remark;
   return (
@@ -154,6 +154,8 @@ const useStyles = tokenStyles(({ color, corner, space }) => ({
   spaced: { gap: space.m },
   head: { borderTopWidth: 0 },
   label: { flex: 1.5 },
+  // A figure beside its unit needs a third of a phone.
+  evenLabel: { flex: 1 },
   stacked: { flexWrap: 'wrap', rowGap: 0, paddingVertical: space.xs },
   labelAbove: { width: '100%' },
   shortLabel: { flex: 0.35 },
