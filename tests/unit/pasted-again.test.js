@@ -57,6 +57,50 @@ describe('a longer list of the same day', () => {
     expect(quantitiesOf(later.confirm())).toEqual([22.1, 20.5]);
   });
 
+  test('does not take off twice what the plant has now corrected', () => {
+    const later = paste('Ticket,Tons\n701,20.12\n702,21.18', { rows: rows() });
+    expect(later).toMatchObject({ step: undefined, changed: [], net: 0 });
+
+    const given = {
+      rows: paste('Ticket,Tons\n701,21.62\n702,21.18').confirm(),
+    };
+    given.rows.deduction = [
+      { id: 'd', order: 9, quantity: 21.18, ticketId: null },
+    ];
+    const taps = [{ tap: '0' }, 'Done'];
+    expect(
+      paste('Ticket,Tons\n701,21.62\n702,0', { ...given, taps }).dropped
+    ).toMatchObject([{ id: 'd' }]);
+  });
+
+  test('asks about tickets typed as whole tons', () => {
+    const given = { rows: asTyped(paste('22\n22\n21').confirm()) };
+    const text = 'Ticket,Tons\n701,21.62\n702,22.10\n703,21.48\n704,21.78';
+    expect(paste(text, given)).toMatchObject({
+      step: 'review',
+      quantities: [21.78],
+    });
+  });
+
+  test('knows a ticket in tons that came in pounds', () => {
+    const given = { rows: paste('Ticket,Net Lbs\n701,43250').confirm() };
+    expect(paste('Ticket,Tons\n701,21.63', given)).toMatchObject({
+      step: undefined,
+      net: 0,
+    });
+  });
+
+  test('offers to remove nothing once like loads are said to be others', () => {
+    const given = {
+      unit: 'cy',
+      rows: asTyped(paste('10\n10\n10', { unit: 'cy' }).confirm()),
+    };
+    const taps = [{ tap: '10' }, 'Same', 'Done'];
+    expect(
+      paste('Ticket,Yards\n30014,10\n30015,10\n30016,6', { ...given, taps })
+    ).toMatchObject({ net: 26, dropped: [] });
+  });
+
   test('adds other loads under numbers that come round again', () => {
     const given = { rows: paste('1142 21.51\n2088 22.10').confirm() };
     const taps = [{ tap: '20.95' }, 'It is another', 'Same for 1'];

@@ -281,6 +281,23 @@ describe('a number among words', () => {
     expect(paste(text, { taps }).net).toBe(64.56);
   });
 
+  test.each([
+    ['Truck 12 10 yds\nTruck 15 10 yds\nTruck 9 brought 8 yds', '8 yds', 'cy'],
+    ['21.62\n48104 weighed 43,560', '43,560', 'tons'],
+  ])('is not like a truck’s or a ticket’s: %j', (text, tap, unit) => {
+    expect(paste(text, { unit, taps: [{ tap }] }).buttons.join()).not.toMatch(
+      /Same/
+    );
+  });
+
+  test.each([
+    ['Truck 14 46,200 lbs\nTruck 9 44,000 lbs', 'tons', 45.1],
+    ['Truck 38 7 1/2 yds\nTruck 9 10 yds', 'cy', 17.5],
+    ['Load 2 10 yds\nLoad 3 9 1/2 yds', 'cy', 19.5],
+  ])('counts after a truck’s or a load’s: %j', (text, unit, net) => {
+    expect(paste(text, { unit })).toMatchObject({ step: undefined, net });
+  });
+
   test('counts as a load where its dash was a bullet', () => {
     const taps = [{ tap: '-21.51' }, 'Count it as a load', 'Same', 'Done'];
     expect(paste('-21.51\n-22.10\n-20.95', { taps }).net).toBe(64.56);
@@ -306,6 +323,22 @@ describe('a table', () => {
     ],
   ])('asks before it takes waste off what may be net: %j', (text, how, net) => {
     expect(paste(text, how)).toMatchObject({ step: 'review', net });
+  });
+
+  test.each([
+    ['wrong lane', 21.62],
+    ['dumped shoulder', 21.62],
+    ['left lane', 43.1],
+    ['NB ramp', 43.1],
+  ])('with the note %j counts %d', (note, net) => {
+    const text = `Ticket,Tons,Comments\n7001,21.62,\n7002,21.48,${note}`;
+    expect(paste(text).net).toBe(net);
+  });
+
+  test('takes no load numbers for loads, with a total under them', () => {
+    const text =
+      'Load,Ticket,Tons\n1,7001,21.62\n2,7002,22.10\n3,7003,21.48\n,Total,65.20';
+    expect(paste(text)).toMatchObject({ step: undefined, net: 65.2 });
   });
 
   test('takes off waste that is given in pounds', () => {

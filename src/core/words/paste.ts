@@ -14,6 +14,7 @@ type Unit = keyof typeof UNITS;
 
 const cut = (text = '', most = 32): string =>
   text.length > most ? `${text.slice(0, most - 1)}…` : text;
+const NO_ROW = { quantity: 0, net: 0 };
 const figure = (value = 0): string => Math.abs(value).toFixed(2);
 
 export const paste = {
@@ -66,9 +67,9 @@ export const paste = {
   },
   repeats: {
     already: (): string => 'Already here.',
-    changed: (quantity?: number): string =>
-      `Already here as ${figure(quantity)}. A tick replaces that.`,
-    alike: (quantity = 0): string =>
+    changed: ({ quantity, net } = NO_ROW): string =>
+      `Already here as ${figure(quantity)}. A tick replaces that.${net && net < quantity ? ` Its ${figure(quantity - net)} not placed still comes off.` : ''}`,
+    alike: ({ quantity } = NO_ROW): string =>
       quantity < 0
         ? `A deduction of ${figure(quantity)} is already here. Tick this if it is another.`
         : 'The same figure is already here. Tick it if this is another load.',

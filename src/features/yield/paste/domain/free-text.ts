@@ -13,8 +13,8 @@ const NAME = /^((?:plant)?([a-z ]{0,20})): /i;
 const NUMBERING = /^ *\d{1,3}(?:\)|\. )(?= *\S)/;
 /** A truck's or a load's number, where one figure follows it, with at most a ticket. */
 const TRUCK =
-  /\b(?:truck|trk)[ #]{0,3}(\d{1,4})(?=[ :,-]+(\D{0,9}\d{4,}[ :,-]+)?\d[\d.]*\D*$)/i;
-const LOAD = /\bload (?=\d\d?[ :-]+\d[\d.]*\D*$)/i;
+  /\b(?:truck|trk)[ #]{0,3}(\d{1,4})(?=[ :,-]+(\D{0,9}\d{4,}[ :,-]+)?\d[\d.,]*( [13]\/[24])?\D*$)/i;
+const LOAD = /\bload (?=\d\d?[ :-]+\d[\d.]*( [13]\/[24])?\D*$)/i;
 /** `SP 12.5` is a word, as `SP-12.5` is. */
 const MIX = /\b(sp|fc) (?=\d[\d.]* .*\d)/i;
 const TICKET_LABEL =

@@ -30,7 +30,8 @@ function couldBeLoad(column: Column, all: Column[], unit: QuantityUnit) {
       : (negative || value !== 1) && value <= FULL_TRUCK[unit] * 1.5
   );
   const steps = values.slice(1).map((value, at) => value - (values[at] ?? 0));
-  const counts = steps.length > 1 && steps.every((step) => step === 1);
+  const known = steps.filter(Number.isFinite);
+  const counts = known.length > 1 && known.every((step) => step === 1);
   const numbers = counts && !figures[0]?.weighed;
   const adds = ([, ...loads]: number[]) =>
     steps.every((step, at) => step >= 1 && agree(step, loads[at] ?? NaN));

@@ -66,8 +66,15 @@ export function repeatsIn(all: Entry[], known: Known[]): Map<Cell, Repeat> {
   }
   const byNumber = ({ ticketNo, quantity }: Load) =>
     ticketNo && `${numberKey(ticketNo)} ${quantity < 0}`;
-  const equal = (row: Known, own: Load) => row.quantity === own.quantity;
-  pair('already', byNumber, equal);
+  // Pounds give tons to the thousandth.
+  const equal = (row: Known, own: Load) =>
+    Math.abs(row.quantity - own.quantity) < 0.0051;
+  // A plant may correct a ticket by what was deducted from it here.
+  pair(
+    'already',
+    byNumber,
+    (row, own) => equal(row, own) || row.net === own.quantity
+  );
   const reversed = new Set<string>();
   for (const entry of all) {
     const [{ cell }, row] = [entry, found.get(entry.cell)?.row];
@@ -96,9 +103,11 @@ export function repeatsIn(all: Entry[], known: Known[]): Map<Cell, Repeat> {
   pair('changed', byNumber);
   pair('changed', byEnding, (row, own) => own.ticketNo.endsWith(row.ticketNo));
   pair('alike', ({ quantity }) => quantity, mayBeOne);
-  // With no number, a weight may have been typed to tenths, and a deduction guessed.
+  // With no number, a weight may have been typed to tenths or whole, and a deduction guessed.
   const rounded = (row: Known, { quantity }: Load) =>
-    !row.ticketNo && Math.abs(quantity - row.quantity) < 0.1;
+    !row.ticketNo &&
+    Math.abs(quantity - row.quantity) <
+      (row.quantity % 1 === 0 && isWeighed({ quantity }) ? 1 : 0.1);
   if (!loads.some(({ quantity }) => isExact(quantity)))
     pair('changed', ({ quantity }) => Math.sign(quantity), rounded);
   const loose = ({ ticketNo }: Known) => !ticketNo;

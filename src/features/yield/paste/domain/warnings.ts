@@ -1,6 +1,7 @@
 import { dayOf, noonOn } from '@/core/helpers/dates';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
+import { agree } from '@/roadway/weights';
 
 import { numberKey, ticketKey } from '../../domain/record/ticket-numbers';
 import { namedBy } from './doubts';
@@ -53,7 +54,14 @@ export function droppedBy(lines: Line[], known: Known[], list: List): Known[] {
   const counted = new Set(counting.flatMap(keyOf));
   const named = new Set([...cells.flatMap(keyOf), ...lines.flatMap(namedBy)]);
   for (const { value } of counting) named.delete(value);
-  const matched = new Set(present(cells.map(({ repeat }) => repeat?.row)));
+  const repeats = cells.filter(
+    (one) => !one.anyway || one.repeat?.why !== 'alike'
+  );
+  const matched = new Set(present(repeats.map(({ repeat }) => repeat?.row)));
+  // A lowered weight may be what a deduction here already takes off.
+  const lowered = repeats.flatMap(({ repeat, ticked, value }) =>
+    ticked && repeat?.row ? value - repeat.row.quantity : []
+  );
   const numbers = matched.size > 0 ? [...counted].map(Number) : [];
   const [least, most] = [Math.min(...numbers), Math.max(...numbers)];
   const tickets = known.filter(({ quantity }) => quantity > 0).length;
@@ -64,7 +72,11 @@ export function droppedBy(lines: Line[], known: Known[], list: List): Known[] {
   return known.filter((one) => {
     const [key, { quantity }] = [numberKey(one.ticketNo), one];
     if (matched.has(one) || one.net === 0) return false;
-    if (quantity < 0) return deducts && counted.has(key);
+    if (quantity < 0)
+      return (
+        (deducts && counted.has(key)) ||
+        lowered.some((by) => agree(by, quantity))
+      );
     const lacked = list.table && (whole || (+key > least && +key < most));
     const remarked = named.has(key) || (quantity % 1 && named.has(quantity));
     return !counted.has(key) && (remarked || lacked);

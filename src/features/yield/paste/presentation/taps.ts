@@ -33,7 +33,10 @@ export function toggled(cell: Cell): Answers {
 
 function isLike(one: Cell, other: Cell): boolean {
   const ratio = Math.max(one.value / other.value, other.value / one.value);
-  return one.whole === other.whole && ratio <= LIKE_WITHIN;
+  // A whole number may as well be a truck's or a ticket's.
+  const form = ({ whole, unit, ticketNo }: Cell) =>
+    whole && `${unit} ${!ticketNo}`;
+  return form(one) === form(other) && ratio <= LIKE_WITHIN;
 }
 
 /** The numbers at a cell's place on lines with the same words, under the same heading. */
@@ -74,7 +77,11 @@ export function offersFor(lines: readonly Line[], id?: string): Option[] {
   );
   const isCount = (one: Cell) =>
     one !== cell && /^([2-9]|\d\d)$/.test(one.text);
-  const batch = line.form === 'odd' && role === 'load' && !(cell.value % 0.25);
+  const batch =
+    line.form === 'odd' &&
+    role === 'load' &&
+    cell.value < 100 &&
+    !(cell.value % 0.25);
   const by = batch && times === undefined ? line.cells.findIndex(isCount) : -1;
   const count = line.cells[by]?.value;
   const deducts = !repeat && role !== 'deduction';

@@ -22,7 +22,7 @@ interface LineViewProps {
 }
 
 function remarkOn({ doubt, repeat }: Cell): string | undefined {
-  if (repeat) return paste.repeats[repeat.why](repeat.row?.quantity);
+  if (repeat) return paste.repeats[repeat.why](repeat.row);
   return doubt && paste.doubts[doubt];
 }
 
@@ -38,7 +38,11 @@ export function LineView({ line, from }: LineViewProps): ReactNode {
       .replace(/\s+/g, ' ')
       .replace(/^[ ,;]+|[ ,;]+$/g, '');
     return part === '' ? null : (
-      <Label size="small" style={form === 'row' ? styles.fields : styles.words}>
+      <Label
+        size="small"
+        strong={form === 'odd'}
+        style={form === 'row' ? styles.fields : styles.words}
+      >
         {part.slice(0, MOST_CHARACTERS)}
       </Label>
     );
