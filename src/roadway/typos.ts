@@ -38,14 +38,14 @@ export function correctionsFor(
   typed: number,
   unit: QuantityUnit
 ): Correction[] {
-  const corrections: Correction[] = [0.1, 0.01]
+  // With a point, it is one place out.
+  const shifts = Number.isInteger(typed) ? [0.1, 0.01] : [0.1];
+  const corrections: Correction[] = shifts
     .map((by) => ({
       typo: 'point' as const,
       quantity: exactProduct(typed, by),
     }))
-    .filter(
-      ({ quantity }) => Number.isInteger(typed) && quantity <= FULL_TRUCK[unit]
-    );
+    .filter(({ quantity }) => quantity <= FULL_TRUCK[unit]);
   if (unit === 'tons' && looksLikePounds(typed)) {
     corrections.push({ typo: 'pounds', quantity: poundsAsTons(typed) });
   }

@@ -1,4 +1,6 @@
 // Rows that are corrected, or entered before or after their time.
+import { finishSection } from '@/features/yield/presentation/commands/section';
+
 import { inspect } from '../support/inspector';
 
 // At 165 lb/sy and 12 ft, a 22-ton load goes 200 ft.
@@ -34,6 +36,89 @@ describe('a correction that would spoil a stretch', () => {
     app.correct('check', 0, { 'check-unlaid': '5' });
     expect(app.question()).toBeNull();
   });
+});
+
+describe('after three loads to 106+00', () => {
+  async function begun(section = OPEN) {
+    const app = await inspect(section);
+    app.loads(3);
+    app.check(10600);
+    return app;
+  }
+
+  test('a widening with a planned end can be corrected to begin sooner', async () => {
+    const app = await begun();
+    app.move(10700, 'new', 10700, { 'move-width': '18', 'move-end': '11200' });
+    app.loads(3);
+    app.check(11000);
+    app.correct('move', 0, { 'move-left': '10600', 'move-start': '10600' });
+    // 400 ft at 18 ft take three loads.
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+    expect(app.rows().segment[1]).toMatchObject({
+      startStaFt: 10600,
+      endStaFt: 11200,
+    });
+  });
+
+  test('a skip with its ends swapped is asked about', async () => {
+    const app = await begun();
+    app.loads(1);
+    skip(app, 10900, 10765);
+    expect(app.question().message).toMatch(/count twice/);
+  });
+
+  test('loads that outrun the finish are asked about, once', async () => {
+    const app = await begun();
+    await app.finish();
+    app.loads(1);
+    expect(app.question()).toBeNull();
+    app.loads(1);
+    expect(app.question().message).toContain('166.7 %');
+    await app.answer('stay-finished');
+    app.loads(1);
+    expect(app.question()).toBeNull();
+  });
+
+  test('they can resume the work instead', async () => {
+    const app = await begun();
+    await app.finish();
+    app.loads(2);
+    await app.answer('resume-paving');
+    expect(app.figures()).toMatchObject({
+      'so-far-yield': '100.0',
+      'should-reach': '110+00.00',
+    });
+  });
+
+  test('an end that its loads do not reach shows its yield', async () => {
+    const app = await begun({ ...OPEN, end: '12000' });
+    app.loads(1);
+    finishSection(app.editor);
+    expect(app.labelOf('run-end-planned')).toBe(
+      'At the planned end, 120+00: a yield of 40.0 %'
+    );
+  });
+});
+
+test.each([
+  ['down', 10930, true],
+  ['up', 10170, true],
+  ['up', 9910, false],
+])(
+  'set %s from 105+00, a first check at %d asks: %s',
+  async (direction, station, asks) => {
+    const app = await inspect({ ...OPEN, start: '10500', direction });
+    app.loads(3);
+    app.check(station);
+    expect(/is set to go/.test(app.question()?.message)).toBe(asks);
+  }
+);
+
+test('a ticket whose point is one place out is offered its mend', async () => {
+  const app = await inspect(OPEN);
+  app.loads(1, '216.2');
+  await app.answer('ticket-point');
+  expect(app.figures().net).toBe('21.62');
 });
 
 test('a bridge that is entered ahead of the crew waits for it', async () => {

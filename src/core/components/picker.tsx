@@ -21,9 +21,13 @@ export function Picker<Value extends string>({
   label,
   values,
   labelOf,
+  listedAs = labelOf,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactNode {
+}: ChoiceProps<Value> & {
+  /** An option's label in the list, which has more room than the field. */
+  readonly listedAs?: (value: Value) => string;
+}): ReactNode {
   const styles = useStyles();
   const field = useFieldStyles();
   const { color } = useTokens();
@@ -50,7 +54,7 @@ export function Picker<Value extends string>({
       answers: [
         ...options.map((one) => ({
           id: one.testID,
-          label: labelOf(one.value),
+          label: listedAs(one.value),
         })),
         { id: 'dialog-cancel', label: words.common.cancel },
       ],
@@ -93,7 +97,7 @@ export function Picker<Value extends string>({
               style={styles.option}
             >
               <Label strong={option.value === value} style={field.text}>
-                {labelOf(option.value)}
+                {listedAs(option.value)}
               </Label>
               {option.value === value && <Glyph name="tickMark" tone="green" />}
             </View>

@@ -17,6 +17,7 @@ export const road = {
   chooseSegment: 'Choose the segment that the crew went on in.',
   sameLane: 'Same lane',
   newSegment: 'New lane',
+  newSegmentInList: 'New lane, width or lift',
   theStart: 'Where the work began',
   began: (station: string, lane: string): string =>
     `Began at ${inLane(station, lane)}`,
@@ -69,8 +70,8 @@ export const gate = {
     up: 'The work is set to go up-station, and this is down.',
     down: 'The work is set to go down-station, and this is up.',
   },
-  off: (net: string, width: string, percent: string): string =>
-    `${net} on that stretch, ${width} wide, would be a yield of ${percent}.`,
+  off: (net: string, from: string, width: string, percent: string): string =>
+    `${net} on the stretch from ${from}, ${width} wide, would be a yield of ${percent}.`,
   spoils: (station: string, percent: string): string =>
     `The stretch to ${station} would then be a yield of ${percent}.`,
   noRoad: (net: string): string => `${net} would have no road to be on.`,
@@ -98,6 +99,9 @@ export const gate = {
     `Turn ${lane} round, to end at ${station}`,
   placed: (station: string): string => `It goes before ${station}.`,
   finished: 'The section is finished',
+  lateLoads: (percent: string): string =>
+    `With no more road, this would make its yield ${percent}.`,
+  stayFinished: 'It went on that road',
   resumeWhy: 'This comes after where the work ended.',
 };
 
@@ -115,6 +119,8 @@ export const finish = {
     after: readonly string[]
   ): string =>
     `At ${lane ? `the end of ${lane}` : 'the planned end'}, ${station}${after.length > 0 ? `, after ${after.length > 2 ? `${after.length} more lanes` : after.join(' and ')}` : ''}`,
+  withYield: (place: string, percent: string | null): string =>
+    percent ? `${place}: a yield of ${percent}` : place,
   atOther: 'Type the station',
   asPlanned: 'Finished as planned',
   endedAt: (station: string, lane: string): string =>

@@ -4,22 +4,17 @@ import { words } from '@/core/words';
 import { shownSign } from '@/roadway/rounding';
 import { shortStation } from '@/roadway/stations';
 
-import { analyse, type Analysis, flawText, wholeOf } from '../analysis';
+import { type Analysis, flawText, wholeOf } from '../analysis';
 import { differenceOf } from '../analysis/comparison';
 import type { Finish } from '../record/finish';
 import type { Stamp } from '../record/log';
 import { lanesAhead } from '../road/ahead';
-import {
-  hopsThrough,
-  stopAt,
-  stopAtEnd,
-  withHops,
-  withoutItsMoves,
-} from '../road/moves';
+import { hopsThrough, stopAt, stopAtEnd, withHops } from '../road/moves';
 import { isOpenEnded } from '../road/path';
 import { laneEndOf, type Place } from '../road/plan';
 import { laneName, placeText, reachText } from '../wording/places';
 import { gate } from './gate';
+import { analysisAfter, doubtedYield, resuming } from './gate/finished';
 import { routesOn } from './gate/other-lanes';
 import type { Kind, Proposal, RowAnswer, RowChange } from './kind';
 import { fromText, laneText, markOf, stretchText } from './waypoint-text';
@@ -28,12 +23,6 @@ const text = words.finish;
 
 /** Of the planned ends that the loads reach, the nearest few are offered. */
 const MOST_ENDS = 2;
-
-/** The change that takes the finish out of the log. */
-export function resuming({ inputs: { rows }, path }: Analysis): RowChange {
-  const id = rows.finish[0]?.id ?? '';
-  return { rows: { ...withoutItsMoves(rows, path, id), finish: [] } };
-}
 
 /** Ends the work at a planned end: of the last of these lanes, or else of the crew's own. */
 export function finishingAsPlanned(
@@ -82,7 +71,7 @@ function waysOn(analysis: Analysis, crew: Place): Place[][] {
 
 /** The planned ends that the loads could have reached, the nearest to them first. */
 function plannedAnswers(analysis: Analysis, stamp: Stamp): RowAnswer[] {
-  const { path, inputs, plan } = analysis;
+  const { path, plan } = analysis;
   const { crew } = path;
   if (!crew || isOpenEnded(crew)) return [];
   const ends = waysOn(analysis, crew).flatMap((entries) => {
@@ -93,16 +82,14 @@ function plannedAnswers(analysis: Analysis, stamp: Stamp): RowAnswer[] {
       end?.stationFt === crew.stationFt;
     if (!end || atCheck) return [];
     const change = finishingAsPlanned(analysis, stamp, entries);
-    const ended = analyse({
-      ...inputs,
-      rows: { ...inputs.rows, ...change.rows },
-    });
+    const ended = analysisAfter(analysis, change);
     const named = plan.some(({ lane }) => lane !== crew.segment.lane);
-    const label = text.atPlanned(
+    const place = text.atPlanned(
       shortStation(end.stationFt),
       named ? laneName(end.segment, analysis) : '',
       entries.slice(0, -1).map(({ segment }) => laneName(segment, analysis))
     );
+    const label = text.withYield(place, doubtedYield(ended));
     return { label, change, miss: Math.abs(differenceOf(wholeOf(ended)) ?? 0) };
   });
   return ends
@@ -153,7 +140,10 @@ export function finishing(analysis: Analysis, stamp: Stamp): Proposal {
     answers: present<RowAnswer>([
       atCheck && {
         id: 'run-end-check',
-        label: text.atCheck(placeText(crew, analysis, shortStation)),
+        label: text.withYield(
+          text.atCheck(placeText(crew, analysis, shortStation)),
+          doubtedYield(analysisAfter(analysis, atCheck))
+        ),
         change: atCheck,
       },
       ...plannedAnswers(analysis, stamp),

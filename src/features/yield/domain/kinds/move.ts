@@ -159,8 +159,12 @@ export const MOVE: Kind = {
       const fresh = { ...stamp(), causeId: null };
       const { id, order } = rowWithId(inputs.rows.move, rowId) ?? fresh;
       const segmentId = named?.id ?? (rowId ? stamp().id : id);
-      // An open segment that this move made has no start but the move's.
-      const own = named?.id === id && named.endStaFt === null ? named : null;
+      // A segment that this move made has no start but the move's.
+      const own =
+        named?.id === id &&
+        (named.endStaFt === null || (named.endStaFt - typedFt) * named.sign > 0)
+          ? named
+          : null;
       const hidden =
         made && inputs.values.section === 'constant'
           ? except(inputs.rows.segment, plan[0]?.id ?? null)
@@ -210,7 +214,13 @@ export const MOVE: Kind = {
           });
         });
       const keys = parser.values['move-start'];
-      const start = { keys, startFt: typedFt, leftFt: stationFt, named };
+      const start = {
+        keys,
+        startFt: typedFt,
+        leftFt: stationFt,
+        named,
+        own: own !== null,
+      };
       return startGate(start, analysis, rowId, goingOn);
     };
   },

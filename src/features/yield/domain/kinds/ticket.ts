@@ -14,6 +14,7 @@ import { except, rowWithId, upsert, type YieldRows } from '../record/rows';
 import type { Ticket } from '../record/ticket';
 import { numberKey, offeredNumber } from '../record/ticket-numbers';
 import { isLight, ticketWarning } from '../wording/ticket-warning';
+import { afterFinish } from './gate/finished';
 import { type Kind, numberedTable, type Proposal } from './kind';
 import { ASKED_FROM, tooHeavy } from './too-heavy';
 
@@ -161,7 +162,10 @@ export const TICKET: Kind = {
         const remark = isLight(quantity, placed.totals)
           ? words.suspect.light
           : '';
-        if (!other) return { ...added, remark };
+        if (!other)
+          return rowId
+            ? { ...added, remark }
+            : afterFinish(analysis, { ...added, remark });
         // An old ticket that takes another's number and place is no longer two loads.
         const kept = without(rows, rowId);
         const replaced = { ...other, ...typedRow, note: note || other.note };

@@ -5,7 +5,7 @@ import { says } from './vocabulary';
 
 /** A note that only names a place, such as `left lane`, takes nothing back. */
 const PLACE =
-  /^(cold (?=edge|joint)|left |right |center |turn |(in|out)side |([nsew]b|[lr]t?\d?) )?(edge|joint|lane|shoulder|ramp|turnout)$/i;
+  /^\W*(cold (?=edge|joint)|left |right |center |turn |(in|out)side |([nsew]b|[lr]t?\d?) )?(edge|joint|lane|shoulder|ramp|turnout)$/i;
 const WORD = /[a-z]{3}/i;
 const NONE = /^(n\/?a|none)$/i;
 const COUNT = /\b(loads|trucks|trips)$/i;

@@ -1,7 +1,8 @@
 import { problemsOf } from '@/calculation/domain/outcome';
 import { words } from '@/core/words';
 
-import { finishing, resuming } from '../../domain/kinds/finish';
+import { finishing } from '../../domain/kinds/finish';
+import { resuming } from '../../domain/kinds/gate/finished';
 import { upsert } from '../../domain/record/rows';
 import type { Segment } from '../../domain/record/segment';
 import { withSegments } from '../../domain/road/moves';
@@ -94,9 +95,7 @@ export function finishSection(editor: YieldEditor, then?: () => void): void {
 
 export function resumeSection(editor: YieldEditor, then?: () => void): void {
   afterClosing(editor, () => {
-    const change = resuming(analysisOf(editor));
-    const values = { stillPaving: true };
-    changeRows(editor, { ...change, values }, words.checks.resumed);
+    changeRows(editor, resuming(analysisOf(editor)), words.checks.resumed);
     then?.();
   });
 }

@@ -46,6 +46,12 @@ function SegmentPicker(): ReactNode {
   const segmentAt = (value: string) => plan[Number(value) - 1];
   const index = rowWithId(plan, chosen)?.index;
 
+  function labelOf(value: string): string {
+    const segment = segmentAt(value);
+    if (!segment) return text.newSegment;
+    return plan.length > 1 || segment.label ? segment.name : text.sameLane;
+  }
+
   function choose(value: string): void {
     const id = segmentAt(value)?.id ?? NEW_SEGMENT;
     const { 'move-left': left, 'move-start': typed } =
@@ -64,11 +70,10 @@ function SegmentPicker(): ReactNode {
       id="move-segment"
       label={text.wentOnIn}
       values={[...plan.map((one) => String(one.index + 1)), NEW_SEGMENT]}
-      labelOf={(value) => {
-        const segment = segmentAt(value);
-        if (!segment) return text.newSegment;
-        return plan.length > 1 || segment.label ? segment.name : text.sameLane;
-      }}
+      labelOf={labelOf}
+      listedAs={(value) =>
+        value === NEW_SEGMENT ? text.newSegmentInList : labelOf(value)
+      }
       value={index === undefined ? chosen || null : String(index + 1)}
       onChange={choose}
     />

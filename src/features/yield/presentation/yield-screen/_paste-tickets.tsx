@@ -4,6 +4,7 @@ import { words } from '@/core/words';
 import { unitOf } from '@/roadway/materials';
 
 import { pavingDateOf } from '../../domain/hand-over/job/filing';
+import { afterFinish } from '../../domain/kinds/gate/finished';
 import { knownIn, withPasted } from '../../domain/kinds/pasted-rows';
 import {
   ROW_TABLES,
@@ -13,9 +14,9 @@ import {
 import { type Preview, summaryOf } from '../../paste/domain/preview';
 import { splitList } from '../../paste/domain/split';
 import { PastePanel } from '../../paste/presentation/paste-panel';
-import { changeRows, moveOn, stampOf } from '../commands/commit';
+import { changeRows, decide, moveOn, stampOf } from '../commands/commit';
 import type { JobStore } from '../job/job-store';
-import type { YieldEditor } from '../use-yield';
+import { analysisOf, type YieldEditor } from '../use-yield';
 
 const { paste } = words;
 
@@ -37,11 +38,10 @@ function apply(editor: YieldEditor, changes: Preview): void {
     .filter(({ id, entered }) => entered === 0 && !rowWithId(before.ticket, id))
     .map(({ ticketNo, quantity }) => ticketNo || String(quantity));
   editor.view.showForm();
-  changeRows(
-    editor,
-    { rows, remark: late[0] && paste.backFilled(late) },
-    paste.added(summaryOf(changes))
-  );
+  const pasted = { rows, remark: late[0] && paste.backFilled(late) };
+  decide(editor, afterFinish(analysisOf(editor), pasted), ({ change }) => {
+    if (change) changeRows(editor, change, paste.added(summaryOf(changes)));
+  });
 }
 
 async function preview(editor: YieldEditor, jobs: JobStore): Promise<void> {

@@ -55,6 +55,9 @@ function doubtText(trial: Trial): string {
       ? text.noRoad(net)
       : text.off(
           net,
+          shortStation(
+            analysis.road.pieces[mark.tally?.previous?.pieces ?? 0]?.fromFt ?? 0
+          ),
           format.input(from?.segment.widthFt ?? 0, words.units.ft),
           format.percent(percent)
         ))

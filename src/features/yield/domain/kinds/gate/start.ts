@@ -21,6 +21,8 @@ interface Start {
   readonly startFt: number;
   readonly leftFt: number;
   readonly named: Planned | undefined;
+  /** The move made that segment, which starts wherever the move says. */
+  readonly own: boolean;
 }
 
 /** Where both stations lie along road of that lane that the log has, it may be a gap remembered late. */
@@ -62,11 +64,21 @@ export function startGate(
   const old = markOf(analysis, rowId)?.point;
   const end = named && laneEndOf(named);
   const past = Boolean(end && isPastEnd({ ...end, stationFt: startFt }));
-  if (old?.onward?.segment === named && old?.onward?.stationFt === startFt)
+  const crew = old?.from ?? path.crew;
+  const inLane = named?.lane === crew?.segment.lane;
+  // It goes on from the road that it adds itself, as a skip with its ends swapped does.
+  const back =
+    inLane &&
+    startFt !== leftFt &&
+    old?.at?.stationFt !== leftFt &&
+    (startFt - (crew?.stationFt ?? NaN)) * (leftFt - startFt) >= 0;
+  const { onward } = old ?? {};
+  if (!back && onward?.segment === named && onward?.stationFt === startFt)
     return goingOn(startFt, past);
 
   const within = (stationFt: number): boolean =>
     !named ||
+    start.own ||
     named.endStaFt === null ||
     named.lane.some((one) => holds(one, stationFt));
   const known = [leftFt, ...plan.map(({ startStaFt }) => startStaFt)];
@@ -83,24 +95,23 @@ export function startGate(
   // A skip that is entered late goes on from road that the log already has.
   const skips = path.pieces.some(
     ({ segment, fromFt, toFt }) =>
+      inLane &&
       segment.lane === named?.lane &&
-      segment.lane === (old?.from ?? path.crew)?.segment.lane &&
       (leftFt - fromFt) * (toFt - leftFt) >= 0 &&
       (startFt - leftFt) * (toFt - fromFt) > 0
   );
   const paved =
     !skips &&
-    path.pieces
-      .slice(0, old?.pieces)
-      .some(
-        (piece) =>
-          piece.segment.lane === named?.lane && goesOnFrom(piece, startFt)
-      );
+    (back ||
+      path.pieces
+        .slice(0, old?.pieces)
+        .some(
+          (piece) =>
+            piece.segment.lane === named?.lane && goesOnFrom(piece, startFt)
+        ));
   const name = named ? laneName(named, analysis) : '';
   // A move to the very end of another lane leaves none of it to pave.
-  const atEnd =
-    startFt === end?.stationFt &&
-    named?.lane !== (old?.from ?? path.crew)?.segment.lane;
+  const atEnd = startFt === end?.stationFt && !inLane;
   const turn = atEnd && named && turnAnswer(named, analysis, old?.pieces);
   const message = atEnd
     ? text.pastEnd(name, shortStation(startFt))

@@ -5,6 +5,7 @@ import {
   type Comparison,
   differenceOf,
   isPlausible,
+  missOf,
   USUAL_LOAD,
 } from '../../analysis/comparison';
 import { between, type Mark } from '../../analysis/tallies';
@@ -15,6 +16,9 @@ import { headingOf } from '../../road/path';
 import { isPastEnd } from '../../road/plan';
 import type { RowChange } from '../kind';
 import { markOf } from '../waypoint-text';
+
+/** The share of its loads by which a stretch may miss, and still show a new direction. */
+const TURN_WITHIN = 0.1;
 
 /** A station that is on its way into the log. */
 export interface Entry {
@@ -148,10 +152,13 @@ export function tryAt(entry: Entry, rows: YieldRows, stop: LeftOff): Trial {
     : trial;
 }
 
-/** With no loads to show that it is right, going against the shown direction is a doubt. */
-export function isTurned({ mark: { point }, stretch }: Trial): boolean {
-  const { from, at } = point;
-  return Boolean(
-    stretch === null && from?.sign === null && at?.sign === -headingOf(from)
+/** Going against the shown direction is a doubt, unless the loads bear it out closely. */
+export function isTurned({ mark, stretch, analysis }: Trial): boolean {
+  const { from, at } = mark.point;
+  if (from?.sign !== null || at?.sign !== -headingOf(from)) return false;
+  const slack = Math.max(
+    usualLoad(analysis) / 2,
+    (stretch?.net ?? 0) * TURN_WITHIN
   );
+  return stretch === null || missOf(stretch) > slack;
 }
