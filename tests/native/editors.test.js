@@ -134,6 +134,14 @@ test('going to the background writes the draft at once', async () => {
   expect(query('SELECT title FROM Draft')).toEqual([{ title: 'Ramp C' }]);
 });
 
+test('the planned end says so once the log ends elsewhere', async () => {
+  await launch('/yield');
+  await keys('165 10000 12000 12 132 ', 'rate');
+  await tap('section-finished', 'run-end-other');
+  await keys('11200 ');
+  expect(byId('run-length')).toHaveTextContent(/as planned.*counts to 112\+00/);
+});
+
 test('a shift moves to another lane, says where the first was left, and goes on typing', async () => {
   await launch('/yield');
   await keys('150 0  12', 'rate');

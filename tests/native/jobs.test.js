@@ -81,6 +81,7 @@ describe('a target far from its course’s', () => {
   test('is given another course from those used', async () => {
     await launchOn('other', { leveling: WEEK.mondayLeveling, ...records });
     await tap('course-another');
+    expect(byId('course').props.value).toBe('');
     fireEvent.changeText(byId('course'), 'lev');
     await settle();
     await tap('course-offer', 'results-toggle');

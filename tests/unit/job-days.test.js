@@ -64,6 +64,30 @@ function seenFrom(id, records) {
   };
 }
 
+describe('a day that cannot be right', () => {
+  const day = (number, more) => ({
+    ...{ job: 'J', rate: '165', width: '12', pavingDate: `2027-01-0${number}` },
+    ...{ start: `1${number}000`, end: `1${number + 1}000`, ...more },
+  });
+  const after = (first) =>
+    seenFrom('two', { one: day(1, first), two: day(2, { total: '110' }) });
+
+  test('is named beside the total', () => {
+    expect(after({ total: '220' }).notes).toEqual([
+      'Jan 1 has a yield of 200.0 %. Check its inputs.',
+    ]);
+  });
+
+  test('a short ticket number that two days share, at one weight, is named', () => {
+    const tickets = ['22.1', '21.9', '22.2', '21.8', '22'];
+    const { notes } = seenFrom('two', {
+      one: day(1, { firstTicketNo: 501, tickets }),
+      two: day(2, { firstTicketNo: 505, tickets: [...tickets].reverse() }),
+    });
+    expect(notes).toEqual([expect.stringContaining('505 (22.00)')]);
+  });
+});
+
 describe('a week with two courses, a shared date, an unfinished night and a corrected one', () => {
   const tons = (...parts) => parts.reduce((sum, part) => sum + part);
   // Thursday counts to its check, and Tuesday has a driveway of 100 sy.

@@ -103,7 +103,9 @@ export const job = {
     other: string
   ): string =>
     `${day} has ${counted(tickets.length, 'ticket')} that ${other} also has, counted twice here: ${tickets.slice(0, 3).join(', ')}${tickets.length > 3 ? ' and others' : ''}.`,
-  seeNote: '(with a gap or a repeated ticket: see below)',
+  farOff: (day: string, percent: string): string =>
+    `${day} has a yield of ${percent}. Check its inputs.`,
+  seeNote: '(with a gap, a repeat or a doubtful day: see below)',
   unlike: '(days figured differently)',
   partly: '(unfinished days to their last check)',
   goOnFrom: {

@@ -122,6 +122,8 @@ export const finish = {
   withYield: (place: string, percent: string | null): string =>
     percent ? `${place}: a yield of ${percent}` : place,
   atOther: 'Type the station',
+  countsTo: (planned: string, station: string): string =>
+    `${planned} as planned. It counts to ${station}: open that row of the log to correct it.`,
   asPlanned: 'Finished as planned',
   endedAt: (station: string, lane: string): string =>
     `Ended at ${inLane(station, lane)}`,

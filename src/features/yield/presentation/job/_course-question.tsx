@@ -26,6 +26,7 @@ export async function askAboutCourse(
   });
   if (answer === 'course-same') editor.edit({ values: { sameCourse: true } });
   if (answer !== 'course-another') return;
+  editor.edit({ values: { course: '' } });
   editor.view.showForm();
   editor.pad.focus('course');
 }

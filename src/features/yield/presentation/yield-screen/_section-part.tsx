@@ -6,6 +6,7 @@ import { HelpLine } from '@/calculation/presentation/form/help-line';
 import { Label } from '@/core/components/label';
 import { Section } from '@/core/components/layout';
 import { words } from '@/core/words';
+import { shortStation } from '@/roadway/stations';
 
 import { lengthText } from '../../domain/kinds/segment';
 import { changeSection } from '../commands/section';
@@ -17,9 +18,17 @@ import { SegmentList } from './_segment-list';
 const OPEN_END = { end: { placeholder: words.fields.open } };
 
 function Length(): ReactNode {
-  const text = useAnalysis(({ inputs: { values, stationStyle } }) =>
-    lengthText(values.start, values.end, stationStyle)
-  );
+  const text = useAnalysis(({ inputs: { values, stationStyle }, path }) => {
+    const length = lengthText(values.start, values.end, stationStyle);
+    const last = path.points.at(-1);
+    const own =
+      last?.kind === 'finish' &&
+      last.row.standing !== 'atEnd' &&
+      last.row.stationFt !== null;
+    return length && own && last.at
+      ? words.finish.countsTo(length, shortStation(last.at.stationFt))
+      : length;
+  });
   return (
     text !== null && (
       <Label testID="run-length" size="small" tone="blue" strong>

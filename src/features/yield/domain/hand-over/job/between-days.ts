@@ -4,6 +4,7 @@ import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
+import { isPlausible, USUAL_LOAD, yieldOf } from '../../analysis/comparison';
 import type { Day } from './day';
 
 /** A day that starts further than this past another's end is on other road. */
@@ -57,11 +58,22 @@ function sharedTickets(days: readonly Day[]): string | null {
   return null;
 }
 
-/** What may be counted twice, or not at all, between a course's days. */
+/** A day that is too far from theory to pass unnamed in a total. */
+function farOff(day: Day): string | null {
+  return day.counted && !isPlausible(day.counted, USUAL_LOAD.cy)
+    ? words.job.farOff(nameOf(day), format.percent(yieldOf(day.counted)))
+    : null;
+}
+
+/** What may be counted twice, not at all, or wrongly among a course's days. */
 export function betweenDays(days: readonly Day[]): string[] {
   const counted = days.filter((day) => day.counted);
   const gaps = counted.map((day, at) =>
     gapBefore(day, counted.slice(Math.max(0, at - RECENT_DAYS), at))
   );
-  return present([sharedTickets(counted), ...present(gaps).slice(-MOST_GAPS)]);
+  return present([
+    sharedTickets(counted),
+    ...present(gaps).slice(-MOST_GAPS),
+    ...present(counted[1] ? counted.map(farOff) : []).slice(-MOST_GAPS),
+  ]);
 }

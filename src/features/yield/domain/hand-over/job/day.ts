@@ -7,9 +7,10 @@ import type { Template } from '@/calculation/domain/tool';
 import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { spreadOf } from '@/roadway/materials';
-import { exactDifference } from '@/roadway/rounding';
+import { exactDifference, inFull } from '@/roadway/rounding';
 
 import { type Analysis, countedOf } from '../../analysis';
+import type { Ticket } from '../../record/ticket';
 import { ticketKey } from '../../record/ticket-numbers';
 import { joined } from '../../road/pieces';
 import { laneLabel } from '../../road/plan';
@@ -82,6 +83,15 @@ function isWaiting({ parser, placed, stage, inputs }: Analysis): boolean {
     : parser.isBlank('total') && checks.length === 0;
 }
 
+/** A number of three digits may be a load's or a truck's, so it goes with its weight. */
+function keyBetweenDays(ticket: Ticket): string {
+  const { ticketNo, quantity } = ticket;
+  return (
+    ticketKey(ticket) ||
+    (ticketNo[2] ? `${ticketNo} (${inFull(quantity, 2)})` : '')
+  );
+}
+
 /** A blank field is no problem until there is material that it keeps out. */
 function problemOf(analysis: Analysis): string | null {
   const [first] = problemsOf(analysis.parser);
@@ -148,7 +158,7 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
         toFt,
       })
     ),
-    tickets: present(placed.totals.tickets.map(ticketKey)),
+    tickets: present(placed.totals.tickets.map(keyBetweenDays)),
     agreed: { course: values.sameCourse, overlap: values.overlapKept },
     next: carriedOn(analysis),
   };
