@@ -19,7 +19,7 @@ async function askHowMuchMore(app) {
   await app.tap('close-bar');
 }
 
-test('the whole night on the keypad, in 329 taps or fewer', async ({
+test('the whole night on the keypad, in 325 taps or fewer', async ({
   app,
 }, info) => {
   test.slow();
@@ -41,7 +41,7 @@ test('the whole night on the keypad, in 329 taps or fewer', async ({
   });
   await app.save();
   console.log(`\nThe night shift took ${app.taps} taps.`);
-  expect(app.taps).toBeLessThanOrEqual(329);
+  expect(app.taps).toBeLessThanOrEqual(325);
 
   const withoutDates = (report) => report.slice(report.indexOf('\n\n'));
   const report = withoutDates(await app.copiedReport());
