@@ -130,6 +130,24 @@ describe('a day with no course', () => {
   });
 });
 
+test('Next day asks where a night ended that went far past its plan', async () => {
+  const night = {
+    job: 'J',
+    rate: '165',
+    width: '12',
+    start: '30000',
+    end: '29000',
+  };
+  await launchOn('one', { one: { ...night, total: '154' } });
+  await tap('next-day');
+  expect(screen.getByText(/past 290\+00.00, to 286\+00.00/)).toBeTruthy();
+});
+
+test('a day that runs into the next says so above its form', async () => {
+  await launchOn('tuesday', WEEK);
+  expect(byId('job-doubt')).toHaveTextContent(/Jan 6, 2027.*380\.00.ft/);
+});
+
 test('with no job, Next day asks for one and gives it to both days', async () => {
   await launchOn('monday', { monday: { ...WEEK.monday, job: '' } });
   await tap('next-day');

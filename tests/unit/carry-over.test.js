@@ -98,6 +98,26 @@ describe('mid-shift', () => {
     ).toBe('45.83');
   });
 
+  test.each([[[{ afterTicket: 4, station: '29200' }]], [[]]])(
+    'Distance goes on from loads that are past the plan, with checks %j',
+    async (checks) => {
+      const night = {
+        rate: '165',
+        start: '30000',
+        end: '29000',
+        width: '12',
+        tickets: Array(7).fill('22'),
+        checks,
+      };
+      const { values } = await offerAfter([night]);
+      // Seven loads go 1400 ft.
+      expect(values.start).toBe('28600');
+      expect(
+        figuresOf({ tool: 'distance', ...values, target: '28000' }).needed
+      ).toBe('66.00');
+    }
+  );
+
   test('Distance says that the check is running over its rate', async () => {
     const tickets = Array(5).fill('24');
     const { values } = await offerAfter([{ ...SHIFT, width: '12', tickets }]);

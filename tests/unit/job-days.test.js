@@ -78,6 +78,14 @@ describe('a day that cannot be right', () => {
     ]);
   });
 
+  test('that runs into the day before from its far end holds up the total', () => {
+    const { job } = seenFrom('two', {
+      one: day(1, { total: '110' }),
+      two: day(2, { start: '13000', end: '11950', total: '115' }),
+    });
+    expect(job.open.problem).toContain('50.00 ft');
+  });
+
   test('a short ticket number that two days share, at one weight, is named', () => {
     const tickets = ['22.1', '21.9', '22.2', '21.8', '22'];
     const { notes } = seenFrom('two', {
@@ -147,7 +155,7 @@ describe('a week with two courses, a shared date, an unfinished night and a corr
     expect(seenFrom('friday', MENDED).text.split('\n').slice(0, 4)).toEqual([
       'SR 50 · SP-12.5 · Jan 8, 2027',
       expect.stringMatching(/^87\.00 tons placed, yield 98\.9 %/),
-      'To date, 5 days: 577.90 tons placed, yield 99.0 % (unfinished days to their last check)',
+      'To date, 5 days: 577.90 tons placed, yield 99.0 % (without 43.60 tons delivered on unfinished days)',
       'Estimate. Not for acceptance or payment.',
     ]);
   });

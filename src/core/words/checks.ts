@@ -118,6 +118,7 @@ export const more = {
   trucksReach: (count: number): string =>
     `${counted(count, 'truck')} will reach`,
   quantityReaches: (quantity: string): string => `${quantity} will reach`,
+  beyond: (past: string, station: string): string => `${past}, to ${station}`,
   past: (station: string): string => `past ${station}`,
   settle: {
     title: (place: string): string => `Were those loads all down at ${place}?`,

@@ -107,7 +107,7 @@ export const job = {
     `${day} has a yield of ${percent}. Check its inputs.`,
   seeNote: '(with a gap, a repeat or a doubtful day: see below)',
   unlike: '(days figured differently)',
-  partly: '(unfinished days to their last check)',
+  partly: (left: string): string => `(without ${left} on unfinished days)`,
   goOnFrom: {
     title: 'Go on from where?',
     message: 'The latest day is on other road than this one.',

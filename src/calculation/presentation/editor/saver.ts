@@ -2,7 +2,7 @@ import { dotted } from '@/core/helpers/lists';
 import { requiredContext } from '@/core/helpers/required-context';
 import { words } from '@/core/words';
 
-import { type Cached, filingOf } from '../../domain/calculation';
+import { type Cached, filingOf, titleOf } from '../../domain/calculation';
 import { storedValuesOf } from '../../domain/form-values';
 import {
   isDensityUnchosen,
@@ -80,7 +80,7 @@ export function createSaver(
           id: draftId,
           calcId: identity.id,
           tool: tool.id,
-          title: values.title,
+          title: titleOf(tool, values, identity.createdAt),
           gist: gistOf(editor),
           material: values.material,
           createdAt: identity.createdAt,

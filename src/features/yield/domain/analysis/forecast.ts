@@ -3,12 +3,25 @@ import { readLoad } from '@/calculation/domain/load-size';
 import { words } from '@/core/words';
 import { unitOf } from '@/roadway/materials';
 import { exactProduct, fixed } from '@/roadway/rounding';
+import { LAST_STATION_FT } from '@/roadway/stations';
 
 import type { YieldValues } from '../record/fields';
 import type { Road } from '../road/ahead';
 import { isOpenEnded, type Path } from '../road/path';
-import { endOf, pieceOf, placeAtArea, reaches } from '../road/pieces';
-import { isPastEnd, laneEndOf, type Place, type Planned } from '../road/plan';
+import {
+  endOf,
+  type Piece,
+  pieceOf,
+  placeAtArea,
+  reaches,
+} from '../road/pieces';
+import {
+  isPastEnd,
+  laneEndOf,
+  type Place,
+  type Planned,
+  widthAt,
+} from '../road/plan';
 import {
   type Comparison,
   isPlausible,
@@ -51,6 +64,8 @@ export interface Forecast {
   readonly onAreas: number;
   /** Where the loads so far should reach at the plan rate. */
   readonly shouldReach: Place | null;
+  /** Where they would reach if the road went on, once they are beyond it. */
+  readonly overrun: Place | null;
   readonly trucks: number | null;
   /** Null while it cannot be read. */
   readonly onTheWay: number | null;
@@ -102,6 +117,21 @@ function placeAfter(
     if (areaSf <= piece.areaSf + 1e-6) return placeAtArea(piece, areaSf);
   }
   return null;
+}
+
+/** Where a quantity ends, laid on past the last piece at its end width. */
+function placeBeyond(
+  last: Piece,
+  theory: Theory,
+  quantity: number
+): Place | null {
+  const { segment, fromFt, toFt } = last;
+  const perFoot =
+    widthAt(segment, toFt) * (theory.perSquareFoot[segment.index] ?? 0);
+  const stationFt = toFt + (Math.sign(toFt - fromFt) * quantity) / perFoot;
+  return quantity > 0 && stationFt >= 0 && stationFt <= LAST_STATION_FT
+    ? { segment, stationFt }
+    : null;
 }
 
 /** Each place ahead that has a station. Where none does, the crew's lane may go on past its plan to it. */
@@ -233,6 +263,11 @@ export function readForecast(
     unsettled,
     onAreas,
     shouldReach: reachOf(sinceCheck),
+    overrun: placeBeyond(
+      last,
+      theory,
+      sinceCheck - onAreas - sumBetween(theory.onRoad, first)
+    ),
     orders: atActual ? [atPlan, atActual] : [atPlan],
     leading: atActual && Number(fixed(percent, 6)) > 100 ? atActual : atPlan,
   };

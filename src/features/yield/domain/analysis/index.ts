@@ -17,8 +17,17 @@ import { YIELD_FIELDS, type YieldValues } from '../record/fields';
 import type { YieldInputs } from '../record/rows';
 import { roadOf } from '../road/ahead';
 import { type Path, trace } from '../road/path';
+import type { Place } from '../road/plan';
 import { readAreas } from './areas';
-import { type Comparison, differenceOf, UNKNOWN, yieldOf } from './comparison';
+import {
+  type Comparison,
+  differenceOf,
+  LOADS_OFF,
+  missOf,
+  UNKNOWN,
+  USUAL_LOAD,
+  yieldOf,
+} from './comparison';
 import { type Forecast, readForecast } from './forecast';
 import { type Placed, readPlaced } from './placed';
 import { readSection } from './section';
@@ -33,6 +42,8 @@ import { type Surfaces, type Theory, theoryOf } from './theory';
 
 /** With no check, a result under this may be a thin mat or a shift in progress. */
 const SHORT_BELOW_PCT = 90;
+/** One over this may be a thick mat, or work that went on past its plan. */
+const FAR_ABOVE_PCT = 115;
 
 /** Every number in a Yield check, before rounding and wording. */
 export interface Analysis extends Surfaces {
@@ -182,6 +193,19 @@ export function wholeOf({ whole, theory, placed }: Analysis): Comparison {
 /** What counts so far, if anything does. */
 export function countedOf({ counted, theory }: Analysis): Comparison | null {
   return counted && soFarAt(counted, theory);
+}
+
+/**
+ * Where the loads end, if the work may have gone on past its plan: mid-shift, or
+ * where nobody has said that it is finished and it is far over.
+ */
+export function ranOnTo(analysis: Analysis): Place | null {
+  const { stage, forecast, placed, unit } = analysis;
+  const whole = wholeOf(analysis);
+  const far =
+    (yieldOf(whole) ?? 0) > FAR_ABOVE_PCT &&
+    missOf(whole) > LOADS_OFF * (placed.totals.usual ?? USUAL_LOAD[unit]);
+  return stage !== 'whole' || far ? (forecast?.overrun ?? null) : null;
 }
 
 export function isFinished({ inputs }: Analysis): boolean {

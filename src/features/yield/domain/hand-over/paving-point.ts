@@ -2,7 +2,7 @@ import type { PavingPoint } from '@/calculation/domain/outcome';
 import { fixed, shownSign } from '@/roadway/rounding';
 import { directionOf } from '@/roadway/sections';
 
-import { type Analysis, countedOf } from '../analysis';
+import { type Analysis, countedOf, ranOnTo } from '../analysis';
 import { UNKNOWN, yieldOf } from '../analysis/comparison';
 import { straightOn } from '../road/ahead';
 import { headingOf } from '../road/path';
@@ -62,9 +62,11 @@ export function stoppedAt(analysis: Analysis): PavingPoint | null {
   const last = road.pieces.at(-1);
   const laying =
     stage !== 'whole' && forecast && shownSign(forecast.sinceCheck) > 0;
-  const place = laying
-    ? (forecast.shouldReach ?? (last && endOf(last)))
-    : lastPlaceOf(analysis);
+  const place =
+    ranOnTo(analysis) ??
+    (laying
+      ? (forecast.shouldReach ?? (last && endOf(last)))
+      : lastPlaceOf(analysis));
   if (!place) return null;
   const point = pavingPointOf(place, analysis);
   const change = roadLeft(place, analysis).find(

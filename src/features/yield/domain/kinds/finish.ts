@@ -12,7 +12,7 @@ import { lanesAhead } from '../road/ahead';
 import { hopsThrough, stopAt, stopAtEnd, withHops } from '../road/moves';
 import { isOpenEnded } from '../road/path';
 import { laneEndOf, type Place } from '../road/plan';
-import { laneName, placeText, reachText } from '../wording/places';
+import { laneName, loadsReachText, placeText } from '../wording/places';
 import { gate } from './gate';
 import { analysisAfter, doubtedYield, resuming } from './gate/finished';
 import { routesOn } from './gate/other-lanes';
@@ -130,7 +130,7 @@ export function finishing(analysis: Analysis, stamp: Stamp): Proposal {
         ? text.since(
             format.quantity(since, unit),
             analysis.latest !== null,
-            reachText(forecast?.shouldReach ?? null, analysis)
+            loadsReachText(analysis)
           )
         : atCheck
           ? analysis.placed.totals.byTicket

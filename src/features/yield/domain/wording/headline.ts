@@ -16,7 +16,7 @@ import { loadsLaid } from '../analysis/placed';
 import { soFarAt, stretchTo, type Tally } from '../analysis/tallies';
 import { sumBetween } from '../analysis/theory';
 import { widthAt } from '../road/plan';
-import { placeText, reachText, withHeading } from './places';
+import { loadsReachText, placeText, withHeading } from './places';
 
 const text = words.yield;
 const { checks, notes } = words;
@@ -137,17 +137,20 @@ export function loadReachOf({
 export function shouldReachText(analysis: Analysis): string | null {
   const { forecast } = analysis;
   if (!forecast || shownSign(forecast.sinceCheck) === 0) return null;
-  return reachText(forecast.shouldReach, analysis);
+  return loadsReachText(analysis);
+}
+
+/** A change in the net since a check. */
+export function sinceText(net: number, unit: Analysis['unit']): string {
+  const amount = format.quantity(Math.abs(net), unit);
+  return words.job[net > 0 ? 'placedSince' : 'deductedSince'](amount);
 }
 
 /** What was entered after the latest check, which its figures leave out. */
-function sinceText({ net }: Tally, { placed, unit }: Analysis): string | null {
+function leftOutAt({ net }: Tally, { placed, unit }: Analysis): string | null {
   const since = (placed.net ?? net ?? 0) - (net ?? 0);
   if (shownSign(since) === 0) return null;
-  const amount = format.quantity(Math.abs(since), unit);
-  return words.job.leftOut([
-    words.job[since > 0 ? 'placedSince' : 'deductedSince'](amount),
-  ]);
+  return words.job.leftOut([sinceText(since, unit)]);
 }
 
 function checkHeadline(latest: Tally, analysis: Analysis): Headline | null {
@@ -170,7 +173,7 @@ function checkHeadline(latest: Tally, analysis: Analysis): Headline | null {
           : checks.soFarLead(format.percent(percent), station),
       detail: reach
         ? withHeading(checks.shouldReach(reach), analysis)
-        : (sinceText(latest, analysis) ??
+        : (leftOutAt(latest, analysis) ??
           (load ? checks.loadGoing(load.goes, load.should) : undefined)),
       caveat:
         latest.net === null && analysis.placed.net !== null
@@ -258,6 +261,6 @@ export function summaryOf(analysis: Analysis): string | null {
   const station = format.station(inputs.rows.check.at(-1)?.stationFt ?? null);
   return present([
     words.report.soFar(station, line),
-    latest && sinceText(latest, analysis),
+    latest && leftOutAt(latest, analysis),
   ]).join(' ');
 }

@@ -36,6 +36,15 @@ export function reachText(place: Place | null, analysis: Analysis): string {
     : words.more.past(format.station(analysis.road.pieces.at(-1)?.toFt ?? 0));
 }
 
+/** Where the loads since the latest check should end. */
+export function loadsReachText(analysis: Analysis): string {
+  const { shouldReach = null, overrun } = analysis.forecast ?? {};
+  const reach = reachText(shouldReach, analysis);
+  return !shouldReach && overrun
+    ? words.more.beyond(reach, format.station(overrun.stationFt))
+    : reach;
+}
+
 /** Says which way a forecast goes, while the log has not shown it. */
 export function withHeading(
   text: string,

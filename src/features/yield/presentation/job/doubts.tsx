@@ -11,6 +11,7 @@ import { words } from '@/core/words';
 import { shortStation, stationKeys } from '@/roadway/stations';
 
 import { dayOf } from '../../domain/hand-over/job/day';
+import { overrunBy, problemText } from '../../domain/hand-over/job/describe';
 import type { JobDay } from '../../domain/hand-over/job/doubts';
 import {
   allDays,
@@ -129,7 +130,9 @@ export function OpenDoubt({ jobs }: Pick<DoubtProps, 'jobs'>): ReactNode {
   const why =
     doubt?.kind === 'unnamed'
       ? text.unnamedAdvice(unnamed.length, doubt.course)
-      : doubt?.kind === 'overlap' && job.open.problem;
+      : doubt?.kind === 'overlap'
+        ? job.open.problem
+        : overrunBy(job).map(problemText)[0];
   return (
     why && (
       <Notice testID="job-doubt" kind="warning" text={why}>

@@ -2,6 +2,7 @@ import type { Template } from '@/calculation/domain/tool';
 import { daysAfter, sortableDateOf } from '@/core/helpers/dates';
 import { words } from '@/core/words';
 
+import { ranOnTo } from '../../domain/analysis';
 import type { Day } from '../../domain/hand-over/job/day';
 import { dayName, endText } from '../../domain/hand-over/job/describe';
 import { type JobDay, lastCarryingOn } from '../../domain/hand-over/job/doubts';
@@ -102,8 +103,13 @@ export function startNextDay(
   const named = (): void =>
     keyOf(editor.form.getValues()) === null ? steps.askJob(goOn) : goOn();
   afterClosing(editor, () => {
-    const { stage, placed, flawed } = analysisOf(editor);
-    if (flawed || (stage !== 'whole' && placed.gross !== null))
+    const analysis = analysisOf(editor);
+    const { stage, placed, flawed } = analysis;
+    if (
+      flawed ||
+      ranOnTo(analysis) ||
+      (stage !== 'whole' && placed.gross !== null)
+    )
       finishSection(editor, named);
     else named();
   });

@@ -10,7 +10,7 @@ import { dateOf, noonOn } from '@/core/helpers/dates';
 import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import type { QuantityUnit } from '@/roadway/materials';
-import { shownSign } from '@/roadway/rounding';
+import { exactSum, shownSign } from '@/roadway/rounding';
 import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../../analysis';
@@ -20,6 +20,7 @@ import {
   yieldOf,
 } from '../../analysis/comparison';
 import { figuresOf } from '../../wording/figures';
+import { sinceText } from '../../wording/headline';
 import { betweenDays } from './between-days';
 import type { Day } from './day';
 import { dateCount, daysToDate, type Job, sumOf, withProblems } from './totals';
@@ -79,10 +80,8 @@ export function unfinishedText(
 ): string | null {
   if (unfinished === null) return null;
   const { stationFt, net, areas } = unfinished;
-  const amount = format.quantity(Math.abs(net), unit);
   const leftOut = present([
-    shownSign(net) !== 0 &&
-      text[net > 0 ? 'placedSince' : 'deductedSince'](amount),
+    shownSign(net) !== 0 && sinceText(net, unit),
     areas > 0 && words.rows.count(areas, words.rows.noun.area),
   ]);
   return present([
@@ -116,7 +115,7 @@ export function totalNotes(days: readonly Day[], unit: QuantityUnit): string[] {
 }
 
 /** The later days that the open one now runs into. */
-function overrunBy({ later, open }: Job): Day[] {
+export function overrunBy({ later, open }: Job): Day[] {
   return later.filter(
     ({ doubt }) => doubt?.kind === 'overlap' && doubt.withId === open.id
   );
@@ -190,11 +189,11 @@ export function toDateReport(job: Job, measure: Measure): Additions {
   const line = (label: string, of: readonly Day[]): string => {
     const sum = sumOf(of);
     const [basis, ...others] = basesOf(of);
+    const left = exactSum(of.map(({ unfinished }) => unfinished?.net ?? 0));
     const percent = present([
       format.percent(yieldOf(sum)),
       others.length > 0 ? text.unlike : basis,
-      of.some(({ unfinished }) => shownSign(unfinished?.net ?? 0) !== 0) &&
-        text.partly,
+      shownSign(left) !== 0 && text.partly(sinceText(left, unit)),
       betweenDays(of).length > 0 && text.seeNote,
     ]).join(' ');
     return words.common.named(

@@ -77,6 +77,15 @@ function startsWithin(span: Span, earlier: Span): boolean {
   );
 }
 
+/** Whether a span comes from beyond an earlier one, and ends within it. */
+function runsInto(span: Span, earlier: Span): boolean {
+  const { fromFt, toFt } = span;
+  return (
+    (fromFt - earlier.toFt) * (fromFt - toFt) > 0 &&
+    startsWithin({ ...span, fromFt: toFt, toFt: fromFt }, earlier)
+  );
+}
+
 export function sharedBy(span: Span, earlier: Span): number {
   const high = Math.min(
     Math.max(span.fromFt, span.toFt),
@@ -117,7 +126,9 @@ function sameLane(span: Span, { spans }: Day, covered: Covered): Earlier[] {
   // With no label, the same stations may well be another lane, unless a day starts within one and follows on from none.
   const follows = lane.some((one) => one.span.toFt === span.fromFt);
   return span === spans[0] && !follows
-    ? lane.filter((one) => startsWithin(span, one.span))
+    ? lane.filter(
+        (one) => startsWithin(span, one.span) || runsInto(span, one.span)
+      )
     : [];
 }
 
