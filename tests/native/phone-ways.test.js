@@ -119,6 +119,15 @@ test('a row opens selected once its input has the focus, unless a key is already
   select.mockRestore();
 });
 
+test('typing replaces what Same filled in', async () => {
+  await launch('/yield');
+  await tap('mode-tickets', 'add-ticket');
+  await keys('2087 ');
+  await tap('key-same');
+  await keys('2201');
+  expect(byId('ticket-quantity').props.value).toBe('22.01');
+});
+
 test('Notes can be left: by its button, and by Back on Android', async () => {
   await launch('/turnout');
   await keys('', 'notes');

@@ -60,6 +60,18 @@ describe('after three loads to 106+00', () => {
     });
   });
 
+  test('a new lift can be given its own rate', async () => {
+    const app = await begun();
+    app.move(10600, 'new', 10000, { 'move-rate': '110' });
+    app.loads(2);
+    // At 110 lb/sy a load goes 300 ft.
+    app.check(10600);
+    expect(app.figures()).toMatchObject({
+      'so-far-net': '110.00',
+      'so-far-yield': '100.0',
+    });
+  });
+
   test('a skip with its ends swapped is asked about', async () => {
     const app = await begun();
     app.loads(1);
@@ -113,6 +125,17 @@ test.each([
     expect(/is set to go/.test(app.question()?.message)).toBe(asks);
   }
 );
+
+test('a running total that Tickets hides blocks the yield until its loads are in', async () => {
+  const app = await inspect({ ...OPEN, mode: 'total' });
+  app.check(10600, { 'check-total': '66' });
+  app.type({ mode: 'tickets' });
+  app.loads(6);
+  app.check(11200);
+  expect(app.day().problem).toMatch(/106\+00.*running total/);
+  app.correct('check', 0, { 'check-through': '3' });
+  expect(app.stretches().map(({ net }) => net)).toEqual([66, 66]);
+});
 
 test('a ticket whose point is one place out is offered its mend', async () => {
   const app = await inspect(OPEN);

@@ -8,6 +8,7 @@ export interface PadTarget {
   blur(): void;
   type(characters: string): void;
   erase(): void;
+  /** The text is left selected, so that typing replaces it. */
   fill(text: string): void;
   next(): void;
   switchToLetters(): void;

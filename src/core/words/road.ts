@@ -47,6 +47,8 @@ export const road = {
     noSegment: 'Its segment is not in the section now.',
     unconfirmed:
       'What it went by has changed. Open it, and say where this was.',
+    noTickets:
+      'Its running total does not count in Tickets. Add those loads and count them in this check, or go back to Total.',
     noTotal: 'It has no running total.',
     totalDown: 'Its running total is below the one before it.',
     overTotal: 'Its running total is above the total quantity.',

@@ -82,7 +82,10 @@ export function usePadTarget(
         blur: () => input.current?.blur(),
         type: (characters) => write((kept) => kept + characters),
         erase: () => write((kept) => kept.slice(0, -1)),
-        fill: (text) => write(() => text),
+        fill(text) {
+          write(() => text);
+          replacing.current = true;
+        },
         next: () => next(),
         switchToLetters: () => setLetters(true),
       }),
@@ -92,7 +95,7 @@ export function usePadTarget(
   useLayoutEffect(() => {
     if (!caretToEnd.current || !input.current) return;
     caretToEnd.current = false;
-    select(input.current, shown.length, shown.length);
+    select(input.current, replacing.current ? 0 : shown.length, shown.length);
   });
 
   // A phone only changes keyboards when the input is focused anew. Android runs

@@ -30,6 +30,7 @@ export interface Tally {
 export type Flaw =
   | Misfit
   | 'noTotal'
+  | 'noTickets'
   | 'totalDown'
   | 'overTotal'
   | 'negative'
@@ -76,6 +77,10 @@ function isSoundCheck({ point, tally }: Mark): boolean {
   return point.kind === 'check' && tally !== null;
 }
 
+function totalAt(mark: Mark | undefined): number {
+  return (mark?.point.kind === 'check' && mark.point.row.runningTotal) || 0;
+}
+
 function totalFlaw(
   { runningTotal }: Check,
   before: Mark | undefined,
@@ -83,8 +88,17 @@ function totalFlaw(
 ): Flaw | null {
   if (runningTotal === null) return 'noTotal';
   if (runningTotal > (total ?? Infinity)) return 'overTotal';
-  const least = before?.point.kind === 'check' && before.point.row.runningTotal;
-  return runningTotal < (least || 0) ? 'totalDown' : null;
+  return runningTotal < totalAt(before) ? 'totalDown' : null;
+}
+
+/** Tickets hide a running total, so its road needs tickets in its place. */
+function ticketFlaw(
+  { runningTotal }: Check,
+  before: Mark | undefined,
+  loads: number
+): Flaw | null {
+  const rose = (runningTotal ?? 0) > totalAt(before);
+  return rose && loads === (before?.tally?.loads ?? 0) ? 'noTickets' : null;
 }
 
 type Logged = {
@@ -156,7 +170,11 @@ export const tallyUp = resumable<Logged, Tallies>((logged, last) => {
       );
 
     const check = kind === 'check' ? row : undefined;
-    const flaw = check && !byTicket && totalFlaw(check, checked, total);
+    const flaw =
+      check &&
+      (byTicket
+        ? ticketFlaw(check, checked, countBefore(tickets, order))
+        : totalFlaw(check, checked, total));
     if (flaw) return flaw;
     const gross = byTicket
       ? running[countBefore(tickets, order) - 1]

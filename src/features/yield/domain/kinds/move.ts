@@ -1,4 +1,3 @@
-import { readDepth } from '@/calculation/domain/material/read';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { directionOf } from '@/roadway/sections';
@@ -16,6 +15,7 @@ import { laneName } from '../wording/places';
 import { gate } from './gate';
 import { startGate } from './gate/start';
 import type { BarParser, Kind, Proposal } from './kind';
+import { readLift } from './own-lift';
 import { crewBefore, fromText, laneText, markOf } from './waypoint-text';
 
 const text = words.road;
@@ -47,15 +47,14 @@ function readSegment(
     end: true,
   });
   const widthFt = parser.number('move-width');
-  const depthIn = readDepth(parser, 'move-depth');
+  const lift = readLift(parser, 'move', undefined);
   if (stations === null || widthFt === null) return null;
   return {
     ...stations,
     direction: directionOf(headingOf(crew)),
     widthFt,
     endWidthFt: null,
-    depthIn,
-    spreadRateLbSy: null,
+    ...lift,
     label: parser.values['move-label'].trim(),
   };
 }
@@ -131,7 +130,7 @@ export const MOVE: Kind = {
   barDetail: (analysis, id) =>
     dotted([laneText(analysis, id), fromText(analysis, id)]),
 
-  skipped: () => ['move-end'],
+  skipped: () => ['move-end', 'move-rate'],
 
   leadsToTicket: () => true,
 

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { DEPTH, WIDTH } from '@/calculation/domain/common-fields';
+import { DEPTH, OWN_RATE, WIDTH } from '@/calculation/domain/common-fields';
 import { field } from '@/calculation/domain/fields';
 import { words } from '@/core/words';
 import { MOST_CHARACTERS } from '@/roadway/limits';
@@ -45,4 +45,5 @@ export const MOVE_FIELDS = {
   'move-label': field.text(labels.newLabel, MOST_CHARACTERS.label),
   'move-width': WIDTH,
   'move-depth': DEPTH,
+  'move-rate': OWN_RATE,
 };

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { OPTIONAL } from '@/calculation/presentation/form/form-field';
 import { Button } from '@/core/components/button';
 import { Picker } from '@/core/components/picker';
 import { words } from '@/core/words';
@@ -98,13 +99,14 @@ export const MOVE_BAR: BarLayout = {
     const unnamed = crewBefore(analysis, id)?.segment.lane[0]?.label === '';
     return [
       ...stations,
-      ['move-width', 'move-depth'],
+      ['move-width', 'move-depth', 'move-rate'],
       unnamed ? ['move-oldLabel', 'move-label'] : ['move-label'],
     ];
   },
   options: (editor) => ({
     'move-left': { onChange: (keys) => leaveOffAt(editor, keys) },
     'move-end': { placeholder: words.fields.open },
+    'move-rate': OPTIONAL,
   }),
   beside: (
     <View style={HALF}>
