@@ -82,6 +82,25 @@ describe('a longer list of the same day', () => {
     });
   });
 
+  test('names typed tickets that an export may hold under other weights', () => {
+    const text = 'Ticket,Tons\n48101,21.62\n48102,22.10\n48103,21.02';
+    const over = (typed) =>
+      paste(text, { rows: asTyped(paste(typed).confirm()) });
+    expect(over('21.62\n21.2').dropped).toMatchObject([{ quantity: 21.2 }]);
+    expect(over('21.5\n22.5').mismatch).toContain('2 tickets with no number');
+  });
+
+  test('takes nothing back by words that a ticked line has too', () => {
+    const lines = ['48101 21.62', '48102 22.10', '48103 21.02'];
+    const given = { rows: paste(lines.slice(0, 2).join('\n')).confirm() };
+    const text = lines.map((one) => `Ticket ${one} TN left plant`).join('\n');
+    const taps = [{ tap: '21.02 TN' }, 'Done'];
+    expect(paste(text, { ...given, taps })).toMatchObject({
+      net: 21.02,
+      dropped: [],
+    });
+  });
+
   test('knows a ticket in tons that came in pounds', () => {
     const given = { rows: paste('Ticket,Net Lbs\n701,43250').confirm() };
     expect(paste('Ticket,Tons\n701,21.63', given)).toMatchObject({

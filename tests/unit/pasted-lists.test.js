@@ -298,6 +298,27 @@ describe('a number among words', () => {
     expect(paste(text, { unit })).toMatchObject({ step: undefined, net });
   });
 
+  test('is not offered as a deduction where its load is not counted', () => {
+    const text = '48101 21.62\n48102 22.10 rejected\n48103 21.02';
+    expect(paste(text, { taps: [{ tap: '22.10' }] }).buttons).not.toContain(
+      'Deduct it'
+    );
+  });
+
+  test('comes off the ticket that it names, and doubts no other', () => {
+    const text = '9001 10\n9002 10\n9002 returned 2 yds';
+    const taps = [
+      { tap: '10', line: 2 },
+      { tap: '2 yds' },
+      'Deduct it',
+      'Done',
+    ];
+    expect(paste(text, { unit: 'cy', taps }).net).toBe(18);
+    expect(
+      paste('9001 10\n9002 10\n9003 10 cold joint', { unit: 'cy' })
+    ).toMatchObject({ doubted: [3], net: 20 });
+  });
+
   test('counts as a load where its dash was a bullet', () => {
     const taps = [{ tap: '-21.51' }, 'Count it as a load', 'Same', 'Done'];
     expect(paste('-21.51\n-22.10\n-20.95', { taps }).net).toBe(64.56);

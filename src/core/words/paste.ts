@@ -102,6 +102,8 @@ export const paste = {
     `The list is of ${cut(mix)}, and this record of ${cut(course)}.`,
   older: (numbers: readonly string[]): string =>
     `Older than tickets already entered: ${cut(numbers.join(', '))}. Untick any that you left out on purpose.`,
+  unnumbered: (count: number): string =>
+    `This adds to the ${counted(count, 'ticket')} with no number already here. Untick any load that you have typed.`,
   backFilled: (numbers: readonly string[]): string =>
     `Put before an earlier check: ${cut(numbers.join(', '))}. Open a ticket to move it.`,
   tooMany: (most: number, noun: string): string =>

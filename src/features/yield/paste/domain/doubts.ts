@@ -57,7 +57,14 @@ export function namedBy(line: Line): (string | number)[] {
   const figure = wording && saysOnly(wording, 'total', 'other', ...QUANTITY);
   if (form !== 'odd' || figure) return [];
   const numbers = text.match(/[a-z]*-?\d{3,}\b(?!\.\d)|(?<=#|load )\d+/gi);
-  return [...(numbers ?? []).map(numberKey), ...cells.map((one) => one.value)];
+  // Beside its own ticket's number, a round quantity is that ticket's alone.
+  const weights = cells.filter(
+    ({ ticketNo, value }) => !ticketNo || value % 0.25
+  );
+  return [
+    ...(numbers ?? []).map(numberKey),
+    ...weights.map(({ value }) => value),
+  ];
 }
 
 /** Doubts a load that another line names, that is no load's size, or that is a sum. */

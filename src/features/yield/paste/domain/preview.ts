@@ -97,7 +97,7 @@ export function previewOf(
   const counting = entries.map(({ cell }) => cell);
   const review = !seen && lines.some(isDoubted) ? 'review' : undefined;
   const step = read.choice ?? unitChoice(counting, context) ?? review;
-  const mismatch = cautionOf(lines, context, list);
+  const mismatch = cautionOf(lines, known, context, list);
   const dropped = drop ? [] : left;
   return { lines, added, changed, repeats, net, step, dropped, mismatch };
 }

@@ -36,7 +36,12 @@ function mismatchOf(lines: Line[], record: Context, table?: Table): string[] {
 }
 
 /** Why the list may not belong here. An older ticket may have been left out on purpose. */
-export function cautionOf(all: Line[], record: Context, list: List): string {
+export function cautionOf(
+  all: Line[],
+  known: Known[],
+  record: Context,
+  list: List
+): string {
   const lines = all.filter(({ excluded }) => !excluded);
   const cells = cellsOf(all).filter((one) => one.value && serialOf(one));
   const isEntered = (one: Cell) => one.repeat?.row ?? one.doubt === 'otherDay';
@@ -44,7 +49,14 @@ export function cautionOf(all: Line[], record: Context, list: List): string {
   const loads = cells.filter(({ role, repeat }) => role === 'load' && !repeat);
   const older = loads.filter((one) => serialOf(one) < newest);
   const late = older[0] && paste.older(older.map(({ ticketNo }) => ticketNo));
-  return present([...mismatchOf(lines, record, list.table), late]).join(' ');
+  const typed = known.filter((one) => one.quantity > 0 && !one.ticketNo).length;
+  const apart =
+    typed > 0 && loads[0] && !cellsOf(all).some(({ repeat }) => repeat?.row);
+  return present([
+    ...mismatchOf(lines, record, list.table),
+    late,
+    apart && paste.unnumbered(typed),
+  ]).join(' ');
 }
 
 /** Rows of the calculation that the list leaves out or remarks on, or that a table lacks. */
@@ -52,7 +64,16 @@ export function droppedBy(lines: Line[], known: Known[], list: List): Known[] {
   const cells = cellsOf(lines);
   const counting = cells.filter(({ role }) => role !== 'off');
   const counted = new Set(counting.flatMap(keyOf));
-  const named = new Set([...cells.flatMap(keyOf), ...lines.flatMap(namedBy)]);
+  // Words that a ticked line has too take nothing back.
+  const ticked = lines.filter((line) => line.cells.some((one) => one.ticked));
+  const harmless = new Set(ticked.map(({ wording }) => wording));
+  const remarks = lines.filter(
+    ({ form, wording }) => form !== 'odd' || !harmless.has(wording)
+  );
+  const named = new Set([
+    ...cellsOf(remarks).flatMap(keyOf),
+    ...remarks.flatMap(namedBy),
+  ]);
   for (const { value } of counting) named.delete(value);
   const repeats = cells.filter(
     (one) => !one.anyway || one.repeat?.why !== 'alike'
@@ -65,7 +86,9 @@ export function droppedBy(lines: Line[], known: Known[], list: List): Known[] {
   const numbers = matched.size > 0 ? [...counted].map(Number) : [];
   const [least, most] = [Math.min(...numbers), Math.max(...numbers)];
   const tickets = known.filter(({ quantity }) => quantity > 0).length;
-  const whole = matched.size > tickets / 2 && counting.length >= tickets;
+  // Only a number can show that a ticket is from before the list's first.
+  const isWhole = (numbered: boolean): boolean =>
+    counting.length >= tickets && matched.size > (numbered ? tickets / 2 : 0);
   const deducts = list.table?.header?.fields.some(
     (name) => says(name, 'minus') && !says(name, 'other', 'word')
   );
@@ -77,7 +100,8 @@ export function droppedBy(lines: Line[], known: Known[], list: List): Known[] {
         (deducts && counted.has(key)) ||
         lowered.some((by) => agree(by, quantity))
       );
-    const lacked = list.table && (whole || (+key > least && +key < most));
+    const lacked =
+      list.table && (isWhole(key !== '') || (+key > least && +key < most));
     const remarked = named.has(key) || (quantity % 1 && named.has(quantity));
     return !counted.has(key) && (remarked || lacked);
   });

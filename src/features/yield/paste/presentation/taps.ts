@@ -1,8 +1,16 @@
-import { present } from '@/core/helpers/lists';
+import { middleOf, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
-import type { Answers, Cell, Line, Mark, Option } from '../domain/list';
+import {
+  type Answers,
+  type Cell,
+  cellsOf,
+  type Line,
+  type Mark,
+  type Option,
+} from '../domain/list';
 import { isDoubted } from '../domain/preview';
+import { isWeighed } from '../domain/repeats';
 
 const { paste } = words;
 /** On one line, a number this many times another may be a count or a sum. */
@@ -58,6 +66,22 @@ function likeCells(lines: readonly Line[], line: Line, cell: Cell): Cell[] {
     .filter((one) => !cell.another || one.repeat?.why === 'changed');
 }
 
+/** A whole truck that nothing else counts is only left out, or it would come off twice. */
+function isUncountedLoad(cell: Cell, lines: readonly Line[]): boolean {
+  const { value, ticketNo, repeat } = cell;
+  const loads = cellsOf(lines).filter(
+    (one) => one !== cell && one.role === 'load'
+  );
+  const usual = middleOf(loads.map((one) => one.value)) ?? Infinity;
+  const counted = loads.some(
+    (one) =>
+      (ticketNo && one.ticketNo === ticketNo) ||
+      (isWeighed({ quantity: value }) && one.value === value)
+  );
+  const named = ticketNo !== '' || isWeighed({ quantity: value });
+  return named && value * LIKE_WITHIN >= usual && !counted && !repeat?.row;
+}
+
 /** What else can be done with the number last tapped. */
 export function offersFor(lines: readonly Line[], id?: string): Option[] {
   const line = lines.find(({ cells }) => cells.some((one) => one.id === id));
@@ -84,7 +108,7 @@ export function offersFor(lines: readonly Line[], id?: string): Option[] {
     !(cell.value % 0.25);
   const by = batch && times === undefined ? line.cells.findIndex(isCount) : -1;
   const count = line.cells[by]?.value;
-  const deducts = !repeat && role !== 'deduction';
+  const deducts = role !== 'deduction' && !isUncountedLoad(cell, lines);
   const mark = { role, times, anyway, another };
   return present([
     rest[0] && offer('apply', paste.same(rest.length), mark, rest),

@@ -18,6 +18,8 @@ import { type Adding, Footer } from './_footer';
 import { CELLS_PER_PART, LineView } from './_line';
 
 const { paste } = words;
+/** The lines under a heading that are shown with it. */
+const MOST_HEADED = 6;
 
 interface PastePanelProps extends Adding {
   readonly list: List;
@@ -36,7 +38,7 @@ export function PastePanel(props: PastePanelProps): ReactNode {
   const { lines, step } = preview;
   const reviewing = step === 'review';
   const doubted = lines.filter(isDoubted);
-  // Words with no number may be about the load above them, or below.
+  // Words with no number may be about the load above them, or head those below.
   const wordy = lines.map(
     (line) =>
       isDoubted(line) &&
@@ -44,7 +46,9 @@ export function PastePanel(props: PastePanelProps): ReactNode {
       !line.cells.some(({ value }) => value)
   );
   const toCheck = lines.filter(
-    (line, at) => isDoubted(line) || wordy[at - 1] || wordy[at + 1]
+    (line, at) =>
+      isDoubted(line) ||
+      wordy.slice(Math.max(0, at - MOST_HEADED), at + 2).includes(true)
   );
   const items = (reviewing ? toCheck : lines).flatMap((line) =>
     indexesTo(Math.ceil(line.cells.length / CELLS_PER_PART) || 1).map(
