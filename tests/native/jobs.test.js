@@ -120,6 +120,11 @@ describe('a day with no course', () => {
     }
   );
 
+  test('is asked about when it comes later, on the same stations', async () => {
+    await launchOn('first', { first: WEEK.monday, other: records.monday });
+    expect(byId('job-doubt')).toHaveTextContent(/no course may be SP-12.5/);
+  });
+
   test.each([
     ['on the same road', { ...WEEK.monday, course: 'Lift 2' }],
     ['at another rate', WEEK.thursdayLeveling],

@@ -110,7 +110,7 @@ export const job = {
   partly: (left: string): string => `(without ${left} on unfinished days)`,
   goOnFrom: {
     title: 'Go on from where?',
-    message: 'The latest day is on other road than this one.',
+    message: 'The latest day did not go on from this one.',
   },
 };
 

@@ -12,21 +12,29 @@ function liesOn(span: Span, other: Span): boolean {
   return lane && sharedBy(span, other) > shorter / 2;
 }
 
-/** Of the days with no course, those that may be in this one: at its target, and on other road. */
+/**
+ * Of the days with no course, those that may be in this one: at its target,
+ * unless they came before it and are the lift under it.
+ */
 function likelyIn(course: readonly Day[], unnamed: readonly Day[]): JobDay[] {
   const targets = new Map(course.flatMap((day) => [...day.targets]));
   const near = unnamed.filter((day) => day.counted && isNear(day, targets));
   const road = course.flatMap(({ spans }) => spans);
-  const under = near.some(({ spans }) =>
+  if (!road[0]) return [];
+  const earlier = near.filter((day) =>
+    course.every(({ createdAt }) => day.createdAt < createdAt)
+  );
+  const under = earlier.some(({ spans }) =>
     spans.some((span) => road.some((other) => liesOn(span, other)))
   );
-  if (under || !road[0]) return [];
   const name = course[0]?.course ?? '';
-  return near.map((day) => ({
-    ...day,
-    problem: words.job.unnamed(name),
-    doubt: { kind: 'unnamed', course: name },
-  }));
+  return near
+    .filter((day) => !(under && earlier.includes(day)))
+    .map((day) => ({
+      ...day,
+      problem: words.job.unnamed(name),
+      doubt: { kind: 'unnamed', course: name },
+    }));
 }
 
 /**
