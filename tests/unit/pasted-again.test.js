@@ -101,6 +101,20 @@ describe('a longer list of the same day', () => {
     });
   });
 
+  test('a whole list with no header names the ticket that it drops, with a deduction for it', () => {
+    const given = {
+      rows: paste('7001 21.72\n7002 21.98\n7003 21.38').confirm(),
+    };
+    const text = '7001 21.72\n7003 21.38\n7004 21.00';
+    expect(paste(text, given).dropped).toMatchObject([{ ticketNo: '7002' }]);
+    given.rows.deduction = [
+      { id: 'd', order: 9, quantity: 21.98, ticketId: null },
+    ];
+    expect(paste(text, given).dropped.map(({ quantity }) => quantity)).toEqual([
+      21.98, -21.98,
+    ]);
+  });
+
   test('knows a ticket in tons that came in pounds', () => {
     const given = { rows: paste('Ticket,Net Lbs\n701,43250').confirm() };
     expect(paste('Ticket,Tons\n701,21.63', given)).toMatchObject({

@@ -373,6 +373,15 @@ describe('a table', () => {
     expect(paste(text, { taps: ['Placed'] }).net).toBe(32.51);
   });
 
+  test.each([
+    ['Tons Placed', ''],
+    ['Accepted', '0'],
+  ])('asks about a column %s that has %j for a load', (name, field) => {
+    const text = `Ticket,Net Tons,${name}\n7001,21.72,21.72\n7002,21.98,21.98\n7003,21.38,${field}`;
+    expect(paste(text).steps).toEqual(['quantity']);
+    expect(paste(text, { taps: [name] }).net).toBe(43.7);
+  });
+
   test('offers a column of tons that is too heavy for one truck', () => {
     const text = 'Truck,Loads,Tons\n114,3,68.70\n88,3,69.30\n90,3,69.90';
     expect(paste(text).buttons).toContain('Tons (68.70)');
@@ -380,17 +389,17 @@ describe('a table', () => {
 
   test('names long kinds by how they differ from the first', () => {
     const rows = [
-      'SR 710 Widening,SP-12.5 TL-C,Delivered',
       'SR 710 Widening,SP-12.5 TL-C,Rejected',
+      'SR 710 Widening,SP-12.5 TL-C,Delivered',
       'SR 710 Widening,FC-5 PG 76-22,Delivered',
       'I-95 Ramp North,SP-12.5 TL-C,Delivered',
     ].map((kind, at) => `700${at},${kind},21.5${at}`);
     const text = ['Ticket,Job,Mix,Status,Tons', ...rows].join('\n');
     expect(paste(text).buttons).toEqual([
       'SR 710 Widening · SP-12.5 TL-C · Delivered (1)',
-      '… Rejected (1)',
       '… FC-5 PG 76-22 (1)',
       '… I-95 Ramp North (1)',
+      '… Rejected (1)',
       'Count all',
     ]);
   });

@@ -3,6 +3,7 @@ import { words } from '@/core/words';
 
 import type { Answers, Choice, Line } from './list';
 import { timesOf } from './times';
+import { warns } from './vocabulary';
 
 const { paste } = words;
 
@@ -34,13 +35,15 @@ export function withKinds(
     return { ...line, hour: of(line)?.hour, kind };
   });
   const groups = grouped(lines.filter(isLoaded), ({ kind }) => kind);
-  const kinds = [...groups.keys()];
+  // The others are named by how they differ from the first, so that one is sound.
+  const kinds = [...groups.keys()].sort((a, b) => +warns(a) - +warns(b));
   if (!kinds.some(Boolean)) return { lines };
 
   for (const line of lines)
     line.excluded = isLoaded(line) && !ticked.includes(line.kind);
-  const options = [...groups].map(([id, { length }]) => {
-    const label = paste.rowsOf(id, length, kinds[0]);
+  const options = kinds.map((id) => {
+    const first = warns(kinds[0] ?? '') ? '' : kinds[0];
+    const label = paste.rowsOf(id, groups.get(id)?.length ?? 0, first);
     const on = ticked.includes(id);
     const next = on ? ticked.filter((one) => one !== id) : [...ticked, id];
     return { id, label, on, sets: { kinds: next } };

@@ -40,6 +40,18 @@ function couldBeLoad(column: Column, all: Column[], unit: QuantityUnit) {
   return sized && !numbers && !sums;
 }
 
+/** A column with gaps that otherwise repeats the loads is no waste, but what was accepted of them. */
+function isTwin(column: Column, all: Column[]): boolean {
+  const pairsWith = (other: Column) => {
+    const loads = valuesOf(other);
+    return valuesOf(column).map((value, at) => agree(value, loads[at] ?? NaN));
+  };
+  return (
+    column.holds === 'doubt' &&
+    all.some((one) => one.holds === 'load' && mostly(pairsWith(one), Boolean))
+  );
+}
+
 /** The column of loads, where no other could be it. */
 function onlyLoad(could: Column[], unit: QuantityUnit): Column | undefined {
   const headed = could.filter(({ name, holds }) => holds === 'load' || !name);
@@ -48,7 +60,9 @@ function onlyLoad(could: Column[], unit: QuantityUnit): Column | undefined {
   const loads = valuesOf(best);
   const rivalled = could.some((one) => {
     const pairs = valuesOf(one).map((value, at) => [value, loads[at] ?? NaN]);
-    const differs = pairs.some(([a = 0, b = 0]) => Math.abs(a - b) > 0.011);
+    const differs = pairs.some(
+      ([a = 0, b = 0]) => Math.abs((a || 0) - b) > 0.011
+    );
     const near = mostly(pairs, ([a = 0, b = 0]) => Math.abs(a / b - 1) < 0.25);
     const weighed = one.figures[0]?.weighed && !/net/i.test(best.name);
     const vague = headed.includes(one) || !best.figures[0]?.weighed;
@@ -84,7 +98,10 @@ export function quantityIn(
     figures.some((one) => one?.value)
   );
   const could = numeric
-    .filter(({ holds }) => holds === 'load' || holds === 'figure')
+    .filter(
+      (one) =>
+        one.holds === 'load' || one.holds === 'figure' || isTwin(one, numeric)
+    )
     .filter((one) => couldBeLoad(one, numeric, context.unit));
   const loads =
     all[context.answers.quantity ?? -1] ?? onlyLoad(could, context.unit);

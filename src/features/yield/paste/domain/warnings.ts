@@ -79,30 +79,36 @@ export function droppedBy(lines: Line[], known: Known[], list: List): Known[] {
     (one) => !one.anyway || one.repeat?.why !== 'alike'
   );
   const matched = new Set(present(repeats.map(({ repeat }) => repeat?.row)));
-  // A lowered weight may be what a deduction here already takes off.
-  const lowered = repeats.flatMap(({ repeat, ticked, value }) =>
-    ticked && repeat?.row ? value - repeat.row.quantity : []
-  );
   const numbers = matched.size > 0 ? [...counted].map(Number) : [];
   const [least, most] = [Math.min(...numbers), Math.max(...numbers)];
   const tickets = known.filter(({ quantity }) => quantity > 0).length;
-  // Only a number can show that a ticket is from before the list's first.
+  // A number can show that a ticket is from before the list, and a message may match one by chance.
   const isWhole = (numbered: boolean): boolean =>
-    counting.length >= tickets && matched.size > (numbered ? tickets / 2 : 0);
+    counting.length >= tickets &&
+    matched.size > (numbered || !list.table ? tickets / 2 : 0);
   const deducts = list.table?.header?.fields.some(
     (name) => says(name, 'minus') && !says(name, 'other', 'word')
   );
-  return known.filter((one) => {
-    const [key, { quantity }] = [numberKey(one.ticketNo), one];
-    if (matched.has(one) || one.net === 0) return false;
-    if (quantity < 0)
-      return (
-        (deducts && counted.has(key)) ||
-        lowered.some((by) => agree(by, quantity))
-      );
+  const unmatched = known.filter((one) => !matched.has(one) && one.net !== 0);
+  const gone = unmatched.filter(({ ticketNo, quantity }) => {
+    const key = numberKey(ticketNo);
     const lacked =
-      list.table && (isWhole(key !== '') || (+key > least && +key < most));
+      isWhole(key !== '') || (list.table && +key > least && +key < most);
     const remarked = named.has(key) || (quantity % 1 && named.has(quantity));
-    return !counted.has(key) && (remarked || lacked);
+    return quantity > 0 && !counted.has(key) && (remarked || lacked);
   });
+  // A deduction here may already take off what the list now does.
+  const lowered = [
+    ...gone.map(({ quantity }) => -quantity),
+    ...repeats.flatMap(({ repeat, ticked, value }) =>
+      ticked && repeat?.row ? value - repeat.row.quantity : []
+    ),
+  ];
+  const undone = unmatched.filter(
+    ({ ticketNo, quantity }) =>
+      quantity < 0 &&
+      ((deducts && counted.has(numberKey(ticketNo))) ||
+        lowered.some((by) => agree(by, quantity)))
+  );
+  return [...gone, ...undone];
 }
