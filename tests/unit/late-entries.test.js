@@ -1,4 +1,5 @@
 // Rows that are corrected, or entered before or after their time.
+import { focusNext } from '@/calculation/presentation/editor/focus';
 import { finishSection } from '@/features/yield/presentation/commands/section';
 
 import { inspect } from '../support/inspector';
@@ -72,6 +73,19 @@ describe('after three loads to 106+00', () => {
     });
   });
 
+  test('a new lane’s end of `114` is offered as 114+00', async () => {
+    const app = await begun();
+    app.move(10600, 'new', 10600, { 'move-end': '114' });
+    expect(app.state().outcome.mistake.label).toBe('Use 114+00');
+  });
+
+  test('a slip in where it left off is not blamed on where it went on', async () => {
+    const app = await begun();
+    app.loads(1);
+    skip(app, 1080, 10950);
+    expect(app.labelOf('station-meant')).toBe('Use 108+00');
+  });
+
   test('a skip with its ends swapped is asked about', async () => {
     const app = await begun();
     app.loads(1);
@@ -135,6 +149,49 @@ test('a running total that Tickets hides blocks the yield until its loads are in
   expect(app.day().problem).toMatch(/106\+00.*running total/);
   app.correct('check', 0, { 'check-through': '3' });
   expect(app.stretches().map(({ net }) => net)).toEqual([66, 66]);
+});
+
+test('a widening is offered the own rate of the lane that it leaves', async () => {
+  const app = await inspect({ segments: [{ ...OPEN, rate: '110' }] });
+  app.loads(1);
+  app.move(10300, 'new', 10300, { 'move-width': '18' });
+  app.loads(1);
+  app.check(10500);
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+});
+
+test('a truck that is deducted just after its check is offered its place', async () => {
+  const app = await inspect(PLANNED);
+  app.loads(5);
+  app.check(10800);
+  app.add({ kind: 'deduction' }, { 'deduction-quantity': '22' });
+  app.loads(2);
+  app.editor.edit(app.state().outcome.mistake);
+  // 2200 ft take 11 loads, of which 2 have come.
+  expect(app.figures()).toMatchObject({
+    'so-far-yield': '100.0',
+    'to-order': '198.00',
+  });
+});
+
+test('a running total with no point is offered one', async () => {
+  const app = await inspect({ ...OPEN, mode: 'total' });
+  app.check(11000, { 'check-total': '11255' });
+  await app.answer('check-point');
+  expect(app.figures()['so-far-net']).toBe('112.55');
+});
+
+test('Next goes from a new lane’s end to its width', async () => {
+  const app = await inspect(OPEN);
+  app.openMove();
+  app.type({
+    'move-left': '10200',
+    'move-segment': 'new',
+    'move-start': '10200',
+  });
+  const focus = jest.spyOn(app.editor.pad, 'focus');
+  focusNext(app.editor, 'move-end');
+  expect(focus.mock.calls).toEqual([['move-width']]);
 });
 
 test('a ticket whose point is one place out is offered its mend', async () => {

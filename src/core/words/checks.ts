@@ -69,6 +69,12 @@ export const checks = {
     done: (count: number): string =>
       `${counted(count, 'extra area')} counted in the check`,
   },
+  lateDeductions: {
+    question: (quantity: string, station: string): string =>
+      `Were the ${quantity} deducted from loads before ${station}?`,
+    done: (count: number): string =>
+      `${counted(count, 'deduction')} counted in the check`,
+  },
   withAreas: (rest: string, count: number): string =>
     count > 0 ? `${rest}, with ${counted(count, 'extra area')} done` : rest,
   areaCounts: 'It counts as done from now',

@@ -6,13 +6,16 @@ export function focusNext(editor: Editor, from: string): void {
   const { outcome, barValidation } = editor.store.getState();
   const inBar = isBarField(editor, from);
   const { fields, issues, skipped } = (inBar && barValidation) || outcome;
-  const order = fields.filter(
-    (name) =>
-      fieldIn(editor, name).field.kind !== 'choice' && !skipped?.includes(name)
-  );
-  const at = order.indexOf(from);
-  const blank = inBar && issues.find(({ kind }) => kind === 'needed')?.field;
-  const following = from === 'title' ? 'notes' : at < 0 ? blank : order[at + 1];
+  const visits = (name: string): boolean =>
+    fieldIn(editor, name).field.kind !== 'choice' && !skipped?.includes(name);
+  const at = fields.indexOf(from);
+  const later = at < 0 ? undefined : fields.slice(at + 1).find(visits);
+  // An optional field may have been reached ahead of one that is needed.
+  const blank =
+    inBar &&
+    (at < 0 || !visits(from)) &&
+    issues.find(({ kind }) => kind === 'needed')?.field;
+  const following = from === 'title' ? 'notes' : blank || later;
 
   if (following && following !== from) editor.pad.focus(following);
   else if (inBar) editor.rowEntry?.submit(editor);

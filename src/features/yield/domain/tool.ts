@@ -12,7 +12,7 @@ import { asCopy, filingOf, summarize } from './hand-over/job/filing';
 import { stoppedAt } from './hand-over/paving-point';
 import { stretchTable } from './hand-over/spreadsheet/stretch-table';
 import { KINDS } from './kinds';
-import { lateAreas, lateLoads } from './kinds/late-rows';
+import { lateAreas, lateDeductions, lateLoads } from './kinds/late-rows';
 import { progressChoice } from './kinds/progress';
 import { MORE_FIELDS } from './record/fields';
 import { BAR_FIELDS, type RecordTypes, YIELD_RECORD } from './record/rows';
@@ -53,7 +53,10 @@ function outcomeOf(analysis: Analysis): Outcome<Analysis> {
     reportedAs: analysis.path.pieces[0] && { end: words.report.plannedEnd },
     choice: progressChoice(analysis),
     mistake:
-      unitMistakeOf(analysis) ?? lateLoads(analysis) ?? lateAreas(analysis),
+      unitMistakeOf(analysis) ??
+      lateLoads(analysis) ??
+      lateAreas(analysis) ??
+      lateDeductions(analysis),
     stoppedAt: () => stoppedAt(analysis),
     get groups() {
       return groups(analysis);

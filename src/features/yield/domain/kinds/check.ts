@@ -3,20 +3,22 @@ import { timeOf } from '@/core/helpers/dates';
 import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { parseNumber } from '@/roadway/numbers';
-import { inFull } from '@/roadway/rounding';
+import { exactProduct, inFull } from '@/roadway/rounding';
 import { shortStation } from '@/roadway/stations';
 
 import { type Analysis, flawText } from '../analysis';
+import type { Stamp } from '../record/log';
 import { NONE_ON_THE_WAY } from '../record/on-the-way';
 import { except, rowWithId, upsert } from '../record/rows';
 import { withoutItsMoves } from '../road/moves';
 import { laneName } from '../wording/places';
 import { gate } from './gate';
-import type { BarParser, Kind } from './kind';
+import type { BarParser, Kind, Proposal } from './kind';
 import { countingLoads, loadRangeOf } from './last-load';
 import { fromText, laneText, markOf, stretchText } from './waypoint-text';
 
 const text = words.checks;
+const LEAST_WITHOUT_POINT = 1000;
 
 /** How many loads the check counts. Null in Total mode, or while it is in doubt. */
 function readLoads(
@@ -37,6 +39,25 @@ function readLoads(
     message: text.whichLoad,
   });
   return null;
+}
+
+/** A running total that is questioned may have been typed as tickets are, with no point. */
+function withPointOffered(
+  typed: number | null,
+  { unit }: Analysis,
+  proposalFor: (total: number | null) => Proposal
+): Proposal {
+  const proposal = proposalFor(typed);
+  if (!('answers' in proposal) || !typed || !Number.isInteger(typed))
+    return proposal;
+  const meant = exactProduct(typed, 0.01);
+  const change = proposalFor(meant);
+  if ('answers' in change || typed < LEAST_WITHOUT_POINT) return proposal;
+  const label = words.rows.mend.point(format.entered(meant, unit));
+  return {
+    ...proposal,
+    answers: [{ id: 'check-point', label, change }, ...proposal.answers],
+  };
 }
 
 export const CHECK: Kind = {
@@ -68,7 +89,7 @@ export const CHECK: Kind = {
     const { values, rows } = analysis.inputs;
     const old = rowWithId(rows.check, rowId);
     const stationFt = parser.number('check-station');
-    const typedTotal = analysis.placed.totals.byTicket
+    const typed = analysis.placed.totals.byTicket
       ? null
       : parser.number('check-total');
     const unlaid = parser.number('check-unlaid', { optional: true });
@@ -79,11 +100,11 @@ export const CHECK: Kind = {
 
     // The total follows the running total up, and follows its correction.
     const total = parseNumber(values.total).unwrapOr(0);
-    const follows =
-      typedTotal !== null &&
-      typedTotal !== total &&
-      (typedTotal > total || old?.runningTotal === total);
-    return (stamp) => {
+    const gated = (typedTotal: number | null, stamp: Stamp): Proposal => {
+      const follows =
+        typedTotal !== null &&
+        typedTotal !== total &&
+        (typedTotal > total || old?.runningTotal === total);
       const fresh = stamp();
       const check = {
         ...fresh,
@@ -123,6 +144,8 @@ export const CHECK: Kind = {
         },
       });
     };
+    return (stamp) =>
+      withPointOffered(typed, analysis, (meant) => gated(meant, stamp));
   },
 
   /** What its question added goes with it, and so does a total that it raised. */

@@ -1,12 +1,14 @@
+import { format } from '@/calculation/domain/format';
 import type { UnitMistake } from '@/calculation/domain/outcome';
 import { words } from '@/core/words';
+import { exactSum } from '@/roadway/rounding';
 import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../analysis';
 import { differenceOf, LOADS_OFF } from '../analysis/comparison';
 import { between } from '../analysis/tallies';
 import { sumBetween } from '../analysis/theory';
-import { placedBefore } from '../record/log';
+import { countBefore, placedBefore } from '../record/log';
 import { countingLoads } from './last-load';
 
 /** The last check has far more road than loads, and the tickets entered after it would make that up. */
@@ -61,5 +63,40 @@ export function lateAreas({
     done: text.done(ids.length),
     values: {},
     rows: placedBefore(rows, ids, check.order),
+  };
+}
+
+/** The last check has more loads than road, and what was deducted before any later ticket would explain that. */
+export function lateDeductions({
+  latest,
+  theory,
+  placed,
+  inputs: { rows },
+  unit,
+}: Analysis): UnitMistake | null {
+  const check = rows.check.at(-1);
+  if (!latest || !check || !theory || rows.finish.length > 0) return null;
+  const { tickets, inOrder } = placed.totals;
+  const late = inOrder.slice(
+    countBefore(inOrder, check.order),
+    countBefore(inOrder, tickets[latest.loads]?.order ?? Infinity)
+  );
+  const taken = exactSum(late.map(({ quantity }) => quantity));
+  const over = differenceOf(between(latest.previous, latest, theory)) ?? 0;
+  if (taken === 0 || over <= taken / 2) return null;
+  const text = words.checks.lateDeductions;
+  return {
+    text: text.question(
+      format.quantity(taken, unit),
+      shortStation(check.stationFt)
+    ),
+    label: words.checks.lateLoads.mend,
+    done: text.done(late.length),
+    values: {},
+    rows: placedBefore(
+      rows,
+      late.map(({ id }) => id),
+      check.order
+    ),
   };
 }

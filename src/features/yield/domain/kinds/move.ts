@@ -120,6 +120,7 @@ export const MOVE: Kind = {
       'move-segment': crew?.segment.id,
       'move-width': crew && (widthAt(crew.segment, crew.stationFt) || null),
       'move-depth': crew?.segment.depthIn,
+      'move-rate': crew?.segment.spreadRateLbSy,
     };
   },
 
@@ -130,7 +131,9 @@ export const MOVE: Kind = {
   barDetail: (analysis, id) =>
     dotted([laneText(analysis, id), fromText(analysis, id)]),
 
-  skipped: () => ['move-end', 'move-rate'],
+  // An own rate that is offered for the new lane must be seen.
+  skipped: (_values, prefill) =>
+    prefill['move-rate'] ? ['move-end'] : ['move-end', 'move-rate'],
 
   leadsToTicket: () => true,
 

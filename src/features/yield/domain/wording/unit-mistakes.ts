@@ -69,8 +69,10 @@ function bareSegment(
 ): UnitMistake | null {
   const { segment: segments } = analysis.inputs.rows;
   if (isWithin(percent ?? 0, ON_TARGET)) return null;
-  const slipped = segments.find(({ startStaFt, endStaFt }) => {
+  const slipped = segments.find(({ id, startStaFt, endStaFt }) => {
     if (!endStaFt || !Number.isInteger(endStaFt)) return false;
+    if (analysis.path.pieces.some(({ segment }) => segment.id === id))
+      return false;
     const meantFt = stationsAsFeet(endStaFt) - startStaFt;
     if (meantFt <= 0 || meantFt > LONGEST_SHIFT_FT) return false;
     const others =
@@ -139,10 +141,11 @@ function bareStations(analysis: Analysis): UnitMistake | null {
   const { inputs, path, stage, placed } = analysis;
   const entering = stage !== 'whole' && placed.totals.byTicket;
   const percent = entering ? null : yieldOf(wholeOf(analysis));
-  // The log holds stations too, which the mend would leave behind.
-  if (path.points.some(({ row }) => row.stationFt !== null)) return null;
+  // The log holds stations too, which any mend but one end's would leave behind.
+  const traced = path.points.some(({ row }) => row.stationFt !== null);
   if (inputs.values.section === 'constant')
-    return percent === null ? null : bareEnds(percent, analysis);
+    return percent === null || traced ? null : bareEnds(percent, analysis);
+  if (traced) return bareSegment(null, analysis);
   return (
     (percent === null ? null : bareSegments(percent, analysis)) ??
     bareSegment(percent, analysis)

@@ -81,7 +81,11 @@ export function startGate(
     start.own ||
     named.endStaFt === null ||
     named.lane.some((one) => holds(one, stationFt));
-  const known = [leftFt, ...plan.map(({ startStaFt }) => startStaFt)];
+  // Where it left off is no guide if that is further from the crew, and so the likelier slip.
+  const crewFt = crew?.stationFt ?? leftFt;
+  const nearFt =
+    Math.abs(leftFt - crewFt) <= Math.abs(startFt - crewFt) ? leftFt : crewFt;
+  const known = [nearFt, ...plan.map(({ startStaFt }) => startStaFt)];
   const [meantFt] = nearerStations(keys, startFt, null).filter(
     (one) =>
       within(one) &&
