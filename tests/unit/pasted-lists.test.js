@@ -382,6 +382,27 @@ describe('a table', () => {
     expect(paste(text, { taps: [name] }).net).toBe(43.7);
   });
 
+  test('asks which of a scale’s G, T and N is the load', () => {
+    const text =
+      '90311  35.62 G  14.00 T  21.62 N\n90312  36.05 G  14.05 T  22.00 N';
+    expect(paste(text, { taps: ['Column 4'] })).toMatchObject({
+      steps: ['quantity'],
+      net: 43.62,
+    });
+  });
+
+  test.each(['US Tons', 'short tons', 'NT'])('reads a weight in %s', (unit) => {
+    const text = `Ticket\tNet\n90311\t21.62 ${unit}\n90312\t22.00 ${unit}`;
+    expect(paste(text)).toMatchObject({ step: undefined, net: 43.62 });
+  });
+
+  test('asks about a flag headed Truck Rejected', () => {
+    const text = 'Ticket,Tons,Truck Rejected\n90311,21.62,No\n90312,22.00,Yes';
+    expect(paste(text, { taps: ['Truck Rejected: No', 'Count the'] }).net).toBe(
+      21.62
+    );
+  });
+
   test('offers a column of tons that is too heavy for one truck', () => {
     const text = 'Truck,Loads,Tons\n114,3,68.70\n88,3,69.30\n90,3,69.90';
     expect(paste(text).buttons).toContain('Tons (68.70)');

@@ -51,7 +51,9 @@ function wordsHeld(name: string, all: readonly string[]) {
   if (says(name, 'note')) return 'note';
   if (most(TIME) || most(DATE) || /[^a-z]by$/i.test(name)) return 'filled';
   const other =
-    says(name, 'other') && !says(name, 'word') && !/(status|mix)$/i.test(name);
+    says(name, 'other') &&
+    !says(name, 'word', 'void', 'minus') &&
+    !/(status|mix)$/i.test(name);
   if (other || most(TRUCK_STATION_OR_PRICE)) return 'other';
   if (values.length <= FEW_KINDS) return 'kind';
   return says(name, 'kind') || !mostly(all, Boolean) ? 'note' : 'other';

@@ -12,6 +12,9 @@ const { refusals } = words.paste;
 const MOST = { characters: 1e6, lines: 1e4, line: 2e4, pieces: 6e4 };
 const MOST_COLUMNS = 100;
 const SPACES = '  ';
+/** What a scale prints after a weight, beside the units that are read. */
+const WEIGHT_MARK =
+  /(?<=\d) ?(#|g|n|[ns]t|net|(us|short) (?=tons?$))(?=tons?$|$)/i;
 const MARKS = ['\t', ';', '|', ',', SPACES];
 
 export interface Row {
@@ -31,7 +34,7 @@ function splitBy(lines: readonly string[], delimiter: string): Row[] {
     const [raw = []] = Papa.parse<string[]>(text, { delimiter }).data;
     const fields = raw.map((field) => field.trim());
     const figures = fields.map((field) => {
-      const bare = field.replace(/^'?\+?|\.$/g, '');
+      const bare = field.replace(/^'?\+?|\.$/g, '').replace(WEIGHT_MARK, '');
       const [one] = /^,.*,\d\d$/.test(delimiter + bare) ? [] : figuresIn(bare);
       return one?.text === bare ? one : undefined;
     });
