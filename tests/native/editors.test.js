@@ -134,6 +134,16 @@ test('going to the background writes the draft at once', async () => {
   expect(query('SELECT title FROM Draft')).toEqual([{ title: 'Ramp C' }]);
 });
 
+test('a field’s warning stays in the strip once Next has left it', async () => {
+  await launch('/yield');
+  await keys('16.5 ', 'rate');
+  expect(byId('results-warning')).toHaveTextContent(
+    /^Spread rate: .*square foot/
+  );
+  await keys('165', 'rate');
+  expect(screen.queryByTestId('results-warning')).toBeNull();
+});
+
 test('the planned end says so once the log ends elsewhere', async () => {
   await launch('/yield');
   await keys('165 10000 12000 12 132 ', 'rate');

@@ -200,7 +200,7 @@ test('an unfinished day counts to its latest check, and is marked', async () => 
     deductions: [],
   };
   const ofJob = { job: FIRST.job, rate: FIRST.rate };
-  const noCheck = begun('05', ofJob);
+  const noCheck = begun('05', { ...ofJob, firstTicketNo: 9001 });
   const planned = day('05', 5000, '', { ...ofJob, finish: undefined });
   const figures = await seenFrom(await saving([midShift, noCheck, planned]), {
     ...SECOND,
@@ -292,6 +292,7 @@ test('a long job takes a few queries, not some for each day', async () => {
   const repository = await saving(
     Array.from({ length: 60 }, (_day, index) => ({
       ...FIRST,
+      firstTicketNo: 100_000 + 100 * index,
       segments: FIRST.segments.map((one) => ({
         ...one,
         label: `${one.label} of road ${index}`,

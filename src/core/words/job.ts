@@ -61,8 +61,12 @@ export const job = {
   ): string =>
     `It counts ${length}${lane && ` of ${lane}`} that ${day} also counts, up to ${station}.`,
   startAt: (station: string): string => `Start it at ${station}`,
-  overlapAdvice:
-    'Correct a station in one of the two. If this is another lane or lift, both count.',
+  advice: {
+    overlap:
+      'Correct a station in one of the two. If this is another lane or lift, both count.',
+    repeat:
+      'Remove each from one of the two. If they are different loads, both count.',
+  },
   bothCount: 'Both count',
   latestOpen: {
     title: (day: string): string => `${day} is not finished`,
@@ -97,15 +101,11 @@ export const job = {
     'The days are not all figured at the same density or moisture. The list of days gives each one’s.',
   gap: (length: string, from: string, to: string): string =>
     `No day counts the ${length} between the end of ${from} and the start of ${to}.`,
-  sharedTickets: (
-    tickets: readonly string[],
-    day: string,
-    other: string
-  ): string =>
-    `${day} has ${counted(tickets.length, 'ticket')} that ${other} also has, counted twice here: ${tickets.slice(0, 3).join(', ')}${tickets.length > 3 ? ' and others' : ''}.`,
+  sharedTickets: (tickets: readonly string[], other: string): string =>
+    `It has ${counted(tickets.length, 'ticket')} that ${other} also has: ${tickets.slice(0, 3).join(', ')}${tickets.length > 3 ? ' and others' : ''}.`,
   farOff: (day: string, percent: string): string =>
     `${day} has a yield of ${percent}. Check its inputs.`,
-  seeNote: '(with a gap, a repeat or a doubtful day: see below)',
+  seeNote: '(with a gap or a doubtful day: see below)',
   unlike: '(days figured differently)',
   partly: (left: string): string => `(without ${left} on unfinished days)`,
   goOnFrom: {

@@ -39,6 +39,7 @@ const NOTHING: Headline = { figure: words.editor.nothingYet, rest: '' };
 
 interface Shown extends Headline {
   readonly problem?: Issue['kind'];
+  readonly warning?: string;
 }
 
 function firstProblem(state: EditorState): Issue | undefined {
@@ -67,8 +68,14 @@ function shownFor(state: EditorState, asked: boolean, typing: boolean): Shown {
     problem &&
     !(own && asked && problem.row) &&
     (problem.filled ? cause : words.editor.enter(problem.label));
+  // Next scrolls a field away just as its warning appears.
+  const doubted = outcome.issues.find(
+    ({ kind, field = '' }) =>
+      kind === 'warning' && !outcome.sideQuestion?.fields.includes(field)
+  );
   return {
     ...headline,
+    warning: doubted && words.common.named(doubted.label, doubted.message),
     ...(needed && { caption: needed, problem: 'needed' }),
     ...(uncounted && { detail: words.editor.openRow }),
   };
@@ -108,14 +115,24 @@ export function Lead({
   const styles = useStyles();
   const editor = useEditor();
   const asked = useStore(editor.view.store, (view) => view.sideQuestion);
-  const { lead, figure, rest, caption, detail, caveat, ratio, problem, key } =
-    useEditorState(
-      useShallow((state) => {
-        // The comparison is shallow, and a reading is a new object each time.
-        const { reading: _reading, ...shown } = shownFor(state, asked, typing);
-        return shown;
-      })
-    );
+  const {
+    lead,
+    figure,
+    rest,
+    caption,
+    detail,
+    caveat,
+    ratio,
+    problem,
+    key,
+    warning,
+  } = useEditorState(
+    useShallow((state) => {
+      // The comparison is shallow, and a reading is a new object each time.
+      const { reading: _reading, ...shown } = shownFor(state, asked, typing);
+      return shown;
+    })
+  );
   useAnnouncement(
     dotted([present([lead, figure, rest]).join(' '), caption, detail])
   );
@@ -144,6 +161,11 @@ export function Lead({
           onPress: () => choose(editor, one),
         })),
       };
+  const warned = warning && (
+    <Label testID="results-warning" size="pinnedCaption" tone="warning" strong>
+      {warning}
+    </Label>
+  );
   if (offered) {
     return (
       <View style={styles.lead}>
@@ -158,6 +180,7 @@ export function Lead({
             {detail}
           </Label>
         )}
+        {warned}
         {children}
       </View>
     );
@@ -216,6 +239,7 @@ export function Lead({
           </Label>
         ) : null}
       </View>
+      {warned}
       {readings && <TypicalReading {...readings} />}
       {!compact && caveat ? (
         <Label testID="caveat" size="pinnedCaption">

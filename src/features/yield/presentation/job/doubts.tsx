@@ -93,7 +93,7 @@ export function DoubtAnswers({ job, jobs }: DoubtProps): ReactNode {
   const { mend, kept } = doubt;
   return (
     <>
-      <Label size="small">{text.overlapAdvice}</Label>
+      <Label size="small">{text.advice[doubt.kind]}</Label>
       <HStack>
         {mend && mend.fromFt === startFt && (
           <Button
@@ -130,7 +130,7 @@ export function OpenDoubt({ jobs }: Pick<DoubtProps, 'jobs'>): ReactNode {
   const why =
     doubt?.kind === 'unnamed'
       ? text.unnamedAdvice(unnamed.length, doubt.course)
-      : doubt?.kind === 'overlap'
+      : doubt && doubt.kind !== 'course'
         ? job.open.problem
         : overrunBy(job).map(problemText)[0];
   return (

@@ -45,19 +45,6 @@ function gapBefore(day: Day, earlier: readonly Day[]): string | null {
     : null;
 }
 
-/** Days that have a ticket of the same number and quantity. */
-function sharedTickets(days: readonly Day[]): string | null {
-  const seen = new Map<string, Day>();
-  for (const day of days) {
-    const shared = day.tickets.filter((key) => seen.has(key));
-    const other = seen.get(shared[0] ?? '');
-    if (other)
-      return words.job.sharedTickets(shared, nameOf(day), nameOf(other));
-    for (const key of day.tickets) seen.set(key, day);
-  }
-  return null;
-}
-
 /** A day that is too far from theory to pass unnamed in a total. */
 function farOff(day: Day): string | null {
   return day.counted && !isPlausible(day.counted, USUAL_LOAD.cy)
@@ -65,15 +52,12 @@ function farOff(day: Day): string | null {
     : null;
 }
 
-/** What may be counted twice, not at all, or wrongly among a course's days. */
+/** What may be left out, or wrong, among a course's days. */
 export function betweenDays(days: readonly Day[]): string[] {
   const counted = days.filter((day) => day.counted);
   const gaps = counted.map((day, at) =>
     gapBefore(day, counted.slice(Math.max(0, at - RECENT_DAYS), at))
   );
-  return present([
-    sharedTickets(counted),
-    ...present(gaps).slice(-MOST_GAPS),
-    ...present(counted[1] ? counted.map(farOff) : []).slice(-MOST_GAPS),
-  ]);
+  const doubtful = counted[1] ? counted.map(farOff) : [];
+  return [gaps, doubtful].flatMap((all) => present(all).slice(-MOST_GAPS));
 }

@@ -117,7 +117,7 @@ export function totalNotes(days: readonly Day[], unit: QuantityUnit): string[] {
 /** The later days that the open one now runs into. */
 export function overrunBy({ later, open }: Job): Day[] {
   return later.filter(
-    ({ doubt }) => doubt?.kind === 'overlap' && doubt.withId === open.id
+    ({ doubt }) => doubt && 'withId' in doubt && doubt.withId === open.id
   );
 }
 

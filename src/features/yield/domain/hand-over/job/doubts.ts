@@ -17,7 +17,8 @@ export type Doubt =
   | { readonly kind: 'course' }
   | { readonly kind: 'unnamed'; readonly course: string }
   | {
-      readonly kind: 'overlap';
+      /** It counts road, or tickets, that an earlier day counts. */
+      readonly kind: 'overlap' | 'repeat';
       readonly withId: string;
       /** What the day has agreed to, once this counts twice as well. */
       readonly kept: string;
@@ -163,15 +164,33 @@ function withOverlap(day: Day, covered: Covered): JobDay {
   return day;
 }
 
+/** `seen` has the day that last counts each ticket. */
+function withRepeats(day: Day, seen: ReadonlyMap<string, Day>): JobDay {
+  const shared = day.tickets.filter(
+    (key) => seen.has(key) && !day.agreed.overlap.includes(`[${key}]`)
+  );
+  const other = seen.get(shared[0] ?? '');
+  if (!other) return day;
+  const kept = day.agreed.overlap + shared.map((key) => `[${key}]`).join('');
+  return {
+    ...day,
+    doubt: { kind: 'repeat', withId: other.id, kept, mend: null },
+    problem: words.job.sharedTickets(shared, dayText(noonOn(other.date))),
+  };
+}
+
 /** A course's days, in paving order. One in doubt has that for its problem. */
 export function withDoubts(days: readonly Day[]): JobDay[] {
   const far = farTargets(days);
   const covered: Covered = new Map();
+  const seen = new Map<string, Day>();
   return days.map((day) => {
     const problem = far.get(day);
     if (day.problem !== null) return day;
     if (problem) return { ...day, problem, doubt: { kind: 'course' } };
-    const checked = withOverlap(day, covered);
+    const onRoad = withOverlap(day, covered);
+    const checked = onRoad.doubt ? onRoad : withRepeats(day, seen);
+    for (const key of day.tickets) seen.set(key, day);
     for (const span of day.spans) {
       const lane = covered.get(span.key) ?? [];
       if (span.key !== '' || span === day.spans.at(-1))
