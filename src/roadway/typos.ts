@@ -46,7 +46,8 @@ export function correctionsFor(
       quantity: exactProduct(typed, by),
     }))
     .filter(({ quantity }) => quantity <= FULL_TRUCK[unit]);
-  if (unit === 'tons' && looksLikePounds(typed)) {
+  // A scale goes by fives at the least, so `22188` is a key pressed twice.
+  if (unit === 'tons' && looksLikePounds(typed) && typed % 5 === 0) {
     corrections.push({ typo: 'pounds', quantity: poundsAsTons(typed) });
   }
   return corrections;

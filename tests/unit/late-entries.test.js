@@ -86,6 +86,38 @@ describe('after three loads to 106+00', () => {
     expect(app.labelOf('station-meant')).toBe('Use 108+00');
   });
 
+  test('a turn lane that is remembered late goes in with its return, and out with it', async () => {
+    const app = await begun(PLANNED);
+    // 200 ft at 24 ft take two loads, and the other 400 ft two more.
+    app.loads(4);
+    app.check(11200);
+    app.move(10800, 'new', 10800, { 'move-width': '24', 'move-end': '11000' });
+    await app.answer('station-earlier');
+    expect(app.figures()).toMatchObject({
+      'so-far-yield': '100.0',
+      'to-order': '198.00',
+    });
+    app.remove('move', 0);
+    expect(app.rows().move).toEqual([]);
+  });
+
+  test.each([
+    ['end-stays', '100.0'],
+    ['end-follows', '60.0'],
+  ])(
+    'a lane that is lengthened after its finish asks: %s',
+    async (answer, percent) => {
+      const app = await inspect({ segments: [{ ...OPEN, end: '10600' }] });
+      app.loads(1);
+      app.check(10200);
+      app.loads(2);
+      await app.finish('run-end-planned');
+      app.correct('segment', 0, { 'segment-end': '11000' });
+      await app.answer(answer);
+      expect(app.figures().yield).toBe(percent);
+    }
+  );
+
   test('a skip with its ends swapped is asked about', async () => {
     const app = await begun();
     app.loads(1);
@@ -192,6 +224,23 @@ test('Next goes from a new lane’s end to its width', async () => {
   const focus = jest.spyOn(app.editor.pad, 'focus');
   focusNext(app.editor, 'move-end');
   expect(focus.mock.calls).toEqual([['move-width']]);
+});
+
+test('a slipped rate brings no offer to turn the lane round', async () => {
+  const app = await inspect({ ...OPEN, rate: '16' });
+  app.loads(4);
+  app.check(10780);
+  expect(app.offered()).toEqual([
+    'station-enter-move',
+    'station-keep',
+    'dialog-cancel',
+  ]);
+});
+
+test('a doubled key is not offered as pounds', async () => {
+  const app = await inspect(OPEN);
+  app.loads(1, '22188');
+  expect(app.offered()).toEqual(['ticket-keep', 'dialog-cancel']);
 });
 
 test('a ticket whose point is one place out is offered its mend', async () => {

@@ -104,6 +104,11 @@ export const gate = {
   lateLoads: (percent: string): string =>
     `With no more road, this would make its yield ${percent}.`,
   stayFinished: 'It went on that road',
+  lengthened: {
+    title: (lane: string): string => `Where did the crew leave ${lane}?`,
+    message: 'The log has it leaving at the end, which you have now moved.',
+    at: (station: string): string => `At ${station}`,
+  },
   resumeWhy: 'This comes after where the work ended.',
 };
 

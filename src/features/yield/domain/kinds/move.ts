@@ -227,9 +227,11 @@ export const MOVE: Kind = {
     };
   },
 
-  /** A segment that it made goes with it, unless another row names that. */
+  /** A return that it brought goes with it, as does a segment that it made, unless another row names that. */
   remove({ inputs: { rows } }, rowId) {
-    const move = except(rows.move, rowId);
+    const move = except(rows.move, rowId).filter(
+      ({ causeId }) => causeId !== rowId
+    );
     const named = [...move, ...rows.area].some(
       ({ segmentId }) => segmentId === rowId
     );

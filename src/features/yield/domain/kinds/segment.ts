@@ -20,6 +20,7 @@ import { except, rowWithId, upsert } from '../record/rows';
 import { withSegments } from '../road/moves';
 import { pieceOf } from '../road/pieces';
 import type { Planned } from '../road/plan';
+import { withNewEnd } from './gate/lengthened';
 import { type Kind, numberedTable } from './kind';
 import { readLift } from './own-lift';
 
@@ -132,7 +133,11 @@ export const SEGMENT: Kind = {
       inputs.stationStyle
     ),
 
-  read(parser, { inputs: { rows, values }, plan }, rowId) {
+  read(parser, analysis, rowId) {
+    const {
+      inputs: { rows },
+      plan,
+    } = analysis;
     const old = rowWithId(rows.segment, rowId);
     const tapers = !parser.isBlank('segment-endWidth');
     const stations = readStations(parser, 'segment-start', 'segment-end', {
@@ -169,11 +174,9 @@ export const SEGMENT: Kind = {
       const renamed =
         old?.startStaFt === stations.startStaFt &&
         old.endStaFt === stations.endStaFt;
-      return {
-        rows: renamed
-          ? withSegments(rows, segments, stamp)
-          : { segment: segments },
-      };
+      return renamed
+        ? { rows: withSegments(rows, segments, stamp) }
+        : withNewEnd(analysis, segments, rowId);
     };
   },
 

@@ -1,4 +1,6 @@
 import { format } from '@/calculation/domain/format';
+import { isDensityUnchosen } from '@/calculation/domain/material/density';
+import { basisOf } from '@/calculation/domain/material/notes';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
@@ -48,7 +50,7 @@ export function fromText(
 /** A check's or the finish's stretch, and the yield up to it. None stands on a row that does not fit. */
 export function stretchText(
   { tally, point }: Mark,
-  { theory, asphalt, flawed }: Analysis
+  { theory, asphalt, flawed, params, inputs }: Analysis
 ): string {
   if (!tally || !theory || point.order > (flawed?.point.order ?? Infinity))
     return '';
@@ -68,5 +70,6 @@ export function stretchText(
     words.checks[point.kind === 'finish' ? 'percentInAll' : 'percentSoFar'](
       soFar
     ),
+    isDensityUnchosen(inputs.values) && basisOf(params),
   ]);
 }

@@ -3,8 +3,9 @@ import { total } from '@/core/helpers/lists';
 import type { Analysis } from '../../analysis';
 import { between, type Mark } from '../../analysis/tallies';
 import { placedBefore } from '../../record/log';
+import { stopAtEnd, withHops } from '../../road/moves';
 import { reaches } from '../../road/pieces';
-import { isOneLane } from '../../road/plan';
+import { isOneLane, laneEndOf } from '../../road/plan';
 import { countingLoads } from '../last-load';
 import { isSoundAfter } from './other-lanes';
 import {
@@ -112,7 +113,24 @@ function movedBefore(entry: Entry, typed: Trial, { point }: Mark): Trial {
       ? { ...row, segmentId: there.id, startFt: onward.stationFt }
       : row
   );
-  return retried(entry, typed, { ...rows, move });
+  return withReturn(entry, retried(entry, typed, { ...rows, move }));
+}
+
+/** Where the log goes on past the end of a late move's lane, as after a turn lane, the crew came back there. */
+function withReturn(entry: Entry, trial: Trial): Trial {
+  const { from, onward, order } = trial.mark.point;
+  const left = onward && !isSkip(trial) && laneEndOf(onward.segment);
+  const past = trial.analysis.marks.find(
+    ({ point, flaw }) => point.order > order && flaw === 'pastEnd'
+  );
+  if (!from || !left || !past) return trial;
+  const to = { segment: from.segment, stationFt: left.stationFt };
+  const hop = { left, stop: stopAtEnd(left), to };
+  return retried(
+    entry,
+    trial,
+    withHops(rowsOf(trial), [hop], past.point.order, entry.id, entry.stamp)
+  );
 }
 
 function skipsBack(trial: Trial): boolean {

@@ -5,6 +5,7 @@ import { LAST_STATION_FT, shortStation } from '@/roadway/stations';
 
 import { ticketName } from '../../analysis/placed';
 import { type LeftOff } from '../../road/moves';
+import { headingOf } from '../../road/path';
 import { isOneLane } from '../../road/plan';
 import { laneName } from '../../wording/places';
 import type { Proposal, RowAnswer } from '../kind';
@@ -137,8 +138,10 @@ export function offersFor(
       stationFt: meantFt,
       followsId: null,
     });
+    // The loads alone cannot vouch for a slip of both a digit and the direction.
+    const turns = from && trial.mark.point.at?.sign === -headingOf(from);
     const likely =
-      (kind !== 'move' && trial.stretch !== null) ||
+      (kind !== 'move' && trial.stretch !== null && !turns) ||
       nearerStations(keys, stationFt, crewFt).includes(meantFt);
     return trial.fits && likely && !isTurned(trial)
       ? answer('station-meant', text.use(shortStation(meantFt)), trial)
