@@ -408,21 +408,27 @@ describe('a table', () => {
     expect(paste(text).buttons).toContain('Tons (68.70)');
   });
 
-  test('names long kinds by how they differ from the first', () => {
-    const rows = [
-      'SR 710 Widening,SP-12.5 TL-C,Rejected',
-      'SR 710 Widening,SP-12.5 TL-C,Delivered',
-      'SR 710 Widening,FC-5 PG 76-22,Delivered',
-      'I-95 Ramp North,SP-12.5 TL-C,Delivered',
-    ].map((kind, at) => `700${at},${kind},21.5${at}`);
-    const text = ['Ticket,Job,Mix,Status,Tons', ...rows].join('\n');
-    expect(paste(text).buttons).toEqual([
-      'SR 710 Widening · SP-12.5 TL-C · Delivered (1)',
-      '… FC-5 PG 76-22 (1)',
-      '… I-95 Ramp North (1)',
-      '… Rejected (1)',
-      'Count all',
-    ]);
+  test('names each kind whole, however long its first parts', () => {
+    const kind =
+      'E4U21 SR 710 Widening from the county line,SP-12.5 TL-C PG 76-22';
+    const text = `Ticket,Job,Mix,Status,Sublot,Tons\n7001,${kind},Delivered,1,21.5\n7002,${kind},Rejected,1,21.6\n7003,I-95,SP-12.5 TL-C PG 76-22,Delivered,2,21.7\n7004,I-95,FC-5,Delivered,3,21.8`;
+    expect(paste(text).buttons[1]).toMatch(
+      /^E4U21.*… · SP-12.5 TL-C PG 76-22 · Rejected \(1\)$/
+    );
+  });
+
+  test('takes no load numbers for yards, though one is missing', () => {
+    const text =
+      'Ticket,Load,Batch Size\n771201,1,10\n771202,2,10\n771204,4,10';
+    expect(paste(text, { unit: 'cy', taps: ['Batch Size'] })).toMatchObject({
+      step: undefined,
+      net: 30,
+    });
+  });
+
+  test('asks about a job’s code with no header', () => {
+    const text = '48101\tT5741\t21.5\n48102\tT5741\t22.1\n48103\tT5802\t21.8';
+    expect(paste(text, { taps: ['T5741', 'Count the'] }).net).toBe(43.6);
   });
 
   test.each([

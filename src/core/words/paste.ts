@@ -42,14 +42,9 @@ export const paste = {
       ? `${cut(name)}: ${value || 'blank'}`
       : value || 'Blank',
   filled: 'filled in',
-  /** A long kind says only how it differs from the first. */
-  rowsOf(kind: string, count: number, first = ''): string {
-    const shared = first.split(' · ');
-    const parts = kind.split(' · ');
-    const own = parts.filter((part, at) => part !== shared[at]);
-    const shorter = kind.length > 32 && own[0] && own.length < parts.length;
-    return `${cut(shorter ? `… ${dotted(own)}` : kind, 70) || 'Undated'} (${count})`;
-  },
+  /** Each part is cut by itself, so that the last one shows. */
+  rowsOf: (kind: string, count: number): string =>
+    `${dotted(kind.split(' · ').map((part) => cut(part))) || 'Undated'} (${count})`,
   kindsDone: 'Count the ticked',
   countAll: 'Count all',
 

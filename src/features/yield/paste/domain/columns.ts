@@ -82,7 +82,13 @@ export function columnsOf({ header, rows }: Table): Column[] {
     });
     const filled = present(fields);
     const flags = !weighed && filled.every((field) => FLAG.test(field));
-    const numeric = !flags && present(figures).length >= filled.length / 2;
+    // With no heading, a code that rows share may be their job.
+    const coded =
+      !name &&
+      !figures.some((one) => one?.value) &&
+      new Set(filled).size < filled.length;
+    const numeric =
+      !flags && !coded && present(figures).length >= filled.length / 2;
     // A return of 1 may be a yard, or a yes.
     const either = flags && says(name, 'minus') && filled.includes('1');
     const holds = (numeric ? numbersHeld : wordsHeld)(name, fields);

@@ -3,7 +3,6 @@ import { words } from '@/core/words';
 
 import type { Answers, Choice, Line } from './list';
 import { timesOf } from './times';
-import { warns } from './vocabulary';
 
 const { paste } = words;
 
@@ -35,18 +34,15 @@ export function withKinds(
     return { ...line, hour: of(line)?.hour, kind };
   });
   const groups = grouped(lines.filter(isLoaded), ({ kind }) => kind);
-  // The others are named by how they differ from the first, so that one is sound.
-  const kinds = [...groups.keys()].sort((a, b) => +warns(a) - +warns(b));
+  const kinds = [...groups.keys()];
   if (!kinds.some(Boolean)) return { lines };
 
   for (const line of lines)
     line.excluded = isLoaded(line) && !ticked.includes(line.kind);
-  const options = kinds.map((id) => {
-    const first = warns(kinds[0] ?? '') ? '' : kinds[0];
-    const label = paste.rowsOf(id, groups.get(id)?.length ?? 0, first);
+  const options = [...groups].map(([id, { length }]) => {
     const on = ticked.includes(id);
     const next = on ? ticked.filter((one) => one !== id) : [...ticked, id];
-    return { id, label, on, sets: { kinds: next } };
+    return { id, label: paste.rowsOf(id, length), on, sets: { kinds: next } };
   });
   const on = ticked.length > 0;
   const label = on ? paste.kindsDone : paste.countAll;

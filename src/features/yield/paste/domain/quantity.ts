@@ -31,7 +31,11 @@ function couldBeLoad(column: Column, all: Column[], unit: QuantityUnit) {
   );
   const steps = values.slice(1).map((value, at) => value - (values[at] ?? 0));
   const known = steps.filter(Number.isFinite);
-  const counts = known.length > 1 && known.every((step) => step === 1);
+  const counts =
+    known.length > (values[0] === 1 ? 0 : 1) &&
+    known.every(
+      (step) => step === 1 || (values[0] === 1 && step > 1 && step % 1 === 0)
+    );
   const numbers = counts && !figures[0]?.weighed;
   const adds = ([, ...loads]: number[]) =>
     steps.every((step, at) => step >= 1 && agree(step, loads[at] ?? NaN));

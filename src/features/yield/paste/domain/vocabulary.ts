@@ -29,7 +29,7 @@ const VOCABULARY = {
     contract customer item code phase order po proj fpn fpid csj matl mtl cust`,
   other: `truck trk mixer vehicle trailer plate license hauler carrier driver inspector plant supplier source
     weighmaster operator foreman crew paver trucker vendor scale weather side direction
-    lane time axle silo running cum cumulative accum accumulated today daily
+    lane time axle silo lot sublot running cum cumulative accum accumulated today daily
     ordered price cost rate fee toll tax surcharge amount $ temp temperature
     slump water air moisture depth width target max capacity mile hour min
     minute sta station rap zip phone`,
