@@ -148,6 +148,28 @@ test('Next day asks where a night ended that went far past its plan', async () =
   expect(screen.getByText(/past 290\+00.00, to 286\+00.00/)).toBeTruthy();
 });
 
+test('Next day asks where to go on from after a pass that came back', async () => {
+  const pass = { job: 'J', rate: '165', width: '12', pavingDate: '2027-01-04' };
+  await launchOn('out', {
+    out: { ...pass, start: '10000', end: '12000', total: '224' },
+    back: { ...pass, start: '12000', end: '11800', total: '22' },
+  });
+  await tap('next-day', 'next-day-own');
+  await settle(1000);
+  expect(byId('start').props.value).toBe('120+00');
+});
+
+test('a start is not offered beyond the day’s first check', async () => {
+  const checks = [{ afterTicket: 1, station: '124+50' }];
+  await launchOn('wednesday', {
+    ...WEEK,
+    wednesday: { ...WEEK.wednesday, checks },
+  });
+  expect(['overlap-mend', 'overlap-keep'].filter(shows)).toEqual([
+    'overlap-keep',
+  ]);
+});
+
 test('a day that runs into the next says so above its form', async () => {
   await launchOn('tuesday', WEEK);
   expect(byId('job-doubt')).toHaveTextContent(/Jan 6, 2027.*380\.00.ft/);

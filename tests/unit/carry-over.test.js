@@ -147,6 +147,10 @@ describe('mid-shift', () => {
     expect(
       outcomeOf({ tool: 'distance', ...values, available }).headline.detail
     ).toEqual(detail);
+    expect(
+      outcomeOf({ tool: 'distance', ...values, available, target: '11100' })
+        .headline.caption
+    ).toBe('9.09 ft per ton');
   });
 
   test.each(['2027-01-04', '2027-01-05'])(

@@ -118,6 +118,15 @@ describe('after three loads to 106+00', () => {
     }
   );
 
+  test('finishing says that what was not yet laid will count', async () => {
+    const app = await begun();
+    app.correct('check', 0, { 'check-unlaid': '11' });
+    finishSection(app.editor);
+    expect(app.question().message).toMatch(
+      /^The 11.00 tons not yet laid.*107\+00.00. Deduct/
+    );
+  });
+
   test('a skip with its ends swapped is asked about', async () => {
     const app = await begun();
     app.loads(1);

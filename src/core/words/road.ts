@@ -117,6 +117,8 @@ export const finish = {
   why: 'The section counts as far as it went.',
   since: (quantity: string, checked: boolean, reach: string): string =>
     `The ${quantity} placed${checked ? ' since the last check' : ''} should reach ${reach}.`,
+  unlaid: (quantity: string, reach: string): string =>
+    `The ${quantity} not yet laid at the last check will count, and should reach ${reach}. Deduct any that was not used.`,
   sameTotal:
     'The total is as it was at the last check. If more came, cancel and type it first.',
   atCheck: (place: string): string => `At the last check, ${place}`,

@@ -90,7 +90,9 @@ function headlineOf(estimate: Estimate): Headline | null {
 
   if (lengthFt !== null) {
     const reach = reachOf(estimate);
-    const caption = balanceOf(estimate) ?? coverage;
+    // Past a change in the plan, what is left over here may be short there.
+    const caption =
+      (pastChange(estimate) ? null : balanceOf(estimate)) ?? coverage;
     return { ...reach, rest: withBasis(reach.rest), caption, detail };
   }
   if (needed !== null) {

@@ -106,9 +106,25 @@ function plannedAnswers(analysis: Analysis, stamp: Stamp): RowAnswer[] {
     }));
 }
 
+function whyAsked(analysis: Analysis, atCheck: boolean): string {
+  const { forecast, latest, placed, inputs, unit } = analysis;
+  const since = forecast?.sinceCheck ?? 0;
+  const unlaid = inputs.rows.check.at(-1)?.unlaid;
+  if (unlaid && shownSign(since - unlaid) === 0)
+    return text.unlaid(format.entered(unlaid, unit), loadsReachText(analysis));
+  if (shownSign(since) > 0)
+    return text.since(
+      format.quantity(since, unit),
+      latest !== null,
+      loadsReachText(analysis)
+    );
+  if (!atCheck) return text.why;
+  return placed.totals.byTicket ? words.gate.noLoad : text.sameTotal;
+}
+
 /** Asks where the work ended, unless the last check leaves one answer only. */
 export function finishing(analysis: Analysis, stamp: Stamp): Proposal {
-  const { path, forecast, unit, road } = analysis;
+  const { path, forecast, road } = analysis;
   const { crew } = path;
   if (!crew) return finishingAsPlanned(analysis, stamp);
 
@@ -125,18 +141,7 @@ export function finishing(analysis: Analysis, stamp: Stamp): Proposal {
 
   return {
     title: text.question,
-    message:
-      shownSign(since) > 0
-        ? text.since(
-            format.quantity(since, unit),
-            analysis.latest !== null,
-            loadsReachText(analysis)
-          )
-        : atCheck
-          ? analysis.placed.totals.byTicket
-            ? words.gate.noLoad
-            : text.sameTotal
-          : text.why,
+    message: whyAsked(analysis, atCheck !== false),
     answers: present<RowAnswer>([
       atCheck && {
         id: 'run-end-check',

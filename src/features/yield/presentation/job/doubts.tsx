@@ -59,6 +59,7 @@ interface DoubtProps {
 export function DoubtAnswers({ job, jobs }: DoubtProps): ReactNode {
   const editor = useYieldEditor();
   const startFt = useAnalysis(({ plan }) => plan[0]?.startStaFt);
+  const firstFt = useAnalysis(({ path }) => path.points[0]?.at?.stationFt);
   const ids = unnamedIn(job).map(({ id }) => id);
   const doubt = job.open.doubt ?? unnamedIn(job)[0]?.doubt;
   if (!doubt) return null;
@@ -91,11 +92,16 @@ export function DoubtAnswers({ job, jobs }: DoubtProps): ReactNode {
     );
   }
   const { mend, kept } = doubt;
+  // A start beyond the log's first row would leave that row behind.
+  const fits =
+    mend &&
+    mend.fromFt === startFt &&
+    !((mend.toFt - (firstFt ?? NaN)) * (mend.toFt - startFt) >= 0);
   return (
     <>
       <Label size="small">{text.advice[doubt.kind]}</Label>
       <HStack>
-        {mend && mend.fromFt === startFt && (
+        {fits && (
           <Button
             testID="overlap-mend"
             label={text.startAt(shortStation(mend.toFt))}

@@ -99,7 +99,7 @@ export function sharedBy(span: Span, earlier: Span): number {
   return high > low ? distanceBetween(low, high) : 0;
 }
 
-/** The last of the days that carry on from one, each from where the one before ended. */
+/** The last of the days that carry on from one, each the same way from where the one before ended. */
 export function lastCarryingOn(first: Day, later: readonly Day[]): Day {
   return later.reduce((last, day) => {
     const [end, [start]] = [last.spans.at(-1), day.spans];
@@ -107,6 +107,7 @@ export function lastCarryingOn(first: Day, later: readonly Day[]): Day {
       !end ||
       !start ||
       (start.key === end.key &&
+        (start.toFt - start.fromFt) * (end.toFt - end.fromFt) > 0 &&
         (start.fromFt === end.toFt || startsWithin(start, end)));
     return joins ? day : last;
   }, first);

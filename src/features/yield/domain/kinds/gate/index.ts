@@ -47,6 +47,8 @@ function doubtText(trial: Trial): string {
     );
   const tally = mark.point.kind === 'move' ? null : mark.tally;
   if (tally?.previous && tally.net === tally.previous.net) return text.noLoad;
+  const joins = (tally?.net ?? Infinity) < (tally?.previous?.net ?? 0);
+  const since = joins ? tally?.from : mark.tally?.previous;
   const percent = stretch && yieldOf(stretch);
   const net = format.quantity(stretch?.net ?? null, analysis.unit);
   return (
@@ -55,9 +57,7 @@ function doubtText(trial: Trial): string {
       ? text.noRoad(net)
       : text.off(
           net,
-          shortStation(
-            analysis.road.pieces[mark.tally?.previous?.pieces ?? 0]?.fromFt ?? 0
-          ),
+          shortStation(analysis.road.pieces[since?.pieces ?? 0]?.fromFt ?? 0),
           format.input(from?.segment.widthFt ?? 0, words.units.ft),
           format.percent(percent)
         ))
