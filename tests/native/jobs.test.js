@@ -159,6 +159,29 @@ test('Next day asks where to go on from after a pass that came back', async () =
   expect(byId('start').props.value).toBe('120+00');
 });
 
+test.each([
+  ['next-day', 'leave-discard', ['100+00', '12']],
+  ['new-from-this', 'leave-discard', ['100+00', '12']],
+  ['next-day', 'leave-save', ['112+00', '13']],
+])(
+  '%s and %s carry only the edits that are kept',
+  async (way, answer, shown) => {
+    const day = {
+      job: 'J',
+      rate: '165',
+      width: '12',
+      start: '10000',
+      end: '11200',
+    };
+    await launchOn('one', { one: { ...day, total: '133' } });
+    fireEvent.changeText(byId('width'), '13');
+    await tap(way, answer);
+    await settle(1000);
+    expect(shows('leave-stay')).toBe(false);
+    expect(['start', 'width'].map((id) => byId(id).props.value)).toEqual(shown);
+  }
+);
+
 test('a start is not offered beyond the day’s first check', async () => {
   const checks = [{ afterTicket: 1, station: '124+50' }];
   await launchOn('wednesday', {

@@ -88,6 +88,10 @@ export const editor = {
   },
   olderDraft: (time: string): string =>
     `This is the saved version. Unsaved edits from ${time} are waiting on Home.`,
+  backToSaved: {
+    title: 'Changes discarded',
+    message: 'This is the saved record. Tap again to go on from it.',
+  },
   resumedAsCopy:
     'This calculation was saved again after these edits were made. They will save as a separate copy.',
 };

@@ -105,7 +105,8 @@ export const job = {
     `It has ${counted(tickets.length, 'ticket')} that ${other} also has: ${tickets.slice(0, 3).join(', ')}${tickets.length > 3 ? ' and others' : ''}.`,
   farOff: (day: string, percent: string): string =>
     `${day} has a yield of ${percent}. Check its inputs.`,
-  seeNote: '(with a gap or a doubtful day: see below)',
+  withGap: '(with a gap between days: see below)',
+  withDoubt: '(with a doubtful day: see below)',
   unlike: '(days figured differently)',
   partly: (left: string): string => `(without ${left} on unfinished days)`,
   goOnFrom: {

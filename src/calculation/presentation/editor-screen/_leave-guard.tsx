@@ -4,28 +4,10 @@ import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { useBrowserGuard } from '@/core/helpers/browser-guard';
-import { words } from '@/core/words';
 
-import { type Editor, useEditor, useEditorState } from '../editor/editor';
-import { type Saver, useSaver } from '../editor/saver';
-
-async function mayLeave(editor: Editor, saver: Saver): Promise<boolean> {
-  const { leave, save } = words.editor;
-  editor.pad.close();
-  if (await saver.underWay()) return true;
-  const answer = await editor.feedback.ask({
-    title: leave.title,
-    message: leave.message,
-    answers: [
-      { id: 'leave-save', label: save },
-      { id: 'leave-discard', label: leave.discard, destructive: true },
-      { id: 'leave-stay', label: leave.stay },
-    ],
-  });
-  if (answer === 'leave-save') return saver.save();
-  if (answer === 'leave-discard') await saver.discard();
-  return answer === 'leave-discard';
-}
+import { useEditor, useEditorState } from '../editor/editor';
+import { mayLeave } from '../editor/leaving';
+import { useSaver } from '../editor/saver';
 
 /** Asks before unsaved edits are left, on every way out. */
 export function LeaveGuard(): ReactNode {

@@ -26,6 +26,7 @@ export interface Saver {
   flush(): void;
   /** Drops the draft, and writes no other. */
   discard(): Promise<void>;
+  isDiscarded(): boolean;
   /** Follows edits until the returned function is called. */
   watch(): () => void;
 }
@@ -156,6 +157,7 @@ export function createSaver(
   return {
     flush,
     underWay: () => saving,
+    isDiscarded: () => discarded,
     save: () =>
       (saving ??= new Promise<boolean>((saved) =>
         afterCommit(editor, (unadded) => saved(write(unadded)))

@@ -31,7 +31,7 @@ export function DaysPanel({ job, jobs }: DaysPanelProps): ReactNode {
   const analysis = analysisOf(editor);
   const { values } = analysis.inputs;
   const days = allDays(job);
-  const notes = betweenDays(days).join('\n');
+  const notes = Object.values(betweenDays(days)).flat().join('\n');
   const material = words.choices.material[values.material];
 
   return (

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
+import { startFrom } from '@/calculation/presentation/editor/leaving';
 import { useSaver } from '@/calculation/presentation/editor/saver';
-import { startFrom } from '@/calculation/presentation/editor/start-from';
 import { useServices } from '@/calculation/presentation/services';
 import { Button } from '@/core/components/button';
 import { HStack } from '@/core/components/layout';
@@ -22,6 +22,7 @@ import { useSavedDays } from './use-saved-days';
 export function JobFields({ jobs }: { readonly jobs: JobStore }): ReactNode {
   const editor = useYieldEditor();
   const services = useServices();
+  const saver = useSaver();
   const saved = useSavedDays(jobs);
   const begun = useAnalysis(
     ({ plan, areas }) => plan.length + areas.length > 0
@@ -30,8 +31,8 @@ export function JobFields({ jobs }: { readonly jobs: JobStore }): ReactNode {
 
   const steps: NextDaySteps = {
     open: openDay,
-    save: useSaver().save,
-    start: (template) => startFrom(editor, services, template),
+    save: saver.save,
+    start: (template) => void startFrom(editor, saver, services, template),
     askJob(then) {
       const { pad, form, view } = editor;
       setAsking(true);

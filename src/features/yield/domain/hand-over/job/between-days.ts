@@ -1,6 +1,7 @@
 import { format } from '@/calculation/domain/format';
 import { dayOf as dayText, noonOn } from '@/core/helpers/dates';
 import { present } from '@/core/helpers/lists';
+import { mapValues } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
@@ -52,12 +53,14 @@ function farOff(day: Day): string | null {
     : null;
 }
 
-/** What may be left out, or wrong, among a course's days. */
-export function betweenDays(days: readonly Day[]): string[] {
+/** The latest few of what may be left out, or wrong, among a course's days. */
+export function betweenDays(
+  days: readonly Day[]
+): Record<'gaps' | 'doubtful', string[]> {
   const counted = days.filter((day) => day.counted);
   const gaps = counted.map((day, at) =>
     gapBefore(day, counted.slice(Math.max(0, at - RECENT_DAYS), at))
   );
   const doubtful = counted[1] ? counted.map(farOff) : [];
-  return [gaps, doubtful].flatMap((all) => present(all).slice(-MOST_GAPS));
+  return mapValues({ gaps, doubtful }, (all) => present(all).slice(-MOST_GAPS));
 }

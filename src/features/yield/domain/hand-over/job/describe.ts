@@ -110,7 +110,7 @@ export function totalNotes(days: readonly Day[], unit: QuantityUnit): string[] {
       ),
     unnamed > 0 && text.moreUnfinished(unnamed),
     basesOf(days).length > 1 && text.mixedBases,
-    ...betweenDays(days),
+    ...Object.values(betweenDays(days)).flat(),
   ]);
 }
 
@@ -189,12 +189,14 @@ export function toDateReport(job: Job, measure: Measure): Additions {
   const line = (label: string, of: readonly Day[]): string => {
     const sum = sumOf(of);
     const [basis, ...others] = basesOf(of);
+    const { gaps, doubtful } = betweenDays(of);
     const left = exactSum(of.map(({ unfinished }) => unfinished?.net ?? 0));
     const percent = present([
       format.percent(yieldOf(sum)),
       others.length > 0 ? text.unlike : basis,
       shownSign(left) !== 0 && text.partly(sinceText(left, unit)),
-      betweenDays(of).length > 0 && text.seeNote,
+      gaps.length > 0 && text.withGap,
+      doubtful.length > 0 && text.withDoubt,
     ]).join(' ');
     return words.common.named(
       label,
