@@ -617,3 +617,38 @@ test('a first ticket with no weight is no title', () => {
     paste('Ticket,Tons\n48101,n/a\n48102,21.5\n48103,21.6').doubted
   ).toEqual([2]);
 });
+
+test.each([
+  [['9', '14'], 14],
+  [['10', '20', '30', '34.5'], 34.5],
+])('%j may be a running total, and is asked about', (totals, net) => {
+  const text = [
+    'Ticket,Truck,Qty Ordered,Qty Delivered',
+    ...totals.map((one, at) => `77010${at},21${at * 2},${net},${one}`),
+  ].join('\n');
+  expect(paste(text, { unit: 'cy' }).step.id).toBe('quantity');
+  expect(
+    paste(text, { unit: 'cy', taps: ['Qty Delivered as a running'] })
+  ).toMatchObject({ step: undefined, net });
+});
+
+test('with no header, a number that most rows share may be their job', () => {
+  const text =
+    '48211\t2417\tT12\t21.45\n48212\t2417\tT7\t22.10\n48213\t2388\tT9\t20.98\n48214\t2417\tT3\t21.77';
+  expect(paste(text).step.id).toBe('kind');
+  expect(paste(text, { taps: ['2417', 'Count the'] }).net).toBe(65.32);
+});
+
+test('a ticket printed again under the next number starts unticked', () => {
+  const text =
+    'Ticket,Time,Truck,Net\n48213,7:31,9,20.98\n48214,7:32,9,20.98\n48215,7:44,3,20.98';
+  expect(paste(text)).toMatchObject({ doubted: [3], net: 41.96 });
+});
+
+test('a slump is no count of loads', () => {
+  const { buttons } = paste('Load 1 10 yd slump 4 air 5.5', {
+    unit: 'cy',
+    taps: [{ tap: '10 yd' }],
+  });
+  expect(buttons).toEqual(['Deduct it', 'Done']);
+});

@@ -31,6 +31,7 @@ export const paste = {
   column: (name: string, at: number, sample = ''): string =>
     `${cut(name) || `Column ${at + 1}`} (${cut(sample)})`,
   difference: (gross: string, tare: string): string => `${gross} − ${tare}`,
+  steps: (name: string): string => `${cut(name, 13)} as a running total`,
   whichUnit: (text = '', stated?: Unit): string =>
     `${stated ? `The list says ${stated === 'tons' ? units.spelled.tons : UNITS[stated].toLowerCase()}${stated === 'cy' || stated === 'tons' ? ', and yards and tons are never converted' : ''}. ` : ''}Which unit is ${cut(text)} in?`,
   unit: (unit: Unit | 'comma', text = ''): string =>
@@ -57,7 +58,7 @@ export const paste = {
     named: 'Another line mentions this load.',
     size: 'Not the size of the other loads, or too much for one truck.',
     sum: 'Equals the other loads added up.',
-    note: 'Has a remark, or is not written like the other rows.',
+    note: 'Has a remark or a count of loads, or is unlike the other rows.',
     column: 'Tap the other figure if it has yet to come off the load.',
   },
   repeats: {
@@ -68,7 +69,7 @@ export const paste = {
       quantity < 0
         ? `A deduction of ${figure(quantity)} is already here. Tick this if it is another.`
         : 'The same figure is already here. Tick it if this is another load.',
-    twice: (): string => 'In the list twice.',
+    twice: (): string => 'This load, or its ticket, is in the list twice.',
   },
   noQuantity: (number: number): string => `Line ${number} has no quantity.`,
   deduct: 'Deduct it',

@@ -1,4 +1,4 @@
-import { mostly, present } from '@/core/helpers/lists';
+import { grouped, mostly, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { exactDifference } from '@/roadway/rounding';
 
@@ -41,7 +41,13 @@ function numbersHeld(name: string, all: readonly string[]) {
   const codes =
     new Set(all).size <= all.length / 2 ||
     (repeats && all.length <= FEW_KINDS && !all.join().includes('.'));
-  return gaps ? 'doubt' : codes && name ? 'kind' : 'figure';
+  // With no heading, a long number that most rows share may be their job.
+  const shared =
+    /^\d{3}/.test(all[0] ?? '') &&
+    [...grouped(all, String).values()].some(
+      ({ length }) => length > all.length / 2
+    );
+  return gaps ? 'doubt' : (name ? codes : shared) ? 'kind' : 'figure';
 }
 
 /** Any other column. `filled` tells something only where it is blank. */
@@ -71,7 +77,24 @@ function differenceOf(gross: Column, tare: Column): Column {
   return { name, fields, figures, holds: 'load' };
 }
 
-/** A table's columns, and gross less tare where none is headed Net. */
+/** The loads of a column that rises as a running total does. Only the user can say that it is one. */
+function stepsOf({ name, figures: totals }: Column): Column | undefined {
+  const figures = totals.map((one, at) => {
+    const value = one && exactDifference(one.value, totals[at - 1]?.value ?? 0);
+    return one && value ? { ...one, value, text: String(value) } : undefined;
+  });
+  const [first = 0, ...rest] = figures.map((one) => one?.value ?? 0);
+  // Only the last may be a part load.
+  const rises = rest.every((step, at) =>
+    at > 0 && at === rest.length - 1 ? step > 0 : step > first / 2
+  );
+  if (!first || !rest[0] || !rises || !says(name, ...QUANTITY, 'total'))
+    return undefined;
+  const fields = figures.map((one) => one?.text ?? '');
+  return { name: words.paste.steps(name), fields, figures, holds: 'figure' };
+}
+
+/** A table's columns and, where none is headed Net, gross less tare or a running total's steps. */
 export function columnsOf({ header, rows }: Table): Column[] {
   const all = ((header ?? rows[0])?.fields ?? []).map((_, at): Column => {
     const name = header?.fields[at] ?? '';
@@ -97,8 +120,11 @@ export function columnsOf({ header, rows }: Table): Column[] {
   const headed = (word: RegExp) => all.find(({ name }) => word.test(name));
   const tare = headed(/tare|empty/i);
   const gross = headed(/gross|loaded w/i) ?? headed(/^(weight|wt)\b/i);
-  if (!gross || !tare || headed(/net/i)) return all;
-  return [...all, differenceOf(gross, tare)];
+  if (headed(/net/i)) return all;
+  if (gross && tare) return [...all, differenceOf(gross, tare)];
+  const alone = (one: Column) =>
+    all.every((other) => other === one || other.holds !== 'load');
+  return [...all, ...present(all.filter(alone).map(stepsOf))];
 }
 
 /** The column headed as the ticket's, or else any of distinct numbers like one. */

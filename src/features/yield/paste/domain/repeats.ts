@@ -3,6 +3,7 @@ import { FULL_TRUCK } from '@/roadway/limits';
 
 import { numberKey, ticketKey } from '../../domain/record/ticket-numbers';
 import type { Cell, Entry, Known, Repeat } from './list';
+import { TIME } from './times';
 
 type Load = Pick<Known, 'ticketNo' | 'quantity'>;
 
@@ -28,6 +29,23 @@ function ticketNoOf(entry: Entry): string {
   const named = line.form === 'row' || /\bload \d/i.test(line.text);
   const long = cell.ticketNo.length > (mayRecur(entry) ? 3 : 2);
   return named || long ? cell.ticketNo : '';
+}
+
+/** A row apart from its ticket and time: the truck, its weights and the like. */
+function particularsOf({ line, cell, quantity }: Entry): string {
+  return [
+    quantity,
+    line.text.replace(cell.ticketNo, '').replace(TIME, ''),
+  ].join();
+}
+
+/** A ticket printed again under the next number has the truck and weight of the one before. */
+function reissued(all: Entry[]): Entry[] {
+  const rows = all.filter((one) => one.line.form === 'row' && isWeighed(one));
+  const trucks = rows.map((one) => particularsOf({ ...one, quantity: 0 }));
+  if (new Set(trucks).size < 2) return [];
+  const keys = rows.map(particularsOf);
+  return rows.filter((_, at) => keys[at] === keys[at - 1]);
 }
 
 /** Entries that repeat a number, an exact weight in one minute, or a run of exact weights. */
@@ -112,7 +130,8 @@ export function repeatsIn(all: Entry[], known: Known[]): Map<Cell, Repeat> {
     pair('changed', ({ quantity }) => Math.sign(quantity), rounded);
   const loose = ({ ticketNo }: Known) => !ticketNo;
   pair('alike', ({ quantity }) => quantity < 0, loose);
-  for (const { cell } of listedTwice(all.filter(({ quantity }) => quantity)))
+  const counting = all.filter(({ quantity }) => quantity);
+  for (const { cell } of [...listedTwice(counting), ...reissued(counting)])
     if (!found.has(cell)) found.set(cell, { why: 'twice' });
   return found;
 }

@@ -11,6 +11,7 @@ import {
 } from '../domain/list';
 import { isDoubted } from '../domain/preview';
 import { isWeighed } from '../domain/repeats';
+import { says } from '../domain/vocabulary';
 
 const { paste } = words;
 /** On one line, a number this many times another may be a count or a sum. */
@@ -100,7 +101,9 @@ export function offersFor(lines: readonly Line[], id?: string): Option[] {
       !one.anyway !== !anyway
   );
   const isCount = (one: Cell) =>
-    one !== cell && /^([2-9]|\d\d)$/.test(one.text);
+    one !== cell &&
+    /^([2-9]|\d\d)$/.test(one.text) &&
+    !says(/\w+\W*$/.exec(line.text.slice(0, one.at))?.[0] ?? '', 'other');
   const batch =
     line.form === 'odd' &&
     role === 'load' &&
