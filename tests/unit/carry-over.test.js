@@ -92,7 +92,7 @@ describe('mid-shift', () => {
 
   test('Distance orders what Yield does', async () => {
     const { values } = await offerAfter([SHIFT]);
-    expect(outcomeOf(SHIFT).sideQuestion.headline().figure).toBe('45.83 tons');
+    expect(outcomeOf(SHIFT).sideHeadline().figure).toBe('45.83 tons');
     expect(
       figuresOf({ tool: 'distance', ...values, target: '12000' }).needed
     ).toBe('45.83');

@@ -392,6 +392,19 @@ describe('starting from a day', () => {
     });
   });
 
+  test('Next day opens a lone lane, and orders to its planned end', () => {
+    const { values } = next({
+      ...{ rate: '165', start: '14000', end: '10000', width: '12' },
+      tickets: ['22', '22'],
+      checks: [{ afterTicket: 2, station: '13600' }],
+    });
+    expect(values).toMatchObject({
+      start: '13600',
+      end: '',
+      'more-station': '10000',
+    });
+  });
+
   test.each([
     ['a widening', {}, [600, 2000, 14, null]],
     ['a taper', { endWidth: '12' }, [600, 2000, 14, 12]],

@@ -62,7 +62,7 @@ test('a check is offered the route through lanes that were passed over', async (
 test('an order past the lane’s end says so, and what it leaves out', async () => {
   const app = await straightToL2();
   app.type({ 'more-station': '23100' });
-  expect(app.state().outcome.sideQuestion.headline().rest).toContain(
+  expect(app.state().outcome.sideHeadline().rest).toContain(
     'with L2 carried on past its end'
   );
   expect(leftOutText(app.analysis())).toContain('Taper, Turn lane');

@@ -25,6 +25,8 @@ export interface Validation {
   readonly skipped?: readonly string[];
   /** For some of them, a value that one key types again. */
   readonly again?: Readonly<Partial<Record<string, string>>>;
+  /** Those of a side question. A problem with one holds up only its answer. */
+  readonly aside?: readonly string[];
   readonly issues: readonly Issue[];
 }
 
@@ -179,11 +181,8 @@ export interface Outcome<Numbers = unknown> extends Validation {
   readonly summary?: () => string | null;
   /** Takes its place, where it gives one, while the entry bar is open. */
   readonly barHeadline?: () => Headline | null;
-  /** A side question, asked in the entry bar's place and answered in the strip. */
-  readonly sideQuestion?: {
-    readonly fields: readonly string[];
-    readonly headline: () => Headline | null;
-  };
+  /** The answer to a side question, which is asked in the entry bar's place. */
+  readonly sideHeadline?: () => Headline | null;
   readonly mistake?: UnitMistake | null;
   readonly choice?: OpenChoice | null;
   /** Says, at the top of a report, that the work is still going on. */
@@ -204,9 +203,10 @@ export interface Outcome<Numbers = unknown> extends Validation {
 }
 
 /** What keeps a calculation from being complete, invalid inputs first. */
-export function problemsOf({ issues }: Validation): Issue[] {
+export function problemsOf({ issues, aside }: Validation): Issue[] {
+  const own = issues.filter(({ field = '' }) => !aside?.includes(field));
   return [
-    ...issues.filter(({ kind }) => kind === 'invalid'),
-    ...issues.filter(({ kind }) => kind === 'needed'),
+    ...own.filter(({ kind }) => kind === 'invalid'),
+    ...own.filter(({ kind }) => kind === 'needed'),
   ];
 }

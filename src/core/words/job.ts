@@ -45,6 +45,8 @@ export const job = {
     `It has no course, and may be ${course}.`,
   unnamedAdvice: (count: number, course: string): string =>
     `${counted(count, 'record')} of this job with no course may be ${course}. If not, name the course there.`,
+  unnamedOwn: (course: string): string =>
+    `This record has no course, and may be ${course}. If not, name its course.`,
   nameAll: (count: number, course: string): string =>
     `Put ${count === 1 ? 'it' : 'them'} in ${course}`,
   anotherCourse: {

@@ -20,6 +20,7 @@ export const report = {
   method: 'Method',
   working: 'Formulas',
   userNotes: 'Notes',
+  onTheWay: 'Quantity on the way',
   plannedEnd: 'Planned end station',
   blank: 'blank',
   number: '#',

@@ -27,6 +27,12 @@ export const road = {
     `Moved to ${lane} at ${station}`,
   leftOff: (station: string, lane: string): string =>
     `Left off at ${inLane(station, lane)}`,
+  since: {
+    title: (now: string): string => `Was it ${now} from the start?`,
+    message: (old: string): string => `The log has road at ${old}.`,
+    always: 'Yes, correct it',
+    later: 'No, it changed at a station',
+  },
   hidden: {
     title: (count: number): string =>
       `Keep ${counted(count, 'hidden segment')}?`,

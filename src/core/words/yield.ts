@@ -33,6 +33,7 @@ export const yieldCheck = {
     under: 'Less material was used than calculated.',
     same: 'As much material was used as calculated.',
   },
+  farOff: 'That is very far off. Check what was typed.',
   placedBar: (percent: string): string => `Placed is ${percent} of theoretical`,
 
   aSegment: 'a segment',

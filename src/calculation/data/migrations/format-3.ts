@@ -119,7 +119,7 @@ function converted(values: Loose, oldRows: unknown, result: Loose = {}) {
   const averaged =
     Number(values['more-trucks']) > 0 && !values['more-loadSize'] && loads[0];
   const changed: Loose = {
-    stillPaving: byTicket,
+    stillPaving: byTicket && (result.unfinished === true || share < 0.9),
     ...(averaged && {
       'more-loadSize': fixed(exactSum(loads) / loads.length, 2),
     }),

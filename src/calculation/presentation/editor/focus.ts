@@ -24,9 +24,8 @@ export function focusNext(editor: Editor, from: string): void {
 
 /** Takes the user to the field or row that an issue names. */
 export function goTo(editor: Editor, issue: Issue): void {
-  const { sideQuestion } = editor.store.getState().outcome;
-  if (sideQuestion?.fields.includes(issue.field ?? ''))
-    editor.view.askSideQuestion();
+  const { aside } = editor.store.getState().outcome;
+  if (aside?.includes(issue.field ?? '')) editor.view.askSideQuestion();
   else editor.view.showForm();
   if (issue.row) editor.rowEntry?.open(editor, issue);
   else if (issue.field) editor.pad.focus(issue.field);

@@ -14,7 +14,7 @@ import { stretchTable } from './hand-over/spreadsheet/stretch-table';
 import { KINDS } from './kinds';
 import { lateAreas, lateDeductions, lateLoads } from './kinds/late-rows';
 import { progressChoice } from './kinds/progress';
-import { MORE_FIELDS } from './record/fields';
+import { MORE_NAMES } from './record/fields';
 import { BAR_FIELDS, type RecordTypes, YIELD_RECORD } from './record/rows';
 import { groupsOf } from './wording/figures';
 import { headlineOf, reachHeadline, summaryOf } from './wording/headline';
@@ -26,9 +26,6 @@ import { workingOf } from './wording/working';
 export interface YieldTypes extends RecordTypes {
   readonly numbers: Analysis;
 }
-
-/** "How much more" has a place of its own, so Next does not lead into it. */
-const MORE = Object.keys(MORE_FIELDS);
 
 function outcomeOf(analysis: Analysis): Outcome<Analysis> {
   const { parser, asphalt, stage } = analysis;
@@ -42,15 +39,19 @@ function outcomeOf(analysis: Analysis): Outcome<Analysis> {
     numbers: analysis,
     fields: parser.fields,
     issues: parser.issues,
-    skipped: MORE,
+    skipped: MORE_NAMES,
+    aside: MORE_NAMES,
     headline: headlineOf(analysis),
     summary: () => summaryOf(analysis),
     barHeadline: memoizeOne(() =>
       analysis.placed.totals.byTicket ? reachHeadline(analysis) : null
     ),
-    sideQuestion: { fields: MORE, headline: () => orderHeadline(analysis) },
+    sideHeadline: () => orderHeadline(analysis),
     unfinished: stage === 'whole' ? undefined : words.report.unfinished,
-    reportedAs: analysis.path.pieces[0] && { end: words.report.plannedEnd },
+    reportedAs: {
+      'more-onTheWay': words.report.onTheWay,
+      ...(analysis.path.pieces[0] && { end: words.report.plannedEnd }),
+    },
     choice: progressChoice(analysis),
     mistake:
       unitMistakeOf(analysis) ??

@@ -42,14 +42,18 @@ interface Shown extends Headline {
   readonly warning?: string;
 }
 
-function firstProblem(state: EditorState): Issue | undefined {
-  return barProblemOf(state) ?? problemsOf(state.outcome)[0];
+function firstProblem(state: EditorState, asked: boolean): Issue | undefined {
+  const { fields, issues, aside } = state.outcome;
+  return (
+    barProblemOf(state) ??
+    problemsOf({ fields, issues, aside: asked ? [] : aside })[0]
+  );
 }
 
 /** What the strip says: the answer, with whatever it lacks or leaves out. */
 function shownFor(state: EditorState, asked: boolean, typing: boolean): Shown {
   const { outcome, bar, barEdited } = state;
-  const problem = firstProblem(state);
+  const problem = firstProblem(state, asked);
   const cause = problem && words.common.named(problem.label, problem.message);
   if (cause && (problem.kind === 'invalid' || barProblemOf(state))) {
     return {
@@ -58,9 +62,7 @@ function shownFor(state: EditorState, asked: boolean, typing: boolean): Shown {
       problem: 'invalid',
     };
   }
-  const own = asked
-    ? outcome.sideQuestion?.headline()
-    : bar && outcome.barHeadline?.();
+  const own = asked ? outcome.sideHeadline?.() : bar && outcome.barHeadline?.();
   const headline = own ?? outcome.headline ?? NOTHING;
   // That a row is not counted while it is first being typed goes without saying.
   const uncounted = barEdited && (!typing || bar?.rowId !== null);
@@ -71,7 +73,7 @@ function shownFor(state: EditorState, asked: boolean, typing: boolean): Shown {
   // Next scrolls a field away just as its warning appears.
   const doubted = outcome.issues.find(
     ({ kind, field = '' }) =>
-      kind === 'warning' && !outcome.sideQuestion?.fields.includes(field)
+      kind === 'warning' && !outcome.aside?.includes(field)
   );
   return {
     ...headline,
@@ -196,7 +198,7 @@ export function Lead({
   const [, number = spaced, unit] =
     (lead && /^(\d\S*)( .+)$/.exec(spaced)) || [];
   function onPress(): void {
-    const first = firstProblem(editor.store.getState());
+    const first = firstProblem(editor.store.getState(), asked);
     if (problem && first) goTo(editor, first);
     else onToggle?.();
   }

@@ -10,7 +10,6 @@ import {
   type QuantityUnit,
   unitOf,
 } from '@/roadway/materials';
-import { shownSign } from '@/roadway/rounding';
 import { shortStation } from '@/roadway/stations';
 
 import { YIELD_FIELDS, type YieldValues } from '../record/fields';
@@ -63,7 +62,7 @@ export interface Analysis extends Surfaces {
   readonly latest: Tally | null;
   /**
    * - `whole`: the work is finished or, with no check, comes near its plan.
-   * - `paving`: it is going on.
+   * - `paving`: it is going on, as the log shows or the user has said.
    * - `unsaid`: it is short with no check, and only the user can say which.
    */
   readonly stage: 'whole' | 'paving' | 'unsaid';
@@ -98,20 +97,11 @@ function reportFlaw(parser: FieldParser<YieldValues>, mark: Mark): void {
   });
 }
 
-/**
- * Whether the plan has room for half a load more, or far more than was placed.
- * A total has no loads, and once it is said to be under way any room will do.
- */
-function isShort(
-  whole: Comparison,
-  { totals }: Placed,
-  { stillPaving }: YieldValues
-): boolean {
+/** Whether the plan has room for half a load more, or far more than was placed. */
+function isShort(whole: Comparison, { totals }: Placed): boolean {
   const room = -(differenceOf(whole) ?? 0);
   return (
-    (totals.usual
-      ? room >= totals.usual / 2
-      : stillPaving && shownSign(room) > 0) ||
+    room >= (totals.usual ?? Infinity) / 2 ||
     (Boolean(whole.net) && (yieldOf(whole) ?? Infinity) < SHORT_BELOW_PCT)
   );
 }
@@ -143,9 +133,8 @@ export function analyse(inputs: YieldInputs): Analysis {
   const bounded =
     (finish?.stationFt ?? null) !== null || !(road.endless || check);
   const whole = sound && bounded ? tallies.whole : null;
-  const short =
-    whole !== null && isShort(soFarAt(whole, theory), placed, values);
-  const going = !bounded || (short && (values.stillPaving || marks.length > 0));
+  const short = whole !== null && isShort(soFarAt(whole, theory), placed);
+  const going = !bounded || values.stillPaving || (short && marks.length > 0);
   const stage = finish
     ? 'whole'
     : going

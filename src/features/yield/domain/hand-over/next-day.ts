@@ -43,7 +43,8 @@ function lanesLeft(analysis: Analysis, taken: readonly Segment[]): Segment[] {
 
 /**
  * The same job, course and material from where the work ended, on what is left of
- * the plan. A lone lane's end was only that day's, so it is opened, unless it tapers.
+ * the plan. A lone lane's end may have been only that day's, so unless it tapers it
+ * is opened, and its station is kept only for "How much more".
  */
 export function carriedOn(analysis: Analysis): Template<RecordTypes> {
   const { inputs, path, road } = analysis;
@@ -99,7 +100,11 @@ export function carriedOn(analysis: Analysis): Template<RecordTypes> {
     segment.length === 1 &&
     !only.label &&
     (only.endStaFt ?? only.spreadRateLbSy) === null;
-  const values = { ...carried, direction: only.direction };
+  const values = {
+    ...carried,
+    direction: only.direction,
+    'more-station': opens ? (last?.segment.endStaFt ?? null) : null,
+  };
   return plain
     ? {
         values: {

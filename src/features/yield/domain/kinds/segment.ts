@@ -23,6 +23,7 @@ import type { Planned } from '../road/plan';
 import { withNewEnd } from './gate/lengthened';
 import { type Kind, numberedTable } from './kind';
 import { readLift } from './own-lift';
+import { matOf, sinceWhen } from './since-when';
 
 const { units, common } = words;
 const { columns } = words.rows;
@@ -155,7 +156,7 @@ export const SEGMENT: Kind = {
 
     const like = rowWithId(plan, rowId) ?? plan.at(-1);
     return (stamp) => {
-      const segments = upsert(rows.segment, {
+      const segment = {
         id: old?.id ?? stamp().id,
         ...stations,
         direction: directionOf(like?.sign ?? 1),
@@ -163,7 +164,8 @@ export const SEGMENT: Kind = {
         endWidthFt,
         ...lift,
         label: parser.values['segment-label'].trim(),
-      });
+      };
+      const segments = upsert(rows.segment, segment);
       // Whether a new segment was placed too is for the user to say.
       if (!old && rows.finish.some(({ stationFt }) => stationFt === null))
         return {
@@ -174,9 +176,12 @@ export const SEGMENT: Kind = {
       const renamed =
         old?.startStaFt === stations.startStaFt &&
         old.endStaFt === stations.endStaFt;
-      return renamed
+      const change = renamed
         ? { rows: withSegments(rows, segments, stamp) }
         : withNewEnd(analysis, segments, rowId);
+      if (rowId !== analysis.path.crew?.segment.id) return change;
+      const mat = matOf(segment, analysis);
+      return sinceWhen(analysis, mat, change) ?? change;
     };
   },
 

@@ -13,7 +13,7 @@ import { LIMITS, MOST_CHARACTERS } from '@/roadway/limits';
 const { choices, fields: labels } = words;
 
 /** The fields of "How much more". */
-export const MORE_FIELDS = {
+const MORE_FIELDS = {
   'more-station': stored('yieldInput.finishStaFt', field.station(labels.upTo)),
   'more-segment': stored('yieldInput.finishSegmentId', field.hidden()),
   'more-onTheWay': stored(
@@ -32,6 +32,8 @@ export const MORE_FIELDS = {
     quantityField(labels.loadSize)
   ),
 };
+
+export const MORE_NAMES = Object.keys(MORE_FIELDS);
 
 export const YIELD_FIELDS = {
   ...COMMON_FIELDS,
@@ -57,7 +59,7 @@ export const YIELD_FIELDS = {
     field.choice(choices.mode, ['total', 'tickets'])
   ),
   total: stored('yieldInput.totalQty', quantityField(labels.total)),
-  /** The user has said that a short result with no check is not the end. */
+  /** The user has said that the work goes on, which holds until a finish is logged. */
   stillPaving: stored('yieldInput.stillPaving', field.flag()),
   ...MORE_FIELDS,
 };

@@ -9,7 +9,9 @@ import { type Analysis, countedOf, wholeOf } from '../analysis';
 import {
   type Comparison,
   differenceOf,
+  isPlausible,
   spreadOver,
+  USUAL_LOAD,
   yieldOf,
 } from '../analysis/comparison';
 import { loadsLaid } from '../analysis/placed';
@@ -186,14 +188,14 @@ function checkHeadline(latest: Tally, analysis: Analysis): Headline | null {
 
 /** Before the first check, road that is not paved yet is no shortfall. */
 export function reachHeadline(analysis: Analysis): Headline | null {
-  const { forecast, placed, unit, inputs, plan } = analysis;
+  const { forecast, placed, unit, inputs, plan, stage } = analysis;
   const whole = wholeOf(analysis);
-  const short = whole.theoretical === null || verdictOf(whole) === 'under';
+  const going = stage === 'paving' || verdictOf(whole) === 'under';
   const { check, finish } = inputs.rows;
-  if (!whole.net || !short || check.length + finish.length > 0) return null;
+  if (!whole.net || !going || check.length + finish.length > 0) return null;
   const net = format.quantity(whole.net, unit);
   const planned = format.quantity(whole.theoretical, unit);
-  const place = forecast?.shouldReach;
+  const place = forecast?.shouldReach ?? forecast?.overrun;
   if (!place) {
     const rest = withBasis(checks.placedOfPlan(planned), analysis);
     return plan.length === 0 && whole.theoretical !== null
@@ -225,6 +227,16 @@ function endsUnloaded({ stage, whole, latest }: Analysis): boolean {
   );
 }
 
+function isFarOff(analysis: Analysis): boolean {
+  const { stage, placed, unit } = analysis;
+  const whole = wholeOf(analysis);
+  return (
+    stage === 'whole' &&
+    yieldOf(whole) !== null &&
+    !isPlausible(whole, placed.totals.usual ?? USUAL_LOAD[unit])
+  );
+}
+
 export function headlineOf(analysis: Analysis): Headline | null {
   const { unit, stage, latest } = analysis;
   const whole = wholeOf(analysis);
@@ -239,6 +251,7 @@ export function headlineOf(analysis: Analysis): Headline | null {
     return { ...main, rest: text.ifFinished(main.rest) };
   if (main && endsUnloaded(analysis))
     return { ...main, detail: words.gate.noLoad };
+  if (main && isFarOff(analysis)) return { ...main, caveat: text.farOff };
   if (main) return main;
   if (whole.net !== null)
     return { figure: format.quantity(whole.net, unit), rest: text.isNet };

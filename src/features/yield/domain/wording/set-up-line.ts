@@ -21,7 +21,10 @@ export function setUpLine({
   const material = words.choices.material[values.material];
   const segment = path.crew?.segment;
   if (!segment) return material;
-  const { label, startStaFt, endStaFt, widthFt, index } = segment;
+  const { label, startStaFt, widthFt, index } = segment;
+  const last = path.points.at(-1);
+  const endStaFt =
+    (last?.kind === 'finish' ? last.at?.stationFt : null) ?? segment.endStaFt;
   const each = asphalt ? theory?.perSquareFoot[index] : undefined;
   const start = shortStation(startStaFt);
   return dotted([

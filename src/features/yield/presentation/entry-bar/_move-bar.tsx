@@ -83,9 +83,14 @@ function SegmentPicker(): ReactNode {
 
 /** A change of width goes on from where it left off, and still does after a correction. */
 function leaveOffAt(editor: YieldEditor, keys: string): void {
-  const { 'move-left': left, 'move-start': start } = editor.barForm.getValues();
+  const {
+    'move-left': left,
+    'move-start': start,
+    'move-segment': chosen,
+  } = editor.barForm.getValues();
   const follows =
-    start === left && (left || editor.store.getState().bar?.rowId);
+    start === left &&
+    (left || chosen === NEW_SEGMENT || editor.store.getState().bar?.rowId);
   editor.edit({
     barValues: { 'move-left': keys, ...(follows && { 'move-start': keys }) },
   });

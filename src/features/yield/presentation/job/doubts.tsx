@@ -135,7 +135,9 @@ export function OpenDoubt({ jobs }: Pick<DoubtProps, 'jobs'>): ReactNode {
   const doubt = job.open.doubt ?? unnamed[0]?.doubt;
   const why =
     doubt?.kind === 'unnamed'
-      ? text.unnamedAdvice(unnamed.length, doubt.course)
+      ? unnamed.every(({ id }) => id === job.open.id)
+        ? text.unnamedOwn(doubt.course)
+        : text.unnamedAdvice(unnamed.length, doubt.course)
       : doubt && doubt.kind !== 'course'
         ? job.open.problem
         : overrunBy(job).map(problemText)[0];

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
+import { problemsOf } from '@/calculation/domain/outcome';
 import { useEditorState } from '@/calculation/presentation/editor/editor';
 import { Choice } from '@/calculation/presentation/form/choice';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
@@ -14,6 +15,7 @@ import { words } from '@/core/words';
 
 import { NONE_ON_THE_WAY } from '../../domain/record/on-the-way';
 import { setUpLine } from '../../domain/wording/set-up-line';
+import { watchSetUp } from '../commands/set-up';
 import {
   useDebouncedAnalysis,
   useHasLoads,
@@ -50,18 +52,15 @@ function SetUpLine({
 
 /** The material and section. On a phone they fold to a line once loads are logged. */
 export function SetUp(): ReactNode {
-  const { pad, edit } = useYieldEditor();
+  const editor = useYieldEditor();
+  const { pad, edit } = editor;
+  useEffect(() => watchSetUp(editor), [editor]);
   const { wide } = useViewport();
   const foldable = useHasLoads() && !wide;
   const [open, setOpen] = useState(false);
-  const wanting = useEditorState(({ outcome: { issues, sideQuestion } }) =>
-    issues.some(
-      ({ kind, field, row }) =>
-        kind !== 'warning' &&
-        !row &&
-        field &&
-        field !== 'total' &&
-        !sideQuestion?.fields.includes(field)
+  const wanting = useEditorState(({ outcome }) =>
+    problemsOf(outcome).some(
+      ({ field, row }) => !row && field && field !== 'total'
     )
   );
   // It stays open afterwards, or it would fold under the finger that mends it.

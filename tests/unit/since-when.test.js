@@ -1,0 +1,65 @@
+import { finishRow } from '@/features/yield/presentation/commands/rows';
+import { watchSetUp } from '@/features/yield/presentation/commands/set-up';
+
+import { inspect } from '../support/inspector';
+
+/** Two loads of 22 tons, checked at 4+00: 165 lb/sy on 12 ft. */
+const CHECKED = {
+  tickets: ['22', '22'],
+  checks: [{ afterTicket: 2, station: '400' }],
+};
+const LANE = { start: '0', width: '12' };
+
+async function retyped(values, name, keys) {
+  const app = await inspect(values);
+  watchSetUp(app.editor);
+  app.editor.pad.entered(name, true);
+  app.type({ [name]: keys });
+  app.editor.pad.close();
+  await Promise.resolve();
+  return app;
+}
+
+describe.each([
+  ['width', '15', 'Was it 15 ft from the start?', 'move-width'],
+  ['rate', '206.25', 'Was it 206.25 lb/sy from the start?', 'move-rate'],
+])('a %s retyped after a check', (name, keys, title, field) => {
+  test('corrects the road so far, if the user says so', async () => {
+    const app = await retyped({ ...LANE, ...CHECKED }, name, keys);
+    expect(app.question().title).toBe(title);
+    await app.answer('dialog-cancel');
+    expect(app.figures()['so-far-yield']).toBe('80.0');
+  });
+
+  test('otherwise holds from a station on', async () => {
+    const app = await retyped({ ...LANE, ...CHECKED }, name, keys);
+    await app.answer('since-station');
+    expect(app.state().typed).toMatchObject({
+      [field]: keys,
+      'move-left': '400',
+      'move-start': '400',
+    });
+    finishRow(app.editor);
+    app.loads(2, '27.5');
+    app.check(800);
+    expect(app.figures()['so-far-theoretical']).toBe('99.00');
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+
+  test('asks nothing before the log has road', async () => {
+    const app = await retyped({ ...LANE, tickets: ['22'] }, name, keys);
+    expect(app.question()).toBeNull();
+  });
+});
+
+test('the crew’s segment is asked about too', async () => {
+  const app = await inspect({ segments: [LANE], ...CHECKED });
+  app.correct('segment', 0, { 'segment-width': '15' });
+  await app.answer('since-station');
+  expect(app.rows().segment[0].widthFt).toBe(12);
+  expect(app.state().typed['move-width']).toBe('15');
+  app.close();
+  app.correct('segment', 0, { 'segment-width': '15' });
+  await app.answer('since-start');
+  expect(app.figures()['so-far-yield']).toBe('80.0');
+});
