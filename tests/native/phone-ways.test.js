@@ -119,6 +119,22 @@ test('a row opens selected once its input has the focus, unless a key is already
   select.mockRestore();
 });
 
+test('a late focus does not open the keypad under a question', async () => {
+  await launch('/yield');
+  await keys('165 0  12', 'rate');
+  await tap('key-hide', 'mode-tickets', 'add-ticket');
+  await keys('22 ');
+  await tap('add-check');
+  await keys('200 ');
+  await tap('close-bar', 'edit-setup');
+  await keys('180 ', 'rate');
+  expect(shows('since-station')).toBe(true);
+  const behind = { includeHiddenElements: true };
+  fireEvent(screen.getByTestId('start', behind), 'focus');
+  await settle();
+  expect(screen.queryByTestId('key-next', behind)).toBeNull();
+});
+
 test('typing replaces what Same filled in', async () => {
   await launch('/yield');
   await tap('mode-tickets', 'add-ticket');

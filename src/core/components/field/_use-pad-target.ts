@@ -9,6 +9,7 @@ import {
 import { Keyboard, Platform, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
+import { useFeedback } from '../../feedback/feedback-store';
 import { keysAfter, type Mask } from '../../pad/masked-keys';
 import { usePad } from '../../pad/pad-store';
 import { select, watchReplacing } from './_selection';
@@ -40,6 +41,7 @@ export function usePadTarget(
   { id, keys, keypad, mask, onChange, onNext }: Typing
 ): Wired {
   const pad = usePad();
+  const feedback = useFeedback();
   const active = useStore(pad.store, (state) => state.active === id);
   const [letters, setLetters] = useState(false);
   const replacing = useRef(false);
@@ -123,12 +125,15 @@ export function usePadTarget(
     shown,
     systemKeyboard,
     focus,
-    // A phone reports focus late. By then a key may be in, and must stay. With
-    // none, it selects again: Android selects nothing in an input as it mounts.
-    onFocus: () =>
-      pad.store.getState().active === id && !replacing.current
-        ? pad.entered(id, !systemKeyboard)
-        : enter(),
+    // A phone reports focus late. By then a question may have closed the keypad,
+    // or a key may be in, and must stay. With none, it selects again: Android
+    // selects nothing in an input as it mounts.
+    onFocus() {
+      const entered = pad.store.getState().active === id;
+      if (!entered && feedback.store.getState().question) return;
+      if (entered && !replacing.current) pad.entered(id, !systemKeyboard);
+      else enter();
+    },
     onBlur() {
       if (!refocusing.current) return pad.left(id);
       refocusing.current = false;
