@@ -28,6 +28,9 @@ export const LIMITS = {
   turnout: positive(1000),
 } as const satisfies Record<string, Limit>;
 
+/** No lift of asphalt is this thick, so its point may be missing. */
+export const THICK_MAT = { depthIn: 10, rateLbSy: 1100 } as const;
+
 /** A spread rate's limit, by what it is given in. */
 export const RATE_LIMITS = {
   perSy: LIMITS.rate,

@@ -299,3 +299,25 @@ test('a whole result that is very far off says so', () => {
   expect(caveatOf('2')).toMatch(/far off/);
   expect(caveatOf('12')).toBeUndefined();
 });
+
+test('a reach says that it counts the extra areas since the check', async () => {
+  const app = await inspect({
+    ...{ start: '0', width: '12', tickets: ['22', '22', '22'] },
+    checks: [{ afterTicket: 2, station: '400' }],
+  });
+  // 100 sy take 8.25 tons, which leaves 13.75 for 125 ft.
+  app.add({ kind: 'area' }, { 'area-size': '100' });
+  expect(app.state().outcome.headline.detail).toBe(
+    'Loads should reach 5+25.00, with 1 extra area done'
+  );
+});
+
+test.each([
+  [{ rate: '1655' }, 'rate'],
+  [{ method: 'thicknessGmm', gmm: '2.5', density: '93', depth: '15' }, 'depth'],
+])('%j is thicker than any lift of asphalt', (values, field) => {
+  const { issues } = outcomeOf({ start: '0', width: '12', ...values });
+  expect(issues).toContainEqual(
+    expect.objectContaining({ kind: 'warning', field })
+  );
+});

@@ -1,5 +1,5 @@
 import { words } from '@/core/words';
-import { isSuspect, LIMITS } from '@/roadway/limits';
+import { isSuspect, LIMITS, THICK_MAT } from '@/roadway/limits';
 import { isByRate, type Lift, methodOf } from '@/roadway/materials';
 import { parseNumber } from '@/roadway/numbers';
 
@@ -35,11 +35,18 @@ export function lacksDepth(lift: Lift, values: CommonValues): boolean {
 }
 
 /** A thin lift is normal for asphalt, and a typo for anything else. */
-export function isSuspectDepth(
+export function depthWarning(
   depthIn: number,
   { material }: CommonValues
-): boolean {
-  return material !== 'asphalt' && isSuspect(depthIn, LIMITS.depth);
+): string | null {
+  if (material === 'asphalt')
+    return depthIn >= THICK_MAT.depthIn ? suspect.thick : null;
+  return isSuspect(depthIn, LIMITS.depth) ? suspect.depth : null;
+}
+
+export function rateWarning(rateLbSy: number): string | null {
+  if (rateLbSy >= THICK_MAT.rateLbSy) return suspect.thick;
+  return isSuspect(rateLbSy, LIMITS.rate) ? suspect.rate : null;
 }
 
 /** A lift's own rate or its depth, whichever the method goes by. */
@@ -53,14 +60,10 @@ export function liftText(lift: Lift, values: CommonValues): string {
 
 export function liftWarning(lift: Lift, values: CommonValues): string | null {
   const own = ownRateOf(lift, values);
-  if (own === null) {
-    return needsDepth(values) && isSuspectDepth(lift.depthIn ?? 0, values)
-      ? suspect.depth
-      : null;
-  }
-  if (isSuspect(own, LIMITS.rate)) return suspect.rate;
+  if (own === null)
+    return needsDepth(values) ? depthWarning(lift.depthIn ?? 0, values) : null;
   const common = parseNumber(values.rate).unwrapOr(0);
   return needsDepth(values) && Math.abs(own - common) < common * LIKE_SHARE
     ? suspect.ownRate
-    : null;
+    : rateWarning(own);
 }

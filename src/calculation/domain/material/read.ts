@@ -4,7 +4,7 @@ import { isByRate, type MaterialParams, methodOf } from '@/roadway/materials';
 
 import type { CommonValues } from '../common-fields';
 import type { FieldParser, NameIn, ParseOptions } from '../field-parser';
-import { isSuspectDepth, needsDepth } from './lift';
+import { depthWarning, needsDepth, rateWarning } from './lift';
 
 /** Null for a rate in lb/sy, which asks for no depth. */
 export function readDepth<Values extends CommonValues>(
@@ -15,9 +15,8 @@ export function readDepth<Values extends CommonValues>(
   const { values } = parser;
   if (!needsDepth(values)) return null;
   const depth = parser.number(name, options);
-  if (depth !== null && isSuspectDepth(depth, values)) {
-    parser.warnOnLeaving(name, words.suspect.depth);
-  }
+  const warning = depthWarning(depth ?? 0, values);
+  if (warning) parser.warnOnLeaving(name, warning);
   return depth;
 }
 
@@ -28,9 +27,8 @@ export function readRate<Values extends CommonValues>(
   options?: ParseOptions
 ): number | null {
   const rate = parser.number(name, options);
-  if (rate !== null && isSuspect(rate, LIMITS.rate)) {
-    parser.warnOnLeaving(name, words.suspect.rate);
-  }
+  const warning = rateWarning(rate ?? 0);
+  if (warning) parser.warnOnLeaving(name, warning);
   return rate;
 }
 

@@ -77,7 +77,9 @@ export const AREA: Kind = {
   skipped: (values) => [
     'area-depth',
     'area-rate',
-    ...(values['area-size'] ? (['area-length', 'area-width'] as const) : []),
+    ...(values['area-size'] && !values['area-length']
+      ? (['area-length', 'area-width'] as const)
+      : []),
   ],
 
   read(parser, analysis, rowId) {

@@ -18,7 +18,7 @@ import {
 import { soFarAt, stretchTo } from '../analysis/tallies';
 import { loadReachOf, shouldReachText, verdictOf } from './headline';
 import { orderGroups } from './how-much-more';
-import { withHeading } from './places';
+import { withAreas, withHeading } from './places';
 
 const text = words.yield;
 const { checks } = words;
@@ -131,7 +131,10 @@ function aheadGroups(analysis: Analysis): FigureGroup[] {
     load && { key: 'load-should', label: checks.loadShould, text: load.should },
     reach && {
       key: 'should-reach',
-      label: withHeading(checks.shouldReachLabel, analysis),
+      label: withAreas(
+        withHeading(checks.shouldReachLabel, analysis),
+        analysis
+      ),
       text: reach,
     },
   ]);

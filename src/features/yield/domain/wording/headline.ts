@@ -18,7 +18,7 @@ import { loadsLaid } from '../analysis/placed';
 import { soFarAt, stretchTo, type Tally } from '../analysis/tallies';
 import { sumBetween } from '../analysis/theory';
 import { widthAt } from '../road/plan';
-import { loadsReachText, placeText, withHeading } from './places';
+import { loadsReachText, placeText, withAreas, withHeading } from './places';
 
 const text = words.yield;
 const { checks, notes } = words;
@@ -174,7 +174,7 @@ function checkHeadline(latest: Tally, analysis: Analysis): Headline | null {
           ? checks.soFarTo(station)
           : checks.soFarLead(format.percent(percent), station),
       detail: reach
-        ? withHeading(checks.shouldReach(reach), analysis)
+        ? withAreas(withHeading(checks.shouldReach(reach), analysis), analysis)
         : (leftOutAt(latest, analysis) ??
           (load ? checks.loadGoing(load.goes, load.should) : undefined)),
       caveat:
@@ -208,9 +208,9 @@ export function reachHeadline(analysis: Analysis): Headline | null {
     lead: loads > 0 ? checks.loadsShouldReach(loads) : checks.shouldReachLabel,
     figure,
     reading: { lead: notes.shouldReach, figure },
-    rest: checks.withAreas(
+    rest: withAreas(
       withBasis(withHeading(words.more.atPlan, analysis), analysis),
-      analysis.areas.length
+      analysis
     ),
     caption:
       whole.theoretical === null

@@ -12,7 +12,13 @@ import type { Analysis } from '../analysis';
 import type { Forecast, Order } from '../analysis/forecast';
 import { lanesLeftOut } from '../road/ahead';
 import { isPastEnd } from '../road/plan';
-import { laneName, placeText, reachText, withHeading } from './places';
+import {
+  laneName,
+  placeText,
+  reachText,
+  withAreas,
+  withHeading,
+} from './places';
 
 const { more } = words;
 
@@ -138,7 +144,7 @@ export function orderHeadline(analysis: Analysis): Headline | null {
     return { figure: more.noLoadSize, rest: more.noLoadSizeAdvice };
   if (leading.toOrder === null) {
     return onTheWay
-      ? { lead: reaches, figure: reach, rest: basis }
+      ? { lead: reaches, figure: reach, rest: withAreas(basis, analysis) }
       : { figure: more.noEnd, rest: more.noEndAdvice };
   }
   const surplus = isSurplus(leading);
@@ -148,6 +154,6 @@ export function orderHeadline(analysis: Analysis): Headline | null {
     figure: format.quantity(Math.abs(leading.toOrder), unit),
     rest: more.toStation(targetText(analysis), basis),
     caption: loadsText(leading, forecast, analysis) ?? undefined,
-    detail: onTheWay ? `${reaches} ${reach}` : undefined,
+    detail: onTheWay ? withAreas(`${reaches} ${reach}`, analysis) : undefined,
   };
 }

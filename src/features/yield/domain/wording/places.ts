@@ -45,6 +45,12 @@ export function loadsReachText(analysis: Analysis): string {
     : reach;
 }
 
+/** A reach takes every extra area as laid, which is said where no check has counted them all. */
+export function withAreas(text: string, { areas, latest }: Analysis): string {
+  const unchecked = areas.length > (latest?.areas ?? 0);
+  return words.checks.withAreas(text, unchecked ? areas.length : 0);
+}
+
 /** Says which way a forecast goes, while the log has not shown it. */
 export function withHeading(
   text: string,
