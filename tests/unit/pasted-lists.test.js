@@ -652,3 +652,23 @@ test('a slump is no count of loads', () => {
   });
   expect(buttons).toEqual(['Deduct it', 'Done']);
 });
+
+test.each([
+  ['% Used', '100', '50'],
+  ['Percent Placed', '100', '50'],
+  ['Waste %', '0', '10'],
+])('a column of %s doubts its part load, and is no tons', (name, all, part) => {
+  const text = `Ticket,Net Tons,${name}\n70011,21.45,${all}\n70012,22.10,${all}\n70013,20.87,${part}`;
+  const { doubted, net, lines } = paste(text);
+  expect([doubted, net]).toEqual([[4], 43.55]);
+  expect(lines.at(-1)).toMatchObject({
+    text: `70013 · ${name}: ${part}`,
+    cells: [{ value: 20.87 }],
+  });
+});
+
+test('a ticket that another row replaces starts unticked', () => {
+  const text =
+    'Ticket,Truck,Net Tons,Replaces Ticket\n70011,12,21.45,\n70012,7,21.10,\n70013,7,22.10,70012';
+  expect(paste(text)).toMatchObject({ doubted: [3], net: 43.55 });
+});

@@ -11,6 +11,7 @@ const FEW_KINDS = 8;
 const CODE = /^[^\d/:]{0,12}\d[\w -]*$/;
 const SERIAL = /^[\w#'-]{0,9}\d{3}\w?$/;
 const FLAG = /^([01xyn]|yes|no|true|false)$/i;
+const PERCENT = /%|percent|pct/i;
 const TRUCK_STATION_OR_PRICE = /^t-?\d{1,3}$|^\d+\+\d\d|^\$/i;
 
 export interface Column {
@@ -20,9 +21,10 @@ export interface Column {
   readonly holds: ReturnType<typeof numbersHeld | typeof wordsHeld>;
 }
 
-/** A column of numbers. A `figure` may be the load, and a `doubt` may be waste. */
+/** A column of numbers. A `figure` may be the load, a `doubt` may be waste, and a `share` is a percent of it. */
 function numbersHeld(name: string, all: readonly string[]) {
   const gaps = all.some((field) => /^[0.]*$/.test(field));
+  if (PERCENT.test(name) && !says(name, 'other')) return 'share';
   if (says(name, 'minus', 'void') && !/time/i.test(name)) {
     const plain = saysOnly(name, 'minus', 'void', ...QUANTITY);
     return plain && (gaps || says(name, ...QUANTITY)) ? 'waste' : 'doubt';
@@ -104,7 +106,10 @@ export function columnsOf({ header, rows }: Table): Column[] {
       return one && { ...one, unit: one.unit ?? unit, weighed };
     });
     const filled = present(fields);
-    const flags = !weighed && filled.every((field) => FLAG.test(field));
+    const flags =
+      !weighed &&
+      !PERCENT.test(name) &&
+      filled.every((field) => FLAG.test(field));
     // With no heading, a code that rows share may be their job.
     const coded =
       !name &&

@@ -49,11 +49,17 @@ function withTitles(lines: Line[], least: number, most: number): Line[] {
   });
 }
 
-/** The ticket numbers and weights that a remark or a voided row speaks of. */
+/** The ticket numbers and weights that a remark or a row speaks of. */
 export function namedBy(line: Line): (string | number)[] {
   const { form, wording, text, cells } = line;
   if (form === 'row' && cells[0]?.value === 0)
     return [numberKey(cells[0].ticketNo) || 0];
+  // A row that holds another's ticket number may replace it.
+  if (form === 'row')
+    return text
+      .split(' · ')
+      .filter((field) => /^\d{4,}$/.test(field) && field !== cells[0]?.ticketNo)
+      .map(numberKey);
   const figure = wording && saysOnly(wording, 'total', 'other', ...QUANTITY);
   if (form !== 'odd' || figure) return [];
   const numbers = text.match(/[a-z]*-?\d{3,}\b(?!\.\d)|(?<=#|load )\d+/gi);

@@ -19,7 +19,14 @@ function remarksIn(
   const bare = mostly(fields, (field) => !WORD.test(field));
   const counts = !numbered && COUNT.test(name);
   const shared = fields.length > 1 && new Set(fields).size === 1;
+  const whole = says(name, 'minus', 'void') ? 0 : 100;
   return fields.map((field) => {
+    if (holds === 'share')
+      return field &&
+        parseFloat(field) !== whole &&
+        says(name, 'minus', 'void', 'placed', 'load')
+        ? name
+        : '';
     const warns = says(field, 'void', 'minus');
     if (holds === 'note')
       return PLACE.test(field) || (shared && !warns) ? '' : field;

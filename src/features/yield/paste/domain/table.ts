@@ -109,7 +109,14 @@ export function readTable(
     const kind = dotted(
       sorting.map((one) => paste.kind(one.name, one.fields[at]))
     );
-    const text = dotted([ticketNo, ...of(shown)]);
+    const text = dotted([
+      ticketNo,
+      ...shown.map(({ name, fields, holds }) =>
+        holds === 'share'
+          ? fields[at] && paste.kind(name, fields[at])
+          : fields[at]
+      ),
+    ]);
     const wording = wordsOf(remark).join(' ');
     return { number, text, cells, wording, form: 'row', ticketed, kind, note };
   });

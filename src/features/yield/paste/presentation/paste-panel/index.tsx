@@ -18,8 +18,8 @@ import { type Adding, Footer } from './_footer';
 import { CELLS_PER_PART, LineView } from './_line';
 
 const { paste } = words;
-/** The lines under a heading that are shown with it. */
-const MOST_HEADED = 6;
+/** The lines that are shown with a remark: those before it, and those that it may head. */
+const AROUND = { before: 4, after: 6 };
 
 interface PastePanelProps extends Adding {
   readonly list: List;
@@ -38,7 +38,7 @@ export function PastePanel(props: PastePanelProps): ReactNode {
   const { lines, step } = preview;
   const reviewing = step === 'review';
   const doubted = lines.filter(isDoubted);
-  // Words with no number may be about the load above them, or head those below.
+  // Words with no number may be about the loads above them, or head those below.
   const wordy = lines.map(
     (line) =>
       isDoubted(line) &&
@@ -48,7 +48,9 @@ export function PastePanel(props: PastePanelProps): ReactNode {
   const toCheck = lines.filter(
     (line, at) =>
       isDoubted(line) ||
-      wordy.slice(Math.max(0, at - MOST_HEADED), at + 2).includes(true)
+      wordy
+        .slice(Math.max(0, at - AROUND.after), at + 1 + AROUND.before)
+        .includes(true)
   );
   const items = (reviewing ? toCheck : lines).flatMap((line) =>
     indexesTo(Math.ceil(line.cells.length / CELLS_PER_PART) || 1).map(
