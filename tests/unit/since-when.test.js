@@ -1,7 +1,9 @@
+import { mayLeave } from '@/calculation/presentation/editor/leaving';
+import { leftOutText } from '@/features/yield/domain/wording/how-much-more';
 import { finishRow } from '@/features/yield/presentation/commands/rows';
 import { watchSetUp } from '@/features/yield/presentation/commands/set-up';
 
-import { inspect } from '../support/inspector';
+import { inspect, WAYS } from '../support/inspector';
 
 /** Two loads of 22 tons, checked at 4+00: 165 lb/sy on 12 ft. */
 const CHECKED = {
@@ -27,7 +29,7 @@ describe.each([
   test('corrects the road so far, if the user says so', async () => {
     const app = await retyped({ ...LANE, ...CHECKED }, name, keys);
     expect(app.question().title).toBe(title);
-    await app.answer('dialog-cancel');
+    await app.answer('since-start');
     expect(app.figures()['so-far-yield']).toBe('80.0');
   });
 
@@ -46,10 +48,52 @@ describe.each([
     expect(app.figures()['so-far-yield']).toBe('100.0');
   });
 
+  test('is put back if the question is dismissed', async () => {
+    const app = await retyped({ ...LANE, ...CHECKED }, name, keys);
+    await app.answer('dialog-cancel');
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+
+  test.each(Object.keys(WAYS).slice(1))(
+    'is asked about by %s, with its field still open',
+    async (way) => {
+      const app = await inspect({ ...LANE, ...CHECKED });
+      watchSetUp(app.editor);
+      app.editor.pad.entered(name, true);
+      app.type({ [name]: keys });
+      WAYS[way](app);
+      await app.answer('since-station');
+      expect(app.state().bar.kind).toBe('move');
+      expect(app.figures()['so-far-yield']).toBe('100.0');
+    }
+  );
+
+  test('is asked about by the Save of leaving', async () => {
+    const app = await retyped({ ...LANE, ...CHECKED }, name, keys);
+    void mayLeave(app.editor, app.saver);
+    for (let turn = 0; turn < 10; turn++) await Promise.resolve();
+    await app.answer('leave-save');
+    await app.answer('since-start');
+    expect(app.figures()['so-far-yield']).toBe('80.0');
+  });
+
   test('asks nothing before the log has road', async () => {
     const app = await retyped({ ...LANE, tickets: ['22'] }, name, keys);
     expect(app.question()).toBeNull();
   });
+});
+
+test('a widening keeps the planned end, and its order leaves nothing out', async () => {
+  const app = await retyped(
+    { ...LANE, end: '1000', ...CHECKED },
+    'width',
+    '15'
+  );
+  await app.answer('since-station');
+  finishRow(app.editor);
+  // 600 ft by 15 ft is 1000 sy.
+  expect(app.figures().order).toBe('82.50');
+  expect(leftOutText(app.analysis())).toBeNull();
 });
 
 test('the crew’s segment is asked about too', async () => {

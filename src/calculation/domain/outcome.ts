@@ -202,9 +202,14 @@ export interface Outcome<Numbers = unknown> extends Validation {
   readonly stoppedAt?: () => PavingPoint | null;
 }
 
+/** The issues that bear on the main result. */
+export function mainIssuesOf({ issues, aside }: Validation): Issue[] {
+  return issues.filter(({ field = '' }) => !aside?.includes(field));
+}
+
 /** What keeps a calculation from being complete, invalid inputs first. */
-export function problemsOf({ issues, aside }: Validation): Issue[] {
-  const own = issues.filter(({ field = '' }) => !aside?.includes(field));
+export function problemsOf(validation: Validation): Issue[] {
+  const own = mainIssuesOf(validation);
   return [
     ...own.filter(({ kind }) => kind === 'invalid'),
     ...own.filter(({ kind }) => kind === 'needed'),

@@ -10,7 +10,8 @@ export const road = {
   crewAt: (place: string): string => `From ${place}`,
   noPlan: 'Enter the start station and width first.',
   unreached: 'Not reached, so not counted',
-  placedArea: (area: string): string => `${area} placed`,
+  placedArea: (area: string, length: string): string =>
+    `${area} placed over ${length}`,
 
   moveOrSkip: 'Move or skip',
   wentOnIn: 'Went on in',
@@ -32,6 +33,7 @@ export const road = {
     message: (old: string): string => `The log has road at ${old}.`,
     always: 'Yes, correct it',
     later: 'No, it changed at a station',
+    where: 'Say where it changed.',
   },
   hidden: {
     title: (count: number): string =>

@@ -9,7 +9,7 @@ import {
 import { parseNumber } from '@/roadway/numbers';
 
 import type { FieldParser } from '../field-parser';
-import type { Note } from '../outcome';
+import { mainIssuesOf, type Note } from '../outcome';
 import { chosenDensity, densityText } from './density';
 
 const { notes } = words;
@@ -96,7 +96,7 @@ export function materialNotes(
   params: MaterialParams | null,
   effects: Effects
 ): Note[] {
-  const warnings = parser.issues
+  const warnings = mainIssuesOf(parser)
     .filter(({ kind }) => kind === 'warning')
     .map(({ label, message }): Note => {
       const text = words.common.named(label, message);

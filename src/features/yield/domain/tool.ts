@@ -14,7 +14,6 @@ import { stretchTable } from './hand-over/spreadsheet/stretch-table';
 import { KINDS } from './kinds';
 import { lateAreas, lateDeductions, lateLoads } from './kinds/late-rows';
 import { progressChoice } from './kinds/progress';
-import { MORE_NAMES } from './record/fields';
 import { BAR_FIELDS, type RecordTypes, YIELD_RECORD } from './record/rows';
 import { groupsOf } from './wording/figures';
 import { headlineOf, reachHeadline, summaryOf } from './wording/headline';
@@ -39,8 +38,8 @@ function outcomeOf(analysis: Analysis): Outcome<Analysis> {
     numbers: analysis,
     fields: parser.fields,
     issues: parser.issues,
-    skipped: MORE_NAMES,
-    aside: MORE_NAMES,
+    skipped: parser.aside,
+    aside: parser.aside,
     headline: headlineOf(analysis),
     summary: () => summaryOf(analysis),
     barHeadline: memoizeOne(() =>

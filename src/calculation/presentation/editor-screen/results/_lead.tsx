@@ -13,6 +13,7 @@ import { words } from '@/core/words';
 import {
   type Headline,
   type Issue,
+  mainIssuesOf,
   type OpenChoice,
   problemsOf,
 } from '../../../domain/outcome';
@@ -71,10 +72,7 @@ function shownFor(state: EditorState, asked: boolean, typing: boolean): Shown {
     !(own && asked && problem.row) &&
     (problem.filled ? cause : words.editor.enter(problem.label));
   // Next scrolls a field away just as its warning appears.
-  const doubted = outcome.issues.find(
-    ({ kind, field = '' }) =>
-      kind === 'warning' && !outcome.aside?.includes(field)
-  );
+  const doubted = mainIssuesOf(outcome).find(({ kind }) => kind === 'warning');
   return {
     ...headline,
     warning: doubted && words.common.named(doubted.label, doubted.message),

@@ -12,7 +12,7 @@ import {
 } from '@/roadway/materials';
 import { shortStation } from '@/roadway/stations';
 
-import { YIELD_FIELDS, type YieldValues } from '../record/fields';
+import { MORE_NAMES, YIELD_FIELDS, type YieldValues } from '../record/fields';
 import type { YieldInputs } from '../record/rows';
 import { roadOf } from '../road/ahead';
 import { type Path, trace } from '../road/path';
@@ -108,7 +108,7 @@ function isShort(whole: Comparison, { totals }: Placed): boolean {
 
 export function analyse(inputs: YieldInputs): Analysis {
   const { values, rows } = inputs;
-  const parser = createParser(YIELD_FIELDS, inputs);
+  const parser = { ...createParser(YIELD_FIELDS, inputs), aside: MORE_NAMES };
   const params = readMaterial(parser);
   const section = readSection(parser, rows);
   const { plan, areasOnly } = section;

@@ -23,7 +23,7 @@ import type { Planned } from '../road/plan';
 import { withNewEnd } from './gate/lengthened';
 import { type Kind, numberedTable } from './kind';
 import { readLift } from './own-lift';
-import { matOf, sinceWhen } from './since-when';
+import { sinceWhen } from './since-when';
 
 const { units, common } = words;
 const { columns } = words.rows;
@@ -61,7 +61,17 @@ function sizeText(segment: Planned, analysis: Analysis): string[] {
   const each = theory?.perSquareFoot[index];
   const size = format.squareYards(areaSf);
   return present([
-    areaSf > 0 && (placed ? words.road.placedArea(size) : size),
+    areaSf > 0 &&
+      (placed
+        ? words.road.placedArea(
+            size,
+            format.feet(
+              total(
+                own.map(({ fromFt, toFt }) => distanceBetween(fromFt, toFt))
+              )
+            )
+          )
+        : size),
     areaSf > 0 && each !== undefined && format.quantity(areaSf * each, unit),
   ]);
 }
@@ -179,9 +189,7 @@ export const SEGMENT: Kind = {
       const change = renamed
         ? { rows: withSegments(rows, segments, stamp) }
         : withNewEnd(analysis, segments, rowId);
-      if (rowId !== analysis.path.crew?.segment.id) return change;
-      const mat = matOf(segment, analysis);
-      return sinceWhen(analysis, mat, change) ?? change;
+      return sinceWhen(analysis, segment, analysis, change) ?? change;
     };
   },
 

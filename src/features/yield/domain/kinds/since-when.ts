@@ -6,6 +6,7 @@ import { stationKeys } from '@/roadway/stations';
 import { type Analysis, isFinished } from '../analysis';
 import { NEW_SEGMENT } from '../record/move';
 import type { Segment } from '../record/segment';
+import { isPastEnd } from '../road/plan';
 import type { Proposal, RowQuestion } from './kind';
 import { MOVE } from './move';
 
@@ -21,7 +22,7 @@ const MEASURES = [
 type Mat = Pick<Segment, (typeof MEASURES)[number]['key']>;
 
 /** What goes down in a segment, with the record's rate where it has none of its own. */
-export function matOf(segment: Segment, { params }: Analysis): Mat {
+function matOf(segment: Segment, { params }: Analysis): Mat {
   const common = params?.method === 'spreadRate' ? params.rateLbSy : null;
   return { ...segment, spreadRateLbSy: segment.spreadRateLbSy ?? common };
 }
@@ -29,17 +30,18 @@ export function matOf(segment: Segment, { params }: Analysis): Mat {
 /**
  * Mid-shift, a new width, depth or rate under the crew may mend a slip or be for
  * the road to come. Null where the log has no road that it would change.
- * With no `correcting`, the change is made already, and stands unless it is for later.
  */
 export function sinceWhen(
   before: Analysis,
-  now: Mat,
-  correcting?: Proposal
+  segment: Segment,
+  after: Analysis,
+  correcting: Proposal
 ): RowQuestion | null {
   const { crew, pieces } = before.path;
-  const paved = pieces.some(({ segment }) => segment === crew?.segment);
-  if (!crew || !paved || isFinished(before)) return null;
-  const old = matOf(crew.segment, before);
+  const paved = pieces.some((piece) => piece.segment === crew?.segment);
+  if (crew?.segment.id !== segment.id || !paved || isFinished(before))
+    return null;
+  const [old, now] = [matOf(crew.segment, before), matOf(segment, after)];
   const changed = MEASURES.filter(
     ({ key }) => old[key] && now[key] && old[key] !== now[key]
   );
@@ -51,29 +53,34 @@ export function sinceWhen(
   const given = Object.fromEntries(
     changed.map(({ key, field }) => [field, inFull(now[key] ?? 0)])
   );
-  // A change of width or rate goes on from where it left off.
-  const left = MOVE.prefill(before, { kind: 'move' })['move-left'];
-  const start =
-    typeof left === 'number'
-      ? stationKeys(left, before.inputs.stationStyle)
+  // It goes on from where it left off, to the same end.
+  const keysOf = (feet: unknown): string =>
+    typeof feet === 'number'
+      ? stationKeys(feet, before.inputs.stationStyle)
       : '';
+  const stations = {
+    'move-start': keysOf(MOVE.prefill(before, { kind: 'move' })['move-left']),
+    'move-end': keysOf(
+      isPastEnd(crew) || crew.stationFt === segment.endStaFt
+        ? null
+        : segment.endStaFt
+    ),
+  };
   return {
     title: text.title(said(now)),
     message: text.message(said(old)),
     answers: [
-      ...(correcting
-        ? [{ id: 'since-start', label: text.always, change: correcting }]
-        : []),
+      { id: 'since-start', label: text.always, change: correcting },
       {
         id: 'since-station',
         label: text.later,
         change: { rows: {} },
         opens: {
           kind: 'move',
-          given: { 'move-segment': NEW_SEGMENT, 'move-start': start, ...given },
+          given: { 'move-segment': NEW_SEGMENT, ...stations, ...given },
         },
       },
     ],
-    cancel: correcting ? words.common.cancel : text.always,
+    cancel: words.common.keep(said(old)),
   };
 }

@@ -69,6 +69,19 @@ export function lanesAhead(path: Path, road: Road): Place[] {
     .map(({ segment }) => startOf(segment));
 }
 
+/** Whether the crew went straight on from a place, in an unlabelled segment with its lane's end. */
+function wasWidened({ segment, stationFt }: Place, { points }: Path): boolean {
+  return points.some(
+    ({ at, onward }) =>
+      at?.segment === segment &&
+      at.stationFt === stationFt &&
+      onward?.stationFt === stationFt &&
+      onward.segment.label === '' &&
+      onward.segment.lane !== segment.lane &&
+      onward.segment.endStaFt === laneEndOf(segment)?.stationFt
+  );
+}
+
 /** Where each planned lane goes on that has road left, but none of it in the road ahead. */
 export function lanesLeftOut(plan: Plan, path: Path, road: Road): Place[] {
   const ahead = new Set(
@@ -88,7 +101,8 @@ export function lanesLeftOut(plan: Plan, path: Path, road: Road): Place[] {
     )
       return [];
     const from = last.get(lane) ?? startOf(segment);
-    return (end.stationFt - from.stationFt) * sign > 0 ? from : [];
+    const rest = (end.stationFt - from.stationFt) * sign > 0;
+    return rest && !wasWidened(from, path) ? from : [];
   });
 }
 

@@ -1,6 +1,6 @@
 import type { Bar } from '@/calculation/domain/draft';
 import { format } from '@/calculation/domain/format';
-import { type Issue, problemsOf } from '@/calculation/domain/outcome';
+import { problemsOf } from '@/calculation/domain/outcome';
 import type { Edit } from '@/calculation/presentation/editor/editor';
 import { editWithUndo } from '@/calculation/presentation/editor/undoable';
 import { present } from '@/core/helpers/lists';
@@ -10,12 +10,7 @@ import { words } from '@/core/words';
 import type { Analysis } from '../../domain/analysis';
 import { KINDS } from '../../domain/kinds';
 import { kindOf, openedBar, readBar } from '../../domain/kinds/bar';
-import type {
-  Proposal,
-  RowChange,
-  RowQuestion,
-  RowTarget,
-} from '../../domain/kinds/kind';
+import type { RowChange } from '../../domain/kinds/kind';
 import { type Stamp, stampFor } from '../../domain/record/log';
 import { overfullKind } from '../../domain/record/rows';
 import type { YieldTypes } from '../../domain/tool';
@@ -30,6 +25,8 @@ import {
   refreshBar,
   sayFull,
 } from './bar';
+import { decide, type Unadded } from './decide';
+import { settleSetUp } from './set-up';
 
 const { rows: text } = words;
 
@@ -74,41 +71,6 @@ export function changeRows(
 ): void {
   applyChange(editor, change, title);
   refreshBar(editor);
-}
-
-interface Decision {
-  /** With none, this question was not answered in a way that changes anything. */
-  readonly change?: RowChange;
-  readonly question?: RowQuestion;
-  readonly opens?: RowTarget;
-}
-
-/** Puts a proposal's questions, if it has any, and goes on with what comes of them. */
-export function decide(
-  editor: YieldEditor,
-  proposal: Proposal,
-  then: (decision: Decision) => void,
-  opens?: RowTarget
-): void {
-  if (!('answers' in proposal)) return then({ change: proposal, opens });
-  const { title, message, answers, cancel } = proposal;
-  editor.pad.close();
-  void editor.feedback
-    .ask({
-      title,
-      message,
-      answers: [...answers, { id: 'dialog-cancel', label: cancel }],
-    })
-    .then((id) => {
-      const answer = answers.find((one) => one.id === id);
-      if (answer?.change) decide(editor, answer.change, then, answer.opens);
-      else then({ question: proposal, opens: answer?.opens });
-    });
-}
-
-/** Why a row is still open. `asked` means that the user chose so. */
-interface Unadded extends Issue {
-  readonly asked?: boolean;
 }
 
 /**
@@ -162,16 +124,18 @@ export function commitBar(
   });
 }
 
-/** Adds a row that was typed but not added, and any that waited under it. */
+/** Settles a retyped set-up. Then adds a row that was typed but not added, and any that waited under it. */
 export function commitOpenRow(
   editor: YieldEditor,
   then: (unadded: Unadded | null) => void
 ): void {
-  const { bar, barEdited } = editor.store.getState();
-  if (bar === null || !barEdited) return then(null);
-  commitBar(editor, bar, (unadded) =>
-    unadded ? then(unadded) : commitOpenRow(editor, then)
-  );
+  settleSetUp(editor, (unsettled) => {
+    const { bar, barEdited } = editor.store.getState();
+    if (unsettled || bar === null || !barEdited) return then(unsettled);
+    commitBar(editor, bar, (unadded) =>
+      unadded ? then(unadded) : commitOpenRow(editor, then)
+    );
+  });
 }
 
 /** Commits the bar before something else takes its place, or says why it cannot. */

@@ -3,7 +3,8 @@ import { words } from '@/core/words';
 import { settling } from '../../domain/kinds/settle';
 import { analysisOf, type YieldEditor } from '../use-yield';
 import { focusBar, openBar } from './bar';
-import { changeRows, decide, moveOn, stampOf } from './commit';
+import { changeRows, moveOn, stampOf } from './commit';
+import { decide } from './decide';
 
 export function openHowMuchMore(editor: YieldEditor): void {
   const open = (): void => {

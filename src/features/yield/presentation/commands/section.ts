@@ -9,7 +9,8 @@ import { withSegments } from '../../domain/road/moves';
 import { segmentOf } from '../../domain/road/plan';
 import { analysisOf, type YieldEditor } from '../use-yield';
 import { openBar } from './bar';
-import { afterClosing, changeRows, decide, stampOf } from './commit';
+import { afterClosing, changeRows, stampOf } from './commit';
+import { decide } from './decide';
 
 /** The first switch to Segments makes a row of complete Constant values. */
 export function changeSection(editor: YieldEditor, chosen: string): void {

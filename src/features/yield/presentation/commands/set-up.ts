@@ -1,39 +1,67 @@
+import { words } from '@/core/words';
+
 import type { Analysis } from '../../domain/analysis';
-import { matOf, sinceWhen } from '../../domain/kinds/since-when';
+import { sinceWhen } from '../../domain/kinds/since-when';
 import { analysisOf, type YieldEditor } from '../use-yield';
-import { focusBar } from './bar';
-import { decide } from './commit';
-import { openRow } from './rows';
+import { focusBar, openBar, openOver } from './bar';
+import { decide, type Unadded } from './decide';
 
 const MAT_FIELDS: readonly (string | null)[] = ['rate', 'width', 'depth'];
+const AS_TYPED = { rows: {} };
 
-function askSince(editor: YieldEditor, before: Analysis): void {
-  const now = analysisOf(editor);
+/** Each editor's record from before its rate, width or depth was retyped. */
+const untouched = new WeakMap<YieldEditor, Analysis>();
+
+/** Asks since when a retyped rate, width or depth holds. If from a station, a move is left open. */
+export function settleSetUp(
+  editor: YieldEditor,
+  then: (unadded: Unadded | null) => void
+): void {
+  const [before, now] = [untouched.get(editor), analysisOf(editor)];
   const segment = now.path.crew?.segment;
-  const question = segment && sinceWhen(before, matOf(segment, now));
-  // Leaving or a report may have a question of its own up by now.
-  if (!question || editor.feedback.store.getState().question) return;
-  decide(editor, question, ({ opens }) => {
-    if (!opens) return focusBar(editor);
+  if (!before || !segment || !now.theory) return then(null);
+  const question = sinceWhen(before, segment, now, AS_TYPED);
+  untouched.delete(editor);
+  if (!question) {
+    if (MAT_FIELDS.includes(editor.pad.store.getState().active))
+      untouched.set(editor, now);
+    return then(null);
+  }
+  decide(editor, question, ({ change, opens }) => {
+    const label = words.rows.notAdded(words.rows.name.move);
+    const open: Unadded = {
+      kind: 'needed',
+      label,
+      message: words.road.since.where,
+      asked: true,
+    };
+    // Another question has taken its place, so it is still to be asked.
+    if (editor.feedback.store.getState().question) {
+      untouched.set(editor, before);
+      return then(open);
+    }
     const { rate, width, depth } = before.inputs.values;
-    editor.edit({ values: { rate, width, depth } });
-    openRow(editor, opens);
+    if (change !== AS_TYPED) editor.edit({ values: { rate, width, depth } });
+    if (!opens) {
+      focusBar(editor);
+      return then(null);
+    }
+    (editor.store.getState().barEdited ? openOver : openBar)(editor, opens);
+    then(open);
   });
 }
 
-/**
- * Asks since when a retyped rate, width or depth holds, as its field is left.
- * Follows the editor until the returned function is called.
- */
+/** Settles each of those fields as it is left, until the returned function is called. */
 export function watchSetUp(editor: YieldEditor): () => void {
-  let known = analysisOf(editor);
+  // Whatever moved the focus finishes first, and may have a question of its own.
+  const settle = (): void => {
+    if (!editor.feedback.store.getState().question)
+      settleSetUp(editor, () => undefined);
+  };
   return editor.pad.store.subscribe(({ active }, earlier) => {
-    const now = analysisOf(editor);
-    if (active === earlier.active || !now.theory) return;
-    const before = known;
-    known = now;
-    // Whatever moved the focus finishes first.
-    if (MAT_FIELDS.includes(earlier.active))
-      void Promise.resolve().then(() => askSince(editor, before));
+    if (active === earlier.active) return;
+    if (untouched.has(editor)) void Promise.resolve().then(settle);
+    else if (MAT_FIELDS.includes(active))
+      untouched.set(editor, analysisOf(editor));
   });
 }

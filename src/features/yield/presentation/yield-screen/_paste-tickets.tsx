@@ -14,7 +14,8 @@ import {
 import { type Preview, summaryOf } from '../../paste/domain/preview';
 import { splitList } from '../../paste/domain/split';
 import { PastePanel } from '../../paste/presentation/paste-panel';
-import { changeRows, decide, moveOn, stampOf } from '../commands/commit';
+import { changeRows, moveOn, stampOf } from '../commands/commit';
+import { decide } from '../commands/decide';
 import type { JobStore } from '../job/job-store';
 import { analysisOf, type YieldEditor } from '../use-yield';
 

@@ -10,7 +10,6 @@ import { spreadOf } from '@/roadway/materials';
 import { exactDifference, inFull } from '@/roadway/rounding';
 
 import { type Analysis, countedOf } from '../../analysis';
-import { MORE_NAMES } from '../../record/fields';
 import type { Ticket } from '../../record/ticket';
 import { ticketKey } from '../../record/ticket-numbers';
 import { joined } from '../../road/pieces';
@@ -95,7 +94,7 @@ function keyBetweenDays(ticket: Ticket): string {
 
 /** A blank field is no problem until there is material that it keeps out. */
 function problemOf(analysis: Analysis): string | null {
-  const [first] = problemsOf({ ...analysis.parser, aside: MORE_NAMES });
+  const [first] = problemsOf(analysis.parser);
   if (!first) return analysis.stage === 'unsaid' ? words.job.unsaid : null;
   const named = words.common.named(first.label, first.message);
   if (first.kind === 'invalid') return named;
