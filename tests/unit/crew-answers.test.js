@@ -321,3 +321,24 @@ test.each([
     expect.objectContaining({ kind: 'warning', field })
   );
 });
+
+test.each([
+  [{ end: '11000' }, 'run-end-planned', '100+00 to 110+00'],
+  [{}, 10980, '100+00 to 109+80'],
+])('the set-up line of %j, finished at %s', async (plan, where, span) => {
+  const app = await inspect({ start: '10000', width: '12', ...plan });
+  app.loads(5);
+  await app.finish(where);
+  expect(setUpLine(app.analysis())).toBe(`${span} · 12 ft · 165.0 lb/sy`);
+});
+
+test('a reach in the next lane names it', async () => {
+  const app = await inspect({
+    segments: [
+      { label: 'R1', start: '11000', end: '12000', width: '12' },
+      { label: 'R2', start: '10000', end: '12000', width: '12' },
+    ],
+    ...{ tickets: Array(9).fill('22'), stillPaving: true },
+  });
+  expect(app.state().outcome.headline.figure).toBe('108+00.00 in R2');
+});

@@ -107,3 +107,16 @@ test('the crew’s segment is asked about too', async () => {
   await app.answer('since-start');
   expect(app.figures()['so-far-yield']).toBe('80.0');
 });
+
+test.each([
+  ['open-ends', '99.00'],
+  ['open-stays', '88.00'],
+])('a segment added along an open one asks: %s', async (answer, tons) => {
+  const app = await inspect({ segments: [LANE], ...CHECKED });
+  app.add({ kind: 'segment' }, { 'segment-width': '15' });
+  await app.answer(answer);
+  app.close();
+  app.loads(2, '25');
+  app.check(800);
+  expect(app.figures()['so-far-theoretical']).toBe(tons);
+});

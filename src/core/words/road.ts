@@ -112,6 +112,14 @@ export const gate = {
   lateLoads: (percent: string): string =>
     `With no more road, this would make its yield ${percent}.`,
   stayFinished: 'It went on that road',
+  openLane: {
+    title: (name: string, station: string): string =>
+      `Does ${name} end at ${station}?`,
+    message:
+      'It has no end station, so a check would count all road as its own.',
+    ends: 'Yes, this carries on from it',
+    stays: 'No, this is other road',
+  },
   lengthened: {
     title: (lane: string): string => `Where did the crew leave ${lane}?`,
     message: 'The log has it leaving at the end, which you have now moved.',

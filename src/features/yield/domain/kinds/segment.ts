@@ -21,6 +21,7 @@ import { withSegments } from '../road/moves';
 import { pieceOf } from '../road/pieces';
 import type { Planned } from '../road/plan';
 import { withNewEnd } from './gate/lengthened';
+import { afterOpenLane } from './gate/open-lane';
 import { type Kind, numberedTable } from './kind';
 import { readLift } from './own-lift';
 import { sinceWhen } from './since-when';
@@ -175,16 +176,22 @@ export const SEGMENT: Kind = {
         ...lift,
         label: parser.values['segment-label'].trim(),
       };
+      if (!old) {
+        // Whether a new segment was placed too is for the user to say.
+        const whole = rows.finish.some(({ stationFt }) => stationFt === null);
+        return afterOpenLane(plan, segment, (segments) =>
+          whole
+            ? {
+                rows: { segment: segments, finish: [] },
+                remark: words.road.finishWent,
+              }
+            : { rows: { segment: segments } }
+        );
+      }
       const segments = upsert(rows.segment, segment);
-      // Whether a new segment was placed too is for the user to say.
-      if (!old && rows.finish.some(({ stationFt }) => stationFt === null))
-        return {
-          rows: { segment: segments, finish: [] },
-          remark: words.road.finishWent,
-        };
       // New stations are a correction, which the log is then read against.
       const renamed =
-        old?.startStaFt === stations.startStaFt &&
+        old.startStaFt === stations.startStaFt &&
         old.endStaFt === stations.endStaFt;
       const change = renamed
         ? { rows: withSegments(rows, segments, stamp) }

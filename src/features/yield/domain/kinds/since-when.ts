@@ -6,7 +6,7 @@ import { stationKeys } from '@/roadway/stations';
 import { type Analysis, isFinished } from '../analysis';
 import { NEW_SEGMENT } from '../record/move';
 import type { Segment } from '../record/segment';
-import { isPastEnd } from '../road/plan';
+import { isPastEnd, laneLabel } from '../road/plan';
 import type { Proposal, RowQuestion } from './kind';
 import { MOVE } from './move';
 
@@ -53,12 +53,13 @@ export function sinceWhen(
   const given = Object.fromEntries(
     changed.map(({ key, field }) => [field, inFull(now[key] ?? 0)])
   );
-  // It goes on from where it left off, to the same end.
+  // It goes on from where it left off, under the same label and to the same end.
   const keysOf = (feet: unknown): string =>
     typeof feet === 'number'
       ? stationKeys(feet, before.inputs.stationStyle)
       : '';
-  const stations = {
+  const carried = {
+    'move-label': laneLabel(crew.segment),
     'move-start': keysOf(MOVE.prefill(before, { kind: 'move' })['move-left']),
     'move-end': keysOf(
       isPastEnd(crew) || crew.stationFt === segment.endStaFt
@@ -77,7 +78,7 @@ export function sinceWhen(
         change: { rows: {} },
         opens: {
           kind: 'move',
-          given: { 'move-segment': NEW_SEGMENT, ...stations, ...given },
+          given: { 'move-segment': NEW_SEGMENT, ...carried, ...given },
         },
       },
     ],

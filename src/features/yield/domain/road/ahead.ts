@@ -4,7 +4,14 @@ import { LAST_STATION_FT } from '@/roadway/stations';
 
 import { headingOf, type Path } from './path';
 import { endOf, goesOnFrom, type Piece, pieceOf, uncovered } from './pieces';
-import { isPastEnd, laneEndOf, type Place, type Plan, startOf } from './plan';
+import {
+  isPastEnd,
+  laneEndOf,
+  laneLabel,
+  type Place,
+  type Plan,
+  startOf,
+} from './plan';
 
 /** The path, and then the road that the plan has ahead of the crew. */
 export interface Road {
@@ -69,14 +76,14 @@ export function lanesAhead(path: Path, road: Road): Place[] {
     .map(({ segment }) => startOf(segment));
 }
 
-/** Whether the crew went straight on from a place, in an unlabelled segment with its lane's end. */
+/** Whether the crew went straight on from a place, in a segment with its lane's end and no other label. */
 function wasWidened({ segment, stationFt }: Place, { points }: Path): boolean {
   return points.some(
     ({ at, onward }) =>
       at?.segment === segment &&
       at.stationFt === stationFt &&
       onward?.stationFt === stationFt &&
-      onward.segment.label === '' &&
+      ['', laneLabel(segment)].includes(onward.segment.label) &&
       onward.segment.lane !== segment.lane &&
       onward.segment.endStaFt === laneEndOf(segment)?.stationFt
   );

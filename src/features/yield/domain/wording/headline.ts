@@ -18,7 +18,7 @@ import { loadsLaid } from '../analysis/placed';
 import { soFarAt, stretchTo, type Tally } from '../analysis/tallies';
 import { sumBetween } from '../analysis/theory';
 import { widthAt } from '../road/plan';
-import { loadsReachText, placeText, withAreas, withHeading } from './places';
+import { loadsReachText, placeAhead, withAreas, withHeading } from './places';
 
 const text = words.yield;
 const { checks, notes } = words;
@@ -203,7 +203,7 @@ export function reachHeadline(analysis: Analysis): Headline | null {
       : null;
   }
   const loads = loadsLaid(placed.totals);
-  const figure = placeText(place, analysis);
+  const figure = placeAhead(place, analysis);
   return {
     lead: loads > 0 ? checks.loadsShouldReach(loads) : checks.shouldReachLabel,
     figure,

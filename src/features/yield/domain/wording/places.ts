@@ -29,10 +29,19 @@ export function placeText(
     : write(stationFt);
 }
 
+/** A station ahead, which also names a labelled lane that the crew is not in. */
+export function placeAhead(place: Place, analysis: Analysis): string {
+  const label = laneLabel(place.segment);
+  const crew = analysis.path.crew?.segment ?? place.segment;
+  return label && label !== laneLabel(crew)
+    ? words.road.stationIn(format.station(place.stationFt), label)
+    : placeText(place, analysis);
+}
+
 /** Where a quantity ends, which with no place is beyond the road ahead. */
 export function reachText(place: Place | null, analysis: Analysis): string {
   return place
-    ? placeText(place, analysis)
+    ? placeAhead(place, analysis)
     : words.more.past(format.station(analysis.road.pieces.at(-1)?.toFt ?? 0));
 }
 

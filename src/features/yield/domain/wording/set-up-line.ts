@@ -22,7 +22,7 @@ export function setUpLine({
   const segment = path.crew?.segment;
   if (!segment) return material;
   const { label, startStaFt, widthFt, index } = segment;
-  const last = path.points.at(-1);
+  const last = path.points.findLast(({ row }) => row.stationFt !== null);
   const endStaFt =
     (last?.kind === 'finish' ? last.at?.stationFt : null) ?? segment.endStaFt;
   const each = asphalt ? theory?.perSquareFoot[index] : undefined;
