@@ -342,3 +342,11 @@ test('a reach in the next lane names it', async () => {
   });
   expect(app.state().outcome.headline.figure).toBe('108+00.00 in R2');
 });
+
+test('where most loads are batched alike, that is the full load', async () => {
+  const app = await inspect({
+    ...{ material: 'concrete', start: '0', width: '12', depth: '9' },
+    tickets: ['10', '10', '9.5', '10', '9'],
+  });
+  expect(app.analysis().forecast.loadSize).toBe(10);
+});

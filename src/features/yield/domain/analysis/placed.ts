@@ -37,7 +37,7 @@ export interface LoadTotals {
   readonly timesUsed: ReadonlyMap<string, number>;
   /** The middle ticket's quantity. */
   readonly usual: number | null;
-  /** The average ticket, part loads aside. */
+  /** The size that most tickets have, or else their average, part loads aside. */
   readonly fullLoad: number | null;
   readonly overdrawn: Ticket | undefined;
 }
@@ -78,8 +78,12 @@ const FULL_FROM = 0.75;
 
 function fullLoadOf(quantities: readonly number[]): number | null {
   // Of two middle tickets, the heavier.
-  const least = (middleOf([...quantities, Infinity]) ?? 0) * FULL_FROM;
-  const full = quantities.filter((quantity) => quantity >= least);
+  const middle = middleOf([...quantities, Infinity]) ?? 0;
+  const alike = quantities.filter((quantity) => quantity === middle);
+  const full =
+    alike.length > quantities.length / 2
+      ? alike
+      : quantities.filter((quantity) => quantity >= middle * FULL_FROM);
   return (full[0] && Number(fixed(total(full) / full.length, 2))) || null;
 }
 
