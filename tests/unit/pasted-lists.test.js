@@ -672,3 +672,23 @@ test('a ticket that another row replaces starts unticked', () => {
     'Ticket,Truck,Net Tons,Replaces Ticket\n70011,12,21.45,\n70012,7,21.10,\n70013,7,22.10,70012';
   expect(paste(text)).toMatchObject({ doubted: [3], net: 43.55 });
 });
+
+test('tables side by side are refused, by name', () => {
+  const text = 'Ticket\tTons\tTicket\tTons\n7701\t22.15\t7704\t21.95';
+  expect(splitList(text)._unsafeUnwrapErr()).toMatch(/side by side/);
+});
+
+test('a remark names a load of a numbered list', () => {
+  const text = '1) 21.35\n2) 22.10\n3) 20.88\nload 3 never got dumped';
+  expect(paste(text)).toMatchObject({ doubted: [3, 4], net: 43.45 });
+});
+
+test('“Same” passes over a printed ticket that is marked void', () => {
+  const text = [
+    'Ticket 7001\nTruck 4\nGross 35.44\nNet 21.44',
+    'Ticket 7002\nTruck 5\n*** VOID ***\nGross 36.04\nNet 22.04',
+    'Ticket 7003\nTruck 6\nGross 35.17\nNet 21.17',
+  ].join('\n\n');
+  const taps = [{ tap: '21.44' }, 'Same', 'Done'];
+  expect(paste(text, { taps }).net).toBe(42.61);
+});

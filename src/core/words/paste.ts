@@ -24,6 +24,7 @@ export const paste = {
     tooLarge: 'The list is over 1 MB. Copy only the day’s tickets.',
     tooLong:
       'The list holds far more than 500 tickets. Copy only the day’s tickets.',
+    sideBySide: 'The list has tables side by side. Copy one at a time.',
     noNumbers: 'The clipboard has no text with a number. Copy the list first.',
   },
 
@@ -33,7 +34,7 @@ export const paste = {
   difference: (gross: string, tare: string): string => `${gross} − ${tare}`,
   steps: (name: string): string => `${cut(name, 13)} as a running total`,
   whichUnit: (text = '', stated?: Unit): string =>
-    `${stated ? `The list says ${stated === 'tons' ? units.spelled.tons : UNITS[stated].toLowerCase()}${stated === 'cy' || stated === 'tons' ? ', and yards and tons are never converted' : ''}. ` : ''}Which unit is ${cut(text)} in?`,
+    `${stated ? `The list says ${stated === 'tons' ? units.spelled.tons : UNITS[stated].toLowerCase()}${stated === 'cy' || stated === 'tons' ? ', and yards and tons are never converted, so go back unless that is wrong' : ''}. ` : ''}Which unit is ${cut(text)} in?`,
   unit: (unit: Unit | 'comma', text = ''): string =>
     unit === 'comma' ? `It is ${cut(text).replace(',', '.')}` : UNITS[unit],
   whichRows: 'Which rows count? Tick each kind.',

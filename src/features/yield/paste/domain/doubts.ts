@@ -51,7 +51,8 @@ function withTitles(lines: Line[], least: number, most: number): Line[] {
 
 /** The ticket numbers and weights that a remark or a row speaks of. */
 export function namedBy(line: Line): (string | number)[] {
-  const { form, wording, text, cells } = line;
+  const { form, wording, text, cells, voids } = line;
+  if (voids) return [numberKey(voids)];
   if (form === 'row' && cells[0]?.value === 0)
     return [numberKey(cells[0].ticketNo) || 0];
   // A row that holds another's ticket number may replace it.
@@ -89,14 +90,19 @@ export function withDoubts(read: Line[], context: Context): Line[] {
     for (const key of namedBy(line))
       mentions.set(key, (mentions.get(key) ?? new Set()).add(line.wording));
 
-  function doubtOf(cell: Cell, { wording, form, truck }: Line): Cell['doubt'] {
+  function doubtOf(
+    cell: Cell,
+    { wording, form, truck, nth }: Line
+  ): Cell['doubt'] {
     const { value, ticketNo, role, whole } = cell;
     if (context.otherDays.has(ticketKey(cell))) return 'otherDay';
     if (role === 'deduction' || value === 0) return undefined;
-    const named = [value, numberKey(ticketNo), Number(truck)].some((key) => {
-      const by = mentions.get(key);
-      return by && by.size > (form === 'odd' && by.has(wording) ? 1 : 0);
-    });
+    const named = [value, numberKey(ticketNo), Number(truck), nth].some(
+      (key) => {
+        const by = mentions.get(key);
+        return by && by.size > (form === 'odd' && by.has(wording) ? 1 : 0);
+      }
+    );
     if (named || role === 'off') return named ? 'named' : undefined;
     if (!ticketNo && loads.length > 2 && agree(value * 2, net)) return 'sum';
     const stray = mixed && whole && !ticketNo && form === 'plain';

@@ -10,7 +10,7 @@ import { QUANTITY, says, saysOnly, unitIn, warns, wordsOf } from './vocabulary';
 /** What a chat app puts first: `[1/6/27, 9:15 PM] Joe: `, or only `Joe: `. */
 const CHAT = /^.{1,16}:\d\d.{0,8}?(?:\]| -) (?!ticket)([a-z+~][^:.]{0,40}): /i;
 const NAME = /^((?:plant)?([a-z ]{0,20})): /i;
-const NUMBERING = /^ *\d{1,3}(?:\)|\. )(?= *\S)/;
+const NUMBERING = /^ *(\d{1,3})(?:\)|\. )(?= *\S)/;
 /** A truck's or a load's number, where one figure follows it, with at most a ticket. */
 const TRUCK =
   /\b(?:truck|trk)[ #]{0,3}(\d{1,4})(?=[ :,-]+(\D{0,9}\d{4,}[ :,-]+)?\d[\d.,]*( [13]\/[24])?\D*$)/i;
@@ -142,6 +142,8 @@ export function readText(texts: Map<number, string>, tabled: boolean): Line[] {
     });
     const form = plain ? 'plain' : shared && !cells[0] ? 'passed' : 'odd';
     const [truck, ticketed] = [TRUCK.exec(text)?.[1], says(text, 'ticket')];
-    return { number, text, wording, cells, form, truck, ticketed };
+    const nth = NUMBERING.exec(text)?.[1];
+    const voids = !figures[0] && says(wording, 'void') ? above : '';
+    return { number, text, wording, cells, form, truck, ticketed, nth, voids };
   });
 }

@@ -60,6 +60,10 @@ export interface Line {
   readonly note?: string;
   readonly hour?: number;
   readonly truck?: string;
+  /** Its number in a numbered list. */
+  readonly nth?: string;
+  /** The printed ticket that it stands in, where its words may void that. */
+  readonly voids?: string;
   /** It, or its heading, calls its number a ticket's. */
   readonly ticketed: boolean;
   /** Its kind is not one of those ticked. */

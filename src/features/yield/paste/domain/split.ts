@@ -94,5 +94,8 @@ export function splitList(text: string): Result<List, string> {
     return err(refusals.tooLong);
   const marks = MARKS.filter((mark) => text.includes(mark));
   const found = marks.flatMap((mark) => tableBy(texts, mark) ?? []);
-  return ok({ texts, table: found.find(({ header }) => header) ?? found[0] });
+  const table = found.find(({ header }) => header) ?? found[0];
+  const names = present(table?.header?.fields ?? []);
+  const beside = names.length > 3 && new Set(names).size <= names.length / 2;
+  return beside ? err(refusals.sideBySide) : ok({ texts, table });
 }
