@@ -153,6 +153,21 @@ describe('mid-shift', () => {
     ).toBe('9.09 ft per ton');
   });
 
+  test('Distance says where the crew’s lane ends, if another follows', async () => {
+    const lane = { start: '10000', end: '11000', width: '12' };
+    const segments = [
+      { ...lane, label: 'R1' },
+      { ...lane, label: 'L1' },
+    ];
+    const { values } = await offerAfter([
+      { rate: '165', segments, tickets: ['22', '22'] },
+    ]);
+    expect(
+      outcomeOf({ tool: 'distance', ...values, available: '88' }).headline
+        .detail
+    ).toContain('Holds only to 110+00');
+  });
+
   test.each(['2027-01-04', '2027-01-05'])(
     'the check in progress comes before one of %s that was only renamed',
     async (pavingDate) => {

@@ -410,6 +410,15 @@ describe('a second lane with no label', () => {
     expect(text.split('\n\n')[0]).toContain('gap');
   });
 
+  test('a day with a lane’s label leaves no gap between days with none', () => {
+    const segments = [
+      { label: 'R1', start: '11380', end: '12180', width: '12' },
+    ];
+    const second = day(5, '', '', { segments });
+    const third = day(6, '12180', '12980');
+    expect(seenFrom('third', { first, second, third }).notes).toEqual([]);
+  });
+
   test('tickets that two days share hold up the total until both count', () => {
     const night = (...where) => {
       const values = day(...where, { mode: 'tickets', tickets: ['22.3'] });

@@ -1,5 +1,6 @@
 import { mayLeave } from '@/calculation/presentation/editor/leaving';
 import { leftOutText } from '@/features/yield/domain/wording/how-much-more';
+import { orderUpTo } from '@/features/yield/presentation/commands/how-much-more';
 import { finishRow } from '@/features/yield/presentation/commands/rows';
 import { watchSetUp } from '@/features/yield/presentation/commands/set-up';
 
@@ -77,9 +78,12 @@ describe.each([
     expect(app.figures()['so-far-yield']).toBe('80.0');
   });
 
-  test('asks nothing before the log has road', async () => {
-    const app = await retyped({ ...LANE, tickets: ['22'] }, name, keys);
-    expect(app.question()).toBeNull();
+  test('is asked about from the first load of a shift', async () => {
+    const askedOf = async (values) =>
+      (await retyped({ ...LANE, ...values }, name, keys)).question()?.title;
+    expect(await askedOf({ tickets: ['22'] })).toBe(title);
+    expect(await askedOf({})).toBeUndefined();
+    expect(await askedOf({ end: '200', tickets: ['22'] })).toBeUndefined();
   });
 });
 
@@ -119,4 +123,68 @@ test.each([
   app.loads(2, '25');
   app.check(800);
   expect(app.figures()['so-far-theoretical']).toBe(tons);
+});
+
+test('a second change of rate leaves the road at the first two alone', async () => {
+  const app = await retyped({ ...LANE, ...CHECKED }, 'rate', '330');
+  await app.answer('since-station');
+  finishRow(app.editor);
+  app.loads(2);
+  app.check(600);
+  app.close();
+  app.editor.pad.entered('rate', true);
+  app.type({ rate: '82.5' });
+  app.editor.pad.close();
+  await Promise.resolve();
+  await app.answer('since-station');
+  finishRow(app.editor);
+  app.loads(1);
+  app.check(1000);
+  expect(app.figures()['so-far-theoretical']).toBe('110.00');
+});
+
+test.each([
+  ['rate-onward', '220.00'],
+  ['rate-here', '176.00'],
+])('a change of rate with more segments to come: %s', async (answer, order) => {
+  const segments = [
+    { ...LANE, end: '1000' },
+    { ...LANE, start: '1200', end: '1600' },
+  ];
+  const app = await retyped({ segments, ...CHECKED }, 'rate', '330');
+  await app.answer('since-station');
+  finishRow(app.editor);
+  await app.answer(answer);
+  expect(app.figures().order).toBe(order);
+});
+
+test('a widening added along the segment being paved takes its place there', async () => {
+  const segments = [{ ...LANE, end: '2000' }];
+  const app = await inspect({ segments, ...CHECKED });
+  app.add(
+    { kind: 'segment' },
+    { 'segment-start': '400', 'segment-end': '800', 'segment-width': '15' }
+  );
+  await app.answer('open-ends');
+  // 400 ft by 15 ft, and 1200 ft by 12 ft.
+  expect(app.figures().order).toBe('187.00');
+});
+
+test('a later segment’s correction is from its own start', async () => {
+  const app = await inspect({
+    segments: [
+      { ...LANE, end: '200' },
+      { ...LANE, start: '200' },
+    ],
+    ...CHECKED,
+  });
+  app.correct('segment', 1, { 'segment-width': '15' });
+  expect(app.question().title).toBe('Was it 15 ft from 2+00?');
+});
+
+test('a typed station that the crew’s lane has passed is in the next lane', async () => {
+  const lane = { ...LANE, end: '1000' };
+  const app = await inspect({ segments: [lane, lane], ...CHECKED });
+  orderUpTo(app.editor, '200');
+  expect(app.figures().order).toBe('88.00');
 });

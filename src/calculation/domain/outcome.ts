@@ -123,7 +123,7 @@ export interface PavingPoint extends Lift {
   readonly direction: 'up' | 'down';
   readonly widthFt: number;
   readonly label: string;
-  /** Where the plan ahead first has another width, depth or rate. */
+  /** Where the plan ahead first has another width, depth, rate or lane. */
   readonly changeFt?: number;
   /** How many percent over theory the work in progress is, if it is over. */
   readonly overPct?: number;

@@ -29,11 +29,19 @@ export const road = {
   leftOff: (station: string, lane: string): string =>
     `Left off at ${inLane(station, lane)}`,
   since: {
-    title: (now: string): string => `Was it ${now} from the start?`,
-    message: (old: string): string => `The log has road at ${old}.`,
+    title: (now: string, from = 'the start'): string =>
+      `Was it ${now} from ${from}?`,
+    message: (old: string): string => `The work so far is counted at ${old}.`,
     always: 'Yes, correct it',
     later: 'No, it changed at a station',
     where: 'Say where it changed.',
+  },
+  onward: {
+    title: (rate: string): string => `Is the rest of the plan at ${rate} too?`,
+    message: (count: number): string =>
+      `It has ${counted(count, 'more segment')}.`,
+    yes: 'Yes, from here on',
+    no: 'No, only this one',
   },
   hidden: {
     title: (count: number): string =>
@@ -112,13 +120,12 @@ export const gate = {
   lateLoads: (percent: string): string =>
     `With no more road, this would make its yield ${percent}.`,
   stayFinished: 'It went on that road',
-  openLane: {
+  along: {
     title: (name: string, station: string): string =>
-      `Does ${name} end at ${station}?`,
-    message:
-      'It has no end station, so a check would count all road as its own.',
-    ends: 'Yes, this carries on from it',
-    stays: 'No, this is other road',
+      `Does this take the place of ${name} from ${station}?`,
+    message: 'Otherwise a check counts the road past there as its own.',
+    ends: 'Yes, it is the same lane',
+    stays: 'No, it is other road',
   },
   lengthened: {
     title: (lane: string): string => `Where did the crew leave ${lane}?`,

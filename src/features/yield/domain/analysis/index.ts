@@ -197,6 +197,15 @@ export function ranOnTo(analysis: Analysis): Place | null {
   return stage !== 'whole' || far ? (forecast?.overrun ?? null) : null;
 }
 
+/** Mid-shift, whether there is road in the crew's segment, or there are loads that must be on it. */
+export function isBegun({ path, stage, placed, forecast }: Analysis): boolean {
+  const laying = placed.totals.byTicket && (forecast?.sinceCheck ?? 0) > 0;
+  return (
+    stage !== 'whole' &&
+    (laying || path.pieces.some((one) => one.segment === path.crew?.segment))
+  );
+}
+
 export function isFinished({ inputs }: Analysis): boolean {
   return inputs.rows.finish.length > 0;
 }

@@ -69,16 +69,20 @@ export function stoppedAt(analysis: Analysis): PavingPoint | null {
       : lastPlaceOf(analysis));
   if (!place) return null;
   const point = pavingPointOf(place, analysis);
-  const change = roadLeft(place, analysis).find(
+  const left = roadLeft(place, analysis);
+  const change = left.find(
     ({ segment }) =>
       segment.endWidthFt !== null ||
       MAT.some((name) => segment[name] !== point[name])
   );
+  const end = left.map(endOf).at(-1) ?? place;
+  const movesOn = !isAllPaved(analysis) && last?.segment !== end.segment;
+  const changeFt = change?.fromFt ?? (movesOn ? end.stationFt : undefined);
   const over = stage !== 'whole' && forecast?.leading.basis === 'atActual';
   const percent = (over && yieldOf(countedOf(analysis) ?? UNKNOWN)) || 100;
   return {
     ...point,
-    changeFt: change && hundredths(change.fromFt),
+    changeFt: changeFt && hundredths(changeFt),
     overPct: Number(fixed(percent - 100, 1)) || undefined,
   };
 }

@@ -1,21 +1,24 @@
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import { directionOf } from '@/roadway/sections';
 import { shortStation } from '@/roadway/stations';
 
 import { type Analysis, flawText } from '../analysis';
-import { readStations } from '../analysis/section';
 import { type Move, NEW_SEGMENT, THE_START } from '../record/move';
 import { except, rowWithId, upsert } from '../record/rows';
 import type { Segment } from '../record/segment';
 import { resumptionsOf } from '../road/moves';
-import { type Crew, headingOf } from '../road/path';
+import { headingOf } from '../road/path';
 import { segmentOf, widthAt } from '../road/plan';
 import { laneName } from '../wording/places';
 import { gate } from './gate';
 import { startGate } from './gate/start';
-import type { BarParser, Kind, Proposal } from './kind';
-import { readLift } from './own-lift';
+import type { Kind, Proposal } from './kind';
+import {
+  planWith,
+  readSegment,
+  withHidden,
+  withRateOnward,
+} from './new-segment';
 import { crewBefore, fromText, laneText, markOf } from './waypoint-text';
 
 const text = words.road;
@@ -36,67 +39,6 @@ export function likelyStart(
   const [resumed, other] = resumptionsOf(segment.lane, before, furthestFt);
   if (other && segment.lane !== crew.segment.lane) return null;
   return resumed?.segment === segment ? resumed.stationFt : segment.startStaFt;
-}
-
-/** The new segment's fields. It starts where the crew went on from. */
-function readSegment(
-  parser: BarParser,
-  crew: Crew
-): Omit<Segment, 'id'> | null {
-  const stations = readStations(parser, 'move-start', 'move-end', {
-    end: true,
-  });
-  const widthFt = parser.number('move-width');
-  const lift = readLift(parser, 'move', undefined);
-  if (stations === null || widthFt === null) return null;
-  return {
-    ...stations,
-    direction: directionOf(headingOf(crew)),
-    widthFt,
-    endWidthFt: null,
-    ...lift,
-    label: parser.values['move-label'].trim(),
-  };
-}
-
-/** The plan with a new segment after the crew's lane, and a name for the one that was left. */
-function planWith(
-  added: Segment,
-  oldLabel: string,
-  { segment: left }: Crew,
-  { plan }: Analysis
-): Segment[] {
-  const last = left.lane.at(-1);
-  return plan.flatMap((one) => {
-    const named = one === left.lane[0] && one.label === '';
-    const segment = { ...segmentOf(one), ...(named && { label: oldLabel }) };
-    return one === last ? [segment, added] : segment;
-  });
-}
-
-/** Constant hides any segments, and a new one must not bring them back unasked. */
-function withHidden(
-  hidden: readonly Segment[],
-  proposalFor: (kept: readonly Segment[]) => Proposal
-): Proposal {
-  if (hidden.length === 0) return proposalFor([]);
-  return {
-    title: text.hidden.title(hidden.length),
-    message: text.hidden.message,
-    answers: [
-      {
-        id: 'hidden-remove',
-        label: text.hidden.remove,
-        change: proposalFor([]),
-      },
-      {
-        id: 'hidden-keep',
-        label: text.hidden.keep,
-        change: proposalFor(hidden),
-      },
-    ],
-    cancel: words.common.cancel,
-  };
 }
 
 export const MOVE: Kind = {
@@ -171,7 +113,11 @@ export const MOVE: Kind = {
         made && inputs.values.section === 'constant'
           ? except(inputs.rows.segment, plan[0]?.id ?? null)
           : [];
-      const goingOn = (startFt: number, past: boolean): Proposal =>
+      const goingOn = (
+        rated: readonly Segment[],
+        startFt: number,
+        past: boolean
+      ): Proposal =>
         withHidden(hidden, (kept) => {
           const added = made && { ...made, id: segmentId, startStaFt: startFt };
           return gate({
@@ -209,7 +155,10 @@ export const MOVE: Kind = {
               if (!added || !crew) return { rows: put };
               const segment = planWith(added, oldLabel.trim(), crew, analysis);
               return {
-                rows: { ...put, segment: [...segment, ...kept] },
+                rows: {
+                  ...put,
+                  segment: [...rated.reduce(upsert, segment), ...kept],
+                },
                 values: { section: 'segments' },
               };
             },
@@ -223,7 +172,9 @@ export const MOVE: Kind = {
         named,
         own: own !== null,
       };
-      return startGate(start, analysis, rowId, goingOn);
+      return withRateOnward(made, stationFt, analysis, (rated) =>
+        startGate(start, analysis, rowId, (...from) => goingOn(rated, ...from))
+      );
     };
   },
 

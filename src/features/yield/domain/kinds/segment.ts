@@ -20,8 +20,8 @@ import { except, rowWithId, upsert } from '../record/rows';
 import { withSegments } from '../road/moves';
 import { pieceOf } from '../road/pieces';
 import type { Planned } from '../road/plan';
+import { alongALane } from './gate/along-a-lane';
 import { withNewEnd } from './gate/lengthened';
-import { afterOpenLane } from './gate/open-lane';
 import { type Kind, numberedTable } from './kind';
 import { readLift } from './own-lift';
 import { sinceWhen } from './since-when';
@@ -79,7 +79,11 @@ function sizeText(segment: Planned, analysis: Analysis): string[] {
 
 function partsOf(segment: Planned, analysis: Analysis) {
   const { values } = analysis.inputs;
-  const { startStaFt, endStaFt, widthFt, endWidthFt } = segment;
+  const { startStaFt, widthFt, endWidthFt } = segment;
+  const reached =
+    isFinished(analysis) &&
+    analysis.path.pieces.findLast((piece) => piece.segment === segment);
+  const endStaFt = segment.endStaFt ?? (reached ? reached.toFt : null);
   const start = format.station(startStaFt);
   const [area = '', quantity = ''] = sizeText(segment, analysis);
   return {
@@ -179,7 +183,7 @@ export const SEGMENT: Kind = {
       if (!old) {
         // Whether a new segment was placed too is for the user to say.
         const whole = rows.finish.some(({ stationFt }) => stationFt === null);
-        return afterOpenLane(plan, segment, (segments) =>
+        return alongALane(analysis, segment, stamp, (segments) =>
           whole
             ? {
                 rows: { segment: segments, finish: [] },

@@ -1,9 +1,9 @@
 import { format } from '@/calculation/domain/format';
 import { words } from '@/core/words';
 import { inFull } from '@/roadway/rounding';
-import { stationKeys } from '@/roadway/stations';
+import { shortStation, stationKeys } from '@/roadway/stations';
 
-import { type Analysis, isFinished } from '../analysis';
+import { type Analysis, isBegun, isFinished } from '../analysis';
 import { NEW_SEGMENT } from '../record/move';
 import type { Segment } from '../record/segment';
 import { isPastEnd, laneLabel } from '../road/plan';
@@ -21,10 +21,8 @@ const MEASURES = [
 
 type Mat = Pick<Segment, (typeof MEASURES)[number]['key']>;
 
-/** What goes down in a segment, with the record's rate where it has none of its own. */
-function matOf(segment: Segment, { params }: Analysis): Mat {
-  const common = params?.method === 'spreadRate' ? params.rateLbSy : null;
-  return { ...segment, spreadRateLbSy: segment.spreadRateLbSy ?? common };
+function commonRateOf({ params }: Analysis): number | null {
+  return params?.method === 'spreadRate' ? params.rateLbSy : null;
 }
 
 /**
@@ -38,10 +36,17 @@ export function sinceWhen(
   correcting: Proposal
 ): RowQuestion | null {
   const { crew, pieces } = before.path;
-  const paved = pieces.some((piece) => piece.segment === crew?.segment);
-  if (crew?.segment.id !== segment.id || !paved || isFinished(before))
+  const [was, is] = [commonRateOf(before), commonRateOf(after)];
+  // The record's rate is also that of road which the crew has left.
+  const common = was !== is && pieces.length > 0 && !isFinished(before);
+  if (crew?.segment.id !== segment.id || !(common || isBegun(before)))
     return null;
-  const [old, now] = [matOf(crew.segment, before), matOf(segment, after)];
+  const matOf = (one: Segment, rate: number | null): Mat => ({
+    ...one,
+    spreadRateLbSy: common ? rate : (one.spreadRateLbSy ?? rate),
+  });
+  const [old, now] = [matOf(crew.segment, was), matOf(segment, is)];
+  const later = !common && crew.segment.index > 0;
   const changed = MEASURES.filter(
     ({ key }) => old[key] && now[key] && old[key] !== now[key]
   );
@@ -68,7 +73,10 @@ export function sinceWhen(
     ),
   };
   return {
-    title: text.title(said(now)),
+    title: text.title(
+      said(now),
+      later ? shortStation(segment.startStaFt) : undefined
+    ),
     message: text.message(said(old)),
     answers: [
       { id: 'since-start', label: text.always, change: correcting },

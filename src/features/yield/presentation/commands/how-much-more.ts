@@ -23,6 +23,14 @@ export function openHowMuchMore(editor: YieldEditor): void {
   });
 }
 
+/** A typed station is the first one ahead, though the crew's own lane has passed it. */
+export function orderUpTo(editor: YieldEditor, keys: string): void {
+  editor.edit({ values: { 'more-station': keys, 'more-segment': '' } });
+  const { targets: [first] = [], to } = analysisOf(editor).forecast ?? {};
+  if (first && first !== to)
+    editor.edit({ values: { 'more-segment': first.segment.id } });
+}
+
 /** Back to the row that was open, if one was. */
 export function closeHowMuchMore(editor: YieldEditor): void {
   editor.view.showForm();

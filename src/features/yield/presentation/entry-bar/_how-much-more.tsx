@@ -18,7 +18,7 @@ import {
   otherOrderGroups,
 } from '../../domain/wording/how-much-more';
 import { laneName } from '../../domain/wording/places';
-import { closeHowMuchMore } from '../commands/how-much-more';
+import { closeHowMuchMore, orderUpTo } from '../commands/how-much-more';
 import { useAnalysis, useYieldEditor } from '../use-yield';
 import { CloseButton } from './_bar-head';
 
@@ -84,8 +84,7 @@ export function HowMuchMore(): ReactNode {
     'more-station': {
       testID: 'finish-station',
       placeholder: endless ? words.common.optional : more.toEnd,
-      onChange: (keys: string) =>
-        editor.edit({ values: { 'more-station': keys, 'more-segment': '' } }),
+      onChange: (keys: string) => orderUpTo(editor, keys),
     },
   };
   return (

@@ -21,10 +21,14 @@ function nameOf({ date }: Day): string {
 /** Road that is left out where a day starts a little past the end of the one before. */
 function gapBefore(day: Day, earlier: readonly Day[]): string | null {
   const [start] = day.spans;
-  const ends = earlier
-    .flatMap((one) => one.spans.map((span) => ({ one, span })))
-    .filter(({ span }) => span.key === start?.key);
-  const last = ends.at(-1);
+  const all = earlier.flatMap((one) =>
+    one.spans.map((span) => ({ one, span }))
+  );
+  const last = all.findLast(({ span }) => span.key === start?.key);
+  // A lane with no label may be any.
+  const ends = all.filter(
+    ({ span: { key } }) => key === start?.key || !key || !start?.key
+  );
   // An unfinished day says for itself how far it counts.
   if (
     !start ||
