@@ -63,11 +63,24 @@ describe.each([
       app.editor.pad.entered(name, true);
       app.type({ [name]: keys });
       WAYS[way](app);
+      await Promise.resolve();
       await app.answer('since-station');
       expect(app.state().bar.kind).toBe('move');
       expect(app.figures()['so-far-yield']).toBe('100.0');
     }
   );
+
+  test('is in the draft only once it is answered for', async () => {
+    const app = await retyped({ ...LANE, ...CHECKED }, name, keys);
+    const saveDraft = jest.spyOn(app.repository, 'saveDraft');
+    const drafted = () => {
+      app.saver.flush();
+      return saveDraft.mock.lastCall[0].body.values[name];
+    };
+    expect(drafted()).toBe({ rate: '165', width: '12' }[name]);
+    await app.answer('since-start');
+    expect(drafted()).toBe(keys);
+  });
 
   test('is asked about by the Save of leaving', async () => {
     const app = await retyped({ ...LANE, ...CHECKED }, name, keys);

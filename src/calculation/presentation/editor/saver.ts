@@ -89,7 +89,7 @@ export function createSaver(
           body: {
             savedAt: identity.savedAt,
             stationStyle,
-            values,
+            values: Object.assign({}, values, editor.rowEntry?.agreed(editor)),
             rows,
             bar,
             barValues: bar ? editor.barForm.getValues() : {},

@@ -29,6 +29,7 @@ import {
   moveOn,
   stampOf,
 } from './commit';
+import { agreedSetUp } from './set-up';
 
 const { rows: text } = words;
 
@@ -169,5 +170,6 @@ export const ROW_ENTRY: RowEntry<YieldTypes> = {
   commit: commitOpenRow,
   close: afterClosing,
   refresh: refreshBar,
+  agreed: agreedSetUp,
   followRows: stillOnTheWay,
 };

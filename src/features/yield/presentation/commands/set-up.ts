@@ -1,7 +1,9 @@
 import { words } from '@/core/words';
 
 import type { Analysis } from '../../domain/analysis';
+import type { RowQuestion } from '../../domain/kinds/kind';
 import { sinceWhen } from '../../domain/kinds/since-when';
+import type { YieldValues } from '../../domain/record/fields';
 import { analysisOf, type YieldEditor } from '../use-yield';
 import { focusBar, openBar, openOver } from './bar';
 import { decide, type Unadded } from './decide';
@@ -12,19 +14,31 @@ const AS_TYPED = { rows: {} };
 /** Each editor's record from before its rate, width or depth was retyped. */
 const untouched = new WeakMap<YieldEditor, Analysis>();
 
+function questionFor(editor: YieldEditor): RowQuestion | null {
+  const [before, now] = [untouched.get(editor), analysisOf(editor)];
+  const segment = now.path.crew?.segment;
+  return before && segment ? sinceWhen(before, segment, now, AS_TYPED) : null;
+}
+
+/** The rate, width and depth from before a change that is still to be asked about. */
+export function agreedSetUp(editor: YieldEditor): Partial<YieldValues> {
+  const before = untouched.get(editor);
+  if (!before || !questionFor(editor)) return {};
+  const { rate, width, depth } = before.inputs.values;
+  return { rate, width, depth };
+}
+
 /** Asks since when a retyped rate, width or depth holds. If from a station, a move is left open. */
 export function settleSetUp(
   editor: YieldEditor,
   then: (unadded: Unadded | null) => void
 ): void {
-  const [before, now] = [untouched.get(editor), analysisOf(editor)];
-  const segment = now.path.crew?.segment;
-  if (!before || !segment || !now.theory) return then(null);
-  const question = sinceWhen(before, segment, now, AS_TYPED);
-  untouched.delete(editor);
+  const question = questionFor(editor);
   if (!question) {
-    if (MAT_FIELDS.includes(editor.pad.store.getState().active))
-      untouched.set(editor, now);
+    const now = analysisOf(editor);
+    const typing = MAT_FIELDS.includes(editor.pad.store.getState().active);
+    if (now.theory && typing) untouched.set(editor, now);
+    else if (now.theory) untouched.delete(editor);
     return then(null);
   }
   decide(editor, question, ({ change, opens }) => {
@@ -36,12 +50,10 @@ export function settleSetUp(
       asked: true,
     };
     // Another question has taken its place, so it is still to be asked.
-    if (editor.feedback.store.getState().question) {
-      untouched.set(editor, before);
-      return then(open);
-    }
-    const { rate, width, depth } = before.inputs.values;
-    if (change !== AS_TYPED) editor.edit({ values: { rate, width, depth } });
+    if (editor.feedback.store.getState().question) return then(open);
+    const values = agreedSetUp(editor);
+    untouched.delete(editor);
+    editor.edit(change === AS_TYPED ? AS_TYPED : { values });
     if (!opens) {
       focusBar(editor);
       return then(null);
