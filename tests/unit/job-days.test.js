@@ -419,6 +419,17 @@ describe('a second lane with no label', () => {
     expect(seenFrom('third', { first, second, third }).notes).toEqual([]);
   });
 
+  test('a gap is named in a day’s second lane too', () => {
+    const lane = (label, start, end) => ({ label, start, end, width: '12' });
+    const { notes } = seenFrom('second', {
+      first: day(4, '', '', { segments: [lane('R1', '10000', '10800')] }),
+      second: day(5, '', '', {
+        segments: [lane('R2', '10000', '10400'), lane('R1', '11000', '11400')],
+      }),
+    });
+    expect(notes).toEqual([expect.stringContaining('200.00 ft')]);
+  });
+
   test('tickets that two days share hold up the total until both count', () => {
     const night = (...where) => {
       const values = day(...where, { mode: 'tickets', tickets: ['22.3'] });

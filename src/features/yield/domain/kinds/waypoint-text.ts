@@ -59,8 +59,8 @@ export function stretchText(
   if (percent === null) return '';
   const soFar = format.percent(yieldOf(soFarAt(tally, theory)));
   const spread = format.spread(spreadOver(stretch, stretch.net));
-  // Beside "in all", a bare spread would be read as the whole night's.
-  const partial = point.kind === 'finish' && tally.from !== null;
+  // Beside the yield so far, a bare spread would be read as the whole night's.
+  const partial = tally.from !== null;
   return dotted([
     asphalt
       ? partial

@@ -46,7 +46,7 @@ function targetText({ forecast, path, ...known }: Analysis): string {
   const station = format.station(to.stationFt);
   if (isPastEnd(to)) return more.pastPlan(station, laneName(to.segment, known));
   return to.segment.lane === path.crew?.segment.lane
-    ? station
+    ? placeText(to, known)
     : words.road.stationIn(station, laneName(to.segment, known));
 }
 

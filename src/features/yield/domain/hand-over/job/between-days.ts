@@ -1,12 +1,12 @@
 import { format } from '@/calculation/domain/format';
 import { dayOf as dayText, noonOn } from '@/core/helpers/dates';
-import { present } from '@/core/helpers/lists';
+import { grouped, present } from '@/core/helpers/lists';
 import { mapValues } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import { isPlausible, USUAL_LOAD, yieldOf } from '../../analysis/comparison';
-import type { Day } from './day';
+import type { Day, Span } from './day';
 
 /** A day that starts further than this past another's end is on other road. */
 const NEAR_FT = 1000;
@@ -18,20 +18,22 @@ function nameOf({ date }: Day): string {
   return dayText(noonOn(date));
 }
 
-/** Road that is left out where a day starts a little past the end of the one before. */
-function gapBefore(day: Day, earlier: readonly Day[]): string | null {
-  const [start] = day.spans;
+/** Road that is left out where a day starts a lane a little past its end on a day before. */
+function gapBefore(
+  day: Day,
+  start: Span,
+  earlier: readonly Day[]
+): string | null {
   const all = earlier.flatMap((one) =>
     one.spans.map((span) => ({ one, span }))
   );
-  const last = all.findLast(({ span }) => span.key === start?.key);
+  const last = all.findLast(({ span }) => span.key === start.key);
   // A lane with no label may be any.
   const ends = all.filter(
-    ({ span: { key } }) => key === start?.key || !key || !start?.key
+    ({ span: { key } }) => key === start.key || !key || !start.key
   );
   // An unfinished day says for itself how far it counts.
   if (
-    !start ||
     !last ||
     last.one.unfinished ||
     ends.some(({ span }) => span.toFt === start.fromFt)
@@ -62,8 +64,12 @@ export function betweenDays(
   days: readonly Day[]
 ): Record<'gaps' | 'doubtful', string[]> {
   const counted = days.filter((day) => day.counted);
-  const gaps = counted.map((day, at) =>
-    gapBefore(day, counted.slice(Math.max(0, at - RECENT_DAYS), at))
+  const gaps = counted.flatMap((day, at) =>
+    [...grouped(day.spans, ({ key }) => key).values()].map(
+      ([start]) =>
+        start &&
+        gapBefore(day, start, counted.slice(Math.max(0, at - RECENT_DAYS), at))
+    )
   );
   const doubtful = counted[1] ? counted.map(farOff) : [];
   return mapValues({ gaps, doubtful }, (all) => present(all).slice(-MOST_GAPS));
