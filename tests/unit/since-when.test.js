@@ -201,3 +201,42 @@ test('a typed station that the crew’s lane has passed is in the next lane', as
   orderUpTo(app.editor, '200');
   expect(app.figures().order).toBe('88.00');
 });
+
+describe('after a change of rate at 4+00, and two more loads to 6+00', () => {
+  async function changed() {
+    const app = await retyped({ ...LANE, ...CHECKED }, 'rate', '330');
+    await app.answer('since-station');
+    finishRow(app.editor);
+    app.loads(2);
+    app.check(600);
+    return app;
+  }
+
+  test('the later segment’s start is where the earlier was left', async () => {
+    const app = await changed();
+    app.correct('segment', 1, { 'segment-start': '500' });
+    // 500 ft at 0.11 tons a foot, and 100 ft at 0.22.
+    expect(app.figures()['so-far-theoretical']).toBe('77.00');
+  });
+
+  test.each([
+    ['copies-too', '110.00'],
+    ['copies-stay', '99.00'],
+  ])('a corrected width asks about its copy: %s', async (answer, tons) => {
+    const app = await changed();
+    app.correct('segment', 0, { 'segment-width': '15' });
+    await app.answer(answer);
+    expect(app.figures()['so-far-theoretical']).toBe(tons);
+  });
+});
+
+test('lanes that are pulled even are no change of width', async () => {
+  const lane = { ...LANE, end: '2000' };
+  const app = await inspect({ segments: [lane, lane] });
+  const [first, second] = app.rows().segment;
+  app.loads(4);
+  app.move(800, second.id, 0);
+  app.loads(4);
+  app.move(800, first.id, 800);
+  expect(leftOutText(app.analysis())).toContain('Segment 2');
+});

@@ -43,6 +43,12 @@ export const road = {
     yes: 'Yes, from here on',
     no: 'No, only this one',
   },
+  copied: {
+    title: (size: string): string => `Is the rest of this lane ${size} too?`,
+    message: (count: number): string =>
+      `It has ${counted(count, 'other segment')} of the old size.`,
+    yes: 'Yes, all of it',
+  },
   hidden: {
     title: (count: number): string =>
       `Keep ${counted(count, 'hidden segment')}?`,

@@ -16,15 +16,14 @@ import { parseStation, type StationStyle } from '@/roadway/stations';
 
 import { type Analysis, isFinished } from '../analysis';
 import { readStations } from '../analysis/section';
-import { except, rowWithId, upsert } from '../record/rows';
+import { except, rowWithId } from '../record/rows';
 import { withSegments } from '../road/moves';
 import { pieceOf } from '../road/pieces';
 import type { Planned } from '../road/plan';
 import { alongALane } from './gate/along-a-lane';
-import { withNewEnd } from './gate/lengthened';
 import { type Kind, numberedTable } from './kind';
 import { readLift } from './own-lift';
-import { sinceWhen } from './since-when';
+import { correcting } from './segment-correction';
 
 const { units, common } = words;
 const { columns } = words.rows;
@@ -180,27 +179,17 @@ export const SEGMENT: Kind = {
         ...lift,
         label: parser.values['segment-label'].trim(),
       };
-      if (!old) {
-        // Whether a new segment was placed too is for the user to say.
-        const whole = rows.finish.some(({ stationFt }) => stationFt === null);
-        return alongALane(analysis, segment, stamp, (segments) =>
-          whole
-            ? {
-                rows: { segment: segments, finish: [] },
-                remark: words.road.finishWent,
-              }
-            : { rows: { segment: segments } }
-        );
-      }
-      const segments = upsert(rows.segment, segment);
-      // New stations are a correction, which the log is then read against.
-      const renamed =
-        old.startStaFt === stations.startStaFt &&
-        old.endStaFt === stations.endStaFt;
-      const change = renamed
-        ? { rows: withSegments(rows, segments, stamp) }
-        : withNewEnd(analysis, segments, rowId);
-      return sinceWhen(analysis, segment, analysis, change) ?? change;
+      if (old) return correcting(analysis, old, segment, stamp);
+      // Whether a new segment was placed too is for the user to say.
+      const whole = rows.finish.some(({ stationFt }) => stationFt === null);
+      return alongALane(analysis, segment, stamp, (segments) =>
+        whole
+          ? {
+              rows: { segment: segments, finish: [] },
+              remark: words.road.finishWent,
+            }
+          : { rows: { segment: segments } }
+      );
     };
   },
 

@@ -2,16 +2,10 @@ import memoizeOne from 'memoize-one';
 
 import { LAST_STATION_FT } from '@/roadway/stations';
 
+import { changesIn } from './changes';
 import { headingOf, type Path } from './path';
 import { endOf, goesOnFrom, type Piece, pieceOf, uncovered } from './pieces';
-import {
-  isPastEnd,
-  laneEndOf,
-  laneLabel,
-  type Place,
-  type Plan,
-  startOf,
-} from './plan';
+import { isPastEnd, laneEndOf, type Place, type Plan, startOf } from './plan';
 
 /** The path, and then the road that the plan has ahead of the crew. */
 export interface Road {
@@ -76,16 +70,11 @@ export function lanesAhead(path: Path, road: Road): Place[] {
     .map(({ segment }) => startOf(segment));
 }
 
-/** Whether the crew went straight on from a place, in a segment with its lane's end and no other label. */
-function wasWidened({ segment, stationFt }: Place, { points }: Path): boolean {
-  return points.some(
-    ({ at, onward }) =>
-      at?.segment === segment &&
-      at.stationFt === stationFt &&
-      onward?.stationFt === stationFt &&
-      ['', laneLabel(segment)].includes(onward.segment.label) &&
-      onward.segment.lane !== segment.lane &&
-      onward.segment.endStaFt === laneEndOf(segment)?.stationFt
+/** Whether a change of width or rate took over the rest of a segment's lane. */
+function wasChanged({ segment }: Place, path: Path): boolean {
+  return changesIn(path).some(
+    ({ from, to }) =>
+      from === segment && to.endStaFt === laneEndOf(segment)?.stationFt
   );
 }
 
@@ -109,7 +98,7 @@ export function lanesLeftOut(plan: Plan, path: Path, road: Road): Place[] {
       return [];
     const from = last.get(lane) ?? startOf(segment);
     const rest = (end.stationFt - from.stationFt) * sign > 0;
-    return rest && !wasWidened(from, path) ? from : [];
+    return rest && !wasChanged(from, path) ? from : [];
   });
 }
 

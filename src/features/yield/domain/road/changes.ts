@@ -1,0 +1,33 @@
+import type { Move } from '../record/move';
+import type { Path } from './path';
+import { laneLabel, type Planned } from './plan';
+
+/** A move that went straight on, in a segment that it made: a change of width, depth or rate. */
+export interface Change {
+  readonly move: Move;
+  readonly from: Planned;
+  readonly to: Planned;
+}
+
+export function changesIn({ points }: Path): Change[] {
+  return points.flatMap(({ kind, row, at, onward }) =>
+    kind === 'move' &&
+    onward?.segment.id === row.id &&
+    at?.stationFt === onward.stationFt &&
+    at.segment.sign === onward.segment.sign &&
+    ['', laneLabel(at.segment)].includes(onward.segment.label)
+      ? { move: row, from: at.segment, to: onward.segment }
+      : []
+  );
+}
+
+/** The segments that such changes join to one, itself among them. */
+export function joinedByChanges(id: string, path: Path): Planned[] {
+  const chains: Planned[][] = [];
+  for (const { from, to } of changesIn(path)) {
+    const chain = chains.find((one) => one.includes(from));
+    if (chain) chain.push(to);
+    else chains.push([from, to]);
+  }
+  return chains.find((chain) => chain.some((one) => one.id === id)) ?? [];
+}
