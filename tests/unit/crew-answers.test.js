@@ -7,6 +7,7 @@ import {
 import { DISTANCE_TOOL } from '@/features/distance/domain/tool';
 import { otherOrderGroups } from '@/features/yield/domain/wording/how-much-more';
 import { setUpLine } from '@/features/yield/domain/wording/set-up-line';
+import { finishSection } from '@/features/yield/presentation/commands/section';
 import { TOOLS } from '@/wiring/tools';
 
 import { figuresOf, outcomeOf } from '../support/cases';
@@ -349,4 +350,13 @@ test('where most loads are batched alike, that is the full load', async () => {
     tickets: ['10', '10', '9.5', '10', '9'],
   });
   expect(app.analysis().forecast.loadSize).toBe(10);
+});
+
+test('ending at a check that a load has passed says its yield', async () => {
+  const app = await inspect({
+    ...{ start: '0', width: '12', tickets: Array(7).fill('22') },
+    checks: [{ afterTicket: 6, station: '1200' }],
+  });
+  finishSection(app.editor);
+  expect(app.labelOf('run-end-check')).toContain('116.7 %');
 });

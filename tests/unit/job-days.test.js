@@ -430,6 +430,13 @@ describe('a second lane with no label', () => {
     expect(notes).toEqual([expect.stringContaining('200.00 ft')]);
   });
 
+  test('a day at another target than the one before is named', () => {
+    const second = day(5, '11380', '12180', { rate: '156' });
+    expect(seenFrom('second', { first, second }).notes).toEqual([
+      'Jan 5 is figured at 156.0 lb/sy, and Jan 4 at 165.0 lb/sy.',
+    ]);
+  });
+
   test('tickets that two days share hold up the total until both count', () => {
     const night = (...where) => {
       const values = day(...where, { mode: 'tickets', tickets: ['22.3'] });

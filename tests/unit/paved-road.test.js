@@ -53,6 +53,21 @@ const anyStation = fc.oneof(
   fc.constantFrom(112, 90_000)
 );
 
+test('a late move that left off at the last check can go before it', async () => {
+  const lane = { widths: [8], sign: -1, open: false };
+  const stretch = { loads: 4, areaSy: 0, waste: 0, way: 'done' };
+  const night = {
+    lanes: [lane, lane],
+    stretches: [
+      { ...stretch, then: 1, slip: 'none' },
+      { ...stretch, then: 0, slip: 'late move' },
+    ],
+  };
+  expect(stretchesIn(await enterUntidily(night))).toEqual(
+    truthOf(night).map(rounded)
+  );
+});
+
 test('1. logging never changes the plan, and a row that is removed or closed leaves no trace', () =>
   forAll(
     anyStation,

@@ -107,6 +107,12 @@ export const job = {
     `It has ${counted(tickets.length, 'ticket')} that ${other} also has: ${tickets.slice(0, 3).join(', ')}${tickets.length > 3 ? ' and others' : ''}.`,
   farOff: (day: string, percent: string): string =>
     `${day} has a yield of ${percent}. Check its inputs.`,
+  retargeted: (
+    day: string,
+    own: string,
+    before: string,
+    other: string
+  ): string => `${day} is figured at ${own}, and ${before} at ${other}.`,
   withGap: '(with a gap between days: see below)',
   withDoubt: '(with a doubtful day: see below)',
   unlike: '(days figured differently)',

@@ -5,7 +5,7 @@ import { shownSign } from '@/roadway/rounding';
 import { shortStation } from '@/roadway/stations';
 
 import { type Analysis, flawText, wholeOf } from '../analysis';
-import { differenceOf } from '../analysis/comparison';
+import { differenceOf, yieldOf } from '../analysis/comparison';
 import type { Finish } from '../record/finish';
 import type { Stamp } from '../record/log';
 import { lanesAhead } from '../road/ahead';
@@ -122,6 +122,13 @@ function whyAsked(analysis: Analysis, atCheck: boolean): string {
   return placed.totals.byTicket ? words.gate.noLoad : text.sameTotal;
 }
 
+/** Ending at the last check puts any later loads on its road, so their yield is said. */
+function yieldAtCheck(ended: Analysis, since: number): string | null {
+  return shownSign(since) > 0
+    ? format.percent(yieldOf(wholeOf(ended)))
+    : doubtedYield(ended);
+}
+
 /** Asks where the work ended, unless the last check leaves one answer only. */
 export function finishing(analysis: Analysis, stamp: Stamp): Proposal {
   const { path, forecast, road } = analysis;
@@ -147,7 +154,7 @@ export function finishing(analysis: Analysis, stamp: Stamp): Proposal {
         id: 'run-end-check',
         label: text.withYield(
           text.atCheck(placeText(crew, analysis, shortStation)),
-          doubtedYield(analysisAfter(analysis, atCheck))
+          yieldAtCheck(analysisAfter(analysis, atCheck), since)
         ),
         change: atCheck,
       },

@@ -127,10 +127,16 @@ export function moveAcross(
     if (!row || !check) return;
     const side = row.order > check.order ? 'before' : 'after';
     const order = check.order + (side === 'after' ? 1 : 0);
+    // A move that left off at this check keeps that station as its own.
+    const move = rows.move.map((one) =>
+      one.id === id && one.followsId === checkId
+        ? { ...one, stationFt: check.stationFt, followsId: null }
+        : one
+    );
     changeRows(
       editor,
       {
-        rows: placedBefore(rows, [id], order),
+        rows: placedBefore({ ...rows, move }, [id], order),
         remark: `${text[side](shortStation(check.stationFt))}.`,
       },
       text.moved(text.name[kind])

@@ -13,6 +13,8 @@ const NEAR_FT = 1000;
 /** A day is set beside so many before it, and the latest few gaps are named. */
 const RECENT_DAYS = 10;
 const MOST_GAPS = 3;
+/** A mix's Gmm moves its target by less than this share from day to day. */
+const SAME_TARGET = 0.02;
 
 function nameOf({ date }: Day): string {
   return dayText(noonOn(date));
@@ -59,6 +61,22 @@ function farOff(day: Day): string | null {
     : null;
 }
 
+/** A day that shares no target with the one before it. Next day copies a slip, and not its correction. */
+function retargeted(day: Day, before: Day | undefined): string | null {
+  const [own] = day.targets.values();
+  const [other] = before?.targets.values() ?? [];
+  if (!own || !other || own === other || day.basis !== before?.basis)
+    return null;
+  const shared = [...day.targets.keys()].some((one) =>
+    [...before.targets.keys()].some(
+      (each) => Math.abs(one / each - 1) < SAME_TARGET
+    )
+  );
+  return shared
+    ? null
+    : words.job.retargeted(nameOf(day), own, nameOf(before), other);
+}
+
 /** The latest few of what may be left out, or wrong, among a course's days. */
 export function betweenDays(
   days: readonly Day[]
@@ -71,6 +89,8 @@ export function betweenDays(
         gapBefore(day, start, counted.slice(Math.max(0, at - RECENT_DAYS), at))
     )
   );
-  const doubtful = counted[1] ? counted.map(farOff) : [];
+  const doubtful = counted[1]
+    ? counted.map((day, at) => farOff(day) ?? retargeted(day, counted[at - 1]))
+    : [];
   return mapValues({ gaps, doubtful }, (all) => present(all).slice(-MOST_GAPS));
 }
