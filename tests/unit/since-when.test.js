@@ -240,3 +240,21 @@ test('lanes that are pulled even are no change of width', async () => {
   app.move(800, first.id, 800);
   expect(leftOutText(app.analysis())).toContain('Segment 2');
 });
+
+test('two lanes that skip one bridge overlap on both sides of it', async () => {
+  const lane = { ...LANE, end: '1000' };
+  const app = await inspect({ segments: [lane, lane] });
+  const [first, second] = app.rows().segment;
+  app.loads(2);
+  app.move(400, first.id, 600);
+  app.loads(2);
+  app.move(1000, second.id, 0);
+  app.loads(2);
+  app.move(400, second.id, 600);
+  app.loads(2);
+  app.check(1000);
+  const { text } = app
+    .state()
+    .outcome.notes.find((one) => one.key === 'overlap');
+  expect(text).toContain('800.00 ft');
+});

@@ -40,6 +40,8 @@ export const rows = {
   log: 'Log',
   paste: 'Paste list',
   editSetUp: 'Edit the set-up',
+  atOwnRate: (name: string, rate: string): string =>
+    `The crew is in ${name}, at its own ${rate}. Open it to change that.`,
   foldSetUp: 'Hide the set-up',
   runningTotal: (total: string): string => `Total ${total}`,
   oneOf: (number: number, count: number): string => `${number} of ${count}`,

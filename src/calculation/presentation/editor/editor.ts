@@ -31,8 +31,8 @@ export interface RowEntry<Types extends ToolTypes = ToolTypes> {
   close(editor: Editor<Types>, then: () => void): void;
   /** Brings the bar up to date with rows that changed beneath it. */
   refresh(editor: Editor<Types>): void;
-  /** Earlier values, which a draft keeps while their change awaits a question. */
-  agreed(editor: Editor<Types>): Partial<Types['values']>;
+  /** The inputs without a change that awaits its question, if one does. A draft keeps these. */
+  agreed(editor: Editor<Types>): Inputs<Types> | null;
   /** The form's values that follow from a change of rows. */
   followRows(inputs: Inputs<Types>): Partial<Types['values']>;
 }

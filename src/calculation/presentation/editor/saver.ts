@@ -44,9 +44,12 @@ function cachedResultOf(
 }
 
 /** What a draft is filed under, and its figures or else its headline. */
-function gistOf({ tool, store, getInputs }: Editor): string {
-  const { outcome, identity } = store.getState();
-  const inputs = getInputs();
+function gistOf(
+  { tool, store }: Editor,
+  inputs: Inputs,
+  outcome: Outcome
+): string {
+  const { identity } = store.getState();
   const { material } = inputs.values;
   const { headline } = outcome;
   return dotted([
@@ -74,22 +77,28 @@ export function createSaver(
 
   function writeDraft(): void {
     cancel();
-    const { identity, bar, dirty } = store.getState();
-    const { values, rows, stationStyle } = editor.getInputs();
+    const { identity, bar, dirty, outcome } = store.getState();
+    const agreed = editor.rowEntry?.agreed(editor);
+    const inputs = agreed ?? editor.getInputs();
+    const { values, rows, stationStyle } = inputs;
     const written = dirty
       ? repository.saveDraft({
           id: draftId,
           calcId: identity.id,
           tool: tool.id,
           title: titleOf(tool, values, identity.createdAt),
-          gist: gistOf(editor),
+          gist: gistOf(
+            editor,
+            inputs,
+            agreed ? tool.evaluate(agreed) : outcome
+          ),
           material: values.material,
           createdAt: identity.createdAt,
           updatedAt: new Date().toISOString(),
           body: {
             savedAt: identity.savedAt,
             stationStyle,
-            values: Object.assign({}, values, editor.rowEntry?.agreed(editor)),
+            values,
             rows,
             bar,
             barValues: bar ? editor.barForm.getValues() : {},

@@ -17,6 +17,7 @@ import { parseStation, type StationStyle } from '@/roadway/stations';
 import { type Analysis, isFinished } from '../analysis';
 import { readStations } from '../analysis/section';
 import { except, rowWithId } from '../record/rows';
+import { changesIn } from '../road/changes';
 import { withSegments } from '../road/moves';
 import { pieceOf } from '../road/pieces';
 import type { Planned } from '../road/plan';
@@ -54,7 +55,8 @@ function sizeText(segment: Planned, analysis: Analysis): string[] {
   const own = path.pieces.filter((piece) => piece.segment === segment);
   const traced = path.pieces.length > 0 && isFinished(analysis);
   if (traced && own.length === 0) return [words.road.unreached];
-  const placed = traced || endStaFt === null;
+  const changed = changesIn(path).some(({ from }) => from === segment);
+  const placed = traced || changed || endStaFt === null;
   const areaSf = placed
     ? total(own.map((piece) => piece.areaSf))
     : pieceOf(segment, startStaFt, endStaFt).areaSf;

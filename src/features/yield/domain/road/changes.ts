@@ -1,3 +1,5 @@
+import memoizeOne from 'memoize-one';
+
 import type { Move } from '../record/move';
 import type { Path } from './path';
 import { laneLabel, type Planned } from './plan';
@@ -9,8 +11,8 @@ export interface Change {
   readonly to: Planned;
 }
 
-export function changesIn({ points }: Path): Change[] {
-  return points.flatMap(({ kind, row, at, onward }) =>
+export const changesIn = memoizeOne(({ points }: Path): Change[] =>
+  points.flatMap(({ kind, row, at, onward }) =>
     kind === 'move' &&
     onward?.segment.id === row.id &&
     at?.stationFt === onward.stationFt &&
@@ -18,8 +20,8 @@ export function changesIn({ points }: Path): Change[] {
     ['', laneLabel(at.segment)].includes(onward.segment.label)
       ? { move: row, from: at.segment, to: onward.segment }
       : []
-  );
-}
+  )
+);
 
 /** The segments that such changes join to one, itself among them. */
 export function joinedByChanges(id: string, path: Path): Planned[] {

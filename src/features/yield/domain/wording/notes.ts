@@ -4,7 +4,7 @@ import { format } from '@/calculation/domain/format';
 import { liftWarning } from '@/calculation/domain/material/lift';
 import { materialNotes } from '@/calculation/domain/material/notes';
 import type { Note } from '@/calculation/domain/outcome';
-import { present } from '@/core/helpers/lists';
+import { present, total } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { type MaterialParams, type QuantityUnit } from '@/roadway/materials';
 import { fixed } from '@/roadway/rounding';
@@ -32,18 +32,29 @@ const overlapOf = memoizeOne((pieces: readonly Piece[]): string | null => {
     low: Math.min(fromFt, toFt),
     high: Math.max(fromFt, toFt),
   }));
-  for (const [index, one] of spans.entries()) {
-    for (const other of spans.slice(index + 1)) {
-      const shared =
+  const overlaps = spans.flatMap((one, index) =>
+    spans.slice(index + 1).flatMap((other) => {
+      const feet =
         Math.min(one.high, other.high) - Math.max(one.low, other.low);
       const alike = one.label === other.label || !one.label || !other.label;
-      if (shared <= 0 || !alike) continue;
-      return one.name === other.name
-        ? notes.pavedTwice(format.feet(shared))
-        : notes.overlap(one.name, other.name, format.feet(shared));
-    }
-  }
-  return null;
+      return feet > 0 && alike
+        ? { one: one.name, other: other.name, feet }
+        : [];
+    })
+  );
+  const [first] = overlaps;
+  if (!first) return null;
+  const names = [first.one, first.other].sort().join();
+  const shared = format.feet(
+    total(
+      overlaps.flatMap(({ one, other, feet }) =>
+        [one, other].sort().join() === names ? feet : []
+      )
+    )
+  );
+  return first.one === first.other
+    ? notes.pavedTwice(shared)
+    : notes.overlap(first.one, first.other, shared);
 });
 
 const countFlaggedTickets = memoizeOne(

@@ -1,9 +1,10 @@
+import type { Inputs } from '@/calculation/domain/tool';
 import { words } from '@/core/words';
 
 import type { Analysis } from '../../domain/analysis';
 import type { RowQuestion } from '../../domain/kinds/kind';
 import { sinceWhen } from '../../domain/kinds/since-when';
-import type { YieldValues } from '../../domain/record/fields';
+import type { YieldTypes } from '../../domain/tool';
 import { analysisOf, type YieldEditor } from '../use-yield';
 import { focusBar, openBar, openOver } from './bar';
 import { decide, type Unadded } from './decide';
@@ -20,12 +21,13 @@ function questionFor(editor: YieldEditor): RowQuestion | null {
   return before && segment ? sinceWhen(before, segment, now, AS_TYPED) : null;
 }
 
-/** The rate, width and depth from before a change that is still to be asked about. */
-export function agreedSetUp(editor: YieldEditor): Partial<YieldValues> {
+/** The inputs from before a change that is still to be asked about. */
+export function agreedSetUp(editor: YieldEditor): Inputs<YieldTypes> | null {
   const before = untouched.get(editor);
-  if (!before || !questionFor(editor)) return {};
+  if (!before || !questionFor(editor)) return null;
   const { rate, width, depth } = before.inputs.values;
-  return { rate, width, depth };
+  const inputs = editor.getInputs();
+  return { ...inputs, values: { ...inputs.values, rate, width, depth } };
 }
 
 /** Asks since when a retyped rate, width or depth holds. If from a station, a move is left open. */
@@ -51,7 +53,7 @@ export function settleSetUp(
     };
     // Another question has taken its place, so it is still to be asked.
     if (editor.feedback.store.getState().question) return then(open);
-    const values = agreedSetUp(editor);
+    const values = agreedSetUp(editor)?.values;
     untouched.delete(editor);
     editor.edit(change === AS_TYPED ? AS_TYPED : { values });
     if (!opens) {

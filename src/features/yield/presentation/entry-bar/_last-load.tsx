@@ -111,6 +111,7 @@ export function LastLoad(): ReactNode {
         testID="check-through"
         style={[styles.load, asking && styles.asking]}
         onPress={() =>
+          range.most > range.least &&
           editor.view.showPanel(<LoadList range={range} onChoose={choose} />)
         }
       >

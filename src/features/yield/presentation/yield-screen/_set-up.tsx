@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { liftText, ownRateOf } from '@/calculation/domain/material/lift';
 import { problemsOf } from '@/calculation/domain/outcome';
 import { useEditorState } from '@/calculation/presentation/editor/editor';
 import { Choice } from '@/calculation/presentation/form/choice';
@@ -17,6 +18,7 @@ import { NONE_ON_THE_WAY } from '../../domain/record/on-the-way';
 import { setUpLine } from '../../domain/wording/set-up-line';
 import { watchSetUp } from '../commands/set-up';
 import {
+  useAnalysis,
   useDebouncedAnalysis,
   useHasLoads,
   useYieldEditor,
@@ -50,6 +52,23 @@ function SetUpLine({
   );
 }
 
+/** The rate above is not the one going down, where the crew's segment has its own. */
+function OwnRate(): ReactNode {
+  const text = useAnalysis(({ path: { crew, points }, inputs: { values } }) => {
+    const own = crew && points[0] && ownRateOf(crew.segment, values);
+    return own
+      ? words.rows.atOwnRate(crew.segment.name, liftText(crew.segment, values))
+      : null;
+  });
+  return (
+    text !== null && (
+      <Label testID="own-rate" size="small" tone="blue" strong>
+        {text}
+      </Label>
+    )
+  );
+}
+
 /** The material and section. On a phone they fold to a line once loads are logged. */
 export function SetUp(): ReactNode {
   const editor = useYieldEditor();
@@ -77,6 +96,7 @@ export function SetUp(): ReactNode {
       {shown && (
         <>
           <MaterialFields />
+          <OwnRate />
           <SectionPart />
           <Section title={words.choices.mode.label}>
             <Choice name="mode" />
