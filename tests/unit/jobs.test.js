@@ -392,16 +392,20 @@ describe('starting from a day', () => {
     });
   });
 
-  test('Next day opens a lone lane, and orders to its planned end', () => {
+  test.each([
+    [{ end: '10000' }, '10000'],
+    [{ 'more-station': '10000' }, '10000'],
+    [{ 'more-station': '13800' }, ''],
+  ])('Next day opens a lone lane of %j, and orders up to %j', (plan, upTo) => {
     const { values } = next({
-      ...{ rate: '165', start: '14000', end: '10000', width: '12' },
+      ...{ rate: '165', start: '14000', width: '12', ...plan },
       tickets: ['22', '22'],
       checks: [{ afterTicket: 2, station: '13600' }],
     });
     expect(values).toMatchObject({
       start: '13600',
       end: '',
-      'more-station': '10000',
+      'more-station': upTo,
     });
   });
 

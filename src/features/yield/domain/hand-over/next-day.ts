@@ -1,6 +1,8 @@
 import { materialValuesOf } from '@/calculation/domain/common-fields';
 import { storedValuesOf } from '@/calculation/domain/form-values';
 import type { Template } from '@/calculation/domain/tool';
+import { signOf } from '@/roadway/sections';
+import { parseStation } from '@/roadway/stations';
 
 import type { Analysis } from '../analysis';
 import type { RecordTypes } from '../record/rows';
@@ -100,10 +102,15 @@ export function carriedOn(analysis: Analysis): Template<RecordTypes> {
     segment.length === 1 &&
     !only.label &&
     (only.endStaFt ?? only.spreadRateLbSy) === null;
+  const { values: typed, stationStyle } = inputs;
+  const upToFt =
+    last?.segment.endStaFt ??
+    parseStation(typed['more-station'], stationStyle).unwrapOr(stationFt);
+  const toGo = opens && (upToFt - stationFt) * signOf(direction) > 0;
   const values = {
     ...carried,
     direction: only.direction,
-    'more-station': opens ? (last?.segment.endStaFt ?? null) : null,
+    'more-station': toGo ? upToFt : null,
   };
   return plain
     ? {
