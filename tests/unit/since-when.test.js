@@ -212,6 +212,15 @@ describe('after a change of rate at 4+00, and two more loads to 6+00', () => {
     return app;
   }
 
+  test('an extra area is offered the new rate', async () => {
+    const app = await changed();
+    app.add({ kind: 'area' }, { 'area-size': '200' });
+    app.loads(3, '25.67');
+    app.check(800);
+    // 44 tons at the old rate, 88 at the new, and 33 on the area.
+    expect(app.figures()['so-far-theoretical']).toBe('165.00');
+  });
+
   test('the later segment’s start is where the earlier was left', async () => {
     const app = await changed();
     app.correct('segment', 1, { 'segment-start': '500' });

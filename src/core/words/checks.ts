@@ -44,8 +44,8 @@ export const checks = {
   chooseLoad: 'Choose the last load',
   through: (ticket: string): string => `Through ${ticket}`,
   noLoads: 'Before any load',
-  counts: (count: number, total: string): string =>
-    `${counted(count, 'load')}, ${total}`,
+  counts: (count: number, total: string, gross: boolean): string =>
+    `${counted(count, 'load')}, ${total}${gross ? ' gross' : ''}`,
   earlierLoad: 'Count one load fewer',
   laterLoad: 'Count one load more',
   soFarLead: (percent: string, station: string): string =>

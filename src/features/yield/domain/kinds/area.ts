@@ -12,6 +12,7 @@ import type { Analysis } from '../analysis';
 import { type LaidArea, soleDepthOf } from '../analysis/areas';
 import { sumBetween } from '../analysis/theory';
 import { rowWithId, upsert } from '../record/rows';
+import { changedRateOf } from '../road/changes';
 import { type Kind, numberedTable } from './kind';
 import { readLift } from './own-lift';
 
@@ -57,7 +58,7 @@ function partsOf(
 export const AREA: Kind = {
   quiet: true,
 
-  prefill({ inputs: { rows } }, { id }) {
+  prefill({ inputs: { rows }, path }, { id }) {
     const row = rowWithId(rows.area, id);
     return {
       'area-label': row?.label,
@@ -65,7 +66,7 @@ export const AREA: Kind = {
       'area-length': row?.lengthFt,
       'area-width': row?.widthFt,
       'area-depth': row?.depthIn,
-      'area-rate': row?.spreadRateLbSy,
+      'area-rate': row ? row.spreadRateLbSy : changedRateOf(path),
     };
   },
 

@@ -33,3 +33,11 @@ export function joinedByChanges(id: string, path: Path): Planned[] {
   }
   return chains.find((chain) => chain.some((one) => one.id === id)) ?? [];
 }
+
+/** The crew's rate, where it was changed mid-shift and so has replaced the record's. */
+export function changedRateOf(path: Path): number | null {
+  const rate = path.crew?.segment.spreadRateLbSy ?? null;
+  return changesIn(path).some(({ to }) => to.spreadRateLbSy === rate)
+    ? rate
+    : null;
+}

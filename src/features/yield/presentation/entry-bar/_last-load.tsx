@@ -27,7 +27,8 @@ function loadsText(
     name: ticketName(totals, totals.tickets[loads - 1]?.id),
     sum: text.counts(
       loads,
-      format.quantity(totals.running[loads - 1] ?? 0, unit)
+      format.quantity(totals.running[loads - 1] ?? 0, unit),
+      totals.deducted > 0
     ),
   };
 }
