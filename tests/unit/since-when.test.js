@@ -267,3 +267,22 @@ test('two lanes that skip one bridge overlap on both sides of it', async () => {
     .outcome.notes.find((one) => one.key === 'overlap');
   expect(text).toContain('800.00 ft');
 });
+
+test('a change inside a planned segment keeps the lane’s later ones', async () => {
+  const segments = [
+    { ...LANE, end: '1000' },
+    { start: '1000', end: '1600', width: '15' },
+  ];
+  const app = await retyped({ segments, ...CHECKED }, 'rate', '330');
+  await app.answer('since-station');
+  finishRow(app.editor);
+  await app.answer('rate-onward');
+  // 800 sy and 1000 sy, at 330 lb/sy.
+  expect(app.figures().order).toBe('297.00');
+  expect(leftOutText(app.analysis())).toBeNull();
+  app.loads(6);
+  app.loads(2, '27.5');
+  app.check(1200);
+  expect(app.question()).toBeNull();
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+});

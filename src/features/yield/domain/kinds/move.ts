@@ -153,7 +153,12 @@ export const MOVE: Kind = {
                 }),
               };
               if (!added || !crew) return { rows: put };
-              const segment = planWith(added, oldLabel.trim(), crew, analysis);
+              const segment = planWith(
+                added,
+                oldLabel.trim(),
+                { ...crew, stationFt },
+                analysis
+              );
               return {
                 rows: {
                   ...put,

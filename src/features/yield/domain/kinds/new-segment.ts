@@ -6,7 +6,7 @@ import type { Analysis } from '../analysis';
 import { readStations } from '../analysis/section';
 import type { Segment } from '../record/segment';
 import { type Crew, headingOf } from '../road/path';
-import { segmentOf } from '../road/plan';
+import { laneLabel, type Place, segmentOf } from '../road/plan';
 import type { BarParser, Proposal } from './kind';
 import { readLift } from './own-lift';
 
@@ -33,18 +33,29 @@ export function readSegment(
   };
 }
 
-/** The plan with a new segment after the crew's lane, and a name for the one that was left. */
+/**
+ * The plan with a new segment after the crew's lane, and a name for the one that was
+ * left. One that takes over the rest of a segment goes before the lane's later ones, which then carry on from it.
+ */
 export function planWith(
   added: Segment,
   oldLabel: string,
-  { segment: left }: Crew,
-  { plan }: Analysis
+  { segment: left, stationFt }: Place,
+  { plan, path }: Analysis
 ): Segment[] {
-  const last = left.lane.at(-1);
+  const later = left.lane.slice(left.indexInLane + 1);
+  const takesOver =
+    later.length > 0 &&
+    added.startStaFt === stationFt &&
+    added.endStaFt === left.endStaFt &&
+    ['', laneLabel(left)].includes(added.label) &&
+    !path.pieces.some(({ segment }) => later.includes(segment));
+  const own = takesOver ? { ...added, label: laneLabel(left) } : added;
+  const last = takesOver ? left : left.lane.at(-1);
   return plan.flatMap((one) => {
     const named = one === left.lane[0] && one.label === '';
     const segment = { ...segmentOf(one), ...(named && { label: oldLabel }) };
-    return one === last ? [segment, added] : segment;
+    return one === last ? [segment, own] : segment;
   });
 }
 
