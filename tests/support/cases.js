@@ -90,6 +90,7 @@ function rowsOf({
       segmentId: `s${one.segment}`,
       startFt: one.start ? feet(one.start) : null,
       causeId: null,
+      skips: null,
     })),
     check: checks.map((one, index) => ({
       id: `c${index + 1}`,

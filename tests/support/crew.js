@@ -123,13 +123,20 @@ export function truthOf({ lanes, stretches }) {
 const setUp = ({ lanes }) =>
   inspect({ rate: '180', segments: segmentsOf(lanes) });
 
+/** This crew's skips are each in one lane. */
+async function inOneLane(app) {
+  while (app.offered().includes('skips-lane')) await app.answer('skips-lane');
+}
+
 /** Insists on what was typed, through every question. */
 export async function insist(app) {
   while (app.question()) {
     await app.answer(
       app
         .offered()
-        .find((id) => /station-keep|run-extend|progress-paving/.test(id))
+        .find((id) =>
+          /station-keep|run-extend|progress-paving|skips-lane/.test(id)
+        )
     );
   }
   for (let turn = 0; turn < 30; turn++) await Promise.resolve();
@@ -147,17 +154,19 @@ export function enterLoads(app, { tickets, rejected, areaSy, waste }) {
     app.add({ kind: 'deduction' }, { 'deduction-quantity': String(waste) });
 }
 
-function enterMove(app, { move }) {
+async function enterMove(app, { move }) {
   if (move) app.move(move.left, move.segmentId, move.start);
+  await inOneLane(app);
 }
 
-/** Enters a night in order. It needs no question. */
+/** Enters a night in order. It needs no question about a station. */
 export async function enterTidily(night) {
   const app = await setUp(night);
   for (const stretch of truthOf(night)) {
     enterLoads(app, stretch);
-    enterMove(app, stretch);
+    await enterMove(app, stretch);
     app.check(stretch.station);
+    await inOneLane(app);
     expect(app.question()).toBeNull();
   }
   return app;
@@ -167,14 +176,15 @@ export async function enterTidily(night) {
 const SLIPS = {
   async none(app, stretch) {
     enterLoads(app, stretch);
-    enterMove(app, stretch);
+    await enterMove(app, stretch);
     app.check(stretch.station, {}, stretch.way);
+    await inOneLane(app);
     expect(app.question()).toBeNull();
   },
 
   async retyped(app, stretch) {
     enterLoads(app, stretch);
-    enterMove(app, stretch);
+    await enterMove(app, stretch);
     app.check(Math.floor(stretch.station / 100), {}, stretch.way);
     await app.answer('dialog-cancel');
     await insist(app);
@@ -184,7 +194,7 @@ const SLIPS = {
 
   async kept(app, stretch) {
     enterLoads(app, stretch);
-    enterMove(app, stretch);
+    await enterMove(app, stretch);
     app.check(stretch.station + 30_000, {}, stretch.way);
     expect(app.question()).not.toBeNull();
     await insist(app);
@@ -198,14 +208,14 @@ const SLIPS = {
       await app.answer('station-move');
     await insist(app);
     app.remove('check', -1);
-    enterMove(app, stretch);
+    await enterMove(app, stretch);
     app.check(stretch.station);
   },
 
   async 'late ticket'(app, stretch) {
     const [late, ...tickets] = stretch.tickets;
     enterLoads(app, { ...stretch, tickets });
-    enterMove(app, stretch);
+    await enterMove(app, stretch);
     await insist(app);
     app.check(stretch.station);
     await insist(app);
@@ -218,7 +228,7 @@ const SLIPS = {
     enterLoads(app, stretch);
     app.check(stretch.station);
     await insist(app);
-    enterMove(app, stretch);
+    await enterMove(app, stretch);
     if (app.offered().includes('station-earlier'))
       await app.answer('station-earlier');
     await insist(app);

@@ -106,10 +106,11 @@ test('1. logging never changes the plan, and a row that is removed or closed lea
           ({ id }) => !before.rows[kind].some((old) => old.id === id)
         );
       app.remove(kind, index);
+      // What was said of an earlier skip is that skip's own, and stays with it.
       const unordered = ({ rows, ...rest }) => ({
         ...rest,
         rows: mapValues(rows, (list) =>
-          list.map(({ order: _order, ...row }) => row)
+          list.map(({ order: _order, skips: _skips, ...row }) => row)
         ),
       });
       expect(unordered(stateOf(app))).toEqual(unordered(before));

@@ -138,6 +138,8 @@ describe('a database of format 3', () => {
   test.each([
     // 1500 ft at 0.11 tons, and 90 sy. Eight loads of 22, less 2 unused.
     ['two lanes', { theoretical: '172.43', net: '174.00', yield: '100.9' }],
+    // Two lanes of 2000 ft, each less a bridge of 200.
+    ['bridge', { theoretical: '396.00', yield: '100.0' }],
     ['mid-shift', { 'so-far-yield': '101.8' }],
     ['distance', { 'end-station': '11+06.29' }],
     ['turnout', { quantity: '18.30' }],

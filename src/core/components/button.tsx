@@ -32,7 +32,7 @@ interface ButtonProps extends TappableProps {
 export function Button({
   label,
   glyph,
-  look = 'plain',
+  look: own = 'plain',
   round,
   grow,
   pinned,
@@ -40,6 +40,7 @@ export function Button({
   ...rest
 }: ButtonProps): ReactNode {
   const styles = useStyles();
+  const look = rest.disabled ? 'bare' : own;
   return (
     <Tappable
       aria-label={round ? label : undefined}

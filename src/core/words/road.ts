@@ -28,6 +28,8 @@ export const road = {
     `Moved to ${lane} at ${station}`,
   leftOff: (station: string, lane: string): string =>
     `Left off at ${inLane(station, lane)}`,
+  skippedInAll: 'Skipped in every lane',
+  skips: { label: 'Skipped in', road: 'Every lane', lane: 'This lane only' },
   since: {
     title: (now: string, from = 'the start'): string =>
       `Was it ${now} from ${from}?`,
@@ -132,6 +134,14 @@ export const gate = {
     message: 'Otherwise a check counts the road past there as its own.',
     ends: 'Yes, it is the same lane',
     stays: 'No, it is other road',
+  },
+  everyLane: {
+    title: (from: string, to: string): string =>
+      `Is ${from} to ${to} skipped in every lane?`,
+    message: (lane: string): string =>
+      `The crew skipped it in ${lane}, and another lane goes over it.`,
+    road: 'Yes, in every lane',
+    lane: 'No, only in that one',
   },
   lengthened: {
     title: (lane: string): string => `Where did the crew leave ${lane}?`,

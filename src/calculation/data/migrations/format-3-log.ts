@@ -148,6 +148,7 @@ export function asLog(rows: OldRows, shift: Shift): Record<string, Cells[]> {
       segmentId: run.segment.id,
       startFt: null,
       causeId: null,
+      skips: null,
     };
   });
   const stop = asPlanned

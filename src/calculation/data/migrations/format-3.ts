@@ -33,6 +33,7 @@ const TABLES = `
     segmentId TEXT NOT NULL,
     startFt REAL,
     causeId TEXT,
+    skips TEXT,
     PRIMARY KEY (calcId, id)
   );
   CREATE TABLE Finish (

@@ -15,6 +15,7 @@ import { shortStation } from '@/roadway/stations';
 import { MORE_NAMES, YIELD_FIELDS, type YieldValues } from '../record/fields';
 import type { YieldInputs } from '../record/rows';
 import { roadOf } from '../road/ahead';
+import { withoutGaps } from '../road/gaps';
 import { type Path, trace } from '../road/path';
 import type { Place } from '../road/plan';
 import { readAreas } from './areas';
@@ -112,7 +113,7 @@ export function analyse(inputs: YieldInputs): Analysis {
   const params = readMaterial(parser);
   const section = readSection(parser, rows);
   const { plan, areasOnly } = section;
-  const path = trace(plan, rows);
+  const path = withoutGaps(trace(plan, rows));
   const road = roadOf(plan, path);
   const areas = readAreas(parser, rows.area, section);
   const placed = readPlaced(parser, rows);

@@ -4,10 +4,11 @@ import type { Template } from '@/calculation/domain/tool';
 import { signOf } from '@/roadway/sections';
 import { parseStation } from '@/roadway/stations';
 
-import type { Analysis } from '../analysis';
+import { analyse, type Analysis } from '../analysis';
 import type { RecordTypes } from '../record/rows';
 import { CONSTANT_SEGMENT, type Segment } from '../record/segment';
 import { lanesAhead, lanesLeftOut } from '../road/ahead';
+import { aroundGaps, roadGapsIn } from '../road/gaps';
 import type { Piece } from '../road/pieces';
 import { laneLabel, segmentOf, widthAt } from '../road/plan';
 import {
@@ -48,7 +49,11 @@ function lanesLeft(analysis: Analysis, taken: readonly Segment[]): Segment[] {
  * the plan. A lone lane's end may have been only that day's, so unless it tapers it
  * is opened, and its station is kept only for "How much more".
  */
-export function carriedOn(analysis: Analysis): Template<RecordTypes> {
+export function carriedOn(day: Analysis): Template<RecordTypes> {
+  // The plan is followed across its gaps, which are then cut from it.
+  const { rows } = day.inputs;
+  const move = rows.move.map((one) => ({ ...one, skips: null }));
+  const analysis = analyse({ ...day.inputs, rows: { ...rows, move } });
   const { inputs, path, road } = analysis;
   const carried = {
     ...materialValuesOf(inputs.values),
@@ -92,10 +97,12 @@ export function carriedOn(analysis: Analysis): Template<RecordTypes> {
     : nextLane
       ? []
       : [onward];
-  const segment = [...own, ...others].map((one, index) => ({
-    ...one,
-    id: index === 0 ? CONSTANT_SEGMENT : `carried ${index}`,
-  }));
+  const segment = [...own, ...others]
+    .flatMap((one) => aroundGaps(one, roadGapsIn(day.path)))
+    .map((one, index) => ({
+      ...one,
+      id: index === 0 ? CONSTANT_SEGMENT : `carried ${index}`,
+    }));
   const [only = onward] = segment;
   // Only a segment can keep a lane's label, its own rate, or a plan.
   const plain =

@@ -76,7 +76,9 @@ export function stoppedAt(analysis: Analysis): PavingPoint | null {
       MAT.some((name) => segment[name] !== point[name])
   );
   const end = left.map(endOf).at(-1) ?? place;
-  const movesOn = !isAllPaved(analysis) && last?.segment !== end.segment;
+  const movesOn =
+    !isAllPaved(analysis) &&
+    (last?.segment !== end.segment || last.toFt !== end.stationFt);
   const changeFt = change?.fromFt ?? (movesOn ? end.stationFt : undefined);
   const over = stage !== 'whole' && forecast?.leading.basis === 'atActual';
   const percent = (over && yieldOf(countedOf(analysis) ?? UNKNOWN)) || 100;

@@ -14,8 +14,9 @@ import { isOpenEnded } from '../road/path';
 import { laneEndOf, type Place } from '../road/plan';
 import { laneName, loadsReachText, placeText } from '../wording/places';
 import { gate } from './gate';
-import { analysisAfter, doubtedYield, resuming } from './gate/finished';
+import { doubtedYield, resuming } from './gate/finished';
 import { routesOn } from './gate/other-lanes';
+import { analysisAfter } from './gate/trial';
 import type { Kind, Proposal, RowAnswer, RowChange } from './kind';
 import { fromText, laneText, markOf, stretchText } from './waypoint-text';
 

@@ -47,6 +47,19 @@ export interface RowQuestion {
 /** A change, or what must be answered before one is made. */
 export type Proposal = RowChange | RowQuestion;
 
+/** The same proposal, with each change that it may come to made into another. */
+export function mapChanges(
+  proposal: Proposal,
+  map: (change: RowChange) => Proposal
+): Proposal {
+  if (!('answers' in proposal)) return map(proposal);
+  const answers = proposal.answers.map((answer) => ({
+    ...answer,
+    change: answer.change && mapChanges(answer.change, map),
+  }));
+  return { ...proposal, answers };
+}
+
 /** A row in a list on screen. */
 export interface RowText {
   readonly id: string;

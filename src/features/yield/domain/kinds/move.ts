@@ -3,7 +3,7 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import { type Analysis, flawText } from '../analysis';
-import { type Move, NEW_SEGMENT, THE_START } from '../record/move';
+import { type Move, NEW_SEGMENT, SKIPS, THE_START } from '../record/move';
 import { except, rowWithId, upsert } from '../record/rows';
 import type { Segment } from '../record/segment';
 import { resumptionsOf } from '../road/moves';
@@ -51,6 +51,7 @@ export const MOVE: Kind = {
         'move-left': markOf(analysis, id)?.point.at?.stationFt ?? row.stationFt,
         'move-segment': segment?.id,
         'move-start': row.startFt ?? segment?.startStaFt,
+        'move-skips': row.skips,
       };
     }
     // With every load in the last check, the crew has gone no further.
@@ -74,8 +75,7 @@ export const MOVE: Kind = {
     dotted([laneText(analysis, id), fromText(analysis, id)]),
 
   // An own rate that is offered for the new lane must be seen.
-  skipped: (_values, prefill) =>
-    prefill['move-rate'] ? ['move-end'] : ['move-end', 'move-rate'],
+  skipped: (_values, prefill) => (prefill['move-rate'] ? [] : ['move-rate']),
 
   leadsToTicket: () => true,
 
@@ -98,9 +98,11 @@ export const MOVE: Kind = {
       });
     }
     if (stationFt === null || typedFt == null) return null;
+    const skips =
+      SKIPS.find((one) => one === parser.values['move-skips']) ?? null;
 
     return (stamp) => {
-      const fresh = { ...stamp(), causeId: null };
+      const fresh = stamp();
       const { id, order } = rowWithId(inputs.rows.move, rowId) ?? fresh;
       const segmentId = named?.id ?? (rowId ? stamp().id : id);
       // A segment that this move made has no start but the move's.
@@ -141,6 +143,7 @@ export const MOVE: Kind = {
                     ? null
                     : startFt,
                 causeId: null,
+                skips,
               };
               const put = {
                 ...rows,
@@ -226,6 +229,7 @@ export const MOVE: Kind = {
             shortStation(at?.stationFt ?? row.stationFt),
             left && !skipped ? laneName(left.segment, analysis) : ''
           ),
+        skipped && row.skips === 'road' && text.skippedInAll,
       ]),
       error: flawText(mark),
     };

@@ -3,11 +3,11 @@ import { words } from '@/core/words';
 
 import type { Analysis } from '../analysis';
 import type { Stamp } from '../record/log';
-import { upsert } from '../record/rows';
+import { rowWithId, upsert } from '../record/rows';
 import type { Segment } from '../record/segment';
 import { changesIn, joinedByChanges } from '../road/changes';
 import { withSegments } from '../road/moves';
-import { segmentOf } from '../road/plan';
+import { type Planned, segmentOf } from '../road/plan';
 import { withNewEnd } from './gate/lengthened';
 import type { Proposal } from './kind';
 import { sinceWhen } from './since-when';
@@ -56,6 +56,22 @@ function withCopies(
   };
 }
 
+/** A change of width or rate carries on to the same end, so those segments have one end between them. */
+function sharingEnd(
+  { path }: Analysis,
+  old: Segment,
+  endStaFt: number | null
+): Planned[] {
+  const sharing = joinedByChanges(old.id, path).filter(
+    (one) => one.endStaFt === old.endStaFt
+  );
+  const ahead = sharing.every(
+    ({ startStaFt, sign }) =>
+      endStaFt === null || (endStaFt - startStaFt) * sign > 0
+  );
+  return ahead ? sharing : [];
+}
+
 /** A segment as retyped. New stations are a correction, which the log is then read against. */
 export function correcting(
   analysis: Analysis,
@@ -67,7 +83,13 @@ export function correcting(
   const { id, startStaFt, endStaFt } = segment;
   const made = changesIn(analysis.path).find(({ to }) => to.id === id)?.move;
   const proposal = withCopies(analysis, old, segment, (segments) => {
-    if (old.endStaFt !== endStaFt) return withNewEnd(analysis, segments, id);
+    if (old.endStaFt !== endStaFt) {
+      const sharing = sharingEnd(analysis, old, endStaFt);
+      const ended = segments.map((one) =>
+        rowWithId(sharing, one.id) ? { ...one, endStaFt } : one
+      );
+      return withNewEnd(analysis, ended, sharing.at(-1)?.id ?? id);
+    }
     if (old.startStaFt === startStaFt)
       return { rows: withSegments(rows, segments, stamp) };
     // The segment before it was left where this one starts.

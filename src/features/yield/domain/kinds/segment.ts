@@ -48,6 +48,14 @@ export function lengthText(
     .unwrapOr(null);
 }
 
+/** Whether another width or rate has taken over from it. */
+function isChanged(segment: Planned, { path }: Analysis): boolean {
+  return (
+    segment !== path.crew?.segment &&
+    changesIn(path).some(({ from }) => from === segment)
+  );
+}
+
 /** A segment's area and quantity as planned or, once the log traces it, as placed. */
 function sizeText(segment: Planned, analysis: Analysis): string[] {
   const { path, theory, unit } = analysis;
@@ -55,8 +63,7 @@ function sizeText(segment: Planned, analysis: Analysis): string[] {
   const own = path.pieces.filter((piece) => piece.segment === segment);
   const traced = path.pieces.length > 0 && isFinished(analysis);
   if (traced && own.length === 0) return [words.road.unreached];
-  const changed = changesIn(path).some(({ from }) => from === segment);
-  const placed = traced || changed || endStaFt === null;
+  const placed = traced || isChanged(segment, analysis) || endStaFt === null;
   const areaSf = placed
     ? total(own.map((piece) => piece.areaSf))
     : pieceOf(segment, startStaFt, endStaFt).areaSf;
@@ -82,9 +89,10 @@ function partsOf(segment: Planned, analysis: Analysis) {
   const { values } = analysis.inputs;
   const { startStaFt, widthFt, endWidthFt } = segment;
   const reached =
-    isFinished(analysis) &&
+    (isChanged(segment, analysis) ||
+      (segment.endStaFt === null && isFinished(analysis))) &&
     analysis.path.pieces.findLast((piece) => piece.segment === segment);
-  const endStaFt = segment.endStaFt ?? (reached ? reached.toFt : null);
+  const endStaFt = reached ? reached.toFt : segment.endStaFt;
   const start = format.station(startStaFt);
   const [area = '', quantity = ''] = sizeText(segment, analysis);
   return {

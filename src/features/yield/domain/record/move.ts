@@ -12,6 +12,8 @@ const { fields: labels } = words;
 /** What a move follows when nothing was paved before it. */
 export const THE_START = 'start';
 
+export const SKIPS = ['road', 'lane'] as const;
+
 /** The crew left off at this station, and went on in a segment. */
 const schema = z.object({
   ...logged,
@@ -28,6 +30,8 @@ const schema = z.object({
   startFt: z.nullable(zeroOrMore),
   /** The row whose question added it. */
   causeId: z.nullable(z.string()),
+  /** Whether a skip is its lane's or the whole road's. Null until another lane makes that matter. */
+  skips: z.nullable(z.enum(SKIPS)),
 });
 export type Move = Readonly<z.infer<typeof schema>>;
 
@@ -40,6 +44,7 @@ export const MOVE_FIELDS = {
   'move-left': field.station(labels.leftAt),
   'move-oldLabel': field.text(labels.oldLabel, MOST_CHARACTERS.label),
   'move-segment': field.hidden(),
+  'move-skips': field.hidden(),
   'move-start': field.station(labels.wentOnFrom),
   'move-end': field.station(labels.end),
   'move-label': field.text(labels.newLabel, MOST_CHARACTERS.label),

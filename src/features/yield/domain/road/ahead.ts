@@ -1,11 +1,17 @@
 import memoizeOne from 'memoize-one';
 
-import { LAST_STATION_FT } from '@/roadway/stations';
-
 import { changesIn } from './changes';
+import { offGaps, roadGapsIn } from './gaps';
 import { headingOf, type Path } from './path';
 import { endOf, goesOnFrom, type Piece, pieceOf, uncovered } from './pieces';
-import { isPastEnd, laneEndOf, type Place, type Plan, startOf } from './plan';
+import {
+  isPastEnd,
+  laneEndOf,
+  lastStationOf,
+  type Place,
+  type Plan,
+  startOf,
+} from './plan';
 
 /** The path, and then the road that the plan has ahead of the crew. */
 export interface Road {
@@ -36,6 +42,8 @@ export const roadOf = memoizeOne((plan: Plan, path: Path): Road => {
 
   const { lane, index } = crew.segment;
   const done = thisPass(path);
+  const gaps = roadGapsIn(path);
+  const moved = path.points.findLast(({ kind }) => kind === 'move')?.onward;
   const touched = new Set(path.pieces.map(({ segment }) => segment.lane));
   const later = plan
     .slice(index + 1)
@@ -47,8 +55,13 @@ export const roadOf = memoizeOne((plan: Plan, path: Path): Road => {
     const fromFt = here ? crew.stationFt : segment.startStaFt;
     const endFt = here && isPastEnd(crew) ? null : segment.endStaFt;
     const sign = here ? headingOf(crew) : segment.sign;
-    const toFt = endFt ?? (sign > 0 ? LAST_STATION_FT : 0);
-    const rest = fromFt === toFt ? [] : [pieceOf(segment, fromFt, toFt)];
+    const toFt = endFt ?? lastStationOf(sign);
+    const [first = segment] = segment.lane;
+    const setOut = (segment.lane === lane && moved) || startOf(first);
+    const rest =
+      fromFt === toFt
+        ? []
+        : offGaps(pieceOf(segment, fromFt, toFt), setOut.stationFt, gaps);
     pieces.push(
       ...(touched.has(segment.lane)
         ? rest.flatMap((piece) => uncovered(piece, done))

@@ -84,6 +84,7 @@ export function withHops(
     segmentId: segment.id,
     startFt: stationFt === segment.startStaFt ? null : stationFt,
     causeId,
+    skips: null,
   }));
   return placedBefore(
     { ...rows, move: [...rows.move, ...moves] },

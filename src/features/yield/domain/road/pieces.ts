@@ -3,11 +3,14 @@ import { distanceBetween, stationAtArea } from '@/roadway/sections';
 
 import { type Place, type Planned, widthAt } from './plan';
 
-/** Road between two stations of one segment, in the order that it is paved. */
-export interface Piece {
-  readonly segment: Planned;
+export interface Span {
   readonly fromFt: number;
   readonly toFt: number;
+}
+
+/** Road between two stations of one segment, in the order that it is paved. */
+export interface Piece extends Span {
+  readonly segment: Planned;
   readonly lengthFt: number;
   readonly areaSf: number;
 }
@@ -62,24 +65,38 @@ export function joined(pieces: readonly Piece[]): Piece[] {
   return result;
 }
 
-/** What is left of a piece without the road that others in its segment cover. */
-export function uncovered(piece: Piece, others: readonly Piece[]): Piece[] {
-  const { segment } = piece;
+/** Whether two spans share some road, whichever way each goes. */
+export function overlaps(one: Span, other: Span): boolean {
+  const ends = ({ fromFt, toFt }: Span): number[] => [fromFt, toFt];
+  return (
+    Math.min(...ends(one)) < Math.max(...ends(other)) &&
+    Math.min(...ends(other)) < Math.max(...ends(one))
+  );
+}
+
+/** What is left of a piece without these spans. */
+export function outside(piece: Piece, spans: readonly Span[]): Piece[] {
   const sign = Math.sign(piece.toFt - piece.fromFt);
   const between = (from: number, to: number): Piece[] =>
-    to > from ? [pieceOf(segment, from * sign, to * sign)] : [];
-  return others
-    .filter((other) => other.segment === segment)
-    .reduce(
-      (parts, other) => {
-        const ends = [other.fromFt * sign, other.toFt * sign];
-        return parts.flatMap(({ fromFt, toFt }) => [
-          ...between(fromFt * sign, Math.min(toFt * sign, ...ends)),
-          ...between(Math.max(fromFt * sign, ...ends), toFt * sign),
-        ]);
-      },
-      [piece]
-    );
+    to > from ? [pieceOf(piece.segment, from * sign, to * sign)] : [];
+  return spans.reduce(
+    (parts, span) => {
+      const ends = [span.fromFt * sign, span.toFt * sign];
+      return parts.flatMap(({ fromFt, toFt }) => [
+        ...between(fromFt * sign, Math.min(toFt * sign, ...ends)),
+        ...between(Math.max(fromFt * sign, ...ends), toFt * sign),
+      ]);
+    },
+    [piece]
+  );
+}
+
+/** What is left of a piece without the road that others in its segment cover. */
+export function uncovered(piece: Piece, others: readonly Piece[]): Piece[] {
+  return outside(
+    piece,
+    others.filter(({ segment }) => segment === piece.segment)
+  );
 }
 
 /** Each segment's road once, in as few pieces as it takes. */

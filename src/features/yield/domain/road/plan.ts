@@ -2,6 +2,7 @@ import memoizeOne from 'memoize-one';
 
 import { words } from '@/core/words';
 import { distanceBetween, type Sign, signOf } from '@/roadway/sections';
+import { LAST_STATION_FT } from '@/roadway/stations';
 
 import type { Segment } from '../record/segment';
 
@@ -100,6 +101,11 @@ export function laneEndOf({ lane }: Planned): Place | null {
   return segment?.endStaFt == null
     ? null
     : { segment, stationFt: segment.endStaFt };
+}
+
+/** As far as an open segment can go. */
+export function lastStationOf(sign: Sign): number {
+  return sign > 0 ? LAST_STATION_FT : 0;
 }
 
 export function isPastEnd({ segment, stationFt }: Place): boolean {

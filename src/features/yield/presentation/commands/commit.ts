@@ -10,6 +10,7 @@ import { words } from '@/core/words';
 import type { Analysis } from '../../domain/analysis';
 import { KINDS } from '../../domain/kinds';
 import { kindOf, openedBar, readBar } from '../../domain/kinds/bar';
+import { askingEveryLane } from '../../domain/kinds/gate/every-lane';
 import type { RowChange } from '../../domain/kinds/kind';
 import { type Stamp, stampFor } from '../../domain/record/log';
 import { overfullKind } from '../../domain/record/rows';
@@ -94,12 +95,14 @@ export function commitBar(
     });
 
   const values = editor.barForm.getValues();
-  const reading = readBar(analysisOf(editor), bar, values, null);
+  const analysis = analysisOf(editor);
+  const reading = readBar(analysis, bar, values, null);
   if (reading.propose === null) {
     editor.edit({ bar: { ...bar, submitted: true } });
     return refuse(problemsOf(reading)[0]);
   }
-  decide(editor, reading.propose(stampOf(editor)), (decision) => {
+  const proposal = reading.propose(stampOf(editor));
+  decide(editor, askingEveryLane(analysis, proposal), (decision) => {
     const { change, question, opens } = decision;
     if (!change) {
       editor.view.showForm();

@@ -105,12 +105,19 @@ export function removeRow(
 
 /** A row that can go to the other side of a check. A ticket's deduction only goes with its ticket. */
 export function movableRow(
-  rows: YieldRows,
+  { ticket, deduction, area, move }: YieldRows,
+  kind: RowKind,
   id: string | null
 ): Logged | undefined {
   if (id === null) return undefined;
-  const loose = rows.deduction.filter(({ ticketId }) => ticketId === null);
-  return rowWithId([...rows.ticket, ...loose, ...rows.area, ...rows.move], id);
+  const loose = deduction.filter(({ ticketId }) => ticketId === null);
+  const lists: Partial<Record<RowKind, readonly Logged[]>> = {
+    ticket,
+    deduction: loose,
+    area,
+    move,
+  };
+  return rowWithId(lists[kind] ?? [], id);
 }
 
 /** Moves a row to the other side of a check. */
@@ -122,7 +129,7 @@ export function moveAcross(
 ): void {
   moveOn(editor, () => {
     const { rows } = editor.store.getState();
-    const row = movableRow(rows, id);
+    const row = movableRow(rows, kind, id);
     const check = rowWithId(rows.check, checkId);
     if (!row || !check) return;
     const side = row.order > check.order ? 'before' : 'after';

@@ -2,6 +2,7 @@ import { problemsOf } from '@/calculation/domain/outcome';
 import { words } from '@/core/words';
 
 import { finishing } from '../../domain/kinds/finish';
+import { askingEveryLane } from '../../domain/kinds/gate/every-lane';
 import { resuming } from '../../domain/kinds/gate/finished';
 import { upsert } from '../../domain/record/rows';
 import type { Segment } from '../../domain/record/segment';
@@ -82,7 +83,7 @@ export function finishSection(editor: YieldEditor, then?: () => void): void {
     }
     decide(
       editor,
-      finishing(analysis, stampOf(editor)),
+      askingEveryLane(analysis, finishing(analysis, stampOf(editor))),
       ({ change, opens }) => {
         if (opens) openBar(editor, opens);
         if (opens && then) onceTyped(editor, then);

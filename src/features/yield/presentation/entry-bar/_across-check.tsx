@@ -14,10 +14,7 @@ import { useBar, useYieldEditor } from '../use-yield';
 /** For a row in the log: a button for each check beside it. Neither ever changes sides. */
 export function AcrossCheck({ kind }: { readonly kind: RowKind }): ReactNode {
   const editor = useYieldEditor();
-  // A segment that a move made has that move's id, but no place in the log.
-  const row = useBar(({ inputs }, id) =>
-    kind === 'segment' ? undefined : movableRow(inputs.rows, id)
-  );
+  const row = useBar(({ inputs }, id) => movableRow(inputs.rows, kind, id));
   const checks = useBar(({ inputs }) => row && inputs.rows.check);
   if (!row || !checks?.[0]) return null;
   const next = countBefore(checks, row.order);

@@ -101,6 +101,7 @@ export function LastLoad(): ReactNode {
       glyph={by < 0 ? 'minus' : 'add'}
       round
       repeats
+      disabled={!asking && loads === (by < 0 ? range.least : range.most)}
       onPress={() => choose(loads + by)}
     />
   );

@@ -4,12 +4,13 @@ import { View } from 'react-native';
 import { OPTIONAL } from '@/calculation/presentation/form/form-field';
 import { Button } from '@/core/components/button';
 import { Picker } from '@/core/components/picker';
+import { Toggle } from '@/core/components/toggle';
 import { words } from '@/core/words';
 import { parseStation, stationKeys } from '@/roadway/stations';
 
 import { likelyStart } from '../../domain/kinds/move';
 import { crewBefore } from '../../domain/kinds/waypoint-text';
-import { NEW_SEGMENT } from '../../domain/record/move';
+import { NEW_SEGMENT, SKIPS } from '../../domain/record/move';
 import { rowWithId } from '../../domain/record/rows';
 import { openMove } from '../commands/bar';
 import {
@@ -81,6 +82,26 @@ function SegmentPicker(): ReactNode {
   );
 }
 
+/** The answer to "in every lane?", where that has been asked. */
+function Skips(): ReactNode {
+  const editor = useYieldEditor();
+  const chosen = useBar((_analysis, _id, values) => values['move-skips']);
+  return (
+    chosen !== '' && (
+      <Toggle
+        id="move-skips"
+        label={text.skips.label}
+        values={SKIPS}
+        labelOf={(value) => text.skips[value]}
+        value={SKIPS.find((one) => one === chosen) ?? null}
+        onChange={(value) =>
+          editor.edit({ barValues: { 'move-skips': value } })
+        }
+      />
+    )
+  );
+}
+
 /** A change of width goes on from where it left off, and still does after a correction. */
 function leaveOffAt(editor: YieldEditor, keys: string): void {
   const {
@@ -108,6 +129,7 @@ export const MOVE_BAR: BarLayout = {
       unnamed ? ['move-oldLabel', 'move-label'] : ['move-label'],
     ];
   },
+  lead: <Skips />,
   options: (editor) => ({
     'move-left': { onChange: (keys) => leaveOffAt(editor, keys) },
     'move-end': { placeholder: words.fields.open },

@@ -1,20 +1,13 @@
 import { format } from '@/calculation/domain/format';
 import { words } from '@/core/words';
 
-import { analyse, type Analysis, isFinished, wholeOf } from '../../analysis';
+import { type Analysis, isFinished, wholeOf } from '../../analysis';
 import { yieldOf } from '../../analysis/comparison';
 import { withoutItsMoves } from '../../road/moves';
 import type { Proposal, RowChange } from '../kind';
-import { isOff } from './trial';
+import { analysisAfter, isOff } from './trial';
 
 const text = words.gate;
-
-export function analysisAfter(
-  { inputs }: Analysis,
-  { rows }: RowChange
-): Analysis {
-  return analyse({ ...inputs, rows: { ...inputs.rows, ...rows } });
-}
 
 /** The yield of finished work whose last stretch does not fit its loads. Otherwise null. */
 export function doubtedYield(analysis: Analysis): string | null {

@@ -62,14 +62,13 @@ export function judged(
   return stretches.find(({ net }) => shownSign(net ?? 0) > 0) ?? null;
 }
 
-/** A running total that was left as it stood, though the road since takes half a load. */
+/** A check with no load since the one before, though the road between them takes half a load. */
 function isStale(
   { tally, point }: Mark,
-  { theory, placed }: Analysis,
+  { theory }: Analysis,
   load: number
 ): boolean {
-  if (!tally?.previous || point.kind !== 'check' || placed.totals.byTicket)
-    return false;
+  if (!tally?.previous || point.kind !== 'check') return false;
   const { net, theoretical } = between(tally.previous, tally, theory);
   return net === 0 && (theoretical ?? 0) >= load / 2;
 }
@@ -113,18 +112,24 @@ function spoiledBy(
   });
 }
 
-export function tryOut(entry: Entry, change: RowChange): Trial {
-  const { inputs } = entry.analysis;
+export function analysisAfter(
+  { inputs }: Analysis,
+  change: RowChange
+): Analysis {
   const rows = { ...inputs.rows, ...change.rows };
   const values = { ...inputs.values, ...change.values };
-  const analysis = analyse({ ...inputs, rows, values, typing: null });
+  return analyse({ ...inputs, rows, values, typing: null });
+}
+
+export function tryOut(entry: Entry, change: RowChange): Trial {
+  const analysis = analysisAfter(entry.analysis, change);
   const mark = analysis.marks.find(({ point }) => point.row.id === entry.id);
   if (!mark) throw new Error(`The ${entry.kind} is not in the log`);
   const { misfit } = mark.point;
   const placed = misfit === null || misfit === 'lost';
   const spoils = spoiledBy(entry, mark, analysis);
   return {
-    change: { ...change, rows },
+    change: { ...change, rows: analysis.inputs.rows },
     spoils,
     analysis,
     mark,

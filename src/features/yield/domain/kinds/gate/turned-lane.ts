@@ -5,7 +5,7 @@ import type { Analysis } from '../../analysis';
 import { rowWithId, type YieldRows } from '../../record/rows';
 import { laneEndOf, type Planned, segmentOf } from '../../road/plan';
 import { laneName } from '../../wording/places';
-import type { Proposal } from '../kind';
+import { mapChanges, type Proposal } from '../kind';
 
 /** The rows with a lane planned from its other end. Moves into it keep their stations. */
 export function turnedRound(rows: YieldRows, { lane }: Planned): YieldRows {
@@ -35,16 +35,10 @@ export function withLaneTurned(
   segment: Planned,
   rows: YieldRows
 ): Proposal {
-  if (!('answers' in proposal))
-    return {
-      ...proposal,
-      rows: turnedRound({ ...rows, ...proposal.rows }, segment),
-    };
-  const answers = proposal.answers.map((answer) => ({
-    ...answer,
-    change: answer.change && withLaneTurned(answer.change, segment, rows),
+  return mapChanges(proposal, (change) => ({
+    ...change,
+    rows: turnedRound({ ...rows, ...change.rows }, segment),
   }));
-  return { ...proposal, answers };
 }
 
 /** The answer that turns a lane round. A lane that the crew started in, or that has road behind it, has none. */

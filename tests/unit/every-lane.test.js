@@ -1,0 +1,162 @@
+import fc from 'fast-check';
+
+import { carriedOn } from '@/features/yield/domain/hand-over/next-day';
+import { stoppedAt } from '@/features/yield/domain/hand-over/paving-point';
+import { sameSection } from '@/features/yield/domain/hand-over/templates';
+
+import { inspect } from '../support/inspector';
+
+// At 165 lb/sy and 12 ft, a 22-ton load goes 200 ft.
+const LANE = { start: '0', end: '2000', width: '12' };
+const spansOf = ({ rows }) =>
+  rows.segment.map(({ startStaFt, endStaFt }) => [startStaFt, endStaFt]);
+
+/** One lane of 2,000 ft with a bridge from 8+00 to 10+00, and the move to another. */
+async function afterOneLane(start = 0, end = 2000) {
+  const app = await inspect(LANE);
+  app.loads(4);
+  app.move(800, app.analysis().plan[0].id, 1000);
+  expect(app.question()).toBeNull();
+  app.loads(5);
+  app.check(2000);
+  app.move(2000, 'new', start, { 'move-end': String(end), 'move-width': '12' });
+  return app;
+}
+
+describe('a bridge that one lane skipped', () => {
+  test('is asked about once another lane goes over it', async () => {
+    const app = await afterOneLane();
+    expect(app.question().title).toBe(
+      'Is 8+00 to 10+00 skipped in every lane?'
+    );
+    await app.answer('skips-road');
+    expect(app.analysis().forecast.leading.toOrder).toBeCloseTo(198);
+    app.loads(5);
+    expect(app.analysis().forecast.shouldReach.stationFt).toBeCloseTo(1200);
+    app.check(1200);
+    expect(app.question()).toBeNull();
+    expect(app.figures()['so-far-theoretical']).toBe('308.00');
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+
+  test('is not asked about by a lane that stops short of it', async () => {
+    expect((await afterOneLane(0, 800)).question()).toBeNull();
+  });
+
+  test('is paved in the other lane, if the user says so, until that is corrected', async () => {
+    const app = await afterOneLane();
+    await app.answer('skips-lane');
+    app.loads(6);
+    app.check(1200);
+    expect(app.question()).toBeNull();
+    expect(app.figures()['so-far-theoretical']).toBe('330.00');
+    app.correct('move', 0, { 'move-skips': 'road' });
+    expect(app.figures()['so-far-theoretical']).toBe('308.00');
+  });
+
+  test('follows its correction, and its removal, in every lane', async () => {
+    const app = await afterOneLane(2000, 0);
+    await app.answer('skips-road');
+    app.loads(9);
+    app.check(0);
+    app.correct('move', 0, { 'move-start': '1100' });
+    expect(app.figures()['so-far-theoretical']).toBe('374.00');
+    app.remove('move', 0);
+    expect(app.figures()['so-far-theoretical']).toBe('440.00');
+  });
+
+  test('counts where the crew goes back to pave it', async () => {
+    const app = await afterOneLane();
+    await app.answer('skips-road');
+    app.loads(9);
+    app.check(2000);
+    app.move(2000, app.rows().segment[1].id, 800);
+    app.loads(1);
+    app.check(1000);
+    expect(app.question()).toBeNull();
+    expect(app.figures()['so-far-theoretical']).toBe('418.00');
+  });
+
+  test('stays out of the next day, another lift and a Distance', async () => {
+    const app = await afterOneLane();
+    await app.answer('skips-road');
+    app.loads(2);
+    app.check(400);
+    expect(stoppedAt(app.analysis()).changeFt).toBe(800);
+    expect(spansOf(sameSection(app.analysis()))).toEqual([
+      [0, 800],
+      [1000, 2000],
+      [0, 800],
+      [1000, 2000],
+    ]);
+    await app.finish('run-end-check');
+    expect(spansOf(carriedOn(app.analysis()))).toEqual([
+      [400, 800],
+      [1000, null],
+    ]);
+  });
+
+  test('comes out of each lane once, whichever lane it is entered in', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.array(fc.boolean(), { minLength: 2, maxLength: 4 }),
+        fc.nat(),
+        fc.integer({ min: 1, max: 8 }),
+        async (ups, pick, at) => {
+          const ends = (up, low, high) => (up ? [low, high] : [high, low]);
+          const app = await inspect({
+            segments: ups.map((up, index) => {
+              const [start, end] = ends(up, '0', '2000');
+              return { start, end, width: '12', label: `Lane ${index}` };
+            }),
+          });
+          for (const [index, up] of ups.entries()) {
+            const { id } = app.rows().segment[index];
+            const [start, end] = ends(up, 0, 2000);
+            if (index > 0) app.move(ups[index - 1] ? 2000 : 0, id, start);
+            app.loads(9);
+            if (index === pick % ups.length) {
+              const [left, on] = ends(up, at * 200, at * 200 + 200);
+              app.move(left, id, on);
+              await app.answer('skips-road');
+            }
+            app.check(end);
+          }
+          expect(app.question()).toBeNull();
+          expect(Number(app.figures()['so-far-theoretical'])).toBe(
+            ups.length * 198
+          );
+        }
+      ),
+      { numRuns: 20 }
+    ));
+});
+
+test('a check with no load since the last is offered its place in the lane before', async () => {
+  const app = await inspect({ start: '10000', end: '15000', width: '12' });
+  app.loads(4);
+  app.move(10800, 'new', 10000, { 'move-width': '12' });
+  app.loads(1);
+  app.check(10200);
+  app.check(10600);
+  await app.answer('station-earlier');
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+  expect(app.stretches().map(({ net }) => net)).toEqual([66, 44]);
+});
+
+test.each([0, 1])(
+  'a lane that changed width has one end, corrected in segment %d',
+  async (index) => {
+    const app = await inspect({ segments: [LANE] });
+    app.loads(2);
+    app.check(400);
+    app.move(400, 'new', 400, { 'move-end': '2000', 'move-width': '24' });
+    app.correct('segment', index, { 'segment-end': '3000' });
+    expect(app.question()).toBeNull();
+    expect(app.analysis().forecast.leading.toOrder).toBeCloseTo(572);
+    expect(spansOf({ rows: app.rows() })).toEqual([
+      [0, 3000],
+      [400, 3000],
+    ]);
+  }
+);
