@@ -71,6 +71,52 @@ describe('a day that cannot be right', () => {
   const after = (first) =>
     seenFrom('two', { one: day(1, first), two: day(2, { total: '110' }) });
 
+  test.each([
+    [{ total: '110', mode: 'tickets' }, 'total of 110.00'],
+    [{ tickets: ['55', '55'], mode: 'total' }, '2 tickets not counted'],
+  ])('holds up the total while its loads are hidden', (first, why) => {
+    const { text } = after(first);
+    expect(text).toContain('no total');
+    expect(text).toContain(why);
+  });
+
+  test('holds up the total where it was entered twice, until both count', () => {
+    const one = day(1, { total: '110' });
+    const { job, text } = seenFrom('two', { one, two: one });
+    expect(text).toContain('the same road and quantity');
+    const two = { ...one, overlapKept: job.open.doubt.kept };
+    expect(seenFrom('two', { one, two }).text).toContain('220.00 tons placed');
+  });
+
+  test('leaves a gap that is named, where it is filed under another course', () => {
+    const [one, two, three] = [1, 2, 3].map((number) =>
+      day(number, {
+        start: String(number * 2000),
+        end: String(number * 2000 + 2000),
+        total: '220',
+        course: number === 2 ? 'Bindr' : 'Binder',
+      })
+    );
+    expect(seenFrom('three', { one, two, three }).notes).toEqual([
+      expect.stringContaining('No day counts the 2000.00 ft'),
+    ]);
+  });
+
+  test('is named while it has unsaved edits', async () => {
+    const repository = createMemoryRepository(TOOLS);
+    await repository.save(recordOf('one', day(1, { total: '110' })), 'none');
+    const first = await open(repository, { id: 'one' });
+    first.type({ total: '121' });
+    await first.saver.flush();
+    const added = await createJobStore(repository).toDate(
+      outcomeOf(day(2, { total: '110' })),
+      { id: 'two', createdAt: NOW }
+    );
+    expect(added.value.blocks[0].footnote).toBe(
+      'Jan 1 has edits that are not saved, and so not in the total.'
+    );
+  });
+
   test('is named beside the total', () => {
     expect(after({ total: '220' }).notes).toEqual([
       'Jan 1 has a yield of 200.0 %. Check its inputs.',

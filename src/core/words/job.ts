@@ -31,10 +31,9 @@ export const job = {
   },
   adding: 'Adding up the job’s days…',
   unread: 'The job’s other days could not be read, so there is no total.',
-  noTotal:
-    'There is no total until each day named here is mended or leaves the job.',
+  noTotal: 'There is no total until each day named here is corrected.',
   unsaid: 'It is short of its plan, and does not say whether it is finished.',
-  withheld: 'no total, since a day needs mending',
+  withheld: 'no total, since a day needs correcting',
   allToday: (count: number): string => `Today, ${counted(count, 'record')}`,
   otherDays: 'The other records in this total',
   farTarget: (own: string, usual: string): string =>
@@ -68,7 +67,11 @@ export const job = {
       'Correct a station in one of the two. If this is another lane or lift, both count.',
     repeat:
       'Remove each from one of the two. If they are different loads, both count.',
+    twin: 'If it was entered twice, delete one on Home. If this is another lane, both count.',
   },
+  twin: 'Another record of that date has the same road and quantity.',
+  edited: (day: string): string =>
+    `${day} has edits that are not saved, and so not in the total.`,
   bothCount: 'Both count',
   latestOpen: {
     title: (day: string): string => `${day} is not finished`,
@@ -119,7 +122,7 @@ export const job = {
   partly: (left: string): string => `(without ${left} on unfinished days)`,
   goOnFrom: {
     title: 'Go on from where?',
-    message: 'The latest day did not go on from this one.',
+    message: 'The course’s latest record did not go on from this one.',
   },
 };
 

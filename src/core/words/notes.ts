@@ -42,6 +42,8 @@ export const notes = {
     `This is a short stretch. ${held} ticketed but not yet on the road would move its yield by ${points} points. A check can leave out what is not yet laid.`,
   notCounted: (count: number, noun: string, mode: string): string =>
     `${counted(count, noun)} not counted while ${mode} is chosen.`,
+  totalNotCounted: (total: string): string =>
+    `The total of ${total} is not counted while Tickets is chosen.`,
   flagged: (count: number, noun: string): string =>
     `${counted(count, noun)} marked in the list for a second look.`,
   basisChange: {

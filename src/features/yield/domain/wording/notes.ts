@@ -7,6 +7,7 @@ import type { Note } from '@/calculation/domain/outcome';
 import { present, total } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { type MaterialParams, type QuantityUnit } from '@/roadway/materials';
+import { parseNumber } from '@/roadway/numbers';
 import { fixed } from '@/roadway/rounding';
 
 import { type Analysis, wholeOf } from '../analysis';
@@ -136,7 +137,7 @@ function asNotes(
 }
 
 /** Rows that a toggle hides. They are kept, but count for nothing. */
-export function hiddenRowNotes({ inputs, placed }: Analysis): Note[] {
+export function hiddenRowNotes({ inputs, placed, unit }: Analysis): Note[] {
   const { values, rows: all } = inputs;
   const hidden = (count: number, noun: string, mode: string): string | false =>
     count > 0 && notes.notCounted(count, noun, mode);
@@ -151,6 +152,12 @@ export function hiddenRowNotes({ inputs, placed }: Analysis): Note[] {
       rows.noun.ticket,
       total
     ),
+    'hidden-total':
+      placed.totals.byTicket &&
+      all.ticket.length === 0 &&
+      parseNumber(values.total)
+        .map((typed) => notes.totalNotCounted(format.entered(typed, unit)))
+        .unwrapOr(false),
     'hidden-deductions': hidden(
       all.deduction.length - placed.totals.deductions.length,
       rows.linkedDeduction,

@@ -10,6 +10,7 @@ import type { Day } from '../../domain/hand-over/job/day';
 import {
   countedText,
   dayName,
+  roadText,
   unfinishedText,
 } from '../../domain/hand-over/job/describe';
 import { useAnalysis, useYieldEditor } from '../use-yield';
@@ -45,6 +46,7 @@ export function DayRow({ day, today, testID }: DayRowProps): ReactNode {
       title={dayName(day)}
       detail={present([
         isOpen && words.job.thisDay,
+        roadText(day),
         !day.problem && countedText(day.counted, unit, day.basis),
         later && words.job.laterDay,
       ]).join('\n')}

@@ -9,7 +9,7 @@ import { useAnalysis } from '../use-yield';
 export function HiddenRows({
   of,
 }: {
-  readonly of: 'segments' | 'tickets' | 'deductions';
+  readonly of: 'segments' | 'tickets' | 'total' | 'deductions';
 }): ReactNode {
   const text = useAnalysis(
     (analysis) =>

@@ -104,6 +104,7 @@ export function SetUp(): ReactNode {
         </>
       )}
       <HiddenRows of="tickets" />
+      <HiddenRows of="total" />
       <HiddenRows of="deductions" />
       <FieldRow
         names={['total']}

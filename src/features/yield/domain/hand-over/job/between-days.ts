@@ -7,9 +7,10 @@ import { shortStation } from '@/roadway/stations';
 
 import { isPlausible, USUAL_LOAD, yieldOf } from '../../analysis/comparison';
 import type { Day, Span } from './day';
+import { sharedBy } from './doubts';
 
-/** A day that starts further than this past another's end is on other road. */
-const NEAR_FT = 1000;
+/** A day that starts further past another's end than this, and than so many days' road, is on other road. */
+const NEAR = { feet: 1000, days: 2 };
 /** A day is set beside so many before it, and the latest few gaps are named. */
 const RECENT_DAYS = 10;
 const MOST_GAPS = 3;
@@ -45,7 +46,12 @@ function gapBefore(
   const sign = Math.sign(toFt - fromFt);
   const gapFt = (start.fromFt - toFt) * sign;
   const onward = (start.toFt - start.fromFt) * sign > 0;
-  return onward && gapFt > 0 && gapFt <= NEAR_FT
+  const dayFt = Math.max(
+    ...[start, ...all.map(({ span }) => span)].map((span) =>
+      sharedBy(span, span)
+    )
+  );
+  return onward && gapFt > 0 && gapFt <= Math.max(NEAR.feet, NEAR.days * dayFt)
     ? words.job.gap(
         format.feet(gapFt),
         `${nameOf(last.one)}, ${shortStation(toFt)}`,
@@ -92,5 +98,8 @@ export function betweenDays(
   const doubtful = counted[1]
     ? counted.map((day, at) => farOff(day) ?? retargeted(day, counted[at - 1]))
     : [];
-  return mapValues({ gaps, doubtful }, (all) => present(all).slice(-MOST_GAPS));
+  const edited = days.map((day) => day.edited && words.job.edited(nameOf(day)));
+  return mapValues({ gaps, doubtful: [...doubtful, ...edited] }, (all) =>
+    present(all).slice(-MOST_GAPS)
+  );
 }

@@ -14,6 +14,7 @@ import type { Ticket } from '../../record/ticket';
 import { ticketKey } from '../../record/ticket-numbers';
 import { joined } from '../../road/pieces';
 import { laneLabel } from '../../road/plan';
+import { hiddenRowNotes } from '../../wording/notes';
 import { carriedOn } from '../next-day';
 import { pavingDateOf } from './filing';
 import { jobKeyOf } from './names';
@@ -61,6 +62,8 @@ export interface Day extends DayIdentity {
   readonly tickets: readonly string[];
   /** The user's answers: it belongs in its course, and which overlaps count twice. */
   readonly agreed: { readonly course: boolean; readonly overlap: string };
+  /** It has edits that are not saved, and so not counted. */
+  readonly edited?: boolean;
   /** What the day after it starts from. */
   readonly next: Template | null;
 }
@@ -94,6 +97,10 @@ function keyBetweenDays(ticket: Ticket): string {
 
 /** A blank field is no problem until there is material that it keeps out. */
 function problemOf(analysis: Analysis): string | null {
+  const hidden = hiddenRowNotes(analysis).find(({ key }) =>
+    ['hidden-total', 'hidden-tickets'].includes(key)
+  );
+  if (hidden && analysis.placed.gross === null) return hidden.text;
   const [first] = problemsOf(analysis.parser);
   if (!first) return analysis.stage === 'unsaid' ? words.job.unsaid : null;
   const named = words.common.named(first.label, first.message);

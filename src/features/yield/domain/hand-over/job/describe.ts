@@ -45,7 +45,7 @@ export function endText(day: Day): string {
 }
 
 /** A day's road, where that can be said in a line. */
-function roadText({ spans }: Day): string {
+export function roadText({ spans }: Day): string {
   const lanes = spans.map(({ label, fromFt, toFt }) =>
     words.road.stationIn(
       words.common.span(shortStation(fromFt), shortStation(toFt)),

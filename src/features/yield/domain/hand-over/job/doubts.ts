@@ -18,7 +18,7 @@ export type Doubt =
   | { readonly kind: 'unnamed'; readonly course: string }
   | {
       /** It counts road, or tickets, that an earlier day counts. */
-      readonly kind: 'overlap' | 'repeat';
+      readonly kind: 'overlap' | 'repeat' | 'twin';
       readonly withId: string;
       /** What the day has agreed to, once this counts twice as well. */
       readonly kept: string;
@@ -180,17 +180,41 @@ function withRepeats(day: Day, seen: ReadonlyMap<string, Day>): JobDay {
   };
 }
 
+/** Two lanes with no label may have the same stations, but seldom the same quantity too. */
+function withTwin(day: Day, sameDate: readonly Day[]): JobDay {
+  const roadOf = ({ spans }: Day): string =>
+    spans.map(({ key, fromFt, toFt }) => [key, fromFt, toFt]).join();
+  const twin = sameDate.find(
+    (other) =>
+      day.spans[0] &&
+      other.counted?.net === day.counted?.net &&
+      roadOf(other) === roadOf(day) &&
+      !day.agreed.overlap.includes(`(${other.id} `)
+  );
+  if (!twin) return day;
+  const kept = `${day.agreed.overlap}(${twin.id} twin)`;
+  return {
+    ...day,
+    doubt: { kind: 'twin', withId: twin.id, kept, mend: null },
+    problem: words.job.twin,
+  };
+}
+
 /** A course's days, in paving order. One in doubt has that for its problem. */
 export function withDoubts(days: readonly Day[]): JobDay[] {
   const far = farTargets(days);
   const covered: Covered = new Map();
   const seen = new Map<string, Day>();
-  return days.map((day) => {
+  return days.map((day, index) => {
     const problem = far.get(day);
     if (day.problem !== null) return day;
     if (problem) return { ...day, problem, doubt: { kind: 'course' } };
     const onRoad = withOverlap(day, covered);
-    const checked = onRoad.doubt ? onRoad : withRepeats(day, seen);
+    const repeated = onRoad.doubt ? onRoad : withRepeats(day, seen);
+    const sameDate = days
+      .slice(0, index)
+      .filter(({ date }) => date === day.date);
+    const checked = repeated.doubt ? repeated : withTwin(day, sameDate);
     for (const key of day.tickets) seen.set(key, day);
     for (const span of day.spans) {
       const lane = covered.get(span.key) ?? [];

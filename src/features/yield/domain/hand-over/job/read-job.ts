@@ -25,13 +25,17 @@ interface JobSource {
   readonly pause: () => Promise<void>;
 }
 
-function recompute<Kept>(fetched: Fetched, keep: Keep<Kept>): Kept {
+function recompute<Kept>(
+  fetched: Fetched,
+  edited: boolean,
+  keep: Keep<Kept>
+): Kept {
   return fetched.read().match(
     (record) => {
       const analysis = analyse(
         inputsOf<RecordTypes>(YIELD_RECORD, record, 'explicit')
       );
-      return keep(dayOf(analysis, record), analysis);
+      return keep({ ...dayOf(analysis, record), edited }, analysis);
     },
     () => keep(damagedDay(fetched.id, fetched.summary), null)
   );
@@ -47,10 +51,16 @@ export function readJob<Kept>(
     .listValuesOf('job')
     .map((names) => names.filter((name) => jobKeyOf(name) === jobKeyOf(job)))
     .andThen((names) => repository.listIdsWith('job', names, material))
-    .andThen((ids) => new ResultAsync(readDays(ids)));
+    .andThen((ids) =>
+      repository
+        .listDrafts()
+        .map((drafts) => new Set(drafts.map(({ summary }) => summary?.calcId)))
+        .andThen((edited) => new ResultAsync(readDays(ids, edited)))
+    );
 
   async function readDays(
-    ids: readonly string[]
+    ids: readonly string[],
+    edited: ReadonlySet<unknown>
   ): Promise<Result<Kept[], Fault>> {
     const days: Kept[] = [];
     for (let from = 0; from < ids.length; from += DAYS_PER_QUERY) {
@@ -64,7 +74,7 @@ export function readJob<Kept>(
           await pause();
           sliceEnd = Date.now() + SLICE_MS;
         }
-        days.push(recompute(fetched, keep));
+        days.push(recompute(fetched, edited.has(fetched.id), keep));
       }
     }
     return ok(days);
