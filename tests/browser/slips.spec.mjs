@@ -120,3 +120,17 @@ test('a package that ships no licence file still shows its terms', async ({
     1
   );
 });
+
+test('a row that Save leaves open is named clear of that row', async ({
+  app,
+}) => {
+  await app.start('yield');
+  await app.fill({ rate: '165', start: '0', width: '12' });
+  await app.tap('add-deduction');
+  await app.keys('0');
+  await app.tap('save');
+  await expect(app.id('toast')).toContainText('Deduction not added');
+  const toast = await app.id('toast').boundingBox();
+  const field = await app.id('deduction-quantity').boundingBox();
+  expect(toast.y + toast.height).toBeLessThanOrEqual(field.y);
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,16 +7,14 @@ import { Glyph } from '../components/glyph';
 import { Label } from '../components/label';
 import { Tappable } from '../components/tappable';
 import { KEEPS_FOCUS } from '../helpers/keeps-focus';
-import { dotted, present } from '../helpers/lists';
-import { useAnnouncement } from '../helpers/use-announcement';
-import { tokenStyles, useTokens } from '../tokens';
+import { present } from '../helpers/lists';
+import { tokenStyles } from '../tokens';
 import { words } from '../words';
 import { Frosted } from './_frosted';
 import { type Toast, useFeedback } from './feedback-store';
 
 export function ToastCard({ toast }: { readonly toast: Toast }): ReactNode {
   const styles = useStyles();
-  const { time } = useTokens();
   const { top } = useSafeAreaInsets();
   const feedback = useFeedback();
   const { action, message, onDetails, title, tone } = toast;
@@ -28,16 +26,6 @@ export function ToastCard({ toast }: { readonly toast: Toast }): ReactNode {
     },
     action && { id: 'toast-action', ...action },
   ]);
-
-  useAnnouncement(dotted([title, message]));
-  useEffect(() => {
-    const brief = toast.tone === 'done' && !toast.action && !toast.message;
-    const timer = setTimeout(
-      () => feedback.toast(null),
-      brief ? time.briefToast : time.toast
-    );
-    return () => clearTimeout(timer);
-  }, [feedback, time, toast]);
 
   return (
     <View style={[styles.place, { top }]}>

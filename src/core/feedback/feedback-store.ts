@@ -27,8 +27,10 @@ export interface Question<Id extends string = string> {
   readonly answers: readonly Answer<Id>[];
 }
 
-interface FeedbackState {
+export interface FeedbackState {
   readonly toast: Toast | null;
+  /** How many places in view will show a toast themselves. */
+  readonly hosts: number;
   readonly question:
     (Question & { readonly reply: (id: string | null) => void }) | null;
 }
@@ -52,6 +54,7 @@ export interface Feedback {
 export function createFeedback(): Feedback {
   const store = createStore<FeedbackState>(() => ({
     toast: null,
+    hosts: 0,
     question: null,
   }));
 

@@ -5,7 +5,15 @@ import { useStore } from 'zustand';
 import { outOfReach } from '../helpers/out-of-reach';
 import { Prompt } from './_prompt';
 import { ToastCard } from './_toast-card';
-import { createFeedback, FeedbackContext } from './feedback-store';
+import { createFeedback, FeedbackContext, useFeedback } from './feedback-store';
+import { hostedToast, useToastLife } from './use-toast';
+
+function Toasts(): ReactNode {
+  const state = useStore(useFeedback().store);
+  const { toast } = state;
+  useToastLife(toast);
+  return toast && !hostedToast(state) && <ToastCard toast={toast} />;
+}
 
 /** Draws toasts and prompts above its children. */
 export function FeedbackProvider({
@@ -14,14 +22,14 @@ export function FeedbackProvider({
   readonly children: ReactNode;
 }): ReactNode {
   const [feedback] = useState(createFeedback);
-  const { question, toast } = useStore(feedback.store);
+  const question = useStore(feedback.store, (state) => state.question);
   return (
     <FeedbackContext value={feedback}>
       <View style={StyleSheet.absoluteFill} {...outOfReach(question !== null)}>
         {children}
       </View>
       {question && <Prompt question={question} reply={question.reply} />}
-      {toast && <ToastCard toast={toast} />}
+      <Toasts />
     </FeedbackContext>
   );
 }

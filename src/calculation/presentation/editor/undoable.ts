@@ -1,3 +1,4 @@
+import { hostedToast } from '@/core/feedback/use-toast';
 import { words } from '@/core/words';
 
 import type { ToolTypes } from '../../domain/tool';
@@ -14,6 +15,9 @@ export function editWithUndo<Types extends ToolTypes>(
 ): void {
   const { values, rows } = editor.getInputs();
   editor.edit(edit);
+  // It would stand in the place of this change's Undo.
+  if (hostedToast(editor.feedback.store.getState()))
+    editor.feedback.toast(null);
   const said = say();
   editor.offerUndo({
     ...said,
