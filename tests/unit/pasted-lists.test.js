@@ -692,3 +692,47 @@ test('“Same” passes over a printed ticket that is marked void', () => {
   const taps = [{ tap: '21.44' }, 'Same', 'Done'];
   expect(paste(text, { taps }).net).toBe(42.61);
 });
+
+test.each([
+  'Ticket,Truck,Net Tons\n1001,14,21.84\n1002,22,22.10\nTotal,,43.94\n\nVoided Tickets\nTicket,Truck,Net Tons\n1003,9,21.58',
+  '21.84\n22.10\nRejected:\n21.58',
+  '21.84\n\nRejected\n21.58\n\nPlaced\n22.10',
+])('the loads under a heading that may void them start unticked', (text) => {
+  expect(paste(text, { taps: ['Done'] }).net).toBe(43.94);
+});
+
+test('a ticket that was weighed twice counts at the weight that is ticked', () => {
+  const text =
+    'Ticket,Truck,Net Tons\n1001,14,21.84\n1002,22,23.10\n1002,22,22.10\n1003,9,21.58';
+  expect(paste(text)).toMatchObject({ doubted: [3, 4], net: 43.42 });
+  expect(paste(text, { taps: [{ tap: '22.10' }, 'Done'] }).net).toBe(65.52);
+});
+
+test.each([
+  [
+    'Ticket,Truck,Total CY\n501,14,5\n502,22,8.5\n503,9,10',
+    'cy',
+    'Total CY (',
+    23.5,
+  ],
+  [
+    'Ticket,Plant Wt,Site Wt\n1001,43680,43600\n1002,44200,44180',
+    'tons',
+    'Plant Wt',
+    43.94,
+  ],
+])('each column of quantities can be chosen', (text, unit, column, net) => {
+  expect(paste(text, { unit, taps: [column] }).net).toBe(net);
+});
+
+test('a total that the loads miss says so', () => {
+  const text = 'Ticket,Net Tons\n1001,21.84\n1002,22.10\nTotal,65.52';
+  const { lines, net } = paste(text);
+  expect([lines.at(-1).cells[0].doubt, net]).toEqual(['total', 43.94]);
+});
+
+test('a title with a plant’s number passes', () => {
+  const text =
+    'Granite Ridge Asphalt - Plant 4\nTicket,Truck,Net Tons\n1001,14,21.84\n1002,22,22.10';
+  expect(paste(text)).toMatchObject({ steps: [], net: 43.94 });
+});

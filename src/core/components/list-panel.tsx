@@ -14,7 +14,7 @@ interface ListPanelProps<Item> {
   readonly renderItem: (item: Item, index: number) => ReactElement;
   /** Scrolls with the list, above its first item. */
   readonly header?: ReactElement;
-  /** Pinned under the list. */
+  /** Pinned under the list, with as much of the screen as it needs. */
   readonly footer?: ReactNode;
 }
 
@@ -45,7 +45,9 @@ export function ListPanel<Item>({
             <View style={column}>{renderItem(item, index)}</View>
           )}
         />
-        {footer && <View style={[column, styles.edge]}>{footer}</View>}
+        {footer && (
+          <View style={[column, styles.edge, styles.footer]}>{footer}</View>
+        )}
         <HomeBarRoom />
       </Screen>
     </View>
@@ -53,5 +55,6 @@ export function ListPanel<Item>({
 }
 
 const useStyles = tokenStyles(({ space }) => ({
+  footer: { flexShrink: 1 },
   edge: { paddingVertical: space.s },
 }));

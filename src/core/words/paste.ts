@@ -57,6 +57,8 @@ export const paste = {
   doubts: {
     otherDay: 'Another record of this job has this ticket number.',
     named: 'Another line mentions this load.',
+    under: 'The heading above may take this load back.',
+    total: 'The loads here do not add up to this total. Some may be missing.',
     size: 'Not the size of the other loads, or too much for one truck.',
     sum: 'Equals the other loads added up.',
     note: 'Has a remark or a count of loads, or is unlike the other rows.',

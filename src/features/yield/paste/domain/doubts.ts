@@ -74,6 +74,18 @@ export function namedBy(line: Line): (string | number)[] {
   ];
 }
 
+/** The lines under a heading such as `Rejected:`, as far as the next words with no figure. */
+function underWarning(lines: Line[]): Set<number> {
+  let warned = false;
+  const under = lines.filter(({ wording, text, cells, number }, at) => {
+    if (cells[0] || !wording) return warned;
+    const heads = /:\s*$/.test(text) || lines[at - 1]?.number !== number - 1;
+    warned = heads && says(wording, 'void', 'minus');
+    return false;
+  });
+  return new Set(under.map(({ number }) => number));
+}
+
 /** Doubts a load that another line names, that is no load's size, or that is a sum. */
 export function withDoubts(read: Line[], context: Context): Line[] {
   const loads = cellsOf(read).filter((one) => one.role === 'load' && one.value);
@@ -85,6 +97,7 @@ export function withDoubts(read: Line[], context: Context): Line[] {
   const strays = ({ value }: Cell) => Math.abs(value / middle - 1) > 0.2;
   const mixed = exact && loads.some((one) => one.whole && strays(one));
   const lines = withTitles(read, exact ? most / 4 : 0, most);
+  const headed = underWarning(lines);
   const mentions = new Map<unknown, Set<string>>();
   for (const line of lines)
     for (const key of namedBy(line))
@@ -92,7 +105,7 @@ export function withDoubts(read: Line[], context: Context): Line[] {
 
   function doubtOf(
     cell: Cell,
-    { wording, form, truck, nth }: Line
+    { wording, form, truck, nth, number }: Line
   ): Cell['doubt'] {
     const { value, ticketNo, role, whole } = cell;
     if (context.otherDays.has(ticketKey(cell))) return 'otherDay';
@@ -103,7 +116,11 @@ export function withDoubts(read: Line[], context: Context): Line[] {
         return by && by.size > (form === 'odd' && by.has(wording) ? 1 : 0);
       }
     );
-    if (named || role === 'off') return named ? 'named' : undefined;
+    if (named) return 'named';
+    const totals =
+      /^(grand )?totals?$/.test(wording) && net > 0 && value > most;
+    if (role === 'off') return totals && form === 'odd' ? 'total' : undefined;
+    if (headed.has(number)) return 'under';
     if (!ticketNo && loads.length > 2 && agree(value * 2, net)) return 'sum';
     const stray = mixed && whole && !ticketNo && form === 'plain';
     const unlike = looksLikePounds(value) !== looksLikePounds(middle);

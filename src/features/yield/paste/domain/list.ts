@@ -1,3 +1,4 @@
+import type { words } from '@/core/words';
 import type { QuantityUnit } from '@/roadway/materials';
 
 import type { Figure } from './figures';
@@ -40,7 +41,7 @@ export interface Cell extends Figure, Mark {
   /** The heading of a column that takes something off the load. */
   readonly name?: string;
   /** Why it starts unticked. */
-  readonly doubt?: 'otherDay' | 'named' | 'size' | 'sum' | 'note' | 'column';
+  readonly doubt?: keyof typeof words.paste.doubts;
   readonly repeat?: Repeat;
   /** Add adds it, or puts it in place of its repeat. */
   readonly ticked?: boolean;

@@ -8,7 +8,7 @@ import { agree, fromScale, isLoadInPounds } from '@/roadway/weights';
 import type { Column } from './columns';
 import type { Choice, Context } from './list';
 import { converted, unitChoice } from './units';
-import { says } from './vocabulary';
+import { QUANTITY, says } from './vocabulary';
 
 const { paste } = words;
 /** How much heavier than the other loads one may be. */
@@ -111,7 +111,13 @@ export function quantityIn(
     all[context.answers.quantity ?? -1] ?? onlyLoad(could, context.unit);
   if (loads) return { loads };
   const offered = numeric.filter(
-    (one) => !could[0] || could.includes(one) || one.holds === 'load'
+    (one) =>
+      !could[0] ||
+      could.includes(one) ||
+      one.holds === 'load' ||
+      (says(one.name, ...QUANTITY) &&
+        (one.holds === 'figure' || couldBeLoad(one, numeric, context.unit)) &&
+        !says(one.name, 'gross', 'tare', 'minus', 'void'))
   );
   // The samples are from a row that tells the columns apart.
   const telling = offered[0]?.fields.findIndex(
@@ -130,5 +136,7 @@ export function quantityIn(
       sets: { ...unit?.sets, quantity },
     }));
   });
+  // A column that needs no unit is the likelier, and its answer the shorter.
+  options.sort((a, b) => Number('units' in a.sets) - Number('units' in b.sets));
   return { choice: { id: 'quantity', text: paste.whichColumn, options } };
 }

@@ -53,9 +53,18 @@ function listedTwice(all: Entry[]): Entry[] {
   const length = Math.max(2, Math.min(RUN, all.length >> 1));
   const seen = new Set<string>();
   const again = (...key: unknown[]) => seen.size === seen.add(key.join()).size;
+  const loads = all.filter(({ quantity }) => quantity > 0);
+  const byNumber = grouped(loads, (one) => numberKey(ticketNoOf(one)));
   return all.flatMap((one, at) => {
     const [number, { hour = NaN }] = [numberKey(ticketNoOf(one)), one.line];
-    if (number) return again(number, Math.min(0, one.quantity)) ? one : [];
+    // Of two weights under one number, either may be the right one.
+    const reweighed = (other: Entry) =>
+      isWeighed(one) && one.quantity > 0 && other.quantity !== one.quantity;
+    if (number)
+      return again(number, Math.min(0, one.quantity)) ||
+        byNumber.get(number)?.some(reweighed)
+        ? one
+        : [];
     if (hour >= 0 && isExact(one.quantity))
       return again('at', hour, one.quantity) ? one : [];
     const run = all.slice(at, at + length);

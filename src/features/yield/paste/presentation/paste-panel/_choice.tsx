@@ -3,24 +3,21 @@ import { ScrollView } from 'react-native';
 
 import { Label } from '@/core/components/label';
 import { HStack, Plate } from '@/core/components/layout';
-import { tokenStyles, useViewport } from '@/core/tokens';
+import { tokenStyles } from '@/core/tokens';
 
 import type { Choice } from '../../domain/list';
 import { Answer } from './_answer';
 
-const SHARE_OF_SCREEN = 0.75;
-
 /** A question with its answers: one of them, or several to tick. */
 export function ChoicePlate({ id, text, options, done }: Choice): ReactNode {
-  const { box } = useStyles();
-  const maxHeight = useViewport().height * SHARE_OF_SCREEN;
+  const { box, plate } = useStyles();
   const look = options.some(({ on }) => on) ? 'primary' : 'plain';
   return (
-    <Plate testID="paste-question" style={{ maxHeight }}>
+    <Plate testID="paste-question" style={plate}>
       <Label size="pinnedRow" strong>
         {text}
       </Label>
-      <ScrollView>
+      <ScrollView persistentScrollbar>
         <HStack role="group" aria-label={text}>
           {options.map((one) => (
             <Answer
@@ -40,5 +37,6 @@ export function ChoicePlate({ id, text, options, done }: Choice): ReactNode {
 }
 
 const useStyles = tokenStyles(({ space }) => ({
+  plate: { flexShrink: 1 },
   box: { justifyContent: 'flex-start', paddingHorizontal: space.m },
 }));
