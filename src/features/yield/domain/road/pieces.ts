@@ -67,10 +67,9 @@ export function joined(pieces: readonly Piece[]): Piece[] {
 
 /** Whether two spans share some road, whichever way each goes. */
 export function overlaps(one: Span, other: Span): boolean {
-  const ends = ({ fromFt, toFt }: Span): number[] => [fromFt, toFt];
   return (
-    Math.min(...ends(one)) < Math.max(...ends(other)) &&
-    Math.min(...ends(other)) < Math.max(...ends(one))
+    Math.min(one.fromFt, one.toFt) < Math.max(other.fromFt, other.toFt) &&
+    Math.min(other.fromFt, other.toFt) < Math.max(one.fromFt, one.toFt)
   );
 }
 

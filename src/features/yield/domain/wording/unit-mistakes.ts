@@ -69,10 +69,9 @@ function bareSegment(
 ): UnitMistake | null {
   const { segment: segments } = analysis.inputs.rows;
   if (isWithin(percent ?? 0, ON_TARGET)) return null;
+  const paved = new Set(analysis.path.pieces.map(({ segment }) => segment.id));
   const slipped = segments.find(({ id, startStaFt, endStaFt }) => {
-    if (!endStaFt || !Number.isInteger(endStaFt)) return false;
-    if (analysis.path.pieces.some(({ segment }) => segment.id === id))
-      return false;
+    if (!endStaFt || !Number.isInteger(endStaFt) || paved.has(id)) return false;
     const meantFt = stationsAsFeet(endStaFt) - startStaFt;
     if (meantFt <= 0 || meantFt > LONGEST_SHIFT_FT) return false;
     const others =

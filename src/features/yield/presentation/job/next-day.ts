@@ -81,9 +81,10 @@ async function fromLatest(
     allDays(job).findLast((day) => day === job.open || isBegun(day)) ?? latest;
   const dates = [daysAfter(date, 1), sortableDateOf(new Date())];
   const pavingDate = dates.sort().at(-1) ?? null;
+  const next = latest.next?.();
   steps.start({
-    ...latest.next,
-    values: { ...latest.next?.values, job: name, course, pavingDate },
+    ...next,
+    values: { ...next?.values, job: name, course, pavingDate },
   });
 }
 

@@ -9,7 +9,7 @@ import { words } from '@/core/words';
 import { spreadOf } from '@/roadway/materials';
 import { exactDifference, inFull } from '@/roadway/rounding';
 
-import { type Analysis, countedOf } from '../../analysis';
+import { analyse, type Analysis, countedOf } from '../../analysis';
 import type { Ticket } from '../../record/ticket';
 import { ticketKey } from '../../record/ticket-numbers';
 import { joined } from '../../road/pieces';
@@ -65,7 +65,7 @@ export interface Day extends DayIdentity {
   /** It has edits that are not saved, and so not counted. */
   readonly edited?: boolean;
   /** What the day after it starts from. */
-  readonly next: Template | null;
+  readonly next: (() => Template) | null;
 }
 
 function quantitiesOf(analysis: Analysis): Quantities | null {
@@ -167,7 +167,7 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
     ),
     tickets: present(placed.totals.tickets.map(keyBetweenDays)),
     agreed: { course: values.sameCourse, overlap: values.overlapKept },
-    next: carriedOn(analysis),
+    next: () => carriedOn(analyse(inputs)),
   };
 }
 

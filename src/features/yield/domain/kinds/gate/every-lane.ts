@@ -1,3 +1,4 @@
+import { grouped } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
@@ -11,27 +12,32 @@ import { mapChanges, type Proposal, type RowChange } from '../kind';
 import { analysisAfter } from './trial';
 
 const text = words.gate.everyLane;
+const ROAD_KINDS = ['segment', 'check', 'move', 'finish'] as const;
 
-function isUnanswered({ move }: Gap): boolean {
-  return move.skips === null;
-}
-
-/** A gap that is still open in its own lane, where another lane's road goes over it. */
-function isInDoubt(gap: Gap, { road }: Analysis): boolean {
-  const over = road.pieces.filter((piece) => overlaps(piece, gap));
-  const { lane } = gap.left.segment;
-  return over.length > 0 && over.every(({ segment }) => segment.lane !== lane);
+/** The first gap, not yet asked about or filled in, that another lane's road goes over. */
+function gapInDoubt({ path, road }: Analysis): Gap | undefined {
+  const lanes = [...grouped(road.pieces, ({ segment }) => segment.lane)];
+  const isCovered = (gap: Gap, own: boolean): boolean =>
+    lanes.some(
+      ([lane, pieces]) =>
+        (lane === gap.left.segment.lane) === own &&
+        pieces.some((piece) => overlaps(piece, gap))
+    );
+  return gapsIn(path.points).find(
+    (gap) =>
+      gap.move.skips === null && isCovered(gap, false) && !isCovered(gap, true)
+  );
 }
 
 function asked(before: Analysis, change: RowChange): Proposal {
-  const { inputs, path } = before;
-  const { move = inputs.rows.move } = change.rows;
-  if (move === inputs.rows.move && !gapsIn(path.points).some(isUnanswered))
-    return change;
-  const after = analysisAfter(before, change);
-  const gap = gapsIn(after.path.points).find(
-    (one) => isUnanswered(one) && isInDoubt(one, after)
+  const { rows } = before.inputs;
+  const { move = rows.move } = change.rows;
+  const sameRoad = ROAD_KINDS.every(
+    (kind) => (change.rows[kind] ?? rows[kind]) === rows[kind]
   );
+  if (sameRoad || move.length === 0) return change;
+  const after = analysisAfter(before, change);
+  const gap = gapInDoubt(after);
   if (!gap) return change;
   const lane = laneName(gap.left.segment, after);
   return {
