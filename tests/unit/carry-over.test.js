@@ -126,7 +126,7 @@ describe('mid-shift', () => {
       outcomeOf({ tool: 'distance', ...values, target: '12000' }).headline
     ).toMatchObject({
       figure: '110.00 tons',
-      detail: expect.stringMatching(/^At the plan rate.* 9\.1 % over/),
+      detail: expect.stringMatching(/ 9\.1 % over its plan rate/),
     });
   });
 
@@ -151,6 +151,10 @@ describe('mid-shift', () => {
       outcomeOf({ tool: 'distance', ...values, available, target: '11100' })
         .headline.caption
     ).toBe('9.09 ft per ton');
+    expect(
+      outcomeOf({ tool: 'distance', ...values, available, start: '11100' })
+        .headline.detail
+    ).toContain('The plan changes at 110+00');
   });
 
   test('Distance says where the crew’s lane ends, if another follows', async () => {

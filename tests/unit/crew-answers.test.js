@@ -360,3 +360,28 @@ test('ending at a check that a load has passed says its yield', async () => {
   finishSection(app.editor);
   expect(app.labelOf('run-end-check')).toContain('116.7 %');
 });
+
+// A foot of this sidewalk is 1/12 cy.
+const WALK = {
+  material: 'concrete',
+  start: '0',
+  end: '480',
+  width: '4.5',
+  depth: '6',
+};
+
+test('a concrete check leads with how far over it is', () => {
+  const checks = [{ afterTicket: 2, station: '200' }];
+  const { headline } = outcomeOf({ ...WALK, tickets: ['9', '9'], checks });
+  expect(headline).toMatchObject({
+    figure: '8.0 % over,',
+    rest: '18.00 cy for a theoretical 16.67',
+  });
+});
+
+test('an order from a total says that it has nothing on the way', () => {
+  expect(outcomeOf({ ...WALK, total: '18' }).sideHeadline()).toMatchObject({
+    figure: '22.00 cy',
+    detail: 'With nothing on the way',
+  });
+});

@@ -114,6 +114,11 @@ describe('Distance', () => {
       'Is 43000 pounds?',
       { length: '430.00' },
     ],
+    [
+      { start: '10', target: '2200' },
+      'Did you mean 10+00?',
+      { needed: '120.00' },
+    ],
     [{ target: '22' }, 'Did you mean 22+00?', { needed: '120.00' }],
     [
       { start: '10', target: '22', available: '100' },

@@ -10,10 +10,10 @@ export const checks = {
     count === 1 ? 'Last load' : `Last ${count} loads`,
   lastStretch: 'Last stretch',
   at: (target: string): string => `the same as ${target}`,
-  over: (percent: string, target: string): string =>
-    `${percent} over ${target}`,
-  under: (percent: string, target: string): string =>
-    `${percent} under ${target}`,
+  over: (percent: string): string => `${percent} over`,
+  under: (percent: string): string => `${percent} under`,
+  placedFor: (net: string, theoretical: string): string =>
+    `${net} for a theoretical ${theoretical}`,
   loadGoes: 'A load is going',
   loadShould: 'A load should go',
   loadGoing: (goes: string, should: string): string =>
@@ -100,7 +100,7 @@ export const more = {
   partLoad: 'A part load',
   title: 'How much more',
   heading: (basis: string): string => `How much more, ${basis}`,
-  columns: { atPlan: 'Plan rate', atActual: 'Rate so far' },
+  columns: { atPlan: 'At the plan rate', atActual: 'At the rate so far' },
   reaching: (station: string): string => `To reach ${station}.`,
   lessPlaced: (quantity: string): string =>
     `The order allows for ${quantity} already placed.`,
@@ -116,6 +116,7 @@ export const more = {
   notAhead: 'No road ahead has that station.',
   atPlan: 'at the plan rate',
   atActual: 'at the rate so far',
+  noneComing: 'With nothing on the way',
   order: 'Order',
   toOrder: 'To order',
   surplus: 'Surplus',

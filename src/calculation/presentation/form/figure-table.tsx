@@ -89,7 +89,8 @@ export function FigureTable({
           <Label
             key={key}
             size="pinnedCaption"
-            tone="muted"
+            tone={dense ? 'blue' : 'muted'}
+            strong={dense}
             style={[styles.cell, { minWidth: stacked ? 0 : minWidth }]}
           >
             {column?.heading}

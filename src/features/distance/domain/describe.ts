@@ -59,7 +59,8 @@ function pastChange({
   const changeFt = Number(parser.values.planChange || NaN);
   const past = (feet: number | null): boolean =>
     feet !== null && (feet - changeFt) * sign > 0;
-  return !past(startFt) && (past(endFt) || past(targetFt))
+  if (past(startFt)) return text.startsPast(shortStation(changeFt));
+  return past(endFt) || past(targetFt)
     ? text.planChanges(shortStation(changeFt))
     : undefined;
 }

@@ -57,7 +57,7 @@ function bareTarget(estimate: Estimate): UnitMistake | null {
   return stationMistake(
     parser,
     ['start', 'target'],
-    [startFt, null],
+    [startFt, estimate.targetFt],
     (fromFt, toFt) => {
       const aheadFt = (toFt - fromFt) * sign;
       return aheadFt > 0 && aheadFt <= mostFt;

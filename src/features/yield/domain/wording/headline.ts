@@ -82,23 +82,24 @@ function stretchHeadline(latest: Tally, analysis: Analysis): Headline | null {
   const lead =
     loads > 0 && newest ? checks.lastLoads(loads) : checks.lastStretch;
   const points = Number(fixed(percent, 1)) - 100;
-  const against = (target: string): string =>
-    points === 0
-      ? checks.at(target)
-      : checks[points > 0 ? 'over' : 'under'](
-          format.percent(Math.abs(points)),
-          target
-        );
+  const off = checks[points > 0 ? 'over' : 'under'](
+    format.percent(Math.abs(points))
+  );
   const { asphalt, unit } = analysis;
   const { net, theoretical } = stretch;
-  const figure = asphalt
-    ? format.spread(spreadOver(stretch, net))
-    : format.quantity(net, unit);
-  const rest = against(
-    asphalt
-      ? format.tenths(spreadOver(stretch, theoretical))
-      : format.amount(theoretical)
-  );
+  const [actual, target] = asphalt
+    ? [
+        format.spread(spreadOver(stretch, net)),
+        format.tenths(spreadOver(stretch, theoretical)),
+      ]
+    : [format.quantity(net, unit), format.amount(theoretical)];
+  // A spread rate tells the crew something by itself, and a bare quantity does not.
+  const [figure, rest] =
+    points === 0
+      ? [actual, checks.at(target)]
+      : asphalt
+        ? [actual, `${off} ${target}`]
+        : [off, checks.placedFor(actual, target)];
   return {
     lead,
     figure: `${figure},`,
