@@ -125,7 +125,7 @@ const setUp = ({ lanes }) =>
 
 /** This crew's skips are each in one lane. */
 async function inOneLane(app) {
-  while (app.offered().includes('skips-lane')) await app.answer('skips-lane');
+  while (app.offered().includes('paved-there')) await app.answer('paved-there');
 }
 
 /** Insists on what was typed, through every question. */
@@ -135,7 +135,7 @@ export async function insist(app) {
       app
         .offered()
         .find((id) =>
-          /station-keep|run-extend|progress-paving|skips-lane/.test(id)
+          /station-keep|run-extend|progress-paving|paved-there/.test(id)
         )
     );
   }

@@ -79,7 +79,7 @@ test('a gap in the lane before, remembered late, goes back into that lane', asyn
   app.check(31400);
   app.move(31700, app.rows().segment[0].id, 31800);
   await app.answer('station-earlier');
-  await app.answer('skips-lane');
+  await app.answer('paved-there');
   expect(app.figures()['so-far-yield']).toBe('100.0');
 });
 
@@ -179,7 +179,7 @@ describe('a bridge from 110+00 to 112+50 that two lanes cross, remembered late',
       app.loads(5);
       app.check(11450);
       skip(app, 1);
-      await app.answer('skips-lane');
+      await app.answer('paved-there');
       skip(app, picked);
       await app.answer('station-earlier');
       expect(app.question()).toBeNull();

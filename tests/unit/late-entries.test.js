@@ -313,7 +313,7 @@ describe('with two lanes over the same stations', () => {
     const app = await inSecondLane();
     app.move(11000, app.rows().segment[0].id, 11150);
     await app.answer('station-earlier');
-    await app.answer('skips-lane');
+    await app.answer('paved-there');
     expect(app.figures()['so-far-yield']).toBe('100.0');
   });
 

@@ -256,7 +256,7 @@ test('two lanes that skip one bridge overlap on both sides of it', async () => {
   const [first, second] = app.rows().segment;
   app.loads(2);
   app.move(400, first.id, 600);
-  await app.answer('skips-lane');
+  await app.answer('paved-there');
   app.loads(2);
   app.move(1000, second.id, 0);
   app.loads(2);

@@ -4,6 +4,11 @@ function inLane(station: string, lane: string): string {
   return lane ? `${station} in ${lane}` : station;
 }
 
+/** Up to two names, or else their count. */
+function few(names: readonly string[], noun: string): string {
+  return names.length > 2 ? counted(names.length, noun) : names.join(' and ');
+}
+
 export const road = {
   stationIn: inLane,
   rowAt: (name: string, station: string): string => `${name} at ${station}`,
@@ -28,8 +33,7 @@ export const road = {
     `Moved to ${lane} at ${station}`,
   leftOff: (station: string, lane: string): string =>
     `Left off at ${inLane(station, lane)}`,
-  skippedInAll: 'Skipped in every lane',
-  skips: { label: 'Skipped in', road: 'Every lane', lane: 'This lane only' },
+  skippedToo: (lane: string): string => `Skipped in ${lane} too`,
   since: {
     title: (now: string, from = 'the start'): string =>
       `Was it ${now} from ${from}?`,
@@ -135,13 +139,14 @@ export const gate = {
     ends: 'Yes, it is the same lane',
     stays: 'No, it is other road',
   },
-  everyLane: {
-    title: (from: string, to: string): string =>
-      `Is ${from} to ${to} skipped in every lane?`,
-    message: (lane: string): string =>
-      `The crew skipped it in ${lane}, and another lane goes over it.`,
-    road: 'Yes, in every lane',
-    lane: 'No, only in that one',
+  sharedGaps: {
+    title: (gaps: readonly string[], lanes: readonly string[]): string =>
+      `${gaps.length > 1 ? 'Are' : 'Is'} ${few(gaps, 'gap')} skipped in ${few(lanes, 'other lane')} too?`,
+    message: (lanes: readonly string[]): string =>
+      `The crew skipped that road in ${few(lanes, 'lane')}.`,
+    skipped: 'Yes, skipped',
+    paved: 'No, paved',
+    some: 'Only some: ask about each',
   },
   lengthened: {
     title: (lane: string): string => `Where did the crew leave ${lane}?`,
@@ -169,6 +174,7 @@ export const finish = {
     `At ${lane ? `the end of ${lane}` : 'the planned end'}, ${station}${after.length > 0 ? `, after ${after.length > 2 ? `${after.length} more lanes` : after.join(' and ')}` : ''}`,
   withYield: (place: string, percent: string | null): string =>
     percent ? `${place}: a yield of ${percent}` : place,
+  atFilled: (station: string): string => `Where the gap ends, ${station}`,
   atOther: 'Type the station',
   countsTo: (planned: string, station: string): string =>
     `${planned} as planned. It counts to ${station}: open that row of the log to correct it.`,

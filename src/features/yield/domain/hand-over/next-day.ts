@@ -4,11 +4,11 @@ import type { Template } from '@/calculation/domain/tool';
 import { signOf } from '@/roadway/sections';
 import { parseStation } from '@/roadway/stations';
 
-import { analyse, type Analysis } from '../analysis';
+import type { Analysis } from '../analysis';
 import type { RecordTypes } from '../record/rows';
 import { CONSTANT_SEGMENT, type Segment } from '../record/segment';
 import { lanesAhead, lanesLeftOut } from '../road/ahead';
-import { aroundGaps, roadGapsIn } from '../road/gaps';
+import { aroundGaps, cutsOf } from '../road/gaps';
 import type { Piece } from '../road/pieces';
 import { laneLabel, segmentOf, widthAt } from '../road/plan';
 import {
@@ -39,7 +39,10 @@ function lanesLeft(analysis: Analysis, taken: readonly Segment[]): Segment[] {
         label ? one.label === label : one.id === segment.id
       );
       const untouched = ahead.some((one) => one.segment === segment);
-      return !own && (label || untouched) ? all : [];
+      const gaps = cutsOf(path.points)(segment);
+      return !own && (label || untouched)
+        ? all.flatMap((one) => aroundGaps(one, gaps))
+        : [];
     }
   );
 }
@@ -49,11 +52,7 @@ function lanesLeft(analysis: Analysis, taken: readonly Segment[]): Segment[] {
  * the plan. A lone lane's end may have been only that day's, so unless it tapers it
  * is opened, and its station is kept only for "How much more".
  */
-export function carriedOn(day: Analysis): Template<RecordTypes> {
-  // The plan is followed across its gaps, which are then cut from it.
-  const { rows } = day.inputs;
-  const move = rows.move.map((one) => ({ ...one, skips: null }));
-  const analysis = analyse({ ...day.inputs, rows: { ...rows, move } });
+export function carriedOn(analysis: Analysis): Template<RecordTypes> {
   const { inputs, path, road } = analysis;
   const carried = {
     ...materialValuesOf(inputs.values),
@@ -97,12 +96,10 @@ export function carriedOn(day: Analysis): Template<RecordTypes> {
     : nextLane
       ? []
       : [onward];
-  const segment = [...own, ...others]
-    .flatMap((one) => aroundGaps(one, roadGapsIn(day.path)))
-    .map((one, index) => ({
-      ...one,
-      id: index === 0 ? CONSTANT_SEGMENT : `carried ${index}`,
-    }));
+  const segment = [...own, ...others].map((one, index) => ({
+    ...one,
+    id: index === 0 ? CONSTANT_SEGMENT : `carried ${index}`,
+  }));
   const [only = onward] = segment;
   // Only a segment can keep a lane's label, its own rate, or a plan.
   const plain =
@@ -123,7 +120,7 @@ export function carriedOn(day: Analysis): Template<RecordTypes> {
     ? {
         values: {
           ...values,
-          start: stationFt,
+          start: only.startStaFt,
           width: only.widthFt,
           depth: only.depthIn,
         },

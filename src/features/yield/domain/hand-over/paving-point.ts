@@ -70,16 +70,16 @@ export function stoppedAt(analysis: Analysis): PavingPoint | null {
   if (!place) return null;
   const point = pavingPointOf(place, analysis);
   const left = roadLeft(place, analysis);
-  const change = left.find(
-    ({ segment }) =>
+  const stations = [place.stationFt, ...left.map(({ toFt }) => toFt)];
+  const change = left.findIndex(
+    ({ segment, fromFt }, index) =>
+      fromFt !== stations[index] ||
       segment.endWidthFt !== null ||
       MAT.some((name) => segment[name] !== point[name])
   );
   const end = left.map(endOf).at(-1) ?? place;
-  const movesOn =
-    !isAllPaved(analysis) &&
-    (last?.segment !== end.segment || last.toFt !== end.stationFt);
-  const changeFt = change?.fromFt ?? (movesOn ? end.stationFt : undefined);
+  const movesOn = !isAllPaved(analysis) && last?.segment !== end.segment;
+  const changeFt = stations[change] ?? (movesOn ? end.stationFt : undefined);
   const over = stage !== 'whole' && forecast?.leading.basis === 'atActual';
   const percent = (over && yieldOf(countedOf(analysis) ?? UNKNOWN)) || 100;
   return {

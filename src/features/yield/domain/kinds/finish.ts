@@ -8,7 +8,7 @@ import { type Analysis, flawText, wholeOf } from '../analysis';
 import { differenceOf, yieldOf } from '../analysis/comparison';
 import type { Finish } from '../record/finish';
 import type { Stamp } from '../record/log';
-import { lanesAhead } from '../road/ahead';
+import { lanesAhead, straightOn } from '../road/ahead';
 import { hopsThrough, stopAt, stopAtEnd, withHops } from '../road/moves';
 import { isOpenEnded } from '../road/path';
 import { laneEndOf, type Place } from '../road/plan';
@@ -70,11 +70,38 @@ function waysOn(analysis: Analysis, crew: Place): Place[][] {
   ];
 }
 
+/** Where the crew has gone back to fill a gap, the lane's planned end would count the rest twice. Otherwise null. */
+function filledAnswers(
+  analysis: Analysis,
+  crew: Place,
+  stamp: Stamp
+): RowAnswer[] | null {
+  const { path, road } = analysis;
+  const { lane } = crew.segment;
+  const own = straightOn(crew, path, road).filter(
+    ({ segment }) => segment.lane === lane
+  );
+  const stationFt = own.at(-1)?.toFt ?? crew.stationFt;
+  const paved = path.pieces.some(
+    (piece) => piece.segment.lane === lane && piece.fromFt === stationFt
+  );
+  if (!paved || stationFt === laneEndOf(crew.segment)?.stationFt) return null;
+  const stop = { stationFt, standing: 'inPlan', followsId: null } as const;
+  const change = { rows: { finish: [{ id: stamp().id, ...stop }] } };
+  const label = text.withYield(
+    text.atFilled(shortStation(stationFt)),
+    doubtedYield(analysisAfter(analysis, change))
+  );
+  return own[0] ? [{ id: 'run-end-planned', label, change }] : [];
+}
+
 /** The planned ends that the loads could have reached, the nearest to them first. */
 function plannedAnswers(analysis: Analysis, stamp: Stamp): RowAnswer[] {
   const { path, plan } = analysis;
   const { crew } = path;
   if (!crew || isOpenEnded(crew)) return [];
+  const filled = filledAnswers(analysis, crew, stamp);
+  if (filled) return filled;
   const ends = waysOn(analysis, crew).flatMap((entries) => {
     const end = laneEndOf((entries.at(-1) ?? crew).segment);
     const atCheck =

@@ -39,22 +39,38 @@ export function lateLoads({
   };
 }
 
-/** The last check has more loads than road, and the extra areas entered straight after it would take them. */
+/** A check has more loads than road, and the extra areas entered after the last would take them. */
 export function lateAreas({
   latest,
   theory,
   placed,
-  inputs,
+  inputs: { rows },
   areas,
+  marks,
 }: Analysis): UnitMistake | null {
-  const { rows } = inputs;
-  const check = rows.check.at(-1);
-  if (!latest || !check || !theory || latest.areas === areas.length)
-    return null;
-  const over = differenceOf(between(latest.previous, latest, theory)) ?? 0;
+  if (!latest || !theory || latest.areas === areas.length) return null;
   const taken = sumBetween(theory.onAreas, latest.areas);
   const since = (placed.net ?? 0) - (latest.net ?? 0);
-  if (over <= taken / 2 || since > 0 || rows.finish.length > 0) return null;
+  const [over, ...earlier] = marks
+    .flatMap(({ point, tally }) =>
+      point.kind === 'check' && tally
+        ? {
+            check: point.row,
+            by: differenceOf(between(tally.previous, tally, theory)) ?? 0,
+          }
+        : []
+    )
+    .reverse();
+  // Any night has some stretch a little over, so an earlier one must be over by about this much.
+  const { check } =
+    (over && over.by > taken / 2
+      ? over
+      : earlier.find(
+          ({ by }) =>
+            by > (placed.totals.usual ?? 0) / 4 &&
+            Math.abs(by - taken) < taken / 2
+        )) ?? {};
+  if (!check || since > 0 || rows.finish.length > 0) return null;
   const ids = rows.area.slice(latest.areas).map(({ id }) => id);
   const text = words.checks.lateAreas;
   return {

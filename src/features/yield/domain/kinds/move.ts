@@ -3,9 +3,10 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import { type Analysis, flawText } from '../analysis';
-import { type Move, NEW_SEGMENT, SKIPS, THE_START } from '../record/move';
+import { type Move, NEW_SEGMENT, THE_START } from '../record/move';
 import { except, rowWithId, upsert } from '../record/rows';
 import type { Segment } from '../record/segment';
+import { skipsIn } from '../record/skips';
 import { resumptionsOf } from '../road/moves';
 import { headingOf } from '../road/path';
 import { segmentOf, widthAt } from '../road/plan';
@@ -39,6 +40,17 @@ export function likelyStart(
   const [resumed, other] = resumptionsOf(segment.lane, before, furthestFt);
   if (other && segment.lane !== crew.segment.lane) return null;
   return resumed?.segment === segment ? resumed.stationFt : segment.startStaFt;
+}
+
+/** The other lanes that a skip has been asked about, with each answer. */
+export function lanesAsked(
+  skips: string | null,
+  analysis: Analysis
+): { id: string; name: string; skipped: boolean }[] {
+  return [...skipsIn(skips)].flatMap(([id, skipped]) => {
+    const segment = rowWithId(analysis.plan, id);
+    return segment ? { id, name: laneName(segment, analysis), skipped } : [];
+  });
 }
 
 export const MOVE: Kind = {
@@ -98,8 +110,7 @@ export const MOVE: Kind = {
       });
     }
     if (stationFt === null || typedFt == null) return null;
-    const skips =
-      SKIPS.find((one) => one === parser.values['move-skips']) ?? null;
+    const skips = parser.values['move-skips'] || null;
 
     return (stamp) => {
       const fresh = stamp();
@@ -229,7 +240,9 @@ export const MOVE: Kind = {
             shortStation(at?.stationFt ?? row.stationFt),
             left && !skipped ? laneName(left.segment, analysis) : ''
           ),
-        skipped && row.skips === 'road' && text.skippedInAll,
+        ...lanesAsked(row.skips, analysis).map(
+          ({ name, skipped: too }) => too && text.skippedToo(name)
+        ),
       ]),
       error: flawText(mark),
     };

@@ -12,8 +12,6 @@ const { fields: labels } = words;
 /** What a move follows when nothing was paved before it. */
 export const THE_START = 'start';
 
-export const SKIPS = ['road', 'lane'] as const;
-
 /** The crew left off at this station, and went on in a segment. */
 const schema = z.object({
   ...logged,
@@ -30,8 +28,8 @@ const schema = z.object({
   startFt: z.nullable(zeroOrMore),
   /** The row whose question added it. */
   causeId: z.nullable(z.string()),
-  /** Whether a skip is its lane's or the whole road's. Null until another lane makes that matter. */
-  skips: z.nullable(z.enum(SKIPS)),
+  /** Which other lanes skip its gap too. Null until one goes over it. */
+  skips: z.nullable(z.string()),
 });
 export type Move = Readonly<z.infer<typeof schema>>;
 

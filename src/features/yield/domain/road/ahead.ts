@@ -1,9 +1,16 @@
 import memoizeOne from 'memoize-one';
 
 import { changesIn } from './changes';
-import { offGaps, roadGapsIn } from './gaps';
+import { cutsOf, offGaps } from './gaps';
 import { headingOf, type Path } from './path';
-import { endOf, goesOnFrom, type Piece, pieceOf, uncovered } from './pieces';
+import {
+  endOf,
+  goesOnFrom,
+  overlaps,
+  type Piece,
+  pieceOf,
+  uncovered,
+} from './pieces';
 import {
   isPastEnd,
   laneEndOf,
@@ -42,7 +49,6 @@ export const roadOf = memoizeOne((plan: Plan, path: Path): Road => {
 
   const { lane, index } = crew.segment;
   const done = thisPass(path);
-  const gaps = roadGapsIn(path);
   const moved = path.points.findLast(({ kind }) => kind === 'move')?.onward;
   const touched = new Set(path.pieces.map(({ segment }) => segment.lane));
   const later = plan
@@ -61,7 +67,7 @@ export const roadOf = memoizeOne((plan: Plan, path: Path): Road => {
     const rest =
       fromFt === toFt
         ? []
-        : offGaps(pieceOf(segment, fromFt, toFt), setOut.stationFt, gaps);
+        : offGaps(pieceOf(segment, fromFt, toFt), setOut.stationFt, path);
     pieces.push(
       ...(touched.has(segment.lane)
         ? rest.flatMap((piece) => uncovered(piece, done))
@@ -74,20 +80,22 @@ export const roadOf = memoizeOne((plan: Plan, path: Path): Road => {
 
 /** Where each later lane starts that the road ahead runs on into. */
 export function lanesAhead(path: Path, road: Road): Place[] {
-  return road.pieces
-    .slice(path.pieces.length)
+  const ahead = road.pieces.slice(path.pieces.length);
+  return [...new Set(ahead.map(({ segment }) => segment))]
     .filter(
-      ({ segment }) =>
+      (segment) =>
         segment.lane[0] === segment && segment.lane !== path.crew?.segment.lane
     )
-    .map(({ segment }) => startOf(segment));
+    .map(startOf);
 }
 
 /** Whether a change of width or rate took over the rest of a segment's lane. */
 function wasChanged({ segment }: Place, path: Path): boolean {
   return changesIn(path).some(
     ({ from, to }) =>
-      from === segment && to.endStaFt === laneEndOf(segment)?.stationFt
+      from === segment &&
+      (laneEndOf(to)?.stationFt ?? lastStationOf(to.sign)) * to.sign >=
+        (laneEndOf(from)?.stationFt ?? NaN) * to.sign
   );
 }
 
@@ -115,23 +123,29 @@ export function lanesLeftOut(plan: Plan, path: Path, road: Road): Place[] {
   });
 }
 
-/** The road ahead from a place on, for as far as it carries straight on. */
+/** The road ahead from a place on, for as far as it carries straight on, over any gap that it skips too. */
 export function straightOn(place: Place, path: Path, road: Road): Piece[] {
   const { segment, stationFt } = place;
   const run: Piece[] = [];
   for (const piece of road.pieces.slice(path.pieces.length)) {
     const last = run.at(-1);
     const { fromFt, toFt } = piece;
+    const follows = (end: Place): boolean =>
+      fromFt === end.stationFt ||
+      (end.segment.lane === piece.segment.lane &&
+        cutsOf(path.points)(piece.segment).some((gap) =>
+          overlaps(gap, { fromFt: end.stationFt, toFt: fromFt })
+        ));
     if (last) {
       const turns = (toFt - fromFt) * (last.toFt - last.fromFt) < 0;
-      if (fromFt !== last.toFt || turns) break;
+      if (!follows(endOf(last)) || turns) break;
       run.push(piece);
     } else if (
       piece.segment === segment &&
       (toFt - stationFt) * (stationFt - fromFt) > 0
     )
       run.push(pieceOf(segment, stationFt, toFt));
-    else if (fromFt === stationFt) run.push(piece);
+    else if (follows(place)) run.push(piece);
   }
   return run;
 }

@@ -11,13 +11,21 @@ export interface Change {
   readonly to: Planned;
 }
 
+/** Whether a move made a segment that goes the same way as the one it left, under that label or none. */
+export function carriesOn(move: Move, from: Planned, to: Planned): boolean {
+  return (
+    to.id === move.id &&
+    from.sign === to.sign &&
+    ['', laneLabel(from)].includes(to.label)
+  );
+}
+
 export const changesIn = memoizeOne(({ points }: Path): Change[] =>
   points.flatMap(({ kind, row, at, onward }) =>
     kind === 'move' &&
-    onward?.segment.id === row.id &&
-    at?.stationFt === onward.stationFt &&
-    at.segment.sign === onward.segment.sign &&
-    ['', laneLabel(at.segment)].includes(onward.segment.label)
+    at &&
+    at.stationFt === onward?.stationFt &&
+    carriesOn(row, at.segment, onward.segment)
       ? { move: row, from: at.segment, to: onward.segment }
       : []
   )

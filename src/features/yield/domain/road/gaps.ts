@@ -2,57 +2,94 @@ import memoizeOne from 'memoize-one';
 
 import type { Move } from '../record/move';
 import type { Segment } from '../record/segment';
+import { skipsIn } from '../record/skips';
+import { carriesOn } from './changes';
 import type { Path } from './path';
-import { outside, type Piece, pieceOf, type Span } from './pieces';
-import { lastStationOf, type Place, planOf, segmentOf, widthAt } from './plan';
+import { outside, overlaps, type Piece, pieceOf, type Span } from './pieces';
+import {
+  lastStationOf,
+  type Planned,
+  planOf,
+  segmentOf,
+  widthAt,
+} from './plan';
 
 /** Road that a move skipped, going on in the lane that it left. */
 export interface Gap extends Span {
   readonly move: Move;
-  readonly left: Place;
+  /** The segments before it and after it. */
+  readonly sides: readonly [Planned, Planned];
 }
 
 /** A move with no road behind it only says where the work began. */
-export function gapsIn(points: Path['points']): Gap[] {
-  return points.flatMap(({ kind, row, at, onward, pieces }) =>
+export const gapsIn = memoizeOne((points: Path['points']): Gap[] =>
+  points.flatMap(({ kind, row, at, onward, pieces }) =>
     kind === 'move' &&
     pieces > 0 &&
     at?.sign &&
-    at.segment.lane === onward?.segment.lane &&
-    (onward.stationFt - at.stationFt) * at.sign > 0
-      ? { move: row, left: at, fromFt: at.stationFt, toFt: onward.stationFt }
+    onward &&
+    (onward.stationFt - at.stationFt) * at.sign > 0 &&
+    (at.segment.lane === onward.segment.lane ||
+      carriesOn(row, at.segment, onward.segment))
+      ? {
+          move: row,
+          sides: [at.segment, onward.segment] as const,
+          fromFt: at.stationFt,
+          toFt: onward.stationFt,
+        }
       : []
-  );
+  )
+);
+
+export function isOwn({ sides }: Gap, lane: Planned['lane']): boolean {
+  return sides.some((side) => side.lane === lane);
 }
 
-/** The gaps that hold for every lane. */
-export function roadGapsIn({ points }: Path): Gap[] {
-  return gapsIn(points).filter(({ move }) => move.skips === 'road');
+/** Whether another lane skips a gap too. Undefined until the user has said. */
+export function isSkippedIn(
+  { move }: Gap,
+  lane: Planned['lane']
+): boolean | undefined {
+  const said = skipsIn(move.skips);
+  return said.get(lane.find(({ id }) => said.has(id))?.id ?? '');
 }
 
-/** A piece without the gaps. A crew that set out from one, or from its edge, went there to pave it. */
+/** The other lanes' gaps that a segment skips too. A skip of its own there, as at a skewed bridge, comes first. */
+export const cutsOf = memoizeOne(
+  (points: Path['points']): ((segment: Planned) => readonly Gap[]) => {
+    const gaps = gapsIn(points);
+    const shared = gaps.filter(({ move }) => move.skips !== null);
+    return ({ lane }) =>
+      shared.filter(
+        (gap) =>
+          isSkippedIn(gap, lane) &&
+          !gaps.some((own) => isOwn(own, lane) && overlaps(own, gap))
+      );
+  }
+);
+
+/** A piece without those gaps. A crew that set out from one, or from its edge, went there to pave it. */
 export function offGaps(
   piece: Piece,
   setOutFt: number,
-  gaps: readonly Gap[]
+  { points }: Path
 ): Piece[] {
   return outside(
     piece,
-    gaps.filter(
+    cutsOf(points)(piece.segment).filter(
       ({ fromFt, toFt }) => (setOutFt - fromFt) * (toFt - setOutFt) < 0
     )
   );
 }
 
-/** The path as it was paved, where a gap that one lane skipped holds for them all. */
+/** The path as it was paved, where one lane's gap holds for others. */
 export const withoutGaps = memoizeOne((path: Path): Path => {
-  const gaps = roadGapsIn(path);
-  if (gaps.length === 0) return path;
+  if (gapsIn(path.points).every(({ move }) => move.skips === null)) return path;
   const pieces: Piece[] = [];
   let setOutFt = path.points[0]?.from?.stationFt ?? 0;
   const points = path.points.map((point, index) => {
     const own = path.pieces.slice(path.points[index - 1]?.pieces, point.pieces);
-    pieces.push(...own.flatMap((piece) => offGaps(piece, setOutFt, gaps)));
+    pieces.push(...own.flatMap((piece) => offGaps(piece, setOutFt, path)));
     if (point.kind === 'move') setOutFt = point.onward?.stationFt ?? 0;
     return { ...point, pieces: pieces.length };
   });

@@ -10,7 +10,7 @@ import { words } from '@/core/words';
 import type { Analysis } from '../../domain/analysis';
 import { KINDS } from '../../domain/kinds';
 import { kindOf, openedBar, readBar } from '../../domain/kinds/bar';
-import { askingEveryLane } from '../../domain/kinds/gate/every-lane';
+import { askingAboutGaps } from '../../domain/kinds/gate/shared-gaps';
 import type { RowChange } from '../../domain/kinds/kind';
 import { type Stamp, stampFor } from '../../domain/record/log';
 import { overfullKind } from '../../domain/record/rows';
@@ -102,7 +102,7 @@ export function commitBar(
     return refuse(problemsOf(reading)[0]);
   }
   const proposal = reading.propose(stampOf(editor));
-  decide(editor, askingEveryLane(analysis, proposal), (decision) => {
+  decide(editor, askingAboutGaps(analysis, proposal), (decision) => {
     const { change, question, opens } = decision;
     if (!change) {
       editor.view.showForm();

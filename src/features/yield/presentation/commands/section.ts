@@ -2,8 +2,8 @@ import { problemsOf } from '@/calculation/domain/outcome';
 import { words } from '@/core/words';
 
 import { finishing } from '../../domain/kinds/finish';
-import { askingEveryLane } from '../../domain/kinds/gate/every-lane';
 import { resuming } from '../../domain/kinds/gate/finished';
+import { askingAboutGaps } from '../../domain/kinds/gate/shared-gaps';
 import { upsert } from '../../domain/record/rows';
 import type { Segment } from '../../domain/record/segment';
 import { withSegments } from '../../domain/road/moves';
@@ -83,7 +83,7 @@ export function finishSection(editor: YieldEditor, then?: () => void): void {
     }
     decide(
       editor,
-      askingEveryLane(analysis, finishing(analysis, stampOf(editor))),
+      askingAboutGaps(analysis, finishing(analysis, stampOf(editor))),
       ({ change, opens }) => {
         if (opens) openBar(editor, opens);
         if (opens && then) onceTyped(editor, then);

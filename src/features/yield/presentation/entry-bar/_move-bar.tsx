@@ -3,15 +3,16 @@ import { View } from 'react-native';
 
 import { OPTIONAL } from '@/calculation/presentation/form/form-field';
 import { Button } from '@/core/components/button';
+import { HStack } from '@/core/components/layout';
 import { Picker } from '@/core/components/picker';
-import { Toggle } from '@/core/components/toggle';
 import { words } from '@/core/words';
 import { parseStation, stationKeys } from '@/roadway/stations';
 
-import { likelyStart } from '../../domain/kinds/move';
+import { lanesAsked, likelyStart } from '../../domain/kinds/move';
 import { crewBefore } from '../../domain/kinds/waypoint-text';
-import { NEW_SEGMENT, SKIPS } from '../../domain/record/move';
+import { NEW_SEGMENT } from '../../domain/record/move';
 import { rowWithId } from '../../domain/record/rows';
+import { withSkip } from '../../domain/record/skips';
 import { openMove } from '../commands/bar';
 import {
   analysisOf,
@@ -82,23 +83,32 @@ function SegmentPicker(): ReactNode {
   );
 }
 
-/** The answer to "in every lane?", where that has been asked. */
+/** Whether each other lane skips this gap too, where that has been asked. */
 function Skips(): ReactNode {
   const editor = useYieldEditor();
-  const chosen = useBar((_analysis, _id, values) => values['move-skips']);
+  const skips = useBar((_analysis, _id, values) => values['move-skips']);
+  if (skips === '') return null;
   return (
-    chosen !== '' && (
-      <Toggle
-        id="move-skips"
-        label={text.skips.label}
-        values={SKIPS}
-        labelOf={(value) => text.skips[value]}
-        value={SKIPS.find((one) => one === chosen) ?? null}
-        onChange={(value) =>
-          editor.edit({ barValues: { 'move-skips': value } })
-        }
-      />
-    )
+    <HStack>
+      {lanesAsked(skips, analysisOf(editor)).map(({ id, name, skipped }) => (
+        <Button
+          key={id}
+          testID="move-skipped-too"
+          role="checkbox"
+          aria-checked={skipped}
+          label={text.skippedToo(name)}
+          glyph={skipped ? 'tickMark' : 'unticked'}
+          look={skipped ? 'tinted' : 'plain'}
+          pinned
+          grow
+          onPress={() =>
+            editor.edit({
+              barValues: { 'move-skips': withSkip(skips, id, !skipped) },
+            })
+          }
+        />
+      ))}
+    </HStack>
   );
 }
 

@@ -133,10 +133,11 @@ function withReturn(entry: Entry, trial: Trial): Trial {
   );
 }
 
+/** Whether a move goes no further along the lane that it leaves. */
 function skipsBack(trial: Trial): boolean {
   const { at, onward } = trial.mark.point;
   if (!at || !onward || !isSkip(trial)) return false;
-  return (onward.stationFt - at.stationFt) * (at.sign ?? 0) < 0;
+  return (onward.stationFt - at.stationFt) * (at.sign ?? NaN) <= 0;
 }
 
 /** A late move's places before earlier rows, where every row after it still fits. Skips come first. */

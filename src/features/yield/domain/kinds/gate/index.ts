@@ -144,13 +144,15 @@ export function gate(entry: Entry): Proposal {
     : withoutItsMoves(inputs.rows, path, id);
   const typed = bare === inputs.rows ? first : tryAt(entry, bare, stop);
 
-  const [late] = kind === 'move' && !old ? earlierMoves(entry, typed) : [];
+  const [late, ...rest] =
+    kind === 'move' && !old ? earlierMoves(entry, typed) : [];
   const lateAt = shortStation(late?.before.point.row.stationFt ?? 0);
   const [there, here] = [late?.trial, typed].map(
     (one) => one?.mark.point.onward?.segment
   );
-  // A gap with both its ends in an earlier stretch of the lane named can have no other place.
-  if (late && typed.mark.flaw && isSkip(late.trial) && isOneLane(there, here))
+  // A gap in an earlier stretch of the lane named goes there, unless it may be a move into that lane.
+  const gap = late && [late, ...rest].every(({ trial }) => isSkip(trial));
+  if (gap && typed.mark.flaw && isOneLane(there, here))
     return { ...late.trial.change, remark: text.placed(lateAt) };
   if (!typed.fits || isTurned(typed) || fitsNextLane(entry, typed))
     return question(entry, typed, stop, doubtText(typed));

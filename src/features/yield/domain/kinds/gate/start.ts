@@ -128,6 +128,13 @@ export function startGate(
           : null;
   if (message === null) return goingOn(startFt, false);
 
+  const asTyped = goingOn(startFt, false);
+  // The gate's own question says where it may have come, so one is enough.
+  const placing =
+    'answers' in asTyped &&
+    asTyped.answers.some(({ id }) => id === 'station-earlier');
+  if (paved && !old && placing) return asTyped;
+
   const station = shortStation(startFt);
   return {
     title: text.fromTitle(station),
@@ -135,13 +142,9 @@ export function startGate(
     answers: present([
       turn && {
         ...turn,
-        change: withLaneTurned(
-          goingOn(startFt, false),
-          named,
-          analysis.inputs.rows
-        ),
+        change: withLaneTurned(asTyped, named, analysis.inputs.rows),
       },
-      paved && !old && asGap(start, analysis, goingOn(startFt, false)),
+      paved && !old && asGap(start, analysis, asTyped),
       meantFt !== undefined && {
         id: 'station-meant',
         label: text.use(shortStation(meantFt)),

@@ -27,9 +27,9 @@ describe('a bridge that one lane skipped', () => {
   test('is asked about once another lane goes over it', async () => {
     const app = await afterOneLane();
     expect(app.question().title).toBe(
-      'Is 8+00 to 10+00 skipped in every lane?'
+      'Is 8+00 to 10+00 skipped in Segment 2 too?'
     );
-    await app.answer('skips-road');
+    await app.answer('skipped-too');
     expect(app.analysis().forecast.leading.toOrder).toBeCloseTo(198);
     app.loads(5);
     expect(app.analysis().forecast.shouldReach.stationFt).toBeCloseTo(1200);
@@ -45,18 +45,18 @@ describe('a bridge that one lane skipped', () => {
 
   test('is paved in the other lane, if the user says so, until that is corrected', async () => {
     const app = await afterOneLane();
-    await app.answer('skips-lane');
+    await app.answer('paved-there');
     app.loads(6);
     app.check(1200);
     expect(app.question()).toBeNull();
     expect(app.figures()['so-far-theoretical']).toBe('330.00');
-    app.correct('move', 0, { 'move-skips': 'road' });
+    app.correct('move', 0, { 'move-skips': `+${app.rows().segment[1].id}` });
     expect(app.figures()['so-far-theoretical']).toBe('308.00');
   });
 
   test('follows its correction, and its removal, in every lane', async () => {
     const app = await afterOneLane(2000, 0);
-    await app.answer('skips-road');
+    await app.answer('skipped-too');
     app.loads(9);
     app.check(0);
     app.correct('move', 0, { 'move-start': '1100' });
@@ -67,7 +67,7 @@ describe('a bridge that one lane skipped', () => {
 
   test('counts where the crew goes back to pave it', async () => {
     const app = await afterOneLane();
-    await app.answer('skips-road');
+    await app.answer('skipped-too');
     app.loads(9);
     app.check(2000);
     app.move(2000, app.rows().segment[1].id, 800);
@@ -79,7 +79,7 @@ describe('a bridge that one lane skipped', () => {
 
   test('stays out of the next day, another lift and a Distance', async () => {
     const app = await afterOneLane();
-    await app.answer('skips-road');
+    await app.answer('skipped-too');
     app.loads(2);
     app.check(400);
     expect(stoppedAt(app.analysis()).changeFt).toBe(800);
@@ -94,6 +94,57 @@ describe('a bridge that one lane skipped', () => {
       [400, 800],
       [1000, null],
     ]);
+  });
+
+  test('is asked about again by a later lane, which may have stations of its own', async () => {
+    const app = await afterOneLane();
+    await app.answer('skipped-too');
+    app.loads(9);
+    app.check(2000);
+    app.move(2000, 'new', 0, { 'move-end': '1200', 'move-label': 'Ramp' });
+    expect(app.question().title).toContain('in Ramp too');
+    await app.answer('paved-there');
+    expect(app.analysis().forecast.leading.toOrder).toBeCloseTo(132);
+  });
+
+  test('gives way to a lane’s own skip, where it is skewed', async () => {
+    const app = await afterOneLane();
+    await app.answer('skipped-too');
+    app.loads(4);
+    app.move(830, app.rows().segment[1].id, 1030);
+    app.loads(5);
+    app.check(2000);
+    expect(app.question()).toBeNull();
+    expect(app.figures()['so-far-theoretical']).toBe('396.00');
+  });
+
+  test('can be skipped in only some of the planned lanes', async () => {
+    const segments = ['R1', 'R2', 'Ramp'].map((label) => ({ ...LANE, label }));
+    const app = await inspect({ segments });
+    app.loads(4);
+    app.move(800, 's1', 1000);
+    expect(app.question().title).toContain('in R2 and Ramp too');
+    for (const id of ['skipped-some', 'skipped-too', 'paved-there'])
+      await app.answer(id);
+    // 1,000 ft of R1, 1,800 of R2 and 2,000 of the ramp.
+    expect(app.analysis().forecast.leading.toOrder).toBeCloseTo(528);
+    app.loads(1);
+    await app.finish(1200);
+    expect(spansOf(carriedOn(app.analysis()))).toEqual([
+      [1200, 2000],
+      [0, 800],
+      [1000, 2000],
+      [0, 2000],
+    ]);
+  });
+
+  test('is one too where the width changes at it', async () => {
+    const app = await inspect(LANE);
+    app.loads(4);
+    app.move(800, 'new', 1000, { 'move-end': '2000', 'move-width': '24' });
+    app.loads(10);
+    app.move(2000, 'new', 0, { 'move-end': '2000' });
+    expect(app.offered()).toContain('skipped-too');
   });
 
   test('comes out of each lane once, whichever lane it is entered in', () =>
@@ -118,7 +169,7 @@ describe('a bridge that one lane skipped', () => {
             if (index === pick % ups.length) {
               const [left, on] = ends(up, at * 200, at * 200 + 200);
               app.move(left, id, on);
-              await app.answer('skips-road');
+              await app.answer('skipped-too');
             }
             app.check(end);
           }
@@ -160,3 +211,49 @@ test.each([0, 1])(
     ]);
   }
 );
+
+test.each([
+  [8, 1200],
+  [7, 960],
+])(
+  'a forgotten move back to the first lane, after %d loads, is no skip in it',
+  async (loads, left) => {
+    const app = await inspect(LANE);
+    app.loads(6);
+    app.move(1200, 'new', 0, { 'move-end': '2000', 'move-width': '10' });
+    app.loads(loads);
+    app.check(1800);
+    app.move(left, app.rows().segment[0].id, 1200);
+    const offers = app.offered().filter((id) => id.endsWith('earlier'));
+    await app.answer(offers.find((id) => app.labelOf(id).includes('18+00')));
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  }
+);
+
+test('work that ends in filling a gap is offered that gap’s end', async () => {
+  const app = await inspect(LANE);
+  const [{ id }] = app.analysis().plan;
+  app.loads(4);
+  app.move(800, id, 1200);
+  app.loads(4);
+  app.move(2000, id, 800);
+  app.loads(2);
+  await app.finish('run-end-planned');
+  expect(app.figures()).toMatchObject({
+    theoretical: '220.00',
+    yield: '100.0',
+  });
+});
+
+test('a late driveway is offered the earlier stretch that has its load', async () => {
+  const app = await inspect(LANE);
+  app.loads(4);
+  app.check(600);
+  app.loads(3);
+  app.check(1200);
+  app.add({ kind: 'area' }, { 'area-size': '267' });
+  const { text, rows } = app.state().outcome.mistake;
+  expect(text).toContain('6+00');
+  app.editor.edit({ rows });
+  expect(app.analysis().forecast.leading.toOrder).toBeCloseTo(88);
+});
