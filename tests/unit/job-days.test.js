@@ -99,6 +99,7 @@ describe('a day that cannot be right', () => {
     );
     expect(seenFrom('three', { one, two, three }).notes).toEqual([
       expect.stringContaining('No day counts the 2000.00 ft'),
+      expect.stringContaining('Bindr'),
     ]);
   });
 
@@ -116,6 +117,47 @@ describe('a day that cannot be right', () => {
       'Jan 1 has edits that are not saved, and so not in the total.'
     );
   });
+
+  test('is named while it has never been saved', async () => {
+    const repository = createMemoryRepository(TOOLS);
+    const first = await open(repository);
+    first.type(day(1, { total: '110' }));
+    await first.saver.flush();
+    const { value } = await createJobStore(repository).toDate(
+      outcomeOf(day(2, { total: '110' })),
+      { id: 'two', createdAt: NOW }
+    );
+    expect(value.lines[0]).toMatch(/1 day: 110.00.*may be left out/);
+    expect(JSON.stringify(value.blocks)).toContain('Jan 1 has not been saved');
+  });
+
+  test.each([
+    ['Surfce', 1],
+    ['Surfcae', 1],
+    ['Surface 2', 0],
+    ['Service', 0],
+  ])('in a course named %s is named %d times', (course, count) => {
+    const one = day(1, { total: '110', course: 'Surface' });
+    const two = day(2, { total: '110', course });
+    expect(seenFrom('two', { one, two }).notes).toHaveLength(count);
+  });
+
+  test.each([
+    ['12100', '132', 'It counts 100.00 ft'],
+    ['11900', '99', 'No day counts the 100.00 ft'],
+  ])(
+    'is set beside the day it went on from, corrected to %s',
+    (end, total, why) => {
+      const north = day(1, { total: '110' });
+      const south = day(1, { end, total });
+      const next = day(2, {
+        total: '110',
+        followsId: 'south',
+        followsAt: '12000',
+      });
+      expect(seenFrom('next', { north, south, next }).text).toContain(why);
+    }
+  );
 
   test('is named beside the total', () => {
     expect(after({ total: '220' }).notes).toEqual([

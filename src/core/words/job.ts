@@ -117,6 +117,11 @@ export const job = {
     other: string
   ): string => `${day} is figured at ${own}, and ${before} at ${other}.`,
   withGap: '(with a gap between days: see below)',
+  withApart: '(some work may be left out: see below)',
+  unsaved: (day: string): string =>
+    `A record of ${day} has not been saved, and so is not in the total.`,
+  alike: (course: string): string =>
+    `This job’s records in “${course}” are not in the total.`,
   withDoubt: '(with a doubtful day: see below)',
   unlike: '(days figured differently)',
   partly: (left: string): string => `(without ${left} on unfinished days)`,

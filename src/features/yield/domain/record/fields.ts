@@ -43,6 +43,9 @@ export const YIELD_FIELDS = {
   sameCourse: stored('yieldInput.sameCourse', field.flag()),
   /** The length that it shares with another day, once the user has said that both count. */
   overlapKept: stored('yieldInput.overlapKept', field.hidden()),
+  /** The record that Next day went on from, and at which station. */
+  followsId: stored('yieldInput.followsId', field.hidden()),
+  followsAt: stored('yieldInput.followsAtFt', field.hidden()),
   pavingDate: stored('pavingDate', field.hidden()),
   section: stored(
     'yieldInput.sectionType',

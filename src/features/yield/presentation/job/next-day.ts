@@ -84,7 +84,14 @@ async function fromLatest(
   const next = latest.next?.();
   steps.start({
     ...next,
-    values: { ...next?.values, job: name, course, pavingDate },
+    values: {
+      ...next?.values,
+      job: name,
+      course,
+      pavingDate,
+      followsId: latest.id,
+      followsAt: String(latest.spans.at(-1)?.toFt ?? ''),
+    },
   });
 }
 

@@ -27,7 +27,10 @@ function gapBefore(
   start: Span,
   earlier: readonly Day[]
 ): string | null {
-  const all = earlier.flatMap((one) =>
+  const source = earlier.filter(
+    ({ id }) => id === day.followsId && start === day.spans[0]
+  );
+  const all = (source[0] ? source : earlier).flatMap((one) =>
     one.spans.map((span) => ({ one, span }))
   );
   const last = all.findLast(({ span }) => span.key === start.key);
@@ -45,7 +48,10 @@ function gapBefore(
   const { fromFt, toFt } = last.span;
   const sign = Math.sign(toFt - fromFt);
   const gapFt = (start.fromFt - toFt) * sign;
-  const onward = (start.toFt - start.fromFt) * sign > 0;
+  const gap = { ...start, fromFt: toFt, toFt: start.fromFt };
+  const onward =
+    (start.toFt - start.fromFt) * sign > 0 &&
+    !ends.some(({ span }) => sharedBy(span, gap) > 0);
   const dayFt = Math.max(
     ...[start, ...all.map(({ span }) => span)].map((span) =>
       sharedBy(span, span)

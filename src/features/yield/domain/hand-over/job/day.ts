@@ -62,6 +62,10 @@ export interface Day extends DayIdentity {
   readonly tickets: readonly string[];
   /** The user's answers: it belongs in its course, and which overlaps count twice. */
   readonly agreed: { readonly course: boolean; readonly overlap: string };
+  /** The record that Next day took its start from, while it still starts there. */
+  readonly followsId?: string;
+  /** It is only a draft, and so no part of any total. */
+  readonly unsaved?: boolean;
   /** It has edits that are not saved, and so not counted. */
   readonly edited?: boolean;
   /** What the day after it starts from. */
@@ -165,6 +169,10 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
         toFt,
       })
     ),
+    followsId:
+      String(road.pieces[0]?.fromFt) === values.followsAt
+        ? values.followsId
+        : undefined,
     tickets: present(placed.totals.tickets.map(keyBetweenDays)),
     agreed: { course: values.sameCourse, overlap: values.overlapKept },
     next: () => carriedOn(analyse(inputs)),

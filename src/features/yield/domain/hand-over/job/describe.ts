@@ -125,6 +125,7 @@ export function toDateNotes(job: Job, unit: QuantityUnit): string[] {
   return [
     ...overrunBy(job).map(problemText),
     ...totalNotes(daysToDate(job), unit),
+    ...job.apart,
   ];
 }
 
@@ -189,7 +190,7 @@ export function toDateReport(job: Job, measure: Measure): Additions {
   const line = (label: string, of: readonly Day[]): string => {
     const sum = sumOf(of);
     const [basis, ...others] = basesOf(of);
-    const { gaps, doubtful } = betweenDays(of);
+    const { gaps, doubtful } = betweenDays(of === days ? of : []);
     const left = exactSum(of.map(({ unfinished }) => unfinished?.net ?? 0));
     const percent = present([
       format.percent(yieldOf(sum)),
@@ -197,6 +198,7 @@ export function toDateReport(job: Job, measure: Measure): Additions {
       shownSign(left) !== 0 && text.partly(sinceText(left, unit)),
       gaps.length > 0 && text.withGap,
       doubtful.length > 0 && text.withDoubt,
+      of === days && job.apart.length > 0 && text.withApart,
     ]).join(' ');
     return words.common.named(
       label,
@@ -220,7 +222,9 @@ export function toDateReport(job: Job, measure: Measure): Additions {
     ]),
     blocks:
       others.length === 0
-        ? overrunBy(job).map((day) => paragraphs(title, [problemText(day)]))
+        ? [...overrunBy(job).map(problemText), ...job.apart].map((note) =>
+            paragraphs(title, [note])
+          )
         : [
             {
               ...groupsBlock(groups),

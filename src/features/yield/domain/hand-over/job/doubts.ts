@@ -122,13 +122,20 @@ interface Earlier {
 type Covered = Map<string, Earlier[]>;
 
 /** The earlier spans that may be in one lane with this one, the latest first. */
-function sameLane(span: Span, { spans }: Day, covered: Covered): Earlier[] {
+function sameLane(
+  span: Span,
+  { spans, followsId }: Day,
+  covered: Covered
+): Earlier[] {
   const lane = [...(covered.get(span.key) ?? [])].reverse();
   if (span.key !== '') return lane;
   // With no label, the same stations may well be another lane, unless a day starts within one and follows on from none.
-  const follows = lane.some((one) => one.span.toFt === span.fromFt);
+  const source = lane.find(({ day }) => day.id === followsId);
+  const follows = (source ? [source] : lane).some(
+    (one) => one.span.toFt === span.fromFt
+  );
   return span === spans[0] && !follows
-    ? lane.filter(
+    ? (source ? [source] : lane).filter(
         (one) => startsWithin(span, one.span) || runsInto(span, one.span)
       )
     : [];

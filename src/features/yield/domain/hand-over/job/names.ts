@@ -1,3 +1,6 @@
+/** Shorter names than this are too easily alike. */
+const LEAST_SLIPPED = 3;
+
 /**
  * Jobs, courses or lanes that differ only in case, spacing or a mark outside a
  * number have one key: `SP-12.5` is `sp 12.5`. Blank is no job.
@@ -15,9 +18,26 @@ export function namesToOffer(used: readonly string[], typed: string): string[] {
   const byKey = new Map<string, string>();
   for (const name of used) {
     const key = jobKeyOf(name);
-    if (key && key.includes(part) && !byKey.has(key))
+    if (key && (key.includes(part) || isSlipOf(name, typed)) && !byKey.has(key))
       byKey.set(key, name.trim());
   }
   byKey.delete(part);
   return [...byKey.values()];
+}
+
+/** Whether two names differ by one letter left out, or by the order of their letters. */
+export function isSlipOf(name: string, other: string): boolean {
+  const [short = '', long = ''] = [name, other]
+    .map(jobKeyOf)
+    .sort((a, b) => a.length - b.length);
+  const digits = (key: string): string => key.replace(/\D/g, '');
+  const letters = (key: string): string => [...key].sort().join('');
+  if (short === long || short.length < LEAST_SLIPPED) return false;
+  return (
+    digits(short) === digits(long) &&
+    (letters(short) === letters(long) ||
+      [...long].some(
+        (_, at) => long.slice(0, at) + long.slice(at + 1) === short
+      ))
+  );
 }

@@ -8,6 +8,7 @@ import { analyse, type Analysis } from '../../analysis';
 import type { YieldValues } from '../../record/fields';
 import { type RecordTypes, YIELD_RECORD } from '../../record/rows';
 import { damagedDay, type Day, dayOf } from './day';
+import { readDrafts } from './drafts';
 import { jobKeyOf } from './names';
 
 const DAYS_PER_QUERY = 25;
@@ -52,15 +53,17 @@ export function readJob<Kept>(
     .map((names) => names.filter((name) => jobKeyOf(name) === jobKeyOf(job)))
     .andThen((names) => repository.listIdsWith('job', names, material))
     .andThen((ids) =>
-      repository
-        .listDrafts()
-        .map((drafts) => new Set(drafts.map(({ summary }) => summary?.calcId)))
-        .andThen((edited) => new ResultAsync(readDays(ids, edited)))
+      readDrafts(repository, { job, material }).andThen(({ edited, unsaved }) =>
+        new ResultAsync(readDays(ids, edited)).map((days) => [
+          ...days,
+          ...unsaved.map((day) => keep(day, null)),
+        ])
+      )
     );
 
   async function readDays(
     ids: readonly string[],
-    edited: ReadonlySet<unknown>
+    edited: ReadonlySet<string>
   ): Promise<Result<Kept[], Fault>> {
     const days: Kept[] = [];
     for (let from = 0; from < ids.length; from += DAYS_PER_QUERY) {

@@ -1,10 +1,13 @@
+import { dayOf, noonOn } from '@/core/helpers/dates';
 import { present, total } from '@/core/helpers/lists';
+import { words } from '@/core/words';
 import { exactSum } from '@/roadway/rounding';
 
 import { type Comparison, UNKNOWN } from '../../analysis/comparison';
 import { courseOf } from './course';
 import { byDate, type Day } from './day';
 import { type JobDay, withDoubts } from './doubts';
+import { isSlipOf } from './names';
 
 /** One course of a job, as one of its records sees it. Each list is in paving order. */
 export interface Job {
@@ -13,12 +16,25 @@ export interface Job {
   /** Every record of the open one's date, itself included. */
   readonly today: readonly JobDay[];
   readonly later: readonly JobDay[];
+  /** What its total may be thought to have, but does not: work never saved, and a course named almost as it is. */
+  readonly apart: readonly string[];
 }
 
 /** The open calculation stands in for its own saved version. */
 export function jobAround(open: Day, saved: readonly Day[]): Job {
-  const days = withDoubts(courseOf(open, saved).sort(byDate));
+  const all = courseOf(open, saved).sort(byDate);
+  const days = withDoubts(all.filter(({ unsaved }) => !unsaved));
+  const alike = saved.find(
+    ({ id, course }) => id !== open.id && isSlipOf(course, open.course)
+  );
   return {
+    apart: present([
+      ...all.map(
+        ({ unsaved, date }) =>
+          unsaved && date <= open.date && words.job.unsaved(dayOf(noonOn(date)))
+      ),
+      alike && words.job.alike(alike.course),
+    ]),
     open: days.find(({ id }) => id === open.id) ?? open,
     previous: days.filter(({ date }) => date < open.date),
     today: days.filter(({ date }) => date === open.date),
