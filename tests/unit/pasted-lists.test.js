@@ -736,3 +736,34 @@ test('a title with a plant’s number passes', () => {
     'Granite Ridge Asphalt - Plant 4\nTicket,Truck,Net Tons\n1001,14,21.84\n1002,22,22.10';
   expect(paste(text)).toMatchObject({ steps: [], net: 43.94 });
 });
+
+test.each([
+  'Ticket,Direction,Net\n50121,OUT,21.90\n50122,OUT,22.45\n50123,IN,21.30',
+  'Ticket,Lane,Net\n50121,Left,21.90\n50122,Mainline,22.45\n50123,Waste,21.30',
+  'Ticket,Net,Amount\n50121,21.90,1500.15\n50122,22.45,1537.83\n50123,21.30,-1459.05',
+  'Ticket,Net,Amount\n50121,21.90,$1500.15\n50122,22.45,$1537.83\n50123,21.30,($1459.05)',
+  'Ticket,Gross,Tare,Net\n50121,36.10,14.20,21.90\n50122,36.55,14.10,22.45\n50123,35.40,14.10,23.30',
+])('a row that speaks against its own load is in doubt', (text) => {
+  expect(paste(text)).toMatchObject({ doubted: [4], net: 44.35 });
+});
+
+test('mixes with no heading are asked about', () => {
+  const text =
+    '50121\t14\t12.5\t21.90\n50122\t22\t12.5\t22.45\n50123\t9\t19.0\t21.30\n50124\t31\t19.0\t22.15';
+  const taps = ['Column 4', '12.5', 'Count the ticked'];
+  expect(paste(text, { taps }).net).toBe(44.35);
+});
+
+test('batch numbers that start again are asked about', () => {
+  const unit = 'cy';
+  const rows = paste('Ticket,Time,Qty\n1,07:02,10\n2,07:20,10', {
+    unit,
+  }).confirm();
+  const later = 'Ticket,Time,Qty\n1,13:02,10\n2,13:20,10\n3,13:41,10';
+  expect(paste(later, { unit, rows }).doubted).toEqual([2, 3]);
+});
+
+test('loads times their size can be counted', () => {
+  const taps = [{ tap: '10' }, '3 ×', { tap: '7.5' }, 'Done'];
+  expect(paste('3 x 10\n1 x 7.5', { unit: 'cy', taps }).net).toBe(37.5);
+});

@@ -61,7 +61,7 @@ export const paste = {
     total: 'The loads here do not add up to this total. Some may be missing.',
     size: 'Not the size of the other loads, or too much for one truck.',
     sum: 'Equals the other loads added up.',
-    note: 'Has a remark or a count of loads, or is unlike the other rows.',
+    note: 'Something in this row may change its load. Read it first.',
     column: 'Tap the other figure if it has yet to come off the load.',
   },
   repeats: {

@@ -11,6 +11,7 @@ const FEW_KINDS = 8;
 const CODE = /^[^\d/:]{0,12}\d[\w -]*$/;
 const SERIAL = /^[\w#'-]{0,9}\d{3}\w?$/;
 const FLAG = /^([01xyn]|yes|no|true|false)$/i;
+const MIX_SIZE = /^(4\.75|9\.5|12\.5|(19|25)(\.0)?)$/;
 const PERCENT = /%|percent|pct/i;
 const TRUCK_STATION_OR_PRICE = /^t-?\d{1,3}$|^\d+\+\d\d|^\$/i;
 
@@ -49,7 +50,8 @@ function numbersHeld(name: string, all: readonly string[]) {
     [...grouped(all, String).values()].some(
       ({ length }) => length > all.length / 2
     );
-  return gaps ? 'doubt' : (name ? codes : shared) ? 'kind' : 'figure';
+  const mixes = new Set(all).size > 1 && all.every((one) => MIX_SIZE.test(one));
+  return gaps ? 'doubt' : (name ? codes : shared || mixes) ? 'kind' : 'figure';
 }
 
 /** Any other column. `filled` tells something only where it is blank. */
@@ -67,7 +69,12 @@ function wordsHeld(name: string, all: readonly string[]) {
   return says(name, 'kind') || !mostly(all, Boolean) ? 'note' : 'other';
 }
 
-function differenceOf(gross: Column, tare: Column): Column {
+/** Gross less tare, where the table has both. */
+export function weighedIn(all: readonly Column[]): Column | undefined {
+  const headed = (word: RegExp) => all.find(({ name }) => word.test(name));
+  const tare = headed(/tare|empty/i);
+  const gross = headed(/gross|loaded w/i) ?? headed(/^(weight|wt)\b/i);
+  if (!gross || !tare) return undefined;
   const figures = gross.figures.map((one, at) => {
     const off = tare.figures[at]?.value;
     if (!one || !off || off > one.value) return undefined;
@@ -122,11 +129,9 @@ export function columnsOf({ header, rows }: Table): Column[] {
     const holds = (numeric ? numbersHeld : wordsHeld)(name, fields);
     return { name, fields, figures, holds: either ? 'doubt' : holds };
   });
-  const headed = (word: RegExp) => all.find(({ name }) => word.test(name));
-  const tare = headed(/tare|empty/i);
-  const gross = headed(/gross|loaded w/i) ?? headed(/^(weight|wt)\b/i);
-  if (headed(/net/i)) return all;
-  if (gross && tare) return [...all, differenceOf(gross, tare)];
+  if (all.some(({ name }) => /net/i.test(name))) return all;
+  const weighed = weighedIn(all);
+  if (weighed) return [...all, weighed];
   const alone = (one: Column) =>
     all.every((other) => other === one || other.holds !== 'load');
   return [...all, ...present(all.filter(alone).map(stepsOf))];

@@ -1,8 +1,8 @@
 import { dotted, grouped } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
-import type { Answers, Choice, Line } from './list';
-import { timesOf } from './times';
+import type { Choice, Context, Line } from './list';
+import { isOfDay, timesOf } from './times';
 
 const { paste } = words;
 
@@ -22,7 +22,7 @@ function asIssued(lines: Line[]): Line[] {
 /** Asks which lines count, once for their mix, status and shift together. */
 export function withKinds(
   read: Line[],
-  { kinds: ticked = [], kindsDone }: Answers
+  { answers: { kinds: ticked = [], kindsDone }, pavingDate }: Context
 ): { lines: Line[]; choice?: Choice } {
   const issued = asIssued(read);
   const times = timesOf(issued.map(({ text }) => text));
@@ -44,6 +44,10 @@ export function withKinds(
     const next = on ? ticked.filter((one) => one !== id) : [...ticked, id];
     return { id, label: paste.rowsOf(id, length), on, sets: { kinds: next } };
   });
+  // Of many days, the record's own must be in view.
+  options.sort(
+    (a, b) => +isOfDay(b.id, pavingDate) - +isOfDay(a.id, pavingDate)
+  );
   const on = ticked.length > 0;
   const label = on ? paste.kindsDone : paste.countAll;
   const sets = { kinds: on ? ticked : kinds, kindsDone: true };

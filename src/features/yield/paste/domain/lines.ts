@@ -42,7 +42,7 @@ export function readLines(
     if (!/[^\s,;|=_-]/.test(text) || text === header) rest.delete(number);
   const all = [...rows, ...readText(rest, rows.length > 0)];
   all.sort((a, b) => a.number - b.number);
-  const kinds = withKinds(withDoubts(withUnit(all), context), context.answers);
+  const kinds = withKinds(withDoubts(withUnit(all), context), context);
   const lines = withMarks(kinds.lines, context.answers);
   return { lines, choice: choice ?? kinds.choice };
 }

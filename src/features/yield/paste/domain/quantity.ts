@@ -14,7 +14,7 @@ const { paste } = words;
 /** How much heavier than the other loads one may be. */
 const USUAL_WITHIN = 1.03;
 
-function valuesOf({ figures }: Column): number[] {
+export function valuesOf({ figures }: Column): number[] {
   return figures.map((one) => {
     const pounds = one && looksLikePounds(one.value) && one.unit !== 'kg';
     return one ? converted(one.value, pounds ? 'lb' : one.unit) : NaN;

@@ -1,11 +1,15 @@
 import { grouped, mostly, present } from '@/core/helpers/lists';
+import { agree } from '@/roadway/weights';
 
-import type { Column } from './columns';
+import { type Column, weighedIn } from './columns';
+import { valuesOf } from './quantity';
 import { says } from './vocabulary';
 
 /** A note that only names a place, such as `left lane`, takes nothing back. */
 const PLACE =
   /^\W*(cold (?=edge|joint)|left |right |center |turn |(in|out)side |([nsew]b|[lr]t?\d?) )?(edge|joint|lane|shoulder|ramp|turnout)$/i;
+/** Under any heading: a load that came in or went to waste, or a credit. */
+const AGAINST = /^(in|wasted?|return(ed)?|credit)$|^\$?[-(]\$?\d[\d,.]*\)?$/i;
 const WORD = /[a-z]{3}/i;
 const NONE = /^(n\/?a|none)$/i;
 const COUNT = /\b(loads|trucks|trips)$/i;
@@ -32,7 +36,9 @@ function remarksIn(
       return PLACE.test(field) || (shared && !warns) ? '' : field;
     const worded = !/\d/.test(field) || (bare && WORD.test(field));
     const stray =
-      (numeric && worded && !NONE.test(field)) || says(field, 'void');
+      (numeric && worded && !NONE.test(field)) ||
+      says(field, 'void') ||
+      (holds !== 'waste' && holds !== 'doubt' && AGAINST.test(field));
     if (counts) return name;
     return stray && holds !== 'kind' ? field : '';
   });
@@ -47,12 +53,25 @@ function marksIn({ fields }: Column): string[] {
   );
 }
 
+/** For each row, whether its gross less its tare is not its net, as other rows' is. */
+function misweighed(all: Column[], loads?: Column): string[] {
+  const weighed = weighedIn(all);
+  if (!weighed || !loads) return [];
+  const [nets, given] = [valuesOf(weighed), valuesOf(loads)];
+  const agrees = nets.map((net, at) => agree(net, given[at] ?? NaN));
+  return agrees.map((same, at) =>
+    !same && nets[at] && agrees.includes(true) ? weighed.name : ''
+  );
+}
+
 /** For each row of a table, the words that keep it from counting unseen. */
 export function remarksOf(
   others: Column[],
-  ticket?: Column
+  ticket?: Column,
+  loads?: Column
 ): (at: number) => string {
   const all = others.map((one) => remarksIn(one, ticket !== undefined));
+  all.push(misweighed(others, loads));
   if (ticket) all.push(marksIn(ticket));
   return (at) => present(all.map((remarks) => remarks[at])).join(' ');
 }

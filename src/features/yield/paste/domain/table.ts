@@ -76,7 +76,7 @@ export function readTable(
     mostly(fields, (one) => saysOnly(one, ...QUANTITY) && unitIn(one))
   );
   const ticketed = says(ticket?.name ?? '', 'ticket');
-  const remarkOn = remarksOf(others, ticket);
+  const remarkOn = remarksOf(others, ticket, loads);
   const shown = others.filter(({ holds }) => holds !== 'waste');
   const places = kept.map(({ at }) => at);
   const sorting = sortersOf(holding('kind', 'filled'), places, loads);
