@@ -118,11 +118,7 @@ export function drive(page, origin) {
       await app.tap('add-move');
       await app.keys(digits(leftAt));
       await app.pick('move-segment', 'new');
-      await app.keys(`${digits(start)} ${width}`);
-      if (end) {
-        await app.tap('move-end');
-        await app.keys(digits(end));
-      }
+      await app.keys(`${digits(start)} ${digits(end ?? '')} ${width}`);
       await app.fill({ 'move-oldLabel': oldLabel, 'move-label': label });
       await app.tap('move-done');
     },

@@ -383,6 +383,37 @@ describe('Next day', () => {
     };
   }
 
+  describe('with two lanes', () => {
+    const lane = (name, day, start, end, more) => ({
+      ...{ job: 'J', rate: '165', width: '12', lane: name, start, end },
+      ...{ pavingDate: `2027-01-0${day}`, total: String((end - start) * 0.11) },
+      ...more,
+    });
+
+    test('keeps the lane, and names it in the report and the rows', async () => {
+      const north = lane('NB', 4, '0', '1000');
+      const app = await tapped('north', { north });
+      expect(app.started()).toMatchObject({ lane: 'NB', start: 1000 });
+      const { text, rows } = seenFrom('north', { north });
+      expect(text).toMatch(/^J · NB · Jan 4/);
+      expect(rows('stretches')[0].Lane).toBe('NB');
+    });
+
+    test('never takes the other lane’s next day for its own', async () => {
+      const app = await tapped('south', {
+        north: lane('', 4, '0', '2000'),
+        south: lane('', 5, '0', '2500'),
+        next: lane('', 6, '2000', '3000', {
+          followsId: 'north',
+          followsAt: '2000',
+        }),
+      });
+      await app.answer('next-day-own');
+      await settle();
+      expect(app.started().start).toBe(2500);
+    });
+  });
+
   test('first asks where an unfinished day ended, and starts there', async () => {
     const app = await tapped('night', { night: UNFINISHED });
     expect(app.started()).toBeUndefined();

@@ -257,3 +257,10 @@ test('a late driveway is offered the earlier stretch that has its load', async (
   app.editor.edit({ rows });
   expect(app.analysis().forecast.leading.toOrder).toBeCloseTo(88);
 });
+
+test('a new planned end takes the place of the station to order up to', async () => {
+  const app = await inspect({ segments: [{ ...LANE, end: undefined }] });
+  app.type({ 'more-station': '1000' });
+  app.correct('segment', 0, { 'segment-end': '3000' });
+  expect(app.analysis().forecast.leading.toOrder).toBeCloseTo(330);
+});

@@ -37,6 +37,7 @@ export const fields = {
   endWidth: 'End width',
   ownRate: 'Own rate',
   label: 'Label',
+  lane: 'Lane',
   ticketNumber: 'Ticket no.',
   quantity: 'Quantity',
   quantityIn: (unit: string): string => `Qty, ${unit}`,

@@ -28,7 +28,8 @@ const constantSegments = memoizeOne(
     endStaFt: number | null,
     direction: Segment['direction'],
     widthFt: number,
-    depthIn: number | null
+    depthIn: number | null,
+    label: string
   ): readonly Segment[] => [
     {
       id: CONSTANT_SEGMENT,
@@ -39,7 +40,7 @@ const constantSegments = memoizeOne(
       endWidthFt: null,
       depthIn,
       spreadRateLbSy: null,
-      label: '',
+      label,
     },
   ]
 );
@@ -140,7 +141,14 @@ export function readSection(
     return { plan: NO_PLAN, depthIn, areasOnly };
   const { startStaFt, endStaFt } = stations;
   const plan = planOf(
-    constantSegments(startStaFt, endStaFt, values.direction, widthFt, depthIn)
+    constantSegments(
+      startStaFt,
+      endStaFt,
+      values.direction,
+      widthFt,
+      depthIn,
+      values.lane.trim()
+    )
   );
   return { plan, depthIn, areasOnly };
 }

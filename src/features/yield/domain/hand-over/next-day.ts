@@ -101,10 +101,10 @@ export function carriedOn(analysis: Analysis): Template<RecordTypes> {
     id: index === 0 ? CONSTANT_SEGMENT : `carried ${index}`,
   }));
   const [only = onward] = segment;
-  // Only a segment can keep a lane's label, its own rate, or a plan.
+  // Only a segment can keep its own rate, or a plan.
   const plain =
     segment.length === 1 &&
-    !only.label &&
+    (!only.label || inputs.values.section === 'constant') &&
     (only.endStaFt ?? only.spreadRateLbSy) === null;
   const { values: typed, stationStyle } = inputs;
   const upToFt =
@@ -121,6 +121,7 @@ export function carriedOn(analysis: Analysis): Template<RecordTypes> {
         values: {
           ...values,
           start: only.startStaFt,
+          lane: only.label,
           width: only.widthFt,
           depth: only.depthIn,
         },

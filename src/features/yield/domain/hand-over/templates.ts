@@ -10,7 +10,8 @@ import { CONSTANT_SEGMENT, type Segment } from '../record/segment';
 import { distinct, type Piece } from '../road/pieces';
 import { segmentOf, widthAt } from '../road/plan';
 
-const { section, start, end, direction, width, depth, mode } = YIELD_FIELDS;
+const { section, start, end, direction, width, depth, lane, mode } =
+  YIELD_FIELDS;
 export const KEPT_FIELDS = {
   direction,
   width,
@@ -47,7 +48,7 @@ function sameRoad(analysis: Analysis): Template<RecordTypes> {
   const { values, rows } = inputs;
   const kept = {
     ...materialValuesOf(values),
-    ...storedValuesOf({ ...KEPT_FIELDS, section, start, end }, inputs),
+    ...storedValuesOf({ ...KEPT_FIELDS, section, start, end, lane }, inputs),
   };
   if (path.pieces.length === 0 || flawed) {
     const area = plan.length === 0 ? rows.area : [];

@@ -3,13 +3,14 @@ import { words } from '@/core/words';
 
 import type { Analysis } from '../analysis';
 import type { Stamp } from '../record/log';
+import { TO_THE_END } from '../record/on-the-way';
 import { rowWithId, upsert } from '../record/rows';
 import type { Segment } from '../record/segment';
 import { changesIn, joinedByChanges } from '../road/changes';
 import { withSegments } from '../road/moves';
 import { type Planned, segmentOf } from '../road/plan';
 import { withNewEnd } from './gate/lengthened';
-import type { Proposal } from './kind';
+import { mapChanges, type Proposal } from './kind';
 import { sinceWhen } from './since-when';
 
 const text = words.road.copied;
@@ -88,7 +89,10 @@ export function correcting(
       const ended = segments.map((one) =>
         rowWithId(sharing, one.id) ? { ...one, endStaFt } : one
       );
-      return withNewEnd(analysis, ended, sharing.at(-1)?.id ?? id);
+      return mapChanges(
+        withNewEnd(analysis, ended, sharing.at(-1)?.id ?? id),
+        (change) => ({ ...change, values: TO_THE_END })
+      );
     }
     if (old.startStaFt === startStaFt)
       return { rows: withSegments(rows, segments, stamp) };

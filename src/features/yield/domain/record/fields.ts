@@ -57,6 +57,11 @@ export const YIELD_FIELDS = {
   direction: stored('yieldInput.direction', DIRECTION),
   width: stored('yieldInput.widthFt', WIDTH),
   depth: stored('yieldInput.depthIn', DEPTH),
+  /** The Constant section's label. */
+  lane: stored(
+    'yieldInput.lane',
+    field.text(labels.lane, MOST_CHARACTERS.label)
+  ),
   mode: stored(
     'yieldInput.quantityMode',
     field.choice(choices.mode, ['total', 'tickets'])

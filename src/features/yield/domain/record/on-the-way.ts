@@ -14,6 +14,9 @@ export const NONE_ON_THE_WAY = {
   'more-askedFor': '',
 } as const;
 
+/** A new planned end takes the place of an older station to order up to. */
+export const TO_THE_END = { 'more-station': '', 'more-segment': '' } as const;
+
 /** What is on the way is trucks or a quantity, counted from the newest row. */
 export function typedOnTheWay(
   name: OnTheWayField,

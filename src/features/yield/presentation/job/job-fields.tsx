@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { startFrom } from '@/calculation/presentation/editor/leaving';
 import { useSaver } from '@/calculation/presentation/editor/saver';
+import { FieldRow } from '@/calculation/presentation/form/field-row';
 import { useServices } from '@/calculation/presentation/services';
 import { Button } from '@/core/components/button';
 import { HStack } from '@/core/components/layout';
@@ -18,6 +19,8 @@ import { type JobStore, keyOf } from './job-store';
 import { type NextDaySteps, startNextDay } from './next-day';
 import { useSavedDays } from './use-saved-days';
 
+const LANE = { lane: { placeholder: words.job.lanePlaceholder } };
+
 /** The job, its date, and what follows this day. The other days are read ahead of the results. */
 export function JobFields({ jobs }: { readonly jobs: JobStore }): ReactNode {
   const editor = useYieldEditor();
@@ -26,6 +29,11 @@ export function JobFields({ jobs }: { readonly jobs: JobStore }): ReactNode {
   const saved = useSavedDays(jobs);
   const begun = useAnalysis(
     ({ plan, areas }) => plan.length + areas.length > 0
+  );
+  // A segment has its own label, and a check by itself needs none.
+  const laned = useAnalysis(
+    ({ inputs: { values } }) =>
+      values.section === 'constant' && values.job + values.lane !== ''
   );
   const [asking, setAsking] = useState(false);
 
@@ -51,6 +59,7 @@ export function JobFields({ jobs }: { readonly jobs: JobStore }): ReactNode {
   return (
     <>
       <Names asking={asking} />
+      {laned && <FieldRow names={['lane']} options={LANE} />}
       <PavingDate />
       {saved?.isOk() && <CourseQuestion saved={saved.value} />}
       {begun && (

@@ -14,6 +14,7 @@ import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import type { Analysis } from '../../domain/analysis';
+import { betweenDays } from '../../domain/hand-over/job/between-days';
 import type { Day } from '../../domain/hand-over/job/day';
 import { problemText } from '../../domain/hand-over/job/describe';
 import { filingOf } from '../../domain/hand-over/job/filing';
@@ -22,6 +23,7 @@ import {
   linesOf,
   type TableName,
   TABLES,
+  withRemarks,
 } from '../../domain/hand-over/spreadsheet/sheet';
 import { asCsv, asTabbed } from '../../domain/hand-over/spreadsheet/write';
 import { analysisOf, useAnalysis, useYieldEditor } from '../use-yield';
@@ -82,10 +84,13 @@ export function Spreadsheets({
         one.lines,
       ])
     );
-    const sheet = days.flatMap(({ id }) => lines.get(id) ?? []);
+    const sheet = withRemarks(
+      days.flatMap(({ id }) => lines.get(id) ?? []),
+      jobs ? [...Object.values(betweenDays(days)).flat(), ...job.apart] : []
+    );
     const { createdAt } = job.open;
     const name = dotted([
-      filingOf(values, createdAt).name,
+      filingOf(jobs ? { ...values, lane: '' } : values, createdAt).name,
       !jobs && titleOf(editor.tool, values, createdAt),
       text.tables[table],
     ]);

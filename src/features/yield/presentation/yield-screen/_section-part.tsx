@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 
 import { Choice } from '@/calculation/presentation/form/choice';
 import { FieldRow } from '@/calculation/presentation/form/field-row';
@@ -9,13 +9,12 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import { lengthText } from '../../domain/kinds/segment';
+import { TO_THE_END } from '../../domain/record/on-the-way';
 import { changeSection } from '../commands/section';
 import { useAnalysis, useYieldEditor } from '../use-yield';
 import { HiddenRows } from './_hidden-rows';
 import { AddRow } from './_log-actions';
 import { SegmentList } from './_segment-list';
-
-const OPEN_END = { end: { placeholder: words.fields.open } };
 
 function Length(): ReactNode {
   const text = useAnalysis(({ inputs: { values, stationStyle }, path }) => {
@@ -46,6 +45,16 @@ export function SectionPart(): ReactNode {
   const anySegment = useAnalysis(
     ({ inputs }) => inputs.rows.segment.length > 0
   );
+  const options = useMemo(
+    () => ({
+      end: {
+        placeholder: words.fields.open,
+        onChange: (end: string) =>
+          editor.edit({ values: { end, ...TO_THE_END } }),
+      },
+    }),
+    [editor]
+  );
   return (
     <Section title={words.choices.section.label}>
       <Choice
@@ -53,7 +62,7 @@ export function SectionPart(): ReactNode {
         onChange={(section) => changeSection(editor, section)}
       />
       <HiddenRows of="segments" />
-      <FieldRow names={['start', 'end']} options={OPEN_END}>
+      <FieldRow names={['start', 'end']} options={options}>
         <Length />
       </FieldRow>
       <FieldRow names={['width', 'depth']} />

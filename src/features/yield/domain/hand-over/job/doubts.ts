@@ -103,6 +103,7 @@ export function sharedBy(span: Span, earlier: Span): number {
 export function lastCarryingOn(first: Day, later: readonly Day[]): Day {
   return later.reduce((last, day) => {
     const [end, [start]] = [last.spans.at(-1), day.spans];
+    if (day.followsId) return day.followsId === last.id ? day : last;
     const joins =
       !end ||
       !start ||
@@ -141,6 +142,10 @@ function sameLane(
     : [];
 }
 
+function nameOf({ date, title }: Day): string {
+  return dotted([dayText(noonOn(date)), title]);
+}
+
 function withOverlap(day: Day, covered: Covered): JobDay {
   for (const span of day.spans) {
     for (const other of sameLane(span, day, covered)) {
@@ -163,7 +168,7 @@ function withOverlap(day: Day, covered: Covered): JobDay {
         problem: words.job.overlap(
           format.feet(sharedFt),
           span.label,
-          dotted([dayText(noonOn(other.day.date)), other.day.title]),
+          nameOf(other.day),
           shortStation(toFt)
         ),
       };
@@ -183,7 +188,7 @@ function withRepeats(day: Day, seen: ReadonlyMap<string, Day>): JobDay {
   return {
     ...day,
     doubt: { kind: 'repeat', withId: other.id, kept, mend: null },
-    problem: words.job.sharedTickets(shared, dayText(noonOn(other.date))),
+    problem: words.job.sharedTickets(shared, nameOf(other)),
   };
 }
 

@@ -29,7 +29,11 @@ export function pavingDateOf(
 export function filingOf(values: Values, createdAt: string): Filing {
   return {
     name: dotted(
-      [values.job, values.course].map((name) => String(name ?? '').trim())
+      [
+        values.job,
+        values.course,
+        values.section === 'constant' ? values.lane : '',
+      ].map((name) => String(name ?? '').trim())
     ),
     date: pavingDateOf(values, createdAt),
   };

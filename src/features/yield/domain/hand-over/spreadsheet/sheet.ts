@@ -182,3 +182,17 @@ export function linesOf(
   if (analysis === null || day.problem !== null) return [];
   return (table === 'stretches' ? stretchLines : ticketLines)(day, analysis);
 }
+
+/** What is said of all the rows goes in the last one's remark or note. */
+export function withRemarks(
+  lines: readonly Line[],
+  remarks: readonly string[]
+): Line[] {
+  const { remark, note } = words.rows.columns;
+  return lines.map((line, index) => {
+    const column = remark in line ? remark : note;
+    return index < lines.length - 1
+      ? line
+      : { ...line, [column]: present([line[column], ...remarks]).join(' ') };
+  });
+}
