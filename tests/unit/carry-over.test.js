@@ -41,6 +41,7 @@ test('the latest day’s check is offered, with only the fields that it used', a
   expect(values).toEqual({
     material: 'concrete',
     start: '5+00',
+    filledAt: '500',
     width: '14',
     depth: '6',
     direction: 'up',

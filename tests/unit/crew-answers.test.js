@@ -385,3 +385,23 @@ test('an order from a total says that it has nothing on the way', () => {
     detail: 'With nothing on the way',
   });
 });
+
+test('an order at the plan rate says that it is in dry tons', () => {
+  const base = {
+    material: 'limerock',
+    mdd: '120',
+    compaction: '98',
+    depth: '5',
+  };
+  const road = { start: '0', end: '1000', width: '24', tickets: ['22'] };
+  expect(outcomeOf({ ...base, ...road }).sideHeadline().rest).toContain(
+    'dry tons'
+  );
+});
+
+test('an area with no load since the check is asked about, however large', async () => {
+  const checks = [{ afterTicket: 2, station: '400' }];
+  const app = await inspect({ ...LANE, tickets: ['22', '22'], checks });
+  app.add({ kind: 'area' }, { 'area-size': '300' });
+  expect(app.state().outcome.mistake.text).toContain('already done at 4+00');
+});

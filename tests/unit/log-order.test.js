@@ -191,7 +191,7 @@ describe('at 22 tons to 200 ft', () => {
 
   test.each([
     [1900, 'Was that area already done at 19+00?'],
-    [2000, undefined],
+    [2000, 'Was that area already done at 20+00?'],
   ])(
     'an area of 11 tons, entered just after five loads and a check at %d',
     async (station, question) => {
@@ -201,7 +201,7 @@ describe('at 22 tons to 200 ft', () => {
       app.add({ kind: 'area' }, { 'area-size': '133.33' });
       const { mistake } = app.state().outcome;
       expect(mistake?.text).toBe(question);
-      app.editor.edit(mistake ?? {});
+      if (station < 2000) app.editor.edit(mistake);
       expect(app.figures()['so-far-yield']).toBe('100.0');
     }
   );

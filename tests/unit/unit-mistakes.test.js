@@ -119,6 +119,11 @@ describe('Distance', () => {
       'Did you mean 112+00?',
       { needed: '80.00' },
     ],
+    [
+      { start: '108', filledAt: '10600', available: '20' },
+      'Did you mean 108+00?',
+      { 'end-station': '110+00.00' },
+    ],
     [{ target: '22' }, 'Did you mean 22+00?', { needed: '120.00' }],
     [
       { start: '10', target: '22', available: '100' },

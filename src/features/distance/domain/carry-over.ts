@@ -72,6 +72,7 @@ function carryOverOf(
       ...(isDensityUnchosen(values) && { densityUnchosen: true }),
       ...(ownRate !== null && { rateBasis: 'perSy', rate: inFull(ownRate) }),
       start: stationKeys(stationFt, style),
+      filledAt: inFull(stationFt),
       width: inFull(widthFt),
       ...(depthIn !== null && { depth: inFull(depthIn) }),
       direction,

@@ -32,6 +32,8 @@ export const DISTANCE_FIELDS = {
   depth: stored('distanceInput.depthIn', DEPTH),
   direction: stored('distanceInput.direction', DIRECTION),
   target: stored('distanceInput.targetStaFt', field.station(labels.target)),
+  /** In feet: the start that a Yield check filled in. */
+  filledAt: stored('distanceInput.filledAtFt', field.hidden()),
   /** In feet: where the plan that it was filled in from has another width, depth or rate. */
   planChange: stored('distanceInput.planChangeFt', field.hidden()),
   /** In percent: how far over theory that check was. */

@@ -65,11 +65,24 @@ function bareTarget(estimate: Estimate): UnitMistake | null {
   );
 }
 
+/** A start retyped as `108`, where the Yield check had filled in 106+00. */
+function bareStart({ parser, startFt }: Estimate): UnitMistake | null {
+  const filledFt = Number(parser.values.filledAt || NaN);
+  const typedOffFt = Math.abs((startFt ?? NaN) - filledFt);
+  return stationMistake(
+    parser,
+    [null, 'start'],
+    [filledFt, null],
+    (_fromFt, toFt) => Math.abs(toFt - filledFt) * BELIEVABLE.times < typedOffFt
+  );
+}
+
 export function unitMistakeOf(estimate: Estimate): UnitMistake | null {
   return (
     perInchMistake(estimate.parser) ??
     poundsIn(estimate) ??
     pointIn(estimate) ??
-    bareTarget(estimate)
+    bareTarget(estimate) ??
+    bareStart(estimate)
   );
 }

@@ -13,6 +13,7 @@ import { except, rowWithId, upsert } from '../record/rows';
 import { withoutItsMoves } from '../road/moves';
 import { laneName } from '../wording/places';
 import { gate } from './gate';
+import { analysisAfter } from './gate/trial';
 import type { BarParser, Kind, Proposal } from './kind';
 import { countingLoads, loadRangeOf } from './last-load';
 import { fromText, laneText, markOf, stretchText } from './waypoint-text';
@@ -44,7 +45,7 @@ function readLoads(
 /** A running total that is questioned may have been typed as tickets are, with no point. */
 function withPointOffered(
   typed: number | null,
-  { unit }: Analysis,
+  analysis: Analysis,
   proposalFor: (total: number | null) => Proposal
 ): Proposal {
   const proposal = proposalFor(typed);
@@ -52,8 +53,13 @@ function withPointOffered(
     return proposal;
   const meant = exactProduct(typed, 0.01);
   const change = proposalFor(meant);
-  if ('answers' in change || typed < LEAST_WITHOUT_POINT) return proposal;
-  const label = words.rows.mend.point(format.entered(meant, unit));
+  if (
+    'answers' in change ||
+    typed < LEAST_WITHOUT_POINT ||
+    analysisAfter(analysis, change).flawed
+  )
+    return proposal;
+  const label = words.rows.mend.point(format.entered(meant, analysis.unit));
   return {
     ...proposal,
     answers: [{ id: 'check-point', label, change }, ...proposal.answers],

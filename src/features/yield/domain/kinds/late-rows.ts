@@ -6,9 +6,10 @@ import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../analysis';
 import { differenceOf, LOADS_OFF } from '../analysis/comparison';
-import { between } from '../analysis/tallies';
+import { between, type Mark } from '../analysis/tallies';
 import { sumBetween } from '../analysis/theory';
 import { countBefore, placedBefore } from '../record/log';
+import { rowWithId } from '../record/rows';
 import { countingLoads } from './last-load';
 
 /** The last check has far more road than loads, and the tickets entered after it would make that up. */
@@ -39,7 +40,7 @@ export function lateLoads({
   };
 }
 
-/** A check has more loads than road, and the extra areas entered after the last would take them. */
+/** No load has come since the last check, so the extra areas entered after it may be in a stretch before. */
 export function lateAreas({
   latest,
   theory,
@@ -51,26 +52,22 @@ export function lateAreas({
   if (!latest || !theory || latest.areas === areas.length) return null;
   const taken = sumBetween(theory.onAreas, latest.areas);
   const since = (placed.net ?? 0) - (latest.net ?? 0);
-  const [over, ...earlier] = marks
-    .flatMap(({ point, tally }) =>
-      point.kind === 'check' && tally
-        ? {
-            check: point.row,
-            by: differenceOf(between(tally.previous, tally, theory)) ?? 0,
-          }
-        : []
-    )
-    .reverse();
+  if (since > 0 || rows.finish.length > 0) return null;
+  const overBy = ({ tally }: Mark): number =>
+    (tally && differenceOf(between(tally.previous, tally, theory))) ?? 0;
+  const checks = marks.filter(({ point }) => point.kind === 'check');
+  const last = checks.at(-1);
   // Any night has some stretch a little over, so an earlier one must be over by about this much.
-  const { check } =
-    (over && over.by > taken / 2
-      ? over
-      : earlier.find(
-          ({ by }) =>
-            by > (placed.totals.usual ?? 0) / 4 &&
-            Math.abs(by - taken) < taken / 2
-        )) ?? {};
-  if (!check || since > 0 || rows.finish.length > 0) return null;
+  const fits = (mark: Mark): boolean =>
+    mark === last
+      ? overBy(mark) > taken / 2
+      : overBy(mark) > (placed.totals.usual ?? 0) / 4 &&
+        Math.abs(overBy(mark) - taken) < taken / 2;
+  const check = rowWithId(
+    rows.check,
+    (checks.findLast(fits) ?? last)?.point.row.id
+  );
+  if (!check || (last?.tally?.net ?? 0) <= 0) return null;
   const ids = rows.area.slice(latest.areas).map(({ id }) => id);
   const text = words.checks.lateAreas;
   return {

@@ -1,4 +1,5 @@
 import { format } from '@/calculation/domain/format';
+import { basisOf } from '@/calculation/domain/material/notes';
 import type {
   Figure,
   FigureGroup,
@@ -132,7 +133,12 @@ export function orderHeadline(analysis: Analysis): Headline | null {
   const { forecast, unit } = analysis;
   if (!forecast) return null;
   const { leading, trucks, onTheWay, loadSize } = forecast;
-  const basis = withHeading(more[leading.basis], analysis);
+  // The rate so far already has the density and the moisture in it.
+  const assumed = leading.basis === 'atPlan' && basisOf(analysis.params);
+  const basis = withHeading(
+    present([more[leading.basis], assumed]).join(' '),
+    analysis
+  );
   const reaches = trucks
     ? more.trucksReach(trucks)
     : more.quantityReaches(format.quantity(onTheWay, unit));
