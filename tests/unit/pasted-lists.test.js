@@ -767,3 +767,37 @@ test('loads times their size can be counted', () => {
   const taps = [{ tap: '10' }, '3 ×', { tap: '7.5' }, 'Done'];
   expect(paste('3 x 10\n1 x 7.5', { unit: 'cy', taps }).net).toBe(37.5);
 });
+
+test.each(['Joe (sent back)', 'no show', 'Luis - went to county job'])(
+  'a remark among the drivers, %s, doubts its row',
+  (driver) => {
+    const text = `Ticket,Driver,Tons\n301,Bob,22.10\n302,Ann Lee,21.90\n303,${driver},22.40\n304,Ann,21.00\n305,Sam,21.00`;
+    expect(paste(text)).toMatchObject({ doubted: [4], net: 86 });
+  }
+);
+
+test('a message that rounds the loads already here is asked about', () => {
+  const rows = paste('Ticket,Tons\n301,22.14\n302,21.87\n303,22.41').confirm();
+  expect(paste('22.1\n21.9\n22.4\n21.0', { rows })).toMatchObject({
+    doubted: [1, 2, 3],
+    net: 21,
+  });
+});
+
+test.each([
+  ['Time,Truck,CY\n7:00,41,10\n7:20,37,10\n7:20,37,10\n7:45,44,9', 'cy', 29],
+  [
+    '[7:02 AM] Dave: 22.1\n[7:20 AM] Dave: 21.8\n[7:20 AM] Dave: 21.8',
+    'tons',
+    43.9,
+  ],
+])('a line that comes twice in one minute is in doubt', (text, unit, net) => {
+  expect(paste(text, { unit })).toMatchObject({ step: 'review', net });
+});
+
+test('“Same” passes over the load that a line calls rejected', () => {
+  const taps = [{ tap: '22.1' }, 'Same', 'Done'];
+  expect(paste('22.1, 21.8, 22.4 rejected, 23.0, 19.6', { taps }).net).toBe(
+    86.5
+  );
+});

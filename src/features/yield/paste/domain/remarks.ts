@@ -1,9 +1,9 @@
-import { grouped, mostly, present } from '@/core/helpers/lists';
+import { grouped, middleOf, mostly, present } from '@/core/helpers/lists';
 import { agree } from '@/roadway/weights';
 
 import { type Column, weighedIn } from './columns';
 import { valuesOf } from './quantity';
-import { says } from './vocabulary';
+import { says, wordsOf } from './vocabulary';
 
 /** A note that only names a place, such as `left lane`, takes nothing back. */
 const PLACE =
@@ -23,8 +23,11 @@ function remarksIn(
   const bare = mostly(fields, (field) => !WORD.test(field));
   const counts = !numbered && COUNT.test(name);
   const shared = fields.length > 1 && new Set(fields).size === 1;
+  const lengths = fields.map((field) => wordsOf(field).length);
+  const usual = middleOf(lengths) ?? 0;
+  const named = mostly(fields, (field) => /^[A-Z]/.test(field));
   const whole = says(name, 'minus', 'void') ? 0 : 100;
-  return fields.map((field) => {
+  return fields.map((field, at) => {
     if (holds === 'share')
       return field &&
         parseFloat(field) !== whole &&
@@ -38,6 +41,9 @@ function remarksIn(
     const stray =
       (numeric && worded && !NONE.test(field)) ||
       says(field, 'void') ||
+      // Among names, a phrase is a remark.
+      (named &&
+        (lengths[at] ?? 0) > usual + (/^[a-z]|[(]/.test(field) ? 0 : 2)) ||
       (holds !== 'waste' && holds !== 'doubt' && AGAINST.test(field));
     if (counts) return name;
     return stray && holds !== 'kind' ? field : '';

@@ -48,7 +48,7 @@ function reissued(all: Entry[]): Entry[] {
   return rows.filter((_, at) => keys[at] === keys[at - 1]);
 }
 
-/** Entries that repeat a number, an exact weight in one minute, or a run of exact weights. */
+/** Entries that repeat a number, a line or an exact weight in one minute, or a run of exact weights. */
 function listedTwice(all: Entry[]): Entry[] {
   const length = Math.max(2, Math.min(RUN, all.length >> 1));
   const seen = new Set<string>();
@@ -67,6 +67,8 @@ function listedTwice(all: Entry[]): Entry[] {
         : [];
     if (hour >= 0 && isExact(one.quantity))
       return again('at', hour, one.quantity) ? one : [];
+    if (hour >= 0 && again(one.line.text, one.cell.at, one.quantity))
+      return one;
     const run = all.slice(at, at + length);
     const weights = run.map(({ quantity }) => quantity);
     const telling = new Set(weights.filter(isExact)).size > 1;
@@ -137,6 +139,13 @@ export function repeatsIn(all: Entry[], known: Known[]): Map<Cell, Repeat> {
       (row.quantity % 1 === 0 && isWeighed({ quantity }) ? 1 : 0.1);
   if (!loads.some(({ quantity }) => isExact(quantity)))
     pair('changed', ({ quantity }) => Math.sign(quantity), rounded);
+  // A message may round the weights of an export that is already here.
+  else if (weighed && !all.some(({ quantity }) => isExact(quantity)))
+    pair(
+      'alike',
+      ({ quantity }) => Math.sign(quantity),
+      (row, own) => !own.ticketNo && Math.abs(row.quantity - own.quantity) < 0.1
+    );
   const loose = ({ ticketNo }: Known) => !ticketNo;
   pair('alike', ({ quantity }) => quantity < 0, loose);
   const counting = all.filter(({ quantity }) => quantity);

@@ -11,7 +11,7 @@ import {
 } from '../domain/list';
 import { isDoubted } from '../domain/preview';
 import { isWeighed } from '../domain/repeats';
-import { says } from '../domain/vocabulary';
+import { says, warns } from '../domain/vocabulary';
 
 const { paste } = words;
 /** On one line, a number this many times another may be a count or a sum. */
@@ -60,7 +60,14 @@ function likeCells(lines: readonly Line[], line: Line, cell: Cell): Cell[] {
   const placed = line.form === 'odd' && same.length > 1;
   const place = line.cells.indexOf(cell) - line.cells.length;
   return same
-    .flatMap(({ cells }) => (placed ? (cells.at(place) ?? []) : cells))
+    .flatMap(({ cells, text }) =>
+      placed
+        ? (cells.at(place) ?? [])
+        : cells.filter(
+            (one, at) =>
+              !cells[1] || !warns(text.slice(one.at, cells[at + 1]?.at))
+          )
+    )
     .filter((one) => line.form !== 'odd' || placed || isLike(one, cell))
     .filter((one) => one.name === cell.name && one.doubt === cell.doubt)
     .filter((one) => !cell.anyway || one.repeat?.why === cell.repeat?.why)

@@ -38,12 +38,12 @@ export function PastePanel(props: PastePanelProps): ReactNode {
   const { lines, step } = preview;
   const reviewing = step === 'review';
   const doubted = lines.filter(isDoubted);
-  // Words with no number may be about the loads above them, or head those below.
+  // Words with no load may be about the loads above them, or head those below.
   const wordy = lines.map(
     (line) =>
       isDoubted(line) &&
       line.form === 'odd' &&
-      !line.cells.some(({ value }) => value)
+      !line.cells.some(({ value, whole }) => value && !(whole && list.table))
   );
   const toCheck = lines.filter(
     (line, at) =>
