@@ -56,6 +56,7 @@ test('a mistyped width is named, and no offer takes the move back', async () => 
   const app = await inspect(LANE);
   app.loads(7);
   app.move(11400, 'new', 11400, { 'move-width': '160' });
+  await app.answer('change-none');
   app.loads(4);
   app.check(12000);
   expect(app.question().message).toContain('160 ft wide');

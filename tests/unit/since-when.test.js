@@ -39,8 +39,7 @@ describe.each([
     await app.answer('since-station');
     expect(app.state().typed).toMatchObject({
       [field]: keys,
-      'move-left': '400',
-      'move-start': '400',
+      'change-from': '400',
     });
     finishRow(app.editor);
     app.loads(2, '27.5');

@@ -10,7 +10,6 @@ import {
   finishRow,
   moveAcross,
   openRow,
-  placeLateTicket,
 } from '@/features/yield/presentation/commands/rows';
 import {
   finishSection,
@@ -193,6 +192,7 @@ describe('finishing', () => {
     const app = await inspect(OPEN);
     app.loads(2);
     app.move(10400, 'new', 10400, { 'move-end': '10600', 'move-width': '24' });
+    await app.answer('change-none');
     app.loads(2);
     await app.finish('run-end-planned');
     expect(app.figures().yield).toBe('100.0');
@@ -312,7 +312,7 @@ describe('looking ahead', () => {
       { kind: 'ticket' },
       { 'ticket-number': '3', 'ticket-quantity': '22' }
     );
-    placeLateTicket(app.editor, app.rows().ticket.at(-1).id);
+    await app.answer('ticket-late');
     expect(
       app
         .rows()
@@ -464,11 +464,12 @@ describe('mending the log', () => {
 describe('an untidy night', () => {
   const PLANNED = { ...OPEN, end: '13000' };
 
-  test('after a widening, the lane goes on from where that ended', async () => {
+  test('after a turn lane, the lane goes on from where that ended', async () => {
     const app = await inspect(PLANNED);
     app.loads(2);
     app.check(10400);
     app.move(10400, 'new', 10400, { 'move-end': '10600', 'move-width': '24' });
+    await app.answer('change-none');
     expect(
       likelyStart(app.analysis(), null, CONSTANT_SEGMENT, 10600)
     ).toBeNull();
@@ -620,6 +621,7 @@ describe('the plan', () => {
         'move-end': '12000',
         'move-width': '24',
       });
+      await app.answer('change-here');
       app.loads(5);
       app.check(11500);
       app.loads(5);

@@ -36,6 +36,8 @@ export const fields = {
   open: 'May be blank',
   endWidth: 'End width',
   ownRate: 'Own rate',
+  changedAt: 'Changed at',
+  changedUpTo: 'Up to station',
   label: 'Label',
   lane: 'Lane',
   ticketNumber: 'Ticket no.',

@@ -23,7 +23,7 @@ export const road = {
   chooseSegment: 'Choose the segment that the crew went on in.',
   sameLane: 'Same lane',
   newSegment: 'New lane',
-  newSegmentInList: 'New lane, width or lift',
+  newSegmentInList: 'New lane or lift',
   theStart: 'Where the work began',
   began: (station: string, lane: string): string =>
     `Began at ${inLane(station, lane)}`,
@@ -42,10 +42,24 @@ export const road = {
     later: 'No, it changed at a station',
     where: 'Say where it changed.',
   },
+  change: {
+    short: 'Same lane',
+    inList: 'New width, depth or rate',
+    done: (station: string): string => `Changed from ${station}`,
+    whichLane: 'Which lane changed there?',
+    lanes: 'More than one has that station.',
+    inLane: (lane: string): string => `${lane} changed there`,
+    outside: 'That is not along a lane that the crew has been in.',
+    doubt: 'Is this change right?',
+    keep: 'Yes, keep it',
+    orLane: (station: string): string => `Is it the same lane from ${station}?`,
+    orLaneWhy: 'It starts just where the crew left off.',
+    sameLane: 'Yes, at this width and rate',
+    otherLane: 'No, it is another lane',
+  },
   onward: {
     title: (rate: string): string => `Is the rest of the plan at ${rate} too?`,
-    message: (count: number): string =>
-      `It has ${counted(count, 'more segment')}.`,
+    message: 'Other road came after this, or is still to come.',
     yes: 'Yes, from here on',
     no: 'No, only this one',
   },
@@ -147,6 +161,11 @@ export const gate = {
     skipped: 'Yes, skipped',
     paved: 'No, paved',
     some: 'Only some: ask about each',
+  },
+  lateTicket: {
+    title: (ticket: string): string => `When did ${ticket} go down?`,
+    message: 'Its number is among those of an earlier check.',
+    onTime: 'Since the last check',
   },
   lengthened: {
     title: (lane: string): string => `Where did the crew leave ${lane}?`,

@@ -59,8 +59,6 @@ export const rows = {
   },
   before: (station: string): string => `Before ${station}`,
   after: (station: string): string => `After ${station}`,
-  belongsBefore: (ticket: string, station: string): string =>
-    `Count ${ticket} in the check at ${station}`,
   moved: (name: string): string =>
     name === 'Move' ? 'Move reordered' : `${name} moved`,
   added: (name: string): string => `${name} added`,

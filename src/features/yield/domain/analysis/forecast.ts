@@ -2,7 +2,7 @@ import type { FieldParser } from '@/calculation/domain/field-parser';
 import { readLoad } from '@/calculation/domain/load-size';
 import { words } from '@/core/words';
 import { unitOf } from '@/roadway/materials';
-import { exactProduct, fixed } from '@/roadway/rounding';
+import { exactProduct, fixed, shownSign } from '@/roadway/rounding';
 import { LAST_STATION_FT } from '@/roadway/stations';
 
 import type { YieldValues } from '../record/fields';
@@ -115,6 +115,11 @@ function placeAfter(
     const areaSf = left / (perSquareFoot[piece.segment.index] ?? 0);
     // A float's last bits must not carry an exact fit past the end.
     if (areaSf <= piece.areaSf + 1e-6) return placeAtArea(piece, areaSf);
+    if (
+      offset + first === pieces.length - 1 &&
+      shownSign(left - sumBetween(onRoad, first + offset)) === 0
+    )
+      return endOf(piece);
   }
   return null;
 }
@@ -129,7 +134,9 @@ function placeBeyond(
   const perFoot =
     widthAt(segment, toFt) * (theory.perSquareFoot[segment.index] ?? 0);
   const stationFt = toFt + (Math.sign(toFt - fromFt) * quantity) / perFoot;
-  return quantity > 0 && stationFt >= 0 && stationFt <= LAST_STATION_FT
+  return shownSign(quantity) > 0 &&
+    stationFt >= 0 &&
+    stationFt <= LAST_STATION_FT
     ? { segment, stationFt }
     : null;
 }

@@ -17,7 +17,7 @@ import type { YieldInputs } from '../record/rows';
 import { roadOf } from '../road/ahead';
 import { withoutGaps } from '../road/gaps';
 import { type Path, trace } from '../road/path';
-import type { Place } from '../road/plan';
+import { goingOn, type Place, type Planned } from '../road/plan';
 import { readAreas } from './areas';
 import {
   type Comparison,
@@ -198,12 +198,23 @@ export function ranOnTo(analysis: Analysis): Place | null {
   return stage !== 'whole' || far ? (forecast?.overrun ?? null) : null;
 }
 
-/** Mid-shift, whether there is road in the crew's segment, or there are loads that must be on it. */
+/** The segment that is going down: as far along the crew's lane as the loads should have come. */
+export function segmentInHand({
+  path: { crew },
+  forecast,
+}: Analysis): Planned | undefined {
+  const reach = forecast?.shouldReach;
+  const place = reach?.segment.lane === crew?.segment.lane ? reach : crew;
+  return place ? goingOn(place).segment : undefined;
+}
+
+/** Mid-shift, whether there is road in the crew's lane, or there are loads that must be on it. */
 export function isBegun({ path, stage, placed, forecast }: Analysis): boolean {
   const laying = placed.totals.byTicket && (forecast?.sinceCheck ?? 0) > 0;
   return (
     stage !== 'whole' &&
-    (laying || path.pieces.some((one) => one.segment === path.crew?.segment))
+    (laying ||
+      path.pieces.some((one) => one.segment.lane === path.crew?.segment.lane))
   );
 }
 

@@ -20,7 +20,7 @@ import {
 } from './paving-point';
 import { KEPT_FIELDS, segmentsOver } from './templates';
 
-/** What is left to pave of each other lane. One with no label that was left part-way may only have changed width. */
+/** What is left to pave of each other lane. One with no label that was left part-way could not be told from the rest. */
 function lanesLeft(analysis: Analysis, taken: readonly Segment[]): Segment[] {
   const { plan, path, road } = analysis;
   const ahead = isAllPaved(analysis) ? [] : lanesAhead(path, road);

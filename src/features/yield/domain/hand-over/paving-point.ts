@@ -7,7 +7,7 @@ import { UNKNOWN, yieldOf } from '../analysis/comparison';
 import { straightOn } from '../road/ahead';
 import { headingOf } from '../road/path';
 import { endOf, type Piece } from '../road/pieces';
-import { laneLabel, type Place, widthAt } from '../road/plan';
+import { goingOn, laneLabel, type Place, widthAt } from '../road/plan';
 
 const MAT = ['widthFt', 'depthIn', 'spreadRateLbSy'] as const;
 
@@ -62,12 +62,13 @@ export function stoppedAt(analysis: Analysis): PavingPoint | null {
   const last = road.pieces.at(-1);
   const laying =
     stage !== 'whole' && forecast && shownSign(forecast.sinceCheck) > 0;
-  const place =
+  const reached =
     ranOnTo(analysis) ??
     (laying
       ? (forecast.shouldReach ?? (last && endOf(last)))
       : lastPlaceOf(analysis));
-  if (!place) return null;
+  if (!reached) return null;
+  const place = isAllPaved(analysis) ? reached : goingOn(reached);
   const point = pavingPointOf(place, analysis);
   const left = roadLeft(place, analysis);
   const stations = [place.stationFt, ...left.map(({ toFt }) => toFt)];

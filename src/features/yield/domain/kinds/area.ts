@@ -8,11 +8,11 @@ import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { inFull } from '@/roadway/rounding';
 
-import type { Analysis } from '../analysis';
+import { type Analysis, segmentInHand } from '../analysis';
 import { type LaidArea, soleDepthOf } from '../analysis/areas';
 import { sumBetween } from '../analysis/theory';
 import { rowWithId, upsert } from '../record/rows';
-import { changedRateOf } from '../road/changes';
+import { nextOf } from '../road/plan';
 import { type Kind, numberedTable } from './kind';
 import { readLift } from './own-lift';
 
@@ -29,6 +29,15 @@ function depthInDoubt(
     values.section === 'segments' &&
     (like?.depthIn ?? soleDepthOf(plan)) === null
   );
+}
+
+/** The crew's rate, where a lane changes to it part-way, so that it may have replaced the record's. */
+function changedRateOf(analysis: Analysis): number | null {
+  const rate = segmentInHand(analysis)?.spreadRateLbSy ?? null;
+  const changed = analysis.plan.some(
+    (one) => one.spreadRateLbSy !== rate && nextOf(one)?.spreadRateLbSy === rate
+  );
+  return changed ? rate : null;
 }
 
 function partsOf(
@@ -58,15 +67,15 @@ function partsOf(
 export const AREA: Kind = {
   quiet: true,
 
-  prefill({ inputs: { rows }, path }, { id }) {
-    const row = rowWithId(rows.area, id);
+  prefill(analysis, { id }) {
+    const row = rowWithId(analysis.inputs.rows.area, id);
     return {
       'area-label': row?.label,
       'area-size': row?.areaSy,
       'area-length': row?.lengthFt,
       'area-width': row?.widthFt,
       'area-depth': row?.depthIn,
-      'area-rate': row ? row.spreadRateLbSy : changedRateOf(path),
+      'area-rate': row ? row.spreadRateLbSy : changedRateOf(analysis),
     };
   },
 

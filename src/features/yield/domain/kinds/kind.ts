@@ -22,6 +22,8 @@ export type BarParser = FieldParser<YieldValues & BarValues>;
 export interface RowChange {
   readonly rows: Partial<YieldRows>;
   readonly values?: Partial<YieldValues>;
+  /** Takes the place of "added" or "changed". */
+  readonly title?: string;
   /** What the change does that the user may not expect. */
   readonly remark?: string;
 }

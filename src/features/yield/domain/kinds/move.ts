@@ -2,24 +2,21 @@ import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
-import { type Analysis, flawText } from '../analysis';
-import { type Move, NEW_SEGMENT, THE_START } from '../record/move';
+import { type Analysis, flawText, segmentInHand } from '../analysis';
+import type { Stamp } from '../record/log';
+import { CHANGED, type Move, NEW_SEGMENT, THE_START } from '../record/move';
 import { except, rowWithId, upsert } from '../record/rows';
 import type { Segment } from '../record/segment';
 import { skipsIn } from '../record/skips';
 import { resumptionsOf } from '../road/moves';
 import { headingOf } from '../road/path';
-import { segmentOf, widthAt } from '../road/plan';
+import { laneEndOf, laneLabel, segmentOf, widthAt } from '../road/plan';
 import { laneName } from '../wording/places';
 import { gate } from './gate';
 import { startGate } from './gate/start';
 import type { Kind, Proposal } from './kind';
-import {
-  planWith,
-  readSegment,
-  withHidden,
-  withRateOnward,
-} from './new-segment';
+import { changeAnswers, readChange } from './mat-change';
+import { planWith, readSegment, withHidden } from './new-segment';
 import { crewBefore, fromText, laneText, markOf } from './waypoint-text';
 
 const text = words.road;
@@ -53,6 +50,38 @@ export function lanesAsked(
   });
 }
 
+/** A new lane that starts where the last was left may be that lane at another width, or lie beside it. */
+function orChanged(
+  made: Omit<Segment, 'id'>,
+  moved: Proposal,
+  analysis: Analysis,
+  stamp: Stamp
+): Proposal {
+  const {
+    startStaFt: fromFt,
+    endStaFt: toFt,
+    widthFt,
+    depthIn,
+    spreadRateLbSy,
+  } = made;
+  const { crew } = analysis.path;
+  // From a lane's planned end, a new segment carries it on anyway.
+  if (crew && laneEndOf(crew.segment)?.stationFt === fromFt) return moved;
+  const mat = { widthFt, depthIn, spreadRateLbSy };
+  const answers = changeAnswers({ mat, fromFt, toFt }, analysis, stamp);
+  const [only, other] = answers;
+  if (!only) return moved;
+  return {
+    title: text.change.orLane(shortStation(fromFt)),
+    message: text.change.orLaneWhy,
+    answers: [
+      ...(other ? answers : [{ ...only, label: text.change.sameLane }]),
+      { id: 'change-none', label: text.change.otherLane, change: moved },
+    ],
+    cancel: words.common.cancel,
+  };
+}
+
 export const MOVE: Kind = {
   prefill(analysis, { id = null }) {
     const row = rowWithId(analysis.inputs.rows.move, id);
@@ -66,6 +95,7 @@ export const MOVE: Kind = {
         'move-skips': row.skips,
       };
     }
+    const laying = segmentInHand(analysis);
     // With every load in the last check, the crew has gone no further.
     const checked =
       analysis.path.points.at(-1)?.kind === 'check' &&
@@ -73,15 +103,17 @@ export const MOVE: Kind = {
     return {
       'move-left': checked ? crew?.stationFt : null,
       'move-segment': crew?.segment.id,
-      'move-width': crew && (widthAt(crew.segment, crew.stationFt) || null),
-      'move-depth': crew?.segment.depthIn,
-      'move-rate': crew?.segment.spreadRateLbSy,
+      'move-width': (crew && laying && widthAt(laying, crew.stationFt)) || null,
+      'move-depth': laying?.depthIn,
+      'move-rate': laying?.spreadRateLbSy,
     };
   },
 
-  firstField: () => 'move-left',
+  firstField: (_analysis, { given }) =>
+    given?.['move-segment'] === CHANGED ? 'change-from' : 'move-left',
 
-  barTitle: () => text.moveOrSkip,
+  barTitle: (_analysis, _id, values) =>
+    values['move-segment'] === CHANGED ? text.change.inList : text.moveOrSkip,
 
   barDetail: (analysis, id) =>
     dotted([laneText(analysis, id), fromText(analysis, id)]),
@@ -94,6 +126,7 @@ export const MOVE: Kind = {
   read(parser, analysis, rowId) {
     const { inputs, plan } = analysis;
     const { 'move-segment': chosen, 'move-oldLabel': oldLabel } = parser.values;
+    if (chosen === CHANGED) return readChange(parser, analysis);
     const crew = crewBefore(analysis, rowId);
     const stationFt = parser.number('move-left');
     const isNew = chosen === NEW_SEGMENT;
@@ -126,11 +159,7 @@ export const MOVE: Kind = {
         made && inputs.values.section === 'constant'
           ? except(inputs.rows.segment, plan[0]?.id ?? null)
           : [];
-      const goingOn = (
-        rated: readonly Segment[],
-        startFt: number,
-        past: boolean
-      ): Proposal =>
+      const goingOn = (startFt: number, past: boolean): Proposal =>
         withHidden(hidden, (kept) => {
           const added = made && { ...made, id: segmentId, startStaFt: startFt };
           return gate({
@@ -170,14 +199,11 @@ export const MOVE: Kind = {
               const segment = planWith(
                 added,
                 oldLabel.trim(),
-                { ...crew, stationFt },
-                analysis
+                crew.segment,
+                plan
               );
               return {
-                rows: {
-                  ...put,
-                  segment: [...rated.reduce(upsert, segment), ...kept],
-                },
+                rows: { ...put, segment: [...segment, ...kept] },
                 values: { section: 'segments' },
               };
             },
@@ -191,9 +217,12 @@ export const MOVE: Kind = {
         named,
         own: own !== null,
       };
-      return withRateOnward(made, stationFt, analysis, (rated) =>
-        startGate(start, analysis, rowId, (...from) => goingOn(rated, ...from))
-      );
+      const moved = startGate(start, analysis, rowId, goingOn);
+      const sameLabel =
+        crew && ['', laneLabel(crew.segment)].includes(made?.label ?? '');
+      return made && sameLabel && !rowId && typedFt === stationFt
+        ? orChanged(made, moved, analysis, stamp)
+        : moved;
     };
   },
 

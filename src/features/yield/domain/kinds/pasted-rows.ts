@@ -10,7 +10,7 @@ import { placedBefore, type Stamp } from '../record/log';
 import { keepingRejections } from '../record/rejections';
 import { rowWithId, type YieldRows } from '../record/rows';
 import type { Ticket } from '../record/ticket';
-import { numberKey, placeByNumber, ticketKey } from '../record/ticket-numbers';
+import { numberKey, placesByNumber, ticketKey } from '../record/ticket-numbers';
 
 /** The rows that a pasted list is compared with. */
 export function knownIn({ ticket, deduction }: YieldRows): Known[] {
@@ -132,7 +132,7 @@ function backFilled(
 ): YieldRows {
   const higherOf = (one: Ticket | Deduction) =>
     'ticketNo' in one
-      ? placeByNumber(one, [...old, one], rows.check)?.higher.id
+      ? placesByNumber(one.ticketNo, { ...rows, ticket: old }).at(-1)?.before.id
       : undefined;
   const late = grouped([...added], ([one, before]) => before ?? higherOf(one));
   let placed = rows;

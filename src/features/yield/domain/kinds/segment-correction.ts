@@ -4,11 +4,10 @@ import { words } from '@/core/words';
 import type { Analysis } from '../analysis';
 import type { Stamp } from '../record/log';
 import { TO_THE_END } from '../record/on-the-way';
-import { rowWithId, upsert } from '../record/rows';
+import { rowWithId, upsert, type YieldRows } from '../record/rows';
 import type { Segment } from '../record/segment';
-import { changesIn, joinedByChanges } from '../road/changes';
 import { withSegments } from '../road/moves';
-import { type Planned, segmentOf } from '../road/plan';
+import { nextOf, type Planned, segmentOf } from '../road/plan';
 import { withNewEnd } from './gate/lengthened';
 import { mapChanges, type Proposal } from './kind';
 import { sinceWhen } from './since-when';
@@ -21,16 +20,17 @@ const SIZES = [
 
 /** A change of rate copies the width, so a slip in one segment may be in the others. */
 function withCopies(
-  { path, inputs }: Analysis,
+  rows: YieldRows,
+  lane: Planned['lane'],
   old: Segment,
   segment: Segment,
   proposalFor: (segments: readonly Segment[]) => Proposal
 ): Proposal {
-  const segments = upsert(inputs.rows.segment, segment);
+  const segments = upsert(rows.segment, segment);
   const size = SIZES.find(({ key }) => old[key] !== segment[key]);
   const value = size && segment[size.key];
   if (!value) return proposalFor(segments);
-  const copies = joinedByChanges(old.id, path).filter(
+  const copies = lane.filter(
     (one) => one.id !== old.id && one[size.key] === old[size.key]
   );
   if (!copies[0]) return proposalFor(segments);
@@ -57,53 +57,46 @@ function withCopies(
   };
 }
 
-/** A change of width or rate carries on to the same end, so those segments have one end between them. */
-function sharingEnd(
-  { path }: Analysis,
-  old: Segment,
-  endStaFt: number | null
-): Planned[] {
-  const sharing = joinedByChanges(old.id, path).filter(
-    (one) => one.endStaFt === old.endStaFt
-  );
-  const ahead = sharing.every(
-    ({ startStaFt, sign }) =>
-      endStaFt === null || (endStaFt - startStaFt) * sign > 0
-  );
-  return ahead ? sharing : [];
+/** The station where one segment of a lane meets the next is corrected in both. */
+function withJoints(old: Planned, segments: readonly Segment[]): Segment[] {
+  const now = rowWithId(segments, old.id) ?? old;
+  const [before, next] = [old.lane[old.indexInLane - 1], nextOf(old)];
+  const goesOn = (from: number, to: number | null): boolean =>
+    to === null || (to - from) * old.sign > 0;
+  return segments.map((one) => {
+    if (one.id === before?.id && goesOn(one.startStaFt, now.startStaFt))
+      return { ...one, endStaFt: now.startStaFt };
+    return one.id === next?.id &&
+      now.endStaFt !== null &&
+      goesOn(now.endStaFt, one.endStaFt)
+      ? { ...one, startStaFt: now.endStaFt }
+      : one;
+  });
 }
 
 /** A segment as retyped. New stations are a correction, which the log is then read against. */
 export function correcting(
   analysis: Analysis,
-  old: Segment,
+  old: Planned,
   segment: Segment,
   stamp: Stamp
 ): Proposal {
   const { rows } = analysis.inputs;
   const { id, startStaFt, endStaFt } = segment;
-  const made = changesIn(analysis.path).find(({ to }) => to.id === id)?.move;
-  const proposal = withCopies(analysis, old, segment, (segments) => {
-    if (old.endStaFt !== endStaFt) {
-      const sharing = sharingEnd(analysis, old, endStaFt);
-      const ended = segments.map((one) =>
-        rowWithId(sharing, one.id) ? { ...one, endStaFt } : one
-      );
-      return mapChanges(
-        withNewEnd(analysis, ended, sharing.at(-1)?.id ?? id),
-        (change) => ({ ...change, values: TO_THE_END })
-      );
-    }
-    if (old.startStaFt === startStaFt)
-      return { rows: withSegments(rows, segments, stamp) };
-    // The segment before it was left where this one starts.
-    const left = {
-      stationFt: startStaFt,
-      standing: 'inPlan',
-      followsId: null,
-    } as const;
-    const move = made ? upsert(rows.move, { ...made, ...left }) : rows.move;
-    return { rows: { segment: segments, move } };
+  // Before any work, the plan is only being typed in.
+  const { path, placed } = analysis;
+  const begun = path.points.length + placed.totals.tickets.length > 0;
+  const lane = begun ? old.lane : [];
+  const proposal = withCopies(rows, lane, old, segment, (retyped) => {
+    const segments = begun ? withJoints(old, retyped) : retyped;
+    if (old.endStaFt !== endStaFt)
+      return mapChanges(withNewEnd(analysis, segments, id), (change) => ({
+        ...change,
+        values: TO_THE_END,
+      }));
+    return old.startStaFt === startStaFt
+      ? { rows: withSegments(rows, segments, stamp) }
+      : { rows: { segment: segments } };
   });
   return sinceWhen(analysis, segment, analysis, proposal) ?? proposal;
 }

@@ -17,7 +17,6 @@ import { parseStation, type StationStyle } from '@/roadway/stations';
 import { type Analysis, isFinished } from '../analysis';
 import { readStations } from '../analysis/section';
 import { except, rowWithId } from '../record/rows';
-import { changesIn } from '../road/changes';
 import { withSegments } from '../road/moves';
 import { pieceOf } from '../road/pieces';
 import type { Planned } from '../road/plan';
@@ -48,14 +47,6 @@ export function lengthText(
     .unwrapOr(null);
 }
 
-/** Whether another width or rate has taken over from it. */
-function isChanged(segment: Planned, { path }: Analysis): boolean {
-  return (
-    segment !== path.crew?.segment &&
-    changesIn(path).some(({ from }) => from === segment)
-  );
-}
-
 /** A segment's area and quantity as planned or, once the log traces it, as placed. */
 function sizeText(segment: Planned, analysis: Analysis): string[] {
   const { path, theory, unit } = analysis;
@@ -63,7 +54,7 @@ function sizeText(segment: Planned, analysis: Analysis): string[] {
   const own = path.pieces.filter((piece) => piece.segment === segment);
   const traced = path.pieces.length > 0 && isFinished(analysis);
   if (traced && own.length === 0) return [words.road.unreached];
-  const placed = traced || isChanged(segment, analysis) || endStaFt === null;
+  const placed = traced || endStaFt === null;
   const areaSf = placed
     ? total(own.map((piece) => piece.areaSf))
     : pieceOf(segment, startStaFt, endStaFt).areaSf;
@@ -89,10 +80,9 @@ function partsOf(segment: Planned, analysis: Analysis) {
   const { values } = analysis.inputs;
   const { startStaFt, widthFt, endWidthFt } = segment;
   const reached =
-    (isChanged(segment, analysis) ||
-      (segment.endStaFt === null && isFinished(analysis))) &&
+    isFinished(analysis) &&
     analysis.path.pieces.findLast((piece) => piece.segment === segment);
-  const endStaFt = reached ? reached.toFt : segment.endStaFt;
+  const endStaFt = segment.endStaFt ?? (reached ? reached.toFt : null);
   const start = format.station(startStaFt);
   const [area = '', quantity = ''] = sizeText(segment, analysis);
   return {
@@ -163,7 +153,7 @@ export const SEGMENT: Kind = {
       inputs: { rows },
       plan,
     } = analysis;
-    const old = rowWithId(rows.segment, rowId);
+    const old = rowWithId(plan, rowId);
     const tapers = !parser.isBlank('segment-endWidth');
     const stations = readStations(parser, 'segment-start', 'segment-end', {
       end: !tapers,

@@ -3,11 +3,11 @@ import { words } from '@/core/words';
 import { inFull } from '@/roadway/rounding';
 import { shortStation, stationKeys } from '@/roadway/stations';
 
-import { type Analysis, isBegun, isFinished } from '../analysis';
-import { NEW_SEGMENT } from '../record/move';
+import { type Analysis, isBegun, isFinished, segmentInHand } from '../analysis';
+import { CHANGED } from '../record/move';
 import type { Segment } from '../record/segment';
-import { isPastEnd, laneLabel } from '../road/plan';
 import type { Proposal, RowQuestion } from './kind';
+import type { Mat } from './mat-change';
 import { MOVE } from './move';
 
 const text = words.road.since;
@@ -18,8 +18,6 @@ const MEASURES = [
   { key: 'depthIn', field: 'move-depth', unit: units.in },
   { key: 'spreadRateLbSy', field: 'move-rate', unit: units.lbSy },
 ] as const;
-
-type Mat = Pick<Segment, (typeof MEASURES)[number]['key']>;
 
 function commonRateOf({ params }: Analysis): number | null {
   return params?.method === 'spreadRate' ? params.rateLbSy : null;
@@ -36,17 +34,22 @@ export function sinceWhen(
   correcting: Proposal
 ): RowQuestion | null {
   const { crew, pieces } = before.path;
+  const laying = [segmentInHand(before), crew?.segment].find(
+    (one) => one?.id === segment.id
+  );
   const [was, is] = [commonRateOf(before), commonRateOf(after)];
   // The record's rate is also that of road which the crew has left.
   const common = was !== is && pieces.length > 0 && !isFinished(before);
-  if (crew?.segment.id !== segment.id || !(common || isBegun(before)))
-    return null;
+  const begun =
+    isBegun(before) &&
+    (laying === crew?.segment || (before.forecast?.sinceCheck ?? 0) > 0);
+  if (!laying || !(common || begun)) return null;
   const matOf = (one: Segment, rate: number | null): Mat => ({
     ...one,
     spreadRateLbSy: common ? rate : (one.spreadRateLbSy ?? rate),
   });
-  const [old, now] = [matOf(crew.segment, was), matOf(segment, is)];
-  const later = !common && crew.segment.index > 0;
+  const [old, now] = [matOf(laying, was), matOf(segment, is)];
+  const later = !common && laying.index > 0;
   const changed = MEASURES.filter(
     ({ key }) => old[key] && now[key] && old[key] !== now[key]
   );
@@ -58,20 +61,11 @@ export function sinceWhen(
   const given = Object.fromEntries(
     changed.map(({ key, field }) => [field, inFull(now[key] ?? 0)])
   );
-  // It goes on from where it left off, under the same label and to the same end.
-  const keysOf = (feet: unknown): string =>
-    typeof feet === 'number'
-      ? stationKeys(feet, before.inputs.stationStyle)
+  const leftFt = MOVE.prefill(before, { kind: 'move' })['move-left'];
+  const from =
+    typeof leftFt === 'number'
+      ? stationKeys(leftFt, before.inputs.stationStyle)
       : '';
-  const carried = {
-    'move-label': laneLabel(crew.segment),
-    'move-start': keysOf(MOVE.prefill(before, { kind: 'move' })['move-left']),
-    'move-end': keysOf(
-      isPastEnd(crew) || crew.stationFt === segment.endStaFt
-        ? null
-        : segment.endStaFt
-    ),
-  };
   return {
     title: text.title(
       said(now),
@@ -86,7 +80,7 @@ export function sinceWhen(
         change: { rows: {} },
         opens: {
           kind: 'move',
-          given: { 'move-segment': NEW_SEGMENT, ...carried, ...given },
+          given: { 'move-segment': CHANGED, 'change-from': from, ...given },
         },
       },
     ],

@@ -37,6 +37,8 @@ export const MOVES = { table: 'Move', schema, most: 200 };
 
 /** In the segment picker, in place of an id. */
 export const NEW_SEGMENT = 'new';
+/** Likewise: the same lane at another width, depth or rate, which is no move. */
+export const CHANGED = 'changed';
 
 export const MOVE_FIELDS = {
   'move-left': field.station(labels.leftAt),
@@ -46,6 +48,8 @@ export const MOVE_FIELDS = {
   'move-start': field.station(labels.wentOnFrom),
   'move-end': field.station(labels.end),
   'move-label': field.text(labels.newLabel, MOST_CHARACTERS.label),
+  'change-from': field.station(labels.changedAt),
+  'change-to': field.station(labels.changedUpTo),
   'move-width': WIDTH,
   'move-depth': DEPTH,
   'move-rate': OWN_RATE,

@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import memoizeOne from 'memoize-one';
 
 import type { Check } from './check';
-import { rowWithId, type YieldRows } from './rows';
+import { countBefore, type Logged } from './log';
+import type { YieldRows } from './rows';
 import type { Ticket } from './ticket';
 
 const LAST_DIGITS = /\d+(?=\D*$)/;
@@ -53,40 +53,28 @@ export function offeredNumber(tickets: readonly Ticket[]): string {
 }
 
 /**
- * Where a late ticket belongs: before a higher number, in an earlier check whose
- * own tickets are numbered on both sides of it.
+ * The checks that a new ticket may have come before, by its number: the one after
+ * the next higher ticket and, where no lower one stands between, the one before that.
  */
-export function placeByNumber(
-  ticket: Ticket,
-  tickets: readonly Ticket[],
-  checks: readonly Check[]
-): { readonly check: Check; readonly higher: Ticket } | undefined {
-  const near = tickets
-    .slice(0, tickets.indexOf(ticket))
-    .slice(-SAME_SERIES_WITHIN);
-  const higher = near.find(
-    ({ ticketNo }) => above(ticketNo, ticket.ticketNo) > 0
+export function placesByNumber(
+  ticketNo: string,
+  { ticket: tickets, check: checks }: Pick<YieldRows, 'ticket' | 'check'>
+): { readonly check: Check; readonly before: Logged }[] {
+  const near = tickets.slice(-SAME_SERIES_WITHIN);
+  const higher = near.find((one) => above(one.ticketNo, ticketNo) > 0);
+  const lower = near.findLast(
+    (one) =>
+      one.order < (higher?.order ?? 0) && above(ticketNo, one.ticketNo) > 0
   );
-  if (!higher) return undefined;
-  const index = checks.findIndex(({ order }) => order > higher.order);
-  const check = checks[index];
-  if (!check || check.order > ticket.order) return undefined;
-  const from = checks[index - 1]?.order ?? 0;
-  const lower = near.some(
-    ({ order, ticketNo }) =>
-      order > from &&
-      order < check.order &&
-      above(ticket.ticketNo, ticketNo) > 0
-  );
-  return lower ? { check, higher } : undefined;
+  if (!higher || !lower) return [];
+  const index = countBefore(checks, higher.order);
+  const [before, check] = [checks[index - 1], checks[index]];
+  if (!check) return [];
+  const own = { check, before: higher };
+  return before && before.order > lower.order
+    ? [{ check: before, before }, own]
+    : [own];
 }
-
-/** A ticket, or else the newest, with its place if it is a late one. */
-export const lateTicket = memoizeOne((rows: YieldRows, id: string | null) => {
-  const ticket = rowWithId(rows.ticket, id) ?? rows.ticket.at(-1);
-  const place = ticket && placeByNumber(ticket, rows.ticket, rows.check);
-  return place && { ...place, ticket };
-});
 
 /** Shorter numbers count loads, and start again each day. */
 const SERIAL_DIGITS = 4;

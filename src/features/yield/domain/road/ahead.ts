@@ -1,6 +1,5 @@
 import memoizeOne from 'memoize-one';
 
-import { changesIn } from './changes';
 import { cutsOf, offGaps } from './gaps';
 import { headingOf, type Path } from './path';
 import {
@@ -89,16 +88,6 @@ export function lanesAhead(path: Path, road: Road): Place[] {
     .map(startOf);
 }
 
-/** Whether a change of width or rate took over the rest of a segment's lane. */
-function wasChanged({ segment }: Place, path: Path): boolean {
-  return changesIn(path).some(
-    ({ from, to }) =>
-      from === segment &&
-      (laneEndOf(to)?.stationFt ?? lastStationOf(to.sign)) * to.sign >=
-        (laneEndOf(from)?.stationFt ?? NaN) * to.sign
-  );
-}
-
 /** Where each planned lane goes on that has road left, but none of it in the road ahead. */
 export function lanesLeftOut(plan: Plan, path: Path, road: Road): Place[] {
   const ahead = new Set(
@@ -119,7 +108,7 @@ export function lanesLeftOut(plan: Plan, path: Path, road: Road): Place[] {
       return [];
     const from = last.get(lane) ?? startOf(segment);
     const rest = (end.stationFt - from.stationFt) * sign > 0;
-    return rest && !wasChanged(from, path) ? from : [];
+    return rest ? from : [];
   });
 }
 

@@ -1,51 +1,97 @@
-import memoizeOne from 'memoize-one';
+import { directionOf, type Sign } from '@/roadway/sections';
 
-import type { Move } from '../record/move';
+import type { Finish } from '../record/finish';
+import type { Stamp } from '../record/log';
+import { rowWithId, type YieldRows } from '../record/rows';
+import type { Segment } from '../record/segment';
 import type { Path } from './path';
-import { laneLabel, type Planned } from './plan';
+import { type Planned, segmentOf, widthAt } from './plan';
 
-/** A move that went straight on, in a segment that it made: a change of width, depth or rate. */
-export interface Change {
-  readonly move: Move;
-  readonly from: Planned;
-  readonly to: Planned;
+/** Part of a lane: from a station to another, or to the lane's end. */
+export interface Reach {
+  readonly lane: Planned['lane'];
+  readonly sign: Sign;
+  readonly fromFt: number;
+  readonly toFt: number | null;
 }
 
-/** Whether a move made a segment that goes the same way as the one it left, under that label or none. */
-export function carriesOn(move: Move, from: Planned, to: Planned): boolean {
-  return (
-    to.id === move.id &&
-    from.sign === to.sign &&
-    ['', laneLabel(from)].includes(to.label)
+/** The way that a lane was last paved, or else is planned. */
+export function signIn(lane: Planned['lane'], { pieces }: Path): Sign {
+  const last = pieces.findLast(({ segment }) => segment.lane === lane);
+  if (!last) return lane[0]?.sign ?? 1;
+  return last.toFt < last.fromFt ? -1 : 1;
+}
+
+function cutAt(
+  one: Segment,
+  stationFt: number | null,
+  sign: Sign,
+  stamp: Stamp
+): Segment[] {
+  const { startStaFt, endStaFt, endWidthFt } = one;
+  if (stationFt === null || (stationFt - startStaFt) * sign <= 0) return [one];
+  if (endStaFt !== null && (endStaFt - stationFt) * sign <= 0) return [one];
+  const widthFt = widthAt(one, stationFt);
+  return [
+    {
+      ...one,
+      endStaFt: stationFt,
+      endWidthFt: endWidthFt === null ? null : widthFt,
+    },
+    { ...one, id: stamp().id, startStaFt: stationFt, widthFt },
+  ];
+}
+
+/** The road past a lane's planned end, where a reach goes there. */
+function pastEnd(
+  last: Segment,
+  { sign, fromFt, toFt }: Reach,
+  stamp: Stamp
+): Segment[] {
+  const { endStaFt } = last;
+  if (endStaFt === null) return [];
+  const beyond =
+    (fromFt - endStaFt) * sign >= 0 || ((toFt ?? fromFt) - endStaFt) * sign > 0;
+  const widthFt = widthAt(last, endStaFt);
+  const more = { startStaFt: endStaFt, endStaFt: toFt, endWidthFt: null };
+  return beyond ? [{ ...last, ...more, widthFt, id: stamp().id }] : [];
+}
+
+/**
+ * The rows with a lane's segments cut at both ends of a reach, and each one
+ * within it changed. They stay one lane, so the log reads on through them.
+ */
+export function withReach(
+  rows: YieldRows,
+  reach: Reach,
+  stamp: Stamp,
+  change: (within: Segment) => Segment
+): YieldRows {
+  const { lane, sign, fromFt, toFt } = reach;
+  const isWithin = ({ startStaFt }: Segment): boolean =>
+    (startStaFt - fromFt) * sign >= 0 &&
+    (toFt === null || (toFt - startStaFt) * sign > 0);
+  const parts = new Map(
+    lane.map((planned) => {
+      const old = { ...segmentOf(planned), direction: directionOf(sign) };
+      const more = planned === lane.at(-1) ? pastEnd(old, reach, stamp) : [];
+      const cut = [old, ...more]
+        .flatMap((one) => cutAt(one, fromFt, sign, stamp))
+        .flatMap((one) => cutAt(one, toFt, sign, stamp));
+      return [old.id, cut.map((one) => (isWithin(one) ? change(one) : one))];
+    })
   );
-}
-
-export const changesIn = memoizeOne(({ points }: Path): Change[] =>
-  points.flatMap(({ kind, row, at, onward }) =>
-    kind === 'move' &&
-    at &&
-    at.stationFt === onward?.stationFt &&
-    carriesOn(row, at.segment, onward.segment)
-      ? { move: row, from: at.segment, to: onward.segment }
-      : []
-  )
-);
-
-/** The segments that such changes join to one, itself among them. */
-export function joinedByChanges(id: string, path: Path): Planned[] {
-  const chains: Planned[][] = [];
-  for (const { from, to } of changesIn(path)) {
-    const chain = chains.find((one) => one.includes(from));
-    if (chain) chain.push(to);
-    else chains.push([from, to]);
-  }
-  return chains.find((chain) => chain.some((one) => one.id === id)) ?? [];
-}
-
-/** The crew's rate, where it was changed mid-shift and so has replaced the record's. */
-export function changedRateOf(path: Path): number | null {
-  const rate = path.crew?.segment.spreadRateLbSy ?? null;
-  return changesIn(path).some(({ to }) => to.spreadRateLbSy === rate)
-    ? rate
-    : null;
+  // A stop at a segment's planned end is now at its last part's.
+  const followed = <Row extends Finish>(row: Row): Row => {
+    const old = row.standing === 'atEnd' && rowWithId(lane, row.followsId);
+    const part =
+      old && parts.get(old.id)?.find((one) => one.endStaFt === old.endStaFt);
+    return part ? { ...row, followsId: part.id } : row;
+  };
+  return {
+    ...rows,
+    segment: rows.segment.flatMap((one) => parts.get(one.id) ?? one),
+    move: rows.move.map(followed),
+    finish: rows.finish.map(followed),
+  };
 }

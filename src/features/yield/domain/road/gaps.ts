@@ -3,10 +3,10 @@ import memoizeOne from 'memoize-one';
 import type { Move } from '../record/move';
 import type { Segment } from '../record/segment';
 import { skipsIn } from '../record/skips';
-import { carriesOn } from './changes';
 import type { Path } from './path';
 import { outside, overlaps, type Piece, pieceOf, type Span } from './pieces';
 import {
+  laneLabel,
   lastStationOf,
   type Planned,
   planOf,
@@ -21,6 +21,15 @@ export interface Gap extends Span {
   readonly sides: readonly [Planned, Planned];
 }
 
+/** Whether a move made a segment that goes the same way as the one it left, under that label or none. */
+function widens(move: Move, from: Planned, to: Planned): boolean {
+  return (
+    to.id === move.id &&
+    from.sign === to.sign &&
+    ['', laneLabel(from)].includes(to.label)
+  );
+}
+
 /** A move with no road behind it only says where the work began. */
 export const gapsIn = memoizeOne((points: Path['points']): Gap[] =>
   points.flatMap(({ kind, row, at, onward, pieces }) =>
@@ -30,7 +39,7 @@ export const gapsIn = memoizeOne((points: Path['points']): Gap[] =>
     onward &&
     (onward.stationFt - at.stationFt) * at.sign > 0 &&
     (at.segment.lane === onward.segment.lane ||
-      carriesOn(row, at.segment, onward.segment))
+      widens(row, at.segment, onward.segment))
       ? {
           move: row,
           sides: [at.segment, onward.segment] as const,

@@ -82,6 +82,12 @@ export function nextOf({ lane, indexInLane }: Planned): Planned | undefined {
   return lane[indexInLane + 1];
 }
 
+/** The same station in the segment that goes on from it. */
+export function goingOn(place: Place): Place {
+  const next = nextOf(place.segment);
+  return next?.startStaFt === place.stationFt ? startOf(next) : place;
+}
+
 /** Whether two segments share a lane, in one plan or in two readings of it. */
 export function isOneLane(one?: Planned, other?: Planned): boolean {
   return one?.lane[0]?.id === other?.lane[0]?.id;

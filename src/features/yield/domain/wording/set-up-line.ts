@@ -5,21 +5,22 @@ import { words } from '@/core/words';
 import { spreadOf } from '@/roadway/materials';
 import { shortStation } from '@/roadway/stations';
 
-import type { Analysis } from '../analysis';
+import { type Analysis, segmentInHand } from '../analysis';
 
 /** Characters of a label, which leave the line room for the width and rate. */
 const MOST_SHOWN = 18;
 
 /** The set-up in a few words: the segment being paved, and what goes on it. */
-export function setUpLine({
-  inputs: { values },
-  plan,
-  path,
-  theory,
-  asphalt,
-}: Analysis): string {
+export function setUpLine(analysis: Analysis): string {
+  const {
+    inputs: { values },
+    plan,
+    path,
+    theory,
+    asphalt,
+  } = analysis;
   const material = words.choices.material[values.material];
-  const segment = path.crew?.segment;
+  const segment = segmentInHand(analysis);
   if (!segment) return material;
   const { label, startStaFt, widthFt, index } = segment;
   const last = path.points.findLast(({ row }) => row.stationFt !== null);

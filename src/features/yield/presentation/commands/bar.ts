@@ -30,7 +30,8 @@ export function sayFull(editor: YieldEditor, kind: RowKind): void {
 export function focusBar(editor: YieldEditor): void {
   const { bar } = editor.store.getState();
   if (bar === null) return editor.pad.close();
-  const target = { kind: kindOf(bar), id: bar.rowId };
+  const given = editor.barForm.getValues();
+  const target = { kind: kindOf(bar), id: bar.rowId, given };
   const first = KINDS[target.kind].firstField(analysisOf(editor), target);
   // Said ahead of the field's mounting, so that the bar and keypad are drawn once.
   editor.pad.entered(first, true);

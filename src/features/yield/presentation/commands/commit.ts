@@ -114,7 +114,7 @@ export function commitBar(
     const refusal = applyChange(
       editor,
       change,
-      text[isNew ? 'added' : 'changed'](text.name[kind]),
+      change.title ?? text[isNew ? 'added' : 'changed'](text.name[kind]),
       isNew && KINDS[kind].quiet,
       ({ numbers }) =>
         isNew && (kind === 'ticket' || toTicket(numbers))

@@ -13,11 +13,9 @@ import {
   except,
   type RowKind,
   rowWithId,
-  upsert,
   type YieldRows,
 } from '../../domain/record/rows';
 import { TICKETS } from '../../domain/record/ticket';
-import { lateTicket } from '../../domain/record/ticket-numbers';
 import type { YieldTypes } from '../../domain/tool';
 import { analysisOf, type YieldEditor } from '../use-yield';
 import { barAfter, closeBar, focusBar, openBar, refreshBar } from './bar';
@@ -147,28 +145,6 @@ export function moveAcross(
         remark: `${text[side](shortStation(check.stationFt))}.`,
       },
       text.moved(text.name[kind])
-    );
-  });
-}
-
-/** Puts a late ticket where its number belongs. It is then no truck that has just arrived. */
-export function placeLateTicket(
-  editor: YieldEditor,
-  rowId: string | null
-): void {
-  const id = lateTicket(editor.store.getState().rows, rowId)?.ticket.id;
-  moveOn(editor, () => {
-    const { rows } = editor.store.getState();
-    const place = id && lateTicket(rows, id);
-    if (!place) return;
-    const ticket = upsert(rows.ticket, { ...place.ticket, entered: 0 });
-    changeRows(
-      editor,
-      {
-        rows: placedBefore({ ...rows, ticket }, [id], place.higher.order),
-        remark: `${text.before(shortStation(place.check.stationFt))}.`,
-      },
-      text.moved(text.name.ticket)
     );
   });
 }

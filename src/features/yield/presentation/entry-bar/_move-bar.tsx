@@ -10,7 +10,7 @@ import { parseStation, stationKeys } from '@/roadway/stations';
 
 import { lanesAsked, likelyStart } from '../../domain/kinds/move';
 import { crewBefore } from '../../domain/kinds/waypoint-text';
-import { NEW_SEGMENT } from '../../domain/record/move';
+import { CHANGED, NEW_SEGMENT } from '../../domain/record/move';
 import { rowWithId } from '../../domain/record/rows';
 import { withSkip } from '../../domain/record/skips';
 import { openMove } from '../commands/bar';
@@ -51,14 +51,19 @@ function SegmentPicker(): ReactNode {
 
   function labelOf(value: string): string {
     const segment = segmentAt(value);
-    if (!segment) return text.newSegment;
+    if (!segment)
+      return value === CHANGED ? text.change.short : text.newSegment;
     return plan.length > 1 || segment.label ? segment.name : text.sameLane;
   }
 
   function choose(value: string): void {
-    const id = segmentAt(value)?.id ?? NEW_SEGMENT;
+    const id = segmentAt(value)?.id ?? value;
     const { 'move-left': left, 'move-start': typed } =
       editor.barForm.getValues();
+    if (id === CHANGED) {
+      editor.edit({ barValues: { 'move-segment': id, 'change-from': left } });
+      return editor.pad.focus('change-from');
+    }
     const leftFt = parseStation(left, editor.stationStyle).unwrapOr(null);
     const startFt = likelyStart(analysisOf(editor), rowId, id, leftFt);
     const offered = id === NEW_SEGMENT ? typed || left : '';
@@ -72,10 +77,18 @@ function SegmentPicker(): ReactNode {
     <Picker
       id="move-segment"
       label={text.wentOnIn}
-      values={[...plan.map((one) => String(one.index + 1)), NEW_SEGMENT]}
+      values={[
+        ...plan.map((one) => String(one.index + 1)),
+        ...(rowId ? [] : [CHANGED]),
+        NEW_SEGMENT,
+      ]}
       labelOf={labelOf}
       listedAs={(value) =>
-        value === NEW_SEGMENT ? text.newSegmentInList : labelOf(value)
+        value === NEW_SEGMENT
+          ? text.newSegmentInList
+          : value === CHANGED
+            ? text.change.inList
+            : labelOf(value)
       }
       value={index === undefined ? chosen || null : String(index + 1)}
       onChange={choose}
@@ -112,7 +125,7 @@ function Skips(): ReactNode {
   );
 }
 
-/** A change of width goes on from where it left off, and still does after a correction. */
+/** A move that goes on from where it left off still does after a correction. */
 function leaveOffAt(editor: YieldEditor, keys: string): void {
   const {
     'move-left': left,
@@ -131,11 +144,14 @@ function leaveOffAt(editor: YieldEditor, keys: string): void {
 export const MOVE_BAR: BarLayout = {
   lines(analysis, id, values) {
     const stations = [['move-left'], ['move-start', 'move-end']] as const;
+    const mat = ['move-width', 'move-depth', 'move-rate'] as const;
+    if (values['move-segment'] === CHANGED)
+      return [['change-from'], ['change-to'], mat];
     if (values['move-segment'] !== NEW_SEGMENT) return stations;
     const unnamed = crewBefore(analysis, id)?.segment.lane[0]?.label === '';
     return [
       ...stations,
-      ['move-width', 'move-depth', 'move-rate'],
+      mat,
       unnamed ? ['move-oldLabel', 'move-label'] : ['move-label'],
     ];
   },
@@ -143,6 +159,7 @@ export const MOVE_BAR: BarLayout = {
   options: (editor) => ({
     'move-left': { onChange: (keys) => leaveOffAt(editor, keys) },
     'move-end': { placeholder: words.fields.open },
+    'change-to': { placeholder: words.more.toEnd },
     'move-rate': OPTIONAL,
   }),
   beside: (

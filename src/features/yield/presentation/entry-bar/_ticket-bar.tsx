@@ -3,13 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/core/components/button';
 import { words } from '@/core/words';
-import { shortStation } from '@/roadway/stations';
 
 import { isFinished } from '../../domain/analysis';
 import { quantityAsMeant } from '../../domain/kinds/ticket';
-import { lateTicket } from '../../domain/record/ticket-numbers';
 import { openBar } from '../commands/bar';
-import { openRow, placeLateTicket } from '../commands/rows';
+import { openRow } from '../commands/rows';
 import { resumeSection } from '../commands/section';
 import { AddCheck, HowMuchMoreButton } from '../shift-buttons';
 import { analysisOf, useBar, useRowId, useYieldEditor } from '../use-yield';
@@ -24,44 +22,23 @@ const SHARES = StyleSheet.create({
   noting: { flex: 3 },
 });
 
-/** A ticket after the finish is a late one, unless paving went on. So is one whose number is in an earlier stretch. */
+/** A ticket after the finish is a late one, unless paving went on. */
 function Offers(): ReactNode {
   const editor = useYieldEditor();
   const id = useRowId();
   const finished = useBar((analysis) => !id && isFinished(analysis));
-  const belongs = useBar(({ inputs }) => {
-    const late = lateTicket(inputs.rows, id);
-    return (
-      late &&
-      words.rows.belongsBefore(
-        late.ticket.ticketNo,
-        shortStation(late.check.stationFt)
-      )
-    );
-  });
   const resume = (): void =>
     resumeSection(editor, () => openBar(editor, { kind: 'ticket' }));
   return (
-    <>
-      {finished && (
-        <Button
-          testID="resume-paving"
-          label={words.checks.stillFinished}
-          look="tinted"
-          pinned
-          onPress={resume}
-        />
-      )}
-      {belongs && (
-        <Button
-          testID="ticket-late"
-          label={belongs}
-          look="tinted"
-          pinned
-          onPress={() => placeLateTicket(editor, id)}
-        />
-      )}
-    </>
+    finished && (
+      <Button
+        testID="resume-paving"
+        label={words.checks.stillFinished}
+        look="tinted"
+        pinned
+        onPress={resume}
+      />
+    )
   );
 }
 

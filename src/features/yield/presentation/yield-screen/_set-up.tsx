@@ -14,6 +14,7 @@ import { Tappable } from '@/core/components/tappable';
 import { tokenStyles, useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
+import { isBegun, segmentInHand } from '../../domain/analysis';
 import { NONE_ON_THE_WAY } from '../../domain/record/on-the-way';
 import { setUpLine } from '../../domain/wording/set-up-line';
 import { watchSetUp } from '../commands/set-up';
@@ -54,10 +55,11 @@ function SetUpLine({
 
 /** The rate above is not the one going down, where the crew's segment has its own. */
 function OwnRate(): ReactNode {
-  const text = useAnalysis(({ path: { crew, points }, inputs: { values } }) => {
-    const own = crew && points[0] && ownRateOf(crew.segment, values);
-    return own
-      ? words.rows.atOwnRate(crew.segment.name, liftText(crew.segment, values))
+  const text = useAnalysis((analysis) => {
+    const { values } = analysis.inputs;
+    const segment = segmentInHand(analysis);
+    return segment && isBegun(analysis) && ownRateOf(segment, values)
+      ? words.rows.atOwnRate(segment.name, liftText(segment, values))
       : null;
   });
   return (

@@ -1,0 +1,259 @@
+import { format } from '@/calculation/domain/format';
+import { liftText } from '@/calculation/domain/material/lift';
+import { dotted, present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { shortStation } from '@/roadway/stations';
+
+import { type Analysis, countedOf } from '../analysis';
+import { missOf, UNKNOWN, yieldOf } from '../analysis/comparison';
+import type { Stamp } from '../record/log';
+import type { YieldRows } from '../record/rows';
+import type { Segment } from '../record/segment';
+import { type Reach, signIn, withReach } from '../road/changes';
+import { reaches } from '../road/pieces';
+import { laneEndOf, type Planned, segmentOf } from '../road/plan';
+import { laneName } from '../wording/places';
+import { nearerStations } from './gate/offers';
+import { analysisAfter, isOff, judged } from './gate/trial';
+import {
+  type BarParser,
+  mapChanges,
+  type Proposal,
+  type RowAnswer,
+  type RowChange,
+} from './kind';
+import { withHidden } from './new-segment';
+import { readLift } from './own-lift';
+import { markOf } from './waypoint-text';
+
+const text = words.road.change;
+
+export type Mat = Pick<Segment, 'widthFt' | 'depthIn' | 'spreadRateLbSy'>;
+
+/** Another width, depth or rate from a station on. With no end, it holds to that of its segment. */
+interface Change {
+  readonly mat: Mat;
+  readonly fromFt: number;
+  readonly toFt: number | null;
+}
+
+/** The lane's segment that goes on from a station. The last one also has the road past its end. */
+function segmentAt(
+  lane: Planned['lane'],
+  stationFt: number,
+  { path }: Analysis
+): Planned | undefined {
+  const sign = signIn(lane, path);
+  return lane.findLast(
+    ({ startStaFt }) => (stationFt - startStaFt) * sign >= 0
+  );
+}
+
+/** What is left of each other lane once the crew is at a place, whether it has been paved since or not. */
+function otherLanesAfter(own: Reach, { plan, path }: Analysis): Reach[] {
+  const found = path.pieces.findIndex(
+    (piece) => piece.segment.lane === own.lane && reaches(piece, own.fromFt)
+  );
+  const before = path.pieces.slice(0, found < 0 ? undefined : found);
+  return [...new Set(plan.map(({ lane }) => lane))].flatMap((lane) => {
+    const [first] = lane;
+    const fromFt =
+      before.findLast(({ segment }) => segment.lane === lane)?.toFt ??
+      first?.startStaFt;
+    const sign = signIn(lane, path);
+    const endFt = first && laneEndOf(first)?.stationFt;
+    return lane === own.lane ||
+      fromFt === undefined ||
+      ((endFt ?? NaN) - fromFt) * sign <= 0
+      ? []
+      : { lane, sign, fromFt, toFt: null };
+  });
+}
+
+/** The change in one lane. A new rate may hold for the rest of the plan too. */
+function changedIn(
+  old: Planned,
+  { mat, fromFt, toFt }: Change,
+  analysis: Analysis,
+  stamp: Stamp
+): Proposal {
+  const { plan, path, inputs } = analysis;
+  const { lane } = old;
+  const own = { lane, sign: signIn(lane, path), fromFt, toFt };
+  const rows = { ...inputs.rows, segment: plan.map(segmentOf) };
+  const { spreadRateLbSy } = mat;
+  const atOldRate = (one: Segment): boolean =>
+    one.spreadRateLbSy === old.spreadRateLbSy;
+  const rated = (one: Segment): Segment =>
+    atOldRate(one) ? { ...one, spreadRateLbSy } : one;
+  const withOwn = (later: (one: Segment) => Segment): YieldRows =>
+    withReach(rows, own, stamp, (one) =>
+      toFt === null && one.startStaFt !== fromFt
+        ? later(one)
+        : {
+            ...one,
+            ...mat,
+            // A taper goes on as planned, unless it is the width that changes.
+            endWidthFt: mat.widthFt === one.widthFt ? one.endWidthFt : null,
+          }
+    );
+  const as = (changed: YieldRows): RowChange => ({
+    rows: changed,
+    values: { section: 'segments' },
+    title: text.done(shortStation(fromFt)),
+    remark: dotted([
+      format.input(mat.widthFt, words.units.ft),
+      liftText(mat, inputs.values),
+    ]),
+  });
+
+  const here = as(withOwn((one) => one));
+  const others = otherLanesAfter(own, analysis).filter((one) =>
+    one.lane.some(atOldRate)
+  );
+  const more = others[0] ?? lane.slice(old.indexInLane + 1).find(atOldRate);
+  if (
+    toFt !== null ||
+    !spreadRateLbSy ||
+    !more ||
+    atOldRate({ ...old, ...mat })
+  )
+    return here;
+  const everywhere = others.reduce(
+    (changed, reach) => withReach(changed, reach, stamp, rated),
+    withOwn(rated)
+  );
+  const { onward } = words.road;
+  return {
+    title: onward.title(format.input(spreadRateLbSy, words.units.lbSy)),
+    message: onward.message,
+    answers: [
+      { id: 'rate-onward', label: onward.yes, change: as(everywhere) },
+      { id: 'rate-here', label: onward.no, change: here },
+    ],
+    cancel: words.common.cancel,
+  };
+}
+
+/** A change that a check's loads speak against is asked about. */
+function gated(change: RowChange, before: Analysis): Proposal {
+  const after = analysisAfter(before, change);
+  const spoiled = after.marks.find((mark) => {
+    const old = markOf(before, mark.point.row.id);
+    return old && isOff(mark, after) && !isOff(old, before);
+  });
+  if (!spoiled) return change;
+  return {
+    title: text.doubt,
+    message: words.gate.spoils(
+      shortStation(spoiled.point.at?.stationFt ?? 0),
+      format.percent(yieldOf(judged(spoiled, after) ?? UNKNOWN))
+    ),
+    answers: [{ id: 'station-keep', label: text.keep, change }],
+    cancel: words.common.retype,
+  };
+}
+
+/** Whether a proposal would leave the work so far no further from its loads. */
+function suitsLoads(proposal: Proposal, analysis: Analysis): boolean {
+  if ('answers' in proposal)
+    return proposal.answers.some(
+      ({ change }) => change && suitsLoads(change, analysis)
+    );
+  const after = analysisAfter(analysis, proposal);
+  return missOf(countedOf(after)) <= missOf(countedOf(analysis));
+}
+
+/** The change in each lane that it may be in: the crew's, and any paved one whose loads bear it out. */
+export function changeAnswers(
+  change: Change,
+  analysis: Analysis,
+  stamp: Stamp
+): RowAnswer[] {
+  const { path, plan, inputs } = analysis;
+  const { fromFt, toFt } = change;
+  const { crew } = path;
+  const paved = path.pieces.filter((piece) => reaches(piece, fromFt));
+  const lanes = new Set([
+    crew?.segment.lane ?? [],
+    ...paved.map(({ segment }) => segment.lane),
+  ]);
+  const hidden =
+    inputs.values.section === 'constant'
+      ? inputs.rows.segment.filter(({ id }) => id !== plan[0]?.id)
+      : [];
+  const answers = [...lanes].flatMap((lane, index) => {
+    const old = segmentAt(lane, fromFt, analysis);
+    if (!old || ((toFt ?? NaN) - fromFt) * signIn(lane, path) <= 0) return [];
+    const proposal = changedIn(old, change, analysis, stamp);
+    const isCrews = index === 0;
+    return {
+      id: isCrews ? 'change-here' : `change-${index}`,
+      label: text.inLane(laneName(old, analysis)),
+      likely:
+        isCrews ||
+        (fromFt !== crew?.stationFt && suitsLoads(proposal, analysis)),
+      change: mapChanges(proposal, (made) =>
+        withHidden(hidden, (kept) => {
+          const segment = [...(made.rows.segment ?? []), ...kept];
+          return gated({ ...made, rows: { ...made.rows, segment } }, analysis);
+        })
+      ),
+    };
+  });
+  const likely = answers.filter((one) => one.likely);
+  return likely[0] ? likely : answers;
+}
+
+/** Reads the move bar as a change of width, depth or rate. That changes the plan, and logs nothing. */
+export function readChange(
+  parser: BarParser,
+  analysis: Analysis
+): ((stamp: Stamp) => Proposal) | null {
+  const typedFt = parser.number('change-from');
+  const toFt = parser.number('change-to', { optional: true });
+  const widthFt = parser.number('move-width');
+  const lift = readLift(parser, 'move', undefined);
+  if (typedFt === null || widthFt === null) return null;
+
+  return (stamp) => {
+    const from = (fromFt: number): Proposal | null => {
+      const change = { mat: { widthFt, ...lift }, fromFt, toFt };
+      const answers = changeAnswers(change, analysis, stamp);
+      if (answers.length < 2) return answers[0]?.change ?? null;
+      const { whichLane: title, lanes: message } = text;
+      return { title, message, answers, cancel: words.common.cancel };
+    };
+    const asTyped = from(typedFt);
+    const crewFt = analysis.path.crew?.stationFt ?? null;
+    const [meantFt] = nearerStations(
+      parser.values['change-from'],
+      typedFt,
+      crewFt
+    );
+    const meant = meantFt !== undefined && from(meantFt);
+    if (asTyped && !meant) return asTyped;
+    const station = shortStation(typedFt);
+    return {
+      title: words.gate.title(
+        station,
+        toFt === null ? undefined : shortStation(toFt)
+      ),
+      message: asTyped ? words.gate.far : text.outside,
+      answers: present([
+        meant && {
+          id: 'station-meant',
+          label: words.gate.use(shortStation(meantFt)),
+          change: meant,
+        },
+        asTyped && {
+          id: 'station-keep',
+          label: words.common.keep(station),
+          change: asTyped,
+        },
+      ]),
+      cancel: words.common.retype,
+      field: 'change-from',
+    };
+  };
+}

@@ -1,0 +1,163 @@
+import fc from 'fast-check';
+
+import { carriedOn } from '@/features/yield/domain/hand-over/next-day';
+import { stoppedAt } from '@/features/yield/domain/hand-over/paving-point';
+
+import { insist } from '../support/crew';
+import { inspect } from '../support/inspector';
+
+// At 165 lb/sy and 12 ft, a 22-ton load goes 200 ft.
+const LANE = { start: '0', end: '3000', width: '12' };
+const planOf = (app) =>
+  app
+    .rows()
+    .segment.map(({ startStaFt, endStaFt, widthFt }) => [
+      startStaFt,
+      endStaFt,
+      widthFt,
+    ]);
+const change = (app, from, typed) =>
+  app.add(
+    { kind: 'move' },
+    { 'move-segment': 'changed', 'change-from': String(from), ...typed }
+  );
+
+test('a new width cuts its segment in the plan, logs nothing, and is undone whole', async () => {
+  const app = await inspect(LANE);
+  app.loads(2);
+  app.check(400);
+  change(app, 400, { 'change-to': '1000', 'move-width': '24' });
+  expect(planOf(app)).toEqual([
+    [0, 400, 12],
+    [400, 1000, 24],
+    [1000, 3000, 12],
+  ]);
+  expect(app.rows().move).toEqual([]);
+  expect(app.figures().order).toBe('352.00');
+  expect(stoppedAt(app.analysis())).toMatchObject({
+    widthFt: 24,
+    changeFt: 1000,
+  });
+  app.undo();
+  expect(app.figures().order).toBe('286.00');
+});
+
+test('a late one holds past a later skip, and a return to the lane', async () => {
+  const app = await inspect(LANE);
+  const [{ id }] = app.analysis().plan;
+  app.loads(8);
+  app.move(1500, id, 1600);
+  app.loads(2);
+  app.check(1900);
+  app.move(1900, 'new', 0, { 'move-end': '1000' });
+  app.loads(5);
+  app.move(1000, id, 1900);
+  app.loads(4);
+  app.check(2500);
+  change(app, 1200, { 'move-width': '16' });
+  // 2,200 ft at 12 ft, and 1,200 ft at 16.
+  expect(app.figures()).toMatchObject({
+    'so-far-theoretical': '418.00',
+    'so-far-yield': '100.0',
+  });
+});
+
+test('one that is entered after the finish keeps the finish at the lane’s end', async () => {
+  const app = await inspect({ ...LANE, end: '1800' });
+  app.loads(5);
+  app.check(1000);
+  app.loads(5);
+  await app.finish('run-end-planned');
+  change(app, 1200, { 'move-width': '16' });
+  expect(app.figures()).toMatchObject({
+    theoretical: '220.00',
+    yield: '100.0',
+  });
+});
+
+test('one past the planned end goes on from there, into the next day', async () => {
+  const app = await inspect({ ...LANE, end: '400' });
+  app.loads(2);
+  app.check(400);
+  change(app, 600, { 'move-width': '24' });
+  app.loads(3);
+  app.check(800);
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+  await app.finish();
+  expect(carriedOn(app.analysis()).values).toMatchObject({
+    start: 800,
+    width: 24,
+  });
+});
+
+test('its station is offered its zeros, and is corrected in both segments', async () => {
+  const app = await inspect({ ...LANE, start: '10000', end: '13000' });
+  app.loads(2);
+  app.check(10400);
+  change(app, 106, { 'move-width': '24' });
+  await app.answer('station-meant');
+  app.correct('segment', 1, { 'segment-start': '10500' });
+  expect(planOf(app)).toEqual([
+    [10000, 10500, 12],
+    [10500, 13000, 24],
+  ]);
+});
+
+test('one that a check’s loads speak against is asked about', async () => {
+  const app = await inspect(LANE);
+  app.loads(5);
+  app.check(1000);
+  change(app, 200, { 'move-width': '24' });
+  expect(app.question().message).toContain('55.6 %');
+});
+
+test('a new rate may hold for what is left of a lane that the crew has been in', async () => {
+  const app = await inspect({ ...LANE, end: '2000' });
+  const [{ id }] = app.analysis().plan;
+  app.loads(5);
+  app.check(1000);
+  app.move(1000, 'new', 0, { 'move-end': '2000' });
+  app.loads(5);
+  app.check(1000);
+  change(app, 1000, { 'move-rate': '220' });
+  await app.answer('rate-onward');
+  app.loads(4);
+  app.move(1600, id, 1000);
+  app.loads(4);
+  app.check(1600);
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+});
+
+test('changes in any order give the area of their widths, either way along the road', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.boolean(),
+      fc.array(
+        fc.record({
+          from: fc.integer({ min: 0, max: 9 }),
+          length: fc.integer({ min: 1, max: 4 }),
+          width: fc.constantFrom(9, 12, 15),
+        }),
+        { minLength: 1, maxLength: 4 }
+      ),
+      async (up, changes) => {
+        const at = (hundreds) => String(50000 + (up ? 100 : -100) * hundreds);
+        const app = await inspect({ start: at(0), end: at(14), width: '12' });
+        app.loads(7);
+        app.check(at(14));
+        const widths = Array(14).fill(12);
+        for (const { from, length, width } of changes) {
+          widths.fill(width, from, from + length);
+          change(app, at(from), {
+            'change-to': at(from + length),
+            'move-width': String(width),
+          });
+          await insist(app);
+        }
+        expect(app.stretches()[0].areaSf).toBe(
+          widths.reduce((sum, width) => sum + width * 100, 0)
+        );
+      }
+    ),
+    { numRuns: 25 }
+  ));
