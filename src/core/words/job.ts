@@ -4,7 +4,7 @@ export const job = {
   label: 'Job',
   course: 'Course',
   coursePlaceholder: 'Mix or lift',
-  lanePlaceholder: 'Such as NB or R1, if the job has several',
+  lanePlaceholder: 'Optional, such as NB or R1',
   hints: {
     job: 'Days of one job, material and course add up.',
     course: 'Name the mix or lift. Each course has its own totals.',
