@@ -1,6 +1,6 @@
 import { format } from '@/calculation/domain/format';
 import { liftText } from '@/calculation/domain/material/lift';
-import { dotted, present } from '@/core/helpers/lists';
+import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
@@ -13,17 +13,14 @@ import { type Reach, signIn, withReach } from '../road/changes';
 import { reaches } from '../road/pieces';
 import { laneEndOf, type Planned, segmentOf } from '../road/plan';
 import { laneName } from '../wording/places';
-import { nearerStations } from './gate/offers';
 import { analysisAfter, isOff, judged } from './gate/trial';
 import {
-  type BarParser,
   mapChanges,
   type Proposal,
   type RowAnswer,
   type RowChange,
 } from './kind';
 import { withHidden } from './new-segment';
-import { readLift } from './own-lift';
 import { markOf } from './waypoint-text';
 
 const text = words.road.change;
@@ -203,57 +200,4 @@ export function changeAnswers(
   });
   const likely = answers.filter((one) => one.likely);
   return likely[0] ? likely : answers;
-}
-
-/** Reads the move bar as a change of width, depth or rate. That changes the plan, and logs nothing. */
-export function readChange(
-  parser: BarParser,
-  analysis: Analysis
-): ((stamp: Stamp) => Proposal) | null {
-  const typedFt = parser.number('change-from');
-  const toFt = parser.number('change-to', { optional: true });
-  const widthFt = parser.number('move-width');
-  const lift = readLift(parser, 'move', undefined);
-  if (typedFt === null || widthFt === null) return null;
-
-  return (stamp) => {
-    const from = (fromFt: number): Proposal | null => {
-      const change = { mat: { widthFt, ...lift }, fromFt, toFt };
-      const answers = changeAnswers(change, analysis, stamp);
-      if (answers.length < 2) return answers[0]?.change ?? null;
-      const { whichLane: title, lanes: message } = text;
-      return { title, message, answers, cancel: words.common.cancel };
-    };
-    const asTyped = from(typedFt);
-    const crewFt = analysis.path.crew?.stationFt ?? null;
-    const [meantFt] = nearerStations(
-      parser.values['change-from'],
-      typedFt,
-      crewFt
-    );
-    const meant = meantFt !== undefined && from(meantFt);
-    if (asTyped && !meant) return asTyped;
-    const station = shortStation(typedFt);
-    return {
-      title: words.gate.title(
-        station,
-        toFt === null ? undefined : shortStation(toFt)
-      ),
-      message: asTyped ? words.gate.far : text.outside,
-      answers: present([
-        meant && {
-          id: 'station-meant',
-          label: words.gate.use(shortStation(meantFt)),
-          change: meant,
-        },
-        asTyped && {
-          id: 'station-keep',
-          label: words.common.keep(station),
-          change: asTyped,
-        },
-      ]),
-      cancel: words.common.retype,
-      field: 'change-from',
-    };
-  };
 }

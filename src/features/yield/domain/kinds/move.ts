@@ -3,19 +3,17 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import { type Analysis, flawText, segmentInHand } from '../analysis';
-import type { Stamp } from '../record/log';
 import { CHANGED, type Move, NEW_SEGMENT, THE_START } from '../record/move';
 import { except, rowWithId, upsert } from '../record/rows';
-import type { Segment } from '../record/segment';
 import { skipsIn } from '../record/skips';
 import { resumptionsOf } from '../road/moves';
 import { headingOf } from '../road/path';
-import { laneEndOf, laneLabel, segmentOf, widthAt } from '../road/plan';
+import { laneLabel, segmentOf, widthAt } from '../road/plan';
 import { laneName } from '../wording/places';
 import { gate } from './gate';
 import { startGate } from './gate/start';
 import type { Kind, Proposal } from './kind';
-import { changeAnswers, readChange } from './mat-change';
+import { orChanged, readChange } from './mat-change-bar';
 import { planWith, readSegment, withHidden } from './new-segment';
 import { crewBefore, fromText, laneText, markOf } from './waypoint-text';
 
@@ -48,38 +46,6 @@ export function lanesAsked(
     const segment = rowWithId(analysis.plan, id);
     return segment ? { id, name: laneName(segment, analysis), skipped } : [];
   });
-}
-
-/** A new lane that starts where the last was left may be that lane at another width, or lie beside it. */
-function orChanged(
-  made: Omit<Segment, 'id'>,
-  moved: Proposal,
-  analysis: Analysis,
-  stamp: Stamp
-): Proposal {
-  const {
-    startStaFt: fromFt,
-    endStaFt: toFt,
-    widthFt,
-    depthIn,
-    spreadRateLbSy,
-  } = made;
-  const { crew } = analysis.path;
-  // From a lane's planned end, a new segment carries it on anyway.
-  if (crew && laneEndOf(crew.segment)?.stationFt === fromFt) return moved;
-  const mat = { widthFt, depthIn, spreadRateLbSy };
-  const answers = changeAnswers({ mat, fromFt, toFt }, analysis, stamp);
-  const [only, other] = answers;
-  if (!only) return moved;
-  return {
-    title: text.change.orLane(shortStation(fromFt)),
-    message: text.change.orLaneWhy,
-    answers: [
-      ...(other ? answers : [{ ...only, label: text.change.sameLane }]),
-      { id: 'change-none', label: text.change.otherLane, change: moved },
-    ],
-    cancel: words.common.cancel,
-  };
 }
 
 export const MOVE: Kind = {

@@ -1,0 +1,99 @@
+import { present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
+import { shortStation } from '@/roadway/stations';
+
+import type { Analysis } from '../analysis';
+import type { Stamp } from '../record/log';
+import type { Segment } from '../record/segment';
+import { laneEndOf } from '../road/plan';
+import { nearerStations } from './gate/offers';
+import type { BarParser, Proposal } from './kind';
+import { changeAnswers } from './mat-change';
+import { readLift } from './own-lift';
+
+const text = words.road.change;
+
+/** Reads the move bar as a change of width, depth or rate. That changes the plan, and logs nothing. */
+export function readChange(
+  parser: BarParser,
+  analysis: Analysis
+): ((stamp: Stamp) => Proposal) | null {
+  const typedFt = parser.number('change-from');
+  const toFt = parser.number('change-to', { optional: true });
+  const widthFt = parser.number('move-width');
+  const lift = readLift(parser, 'move', undefined);
+  if (typedFt === null || widthFt === null) return null;
+
+  return (stamp) => {
+    const from = (fromFt: number): Proposal | null => {
+      const change = { mat: { widthFt, ...lift }, fromFt, toFt };
+      const answers = changeAnswers(change, analysis, stamp);
+      if (answers.length < 2) return answers[0]?.change ?? null;
+      const { whichLane: title, lanes: message } = text;
+      return { title, message, answers, cancel: words.common.cancel };
+    };
+    const asTyped = from(typedFt);
+    const crewFt = analysis.path.crew?.stationFt ?? null;
+    const [meantFt] = nearerStations(
+      parser.values['change-from'],
+      typedFt,
+      crewFt
+    );
+    const meant = meantFt !== undefined && from(meantFt);
+    if (asTyped && !meant) return asTyped;
+    const station = shortStation(typedFt);
+    return {
+      title: words.gate.title(
+        station,
+        toFt === null ? undefined : shortStation(toFt)
+      ),
+      message: asTyped ? words.gate.far : text.outside,
+      answers: present([
+        meant && {
+          id: 'station-meant',
+          label: words.gate.use(shortStation(meantFt)),
+          change: meant,
+        },
+        asTyped && {
+          id: 'station-keep',
+          label: words.common.keep(station),
+          change: asTyped,
+        },
+      ]),
+      cancel: words.common.retype,
+      field: 'change-from',
+    };
+  };
+}
+
+/** A new lane that starts where the last was left may be that lane at another width, or lie beside it. */
+export function orChanged(
+  made: Omit<Segment, 'id'>,
+  moved: Proposal,
+  analysis: Analysis,
+  stamp: Stamp
+): Proposal {
+  const {
+    startStaFt: fromFt,
+    endStaFt: toFt,
+    widthFt,
+    depthIn,
+    spreadRateLbSy,
+  } = made;
+  const { crew } = analysis.path;
+  // From a lane's planned end, a new segment carries it on anyway.
+  if (crew && laneEndOf(crew.segment)?.stationFt === fromFt) return moved;
+  const mat = { widthFt, depthIn, spreadRateLbSy };
+  const answers = changeAnswers({ mat, fromFt, toFt }, analysis, stamp);
+  const [only, other] = answers;
+  if (!only) return moved;
+  return {
+    title: text.orLane(shortStation(fromFt)),
+    message: text.orLaneWhy,
+    answers: [
+      ...(other ? answers : [{ ...only, label: text.sameLane }]),
+      { id: 'change-none', label: text.otherLane, change: moved },
+    ],
+    cancel: words.common.cancel,
+  };
+}
