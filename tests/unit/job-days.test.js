@@ -134,6 +134,7 @@ describe('a day that cannot be right', () => {
   test.each([
     ['Surfce', 1],
     ['Surfcae', 1],
+    ['Surface course', 1],
     ['Surface 2', 0],
     ['Service', 0],
   ])('in a course named %s is named %d times', (course, count) => {
@@ -158,6 +159,33 @@ describe('a day that cannot be right', () => {
       expect(seenFrom('next', { north, south, next }).text).toContain(why);
     }
   );
+
+  test.each(['NB', 'Northbound', ''])(
+    'that starts inside NB’s last day holds up the total, in the lane “%s”',
+    (lane) => {
+      const one = day(1, { total: '110', lane: 'NB' });
+      const two = day(2, { total: '115', start: '11950', lane });
+      expect(seenFrom('two', { one, two }).text).toContain(
+        'It counts 50.00 ft'
+      );
+    }
+  );
+
+  test('that has another course’s ticket holds up both totals, until one says that both count', () => {
+    const [binder, surface] = ['Binder', 'Surface'].map((course) => ({
+      ...dayOf(outcomeOf(day(1, { total: '110', course })).numbers, {
+        id: course,
+        createdAt: NOW,
+      }),
+      tickets: ['7020'],
+    }));
+    const { open: asked } = jobAround(surface, [binder]);
+    expect(asked.problem).toBe(
+      'It has 1 ticket that Jan 1 · Binder also has: 7020.'
+    );
+    const agreed = { ...surface, agreed: { overlap: asked.doubt.kept } };
+    expect(jobAround(binder, [agreed]).open.problem).toBeNull();
+  });
 
   test('is named beside the total', () => {
     expect(after({ total: '220' }).notes).toEqual([

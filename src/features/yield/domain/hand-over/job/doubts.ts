@@ -6,6 +6,7 @@ import { distanceBetween } from '@/roadway/sections';
 import { shortStation } from '@/roadway/stations';
 
 import type { Day, Span } from './day';
+import { jobKeyOf, mayBeOneLane } from './names';
 
 /** A target further than this from its course's, as a share, may be another course. */
 const FAR_SHARE = 0.15;
@@ -119,7 +120,7 @@ interface Earlier {
   readonly day: Day;
 }
 
-/** The earlier days' road, by lane. */
+/** The earlier days' road by labelled lane and, under no label, where each day ended. */
 type Covered = Map<string, Earlier[]>;
 
 /** The earlier spans that may be in one lane with this one, the latest first. */
@@ -128,22 +129,27 @@ function sameLane(
   { spans, followsId }: Day,
   covered: Covered
 ): Earlier[] {
-  const lane = [...(covered.get(span.key) ?? [])].reverse();
-  if (span.key !== '') return lane;
-  // With no label, the same stations may well be another lane, unless a day starts within one and follows on from none.
-  const source = lane.find(({ day }) => day.id === followsId);
-  const follows = (source ? [source] : lane).some(
-    (one) => one.span.toFt === span.fromFt
-  );
+  const own = span.key === '' ? undefined : covered.get(span.key);
+  if (own) return [...own].reverse();
+  // With no label or a respelt one, the same stations may well be another lane, unless a day starts within one and follows on from none.
+  const ends = (covered.get('') ?? [])
+    .filter((one) => mayBeOneLane(one.span.key, span.key))
+    .reverse();
+  const source = ends.filter(({ day }) => day.id === followsId);
+  const likely = source[0] ? source : ends;
+  const follows = likely.some((one) => one.span.toFt === span.fromFt);
   return span === spans[0] && !follows
-    ? (source ? [source] : lane).filter(
-        (one) => startsWithin(span, one.span) || runsInto(span, one.span)
+    ? likely.filter(
+        (one) =>
+          startsWithin(span, one.span) ||
+          (span.key === '' && runsInto(span, one.span))
       )
     : [];
 }
 
-function nameOf({ date, title }: Day): string {
-  return dotted([dayText(noonOn(date)), title]);
+function nameOf({ date, title, course }: Day, from: Day): string {
+  const other = jobKeyOf(course) !== jobKeyOf(from.course);
+  return dotted([dayText(noonOn(date)), other && course, title]);
 }
 
 function withOverlap(day: Day, covered: Covered): JobDay {
@@ -168,7 +174,7 @@ function withOverlap(day: Day, covered: Covered): JobDay {
         problem: words.job.overlap(
           format.feet(sharedFt),
           span.label,
-          nameOf(other.day),
+          nameOf(other.day, day),
           shortStation(toFt)
         ),
       };
@@ -180,7 +186,10 @@ function withOverlap(day: Day, covered: Covered): JobDay {
 /** `seen` has the day that last counts each ticket. */
 function withRepeats(day: Day, seen: ReadonlyMap<string, Day>): JobDay {
   const shared = day.tickets.filter(
-    (key) => seen.has(key) && !day.agreed.overlap.includes(`[${key}]`)
+    (key) =>
+      ![day, seen.get(key)].some(
+        (one) => one?.agreed.overlap.includes(`[${key}]`) ?? true
+      )
   );
   const other = seen.get(shared[0] ?? '');
   if (!other) return day;
@@ -188,7 +197,7 @@ function withRepeats(day: Day, seen: ReadonlyMap<string, Day>): JobDay {
   return {
     ...day,
     doubt: { kind: 'repeat', withId: other.id, kept, mend: null },
-    problem: words.job.sharedTickets(shared, nameOf(other)),
+    problem: words.job.sharedTickets(shared, nameOf(other, day)),
   };
 }
 
@@ -213,10 +222,15 @@ function withTwin(day: Day, sameDate: readonly Day[]): JobDay {
 }
 
 /** A course's days, in paving order. One in doubt has that for its problem. */
-export function withDoubts(days: readonly Day[]): JobDay[] {
+export function withDoubts(
+  days: readonly Day[],
+  otherCourses: readonly Day[]
+): JobDay[] {
   const far = farTargets(days);
   const covered: Covered = new Map();
-  const seen = new Map<string, Day>();
+  const seen = new Map(
+    otherCourses.flatMap((day) => day.tickets.map((key) => [key, day] as const))
+  );
   return days.map((day, index) => {
     const problem = far.get(day);
     if (day.problem !== null) return day;
@@ -228,11 +242,11 @@ export function withDoubts(days: readonly Day[]): JobDay[] {
       .filter(({ date }) => date === day.date);
     const checked = repeated.doubt ? repeated : withTwin(day, sameDate);
     for (const key of day.tickets) seen.set(key, day);
+    const cover = (key: string, span: Span): void =>
+      void covered.set(key, [...(covered.get(key) ?? []), { span, day }]);
     for (const span of day.spans) {
-      const lane = covered.get(span.key) ?? [];
-      if (span.key !== '' || span === day.spans.at(-1))
-        lane.push({ span, day });
-      covered.set(span.key, lane);
+      if (span.key !== '') cover(span.key, span);
+      if (span === day.spans.at(-1)) cover('', span);
     }
     return checked;
   });

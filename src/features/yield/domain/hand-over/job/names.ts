@@ -25,7 +25,7 @@ export function namesToOffer(used: readonly string[], typed: string): string[] {
   return [...byKey.values()];
 }
 
-/** Whether two names differ by one letter left out, or by the order of their letters. */
+/** Whether two names differ by one letter left out, by a word added, or by the order of their letters. */
 export function isSlipOf(name: string, other: string): boolean {
   const [short = '', long = ''] = [name, other]
     .map(jobKeyOf)
@@ -35,9 +35,19 @@ export function isSlipOf(name: string, other: string): boolean {
   if (short === long || short.length < LEAST_SLIPPED) return false;
   return (
     digits(short) === digits(long) &&
-    (letters(short) === letters(long) ||
+    (long.startsWith(short) ||
+      letters(short) === letters(long) ||
       [...long].some(
         (_, at) => long.slice(0, at) + long.slice(at + 1) === short
       ))
   );
+}
+
+/** Whether one lane's key is blank, or short for the other, as `nb` is for `northbound`. */
+export function mayBeOneLane(key: string, other: string): boolean {
+  const [short = '', long = ''] = [key, other].sort(
+    (a, b) => a.length - b.length
+  );
+  let at = 0;
+  return [...short].every((letter) => (at = long.indexOf(letter, at) + 1) > 0);
 }

@@ -23,7 +23,11 @@ export interface Job {
 /** The open calculation stands in for its own saved version. */
 export function jobAround(open: Day, saved: readonly Day[]): Job {
   const all = courseOf(open, saved).sort(byDate);
-  const days = withDoubts(all.filter(({ unsaved }) => !unsaved));
+  const own = new Set(all.map(({ id }) => id));
+  const days = withDoubts(
+    all.filter(({ unsaved }) => !unsaved),
+    saved.filter(({ id }) => !own.has(id))
+  );
   const alike = saved.find(
     ({ id, course }) => id !== open.id && isSlipOf(course, open.course)
   );
