@@ -76,7 +76,11 @@ export async function inspect(values) {
     },
     onTheWay: (trucks) =>
       editor.edit({
-        values: typedOnTheWay('more-trucks', String(trucks), rows()),
+        values: typedOnTheWay(
+          'more-trucks',
+          String(trucks),
+          editor.getInputs()
+        ),
       }),
   };
   return inspector;

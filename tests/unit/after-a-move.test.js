@@ -159,6 +159,8 @@ describe('a bridge from 110+00 to 112+50 that two lanes cross, remembered late',
     app.loads(6);
     app.check(12450);
     app.move(12450, 'new', 12500, { 'move-width': '12' });
+    await app.answer('way-back');
+    await app.answer('paved-there');
     app.loads(7);
     app.check(10850);
     skip(app, 1, 11250, 11000);
@@ -194,6 +196,7 @@ test('a forecast in a new open lane says which way it goes', async () => {
   app.loads(10);
   app.check(12000);
   app.move(12000, 'new', 12000, { 'move-width': '12' });
+  await app.answer('way-on');
   app.loads(1);
   expect(app.state().outcome.headline.detail).toBe(
     'Loads should reach 122+00.00, up-station'

@@ -9,6 +9,7 @@ import {
 
 import { outcomeOf } from '../support/cases';
 import { open, openCase } from '../support/editor';
+import { inspect } from '../support/inspector';
 import { valueOf } from '../support/records';
 
 const RUN = { start: '0', end: '600', width: '12' };
@@ -277,4 +278,34 @@ test.each([
   expect(app.figures()['to-order']).toBe(order);
   app.add({ kind: 'deduction' }, { 'deduction-quantity': '1' });
   expect(Number(app.figures()['to-order'])).toBe(Number(order) + 1);
+});
+
+describe('a rejected load comes off once', () => {
+  const reject = (app) => {
+    const given = { 'deduction-ticket': app.rows().ticket.at(-1).id };
+    app.add({ kind: 'deduction', given }, {});
+  };
+  const deduct = (app) =>
+    app.add({ kind: 'deduction' }, { 'deduction-quantity': '22' });
+
+  test('where a check held it back as not yet laid', async () => {
+    const app = await inspect({ start: '0', width: '12' });
+    app.loads(6);
+    app.check(1000, { 'check-unlaid': '22' });
+    reject(app);
+    await app.answer('deduction-same');
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+
+  test.each([
+    [reject, deduct],
+    [deduct, reject],
+  ])('where it is also deducted by hand', async (first, second) => {
+    const app = await inspect({ start: '0', width: '12' });
+    app.loads(6);
+    first(app);
+    second(app);
+    await app.answer('deduction-same');
+    expect(app.figures().net).toBe('110.00');
+  });
 });

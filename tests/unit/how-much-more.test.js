@@ -134,7 +134,9 @@ describe('only a new ticket is a truck arriving', () => {
       tickets,
       checks: [{ afterTicket: tickets.length, station: '950' }],
     });
-    app.editor.edit({ values: typedOnTheWay(name, keys, app.state().rows) });
+    app.editor.edit({
+      values: typedOnTheWay(name, keys, app.editor.getInputs()),
+    });
     return {
       ...app,
       left: () => app.state().typed[name],
@@ -187,14 +189,24 @@ test('in Total mode, trucks that a new running total may hold are not counted ag
     checks: [{ afterTicket: 1, station: '1000', runningTotal: '100' }],
   });
   app.editor.edit({
-    values: typedOnTheWay('more-onTheWay', '44', app.state().rows),
+    values: typedOnTheWay('more-onTheWay', '44', app.editor.getInputs()),
   });
   expect(app.figures()['to-order']).toBe('156.00');
   app.add({ kind: 'check' }, { 'check-station': '1440', 'check-total': '144' });
   expect([
     app.state().typed['more-onTheWay'],
     app.figures()['to-order'],
-  ]).toEqual(['', '156.00']);
+  ]).toEqual(['0', '156.00']);
+});
+
+test('in Total mode, a truck that arrives comes off those on the way', async () => {
+  const app = await openCase({ ...LANE, total: '100', 'more-loadSize': '20' });
+  app.editor.edit({
+    values: typedOnTheWay('more-trucks', '3', app.editor.getInputs()),
+  });
+  for (const total of ['1', '12', '120']) app.type({ total });
+  expect(app.state().typed['more-trucks']).toBe('2');
+  expect(app.figures()['to-order']).toBe('140.00');
 });
 
 test('less than a load is called a part load, and its quantity stands once', () => {
@@ -205,3 +217,14 @@ test('less than a load is called a part load, and its quantity stands once', () 
     'atPlan-loads': 'A part load',
   });
 });
+
+test.each(['total', 'tickets'])(
+  'a quantity on the way keeps its point as it is typed, in %s',
+  async (mode) => {
+    const app = await openCase({ ...LANE, mode });
+    app.editor.edit({
+      values: typedOnTheWay('more-onTheWay', '21.', app.editor.getInputs()),
+    });
+    expect(app.state().typed['more-onTheWay']).toBe('21.');
+  }
+);

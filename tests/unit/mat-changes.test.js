@@ -161,3 +161,19 @@ test('changes in any order give the area of their widths, either way along the r
     ),
     { numRuns: 25 }
   ));
+
+test.each([{}, { 'change-to': '3000' }])(
+  'a late width holds past a later rate, and leaves the rates alone: %j',
+  async (typed) => {
+    const app = await inspect(LANE);
+    app.loads(5);
+    app.check(1000);
+    change(app, 1000, { 'move-rate': '220' });
+    app.loads(4);
+    app.check(1600);
+    change(app, 600, { 'move-width': '14', ...typed });
+    // 66 and 51.33 tons at the old rate, and 102.67 at the new.
+    expect(app.figures()['so-far-theoretical']).toBe('220.00');
+    expect(app.figures()['to-order']).toBe('239.56');
+  }
+);

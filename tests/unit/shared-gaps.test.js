@@ -247,3 +247,12 @@ test('a new planned end takes the place of the station to order up to', async ()
   app.correct('segment', 0, { 'segment-end': '3000' });
   expect(app.analysis().forecast.leading.toOrder).toBeCloseTo(330);
 });
+
+test('an open lane from another’s end is asked its way, and then about the bridge', async () => {
+  const app = await afterOneLane(2000, '');
+  await app.answer('way-back');
+  await app.answer('skipped-too');
+  app.loads(9);
+  app.check(0);
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+});

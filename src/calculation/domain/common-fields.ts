@@ -6,7 +6,10 @@ import { field, stored, type ValuesOf } from './fields';
 
 const { choices, fields: labels } = words;
 
-export const WIDTH = field.number(labels.width, LIMITS.width, 'ft');
+export const WIDTH: ReturnType<typeof field.number> = {
+  ...field.number(labels.width, LIMITS.width, 'ft'),
+  suspect: { from: 100, message: words.suspect.wide },
+};
 export const DEPTH = field.number(labels.depth, LIMITS.depth, 'in');
 /** A part's own rate is for its whole lift, whatever the common rate's basis. */
 export const OWN_RATE = field.number(labels.ownRate, LIMITS.rate, 'lbSy');

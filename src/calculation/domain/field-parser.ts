@@ -82,7 +82,12 @@ export function createParser<Values extends CommonValues>(
       field.kind === 'number'
         ? parseWithin(text, options.limit ?? field.limit)
         : parseStation(text, stationStyle);
-    if (parsed.isOk()) return parsed.value;
+    if (parsed.isOk()) {
+      const suspect = field.kind === 'number' && field.suspect;
+      if (suspect && parsed.value >= suspect.from)
+        flag('warning', name, suspect.message);
+      return parsed.value;
+    }
 
     const message = explain(parsed.error, unitLabelOf(field, values));
     if (parsed.error.mendable) rejectOnLeaving(name, message);

@@ -11,6 +11,8 @@ interface NumberField {
   readonly label: string;
   readonly limit: Limit;
   readonly unit: Unit;
+  /** From this value up, it is taken with a warning. */
+  readonly suspect?: { readonly from: number; readonly message: string };
 }
 
 interface StationField {

@@ -9,7 +9,7 @@ export const checks = {
   lastLoads: (count: number): string =>
     count === 1 ? 'Last load' : `Last ${count} loads`,
   lastStretch: 'Last stretch',
-  at: (target: string): string => `the same as ${target}`,
+  at: (target: string): string => `the same as the plan’s ${target}`,
   over: (percent: string): string => `${percent} over`,
   under: (percent: string): string => `${percent} under`,
   placedFor: (net: string, theoretical: string): string =>
@@ -116,7 +116,6 @@ export const more = {
   notAhead: 'No road ahead has that station.',
   atPlan: 'at the plan rate',
   atActual: 'at the rate so far',
-  noneComing: 'With nothing on the way',
   order: 'Order',
   toOrder: 'To order',
   surplus: 'Surplus',

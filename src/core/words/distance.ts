@@ -47,7 +47,7 @@ export const distance = {
   planChanges: (station: string): string =>
     `Holds only to ${station}, where the plan changes. Past that, use How much more in Yield.`,
   checkOver: (percent: string): string =>
-    `The Yield check is ${percent} over its plan rate, so order from How much more there.`,
+    `The Yield check is ${percent} over its plan rate. To order, use its How much more.`,
   startsPast: (station: string): string =>
     `The plan changes at ${station}, before this start. Check the width and the lift.`,
 

@@ -113,6 +113,7 @@ export const misread = {
 
 export const suspect = {
   depth: 'Under 1 in. Did you type feet? Depth is in inches.',
+  wide: '100 ft or more. A missing point, or inches? Width is in feet.',
   thick: 'Thicker than a lift of asphalt. Is it typed right?',
   moisture: 'Under 1 %. For 11 % type 11, not 0.11.',
   rate: 'Under 30 lb/sy. Is this per square foot? The rate is per square yard.',

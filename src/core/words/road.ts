@@ -59,7 +59,7 @@ export const road = {
   },
   onward: {
     title: (rate: string): string => `Is the rest of the plan at ${rate} too?`,
-    message: 'Other road came after this, or is still to come.',
+    message: 'Another lane came after this, or is still to come.',
     yes: 'Yes, from here on',
     no: 'No, only this one',
   },
@@ -166,6 +166,20 @@ export const gate = {
     title: (ticket: string): string => `When did ${ticket} go down?`,
     message: 'Its number is among those of an earlier check.',
     onTime: 'Since the last check',
+  },
+  takenOff: {
+    title: 'Is it already taken off?',
+    unlaid: (quantity: string, station: string): string =>
+      `The check at ${station} holds back ${quantity} as not yet laid.`,
+    twin: (quantity: string): string => `${quantity} is already deducted.`,
+    same: 'Yes, it is the same material',
+    more: 'No, take this off too',
+  },
+  whichWay: {
+    title: (station: string): string => `Which way from ${station}?`,
+    message: 'A lane ends there.',
+    back: (direction: string): string => `Back: ${direction.toLowerCase()}`,
+    on: (direction: string): string => `On: ${direction.toLowerCase()}`,
   },
   lengthened: {
     title: (lane: string): string => `Where did the crew leave ${lane}?`,

@@ -77,8 +77,8 @@ export function createEditor(
     const rows = change.rows
       ? mapValues(state.rows, (list, kind) => change.rows?.[kind] ?? list)
       : state.rows;
-    if (change.rows && rowEntry)
-      form.setValues(rowEntry.followRows(inputsWith(rows)));
+    if ((change.rows ?? change.values) && rowEntry)
+      form.setValues(rowEntry.follow(inputsWith(rows)));
     const inputs = inputsWith(rows);
     // A key in the entry bar changes no result, so it recalculates nothing.
     const stale =

@@ -33,8 +33,8 @@ export interface RowEntry<Types extends ToolTypes = ToolTypes> {
   refresh(editor: Editor<Types>): void;
   /** The inputs without a change that awaits its question, if one does. A draft keeps these. */
   agreed(editor: Editor<Types>): Inputs<Types> | null;
-  /** The form's values that follow from a change of rows. */
-  followRows(inputs: Inputs<Types>): Partial<Types['values']>;
+  /** The form's values that follow from any change. */
+  follow(inputs: Inputs<Types>): Partial<Types['values']>;
 }
 
 /** Which record the editor works on. */

@@ -8,7 +8,6 @@ import { shortStation } from '@/roadway/stations';
 
 import { type Analysis, flawText } from '../analysis';
 import type { Stamp } from '../record/log';
-import { NONE_ON_THE_WAY } from '../record/on-the-way';
 import { except, rowWithId, upsert } from '../record/rows';
 import { withoutItsMoves } from '../road/moves';
 import { laneName } from '../wording/places';
@@ -143,9 +142,7 @@ export const CHECK: Kind = {
           const put = { ...into, check: upsert(into.check, row) };
           return {
             rows: loads === null ? put : countingLoads(put, row.id, loads),
-            values: follows
-              ? { total: inFull(typedTotal), ...NONE_ON_THE_WAY }
-              : undefined,
+            values: follows ? { total: inFull(typedTotal) } : undefined,
           };
         },
       });

@@ -7,7 +7,8 @@ import type { Analysis } from '../analysis';
 import { ticketName } from '../analysis/placed';
 import type { Deduction } from '../record/deduction';
 import { rowWithId, upsert, type YieldRows } from '../record/rows';
-import { type Kind, numberedTable, type RowChange } from './kind';
+import { orTakenOff } from './gate/taken-off';
+import { type Kind, numberedTable, type Proposal } from './kind';
 import { ASKED_FROM, tooHeavy } from './too-heavy';
 
 const { columns } = words.rows;
@@ -62,7 +63,11 @@ export const DEDUCTION: Kind = {
 
   leadsToTicket: (values) => values['deduction-ticket'] !== '',
 
-  read(parser, { inputs: { rows }, unit }, rowId) {
+  read(parser, analysis, rowId) {
+    const {
+      inputs: { rows },
+      unit,
+    } = analysis;
     const reason = parser.value('reason');
     const ticketId = parser.values['deduction-ticket'] || null;
     const typed = parser.number('deduction-quantity');
@@ -74,17 +79,13 @@ export const DEDUCTION: Kind = {
     }
     return (stamp) => {
       const row = { ...stamp(), ...rowWithId(rows.deduction, rowId) };
-      const taking = (quantity: number): RowChange => ({
-        rows: {
-          deduction: upsert(rows.deduction, {
-            ...row,
-            reason,
-            quantity,
-            ticketId,
-            note: parser.values['deduction-note'].trim(),
-          }),
-        },
-      });
+      const note = parser.values['deduction-note'].trim();
+      const taking = (quantity: number): Proposal => {
+        const taken = { ...row, reason, quantity, ticketId, note };
+        return rowId
+          ? { rows: { deduction: upsert(rows.deduction, taken) } }
+          : orTakenOff(taken, analysis);
+      };
       // A night of tickets typed with no point makes `250` of 2.50.
       const slipped =
         typed >= ASKED_FROM &&

@@ -4,7 +4,7 @@ import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
-import { type Analysis, countedOf } from '../analysis';
+import { type Analysis, countedOf, segmentInHand } from '../analysis';
 import { missOf, UNKNOWN, yieldOf } from '../analysis/comparison';
 import type { Stamp } from '../record/log';
 import type { YieldRows } from '../record/rows';
@@ -25,9 +25,10 @@ import { markOf } from './waypoint-text';
 
 const text = words.road.change;
 
-export type Mat = Pick<Segment, 'widthFt' | 'depthIn' | 'spreadRateLbSy'>;
+const MEASURES = ['widthFt', 'depthIn', 'spreadRateLbSy'] as const;
+export type Mat = Pick<Segment, (typeof MEASURES)[number]>;
 
-/** Another width, depth or rate from a station on. With no end, it holds to that of its segment. */
+/** Another width, depth or rate from a station on. With no end, it holds wherever the lane had the old one. */
 interface Change {
   readonly mat: Mat;
   readonly fromFt: number;
@@ -83,42 +84,50 @@ function changedIn(
     one.spreadRateLbSy === old.spreadRateLbSy;
   const rated = (one: Segment): Segment =>
     atOldRate(one) ? { ...one, spreadRateLbSy } : one;
-  const withOwn = (later: (one: Segment) => Segment): YieldRows =>
-    withReach(rows, own, stamp, (one) =>
-      toFt === null && one.startStaFt !== fromFt
-        ? later(one)
-        : {
-            ...one,
-            ...mat,
-            // A taper goes on as planned, unless it is the width that changes.
-            endWidthFt: mat.widthFt === one.widthFt ? one.endWidthFt : null,
-          }
-    );
-  const as = (changed: YieldRows): RowChange => ({
-    rows: changed,
+  // The bar came filled with the crew's mat, so what is left of that is no change.
+  const offered = segmentInHand(analysis) ?? old;
+  const retyped = MEASURES.filter((key) => mat[key] !== offered[key]);
+  const keys = retyped[0] ? retyped : MEASURES;
+  const changed = (one: Segment): Segment =>
+    keys
+      .filter(
+        (key) =>
+          toFt !== null ||
+          one.startStaFt === fromFt ||
+          (one[key] === old[key] &&
+            (key !== 'widthFt' || one.endWidthFt === null))
+      )
+      .reduce(
+        (segment, key) => ({
+          ...segment,
+          [key]: mat[key],
+          // A taper goes on as planned, unless it is the width that changes.
+          ...(key === 'widthFt' &&
+            mat[key] !== one[key] && { endWidthFt: null }),
+        }),
+        one
+      );
+  const inLane = withReach(rows, own, stamp, changed);
+  const now = changed({ ...old, startStaFt: fromFt });
+  const as = (made: YieldRows): RowChange => ({
+    rows: made,
     values: { section: 'segments' },
     title: text.done(shortStation(fromFt)),
     remark: dotted([
-      format.input(mat.widthFt, words.units.ft),
-      liftText(mat, inputs.values),
+      format.input(now.widthFt, words.units.ft),
+      liftText(now, inputs.values),
     ]),
   });
 
-  const here = as(withOwn((one) => one));
+  const here = as(inLane);
   const others = otherLanesAfter(own, analysis).filter((one) =>
     one.lane.some(atOldRate)
   );
-  const more = others[0] ?? lane.slice(old.indexInLane + 1).find(atOldRate);
-  if (
-    toFt !== null ||
-    !spreadRateLbSy ||
-    !more ||
-    atOldRate({ ...old, ...mat })
-  )
+  if (toFt !== null || !spreadRateLbSy || !others[0] || atOldRate(now))
     return here;
   const everywhere = others.reduce(
-    (changed, reach) => withReach(changed, reach, stamp, rated),
-    withOwn(rated)
+    (all, reach) => withReach(all, reach, stamp, rated),
+    inLane
   );
   const { onward } = words.road;
   return {

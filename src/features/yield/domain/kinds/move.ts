@@ -14,7 +14,12 @@ import { gate } from './gate';
 import { startGate } from './gate/start';
 import type { Kind, Proposal } from './kind';
 import { orChanged, readChange } from './mat-change-bar';
-import { planWith, readSegment, withHidden } from './new-segment';
+import {
+  planWith,
+  readSegment,
+  withDirection,
+  withHidden,
+} from './new-segment';
 import { crewBefore, fromText, laneText, markOf } from './waypoint-text';
 
 const text = words.road;
@@ -126,55 +131,60 @@ export const MOVE: Kind = {
           ? except(inputs.rows.segment, plan[0]?.id ?? null)
           : [];
       const goingOn = (startFt: number, past: boolean): Proposal =>
-        withHidden(hidden, (kept) => {
-          const added = made && { ...made, id: segmentId, startStaFt: startFt };
-          return gate({
-            kind: 'move',
-            id,
-            field: 'move-left',
-            keys: parser.values['move-left'],
-            stationFt,
-            beside: startFt === stationFt ? undefined : shortStation(startFt),
-            analysis,
-            stamp,
-            put(rows, stop) {
-              const move: Move = {
+        withDirection(
+          made && { ...made, id: segmentId, startStaFt: startFt },
+          plan,
+          (added) =>
+            withHidden(hidden, (kept) =>
+              gate({
+                kind: 'move',
                 id,
-                order: rowWithId(rows.move, id)?.order ?? order,
-                ...stop,
-                ...(past && { standing: 'pastPlan' }),
-                segmentId,
-                startFt:
-                  added || own || startFt === named?.startStaFt
-                    ? null
-                    : startFt,
-                causeId: null,
-                skips,
-              };
-              const put = {
-                ...rows,
-                move: upsert(rows.move, move),
-                ...(own && {
-                  segment: upsert(rows.segment, {
-                    ...segmentOf(own),
-                    startStaFt: startFt,
-                  }),
-                }),
-              };
-              if (!added || !crew) return { rows: put };
-              const segment = planWith(
-                added,
-                oldLabel.trim(),
-                crew.segment,
-                plan
-              );
-              return {
-                rows: { ...put, segment: [...segment, ...kept] },
-                values: { section: 'segments' },
-              };
-            },
-          });
-        });
+                field: 'move-left',
+                keys: parser.values['move-left'],
+                stationFt,
+                beside:
+                  startFt === stationFt ? undefined : shortStation(startFt),
+                analysis,
+                stamp,
+                put(rows, stop) {
+                  const move: Move = {
+                    id,
+                    order: rowWithId(rows.move, id)?.order ?? order,
+                    ...stop,
+                    ...(past && { standing: 'pastPlan' }),
+                    segmentId,
+                    startFt:
+                      added || own || startFt === named?.startStaFt
+                        ? null
+                        : startFt,
+                    causeId: null,
+                    skips,
+                  };
+                  const put = {
+                    ...rows,
+                    move: upsert(rows.move, move),
+                    ...(own && {
+                      segment: upsert(rows.segment, {
+                        ...segmentOf(own),
+                        startStaFt: startFt,
+                      }),
+                    }),
+                  };
+                  if (!added || !crew) return { rows: put };
+                  const segment = planWith(
+                    added,
+                    oldLabel.trim(),
+                    crew.segment,
+                    plan
+                  );
+                  return {
+                    rows: { ...put, segment: [...segment, ...kept] },
+                    values: { section: 'segments' },
+                  };
+                },
+              })
+            )
+        );
       const keys = parser.values['move-start'];
       const start = {
         keys,

@@ -1,10 +1,17 @@
 import { words } from '@/core/words';
 import { directionOf } from '@/roadway/sections';
+import { shortStation } from '@/roadway/stations';
 
 import { readStations } from '../analysis/section';
 import type { Segment } from '../record/segment';
 import { type Crew, headingOf } from '../road/path';
-import { type Plan, type Planned, segmentOf } from '../road/plan';
+import {
+  laneLabel,
+  nextOf,
+  type Plan,
+  type Planned,
+  segmentOf,
+} from '../road/plan';
 import type { BarParser, Proposal } from './kind';
 import { readLift } from './own-lift';
 
@@ -64,6 +71,44 @@ export function withHidden(
         id: 'hidden-keep',
         label: text.hidden.keep,
         change: proposalFor(hidden),
+      },
+    ],
+    cancel: words.common.cancel,
+  };
+}
+
+/** An open segment from a lane's planned end would carry that lane on, though the crew may well turn back. */
+export function withDirection(
+  added: Segment | null,
+  plan: Plan,
+  proposalFor: (added: Segment | null) => Proposal
+): Proposal {
+  const joins =
+    added?.endStaFt === null &&
+    plan.some(
+      (one) =>
+        one.endStaFt === added.startStaFt &&
+        !nextOf(one) &&
+        directionOf(one.sign) === added.direction &&
+        ['', laneLabel(one)].includes(added.label)
+    );
+  if (!joins) return proposalFor(added);
+  const { title, message, back, on } = words.gate.whichWay;
+  const { direction: named } = words.choices;
+  const direction = added.direction === 'up' ? 'down' : 'up';
+  return {
+    title: title(shortStation(added.startStaFt)),
+    message,
+    answers: [
+      {
+        id: 'way-back',
+        label: back(named[direction]),
+        change: proposalFor({ ...added, direction }),
+      },
+      {
+        id: 'way-on',
+        label: on(named[added.direction]),
+        change: proposalFor(added),
       },
     ],
     cancel: words.common.cancel,

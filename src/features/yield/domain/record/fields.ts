@@ -27,6 +27,8 @@ const MORE_FIELDS = {
   /** What was typed as on the way, and the log's newest `order` at the time. */
   'more-askedFor': stored('yieldInput.onTheWayTyped', field.hidden()),
   'more-askedAfter': stored('yieldInput.onTheWayAfter', field.hidden()),
+  /** The total at the time. */
+  'more-askedAt': stored('yieldInput.onTheWayAtTotal', field.hidden()),
   'more-loadSize': stored(
     'yieldInput.loadSize',
     quantityField(labels.loadSize)

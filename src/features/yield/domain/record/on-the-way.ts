@@ -1,35 +1,55 @@
 import { parseNumber } from '@/roadway/numbers';
 import { exactSum, inFull } from '@/roadway/rounding';
 
-import type { YieldValues } from './fields';
+import { usesTickets, type YieldValues } from './fields';
 import { newestOrder } from './log';
-import type { YieldInputs, YieldRows } from './rows';
+import type { YieldInputs } from './rows';
 
 export type OnTheWayField = 'more-trucks' | 'more-onTheWay';
-
-/** A total does not say which trucks came, so when it changes the question is asked again. */
-export const NONE_ON_THE_WAY = {
-  'more-trucks': '',
-  'more-onTheWay': '',
-  'more-askedFor': '',
-} as const;
 
 /** A new planned end takes the place of an older station to order up to. */
 export const TO_THE_END = { 'more-station': '', 'more-segment': '' } as const;
 
-/** What is on the way is trucks or a quantity, counted from the newest row. */
+const numberIn = (keys: string): number => parseNumber(keys).unwrapOr(0);
+
+/** What is on the way is trucks or a quantity, counted from the newest row or from the total. */
 export function typedOnTheWay(
   name: OnTheWayField,
   keys: string,
-  rows: YieldRows
+  { values, rows }: YieldInputs
 ): Partial<YieldValues> {
   const stamps = [...rows.ticket, ...rows.check].map(({ entered }) => entered);
   return {
-    ...NONE_ON_THE_WAY,
+    'more-trucks': '',
+    'more-onTheWay': '',
     [name]: keys,
     'more-askedFor': keys,
     'more-askedAfter': String(Math.max(newestOrder(rows), ...stamps)),
+    'more-askedAt': inFull(numberIn(values.total)),
   };
+}
+
+function fieldOf(values: YieldValues): OnTheWayField {
+  return values['more-trucks'] === '' ? 'more-onTheWay' : 'more-trucks';
+}
+
+/** In Total, whatever the total has risen by has arrived. With nothing to measure that by, it is asked again. */
+function lessTheRise(asked: number, values: YieldValues): Partial<YieldValues> {
+  const name = fieldOf(values);
+  const byTrucks = name === 'more-trucks';
+  const rise = numberIn(values.total) - numberIn(values['more-askedAt']);
+  if (rise <= 0) return { [name]: values['more-askedFor'] };
+  const loadSize = numberIn(values['more-loadSize']);
+  if (values['more-askedAt'] === '' || (byTrucks && loadSize === 0))
+    return { [name]: '', 'more-askedFor': '' };
+  const left = byTrucks
+    ? asked - Math.round(rise / loadSize)
+    : exactSum([
+        asked,
+        numberIn(values['more-askedAt']),
+        -numberIn(values.total),
+      ]);
+  return { [name]: inFull(Math.max(0, left)) };
 }
 
 /**
@@ -40,13 +60,17 @@ export function stillOnTheWay({
   values,
   rows,
 }: YieldInputs): Partial<YieldValues> {
-  const asked = parseNumber(values['more-askedFor']).unwrapOr(0);
+  const asked = numberIn(values['more-askedFor']);
   if (asked === 0) return {};
+  if (!usesTickets(values)) return lessTheRise(asked, values);
   const after = Number(values['more-askedAfter']);
   const checked = rows.check.findLast(({ entered }) => entered <= after);
   const arrived = rows.ticket.filter(
     ({ entered, order }) => entered > after && order > (checked?.order ?? 0)
   );
+  // As it was typed, since a key such as the point may be its last so far.
+  if (arrived.length === 0)
+    return { [fieldOf(values)]: values['more-askedFor'] };
   if (values['more-trucks'] !== '') {
     return {
       'more-trucks': inFull(Math.max(0, exactSum([asked, -arrived.length]))),
@@ -54,6 +78,6 @@ export function stillOnTheWay({
   }
   const left = exactSum([asked, ...arrived.map(({ quantity }) => -quantity)]);
   // Trucks never weigh just what was said. Less than half of one is none.
-  const none = arrived.length > 0 && left < (asked - left) / arrived.length / 2;
+  const none = left < (asked - left) / arrived.length / 2;
   return { 'more-onTheWay': inFull(none ? 0 : left) };
 }

@@ -160,11 +160,6 @@ export function orderHeadline(analysis: Analysis): Headline | null {
     figure: format.quantity(Math.abs(leading.toOrder), unit),
     rest: more.toStation(targetText(analysis), basis),
     caption: loadsText(leading, forecast, analysis) ?? undefined,
-    // A new total clears what was on the way, which must not pass unseen.
-    detail: onTheWay
-      ? withAreas(`${reaches} ${reach}`, analysis)
-      : analysis.placed.totals.byTicket
-        ? undefined
-        : more.noneComing,
+    detail: onTheWay ? withAreas(`${reaches} ${reach}`, analysis) : undefined,
   };
 }

@@ -24,8 +24,12 @@ export function setUpLine(analysis: Analysis): string {
   if (!segment) return material;
   const { label, startStaFt, widthFt, index } = segment;
   const last = path.points.findLast(({ row }) => row.stationFt !== null);
+  const reached = path.pieces
+    .filter((piece) => piece.segment === segment)
+    .map(({ toFt }) => toFt)
+    .sort((a, b) => Math.abs(a - startStaFt) - Math.abs(b - startStaFt));
   const endStaFt =
-    (last?.kind === 'finish' ? last.at?.stationFt : null) ?? segment.endStaFt;
+    (last?.kind === 'finish' ? reached.at(-1) : null) ?? segment.endStaFt;
   const each = asphalt ? theory?.perSquareFoot[index] : undefined;
   const start = shortStation(startStaFt);
   return dotted([

@@ -33,6 +33,7 @@ const THICKER_LIFT = {
   pcf: { min: ORDINARY_UP_TO, max: 900 },
 };
 const FAR_OVER = 500;
+const MOST_TIMES_CHECKED = 5;
 const NEAR_TARGET = { min: 75, max: 125 };
 
 /** An end this many times lower than its start was hardly meant. */
@@ -177,6 +178,30 @@ function totalWithoutPoint(analysis: Analysis): UnitMistake | null {
   return meant ? missingPoint('total', gross, meant, unit) : null;
 }
 
+/** After a check there is no whole yield to go by, but a total carries on from that check's. */
+function totalSinceCheck(analysis: Analysis): UnitMistake | null {
+  const { unit, placed, inputs, forecast, road } = analysis;
+  const checked = inputs.rows.check.at(-1)?.runningTotal;
+  const keys = inputs.values.total;
+  const typed = !placed.totals.byTicket && inputs.typing !== 'total';
+  if (!typed || !checked || !/^\d{3,}$/.test(keys)) return null;
+  const total = Number(keys);
+  const carriesOn = (meant: number): boolean =>
+    meant >= checked && meant < checked * MOST_TIMES_CHECKED;
+  if (
+    unit === 'tons' &&
+    looksLikePounds(total) &&
+    carriesOn(poundsAsTons(total))
+  )
+    return poundsMistake('total', total);
+  const meant = [0.1, 0.01]
+    .map((by) => exactProduct(total, by))
+    .find(carriesOn);
+  return meant && (road.endless ? meant > checked : !forecast?.shouldReach)
+    ? missingPoint('total', total, meant, unit)
+    : null;
+}
+
 /** Thousands are never on the way, so `4400` was typed as tickets are. */
 function onTheWayWithoutPoint({ inputs, unit }: Analysis): UnitMistake | null {
   const keys = inputs.values['more-onTheWay'];
@@ -184,7 +209,7 @@ function onTheWayWithoutPoint({ inputs, unit }: Analysis): UnitMistake | null {
   const meant = exactProduct(Number(keys), 0.01);
   return {
     ...missingPoint('more-onTheWay', Number(keys), meant, unit),
-    values: typedOnTheWay('more-onTheWay', inFull(meant, 2), inputs.rows),
+    values: typedOnTheWay('more-onTheWay', inFull(meant, 2), inputs),
   };
 }
 
@@ -227,6 +252,7 @@ function rateForOneInch(analysis: Analysis): UnitMistake | null {
 export function unitMistakeOf(analysis: Analysis): UnitMistake | null {
   return (
     perInchMistake(analysis.parser) ??
+    totalSinceCheck(analysis) ??
     totalInPounds(analysis) ??
     pointMistake(analysis.parser, 'more-loadSize') ??
     onTheWayWithoutPoint(analysis) ??

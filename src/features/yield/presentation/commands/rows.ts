@@ -160,5 +160,5 @@ export const ROW_ENTRY: RowEntry<YieldTypes> = {
   close: afterClosing,
   refresh: refreshBar,
   agreed: agreedSetUp,
-  followRows: stillOnTheWay,
+  follow: stillOnTheWay,
 };

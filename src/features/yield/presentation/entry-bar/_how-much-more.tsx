@@ -66,7 +66,7 @@ export function HowMuchMore(): ReactNode {
   const average = useAnalysis(({ placed }) => placed.totals.fullLoad);
   const onTheWay = (name: OnTheWayField) => (keys: string) =>
     editor.edit({
-      values: typedOnTheWay(name, keys, editor.store.getState().rows),
+      values: typedOnTheWay(name, keys, editor.getInputs()),
     });
   const options = {
     'more-trucks': {

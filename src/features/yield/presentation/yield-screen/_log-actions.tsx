@@ -7,7 +7,8 @@ import { Toggle } from '@/core/components/toggle';
 import { words } from '@/core/words';
 import { directionOf } from '@/roadway/sections';
 
-import { isFinished } from '../../domain/analysis';
+import { isFinished, wholeOf } from '../../domain/analysis';
+import { differenceOf, USUAL_LOAD } from '../../domain/analysis/comparison';
 import { headingOf } from '../../domain/road/path';
 import { openRow } from '../commands/rows';
 import { finishSection, resumeSection, turnSegment } from '../commands/section';
@@ -96,6 +97,11 @@ export function LogActions({ jobs }: { readonly jobs: JobStore }): ReactNode {
       isFinished(analysis) ||
       (analysis.stage !== 'whole' && analysis.placed.net !== null)
   );
+  // Near its plan a result asks nothing, though a load may still be to come.
+  const short = useAnalysis(
+    (analysis) =>
+      (differenceOf(wholeOf(analysis)) ?? 0) < -USUAL_LOAD[analysis.unit] / 2
+  );
   return (
     <VStack>
       <HStack>
@@ -104,7 +110,7 @@ export function LogActions({ jobs }: { readonly jobs: JobStore }): ReactNode {
           <AddCheck />
         </UnlessInBar>
       </HStack>
-      {(begun || underWay) && (
+      {(begun || underWay || short) && (
         <HStack>
           <UnlessInBar>
             <HowMuchMoreButton />

@@ -15,7 +15,6 @@ import { tokenStyles, useViewport } from '@/core/tokens';
 import { words } from '@/core/words';
 
 import { isBegun, segmentInHand } from '../../domain/analysis';
-import { NONE_ON_THE_WAY } from '../../domain/record/on-the-way';
 import { setUpLine } from '../../domain/wording/set-up-line';
 import { watchSetUp } from '../commands/set-up';
 import {
@@ -74,7 +73,7 @@ function OwnRate(): ReactNode {
 /** The material and section. On a phone they fold to a line once loads are logged. */
 export function SetUp(): ReactNode {
   const editor = useYieldEditor();
-  const { pad, edit } = editor;
+  const { pad } = editor;
   useEffect(() => watchSetUp(editor), [editor]);
   const { wide } = useViewport();
   const foldable = useHasLoads() && !wide;
@@ -108,15 +107,7 @@ export function SetUp(): ReactNode {
       <HiddenRows of="tickets" />
       <HiddenRows of="total" />
       <HiddenRows of="deductions" />
-      <FieldRow
-        names={['total']}
-        options={{
-          total: {
-            onChange: (total) =>
-              edit({ values: { total, ...NONE_ON_THE_WAY } }),
-          },
-        }}
-      />
+      <FieldRow names={['total']} />
       {!foldable && <HelpLine topic="yield" names={['total']} />}
     </>
   );
