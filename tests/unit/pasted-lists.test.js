@@ -801,3 +801,30 @@ test('“Same” passes over the load that a line calls rejected', () => {
     86.5
   );
 });
+
+test.each([
+  'Ticket 502 never showed up',
+  'Last one went to the Elm St job',
+  'Take off 3 for the driveway',
+])('“%s” above a table is no title', (remark) => {
+  const text = `${remark}\nTicket,Tons\n501,21.52\n502,22.10\n503,20.88`;
+  expect(paste(text).doubted).toContain(1);
+});
+
+test('a delivered column may be a running total', () => {
+  const text =
+    'Ticket,Truck,Ordered,Delivered\n8801,41,30,10\n8802,43,30,20\n8803,44,30,28.5';
+  expect(paste(text, { unit: 'cy', taps: ['Delivered as'] }).net).toBe(28.5);
+});
+
+test('a list of voids alone can count for nothing, and take its ticket out', () => {
+  const rows = paste('Ticket,Tons\n501,21.52\n502,22.10').confirm();
+  const text = 'Ticket,Truck,Tons,Status\n502,15,22.10,Voided';
+  const { dropped, net } = paste(text, { rows, taps: ['Count none'] });
+  expect([dropped.map(({ ticketNo }) => ticketNo), net]).toEqual([['502'], 0]);
+});
+
+test('a count of loads at a weight can be counted', () => {
+  const taps = [{ tap: '22 tons' }, '5 ×', 'Done'];
+  expect(paste('5 loads at 22 tons', { taps }).net).toBe(110);
+});

@@ -48,6 +48,7 @@ export const paste = {
   rowsOf: (kind: string, count: number): string =>
     `${dotted(kind.split(' · ').map((part) => cut(part))) || 'Undated'} (${count})`,
   kindsDone: 'Count the ticked',
+  countNone: 'Count none',
   countAll: 'Count all',
 
   review: (count: number, numbered: boolean): string =>
@@ -57,12 +58,12 @@ export const paste = {
   doubts: {
     otherDay: 'Another record of this job has this ticket number.',
     named: 'Another line mentions this load.',
-    under: 'The heading above may take this load back.',
+    under: 'Under a heading that may mean it was not placed.',
     total: 'The loads here do not add up to this total. Some may be missing.',
     size: 'Not the size of the other loads, or too much for one truck.',
     sum: 'Equals the other loads added up.',
     note: 'Something in this row may change its load. Read it first.',
-    column: 'Tap the other figure if it has yet to come off the load.',
+    column: 'Tap the other figure to deduct it, unless the load is net of it.',
   },
   repeats: {
     already: (): string => 'Already here.',

@@ -97,7 +97,12 @@ function stepsOf({ name, figures: totals }: Column): Column | undefined {
   const rises = rest.every((step, at) =>
     at > 0 && at === rest.length - 1 ? step > 0 : step > first / 2
   );
-  if (!first || !rest[0] || !rises || !says(name, ...QUANTITY, 'total'))
+  if (
+    !first ||
+    !rest[0] ||
+    !rises ||
+    !(says(name, ...QUANTITY, 'total') || /^delivered$/i.test(name))
+  )
     return undefined;
   const fields = figures.map((one) => one?.text ?? '');
   return { name: words.paste.steps(name), fields, figures, holds: 'figure' };

@@ -29,6 +29,11 @@ function withTitles(lines: Line[], least: number, most: number): Line[] {
     !(whole && !unit && !ticketNo && (value < least || value > most)) ||
     Math.abs(value - serial) < NEAR_SERIAL + lines.length ||
     fromScale([value]);
+  const tickets = new Set<unknown>(
+    cellsOf(lines)
+      .filter(({ role, ticketNo }) => role === 'load' && ticketNo)
+      .map(({ ticketNo }) => numberKey(ticketNo))
+  );
   let [above, before] = [0, 0];
 
   return lines.map((line, at): Line => {
@@ -43,8 +48,15 @@ function withTitles(lines: Line[], least: number, most: number): Line[] {
     const agrees = sums.some((sum) =>
       cells.some((one) => agree(sum, one.value))
     );
-    const short = tabled || wording.split(' ').length <= TITLE_WORDS;
-    const titles = at < start && wording && short && !cells.some(likeLoad);
+    // A table's title may be long, but is no sentence.
+    const long = tabled
+      ? line.text.match(/\b[a-z]{2,}\b/g)
+      : wording.split(' ');
+    const short =
+      (long?.length ?? 0) <= (tabled ? TITLE_WORDS - 2 : TITLE_WORDS);
+    const names = namedBy(line).some((key) => tickets.has(key));
+    const titles =
+      at < start && wording && short && !names && !cells.some(likeLoad);
     return (totals && agrees) || titles ? { ...line, form: 'passed' } : line;
   });
 }

@@ -49,8 +49,10 @@ export function withKinds(
     (a, b) => +isOfDay(b.id, pavingDate) - +isOfDay(a.id, pavingDate)
   );
   const on = ticked.length > 0;
-  const label = on ? paste.kindsDone : paste.countAll;
-  const sets = { kinds: on ? ticked : kinds, kindsDone: true };
+  // A lone kind is asked about because it may not count.
+  const all = !on && kinds.length > 1;
+  const label = on ? paste.kindsDone : all ? paste.countAll : paste.countNone;
+  const sets = { kinds: all ? kinds : ticked, kindsDone: true };
   const done = { id: 'paste-kinds-done', label, sets };
   const choice: Choice = { id: 'kind', text: paste.whichRows, options, done };
   return kindsDone ? { lines } : { lines, choice };

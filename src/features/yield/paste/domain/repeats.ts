@@ -20,7 +20,7 @@ export function isWeighed({ quantity }: Pick<Load, 'quantity'>): boolean {
 /** A batched load under a short number, which may be its truck's or start again with each order. */
 function mayRecur({ cell, line, quantity }: Entry): boolean {
   const batched = quantity <= FULL_TRUCK.cy && !isWeighed({ quantity });
-  return batched && cell.ticketNo.length < (line.ticketed ? 3 : 5);
+  return batched && cell.ticketNo.length < (line.ticketed ? 4 : 5);
 }
 
 /** In a message, `#41` may be a truck, which comes round again. */
