@@ -828,3 +828,10 @@ test('a count of loads at a weight can be counted', () => {
   const taps = [{ tap: '22 tons' }, '5 ×', 'Done'];
   expect(paste('5 loads at 22 tons', { taps }).net).toBe(110);
 });
+
+test.each([
+  ['36.50\n14.20\n22.30\n\n35.90\n14.10\n21.80', 44.1],
+  ['21\n22.30\n24\n21.80\n19\n22.10', 66.2],
+])('columns that have come down the page are in doubt', (text, net) => {
+  expect(paste(text)).toMatchObject({ step: 'review', net });
+});

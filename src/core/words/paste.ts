@@ -52,7 +52,7 @@ export const paste = {
   countAll: 'Count all',
 
   review: (count: number, numbered: boolean): string =>
-    `Check ${count === 1 ? 'this line' : `these ${count} lines`}. ${numbered ? 'Tap any number that should count. ' : ''}The whole list comes next.`,
+    `Check ${count === 1 ? 'this line' : `these ${count} lines`}. ${numbered ? 'Tap any number that should count.' : 'Untick any load that should not count.'} The whole list comes next.`,
   reviewed: 'Done',
   hint: 'Tap a number to count it or leave it out.',
   doubts: {
@@ -60,6 +60,7 @@ export const paste = {
     named: 'Another line mentions this load.',
     under: 'Under a heading that may mean it was not placed.',
     total: 'The loads here do not add up to this total. Some may be missing.',
+    other: 'It may be a gross, a tare or a truck’s number.',
     size: 'Not the size of the other loads, or too much for one truck.',
     sum: 'Equals the other loads added up.',
     note: 'Something in this row may change its load. Read it first.',

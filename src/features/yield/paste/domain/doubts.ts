@@ -98,6 +98,25 @@ function underWarning(lines: Line[]): Set<number> {
   return new Set(under.map(({ number }) => number));
 }
 
+/** Columns that have come down the page: a gross and a tare above their net, or a truck above each weight. */
+function unloaded(loads: Cell[]): Set<Cell> {
+  const bare = loads.filter(({ ticketNo }) => !ticketNo);
+  const paired =
+    bare.length > 3 && bare.every(({ whole }, at) => whole === (at % 2 === 0));
+  return new Set(
+    bare.flatMap((one, at) => {
+      const [tare, net] = [bare[at + 1], bare[at + 2]];
+      const gross =
+        bare.length > 3 &&
+        tare &&
+        net &&
+        net.value % 0.25 &&
+        agree(one.value, tare.value + net.value);
+      return gross ? [one, tare] : paired && one.whole ? one : [];
+    })
+  );
+}
+
 /** Doubts a load that another line names, that is no load's size, or that is a sum. */
 export function withDoubts(read: Line[], context: Context): Line[] {
   const loads = cellsOf(read).filter((one) => one.role === 'load' && one.value);
@@ -110,6 +129,7 @@ export function withDoubts(read: Line[], context: Context): Line[] {
   const mixed = exact && loads.some((one) => one.whole && strays(one));
   const lines = withTitles(read, exact ? most / 4 : 0, most);
   const headed = underWarning(lines);
+  const columns = unloaded(loads);
   const mentions = new Map<unknown, Set<string>>();
   for (const line of lines)
     for (const key of namedBy(line))
@@ -133,6 +153,7 @@ export function withDoubts(read: Line[], context: Context): Line[] {
       /^(grand )?totals?$/.test(wording) && net > 0 && value > most;
     if (role === 'off') return totals && form === 'odd' ? 'total' : undefined;
     if (headed.has(number)) return 'under';
+    if (columns.has(cell)) return 'other';
     if (!ticketNo && loads.length > 2 && agree(value * 2, net)) return 'sum';
     const stray = mixed && whole && !ticketNo && form === 'plain';
     const unlike = looksLikePounds(value) !== looksLikePounds(middle);
