@@ -135,7 +135,9 @@ export async function insist(app) {
       app
         .offered()
         .find((id) =>
-          /station-keep|run-extend|progress-paving|paved-there/.test(id)
+          /station-keep|run-extend|progress-paving|paved-there|ticket-arrived/.test(
+            id
+          )
         )
     );
   }

@@ -162,6 +162,7 @@ describe('only a new ticket is a truck arriving', () => {
     const app = await asking('more-onTheWay', '66', Array(6).fill('22'));
     removeRow(app.editor, 'ticket', 't2');
     app.arrive('22');
+    await app.answer('ticket-arrived');
     expect([app.left(), app.figures()['to-order']]).toEqual(['44', '159.50']);
     removeRow(app.editor, 'ticket', app.state().rows.ticket.at(-1).id);
     expect([app.left(), app.figures()['to-order']]).toEqual(['66', '159.50']);

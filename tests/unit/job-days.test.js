@@ -187,6 +187,26 @@ describe('a day that cannot be right', () => {
     expect(jobAround(binder, [agreed]).open.problem).toBeNull();
   });
 
+  test('that was entered twice, once with its lane, holds up the total', () => {
+    const [one, two] = ['', 'NB'].map((lane) => day(1, { total: '110', lane }));
+    expect(seenFrom('two', { one, two }).text).toContain('the same road');
+  });
+
+  test.each([
+    [{ course: 'Top 9.5' }, 'records in “Top 9.5” are not in the total'],
+    [{ width: '11' }, 'figured at 12 ft, and Jan 1 at 11 ft'],
+  ])(
+    'is named by the day that went on from it, once it has %j',
+    (more, why) => {
+      const link = { followsId: 'one', followsAt: '12000', followsWidth: '12' };
+      const one = day(1, { total: '110', course: 'Top', ...more });
+      const two = day(2, { total: '110', course: 'Top', ...link });
+      expect(
+        seenFrom('two', { one, two }).notes.join().replace(/\s/g, ' ')
+      ).toContain(why);
+    }
+  );
+
   test('is named beside the total', () => {
     expect(after({ total: '220' }).notes).toEqual([
       'Jan 1 has a yield of 200.0 %. Check its inputs.',

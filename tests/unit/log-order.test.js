@@ -41,6 +41,15 @@ test('a late ticket is offered to its stretch, with Undo, and the numbers go on'
   expect(app.figures()['so-far-yield']).toBe('66.7');
 });
 
+test('a night’s first ticket, entered late, is offered the first stretch', async () => {
+  const app = await openCase(LANE);
+  ticket(app, '20', '101');
+  app.add({ kind: 'check' }, { 'check-station': '400' });
+  ticket(app, '20', '100');
+  await app.answer('ticket-late');
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+});
+
 test('a late ticket between two stretches is offered to each', async () => {
   const app = await openCase(LANE);
   ticket(app, '20', '104');

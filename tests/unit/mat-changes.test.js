@@ -177,3 +177,18 @@ test.each([{}, { 'change-to': '3000' }])(
     expect(app.figures()['to-order']).toBe('239.56');
   }
 );
+
+test('a change back that is entered again, further on, moves the first', async () => {
+  const app = await inspect(LANE);
+  app.loads(5);
+  app.check(1000);
+  change(app, 1000, { 'change-to': '1400', 'move-width': '15' });
+  app.loads(5);
+  change(app, 1800, { 'move-width': '12' });
+  await app.answer('change-later');
+  expect(planOf(app)).toEqual([
+    [0, 1000, 12],
+    [1000, 1800, 15],
+    [1800, 3000, 12],
+  ]);
+});

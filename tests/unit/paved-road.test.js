@@ -256,6 +256,7 @@ test('7. only a newly arrived ticket takes a truck off what is on the way', () =
       app.onTheWay(9);
       for (const step of steps) {
         if (step === 'arrives' || step === 'back-filled') app.loads(1, '24');
+        await insist(app);
         if (step === 'back-filled')
           moveAcross(
             app.editor,

@@ -640,3 +640,21 @@ describe('the plan', () => {
     }
   );
 });
+
+test.each([
+  ['ticket-retyped', '2', '1'],
+  ['ticket-arrived', '1', '0'],
+])(
+  'a ticket after one was removed is asked about once: %s',
+  async (answer, ...trucks) => {
+    const app = await inspect(OPEN);
+    app.loads(3);
+    app.onTheWay(2);
+    app.remove('ticket', -1);
+    app.loads(1);
+    await app.answer(answer);
+    const first = app.state().typed['more-trucks'];
+    app.loads(1);
+    expect([first, app.state().typed['more-trucks']]).toEqual(trucks);
+  }
+);

@@ -50,6 +50,11 @@ export const road = {
     lanes: 'More than one has that station.',
     inLane: (lane: string): string => `${lane} changed there`,
     outside: 'That is not along a lane that the crew has been in.',
+    ranOn: (mat: string, station: string): string =>
+      `Did ${mat} go on to ${station}?`,
+    already: (station: string): string =>
+      `The plan has it changing at ${station}.`,
+    later: 'Yes, it changed there instead',
     doubt: 'Is this change right?',
     keep: 'Yes, keep it',
     orLane: (station: string): string => `Is it the same lane from ${station}?`,
@@ -166,6 +171,12 @@ export const gate = {
     title: (ticket: string): string => `When did ${ticket} go down?`,
     message: 'Its number is among those of an earlier check.',
     onTime: 'Since the last check',
+  },
+  retyped: {
+    title: 'Is this one of the trucks on the way?',
+    message: 'A ticket has been removed since they were counted.',
+    arrived: 'Yes, it has just come',
+    retyped: 'No, it replaces that ticket',
   },
   takenOff: {
     title: 'Is it already taken off?',

@@ -13,6 +13,7 @@ import { asLog, oldRowsSchema, ROOM, type Shift } from './format-3-log';
 // The defaults serve a damaged record, whose rows are otherwise left as they are.
 const TABLES = `
   ALTER TABLE Calculation ADD COLUMN course TEXT NOT NULL DEFAULT '';
+  ALTER TABLE Calculation ADD COLUMN lane TEXT NOT NULL DEFAULT '';
   ALTER TABLE Draft ADD COLUMN gist TEXT NOT NULL DEFAULT '';
   ALTER TABLE Segment ADD COLUMN direction TEXT NOT NULL DEFAULT 'up';
   ALTER TABLE Ticket ADD COLUMN entered INTEGER NOT NULL DEFAULT 0;

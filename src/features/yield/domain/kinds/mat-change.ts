@@ -7,11 +7,11 @@ import { shortStation } from '@/roadway/stations';
 import { type Analysis, countedOf, segmentInHand } from '../analysis';
 import { missOf, UNKNOWN, yieldOf } from '../analysis/comparison';
 import type { Stamp } from '../record/log';
-import type { YieldRows } from '../record/rows';
+import { upsert, type YieldRows } from '../record/rows';
 import type { Segment } from '../record/segment';
 import { type Reach, signIn, withReach } from '../road/changes';
 import { reaches } from '../road/pieces';
-import { laneEndOf, type Planned, segmentOf } from '../road/plan';
+import { holds, laneEndOf, type Planned, segmentOf } from '../road/plan';
 import { laneName } from '../wording/places';
 import { analysisAfter, isOff, judged } from './gate/trial';
 import {
@@ -33,6 +33,13 @@ interface Change {
   readonly mat: Mat;
   readonly fromFt: number;
   readonly toFt: number | null;
+}
+
+function matText(mat: Mat, values: Analysis['inputs']['values']): string {
+  return dotted([
+    format.input(mat.widthFt, words.units.ft),
+    liftText(mat, values),
+  ]);
 }
 
 /** The lane's segment that goes on from a station. The last one also has the road past its end. */
@@ -113,10 +120,7 @@ function changedIn(
     rows: made,
     values: { section: 'segments' },
     title: text.done(shortStation(fromFt)),
-    remark: dotted([
-      format.input(now.widthFt, words.units.ft),
-      liftText(now, inputs.values),
-    ]),
+    remark: matText(now, inputs.values),
   });
 
   const here = as(inLane);
@@ -136,6 +140,36 @@ function changedIn(
     answers: [
       { id: 'rate-onward', label: onward.yes, change: as(everywhere) },
       { id: 'rate-here', label: onward.no, change: here },
+    ],
+    cancel: words.common.cancel,
+  };
+}
+
+/** A change to what the lane already has there may say that the one before went on for longer. */
+function ranOn(
+  old: Planned,
+  { mat, fromFt, toFt }: Change,
+  { inputs }: Analysis
+): Proposal | null {
+  const before = old.lane[old.indexInLane - 1];
+  const same = MEASURES.every((key) => mat[key] === old[key]);
+  const inside =
+    fromFt !== old.startStaFt && fromFt !== old.endStaFt && holds(old, fromFt);
+  if (!before || !same || !inside || toFt !== null) return null;
+  const segment = [
+    { ...segmentOf(before), endStaFt: fromFt },
+    { ...segmentOf(old), startStaFt: fromFt },
+  ].reduce(upsert, inputs.rows.segment);
+  const station = shortStation(fromFt);
+  return {
+    title: text.ranOn(matText(before, inputs.values), station),
+    message: text.already(shortStation(old.startStaFt)),
+    answers: [
+      {
+        id: 'change-later',
+        label: text.later,
+        change: { rows: { segment }, title: text.done(station) },
+      },
     ],
     cancel: words.common.cancel,
   };
@@ -191,7 +225,8 @@ export function changeAnswers(
   const answers = [...lanes].flatMap((lane, index) => {
     const old = segmentAt(lane, fromFt, analysis);
     if (!old || ((toFt ?? NaN) - fromFt) * signIn(lane, path) <= 0) return [];
-    const proposal = changedIn(old, change, analysis, stamp);
+    const proposal =
+      ranOn(old, change, analysis) ?? changedIn(old, change, analysis, stamp);
     const isCrews = index === 0;
     return {
       id: isCrews ? 'change-here' : `change-${index}`,

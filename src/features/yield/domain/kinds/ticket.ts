@@ -15,8 +15,8 @@ import type { Ticket } from '../record/ticket';
 import { numberKey, offeredNumber } from '../record/ticket-numbers';
 import { isLight, ticketWarning } from '../wording/ticket-warning';
 import { afterFinish } from './gate/finished';
-import { orLate } from './gate/late-ticket';
-import { type Kind, numberedTable, type Proposal } from './kind';
+import { orLate, orRetyped } from './gate/late-ticket';
+import { type Kind, mapChanges, numberedTable, type Proposal } from './kind';
 import { ASKED_FROM, tooHeavy } from './too-heavy';
 
 const { columns, repeat } = words.rows;
@@ -166,7 +166,14 @@ export const TICKET: Kind = {
         if (!other)
           return rowId
             ? { ...added, remark }
-            : orLate(rows, added, afterFinish(analysis, { ...added, remark }));
+            : orLate(
+                rows,
+                added,
+                mapChanges(
+                  afterFinish(analysis, { ...added, remark }),
+                  (change) => orRetyped(inputs, change)
+                )
+              );
         // An old ticket that takes another's number and place is no longer two loads.
         const kept = without(rows, rowId);
         const replaced = { ...other, ...typedRow, note: note || other.note };

@@ -29,6 +29,8 @@ const MORE_FIELDS = {
   'more-askedAfter': stored('yieldInput.onTheWayAfter', field.hidden()),
   /** The total at the time. */
   'more-askedAt': stored('yieldInput.onTheWayAtTotal', field.hidden()),
+  /** How many tickets there were at the time. */
+  'more-askedTickets': stored('yieldInput.onTheWayAtTickets', field.hidden()),
   'more-loadSize': stored(
     'yieldInput.loadSize',
     quantityField(labels.loadSize)
@@ -45,9 +47,10 @@ export const YIELD_FIELDS = {
   sameCourse: stored('yieldInput.sameCourse', field.flag()),
   /** The length that it shares with another day, once the user has said that both count. */
   overlapKept: stored('yieldInput.overlapKept', field.hidden()),
-  /** The record that Next day went on from, and at which station. */
+  /** The record that Next day went on from, with the station and width that it ended at. */
   followsId: stored('yieldInput.followsId', field.hidden()),
   followsAt: stored('yieldInput.followsAtFt', field.hidden()),
+  followsWidth: stored('yieldInput.followsWidthFt', field.hidden()),
   pavingDate: stored('pavingDate', field.hidden()),
   section: stored(
     'yieldInput.sectionType',
@@ -60,10 +63,7 @@ export const YIELD_FIELDS = {
   width: stored('yieldInput.widthFt', WIDTH),
   depth: stored('yieldInput.depthIn', DEPTH),
   /** The Constant section's label. */
-  lane: stored(
-    'yieldInput.lane',
-    field.text(labels.lane, MOST_CHARACTERS.label)
-  ),
+  lane: stored('lane', field.text(labels.lane, MOST_CHARACTERS.label)),
   mode: stored(
     'yieldInput.quantityMode',
     field.choice(choices.mode, ['total', 'tickets'])

@@ -52,6 +52,9 @@ export function offeredNumber(tickets: readonly Ticket[]): string {
   return nextTicketNumber(highest.ticketNo);
 }
 
+/** A number this little below all the rest is of their series. */
+const JUST_BEFORE = 5;
+
 /**
  * The checks that a new ticket may have come before, by its number: the one after
  * the next higher ticket and, where no lower one stands between, the one before that.
@@ -66,12 +69,13 @@ export function placesByNumber(
     (one) =>
       one.order < (higher?.order ?? 0) && above(ticketNo, one.ticketNo) > 0
   );
-  if (!higher || !lower) return [];
+  if (!higher || (!lower && above(higher.ticketNo, ticketNo) > JUST_BEFORE))
+    return [];
   const index = countBefore(checks, higher.order);
   const [before, check] = [checks[index - 1], checks[index]];
   if (!check) return [];
   const own = { check, before: higher };
-  return before && before.order > lower.order
+  return before && before.order > (lower?.order ?? Infinity)
     ? [{ check: before, before }, own]
     : [own];
 }

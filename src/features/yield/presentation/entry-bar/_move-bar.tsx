@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { format } from '@/calculation/domain/format';
 import { OPTIONAL } from '@/calculation/presentation/form/form-field';
 import { Button } from '@/core/components/button';
 import { HStack } from '@/core/components/layout';
 import { Picker } from '@/core/components/picker';
+import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
-import { parseStation, stationKeys } from '@/roadway/stations';
+import { parseStation, shortStation, stationKeys } from '@/roadway/stations';
 
 import { lanesAsked, likelyStart } from '../../domain/kinds/move';
 import { crewBefore } from '../../domain/kinds/waypoint-text';
@@ -56,6 +58,17 @@ function SegmentPicker(): ReactNode {
     return plan.length > 1 || segment.label ? segment.name : text.sameLane;
   }
 
+  function listedAs(value: string): string {
+    const segment = segmentAt(value);
+    if (!segment)
+      return value === CHANGED ? text.change.inList : text.newSegmentInList;
+    return dotted([
+      labelOf(value),
+      plan.length > 1 && text.crewAt(shortStation(segment.startStaFt)),
+      plan.length > 1 && format.input(segment.widthFt, words.units.ft),
+    ]);
+  }
+
   function choose(value: string): void {
     const id = segmentAt(value)?.id ?? value;
     const { 'move-left': left, 'move-start': typed } =
@@ -83,13 +96,7 @@ function SegmentPicker(): ReactNode {
         NEW_SEGMENT,
       ]}
       labelOf={labelOf}
-      listedAs={(value) =>
-        value === NEW_SEGMENT
-          ? text.newSegmentInList
-          : value === CHANGED
-            ? text.change.inList
-            : labelOf(value)
-      }
+      listedAs={listedAs}
       value={index === undefined ? chosen || null : String(index + 1)}
       onChange={choose}
     />

@@ -90,6 +90,7 @@ async function fromLatest(
       course,
       pavingDate,
       followsId: latest.id,
+      followsWidth: String(latest.endWidthFt ?? ''),
       followsAt: String(latest.spans.at(-1)?.toFt ?? ''),
     },
   });

@@ -89,6 +89,22 @@ function retargeted(day: Day, before: Day | undefined): string | null {
     : words.job.retargeted(nameOf(day), own, nameOf(before), other);
 }
 
+/** Likewise, a day that still has the width which the one it went on from has been corrected from. */
+function rewidened(day: Day, days: readonly Day[]): string | null {
+  const source = day.followsId && days.find(({ id }) => id === day.followsId);
+  if (!source || !source.endWidthFt || !day.takenWidthFt) return null;
+  const feet = (widthFt: number): string =>
+    format.input(widthFt, words.units.ft);
+  return source.endWidthFt === day.takenWidthFt
+    ? null
+    : words.job.retargeted(
+        nameOf(day),
+        feet(day.takenWidthFt),
+        nameOf(source),
+        feet(source.endWidthFt)
+      );
+}
+
 /** The latest few of what may be left out, or wrong, among a course's days. */
 export function betweenDays(
   days: readonly Day[]
@@ -102,7 +118,12 @@ export function betweenDays(
     )
   );
   const doubtful = counted[1]
-    ? counted.map((day, at) => farOff(day) ?? retargeted(day, counted[at - 1]))
+    ? counted.map(
+        (day, at) =>
+          farOff(day) ??
+          retargeted(day, counted[at - 1]) ??
+          rewidened(day, counted)
+      )
     : [];
   const edited = days.map((day) => day.edited && words.job.edited(nameOf(day)));
   return mapValues({ gaps, doubtful: [...doubtful, ...edited] }, (all) =>

@@ -13,7 +13,7 @@ import { analyse, type Analysis, countedOf } from '../../analysis';
 import type { Ticket } from '../../record/ticket';
 import { ticketKey } from '../../record/ticket-numbers';
 import { joined } from '../../road/pieces';
-import { laneLabel } from '../../road/plan';
+import { laneLabel, widthAt } from '../../road/plan';
 import { hiddenRowNotes } from '../../wording/notes';
 import { carriedOn } from '../next-day';
 import { pavingDateOf } from './filing';
@@ -64,6 +64,9 @@ export interface Day extends DayIdentity {
   readonly agreed: { readonly course: boolean; readonly overlap: string };
   /** The record that Next day took its start from, while it still starts there. */
   readonly followsId?: string;
+  readonly endWidthFt?: number;
+  /** The width that it took from that record, while it still has it. */
+  readonly takenWidthFt?: number;
   /** It is only a draft, and so no part of any total. */
   readonly unsaved?: boolean;
   /** It has edits that are not saved, and so not counted. */
@@ -139,6 +142,8 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
   const problem = problemOf(analysis);
   const counted = problem === null ? quantitiesOf(analysis) : null;
   const tally = counted && analysis.counted;
+  const last = road.pieces[(tally?.pieces ?? 0) - 1];
+  const firstWidthFt = analysis.plan[0]?.widthFt;
   return {
     id,
     createdAt,
@@ -173,6 +178,9 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
       String(road.pieces[0]?.fromFt) === values.followsAt
         ? values.followsId
         : undefined,
+    endWidthFt: last && widthAt(last.segment, last.toFt),
+    takenWidthFt:
+      String(firstWidthFt) === values.followsWidth ? firstWidthFt : undefined,
     tickets: present(placed.totals.tickets.map(keyBetweenDays)),
     agreed: { course: values.sameCourse, overlap: values.overlapKept },
     next: () => carriedOn(analyse(inputs)),

@@ -147,9 +147,14 @@ function sameLane(
     : [];
 }
 
-function nameOf({ date, title, course }: Day, from: Day): string {
+function nameOf({ date, title, course, spans }: Day, from: Day): string {
   const other = jobKeyOf(course) !== jobKeyOf(from.course);
-  return dotted([dayText(noonOn(date)), other && course, title]);
+  return dotted([
+    dayText(noonOn(date)),
+    other && course,
+    date === from.date && spans[0]?.label,
+    title,
+  ]);
 }
 
 function withOverlap(day: Day, covered: Covered): JobDay {
@@ -204,12 +209,13 @@ function withRepeats(day: Day, seen: ReadonlyMap<string, Day>): JobDay {
 /** Two lanes with no label may have the same stations, but seldom the same quantity too. */
 function withTwin(day: Day, sameDate: readonly Day[]): JobDay {
   const roadOf = ({ spans }: Day): string =>
-    spans.map(({ key, fromFt, toFt }) => [key, fromFt, toFt]).join();
+    spans.map(({ fromFt, toFt }) => [fromFt, toFt]).join();
   const twin = sameDate.find(
     (other) =>
       day.spans[0] &&
       other.counted?.net === day.counted?.net &&
       roadOf(other) === roadOf(day) &&
+      mayBeOneLane(day.spans[0].key, other.spans[0]?.key ?? '') &&
       !day.agreed.overlap.includes(`(${other.id} `)
   );
   if (!twin) return day;

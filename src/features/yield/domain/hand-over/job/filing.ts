@@ -32,7 +32,7 @@ export function filingOf(values: Values, createdAt: string): Filing {
       [
         values.job,
         values.course,
-        values.section === 'constant' ? values.lane : '',
+        values.section === 'segments' ? '' : values.lane,
       ].map((name) => String(name ?? '').trim())
     ),
     date: pavingDateOf(values, createdAt),

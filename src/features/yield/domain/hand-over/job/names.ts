@@ -25,12 +25,13 @@ export function namesToOffer(used: readonly string[], typed: string): string[] {
   return [...byKey.values()];
 }
 
+const digits = (key: string): string => key.replace(/\D/g, '');
+
 /** Whether two names differ by one letter left out, by a word added, or by the order of their letters. */
 export function isSlipOf(name: string, other: string): boolean {
   const [short = '', long = ''] = [name, other]
     .map(jobKeyOf)
     .sort((a, b) => a.length - b.length);
-  const digits = (key: string): string => key.replace(/\D/g, '');
   const letters = (key: string): string => [...key].sort().join('');
   if (short === long || short.length < LEAST_SLIPPED) return false;
   return (
@@ -48,6 +49,7 @@ export function mayBeOneLane(key: string, other: string): boolean {
   const [short = '', long = ''] = [key, other].sort(
     (a, b) => a.length - b.length
   );
+  if (short !== '' && digits(short) !== digits(long)) return false;
   let at = 0;
   return [...short].every((letter) => (at = long.indexOf(letter, at) + 1) > 0);
 }

@@ -16,7 +16,7 @@ export interface Job {
   /** Every record of the open one's date, itself included. */
   readonly today: readonly JobDay[];
   readonly later: readonly JobDay[];
-  /** What its total may be thought to have, but does not: work never saved, and a course named almost as it is. */
+  /** What its total may be thought to have, but does not: work never saved, and a course that it goes on from or is named almost as. */
   readonly apart: readonly string[];
 }
 
@@ -29,7 +29,10 @@ export function jobAround(open: Day, saved: readonly Day[]): Job {
     saved.filter(({ id }) => !own.has(id))
   );
   const alike = saved.find(
-    ({ id, course }) => id !== open.id && isSlipOf(course, open.course)
+    ({ id, course }) =>
+      !own.has(id) &&
+      (isSlipOf(course, open.course) ||
+        (course !== '' && days.some(({ followsId }) => followsId === id)))
   );
   return {
     apart: present([

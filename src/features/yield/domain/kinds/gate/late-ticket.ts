@@ -2,7 +2,7 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import { placedBefore } from '../../record/log';
-import { upsert, type YieldRows } from '../../record/rows';
+import { upsert, type YieldInputs, type YieldRows } from '../../record/rows';
 import { placesByNumber } from '../../record/ticket-numbers';
 import type { Proposal, RowChange } from '../kind';
 
@@ -39,5 +39,41 @@ export function orLate(
     ],
     cancel: words.common.retype,
     field: 'ticket-number',
+  };
+}
+
+/** After a ticket is removed, the next may be that one typed again, and so none of the trucks on the way. */
+export function orRetyped(
+  { values, rows }: YieldInputs,
+  added: RowChange
+): Proposal {
+  const after = Number(values['more-askedAfter']);
+  const older = rows.ticket.filter(({ entered }) => entered <= after).length;
+  const coming = Number(values['more-trucks'] || values['more-onTheWay']) > 0;
+  const { ticket = [] } = added.rows;
+  const newest = ticket.at(-1);
+  if (!newest || !coming || older >= Number(values['more-askedTickets']))
+    return added;
+  const { title, message, arrived, retyped } = words.gate.retyped;
+  const again = upsert(ticket, { ...newest, entered: 0 });
+  return {
+    title,
+    message,
+    answers: [
+      {
+        id: 'ticket-arrived',
+        label: arrived,
+        change: {
+          ...added,
+          values: { ...added.values, 'more-askedTickets': String(older) },
+        },
+      },
+      {
+        id: 'ticket-retyped',
+        label: retyped,
+        change: { ...added, rows: { ...added.rows, ticket: again } },
+      },
+    ],
+    cancel: words.common.cancel,
   };
 }
