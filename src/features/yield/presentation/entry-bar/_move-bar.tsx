@@ -62,11 +62,11 @@ function SegmentPicker(): ReactNode {
     const segment = segmentAt(value);
     if (!segment)
       return value === CHANGED ? text.change.inList : text.newSegmentInList;
-    return dotted([
-      labelOf(value),
-      plan.length > 1 && text.crewAt(shortStation(segment.startStaFt)),
-      plan.length > 1 && format.input(segment.widthFt, words.units.ft),
+    const detail = dotted([
+      text.crewAt(shortStation(segment.startStaFt)),
+      format.input(segment.widthFt, words.units.ft),
     ]);
+    return plan.length > 1 ? `${segment.name}\n${detail}` : labelOf(value);
   }
 
   function choose(value: string): void {
