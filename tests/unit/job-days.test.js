@@ -194,6 +194,7 @@ describe('a day that cannot be right', () => {
 
   test.each([
     [{ course: 'Top 9.5' }, 'records in “Top 9.5” are not in the total'],
+    [{ pavingDate: '2027-01-09' }, 'Jan 2 went on from a record that is not'],
     [{ width: '11' }, 'figured at 12 ft, and Jan 1 at 11 ft'],
   ])(
     'is named by the day that went on from it, once it has %j',
@@ -206,6 +207,13 @@ describe('a day that cannot be right', () => {
       ).toContain(why);
     }
   );
+
+  test('is named by the day that went on from it, once it is in another job', () => {
+    const two = day(2, { total: '110', followsId: 'one', followsAt: '12000' });
+    expect(seenFrom('two', { two }).text).toContain(
+      'some work may be left out'
+    );
+  });
 
   test('is named beside the total', () => {
     expect(after({ total: '220' }).notes).toEqual([

@@ -121,6 +121,8 @@ export const job = {
   withApart: '(some work may be left out: see below)',
   unsaved: (day: string): string =>
     `A record of ${day} has not been saved, and so is not in the total.`,
+  cutOff: (day: string): string =>
+    `${day} went on from a record that is not in the total. Check that one’s job and date.`,
   alike: (course: string): string =>
     `This job’s records in “${course}” are not in the total.`,
   withDoubt: '(with a doubtful day: see below)',

@@ -1,12 +1,11 @@
 import { format } from '@/calculation/domain/format';
-import { dayOf as dayText, noonOn } from '@/core/helpers/dates';
 import { grouped, present } from '@/core/helpers/lists';
 import { mapValues } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import { isPlausible, USUAL_LOAD, yieldOf } from '../../analysis/comparison';
-import type { Day, Span } from './day';
+import { type Day, shortName, type Span } from './day';
 import { sharedBy } from './doubts';
 
 /** A day that starts further past another's end than this, and than so many days' road, is on other road. */
@@ -16,10 +15,6 @@ const RECENT_DAYS = 10;
 const MOST_GAPS = 3;
 /** A mix's Gmm moves its target by less than this share from day to day. */
 const SAME_TARGET = 0.02;
-
-function nameOf({ date }: Day): string {
-  return dayText(noonOn(date));
-}
 
 /** Road that is left out where a day starts a lane a little past its end on a day before. */
 function gapBefore(
@@ -60,8 +55,8 @@ function gapBefore(
   return onward && gapFt > 0 && gapFt <= Math.max(NEAR.feet, NEAR.days * dayFt)
     ? words.job.gap(
         format.feet(gapFt),
-        `${nameOf(last.one)}, ${shortStation(toFt)}`,
-        `${nameOf(day)}, ${shortStation(start.fromFt)}`
+        `${shortName(last.one)}, ${shortStation(toFt)}`,
+        `${shortName(day)}, ${shortStation(start.fromFt)}`
       )
     : null;
 }
@@ -69,7 +64,7 @@ function gapBefore(
 /** A day that is too far from theory to pass unnamed in a total. */
 function farOff(day: Day): string | null {
   return day.counted && !isPlausible(day.counted, USUAL_LOAD.cy)
-    ? words.job.farOff(nameOf(day), format.percent(yieldOf(day.counted)))
+    ? words.job.farOff(shortName(day), format.percent(yieldOf(day.counted)))
     : null;
 }
 
@@ -86,7 +81,7 @@ function retargeted(day: Day, before: Day | undefined): string | null {
   );
   return shared
     ? null
-    : words.job.retargeted(nameOf(day), own, nameOf(before), other);
+    : words.job.retargeted(shortName(day), own, shortName(before), other);
 }
 
 /** Likewise, a day that still has the width which the one it went on from has been corrected from. */
@@ -98,9 +93,9 @@ function rewidened(day: Day, days: readonly Day[]): string | null {
   return source.endWidthFt === day.takenWidthFt
     ? null
     : words.job.retargeted(
-        nameOf(day),
+        shortName(day),
         feet(day.takenWidthFt),
-        nameOf(source),
+        shortName(source),
         feet(source.endWidthFt)
       );
 }
@@ -125,7 +120,9 @@ export function betweenDays(
           rewidened(day, counted)
       )
     : [];
-  const edited = days.map((day) => day.edited && words.job.edited(nameOf(day)));
+  const edited = days.map(
+    (day) => day.edited && words.job.edited(shortName(day))
+  );
   return mapValues({ gaps, doubtful: [...doubtful, ...edited] }, (all) =>
     present(all).slice(-MOST_GAPS)
   );

@@ -4,7 +4,8 @@ import { liftText } from '@/calculation/domain/material/lift';
 import { basisOf } from '@/calculation/domain/material/notes';
 import { problemsOf } from '@/calculation/domain/outcome';
 import type { Template } from '@/calculation/domain/tool';
-import { present } from '@/core/helpers/lists';
+import { dayOf as dayText, noonOn } from '@/core/helpers/dates';
+import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { spreadOf } from '@/roadway/materials';
 import { exactDifference, inFull } from '@/roadway/rounding';
@@ -205,6 +206,12 @@ export function damagedDay(id: string, summary: Summary | null): Day {
     agreed: { course: true, overlap: '' },
     next: null,
   };
+}
+
+/** Its date and, where it keeps to one, its lane. */
+export function shortName({ date, spans }: Day): string {
+  const [label, other] = new Set(spans.map((span) => span.label));
+  return dotted([dayText(noonOn(date)), other === undefined && label]);
 }
 
 /** Paving order: by date, and then by which was made first. */

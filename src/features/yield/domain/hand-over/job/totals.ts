@@ -5,7 +5,7 @@ import { exactSum } from '@/roadway/rounding';
 
 import { type Comparison, UNKNOWN } from '../../analysis/comparison';
 import { courseOf } from './course';
-import { byDate, type Day } from './day';
+import { byDate, type Day, shortName } from './day';
 import { type JobDay, withDoubts } from './doubts';
 import { isSlipOf } from './names';
 
@@ -16,7 +16,7 @@ export interface Job {
   /** Every record of the open one's date, itself included. */
   readonly today: readonly JobDay[];
   readonly later: readonly JobDay[];
-  /** What its total may be thought to have, but does not: work never saved, and a course that it goes on from or is named almost as. */
+  /** What its total may be thought to have, but does not: work never saved, a record that it goes on from, or a course named almost as it is. */
   readonly apart: readonly string[];
 }
 
@@ -34,6 +34,11 @@ export function jobAround(open: Day, saved: readonly Day[]): Job {
       (isSlipOf(course, open.course) ||
         (course !== '' && days.some(({ followsId }) => followsId === id)))
   );
+  const toDate = days.filter(({ date }) => date <= open.date);
+  const counted = new Set(toDate.map(({ id }) => id));
+  const cutOff = toDate.findLast(
+    ({ followsId }) => followsId && !counted.has(followsId)
+  );
   return {
     apart: present([
       ...all.map(
@@ -41,6 +46,7 @@ export function jobAround(open: Day, saved: readonly Day[]): Job {
           unsaved && date <= open.date && words.job.unsaved(dayOf(noonOn(date)))
       ),
       alike && words.job.alike(alike.course),
+      !alike && cutOff && words.job.cutOff(shortName(cutOff)),
     ]),
     open: days.find(({ id }) => id === open.id) ?? open,
     previous: days.filter(({ date }) => date < open.date),
