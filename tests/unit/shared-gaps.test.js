@@ -256,3 +256,30 @@ test('an open lane from another’s end is asked its way, and then about the bri
   app.check(0);
   expect(app.figures()['so-far-yield']).toBe('100.0');
 });
+
+test('a check from a filled gap is offered the way past the road that is done', async () => {
+  const app = await inspect(LANE);
+  const [{ id }] = app.analysis().plan;
+  app.loads(2);
+  app.move(400, id, 600);
+  app.loads(2);
+  app.move(1000, id, 400);
+  app.loads(1);
+  app.check(600);
+  app.loads(5);
+  app.check(2000);
+  expect(app.labelOf('station-move')).toBe('To 6+00, then on from 10+00');
+  await app.answer('station-move');
+  expect(app.figures()['so-far-yield']).toBe('100.0');
+});
+
+test('a late deduction is offered the earlier stretch that has its load', async () => {
+  const app = await inspect(LANE);
+  app.loads(5);
+  app.check(800);
+  app.loads(5);
+  app.check(1800);
+  app.add({ kind: 'deduction' }, { 'deduction-quantity': '22' });
+  app.editor.edit({ rows: app.state().outcome.mistake.rows });
+  expect(app.stretches().map(({ net }) => net)).toEqual([88, 110]);
+});

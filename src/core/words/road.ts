@@ -138,7 +138,7 @@ export const gate = {
     lanes: readonly string[],
     from: string
   ): string =>
-    `${left} to ${leftAt}, then ${lanes.join(' and ')}${lanes.length > 1 ? '' : ` from ${from}`}`,
+    `${left ? `${left} to` : 'To'} ${leftAt}, then ${lanes.join(' and ') || 'on'}${lanes.length > 1 ? '' : ` from ${from}`}`,
   before: (station: string, ticket: string): string =>
     `It came before ${station}${ticket && `, through ${ticket}`}`,
   correct: (station: string): string => `Yes, and correct ${station}`,

@@ -6,8 +6,9 @@ import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../analysis';
 import { differenceOf, LOADS_OFF } from '../analysis/comparison';
-import { between, type Mark } from '../analysis/tallies';
+import { between } from '../analysis/tallies';
 import { sumBetween } from '../analysis/theory';
+import type { Check } from '../record/check';
 import { countBefore, placedBefore } from '../record/log';
 import { rowWithId } from '../record/rows';
 import { countingLoads } from './last-load';
@@ -40,34 +41,34 @@ export function lateLoads({
   };
 }
 
+/** The latest check whose stretch is over by enough to have held a quantity that was entered late. */
+function checkOverBy(
+  taken: number,
+  { marks, theory, placed, inputs }: Analysis
+): Check | undefined {
+  const checks = marks.filter(({ point }) => point.kind === 'check');
+  const over = checks.findLast((mark) => {
+    const { tally } = mark;
+    const by =
+      (tally && differenceOf(between(tally.previous, tally, theory))) ?? 0;
+    // Any night has some stretch a little over, so an earlier one must be over by about this much.
+    return mark === checks.at(-1)
+      ? by > taken / 2
+      : by > (placed.totals.usual ?? 0) / 4 && Math.abs(by - taken) < taken / 2;
+  });
+  return rowWithId(inputs.rows.check, over?.point.row.id);
+}
+
 /** No load has come since the last check, so the extra areas entered after it may be in a stretch before. */
-export function lateAreas({
-  latest,
-  theory,
-  placed,
-  inputs: { rows },
-  areas,
-  marks,
-}: Analysis): UnitMistake | null {
+export function lateAreas(analysis: Analysis): UnitMistake | null {
+  const { latest, theory, placed, areas } = analysis;
+  const { rows } = analysis.inputs;
   if (!latest || !theory || latest.areas === areas.length) return null;
   const taken = sumBetween(theory.onAreas, latest.areas);
   const since = (placed.net ?? 0) - (latest.net ?? 0);
   if (since > 0 || rows.finish.length > 0) return null;
-  const overBy = ({ tally }: Mark): number =>
-    (tally && differenceOf(between(tally.previous, tally, theory))) ?? 0;
-  const checks = marks.filter(({ point }) => point.kind === 'check');
-  const last = checks.at(-1);
-  // Any night has some stretch a little over, so an earlier one must be over by about this much.
-  const fits = (mark: Mark): boolean =>
-    mark === last
-      ? overBy(mark) > taken / 2
-      : overBy(mark) > (placed.totals.usual ?? 0) / 4 &&
-        Math.abs(overBy(mark) - taken) < taken / 2;
-  const check = rowWithId(
-    rows.check,
-    (checks.findLast(fits) ?? last)?.point.row.id
-  );
-  if (!check || (last?.tally?.net ?? 0) <= 0) return null;
+  const check = checkOverBy(taken, analysis) ?? rows.check.at(-1);
+  if (!check || (latest.net ?? 0) <= 0) return null;
   const ids = rows.area.slice(latest.areas).map(({ id }) => id);
   const text = words.checks.lateAreas;
   return {
@@ -79,24 +80,20 @@ export function lateAreas({
   };
 }
 
-/** The last check has more loads than road, and what was deducted before any later ticket would explain that. */
-export function lateDeductions({
-  latest,
-  theory,
-  placed,
-  inputs: { rows },
-  unit,
-}: Analysis): UnitMistake | null {
-  const check = rows.check.at(-1);
-  if (!latest || !check || !theory || rows.finish.length > 0) return null;
+/** A check has more loads than road, and what was deducted after the last, before any later ticket, would explain that. */
+export function lateDeductions(analysis: Analysis): UnitMistake | null {
+  const { latest, placed, unit } = analysis;
+  const { rows } = analysis.inputs;
+  const last = rows.check.at(-1);
+  if (!latest || !last || rows.finish.length > 0) return null;
   const { tickets, inOrder } = placed.totals;
   const late = inOrder.slice(
-    countBefore(inOrder, check.order),
+    countBefore(inOrder, last.order),
     countBefore(inOrder, tickets[latest.loads]?.order ?? Infinity)
   );
   const taken = exactSum(late.map(({ quantity }) => quantity));
-  const over = differenceOf(between(latest.previous, latest, theory)) ?? 0;
-  if (taken === 0 || over <= taken / 2) return null;
+  const check = taken > 0 && checkOverBy(taken, analysis);
+  if (!check) return null;
   const text = words.checks.lateDeductions;
   return {
     text: text.question(

@@ -27,7 +27,7 @@ export interface Road {
 }
 
 /** The road that is done with. A move back onto it begins another pass, with only its own behind it. */
-function thisPass({ points, pieces }: Path): readonly Piece[] {
+export function thisPass({ points, pieces }: Path): readonly Piece[] {
   const move = points.findLast(({ kind }) => kind === 'move');
   if (!move?.onward) return pieces;
   const { segment, stationFt } = move.onward;

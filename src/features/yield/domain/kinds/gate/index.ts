@@ -14,6 +14,7 @@ import { markOf } from '../waypoint-text';
 import { earlierMoves, isSkip } from './earlier-places';
 import { beyondFinish, offersFor } from './offers';
 import { fitsNextLane } from './other-lanes';
+import { pavesTwice } from './paved-twice';
 import {
   type Entry,
   isOff,
@@ -154,6 +155,10 @@ export function gate(entry: Entry): Proposal {
   const gap = late && [late, ...rest].every(({ trial }) => isSkip(trial));
   if (gap && typed.mark.flaw && isOneLane(there, here))
     return { ...late.trial.change, remark: text.placed(lateAt) };
+  if (pavesTwice(entry, typed)) {
+    const lane = here ? laneName(here, analysis) : '';
+    return question(entry, typed, stop, text.paved(lane));
+  }
   if (!typed.fits || isTurned(typed) || fitsNextLane(entry, typed))
     return question(entry, typed, stop, doubtText(typed));
   return late

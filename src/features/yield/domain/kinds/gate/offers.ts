@@ -11,6 +11,7 @@ import { laneName } from '../../wording/places';
 import type { Proposal, RowAnswer } from '../kind';
 import { type Earlier, earlierChecks, earlierMoves } from './earlier-places';
 import { type Moved, movesThatFit } from './other-lanes';
+import { pastPaved } from './paved-twice';
 import {
   type Entry,
   isTurned,
@@ -147,9 +148,10 @@ export function offersFor(
       ? answer('station-meant', text.use(shortStation(meantFt)), trial)
       : [];
   });
-  const [move, otherMove] = (
-    kind === 'move' ? [] : movesThatFit(entry, typed)
-  ).map((moved, index) =>
+  const [move, otherMove] = [
+    ...pastPaved(entry, typed),
+    ...(kind === 'move' ? [] : movesThatFit(entry, typed)),
+  ].map((moved, index) =>
     answer(
       index === 0 ? 'station-move' : 'station-other-move',
       movedLabel(moved),
