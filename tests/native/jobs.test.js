@@ -34,6 +34,13 @@ async function launchOn(id, records) {
   await reopen(id);
 }
 
+test('one day’s spreadsheet says what its job doubts', async () => {
+  await launchOn('wednesday', WEEK);
+  await tap('more-hand-over', 'copy-table');
+  await settle(1000);
+  expect(copied()).toMatch(/It counts 380\.00.ft/);
+});
+
 test('an overlap stops the spreadsheet until one tap mends it, and then the week adds up', async () => {
   await launchOn('wednesday', WEEK);
   await tap('results-toggle');

@@ -83,7 +83,7 @@ describe('a day that cannot be right', () => {
   test('holds up the total where it was entered twice, until both count', () => {
     const one = day(1, { total: '110' });
     const { job, text } = seenFrom('two', { one, two: one });
-    expect(text).toContain('the same road and quantity');
+    expect(text).toContain('the same road');
     const two = { ...one, overlapKept: job.open.doubt.kept };
     expect(seenFrom('two', { one, two }).text).toContain('220.00 tons placed');
   });
@@ -187,8 +187,9 @@ describe('a day that cannot be right', () => {
     expect(jobAround(binder, [agreed]).open.problem).toBeNull();
   });
 
-  test('that was entered twice, once with its lane, holds up the total', () => {
-    const [one, two] = ['', 'NB'].map((lane) => day(1, { total: '110', lane }));
+  test('that was entered twice, with its lane spelt two ways, holds up the total', () => {
+    const one = day(1, { total: '110', lane: 'Left' });
+    const two = day(1, { total: '112', lane: 'Lt' });
     expect(seenFrom('two', { one, two }).text).toContain('the same road');
   });
 

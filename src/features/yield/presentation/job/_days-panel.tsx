@@ -62,7 +62,7 @@ export function DaysPanel({ job, jobs }: DaysPanelProps): ReactNode {
       renderItem={(day) => (
         <DayRow testID="day-row" day={day} today={job.open} />
       )}
-      footer={<Spreadsheets jobs={jobs} />}
+      footer={<Spreadsheets jobs={jobs} scope="job" />}
     />
   );
 }

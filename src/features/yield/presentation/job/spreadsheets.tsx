@@ -10,7 +10,7 @@ import { beforeHandOver } from '@/calculation/presentation/editor/hand-over';
 import { Button } from '@/core/components/button';
 import { HStack, VStack } from '@/core/components/layout';
 import { Toggle } from '@/core/components/toggle';
-import { dotted } from '@/core/helpers/lists';
+import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
 import type { Analysis } from '../../domain/analysis';
@@ -39,19 +39,21 @@ const IDS = {
   job: { table: 'job-table', copy: 'copy-job-table', file: 'share-job-csv' },
 };
 
-/** Copies one table for pasting, or shares it as a file: the open day's or, given the job, its course's. */
+/** Copies one table for pasting, or shares it as a file: the open day's, or its course's. */
 export function Spreadsheets({
   jobs,
+  scope,
 }: {
-  readonly jobs?: JobStore;
+  readonly jobs: JobStore;
+  readonly scope: keyof typeof IDS;
 }): ReactNode {
   const editor = useYieldEditor();
   const { feedback } = editor;
   const [table, setTable] = useState<TableName>('stretches');
   const reading = useRef(false);
   const placed = useAnalysis((analysis) => analysis.placed.gross !== null);
-  const scope = jobs ? 'job' : 'day';
-  if (!jobs && !placed) return null;
+  const all = scope === 'job';
+  if (!all && !placed) return null;
 
   const refuse = (message: string): void =>
     feedback.toast({ tone: 'error', title: text.refused, message });
@@ -67,9 +69,13 @@ export function Spreadsheets({
       lines: linesOf(table, day, its),
     });
     reading.current = true;
-    const read = await (jobs?.read(values, keep) ?? okAsync([]));
+    const read = await (all ? jobs.read(values, keep) : okAsync([]));
+    const saved = await jobs.load(values);
     reading.current = false;
     if (read.isErr()) return feedback.showFault(read.error);
+    if (saved.isErr()) return feedback.showFault(saved.error);
+    // One day can be handed over while its job doubts it, but must say so.
+    const { doubt, problem } = jobOf(editor, saved.value).open;
 
     const job = jobOf(
       editor,
@@ -86,16 +92,18 @@ export function Spreadsheets({
     );
     const sheet = withRemarks(
       days.flatMap(({ id }) => lines.get(id) ?? []),
-      jobs ? [...Object.values(betweenDays(days)).flat(), ...job.apart] : []
+      all
+        ? [...Object.values(betweenDays(days)).flat(), ...job.apart]
+        : present([doubt && problem])
     );
     const { createdAt } = job.open;
     const name = dotted([
-      filingOf(jobs ? { ...values, lane: '' } : values, createdAt).name,
-      !jobs && titleOf(editor.tool, values, createdAt),
+      filingOf(all ? { ...values, lane: '' } : values, createdAt).name,
+      !all && titleOf(editor.tool, values, createdAt),
       text.tables[table],
     ]);
     const fileName = fileNameOf(
-      jobs ? text.jobFile(name) : name,
+      all ? text.jobFile(name) : name,
       days.at(-1)?.date ?? '',
       'csv'
     );
@@ -124,9 +132,9 @@ export function Spreadsheets({
             key={way}
             testID={IDS[scope][way]}
             label={text[scope][way]}
-            glyph={jobs ? undefined : way === 'copy' ? 'table' : 'csv'}
+            glyph={all ? undefined : way === 'copy' ? 'table' : 'csv'}
             grow
-            pinned={jobs !== undefined}
+            pinned={all}
             onPress={() =>
               beforeHandOver(editor, (unadded) => void run(way, unadded))
             }

@@ -23,7 +23,7 @@ export function YieldScreen(): ReactNode {
       details={<JobFields jobs={jobs} />}
       results={<ToDate jobs={jobs} />}
       reportBlocks={jobs.toDate}
-      actions={<Spreadsheets />}
+      actions={<Spreadsheets jobs={jobs} scope="day" />}
       entryBar={<EntryBar />}
     >
       <OpenDoubt jobs={jobs} />

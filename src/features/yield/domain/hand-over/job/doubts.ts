@@ -206,14 +206,17 @@ function withRepeats(day: Day, seen: ReadonlyMap<string, Day>): JobDay {
   };
 }
 
-/** Two lanes with no label may have the same stations, but seldom the same quantity too. */
+/** A record that may have been entered twice. Two lanes with no label may share their stations, but seldom their quantity too. */
 function withTwin(day: Day, sameDate: readonly Day[]): JobDay {
   const roadOf = ({ spans }: Day): string =>
     spans.map(({ fromFt, toFt }) => [fromFt, toFt]).join();
+  const isLabelled = ({ spans }: Day): boolean => Boolean(spans[0]?.key);
   const twin = sameDate.find(
     (other) =>
       day.spans[0] &&
-      other.counted?.net === day.counted?.net &&
+      (other.counted?.net === day.counted?.net ||
+        isLabelled(day) ||
+        isLabelled(other)) &&
       roadOf(other) === roadOf(day) &&
       mayBeOneLane(day.spans[0].key, other.spans[0]?.key ?? '') &&
       !day.agreed.overlap.includes(`(${other.id} `)
