@@ -189,7 +189,7 @@ describe('a day that cannot be right', () => {
 
   test('that was entered twice, with its lane spelt two ways, holds up the total', () => {
     const one = day(1, { total: '110', lane: 'Left' });
-    const two = day(1, { total: '112', lane: 'Lt' });
+    const two = day(1, { total: '112', lane: 'Lt', pavingDate: '2027-01-09' });
     expect(seenFrom('two', { one, two }).text).toContain('the same road');
   });
 

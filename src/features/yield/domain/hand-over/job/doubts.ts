@@ -206,27 +206,29 @@ function withRepeats(day: Day, seen: ReadonlyMap<string, Day>): JobDay {
   };
 }
 
-/** A record that may have been entered twice. Two lanes with no label may share their stations, but seldom their quantity too. */
-function withTwin(day: Day, sameDate: readonly Day[]): JobDay {
+/** A record that may have been entered twice. Two lanes with no label may share their stations, but seldom their date and quantity too. */
+function withTwin(day: Day, earlier: readonly Day[]): JobDay {
   const roadOf = ({ spans }: Day): string =>
     spans.map(({ fromFt, toFt }) => [fromFt, toFt]).join();
-  const isLabelled = ({ spans }: Day): boolean => Boolean(spans[0]?.key);
-  const twin = sameDate.find(
-    (other) =>
-      day.spans[0] &&
-      (other.counted?.net === day.counted?.net ||
-        isLabelled(day) ||
-        isLabelled(other)) &&
+  const [own] = day.spans;
+  const twin = earlier.find((other) => {
+    const [its] = other.spans;
+    if (!own || its?.fromFt !== own.fromFt) return false;
+    const alike =
+      other.date === day.date && other.counted?.net === day.counted?.net;
+    return (
+      (own.key + its.key !== '' || alike) &&
+      mayBeOneLane(own.key, its.key) &&
       roadOf(other) === roadOf(day) &&
-      mayBeOneLane(day.spans[0].key, other.spans[0]?.key ?? '') &&
       !day.agreed.overlap.includes(`(${other.id} `)
-  );
+    );
+  });
   if (!twin) return day;
   const kept = `${day.agreed.overlap}(${twin.id} twin)`;
   return {
     ...day,
     doubt: { kind: 'twin', withId: twin.id, kept, mend: null },
-    problem: words.job.twin,
+    problem: words.job.twin(nameOf(twin, day)),
   };
 }
 
@@ -246,10 +248,9 @@ export function withDoubts(
     if (problem) return { ...day, problem, doubt: { kind: 'course' } };
     const onRoad = withOverlap(day, covered);
     const repeated = onRoad.doubt ? onRoad : withRepeats(day, seen);
-    const sameDate = days
-      .slice(0, index)
-      .filter(({ date }) => date === day.date);
-    const checked = repeated.doubt ? repeated : withTwin(day, sameDate);
+    const checked = repeated.doubt
+      ? repeated
+      : withTwin(day, days.slice(0, index));
     for (const key of day.tickets) seen.set(key, day);
     const cover = (key: string, span: Span): void =>
       void covered.set(key, [...(covered.get(key) ?? []), { span, day }]);
