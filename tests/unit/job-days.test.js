@@ -216,6 +216,19 @@ describe('a day that cannot be right', () => {
     );
   });
 
+  test('leaves a gap that is named, though only the day that went on from it has a lane', () => {
+    const one = day(1, { total: '99', end: '11900' });
+    const two = day(2, {
+      total: '110',
+      lane: 'NB',
+      followsId: 'one',
+      followsAt: '12000',
+    });
+    expect(seenFrom('two', { one, two }).text).toContain(
+      'No day counts the 100.00 ft'
+    );
+  });
+
   test('is named beside the total', () => {
     expect(after({ total: '220' }).notes).toEqual([
       'Jan 1 has a yield of 200.0 %. Check its inputs.',

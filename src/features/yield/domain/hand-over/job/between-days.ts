@@ -7,6 +7,7 @@ import { shortStation } from '@/roadway/stations';
 import { isPlausible, USUAL_LOAD, yieldOf } from '../../analysis/comparison';
 import { type Day, shortName, type Span } from './day';
 import { sharedBy } from './doubts';
+import { mayBeOneLane } from './names';
 
 /** A day that starts further past another's end than this, and than so many days' road, is on other road. */
 const NEAR = { feet: 1000, days: 2 };
@@ -28,7 +29,9 @@ function gapBefore(
   const all = (source[0] ? source : earlier).flatMap((one) =>
     one.spans.map((span) => ({ one, span }))
   );
-  const last = all.findLast(({ span }) => span.key === start.key);
+  const last = all.findLast(({ span: { key } }) =>
+    source[0] ? mayBeOneLane(key, start.key) : key === start.key
+  );
   // A lane with no label may be any.
   const ends = all.filter(
     ({ span: { key } }) => key === start.key || !key || !start.key
