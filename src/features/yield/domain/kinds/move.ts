@@ -8,7 +8,7 @@ import { except, rowWithId, upsert } from '../record/rows';
 import { skipsIn } from '../record/skips';
 import { resumptionsOf } from '../road/moves';
 import { headingOf } from '../road/path';
-import { laneLabel, segmentOf, widthAt } from '../road/plan';
+import { segmentOf, suitsLane, widthAt } from '../road/plan';
 import { laneName } from '../wording/places';
 import { gate } from './gate';
 import { startGate } from './gate/start';
@@ -194,8 +194,7 @@ export const MOVE: Kind = {
         own: own !== null,
       };
       const moved = startGate(start, analysis, rowId, goingOn);
-      const sameLabel =
-        crew && ['', laneLabel(crew.segment)].includes(made?.label ?? '');
+      const sameLabel = crew && suitsLane(made?.label ?? '', crew.segment);
       return made && sameLabel && !rowId && typedFt === stationFt
         ? orChanged(made, moved, analysis, stamp)
         : moved;

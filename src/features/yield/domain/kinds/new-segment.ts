@@ -6,11 +6,11 @@ import { readStations } from '../analysis/section';
 import type { Segment } from '../record/segment';
 import { type Crew, headingOf } from '../road/path';
 import {
-  laneLabel,
   nextOf,
   type Plan,
   type Planned,
   segmentOf,
+  suitsLane,
 } from '../road/plan';
 import type { BarParser, Proposal } from './kind';
 import { readLift } from './own-lift';
@@ -90,7 +90,7 @@ export function withDirection(
         one.endStaFt === added.startStaFt &&
         !nextOf(one) &&
         directionOf(one.sign) === added.direction &&
-        ['', laneLabel(one)].includes(added.label)
+        suitsLane(added.label, one)
     );
   if (!joins) return proposalFor(added);
   const { title, message, back, on } = words.gate.whichWay;

@@ -6,16 +6,16 @@ import { skipsIn } from '../record/skips';
 import type { Path } from './path';
 import { outside, overlaps, type Piece, pieceOf, type Span } from './pieces';
 import {
-  laneLabel,
   lastStationOf,
   type Planned,
   planOf,
   segmentOf,
+  suitsLane,
   widthAt,
 } from './plan';
 
 /** Road that a move skipped, going on in the lane that it left. */
-export interface Gap extends Span {
+export interface SkippedRoad extends Span {
   readonly move: Move;
   /** The segments before it and after it. */
   readonly sides: readonly [Planned, Planned];
@@ -24,14 +24,12 @@ export interface Gap extends Span {
 /** Whether a move made a segment that goes the same way as the one it left, under that label or none. */
 function widens(move: Move, from: Planned, to: Planned): boolean {
   return (
-    to.id === move.id &&
-    from.sign === to.sign &&
-    ['', laneLabel(from)].includes(to.label)
+    to.id === move.id && from.sign === to.sign && suitsLane(to.label, from)
   );
 }
 
 /** A move with no road behind it only says where the work began. */
-export const gapsIn = memoizeOne((points: Path['points']): Gap[] =>
+export const gapsIn = memoizeOne((points: Path['points']): SkippedRoad[] =>
   points.flatMap(({ kind, row, at, onward, pieces }) =>
     kind === 'move' &&
     pieces > 0 &&
@@ -50,13 +48,13 @@ export const gapsIn = memoizeOne((points: Path['points']): Gap[] =>
   )
 );
 
-export function isOwn({ sides }: Gap, lane: Planned['lane']): boolean {
+export function isOwn({ sides }: SkippedRoad, lane: Planned['lane']): boolean {
   return sides.some((side) => side.lane === lane);
 }
 
 /** Whether another lane skips a gap too. Undefined until the user has said. */
 export function isSkippedIn(
-  { move }: Gap,
+  { move }: SkippedRoad,
   lane: Planned['lane']
 ): boolean | undefined {
   const said = skipsIn(move.skips);
@@ -65,7 +63,7 @@ export function isSkippedIn(
 
 /** The other lanes' gaps that a segment skips too. A skip of its own there, as at a skewed bridge, comes first. */
 export const cutsOf = memoizeOne(
-  (points: Path['points']): ((segment: Planned) => readonly Gap[]) => {
+  (points: Path['points']): ((segment: Planned) => readonly SkippedRoad[]) => {
     const gaps = gapsIn(points);
     const shared = gaps.filter(({ move }) => move.skips !== null);
     return ({ lane }) =>
@@ -106,7 +104,10 @@ export const withoutGaps = memoizeOne((path: Path): Path => {
 });
 
 /** A segment as several, with the gaps between them. */
-export function aroundGaps(segment: Segment, gaps: readonly Gap[]): Segment[] {
+export function aroundGaps(
+  segment: Segment,
+  gaps: readonly SkippedRoad[]
+): Segment[] {
   return planOf([segment]).flatMap((planned) => {
     const { startStaFt, endStaFt, endWidthFt, sign } = planned;
     const whole = pieceOf(planned, startStaFt, endStaFt ?? lastStationOf(sign));

@@ -97,6 +97,11 @@ export function laneLabel({ lane }: Planned): string {
   return lane[0]?.label ?? '';
 }
 
+/** Whether a label is that lane's own, or none. */
+export function suitsLane(label: string, segment: Planned): boolean {
+  return label === '' || label === laneLabel(segment);
+}
+
 export function startOf(segment: Planned): Place {
   return { segment, stationFt: segment.startStaFt };
 }

@@ -47,13 +47,13 @@ export function orRetyped(
   { values, rows }: YieldInputs,
   added: RowChange
 ): Proposal {
-  const after = Number(values['more-askedAfter']);
-  const older = rows.ticket.filter(({ entered }) => entered <= after).length;
   const coming = Number(values['more-trucks'] || values['more-onTheWay']) > 0;
   const { ticket = [] } = added.rows;
   const newest = ticket.at(-1);
-  if (!newest || !coming || older >= Number(values['more-askedTickets']))
-    return added;
+  if (!newest || !coming) return added;
+  const after = Number(values['more-askedAfter']);
+  const older = rows.ticket.filter(({ entered }) => entered <= after).length;
+  if (older >= Number(values['more-askedTickets'])) return added;
   const { title, message, arrived, retyped } = words.gate.retyped;
   const again = upsert(ticket, { ...newest, entered: 0 });
   return {

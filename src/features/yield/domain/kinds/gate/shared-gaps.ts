@@ -5,7 +5,7 @@ import { shortStation } from '@/roadway/stations';
 import type { Analysis } from '../../analysis';
 import type { Move } from '../../record/move';
 import { withSkip } from '../../record/skips';
-import { type Gap, gapsIn, isOwn, isSkippedIn } from '../../road/gaps';
+import { gapsIn, isOwn, isSkippedIn, type SkippedRoad } from '../../road/gaps';
 import { overlaps } from '../../road/pieces';
 import type { Planned } from '../../road/plan';
 import { laneName } from '../../wording/places';
@@ -22,14 +22,14 @@ const ROAD_KINDS = ['segment', 'check', 'move', 'finish'] as const;
 
 /** A segment whose road, paved or ahead, goes over another lane's gap. */
 interface Crossing {
-  readonly gap: Gap;
+  readonly gap: SkippedRoad;
   readonly segment: Planned;
 }
 
 /** Those that nothing has settled: no answer, no skip of that lane's own, and no return to fill the gap. */
 function crossingsIn({ path, road }: Analysis): Crossing[] {
   const gaps = gapsIn(path.points);
-  const isFilled = (gap: Gap): boolean =>
+  const isFilled = (gap: SkippedRoad): boolean =>
     path.pieces.some(
       (piece) => isOwn(gap, piece.segment.lane) && overlaps(piece, gap)
     );
@@ -38,7 +38,7 @@ function crossingsIn({ path, road }: Analysis): Crossing[] {
       const others = gaps.filter((gap) => !isOwn(gap, lane));
       return others.flatMap((gap) => {
         const over = pieces.find((piece) => overlaps(piece, gap));
-        const settles = (one: Gap): boolean =>
+        const settles = (one: SkippedRoad): boolean =>
           overlaps(one, gap) &&
           (isOwn(one, lane) || isSkippedIn(one, lane) !== undefined);
         return over && !gaps.some(settles) && !isFilled(gap)
