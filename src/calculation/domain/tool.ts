@@ -37,6 +37,13 @@ export interface Inputs<Types extends ToolTypes = ToolTypes> {
   readonly typing: string | null;
 }
 
+/** The same text in each field, and the very same lists of rows. */
+export function sameInputs(one: Inputs, other: Inputs): boolean {
+  return (['rows', 'values'] as const).every((part) =>
+    Object.keys(one[part]).every((key) => one[part][key] === other[part][key])
+  );
+}
+
 /** What a new calculation starts with, where it is not blank. */
 export interface Template<Types extends ToolTypes = ToolTypes> {
   /** As they are stored, so a station is feet. */

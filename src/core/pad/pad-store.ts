@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { requiredContext } from '../helpers/required-context';
 
@@ -74,7 +75,8 @@ export function createPad(): Pad {
     },
     entered(id, keypadOpen) {
       clearTimeout(closing);
-      store.setState({ active: id, keypadOpen });
+      const now = { active: id, keypadOpen };
+      if (!shallow(store.getState(), now)) store.setState(now);
     },
     close() {
       awaited = null;

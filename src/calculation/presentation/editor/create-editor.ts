@@ -1,5 +1,4 @@
 import { createStore } from 'zustand';
-import { shallow } from 'zustand/shallow';
 
 import type { Feedback } from '@/core/feedback/feedback-store';
 import { mapValues } from '@/core/helpers/records';
@@ -8,7 +7,12 @@ import { createPad } from '@/core/pad/pad-store';
 import type { Bar } from '../../domain/draft';
 import { formValueOf } from '../../domain/form-values';
 import type { Issue, Validation } from '../../domain/outcome';
-import type { Inputs, Rows, Tool } from '../../domain/tool';
+import {
+  type Inputs,
+  type Rows,
+  sameInputs,
+  type Tool,
+} from '../../domain/tool';
 import type { Edit, Editor, EditorState, RowEntry } from './editor';
 import { createForm } from './form';
 import type { InitialState } from './initial-state';
@@ -23,10 +27,6 @@ function marked(validation: Validation | null, submitted = false): Issue[] {
     ),
     ...issues.filter(({ kind }) => kind === 'warning'),
   ];
-}
-
-function sameInputs(one: Inputs, other: Inputs): boolean {
-  return shallow(one.rows, other.rows) && shallow(one.values, other.values);
 }
 
 export function createEditor(

@@ -1,9 +1,12 @@
+import memoizeOne from 'memoize-one';
+
 import {
   createParser,
   type FieldParser,
 } from '@/calculation/domain/field-parser';
 import { format } from '@/calculation/domain/format';
 import { readMaterial } from '@/calculation/domain/material/read';
+import { sameInputs } from '@/calculation/domain/tool';
 import { words } from '@/core/words';
 import {
   type MaterialParams,
@@ -107,7 +110,7 @@ function isShort(whole: Comparison, { totals }: Placed): boolean {
   );
 }
 
-export function analyse(inputs: YieldInputs): Analysis {
+function workOut(inputs: YieldInputs): Analysis {
   const { values, rows } = inputs;
   const parser = { ...createParser(YIELD_FIELDS, inputs), aside: MORE_NAMES };
   const params = readMaterial(parser);
@@ -174,6 +177,15 @@ export function analyse(inputs: YieldInputs): Analysis {
         }),
   };
 }
+
+/** A row is tried, asked about and then added, all on the same inputs. */
+export const analyse: (inputs: YieldInputs) => Analysis = memoizeOne(
+  workOut,
+  ([one], [other]) =>
+    sameInputs(one, other) &&
+    one.typing === other.typing &&
+    one.stationStyle === other.stationStyle
+);
 
 /** The whole section's figures, as far as they are known. */
 export function wholeOf({ whole, theory, placed }: Analysis): Comparison {

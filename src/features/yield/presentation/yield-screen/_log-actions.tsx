@@ -75,14 +75,14 @@ export function Direction(): ReactNode {
   );
 }
 
-/** For what the bar of a new ticket has at hand, so that it stands only once. */
+/** For what the bar has at hand while it goes from tickets to checks and back, so that it stands only once. */
 function UnlessInBar({
   children,
 }: {
   readonly children: ReactNode;
 }): ReactNode {
   const inBar = useEditorState(
-    ({ bar }) => bar?.kind === 'ticket' && bar.rowId === null
+    ({ bar }) => bar?.rowId === null && ['ticket', 'check'].includes(bar.kind)
   );
   return !inBar && children;
 }
