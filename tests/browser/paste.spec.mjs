@@ -97,23 +97,30 @@ test('a longer export marks its old rows, and a changed weight can be undone', a
 test.describe('on a small phone', () => {
   test.use({ viewport: { width: 360, height: 640 } });
 
-  test('every answer is in view', async ({ app }) => {
-    const rows = ['SP-12.5 Surface', 'FC-9.5 Friction'].flatMap((mix) =>
-      ['Delivered', 'In Transit', 'Rejected'].map(
-        (status) => `${mix},${status}`
-      )
-    );
-    await app.paste(
-      [
-        'Ticket,Mix,Status,Tons',
-        ...rows.map((row, at) => `${701 + at},${row},21.5`),
-      ].join('\n')
-    );
-    const answers = app.page.getByTestId(/^paste-kind/);
-    await expect(answers).toHaveCount(7);
-    for (const answer of await answers.all())
-      await expect(answer).toBeInViewport({ ratio: 1 });
-  });
+  const rows = [
+    'SP-12.5 Surface',
+    'FC-9.5 Friction',
+    'SP-19 Base',
+    'SP-9.5',
+  ].flatMap((mix) =>
+    ['Delivered', 'In Transit', 'Rejected', 'Void'].map(
+      (status) => `${mix},${status}`
+    )
+  );
+  for (const kinds of [6, 7, 16]) {
+    test(`each of ${kinds} answers is in view`, async ({ app }) => {
+      await app.paste(
+        [
+          'Ticket,Mix,Status,Tons',
+          ...rows.slice(0, kinds).map((row, at) => `${701 + at},${row},21.5`),
+        ].join('\n')
+      );
+      const answers = app.page.getByTestId(/^paste-kind/);
+      await expect(answers).toHaveCount(kinds + 1);
+      for (const answer of await answers.all())
+        await expect(answer).toBeInViewport({ ratio: 1 });
+    });
+  }
 });
 
 test('the limit of 500 applies to the result', async ({ app }) => {

@@ -26,6 +26,8 @@ interface ButtonProps extends TappableProps {
   readonly grow?: boolean;
   /** For a pinned part of the screen, where text grows less. */
   readonly pinned?: boolean;
+  /** One of many, two to a line, in small type. */
+  readonly dense?: boolean;
 }
 
 /** The app's button. */
@@ -36,6 +38,7 @@ export function Button({
   round,
   grow,
   pinned,
+  dense,
   style,
   ...rest
 }: ButtonProps): ReactNode {
@@ -50,6 +53,7 @@ export function Button({
         styles[look],
         round ? styles.round : styles.labelled,
         grow && styles.grow,
+        dense && styles.dense,
         style,
       ]}
     >
@@ -58,10 +62,10 @@ export function Button({
       )}
       {!round && (
         <Label
-          size={pinned ? 'pinnedRow' : 'row'}
+          size={dense ? 'pinnedCaption' : pinned ? 'pinnedRow' : 'row'}
           tone={INK[look]}
           strong
-          centered
+          centered={rest.role !== 'checkbox'}
           style={styles.label}
         >
           {label}
@@ -89,6 +93,7 @@ const useStyles = tokenStyles(({ color, corner, size, space }) => ({
   round: { borderRadius: corner.round },
   // Its share of the row is its padding, so more buttons fit on one line.
   grow: { flexGrow: 1, paddingHorizontal: space.xs },
+  dense: { flexBasis: '45%', gap: space.xs, paddingHorizontal: space.s },
   label: { flexShrink: 1 },
   plain: { backgroundColor: color.plate },
   destructive: { backgroundColor: color.plate },
