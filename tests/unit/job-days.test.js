@@ -181,7 +181,7 @@ describe('a day that cannot be right', () => {
     }));
     const { open: asked } = jobAround(surface, [binder]);
     expect(asked.problem).toBe(
-      'It has 1 ticket that Jan 1 · Binder also has: 7020.'
+      'It has 1 ticket that another record of Jan 1 · Binder also has: 7020.'
     );
     const agreed = { ...surface, agreed: { overlap: asked.doubt.kept } };
     expect(jobAround(binder, [agreed]).open.problem).toBeNull();
@@ -467,6 +467,15 @@ describe('Next day', () => {
       const { text, rows } = seenFrom('north', { north });
       expect(text).toMatch(/^J · NB · Jan 4/);
       expect(rows('stretches')[0].Lane).toBe('NB');
+      expect(rows('tickets')[0].Lane).toBe('NB');
+    });
+
+    test('goes on in the open one’s lane, unasked, where both are named', async () => {
+      const app = await tapped('north', {
+        north: lane('NB', 4, '0', '1000'),
+        south: lane('SB', 5, '0', '2500'),
+      });
+      expect(app.started()).toMatchObject({ lane: 'NB', start: 1000 });
     });
 
     test('never takes the other lane’s next day for its own', async () => {

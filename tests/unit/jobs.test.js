@@ -211,7 +211,7 @@ test('an unfinished day counts to its latest check, and is marked', async () => 
     'previous-area-sy': '1320.00',
     'previous-theoretical': '108.90',
     notes: [
-      'Jan 4, 2027: Unfinished, and counted to 109+90.00. That leaves out 21.98 tons delivered.',
+      'Jan 4, 2027 · R1: Unfinished, and counted to 109+90.00. That leaves out 21.98 tons delivered.',
       'Jan 5, 2027: Unfinished, with no check to count to. That leaves out 20.00 tons delivered.',
     ],
   });

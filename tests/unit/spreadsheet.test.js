@@ -84,9 +84,9 @@ describe('a night’s file holds one table, whose rows say whose they are', () =
     const lines = linesIn('tickets');
     expect(lines).toHaveLength(1 + FIRST.tickets.length + 1);
     expect([lines[0], lines[1], lines.at(-1)]).toEqual([
-      'Date,Kind,Ticket,Quantity (tons),Reason,Note,Job,Course,Material,Disclaimer',
-      `2027-01-04,Ticket,481001,21.62,,,${OWNER},${SHORT}`,
-      `2027-01-04,Deduction,481017,-21.91,Returned,,${OWNER},${SHORT}`,
+      'Date,Kind,Ticket,Quantity (tons),Reason,Note,Job,Course,Material,Lane,Disclaimer',
+      `2027-01-04,Ticket,481001,21.62,,,${OWNER},,${SHORT}`,
+      `2027-01-04,Deduction,481017,-21.91,Returned,,${OWNER},,${SHORT}`,
     ]);
   });
 });

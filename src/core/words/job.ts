@@ -70,6 +70,7 @@ export const job = {
       'Remove each from one of the two. If they are different loads, both count.',
     twin: 'If it was entered twice, delete one on Home. If this is another lane, both count.',
   },
+  another: (day: string): string => `another record of ${day}`,
   twin: (day: string): string => `It has the same road as ${day}.`,
   edited: (day: string): string =>
     `${day} has edits that are not saved, and so not in the total.`,

@@ -40,7 +40,7 @@ export function createEditor(
   );
   const barNames = Object.keys(blankBar);
   const pad = createPad();
-  const view = createView(pad);
+  const view = createView(pad, feedback);
   const form = createForm(initial.inputs.values);
   const barForm = createForm({ ...blankBar, ...initial.barValues });
   const store = createStore<EditorState>(() => ({

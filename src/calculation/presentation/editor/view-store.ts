@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
+import type { Feedback } from '@/core/feedback/feedback-store';
 import type { Pad } from '@/core/pad/pad-store';
 
 interface ViewState {
@@ -28,7 +29,7 @@ const FORM_ONLY: ViewState = {
   panel: null,
 };
 
-export function createView(pad: Pad): EditorView {
+export function createView(pad: Pad, feedback: Feedback): EditorView {
   const store = createStore<ViewState>(() => FORM_ONLY);
   return {
     store,
@@ -38,6 +39,8 @@ export function createView(pad: Pad): EditorView {
     },
     showPanel(panel) {
       pad.close();
+      // It would move over the panel's title.
+      feedback.toast(null);
       store.setState({ panel });
     },
     askSideQuestion: () => store.setState({ ...FORM_ONLY, sideQuestion: true }),

@@ -6,6 +6,7 @@ import { ranOnTo } from '../../domain/analysis';
 import type { Day } from '../../domain/hand-over/job/day';
 import { dayName, endText } from '../../domain/hand-over/job/describe';
 import { type JobDay, lastCarryingOn } from '../../domain/hand-over/job/doubts';
+import { jobKeyOf, mayBeOneLane } from '../../domain/hand-over/job/names';
 import { allDays, type Job } from '../../domain/hand-over/job/totals';
 import { afterClosing } from '../commands/commit';
 import { finishSection } from '../commands/section';
@@ -21,7 +22,7 @@ export interface NextDaySteps {
   start(template: Template): void;
 }
 
-/** The course's latest day or, where that is on other road, the one that the user picks. */
+/** The latest day of the open one's named lane, or else the course's. Where that is on other road, the user picks. */
 async function dayToFollow(
   editor: YieldEditor,
   job: Job
@@ -29,7 +30,8 @@ async function dayToFollow(
   const days = allDays(job);
   const latest = days.at(-1) ?? job.open;
   const own = lastCarryingOn(job.open, days.slice(days.indexOf(job.open) + 1));
-  if (own === latest) return latest;
+  const apart = !mayBeOneLane(jobKeyOf(own.lane), jobKeyOf(latest.lane));
+  if (own === latest || apart) return own;
   const choices = { 'next-day-own': own, 'next-day-latest': latest };
   const answer = await editor.feedback.ask({
     ...words.job.goOnFrom,

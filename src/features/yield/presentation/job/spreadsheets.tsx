@@ -1,4 +1,3 @@
-import { okAsync } from 'neverthrow';
 import { type ReactNode, useRef, useState } from 'react';
 
 import { copyText } from '@/calculation/data/clipboard';
@@ -69,23 +68,24 @@ export function Spreadsheets({
       lines: linesOf(table, day, its),
     });
     reading.current = true;
-    const read = await (all ? jobs.read(values, keep) : okAsync([]));
-    const saved = await jobs.load(values);
+    const read = await (all
+      ? jobs.read(values, keep)
+      : jobs.load(values).map((days) => days.map((day) => keep(day, null))));
     reading.current = false;
     if (read.isErr()) return feedback.showFault(read.error);
-    if (saved.isErr()) return feedback.showFault(saved.error);
-    // One day can be handed over while its job doubts it, but must say so.
-    const { doubt, problem } = jobOf(editor, saved.value).open;
 
     const job = jobOf(
       editor,
       read.value.map(({ day }) => day)
     );
-    const days = allDays(job);
+    // One day can be handed over while its job doubts it, but must say so.
+    const { doubt, problem } = job.open;
+    const open = !all && doubt ? { ...job.open, problem: null } : job.open;
+    const days = all ? allDays(job) : [open];
     const [broken] = withProblems(days);
     if (broken) return refuse(problemText(broken));
     const lines = new Map(
-      [...read.value, keep(job.open, analysis)].map((one) => [
+      [...read.value, keep(open, analysis)].map((one) => [
         one.day.id,
         one.lines,
       ])

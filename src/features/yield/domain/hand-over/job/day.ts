@@ -43,6 +43,8 @@ export interface Day extends DayIdentity {
   readonly date: string;
   readonly title: string;
   readonly course: string;
+  /** The label of its lane, where it keeps to one. */
+  readonly lane: string;
   /** Null where there is nothing to count yet, or there is a problem. */
   readonly counted: Quantities | null;
   /** Mid-shift: the station that it counts to, and what was entered since. */
@@ -145,6 +147,12 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
   const tally = counted && analysis.counted;
   const last = road.pieces[(tally?.pieces ?? 0) - 1];
   const firstWidthFt = analysis.plan[0]?.widthFt;
+  const paved = joined(road.pieces.slice(0, tally?.pieces ?? 0));
+  const [lane = '', otherLane] = new Set(
+    (paved[0] ? paved.map(({ segment }) => segment) : analysis.plan).map(
+      laneLabel
+    )
+  );
   return {
     id,
     createdAt,
@@ -153,6 +161,7 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
     date: pavingDateOf(values, createdAt),
     title: values.title.trim(),
     course: values.course.trim(),
+    lane: otherLane === undefined ? lane : '',
     unfinished:
       stage === 'paving'
         ? {
@@ -167,14 +176,12 @@ export function dayOf(analysis: Analysis, { id, createdAt }: DayIdentity): Day {
     basis: basisOf(params),
     targets: targetsOf(analysis),
     gmm: params?.method === 'thicknessGmm' ? params.gmm : null,
-    spans: joined(road.pieces.slice(0, tally?.pieces ?? 0)).map(
-      ({ segment, fromFt, toFt }) => ({
-        label: laneLabel(segment),
-        key: jobKeyOf(laneLabel(segment)),
-        fromFt,
-        toFt,
-      })
-    ),
+    spans: paved.map(({ segment, fromFt, toFt }) => ({
+      label: laneLabel(segment),
+      key: jobKeyOf(laneLabel(segment)),
+      fromFt,
+      toFt,
+    })),
     followsId:
       String(road.pieces[0]?.fromFt) === values.followsAt
         ? values.followsId
@@ -195,6 +202,7 @@ export function damagedDay(id: string, summary: Summary | null): Day {
     date: summary ? pavingDateOf(summary.inputs, summary.createdAt) : '',
     title: summary?.title.trim() ?? '',
     course: summary?.inputs.course?.trim() ?? '',
+    lane: '',
     counted: null,
     unfinished: null,
     problem: words.job.damaged,
@@ -208,10 +216,8 @@ export function damagedDay(id: string, summary: Summary | null): Day {
   };
 }
 
-/** Its date and, where it keeps to one, its lane. */
-export function shortName({ date, spans }: Day): string {
-  const [label, other] = new Set(spans.map((span) => span.label));
-  return dotted([dayText(noonOn(date)), other === undefined && label]);
+export function shortName({ date, lane }: Day): string {
+  return dotted([dayText(noonOn(date)), lane]);
 }
 
 /** Paving order: by date, and then by which was made first. */

@@ -22,7 +22,7 @@ import {
 import { figuresOf } from '../../wording/figures';
 import { sinceText } from '../../wording/headline';
 import { betweenDays } from './between-days';
-import type { Day } from './day';
+import type { Day, Span } from './day';
 import { dateCount, daysToDate, type Job, sumOf, withProblems } from './totals';
 
 const text = words.job;
@@ -31,25 +31,32 @@ const MOST_NAMED = 3;
 
 type Measure = Pick<Analysis, 'unit' | 'asphalt'>;
 
-export function dayName({ date, title }: Day): string {
-  return dotted([date ? dateOf(noonOn(date)) : words.home.damaged, title]);
+export function dayName({ date, lane, title }: Day): string {
+  const dated = date ? dateOf(noonOn(date)) : words.home.damaged;
+  return dotted([dated, lane, title]);
+}
+
+/** Stations with their lane, unless the day's name gives it. */
+function inLane(stations: string, { label }: Span, { lane }: Day): string {
+  return words.road.stationIn(stations, lane ? '' : label);
 }
 
 /** Where a day's road ends, and which day it is. */
 export function endText(day: Day): string {
   const end = day.spans.at(-1);
   return dotted([
-    end && words.road.stationIn(shortStation(end.toFt), end.label),
+    end && inLane(shortStation(end.toFt), end, day),
     dayName(day),
   ]);
 }
 
 /** A day's road, where that can be said in a line. */
-export function roadText({ spans }: Day): string {
-  const lanes = spans.map(({ label, fromFt, toFt }) =>
-    words.road.stationIn(
-      words.common.span(shortStation(fromFt), shortStation(toFt)),
-      label
+export function roadText(day: Day): string {
+  const lanes = day.spans.map((span) =>
+    inLane(
+      words.common.span(shortStation(span.fromFt), shortStation(span.toFt)),
+      span,
+      day
     )
   );
   return lanes.length > MOST_NAMED ? '' : lanes.join(', ');

@@ -147,14 +147,16 @@ function sameLane(
     : [];
 }
 
-function nameOf({ date, title, course, spans }: Day, from: Day): string {
+/** A day as another speaks of it. */
+function nameOf({ date, lane, title, course }: Day, from: Day): string {
   const other = jobKeyOf(course) !== jobKeyOf(from.course);
-  return dotted([
+  const name = dotted([
     dayText(noonOn(date)),
     other && course,
-    date === from.date && spans[0]?.label,
+    lane !== from.lane && lane,
     title,
   ]);
+  return date === from.date ? words.job.another(name) : name;
 }
 
 function withOverlap(day: Day, covered: Covered): JobDay {

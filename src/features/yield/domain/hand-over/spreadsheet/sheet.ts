@@ -132,7 +132,7 @@ function stretchLines(day: Day, analysis: Analysis): Line[] {
   );
 }
 
-function ticketLines({ date }: Day, analysis: Analysis): Line[] {
+function ticketLines({ date, lane }: Day, analysis: Analysis): Line[] {
   const { totals, gross } = analysis.placed;
   const { name, columns: named } = words.rows;
   const numbers = new Map(
@@ -154,6 +154,7 @@ function ticketLines({ date }: Day, analysis: Analysis): Line[] {
     [named.reason]: reason,
     [named.note]: note,
     ...owner(analysis),
+    [columns.lane]: lane,
     [words.disclaimer.title]: words.disclaimer.short,
   });
   return [
