@@ -5,7 +5,7 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import { type Analysis, countedOf, segmentInHand } from '../analysis';
-import { missOf, UNKNOWN, yieldOf } from '../analysis/comparison';
+import { missOf } from '../analysis/comparison';
 import type { Stamp } from '../record/log';
 import { upsert, type YieldRows } from '../record/rows';
 import type { Segment } from '../record/segment';
@@ -13,7 +13,7 @@ import { type Reach, signIn, withReach } from '../road/changes';
 import { reaches } from '../road/pieces';
 import { holds, laneEndOf, type Planned, segmentOf } from '../road/plan';
 import { laneName } from '../wording/places';
-import { analysisAfter, isOff, judged } from './gate/trial';
+import { analysisAfter, spoiledOf, spoilsText } from './gate/trial';
 import {
   mapChanges,
   type Proposal,
@@ -21,7 +21,6 @@ import {
   type RowChange,
 } from './kind';
 import { withHidden } from './new-segment';
-import { markOf } from './waypoint-text';
 
 const text = words.road.change;
 
@@ -178,17 +177,11 @@ function ranOn(
 /** A change that a check's loads speak against is asked about. */
 function gated(change: RowChange, before: Analysis): Proposal {
   const after = analysisAfter(before, change);
-  const spoiled = after.marks.find((mark) => {
-    const old = markOf(before, mark.point.row.id);
-    return old && isOff(mark, after) && !isOff(old, before);
-  });
+  const spoiled = spoiledOf(after.marks, before, after);
   if (!spoiled) return change;
   return {
     title: text.doubt,
-    message: words.gate.spoils(
-      shortStation(spoiled.point.at?.stationFt ?? 0),
-      format.percent(yieldOf(judged(spoiled, after) ?? UNKNOWN))
-    ),
+    message: spoilsText(spoiled, after),
     answers: [{ id: 'station-keep', label: text.keep, change }],
     cancel: words.common.retype,
   };

@@ -3,8 +3,9 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import { type Analysis, flawText, segmentInHand } from '../analysis';
-import { CHANGED, type Move, NEW_SEGMENT, THE_START } from '../record/move';
+import { CHANGED, NEW_SEGMENT, THE_START } from '../record/move';
 import { except, rowWithId, upsert } from '../record/rows';
+import type { Segment } from '../record/segment';
 import { skipsIn } from '../record/skips';
 import { resumptionsOf } from '../road/moves';
 import { headingOf } from '../road/path';
@@ -12,6 +13,7 @@ import { segmentOf, suitsLane, widthAt } from '../road/plan';
 import { laneName } from '../wording/places';
 import { gate } from './gate';
 import { startGate } from './gate/start';
+import type { Entry } from './gate/trial';
 import type { Kind, Proposal } from './kind';
 import { orChanged, readChange } from './mat-change-bar';
 import {
@@ -130,60 +132,53 @@ export const MOVE: Kind = {
         made && inputs.values.section === 'constant'
           ? except(inputs.rows.segment, plan[0]?.id ?? null)
           : [];
+      const gated = (
+        startFt: number,
+        past: boolean,
+        added: Segment | null,
+        kept: readonly Segment[]
+      ): Proposal => {
+        const isOwnStart = added || own || startFt === named?.startStaFt;
+        const moved = own && { ...segmentOf(own), startStaFt: startFt };
+        const grown =
+          added && crew && planWith(added, oldLabel.trim(), crew.segment, plan);
+        const put: Entry['put'] = (rows, stop) => {
+          const move = upsert(rows.move, {
+            id,
+            order: rowWithId(rows.move, id)?.order ?? order,
+            ...stop,
+            standing: past ? 'pastPlan' : stop.standing,
+            segmentId,
+            startFt: isOwnStart ? null : startFt,
+            causeId: null,
+            skips,
+          });
+          if (grown)
+            return {
+              rows: { ...rows, move, segment: [...grown, ...kept] },
+              values: { section: 'segments' },
+            };
+          const segment = moved ? upsert(rows.segment, moved) : rows.segment;
+          return { rows: { ...rows, move, segment } };
+        };
+        return gate({
+          kind: 'move',
+          id,
+          field: 'move-left',
+          keys: parser.values['move-left'],
+          stationFt,
+          beside: startFt === stationFt ? undefined : shortStation(startFt),
+          analysis,
+          stamp,
+          put,
+        });
+      };
       const goingOn = (startFt: number, past: boolean): Proposal =>
         withDirection(
           made && { ...made, id: segmentId, startStaFt: startFt },
           plan,
           (added) =>
-            withHidden(hidden, (kept) =>
-              gate({
-                kind: 'move',
-                id,
-                field: 'move-left',
-                keys: parser.values['move-left'],
-                stationFt,
-                beside:
-                  startFt === stationFt ? undefined : shortStation(startFt),
-                analysis,
-                stamp,
-                put(rows, stop) {
-                  const move: Move = {
-                    id,
-                    order: rowWithId(rows.move, id)?.order ?? order,
-                    ...stop,
-                    ...(past && { standing: 'pastPlan' }),
-                    segmentId,
-                    startFt:
-                      added || own || startFt === named?.startStaFt
-                        ? null
-                        : startFt,
-                    causeId: null,
-                    skips,
-                  };
-                  const put = {
-                    ...rows,
-                    move: upsert(rows.move, move),
-                    ...(own && {
-                      segment: upsert(rows.segment, {
-                        ...segmentOf(own),
-                        startStaFt: startFt,
-                      }),
-                    }),
-                  };
-                  if (!added || !crew) return { rows: put };
-                  const segment = planWith(
-                    added,
-                    oldLabel.trim(),
-                    crew.segment,
-                    plan
-                  );
-                  return {
-                    rows: { ...put, segment: [...segment, ...kept] },
-                    values: { section: 'segments' },
-                  };
-                },
-              })
-            )
+            withHidden(hidden, (kept) => gated(startFt, past, added, kept))
         );
       const keys = parser.values['move-start'];
       const start = {

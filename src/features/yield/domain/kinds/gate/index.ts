@@ -4,7 +4,7 @@ import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
 import { flawText } from '../../analysis';
-import { UNKNOWN, yieldOf } from '../../analysis/comparison';
+import { yieldOf } from '../../analysis/comparison';
 import { type LeftOff, withoutItsMoves } from '../../road/moves';
 import { headingOf } from '../../road/path';
 import { isOneLane, laneEndOf } from '../../road/plan';
@@ -19,8 +19,8 @@ import {
   type Entry,
   isOff,
   isTurned,
-  judged,
   rowsOf,
+  spoilsText,
   type Trial,
   tryAt,
   tryOut,
@@ -42,10 +42,7 @@ function doubtText(trial: Trial): string {
   if (isTurned(trial) && from)
     return text.turned[headingOf(from) > 0 ? 'up' : 'down'];
   if (spoils && spoils !== mark && !isOff(mark, analysis))
-    return text.spoils(
-      shortStation(spoils.point.at?.stationFt ?? 0),
-      format.percent(yieldOf(judged(spoils, analysis) ?? UNKNOWN))
-    );
+    return spoilsText(spoils, analysis);
   const tally = mark.point.kind === 'move' ? null : mark.tally;
   if (tally?.previous && tally.net === tally.previous.net) return text.noLoad;
   const joins = (tally?.net ?? Infinity) < (tally?.previous?.net ?? 0);

@@ -1,4 +1,8 @@
+import { format } from '@/calculation/domain/format';
+import { present } from '@/core/helpers/lists';
+import { words } from '@/core/words';
 import { shownSign } from '@/roadway/rounding';
+import { shortStation } from '@/roadway/stations';
 
 import { analyse, type Analysis } from '../../analysis';
 import {
@@ -6,7 +10,9 @@ import {
   differenceOf,
   isPlausible,
   missOf,
+  UNKNOWN,
   USUAL_LOAD,
+  yieldOf,
 } from '../../analysis/comparison';
 import { between, type Mark } from '../../analysis/tallies';
 import type { Stamp } from '../../record/log';
@@ -49,7 +55,7 @@ export interface Trial {
 }
 
 /** The work since the check before a mark or, with no load since, the stretch that it would join. */
-export function judged(
+function judged(
   { tally, point }: Mark,
   { theory, placed }: Analysis
 ): Comparison | null {
@@ -100,16 +106,23 @@ export function checkAfter({
   );
 }
 
-function spoiledBy(
-  { id, analysis: before }: Entry,
-  mark: Mark,
-  analysis: Analysis
+/** The first of these marks that fitted its loads before a change, and no longer does. */
+export function spoiledOf(
+  marks: readonly Mark[],
+  before: Analysis,
+  after: Analysis
 ): Mark | undefined {
-  if (!markOf(before, id)) return undefined;
-  return [mark, checkAfter({ analysis, mark })].find((one) => {
-    const old = markOf(before, one?.point.row.id);
-    return one && old && isOff(one, analysis) && !isOff(old, before);
+  return marks.find((mark) => {
+    const old = markOf(before, mark.point.row.id);
+    return old && isOff(mark, after) && !isOff(old, before);
   });
+}
+
+export function spoilsText(spoiled: Mark, analysis: Analysis): string {
+  return words.gate.spoils(
+    shortStation(spoiled.point.at?.stationFt ?? 0),
+    format.percent(yieldOf(judged(spoiled, analysis) ?? UNKNOWN))
+  );
 }
 
 export function analysisAfter(
@@ -127,7 +140,13 @@ export function tryOut(entry: Entry, change: RowChange): Trial {
   if (!mark) throw new Error(`The ${entry.kind} is not in the log`);
   const { misfit } = mark.point;
   const placed = misfit === null || misfit === 'lost';
-  const spoils = spoiledBy(entry, mark, analysis);
+  const spoils =
+    markOf(entry.analysis, entry.id) &&
+    spoiledOf(
+      present([mark, checkAfter({ analysis, mark })]),
+      entry.analysis,
+      analysis
+    );
   return {
     change: { ...change, rows: analysis.inputs.rows },
     spoils,
