@@ -89,6 +89,7 @@ test('the preview copies the report that it shows', async () => {
   expect(setStringAsync.mock.calls[0][0]).toMatch(
     /^Ramp "C" \/ lift 2 · Jan 6, 2027\n.*Net placed: 156\.00 tons/s
   );
+  expect(byId('toast')).toHaveTextContent('Report copied');
 });
 
 test('CSV writes a named file and opens the share sheet', async () => {

@@ -135,6 +135,20 @@ test('a late focus does not open the keypad under a question', async () => {
   expect(screen.queryByTestId('key-next', behind)).toBeNull();
 });
 
+test('a late focus does not take the keys back to a field that was passed', async () => {
+  await launch('/yield');
+  await keys('165 0 1', 'rate');
+  for (const [left, entered] of [
+    ['rate', 'start'],
+    ['start', 'end'],
+  ]) {
+    fireEvent(byId(left), 'blur');
+    fireEvent(byId(entered), 'focus');
+  }
+  await keys('2');
+  expect(byId('end').props.value).toBe('0+12');
+});
+
 test('typing replaces what Same filled in', async () => {
   await launch('/yield');
   await tap('mode-tickets', 'add-ticket');

@@ -128,6 +128,9 @@ export function Picker<Value extends string>({
 const useStyles = tokenStyles(({ color, corner, size, space }) => ({
   unseen: { opacity: 0 },
   list: {
+    // The library takes a low-density phone for a tablet, and would start the list at its field.
+    left: 0,
+    alignSelf: 'center',
     width: size.prompt - 2 * space.gutter,
     borderRadius: corner.prompt,
     borderColor: color.hairline,

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,7 +23,10 @@ export function LastChange(): ReactNode {
   const { largeText } = useViewport();
   const { pad, view } = useEditor();
   const typing = useStore(pad.store, ({ active }) => active !== null);
-  const toast = useHostedToast(useStore(view.store, ({ panel }) => !panel));
+  const onTop = useIsFocused();
+  const toast = useHostedToast(
+    useStore(view.store, ({ panel }) => onTop && !panel)
+  );
   const undo = useEditorState((state) =>
     typing && (largeText || state.undo?.quiet) ? null : state.undo
   );

@@ -9,7 +9,6 @@ import {
 import { Keyboard, Platform, type TextInput } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useFeedback } from '../../feedback/feedback-store';
 import { keysAfter, type Mask } from '../../pad/masked-keys';
 import { usePad } from '../../pad/pad-store';
 import { select, watchReplacing } from './_selection';
@@ -41,11 +40,11 @@ export function usePadTarget(
   { id, keys, keypad, mask, onChange, onNext }: Typing
 ): Wired {
   const pad = usePad();
-  const feedback = useFeedback();
   const active = useStore(pad.store, (state) => state.active === id);
   const [letters, setLetters] = useState(false);
   const replacing = useRef(false);
   const refocusing = useRef(false);
+  const unreported = useRef(false);
   const caretToEnd = useRef(false);
   const shown = mask ? mask.show(keys) : keys;
   const systemKeyboard = !keypad || letters;
@@ -59,6 +58,7 @@ export function usePadTarget(
   function focus(): void {
     // Android leaves its keyboard up when focus comes from a text field.
     if (!systemKeyboard && Keyboard.isVisible()) Keyboard.dismiss();
+    unreported.current ||= !input.current?.isFocused();
     input.current?.focus();
     enter();
   }
@@ -125,12 +125,14 @@ export function usePadTarget(
     shown,
     systemKeyboard,
     focus,
-    // A phone reports focus late. By then a question may have closed the keypad,
-    // or a key may be in, and must stay. With none, it selects again: Android
-    // selects nothing in an input as it mounts.
+    // A phone reports focus late. By then the keypad may have closed or gone on
+    // to another field, or a key may be in, and must stay. With none, it selects
+    // again: Android selects nothing in an input as it mounts.
     onFocus() {
       const entered = pad.store.getState().active === id;
-      if (!entered && feedback.store.getState().question) return;
+      const stale = unreported.current && !entered;
+      unreported.current = false;
+      if (stale) return;
       if (entered && !replacing.current) pad.entered(id, !systemKeyboard);
       else enter();
     },
