@@ -334,7 +334,7 @@ describe('a table', () => {
     ],
     [
       'Ticket,Tons Wasted,Tons Placed\n7001,0,21.51\n7002,0.50,21.90',
-      { taps: ['Tons Placed'] },
+      {},
       43.41,
     ],
     [
@@ -834,4 +834,39 @@ test.each([
   ['21\n22.30\n24\n21.80\n19\n22.10', 66.2],
 ])('columns that have come down the page are in doubt', (text, net) => {
   expect(paste(text)).toMatchObject({ step: 'review', net });
+});
+
+test('a count that was ticked is no load once it multiplies', () => {
+  const taps = [{ tap: '4' }, { tap: '22 tons' }, '4 ×', 'Done'];
+  expect(paste('4 loads @ 22 tons', { taps }).net).toBe(88);
+});
+
+test('a table’s count of loads can multiply its quantity', () => {
+  const text =
+    'Truck,Loads,Tons per load\nT14,4,22\nT22,5,21\nT09,1,24\nT11,2,20';
+  expect(paste(text, { taps: ['Tons per'] }).doubted).toEqual([2, 3, 5]);
+  const taps = ['Tons per', { tap: '22' }, '4 ×', 'Same for', 'Done'];
+  expect(paste(text, { taps }).net).toBe(4 * 22 + 5 * 21 + 24 + 2 * 20);
+});
+
+test('jobs that look like trucks are asked about', () => {
+  const text = 'Ticket,Job,Tons\n7001,T1,21.4\n7002,T1,22.3\n7003,T2,21.7';
+  expect(paste(text, { taps: ['T1', 'Count the'] }).net).toBe(43.7);
+});
+
+test('a lone column headed as placed is not asked about', () => {
+  expect(paste('Ticket,Placed\n7001,21.4\n7002,22.3')).toMatchObject({
+    steps: [],
+    net: 43.7,
+  });
+});
+
+test('thousands marks among words split no columns', () => {
+  const text = [
+    '30011 gross 72,400 tare 26,100 net 46,300',
+    '30012 gross 71,900 tare 25,800 net 46,100',
+    '30013 gross 72,300 tare 26,100 net 46,200',
+  ].join('\n');
+  const taps = [{ tap: '46,300' }, 'Same for', 'Done'];
+  expect(paste(text, { taps }).net).toBe(69.3);
 });

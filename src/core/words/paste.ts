@@ -64,6 +64,7 @@ export const paste = {
     size: 'Not the size of the other loads, or too much for one truck.',
     sum: 'Equals the other loads added up.',
     note: 'Something in this row may change its load. Read it first.',
+    count: 'It may be several loads. Tap the quantity, and multiply it if so.',
     column: 'Tap the other figure to deduct it, unless the load is net of it.',
   },
   repeats: {

@@ -64,7 +64,8 @@ function wordsHeld(name: string, all: readonly string[]) {
     says(name, 'other') &&
     !says(name, 'word', 'void', 'minus') &&
     !/(status|mix)$/i.test(name);
-  if (other || most(TRUCK_STATION_OR_PRICE)) return 'other';
+  if (other || (most(TRUCK_STATION_OR_PRICE) && !says(name, 'kind')))
+    return 'other';
   if (values.length <= FEW_KINDS) return 'kind';
   return says(name, 'kind') || !mostly(all, Boolean) ? 'note' : 'other';
 }

@@ -16,13 +16,17 @@ function withUnit(lines: Line[]): Line[] {
   }));
 }
 
-/** The lines after the user's taps. A row's waste goes with its load. */
+/** The lines after the user's taps. A row's waste goes with its load, and a count of loads is not one itself. */
 function withMarks(lines: Line[], { marks }: Answers): Line[] {
-  return withCells(lines, (cell, { form, cells: [load = cell], excluded }) => {
+  return withCells(lines, (cell, { form, cells, excluded }) => {
+    const [load = cell] = cells;
     const markOf = ({ id, role, doubt }: Cell) =>
       marks?.[id] ?? { role: excluded || doubt ? 'off' : role };
     const out = form === 'row' && markOf(load).role === 'off';
-    return out ? { role: 'off' } : markOf(cell);
+    const counts = cells.some(
+      ({ id }) => cells[marks?.[id]?.times ?? -1] === cell
+    );
+    return out || counts ? { role: 'off' } : markOf(cell);
   });
 }
 

@@ -58,7 +58,10 @@ function isTwin(column: Column, all: Column[]): boolean {
 
 /** The column of loads, where no other could be it. */
 function onlyLoad(could: Column[], unit: QuantityUnit): Column | undefined {
-  const headed = could.filter(({ name, holds }) => holds === 'load' || !name);
+  const headed = could.filter(
+    ({ name, holds }) =>
+      holds === 'load' || !name || (!could[1] && says(name, 'placed'))
+  );
   const best = headed.find((one) => one.figures[0]?.unit === unit) ?? headed[0];
   if (!best) return undefined;
   const loads = valuesOf(best);
@@ -79,7 +82,7 @@ function onlyLoad(could: Column[], unit: QuantityUnit): Column | undefined {
 
 /**
  * Whether a row's load may be net of its waste already: the user had to pick
- * its column, or the two together make no more than a usual load.
+ * its column, that is headed as placed, or the two together make no more than a usual load.
  */
 export function mayBeNetOf(
   waste: Column,
@@ -90,6 +93,7 @@ export function mayBeNetOf(
   const usual = Math.max(...net.filter((value, at) => value && !off[at]), 0);
   return (at) =>
     answers.quantity !== undefined ||
+    says(loads.name, 'placed') ||
     (net[at] ?? 0) + (off[at] ?? 0) <= usual * USUAL_WITHIN;
 }
 

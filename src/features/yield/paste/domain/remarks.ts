@@ -12,16 +12,11 @@ const PLACE =
 const AGAINST = /^(in|wasted?|return(ed)?|credit)$|^\$?[-(]\$?\d[\d,.]*\)?$/i;
 const WORD = /[a-z]{3}/i;
 const NONE = /^(n\/?a|none)$/i;
-const COUNT = /\b(loads|trucks|trips)$/i;
 
 /** For each row, what in a column puts it in doubt: a note, or words among numbers. */
-function remarksIn(
-  { name, fields, holds }: Column,
-  numbered: boolean
-): string[] {
+function remarksIn({ name, fields, holds }: Column): string[] {
   const numeric = mostly(fields, (field) => /\d/.test(field));
   const bare = mostly(fields, (field) => !WORD.test(field));
-  const counts = !numbered && COUNT.test(name);
   const shared = fields.length > 1 && new Set(fields).size === 1;
   const lengths = fields.map((field) => wordsOf(field).length);
   const usual = middleOf(lengths) ?? 0;
@@ -45,7 +40,6 @@ function remarksIn(
       (named &&
         (lengths[at] ?? 0) > usual + (/^[a-z]|[(]/.test(field) ? 0 : 2)) ||
       (holds !== 'waste' && holds !== 'doubt' && AGAINST.test(field));
-    if (counts) return name;
     return stray && holds !== 'kind' ? field : '';
   });
 }
@@ -76,7 +70,7 @@ export function remarksOf(
   ticket?: Column,
   loads?: Column
 ): (at: number) => string {
-  const all = others.map((one) => remarksIn(one, ticket !== undefined));
+  const all = others.map(remarksIn);
   all.push(misweighed(others, loads));
   if (ticket) all.push(marksIn(ticket));
   return (at) => present(all.map((remarks) => remarks[at])).join(' ');

@@ -15,6 +15,8 @@ const SPACES = '  ';
 /** What a scale prints after a weight, beside the units that are read. */
 const WEIGHT_MARK =
   /(?<=\d) ?(#|g|n|[ns]t|net|(us|short) (?=tons?$))(?=tons?$|$)/i;
+/** A comma with a space after it, or among words as a thousands mark. */
+const PROSE = /, |[a-z] \d\d,\d{3} [a-z]/i;
 const MARKS = ['\t', ';', '|', ',', SPACES];
 
 export interface Row {
@@ -77,7 +79,7 @@ function tableBy(lines: readonly string[], mark: string): Table | undefined {
       ? fields.length > 1 && !fields.slice(width).some(Boolean)
       : fields.length === width
   );
-  const prose = mark === ',' && lines.some((line) => line.includes(', '));
+  const prose = mark === ',' && lines.some((line) => PROSE.test(line));
   const clear = header ?? (rows[1] && !prose && mostly(rows, isRecord));
   const enough = rows.length >= Math.max(1, body.length / 2);
   if (clear && enough && width <= MOST_COLUMNS) return { header, rows };

@@ -10,6 +10,7 @@ import { QUANTITY, says, saysOnly, unitIn, wordsOf } from './vocabulary';
 
 const { paste } = words;
 const UNIT_HEADING = /^(uom|units?)\b/i;
+const COUNT_HEADING = /\b(loads|trucks|trips)$/i;
 const NOTHING = { at: 0, value: 0, whole: true, negative: false };
 
 /** Whether rows that all have this value still need asking about. */
@@ -76,8 +77,9 @@ export function readTable(
     mostly(fields, (one) => saysOnly(one, ...QUANTITY) && unitIn(one))
   );
   const ticketed = says(ticket?.name ?? '', 'ticket');
+  const counts = others.find(({ name }) => !ticket && COUNT_HEADING.test(name));
   const remarkOn = remarksOf(others, ticket, loads);
-  const shown = others.filter(({ holds }) => holds !== 'waste');
+  const shown = others.filter((one) => one.holds !== 'waste' && one !== counts);
   const places = kept.map(({ at }) => at);
   const sorting = sortersOf(holding('kind', 'filled'), places, loads);
   const wastes = holding('waste', 'doubt').map((one) => ({
@@ -96,8 +98,12 @@ export function readTable(
     const cells: Cell[] = [];
     if (figure) {
       const role = figure.negative ? 'deduction' : 'load';
-      const doubt = remark && !figure.negative ? 'note' : undefined;
+      const count = counts?.figures[at];
+      const several = counts && count?.value !== 1 ? 'count' : undefined;
+      const doubt = remark && !figure.negative ? 'note' : several;
       cells.push({ ...figure, id: `${number}`, ticketNo, unit, role, doubt });
+      if (count && several)
+        cells.push({ ...count, id: `${number}×`, ticketNo, role: 'off' });
     }
     for (const { name, figures, inDoubt } of wastes) {
       const one = figure && figures[at];

@@ -112,7 +112,7 @@ export function offersFor(lines: readonly Line[], id?: string): Option[] {
     /^([2-9]|\d\d)$/.test(one.text) &&
     !says(/\w+\W*$/.exec(line.text.slice(0, one.at))?.[0] ?? '', 'other');
   const batch =
-    line.form === 'odd' &&
+    (line.form === 'odd' || cell.doubt === 'count') &&
     role === 'load' &&
     cell.value < 100 &&
     !(cell.value % 0.25);
