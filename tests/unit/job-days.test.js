@@ -135,6 +135,7 @@ describe('a day that cannot be right', () => {
     ['Surfce', 1],
     ['Surfcae', 1],
     ['Surface course', 1],
+    ['Top surface', 1],
     ['Surface 2', 0],
     ['Service', 0],
   ])('in a course named %s is named %d times', (course, count) => {

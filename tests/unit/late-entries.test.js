@@ -329,3 +329,41 @@ describe('with two lanes over the same stations', () => {
     expect(app.figures()['so-far-yield']).toBe('100.0');
   });
 });
+
+describe('after a check that covers three loads', () => {
+  async function checked() {
+    const app = await inspect({ start: '0', end: '2000', width: '12' });
+    app.loads(3);
+    app.check(600);
+    return app;
+  }
+
+  test.each([
+    ['ticket-retyped', '100.0'],
+    ['ticket-arrived', '66.7'],
+  ])(
+    'a ticket with no number may replace one that was removed: %s',
+    async (answer, percent) => {
+      const app = await checked();
+      app.remove('ticket', 1);
+      app.loads(1);
+      await app.answer(answer);
+      app.loads(1);
+      expect(app.question()).toBeNull();
+      expect(app.figures()['so-far-yield']).toBe(percent);
+    }
+  );
+
+  test.each([
+    ['deduction', { 'deduction-quantity': '3.3' }, '95.0'],
+    // 80 sy take 6.6 tons.
+    ['area', { 'area-size': '80' }, '90.9'],
+  ])('a new %s can go before it', async (kind, typed, percent) => {
+    const app = await checked();
+    app.loads(1);
+    app.add({ kind }, typed);
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+    app.add({ kind }, { ...typed, 'row-side': 'before' });
+    expect(app.figures()['so-far-yield']).toBe(percent);
+  });
+});

@@ -26,7 +26,7 @@ test('a new width cuts its segment in the plan, logs nothing, and is undone whol
   const app = await inspect(LANE);
   app.loads(2);
   app.check(400);
-  change(app, 400, { 'change-to': '1000', 'move-width': '24' });
+  change(app, 400, { 'change-to': '1000', 'change-width': '24' });
   expect(planOf(app)).toEqual([
     [0, 400, 12],
     [400, 1000, 24],
@@ -54,7 +54,7 @@ test('a late one holds past a later skip, and a return to the lane', async () =>
   app.move(1000, id, 1900);
   app.loads(4);
   app.check(2500);
-  change(app, 1200, { 'move-width': '16' });
+  change(app, 1200, { 'change-width': '16' });
   // 2,200 ft at 12 ft, and 1,200 ft at 16.
   expect(app.figures()).toMatchObject({
     'so-far-theoretical': '418.00',
@@ -68,7 +68,7 @@ test('one that is entered after the finish keeps the finish at the lane’s end'
   app.check(1000);
   app.loads(5);
   await app.finish('run-end-planned');
-  change(app, 1200, { 'move-width': '16' });
+  change(app, 1200, { 'change-width': '16' });
   expect(app.figures()).toMatchObject({
     theoretical: '220.00',
     yield: '100.0',
@@ -79,7 +79,7 @@ test('one past the planned end goes on from there, into the next day', async () 
   const app = await inspect({ ...LANE, end: '400' });
   app.loads(2);
   app.check(400);
-  change(app, 600, { 'move-width': '24' });
+  change(app, 600, { 'change-width': '24' });
   app.loads(3);
   app.check(800);
   expect(app.figures()['so-far-yield']).toBe('100.0');
@@ -94,7 +94,7 @@ test('its station is offered its zeros, and is corrected in both segments', asyn
   const app = await inspect({ ...LANE, start: '10000', end: '13000' });
   app.loads(2);
   app.check(10400);
-  change(app, 106, { 'move-width': '24' });
+  change(app, 106, { 'change-width': '24' });
   await app.answer('station-meant');
   app.correct('segment', 1, { 'segment-start': '10500' });
   expect(planOf(app)).toEqual([
@@ -107,7 +107,7 @@ test('one that a check’s loads speak against is asked about', async () => {
   const app = await inspect(LANE);
   app.loads(5);
   app.check(1000);
-  change(app, 200, { 'move-width': '24' });
+  change(app, 200, { 'change-width': '24' });
   expect(app.question().message).toContain('55.6 %');
 });
 
@@ -119,7 +119,7 @@ test('a new rate may hold for what is left of a lane that the crew has been in',
   app.move(1000, 'new', 0, { 'move-end': '2000' });
   app.loads(5);
   app.check(1000);
-  change(app, 1000, { 'move-rate': '220' });
+  change(app, 1000, { 'change-rate': '220' });
   await app.answer('rate-onward');
   app.loads(4);
   app.move(1600, id, 1000);
@@ -150,7 +150,7 @@ test('changes in any order give the area of their widths, either way along the r
           widths.fill(width, from, from + length);
           change(app, at(from), {
             'change-to': at(from + length),
-            'move-width': String(width),
+            'change-width': String(width),
           });
           await insist(app);
         }
@@ -168,10 +168,10 @@ test.each([{}, { 'change-to': '3000' }])(
     const app = await inspect(LANE);
     app.loads(5);
     app.check(1000);
-    change(app, 1000, { 'move-rate': '220' });
+    change(app, 1000, { 'change-rate': '220' });
     app.loads(4);
     app.check(1600);
-    change(app, 600, { 'move-width': '14', ...typed });
+    change(app, 600, { 'change-width': '14', ...typed });
     // 66 and 51.33 tons at the old rate, and 102.67 at the new.
     expect(app.figures()['so-far-theoretical']).toBe('220.00');
     expect(app.figures()['to-order']).toBe('239.56');
@@ -182,13 +182,40 @@ test('a change back that is entered again, further on, moves the first', async (
   const app = await inspect(LANE);
   app.loads(5);
   app.check(1000);
-  change(app, 1000, { 'change-to': '1400', 'move-width': '15' });
+  change(app, 1000, { 'change-to': '1400', 'change-width': '15' });
   app.loads(5);
-  change(app, 1800, { 'move-width': '12' });
+  change(app, 1800, { 'change-width': '12' });
   await app.answer('change-later');
   expect(planOf(app)).toEqual([
     [0, 1000, 12],
     [1000, 1800, 15],
     [1800, 3000, 12],
   ]);
+});
+
+test('a change sets all that is typed, though the crew’s mat has some of it already', async () => {
+  const app = await inspect({ start: '10000', end: '15000', width: '12' });
+  app.loads(1);
+  app.check(10200);
+  change(app, 10200, { 'change-to': '11000', 'change-width': '15' });
+  app.loads(3);
+  change(app, 11200, {
+    'change-to': '11600',
+    'change-width': '15',
+    'change-rate': '220',
+  });
+  app.loads(6);
+  app.check(11600);
+  // 22 + 110 + 22 tons at 165 lb/sy, and 400 ft by 15 at 220, which is 73.33.
+  expect(app.figures()['so-far-yield']).toBe('96.8');
+});
+
+test('a change with nothing new stays open', async () => {
+  const app = await inspect(LANE);
+  app.loads(2);
+  change(app, 400, {});
+  expect(app.editor.barForm.getError('change-width').message).toBe(
+    'Give what is new from there.'
+  );
+  expect(app.rows().segment).toEqual([]);
 });

@@ -24,8 +24,8 @@ async function retyped(values, name, keys) {
 }
 
 describe.each([
-  ['width', '15', 'Was it 15 ft from the start?', 'move-width'],
-  ['rate', '206.25', 'Was it 206.25 lb/sy from the start?', 'move-rate'],
+  ['width', '15', 'Was it 15 ft from the start?', 'change-width'],
+  ['rate', '206.25', 'Was it 206.25 lb/sy from the start?', 'change-rate'],
 ])('a %s retyped after a check', (name, keys, title, field) => {
   test('corrects the road so far, if the user says so', async () => {
     const app = await retyped({ ...LANE, ...CHECKED }, name, keys);
@@ -117,7 +117,7 @@ test('the crew’s segment is asked about too', async () => {
   app.correct('segment', 0, { 'segment-width': '15' });
   await app.answer('since-station');
   expect(app.rows().segment[0].widthFt).toBe(12);
-  expect(app.state().typed['move-width']).toBe('15');
+  expect(app.state().typed['change-width']).toBe('15');
   app.close();
   app.correct('segment', 0, { 'segment-width': '15' });
   await app.answer('since-start');

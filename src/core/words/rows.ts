@@ -57,6 +57,7 @@ export const rows = {
     replace: 'Replace it',
     another: 'Add another load',
   },
+  side: 'It counts',
   before: (station: string): string => `Before ${station}`,
   after: (station: string): string => `After ${station}`,
   moved: (name: string): string =>

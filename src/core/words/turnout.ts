@@ -6,6 +6,7 @@ export const turnout = {
   ofArea: 'of area',
   forArea: (area: string): string => `for ${area}`,
   openingIs: (width: string): string => `Opening ${width}`,
+  deep: (depth: string): string => `${depth} deep`,
   longerThanL: (length: string): string =>
     `It cannot be more than L, ${length}.`,
   shorterThan: (symbol: string, length: string): string =>

@@ -15,7 +15,7 @@ import {
 } from '@/calculation/domain/material/working';
 import type { Outcome, Step } from '@/calculation/domain/outcome';
 import type { Inputs } from '@/calculation/domain/tool';
-import { present } from '@/core/helpers/lists';
+import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import {
   type MaterialParams,
@@ -110,7 +110,10 @@ export function describeTurnout(
     format.quantity(value, unitOf(inputs.values.material));
   const quantity = quantityWith(params);
   const area = format.squareFeet(areaSf);
-  const caption = text.openingIs(format.feet(openingFt));
+  const caption = dotted([
+    text.openingIs(format.feet(openingFt)),
+    depthIn !== null && text.deep(format.input(depthIn, words.units.in)),
+  ]);
 
   return {
     numbers: shape,

@@ -38,13 +38,15 @@ export function HomeScreen(): ReactNode {
   }, [loaded]);
   useFocusEffect(refresh);
 
+  const [newestDraft, ...olderDrafts] = (loaded?.drafts ?? []).map((draft) => (
+    <DraftCard key={draft.id} draft={draft} onChange={refresh} />
+  ));
   const header = (
     <VStack style={[column, styles.header]}>
       <HomeTitle />
-      {loaded?.drafts.map((draft) => (
-        <DraftCard key={draft.id} draft={draft} onChange={refresh} />
-      ))}
+      {newestDraft}
       <ToolTiles />
+      {olderDrafts}
       {state.status === 'failed' ? (
         <FaultMessage
           fault={state.fault}

@@ -15,6 +15,7 @@ import { rowWithId, upsert } from '../record/rows';
 import { nextOf } from '../road/plan';
 import { type Kind, numberedTable } from './kind';
 import { readLift } from './own-lift';
+import { onChosenSide } from './side-of-check';
 
 const { columns } = words.rows;
 
@@ -82,7 +83,8 @@ export const AREA: Kind = {
   firstField: ({ inputs }, { id }) =>
     rowWithId(inputs.rows.area, id)?.lengthFt ? 'area-length' : 'area-size',
 
-  barDetail: (_analysis, id) => (id ? null : words.checks.areaCounts),
+  barDetail: ({ inputs }, id) =>
+    id || inputs.rows.check[0] ? null : words.checks.areaCounts,
 
   skipped: (values) => [
     'area-depth',
@@ -105,20 +107,25 @@ export const AREA: Kind = {
       parser.reject('area-size', words.rows.sizeTwice);
 
     const lift = readLift(parser, 'area', old, !depthInDoubt(analysis, rowId));
-    return (stamp) => ({
-      rows: {
-        area: upsert(rows.area, {
-          ...stamp(),
-          segmentId: analysis.path.crew?.segment.id ?? null,
-          ...old,
-          label: parser.values['area-label'].trim(),
-          areaSy,
-          lengthFt,
-          widthFt,
-          ...lift,
-        }),
-      },
-    });
+    return (stamp) => {
+      const fresh = stamp();
+      const area = upsert(rows.area, {
+        ...fresh,
+        segmentId: analysis.path.crew?.segment.id ?? null,
+        ...old,
+        label: parser.values['area-label'].trim(),
+        areaSy,
+        lengthFt,
+        widthFt,
+        ...lift,
+      });
+      return onChosenSide(
+        { rows: { area } },
+        fresh.id,
+        analysis,
+        parser.values
+      );
+    };
   },
 
   places: ({ areas }) => areas.map(({ order }) => order),

@@ -9,6 +9,7 @@ import type { Deduction } from '../record/deduction';
 import { rowWithId, upsert, type YieldRows } from '../record/rows';
 import { orTakenOff } from './gate/taken-off';
 import { type Kind, numberedTable, type Proposal } from './kind';
+import { onChosenSide } from './side-of-check';
 import { ASKED_FROM, tooHeavy } from './too-heavy';
 
 const { columns } = words.rows;
@@ -84,7 +85,12 @@ export const DEDUCTION: Kind = {
         const taken = { ...row, reason, quantity, ticketId, note };
         return rowId
           ? { rows: { deduction: upsert(rows.deduction, taken) } }
-          : orTakenOff(taken, analysis);
+          : onChosenSide(
+              orTakenOff(taken, analysis),
+              row.id,
+              analysis,
+              parser.values
+            );
       };
       // A night of tickets typed with no point makes `250` of 2.50.
       const slipped =

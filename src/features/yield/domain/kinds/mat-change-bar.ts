@@ -4,6 +4,7 @@ import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../analysis';
 import type { Stamp } from '../record/log';
+import { CHANGE_FIELDS } from '../record/move';
 import type { Segment } from '../record/segment';
 import { laneEndOf } from '../road/plan';
 import { nearerStations } from './gate/offers';
@@ -20,13 +21,26 @@ export function readChange(
 ): ((stamp: Stamp) => Proposal) | null {
   const typedFt = parser.number('change-from');
   const toFt = parser.number('change-to', { optional: true });
-  const widthFt = parser.number('move-width');
-  const lift = readLift(parser, 'move', undefined);
-  if (typedFt === null || widthFt === null) return null;
+  const widthFt = parser.number('change-width', { optional: true });
+  const lift = readLift(parser, 'change', undefined, true);
+  const { depthIn, spreadRateLbSy } = lift;
+  // An own rate would hide a new depth.
+  const mat = {
+    ...(widthFt && { widthFt }),
+    ...(depthIn ? lift : spreadRateLbSy && { spreadRateLbSy }),
+  };
+  if (CHANGE_FIELDS.every(parser.isBlank))
+    parser.report({
+      kind: 'needed',
+      field: 'change-width',
+      label: text.inList,
+      message: text.nothing,
+    });
+  if (typedFt === null) return null;
 
   return (stamp) => {
     const from = (fromFt: number): Proposal | null => {
-      const change = { mat: { widthFt, ...lift }, fromFt, toFt };
+      const change = { mat, fromFt, toFt };
       const answers = changeAnswers(change, analysis, stamp);
       if (answers.length < 2) return answers[0]?.change ?? null;
       const { whichLane: title, lanes: message } = text;

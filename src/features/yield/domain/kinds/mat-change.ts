@@ -1,10 +1,11 @@
 import { format } from '@/calculation/domain/format';
 import { liftText } from '@/calculation/domain/material/lift';
 import { dotted } from '@/core/helpers/lists';
+import { keysOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
-import { type Analysis, countedOf, segmentInHand } from '../analysis';
+import { type Analysis, countedOf } from '../analysis';
 import { missOf } from '../analysis/comparison';
 import type { Stamp } from '../record/log';
 import { upsert, type YieldRows } from '../record/rows';
@@ -24,12 +25,12 @@ import { withHidden } from './new-segment';
 
 const text = words.road.change;
 
-const MEASURES = ['widthFt', 'depthIn', 'spreadRateLbSy'] as const;
-export type Mat = Pick<Segment, (typeof MEASURES)[number]>;
+export type Mat = Pick<Segment, 'widthFt' | 'depthIn' | 'spreadRateLbSy'>;
 
 /** Another width, depth or rate from a station on. With no end, it holds wherever the lane had the old one. */
 interface Change {
-  readonly mat: Mat;
+  /** Only what changes. */
+  readonly mat: Partial<Mat>;
   readonly fromFt: number;
   readonly toFt: number | null;
 }
@@ -85,17 +86,13 @@ function changedIn(
   const { lane } = old;
   const own = { lane, sign: signIn(lane, path), fromFt, toFt };
   const rows = { ...inputs.rows, segment: plan.map(segmentOf) };
-  const { spreadRateLbSy } = mat;
+  const { spreadRateLbSy = null } = mat;
   const atOldRate = (one: Segment): boolean =>
     one.spreadRateLbSy === old.spreadRateLbSy;
   const rated = (one: Segment): Segment =>
     atOldRate(one) ? { ...one, spreadRateLbSy } : one;
-  // The bar came filled with the crew's mat, so what is left of that is no change.
-  const offered = segmentInHand(analysis) ?? old;
-  const retyped = MEASURES.filter((key) => mat[key] !== offered[key]);
-  const keys = retyped[0] ? retyped : MEASURES;
   const changed = (one: Segment): Segment =>
-    keys
+    keysOf(mat)
       .filter(
         (key) =>
           toFt !== null ||
@@ -151,7 +148,7 @@ function ranOn(
   { inputs }: Analysis
 ): Proposal | null {
   const before = old.lane[old.indexInLane - 1];
-  const same = MEASURES.every((key) => mat[key] === old[key]);
+  const same = keysOf(mat).every((key) => mat[key] === old[key]);
   const inside =
     fromFt !== old.startStaFt && fromFt !== old.endStaFt && holds(old, fromFt);
   if (!before || !same || !inside || toFt !== null) return null;

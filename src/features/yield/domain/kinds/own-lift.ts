@@ -7,7 +7,7 @@ import type { BarParser } from './kind';
 /** A row's own depth and rate. A field that the method hides keeps the value it had. */
 export function readLift(
   parser: BarParser,
-  kind: 'segment' | 'area' | 'move',
+  kind: 'segment' | 'area' | 'move' | 'change',
   old: Lift | undefined,
   inherits = false
 ): Required<Lift> {

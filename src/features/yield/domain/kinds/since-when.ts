@@ -14,9 +14,9 @@ const text = words.road.since;
 const { units } = words;
 
 const MEASURES = [
-  { key: 'widthFt', field: 'move-width', unit: units.ft },
-  { key: 'depthIn', field: 'move-depth', unit: units.in },
-  { key: 'spreadRateLbSy', field: 'move-rate', unit: units.lbSy },
+  { key: 'widthFt', field: 'change-width', unit: units.ft },
+  { key: 'depthIn', field: 'change-depth', unit: units.in },
+  { key: 'spreadRateLbSy', field: 'change-rate', unit: units.lbSy },
 ] as const;
 
 function commonRateOf({ params }: Analysis): number | null {

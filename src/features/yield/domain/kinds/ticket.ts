@@ -15,7 +15,7 @@ import type { Ticket } from '../record/ticket';
 import { numberKey, offeredNumber } from '../record/ticket-numbers';
 import { isLight, ticketWarning } from '../wording/ticket-warning';
 import { afterFinish } from './gate/finished';
-import { orLate, orRetyped } from './gate/late-ticket';
+import { orLate, orRetyped, vacatedBy } from './gate/late-ticket';
 import { type Kind, mapChanges, numberedTable, type Proposal } from './kind';
 import { ASKED_FROM, tooHeavy } from './too-heavy';
 
@@ -204,11 +204,14 @@ export const TICKET: Kind = {
     };
   },
 
-  remove({ inputs: { rows } }, rowId) {
+  remove({ inputs }, rowId) {
+    const { rows } = inputs;
+    const gone = rowWithId(rows.ticket, rowId);
     const kept = without(rows, rowId);
     const linked = rows.deduction.length - kept.deduction.length;
     return {
       rows: kept,
+      values: gone && vacatedBy(gone, inputs),
       remark: linked > 0 ? words.rows.withDeductions(linked) : undefined,
     };
   },

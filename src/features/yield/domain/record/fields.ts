@@ -29,8 +29,6 @@ const MORE_FIELDS = {
   'more-askedAfter': stored('yieldInput.onTheWayAfter', field.hidden()),
   /** The total at the time. */
   'more-askedAt': stored('yieldInput.onTheWayAtTotal', field.hidden()),
-  /** How many tickets there were at the time. */
-  'more-askedTickets': stored('yieldInput.onTheWayAtTickets', field.hidden()),
   'more-loadSize': stored(
     'yieldInput.loadSize',
     quantityField(labels.loadSize)
@@ -71,6 +69,8 @@ export const YIELD_FIELDS = {
   total: stored('yieldInput.totalQty', quantityField(labels.total)),
   /** The user has said that the work goes on, which holds until a finish is logged. */
   stillPaving: stored('yieldInput.stillPaving', field.flag()),
+  /** For each removed ticket that may be typed again: the check after it, or `end`. */
+  vacancies: stored('yieldInput.vacancies', field.hidden()),
   ...MORE_FIELDS,
 };
 

@@ -40,6 +40,12 @@ export const NEW_SEGMENT = 'new';
 /** Likewise: the same lane at another width, depth or rate, which is no move. */
 export const CHANGED = 'changed';
 
+export const CHANGE_FIELDS = [
+  'change-width',
+  'change-depth',
+  'change-rate',
+] as const;
+
 export const MOVE_FIELDS = {
   'move-left': field.station(labels.leftAt),
   'move-oldLabel': field.text(labels.oldLabel, MOST_CHARACTERS.label),
@@ -50,6 +56,9 @@ export const MOVE_FIELDS = {
   'move-label': field.text(labels.newLabel, MOST_CHARACTERS.label),
   'change-from': field.station(labels.changedAt),
   'change-to': field.station(labels.changedUpTo),
+  'change-width': { ...WIDTH, label: labels.newWidth },
+  'change-depth': { ...DEPTH, label: labels.newDepth },
+  'change-rate': { ...OWN_RATE, label: labels.newRate },
   'move-width': WIDTH,
   'move-depth': DEPTH,
   'move-rate': OWN_RATE,

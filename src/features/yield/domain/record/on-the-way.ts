@@ -25,7 +25,6 @@ export function typedOnTheWay(
     [name]: keys,
     'more-askedFor': keys,
     'more-askedAfter': String(Math.max(newestOrder(rows), ...stamps)),
-    'more-askedTickets': String(rows.ticket.length),
     'more-askedAt': inFull(numberIn(values.total)),
   };
 }

@@ -1,6 +1,6 @@
 import type * as z from 'zod/mini';
 
-import type { ValuesOf } from '@/calculation/domain/fields';
+import { field, type ValuesOf } from '@/calculation/domain/fields';
 import type { Inputs, Row, ToolTypes } from '@/calculation/domain/tool';
 import { keysOf } from '@/core/helpers/records';
 
@@ -32,6 +32,8 @@ export const BAR_FIELDS = {
   ...CHECK_FIELDS,
   ...MOVE_FIELDS,
   ...FINISH_FIELDS,
+  /** `before` puts a new row ahead of the last check. */
+  'row-side': field.hidden(),
 };
 
 export const ROW_KINDS = keysOf(ROW_TABLES);

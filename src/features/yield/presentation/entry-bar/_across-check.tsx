@@ -3,13 +3,40 @@ import { View } from 'react-native';
 
 import { Button } from '@/core/components/button';
 import { HStack } from '@/core/components/layout';
+import { Toggle } from '@/core/components/toggle';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
+import { checkToChoose } from '../../domain/kinds/side-of-check';
 import { countBefore } from '../../domain/record/log';
 import type { RowKind } from '../../domain/record/rows';
 import { movableRow, moveAcross } from '../commands/rows';
 import { useBar, useYieldEditor } from '../use-yield';
+
+/** For a new row: the side of the last check that it counts on. */
+export function SideOfCheck(): ReactNode {
+  const editor = useYieldEditor();
+  const check = useBar(checkToChoose);
+  const before = useBar(
+    (_analysis, _id, values) => values['row-side'] === 'before'
+  );
+  return (
+    check && (
+      <Toggle
+        id="row-side"
+        label={words.rows.side}
+        values={['before', 'after']}
+        labelOf={(side) => words.rows[side](shortStation(check.stationFt))}
+        value={before ? 'before' : 'after'}
+        onChange={(side) =>
+          editor.edit({
+            barValues: { 'row-side': side === 'before' ? side : '' },
+          })
+        }
+      />
+    )
+  );
+}
 
 /** For a row in the log: a button for each check beside it. Neither ever changes sides. */
 export function AcrossCheck({ kind }: { readonly kind: RowKind }): ReactNode {

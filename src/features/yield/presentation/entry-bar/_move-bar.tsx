@@ -7,12 +7,13 @@ import { Button } from '@/core/components/button';
 import { HStack } from '@/core/components/layout';
 import { Picker } from '@/core/components/picker';
 import { dotted } from '@/core/helpers/lists';
+import { recordOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { parseStation, shortStation, stationKeys } from '@/roadway/stations';
 
 import { lanesAsked, likelyStart } from '../../domain/kinds/move';
 import { crewBefore } from '../../domain/kinds/waypoint-text';
-import { CHANGED, NEW_SEGMENT } from '../../domain/record/move';
+import { CHANGE_FIELDS, CHANGED, NEW_SEGMENT } from '../../domain/record/move';
 import { rowWithId } from '../../domain/record/rows';
 import { withSkip } from '../../domain/record/skips';
 import { openMove } from '../commands/bar';
@@ -42,7 +43,7 @@ export function AddMove(): ReactNode {
   );
 }
 
-/** The segments by their number, and then a new one. A choice fills in where it starts. */
+/** The segments by their number, and then a new one. A choice fills in where it starts, unless that was typed. */
 function SegmentPicker(): ReactNode {
   const editor = useYieldEditor();
   const rowId = useRowId();
@@ -78,10 +79,14 @@ function SegmentPicker(): ReactNode {
       return editor.pad.focus('change-from');
     }
     const leftFt = parseStation(left, editor.stationStyle).unwrapOr(null);
-    const startFt = likelyStart(analysisOf(editor), rowId, id, leftFt);
-    const offered = id === NEW_SEGMENT ? typed || left : '';
-    const start =
-      startFt === null ? offered : stationKeys(startFt, editor.stationStyle);
+    const offerFor = (segmentId: string): string => {
+      const startFt = likelyStart(analysisOf(editor), rowId, segmentId, leftFt);
+      if (startFt !== null) return stationKeys(startFt, editor.stationStyle);
+      return segmentId === NEW_SEGMENT ? typed || left : '';
+    };
+    const prefilled = editor.store.getState().bar?.prefill['move-start'];
+    const filledIn = ['', left, prefilled, offerFor(chosen)].includes(typed);
+    const start = filledIn ? offerFor(id) : typed;
     editor.edit({ barValues: { 'move-segment': id, 'move-start': start } });
     editor.pad.focus(left === '' ? 'move-left' : 'move-start');
   }
@@ -153,7 +158,7 @@ export const MOVE_BAR: BarLayout = {
     const stations = [['move-left'], ['move-start', 'move-end']] as const;
     const mat = ['move-width', 'move-depth', 'move-rate'] as const;
     if (values['move-segment'] === CHANGED)
-      return [['change-from'], ['change-to'], mat];
+      return [['change-from'], ['change-to'], CHANGE_FIELDS];
     if (values['move-segment'] !== NEW_SEGMENT) return stations;
     const unnamed = crewBefore(analysis, id)?.segment.lane[0]?.label === '';
     return [
@@ -167,6 +172,7 @@ export const MOVE_BAR: BarLayout = {
     'move-left': { onChange: (keys) => leaveOffAt(editor, keys) },
     'move-end': { placeholder: words.fields.open },
     'change-to': { placeholder: words.more.toEnd },
+    ...recordOf(CHANGE_FIELDS, () => ({ placeholder: text.change.same })),
     'move-rate': OPTIONAL,
   }),
   beside: (

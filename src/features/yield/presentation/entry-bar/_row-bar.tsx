@@ -10,7 +10,7 @@ import { words } from '@/core/words';
 import type { RowKind } from '../../domain/record/rows';
 import { finishRow } from '../commands/rows';
 import { useBar, useYieldEditor } from '../use-yield';
-import { AcrossCheck } from './_across-check';
+import { AcrossCheck, SideOfCheck } from './_across-check';
 import { BarHead } from './_bar-head';
 import { LastLoad } from './_last-load';
 import type { BarLayout, Line } from './_layout';
@@ -22,10 +22,16 @@ const LAYOUTS: Record<RowKind, BarLayout> = {
   segment: SEGMENT_BAR,
   ticket: TICKET_BAR,
   deduction: {
-    lead: <Choice name="reason" />,
+    lead: (
+      <>
+        <Choice name="reason" />
+        <SideOfCheck />
+      </>
+    ),
     lines: () => [['deduction-quantity', 'deduction-note']],
   },
   area: {
+    lead: <SideOfCheck />,
     lines: () => [['area-label'], ['area-size', 'area-length', 'area-width']],
     extras: ['area-depth', 'area-rate'],
   },

@@ -36,7 +36,7 @@ export function isSlipOf(name: string, other: string): boolean {
   if (short === long || short.length < LEAST_SLIPPED) return false;
   return (
     digits(short) === digits(long) &&
-    (long.startsWith(short) ||
+    (long.includes(short) ||
       letters(short) === letters(long) ||
       [...long].some(
         (_, at) => long.slice(0, at) + long.slice(at + 1) === short

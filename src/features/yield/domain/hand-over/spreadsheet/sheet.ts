@@ -85,7 +85,7 @@ function stretchLine(
   const percent = row && yieldOf(row);
   return {
     [text.date]: day.date,
-    [columns.lane]: row?.lane ?? '',
+    [columns.lane]: row?.lane ?? day.lane,
     [columns.from]: cell(row?.pieces[0]?.fromFt, formatStation),
     [columns.to]: cell(row?.pieces.at(-1)?.toFt, formatStation),
     [columns.loads]: cell(row?.loads || null, String),

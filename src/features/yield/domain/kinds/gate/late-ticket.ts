@@ -1,12 +1,26 @@
+import { present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
-import { placedBefore } from '../../record/log';
-import { upsert, type YieldInputs, type YieldRows } from '../../record/rows';
+import type { YieldValues } from '../../record/fields';
+import { countBefore, placedBefore } from '../../record/log';
+import {
+  rowWithId,
+  upsert,
+  type YieldInputs,
+  type YieldRows,
+} from '../../record/rows';
+import type { Ticket } from '../../record/ticket';
 import { placesByNumber } from '../../record/ticket-numbers';
 import type { Proposal, RowChange } from '../kind';
 
 const text = words.gate.lateTicket;
+
+/** Puts a new ticket at an earlier place. It is then no truck that has just arrived. */
+function backFilled(rows: YieldRows, row: Ticket, order: number): YieldRows {
+  const ticket = upsert(rows.ticket, { ...row, entered: 0 });
+  return placedBefore({ ...rows, ticket }, [row.id], order);
+}
 
 /** A new ticket that is numbered among an earlier check's may have been forgotten, or may have just come. */
 export function orLate(
@@ -18,8 +32,6 @@ export function orLate(
   const newest = rows.ticket.at(-1);
   const places = newest ? placesByNumber(newest.ticketNo, before) : [];
   if (!newest || places.length === 0) return onTime;
-  // It is then no truck that has just arrived.
-  const ticket = upsert(rows.ticket, { ...newest, entered: 0 });
   return {
     title: text.title(newest.ticketNo),
     message: text.message,
@@ -30,7 +42,8 @@ export function orLate(
           id: index === places.length - 1 ? 'ticket-late' : 'ticket-earlier',
           label,
           change: {
-            rows: placedBefore({ ...rows, ticket }, [newest.id], order),
+            rows: backFilled(rows, newest, order),
+            values: { vacancies: '' },
             remark: `${label}.`,
           },
         };
@@ -42,37 +55,47 @@ export function orLate(
   };
 }
 
-/** After a ticket is removed, the next may be that one typed again, and so none of the trucks on the way. */
-export function orRetyped(
-  { values, rows }: YieldInputs,
-  added: RowChange
-): Proposal {
-  const coming = Number(values['more-trucks'] || values['more-onTheWay']) > 0;
-  const { ticket = [] } = added.rows;
-  const newest = ticket.at(-1);
-  if (!newest || !coming) return added;
-  const after = Number(values['more-askedAfter']);
-  const older = rows.ticket.filter(({ entered }) => entered <= after).length;
-  if (older >= Number(values['more-askedTickets'])) return added;
-  const { title, message, arrived, retyped } = words.gate.retyped;
-  const again = upsert(ticket, { ...newest, entered: 0 });
+function isComing(values: YieldValues): boolean {
+  return Number(values['more-trucks'] || values['more-onTheWay']) > 0;
+}
+
+/** The vacancies once a ticket is removed. It leaves one if a check, or the count of trucks on the way, came after it. */
+export function vacatedBy(
+  { order, entered }: Ticket,
+  { values, rows }: YieldInputs
+): Pick<YieldValues, 'vacancies'> {
+  const counted =
+    isComing(values) && entered <= Number(values['more-askedAfter']);
+  const place =
+    rows.check[countBefore(rows.check, order)]?.id ?? (counted && 'end');
+  return { vacancies: present([place, values.vacancies]).join(' ') };
+}
+
+/** After a ticket is removed, the next may be that one typed again. A number tells that by itself, except of a truck on the way. */
+export function orRetyped(inputs: YieldInputs, added: RowChange): Proposal {
+  const { values } = inputs;
+  const rows = { ...inputs.rows, ...added.rows };
+  const newest = rows.ticket.at(-1);
+  const [place, ...rest] = present(values.vacancies.split(' '));
+  if (!newest || !place) return added;
+  const check = rowWithId(rows.check, place);
+  const arrived = { ...added, values: { ...added.values, vacancies: '' } };
+  if (!isComing(values) && (newest.ticketNo || !check)) return arrived;
+
+  const said = words.gate.retyped;
   return {
-    title,
-    message,
+    title: said.title,
+    message: check ? said.before(shortStation(check.stationFt)) : said.coming,
     answers: [
       {
-        id: 'ticket-arrived',
-        label: arrived,
+        id: 'ticket-retyped',
+        label: said.retyped,
         change: {
-          ...added,
-          values: { ...added.values, 'more-askedTickets': String(older) },
+          rows: backFilled(rows, newest, check?.order ?? Infinity),
+          values: { vacancies: rest.join(' ') },
         },
       },
-      {
-        id: 'ticket-retyped',
-        label: retyped,
-        change: { ...added, rows: { ...added.rows, ticket: again } },
-      },
+      { id: 'ticket-arrived', label: said.arrived, change: arrived },
     ],
     cancel: words.common.cancel,
   };
