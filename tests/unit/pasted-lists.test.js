@@ -870,3 +870,11 @@ test('thousands marks among words split no columns', () => {
   const taps = [{ tap: '46,300' }, 'Same for', 'Done'];
   expect(paste(text, { taps }).net).toBe(69.3);
 });
+
+test.each(['Accepted Tons', 'Pay Tons'])(
+  '%s that differ from the net are asked about',
+  (heading) => {
+    const text = `Ticket,Net Tons,${heading}\n48211,21.50,21.50\n48212,22.11,0\n48213,20.87,15.00`;
+    expect(paste(text, { taps: [heading] }).net).toBe(36.5);
+  }
+);

@@ -71,7 +71,9 @@ function onlyLoad(could: Column[], unit: QuantityUnit): Column | undefined {
       ([a = 0, b = 0]) => Math.abs((a || 0) - b) > 0.011
     );
     const near = mostly(pairs, ([a = 0, b = 0]) => Math.abs(a / b - 1) < 0.25);
-    const weighed = one.figures[0]?.weighed && !/net/i.test(best.name);
+    const weighed =
+      one.figures[0]?.weighed &&
+      (!/net/i.test(best.name) || pairs.some(([a = 0, b = 0]) => agree(a, b)));
     const vague = headed.includes(one) || !best.figures[0]?.weighed;
     return differs && (near || weighed || vague || says(one.name, 'placed'));
   });

@@ -78,6 +78,7 @@ export function PastePanel(props: PastePanelProps): ReactNode {
     <View testID="paste-preview" style={StyleSheet.absoluteFill}>
       <AnswerContext value={answer}>
         <ListPanel
+          key={reviewing ? 'doubted' : 'all'}
           title={paste.title}
           header={header}
           items={items}
