@@ -124,6 +124,11 @@ describe('Distance', () => {
       'Did you mean 108+00?',
       { 'end-station': '110+00.00' },
     ],
+    [
+      { start: '2270', target: '20', direction: 'down', available: '22' },
+      'Did you mean 20+00?',
+      { needed: '27.00' },
+    ],
     [{ target: '22' }, 'Did you mean 22+00?', { needed: '120.00' }],
     [
       { start: '10', target: '22', available: '100' },

@@ -53,14 +53,19 @@ function bareTarget(estimate: Estimate): UnitMistake | null {
     targetLengthFt === null ||
     reachFt > FAR_OFF * targetLengthFt ||
     targetLengthFt > mostFt;
-  if (startFt === null || !farOff) return null;
+  // Within that half mile, a mend must come nearer.
+  const beyondFt = targetLengthFt ?? 0;
+  if (startFt === null || !(farOff || beyondFt > BELIEVABLE.times * reachFt))
+    return null;
   return stationMistake(
     parser,
     ['start', 'target'],
     [startFt, estimate.targetFt],
     (fromFt, toFt) => {
       const aheadFt = (toFt - fromFt) * sign;
-      return aheadFt > 0 && aheadFt <= mostFt;
+      return (
+        aheadFt > 0 && aheadFt <= (farOff ? mostFt : BELIEVABLE.times * reachFt)
+      );
     }
   );
 }
