@@ -5,7 +5,15 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { textOfHtml } from '../support/cases';
 import { readTable, sumOf } from '../support/csv';
 import { WEEK } from '../support/nights';
-import { byId, launch, settle, shows, tap, wipePhone } from '../support/phone';
+import {
+  byId,
+  keys,
+  launch,
+  settle,
+  shows,
+  tap,
+  wipePhone,
+} from '../support/phone';
 import { recordOf, sqliteRepository } from '../support/records';
 import { query } from '../support/sqlite';
 
@@ -246,4 +254,16 @@ test('an empty form keeps Share text, Copy and PDF in view, and gathers the rest
     'new-from-this',
   ];
   expect(ways.filter(shows)).toEqual(ways.slice(0, 3));
+});
+
+test('a record with loads and a date still to come offers today’s', async () => {
+  const day = { rate: '165', width: '12', start: '0', end: '1000' };
+  await launchOn('next', { next: { ...day, pavingDate: '2999-01-07' } });
+  expect(shows('early-date')).toBe(false);
+  await keys('110', 'total');
+  await tap('date-today');
+  expect(byId('paving-date')).toHaveTextContent(
+    new Date().toLocaleDateString('en-US', { dateStyle: 'medium' })
+  );
+  expect(shows('early-date')).toBe(false);
 });

@@ -99,3 +99,16 @@ test('Distance’s offer says that it fills in the form, and comes back after Un
   await tap('key-hide', 'undo');
   expect(shows('from-yield')).toBe(true);
 });
+
+test('Not placed, tapped again, corrects what it took off', async () => {
+  await wipePhone();
+  await launch('/yield');
+  await tap('mode-tickets', 'add-ticket');
+  await keys('10 ');
+  for (const typed of ['3', '2']) {
+    await tap('close-bar', 'ticket-row', 'ticket-not-placed');
+    await keys(typed);
+    await tap('deduction-done');
+  }
+  expect(byId('deduction-row')).toHaveTextContent(/^2\.00/);
+});

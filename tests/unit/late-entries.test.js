@@ -367,3 +367,30 @@ describe('after a check that covers three loads', () => {
     expect(app.figures()['so-far-yield']).toBe(percent);
   });
 });
+
+test('the math takes the loads since the check off the net', async () => {
+  const app = await inspect({ start: '0', end: '2000', width: '12' });
+  app.loads(3);
+  app.check(600);
+  app.loads(1);
+  const steps = app.state().outcome.working();
+  expect(steps.find(({ label }) => label === 'Net so far').result).toBe(
+    '66.00 tons'
+  );
+});
+
+test('a check that is one load short offers the ticket entered after it', async () => {
+  const app = await inspect({ start: '0', end: '2000', width: '12' });
+  app.loads(2);
+  app.check(590);
+  app.loads(1);
+  expect(app.state().outcome.mistake.text).toMatch(/5\+90/);
+});
+
+test('with a truck on the way, a short section is not asked whether it is finished', async () => {
+  const app = await inspect({ start: '0', end: '2000', width: '12' });
+  app.loads(3);
+  expect(app.state().outcome.choice).toBeTruthy();
+  app.onTheWay(1);
+  expect(app.state().outcome.choice).toBeFalsy();
+});

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 
 import { carriedOn } from '@/features/yield/domain/hand-over/next-day';
 import { stoppedAt } from '@/features/yield/domain/hand-over/paving-point';
+import { chooseSegment } from '@/features/yield/presentation/commands/move';
+import { finishRow } from '@/features/yield/presentation/commands/rows';
 
 import { insist } from '../support/crew';
 import { inspect } from '../support/inspector';
@@ -218,4 +220,44 @@ test('a change with nothing new stays open', async () => {
     'Give what is new from there.'
   );
   expect(app.rows().segment).toEqual([]);
+});
+
+describe('the move bar’s picker', () => {
+  const OPEN = { start: '10000', width: '12' };
+
+  test('logs a typed skip before a change', async () => {
+    const app = await inspect(OPEN);
+    app.loads(3);
+    app.check(10600);
+    app.loads(1);
+    app.openMove();
+    app.type({ 'move-left': '10800', 'move-start': '10900' });
+    chooseSegment(app.editor, 'changed');
+    app.type({ 'change-width': '15' });
+    finishRow(app.editor);
+    app.loads(2, '27.5');
+    app.check(11300);
+    // 800 ft by 12 and 400 by 15 take 88 and 55 tons.
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+
+  test('changes the lane that was picked, and keeps a typed start', async () => {
+    const app = await inspect(OPEN);
+    app.loads(5);
+    app.check(11000);
+    app.move(11000, 'new', 10000);
+    app.loads(2);
+    app.check(10400);
+    const [first] = app.rows().segment;
+    app.openMove();
+    app.type({ 'move-start': '11100' });
+    chooseSegment(app.editor, first.id);
+    expect(app.state().typed['move-start']).toBe('11100');
+    app.type({ 'move-start': '' });
+    chooseSegment(app.editor, 'changed');
+    app.type({ 'change-from': '10600', 'change-width': '13' });
+    finishRow(app.editor);
+    // 154 tons, and 400 sf more, which take 3.67.
+    expect(app.figures()['so-far-yield']).toBe('97.7');
+  });
 });

@@ -80,6 +80,7 @@ export const checks = {
   areaCounts: 'It counts as done from now',
   nothingBefore: 'No ticket was entered before this check.',
   math: {
+    netLabel: 'Net so far',
     yieldLabel: 'Yield so far',
     stretchLabel: 'Yield of the last stretch',
     extraAreas: 'extra areas',

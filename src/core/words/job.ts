@@ -12,6 +12,9 @@ export const job = {
   },
   shiftDate: (day: string): string =>
     `Part of the night of ${day}? Use that date`,
+  early: (day: string): string =>
+    `It has loads, but is dated ${day}, which is still to come.`,
+  useToday: (day: string): string => `Date it today, ${day}`,
   date: (material: string): string =>
     material === 'asphalt' ? 'Paving date' : 'Date placed',
   steps: {
@@ -65,7 +68,7 @@ export const job = {
   startAt: (station: string): string => `Start it at ${station}`,
   advice: {
     overlap:
-      'Correct a station in one of the two. If this is another lane or lift, both count.',
+      'Correct a station or the lane in one of the two. If this is another lane or lift, both count.',
     repeat:
       'Remove each from one of the two. If they are different loads, both count.',
     twin: 'If it was entered twice, delete one on Home. If this is another lane, both count.',

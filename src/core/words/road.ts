@@ -47,6 +47,7 @@ export const road = {
     inList: 'New width, depth or rate',
     done: (station: string): string => `Changed from ${station}`,
     same: 'Same',
+    untilNext: 'The next change, or the end',
     nothing: 'Give what is new from there.',
     whichLane: 'Which lane changed there?',
     lanes: 'More than one has that station.',

@@ -16,6 +16,7 @@ import {
 import { shortStation } from '@/roadway/stations';
 
 import { MORE_NAMES, YIELD_FIELDS, type YieldValues } from '../record/fields';
+import { isComing } from '../record/on-the-way';
 import type { YieldInputs } from '../record/rows';
 import { roadOf } from '../road/ahead';
 import { withoutGaps } from '../road/gaps';
@@ -138,7 +139,10 @@ function workOut(inputs: YieldInputs): Analysis {
     (finish?.stationFt ?? null) !== null || !(road.endless || check);
   const whole = sound && bounded ? tallies.whole : null;
   const short = whole !== null && isShort(soFarAt(whole, theory), placed);
-  const going = !bounded || values.stillPaving || (short && marks.length > 0);
+  const going =
+    !bounded ||
+    values.stillPaving ||
+    (short && (marks.length > 0 || isComing(values)));
   const stage = finish
     ? 'whole'
     : going

@@ -5,7 +5,7 @@ import { exactSum } from '@/roadway/rounding';
 import { shortStation } from '@/roadway/stations';
 
 import type { Analysis } from '../analysis';
-import { differenceOf, LOADS_OFF } from '../analysis/comparison';
+import { differenceOf } from '../analysis/comparison';
 import { between } from '../analysis/tallies';
 import { sumBetween } from '../analysis/theory';
 import type { Check } from '../record/check';
@@ -29,8 +29,7 @@ export function lateLoads({
   const count = Math.round(short / usual);
   const ownLoads = latest.loads > (latest.previous?.loads ?? 0);
   if (count < 1 || count > tickets.length - latest.loads) return null;
-  if (ownLoads && (short <= LOADS_OFF * usual || short < (net ?? 0) / 2))
-    return null;
+  if (ownLoads && short < Math.max(usual * 0.75, (net ?? 0) / 4)) return null;
   const text = words.checks.lateLoads;
   return {
     text: text.question(count, shortStation(check.stationFt)),

@@ -5,6 +5,7 @@ import { shortStation } from '@/roadway/stations';
 import type { Analysis } from '../analysis';
 import type { Stamp } from '../record/log';
 import { CHANGE_FIELDS } from '../record/move';
+import { rowWithId } from '../record/rows';
 import type { Segment } from '../record/segment';
 import { laneEndOf } from '../road/plan';
 import { nearerStations } from './gate/offers';
@@ -37,11 +38,12 @@ export function readChange(
       message: text.nothing,
     });
   if (typedFt === null) return null;
+  const picked = rowWithId(analysis.plan, parser.values['change-in']);
 
   return (stamp) => {
     const from = (fromFt: number): Proposal | null => {
       const change = { mat, fromFt, toFt };
-      const answers = changeAnswers(change, analysis, stamp);
+      const answers = changeAnswers(change, analysis, stamp, picked);
       if (answers.length < 2) return answers[0]?.change ?? null;
       const { whichLane: title, lanes: message } = text;
       return { title, message, answers, cancel: words.common.cancel };

@@ -194,20 +194,22 @@ function suitsLoads(proposal: Proposal, analysis: Analysis): boolean {
   return missOf(countedOf(after)) <= missOf(countedOf(analysis));
 }
 
-/** The change in each lane that it may be in: the crew's, and any paved one whose loads bear it out. */
+/** The change in the lane picked, or in each that it may be in: the crew's, and any paved one whose loads bear it out. */
 export function changeAnswers(
   change: Change,
   analysis: Analysis,
-  stamp: Stamp
+  stamp: Stamp,
+  picked?: Planned
 ): RowAnswer[] {
   const { path, plan, inputs } = analysis;
   const { fromFt, toFt } = change;
   const { crew } = path;
   const paved = path.pieces.filter((piece) => reaches(piece, fromFt));
-  const lanes = new Set([
-    crew?.segment.lane ?? [],
-    ...paved.map(({ segment }) => segment.lane),
-  ]);
+  const lanes = new Set(
+    picked
+      ? [picked.lane]
+      : [crew?.segment.lane ?? [], ...paved.map(({ segment }) => segment.lane)]
+  );
   const hidden =
     inputs.values.section === 'constant'
       ? inputs.rows.segment.filter(({ id }) => id !== plan[0]?.id)

@@ -9,7 +9,7 @@ import type { Segment } from '../record/segment';
 import { skipsIn } from '../record/skips';
 import { resumptionsOf } from '../road/moves';
 import { headingOf } from '../road/path';
-import { segmentOf, suitsLane, widthAt } from '../road/plan';
+import { laneEndOf, segmentOf, suitsLane, widthAt } from '../road/plan';
 import { laneName } from '../wording/places';
 import { gate } from './gate';
 import { startGate } from './gate/start';
@@ -73,8 +73,9 @@ export const MOVE: Kind = {
     const checked =
       analysis.path.points.at(-1)?.kind === 'check' &&
       analysis.forecast?.sinceCheck === 0;
+    const atEnd = crew && laneEndOf(crew.segment)?.stationFt === crew.stationFt;
     return {
-      'move-left': checked ? crew?.stationFt : null,
+      'move-left': checked || atEnd ? crew?.stationFt : null,
       'move-segment': crew?.segment.id,
       'move-width': (crew && laying && widthAt(laying, crew.stationFt)) || null,
       'move-depth': laying?.depthIn,

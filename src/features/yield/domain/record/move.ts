@@ -54,6 +54,8 @@ export const MOVE_FIELDS = {
   'move-start': field.station(labels.wentOnFrom),
   'move-end': field.station(labels.end),
   'move-label': field.text(labels.newLabel, MOST_CHARACTERS.label),
+  /** A segment that was picked before the change was. */
+  'change-in': field.hidden(),
   'change-from': field.station(labels.changedAt),
   'change-to': field.station(labels.changedUpTo),
   'change-width': { ...WIDTH, label: labels.newWidth },

@@ -33,6 +33,10 @@ function fieldOf(values: YieldValues): OnTheWayField {
   return values['more-trucks'] === '' ? 'more-onTheWay' : 'more-trucks';
 }
 
+export function isComing(values: YieldValues): boolean {
+  return Number(values[fieldOf(values)]) > 0;
+}
+
 /** In Total, whatever the total has risen by has arrived. With nothing to measure that by, it is asked again. */
 function lessTheRise(asked: number, values: YieldValues): Partial<YieldValues> {
   const name = fieldOf(values);

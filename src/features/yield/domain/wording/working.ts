@@ -19,7 +19,7 @@ import {
   quantityPerSquareFoot,
   SF_PER_SY,
 } from '@/roadway/materials';
-import { carried } from '@/roadway/rounding';
+import { carried, exactDifference } from '@/roadway/rounding';
 
 import type { Analysis } from '../analysis';
 import type { LaidArea } from '../analysis/areas';
@@ -160,6 +160,21 @@ function netSteps({ placed, unit }: Analysis): Step[] {
   ];
 }
 
+/** Mid-shift, the part of the net that the latest check counts. */
+function countedSteps({ placed, stage, latest, unit }: Analysis): Step[] {
+  const { net } = placed;
+  if (stage !== 'paving' || !latest?.net || !net || latest.net === net)
+    return [];
+  const { netLabel, sinceCheck } = words.checks.math;
+  return [
+    {
+      label: netLabel,
+      ...term`${given(names.net, net)} − ${given(sinceCheck, exactDifference(net, latest.net))}`,
+      result: format.quantity(latest.net, unit),
+    },
+  ];
+}
+
 function comparisonSteps(
   { unit, asphalt, params, stage }: Analysis,
   parts: readonly Part[],
@@ -212,6 +227,7 @@ export function workingOf(analysis: Analysis): Step[] {
       ? theoreticalSteps(analysis, params, parts, work)
       : []),
     ...netSteps(analysis),
+    ...countedSteps(analysis),
     ...(stage === 'paving' && !latest
       ? []
       : comparisonSteps(analysis, parts, work)),

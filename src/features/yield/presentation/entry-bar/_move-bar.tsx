@@ -9,14 +9,15 @@ import { Picker } from '@/core/components/picker';
 import { dotted } from '@/core/helpers/lists';
 import { recordOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
-import { parseStation, shortStation, stationKeys } from '@/roadway/stations';
+import { shortStation } from '@/roadway/stations';
 
-import { lanesAsked, likelyStart } from '../../domain/kinds/move';
+import { lanesAsked } from '../../domain/kinds/move';
 import { crewBefore } from '../../domain/kinds/waypoint-text';
 import { CHANGE_FIELDS, CHANGED, NEW_SEGMENT } from '../../domain/record/move';
 import { rowWithId } from '../../domain/record/rows';
 import { withSkip } from '../../domain/record/skips';
 import { openMove } from '../commands/bar';
+import { chooseSegment } from '../commands/move';
 import {
   analysisOf,
   useBar,
@@ -43,19 +44,22 @@ export function AddMove(): ReactNode {
   );
 }
 
-/** The segments by their number, and then a new one. A choice fills in where it starts, unless that was typed. */
+/** The segments by their number, and then a new one. */
 function SegmentPicker(): ReactNode {
   const editor = useYieldEditor();
   const rowId = useRowId();
   const plan = useBar((analysis) => analysis.plan);
   const chosen = useBar((_analysis, _id, values) => values['move-segment']);
+  const changing = useBar((_analysis, _id, values) =>
+    rowWithId(plan, values['change-in'])
+  );
   const segmentAt = (value: string) => plan[Number(value) - 1];
   const index = rowWithId(plan, chosen)?.index;
 
   function labelOf(value: string): string {
     const segment = segmentAt(value);
-    if (!segment)
-      return value === CHANGED ? text.change.short : text.newSegment;
+    if (value === CHANGED) return changing?.name ?? text.change.short;
+    if (!segment) return text.newSegment;
     return plan.length > 1 || segment.label ? segment.name : text.sameLane;
   }
 
@@ -70,27 +74,6 @@ function SegmentPicker(): ReactNode {
     return plan.length > 1 ? `${segment.name}\n${detail}` : labelOf(value);
   }
 
-  function choose(value: string): void {
-    const id = segmentAt(value)?.id ?? value;
-    const { 'move-left': left, 'move-start': typed } =
-      editor.barForm.getValues();
-    if (id === CHANGED) {
-      editor.edit({ barValues: { 'move-segment': id, 'change-from': left } });
-      return editor.pad.focus('change-from');
-    }
-    const leftFt = parseStation(left, editor.stationStyle).unwrapOr(null);
-    const offerFor = (segmentId: string): string => {
-      const startFt = likelyStart(analysisOf(editor), rowId, segmentId, leftFt);
-      if (startFt !== null) return stationKeys(startFt, editor.stationStyle);
-      return segmentId === NEW_SEGMENT ? typed || left : '';
-    };
-    const prefilled = editor.store.getState().bar?.prefill['move-start'];
-    const filledIn = ['', left, prefilled, offerFor(chosen)].includes(typed);
-    const start = filledIn ? offerFor(id) : typed;
-    editor.edit({ barValues: { 'move-segment': id, 'move-start': start } });
-    editor.pad.focus(left === '' ? 'move-left' : 'move-start');
-  }
-
   return (
     <Picker
       id="move-segment"
@@ -103,7 +86,7 @@ function SegmentPicker(): ReactNode {
       labelOf={labelOf}
       listedAs={listedAs}
       value={index === undefined ? chosen || null : String(index + 1)}
-      onChange={choose}
+      onChange={(value) => chooseSegment(editor, segmentAt(value)?.id ?? value)}
     />
   );
 }
@@ -171,7 +154,7 @@ export const MOVE_BAR: BarLayout = {
   options: (editor) => ({
     'move-left': { onChange: (keys) => leaveOffAt(editor, keys) },
     'move-end': { placeholder: words.fields.open },
-    'change-to': { placeholder: words.more.toEnd },
+    'change-to': { placeholder: text.change.untilNext },
     ...recordOf(CHANGE_FIELDS, () => ({ placeholder: text.change.same })),
     'move-rate': OPTIONAL,
   }),

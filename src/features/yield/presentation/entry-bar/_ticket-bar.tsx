@@ -45,6 +45,11 @@ function Offers(): ReactNode {
 function Actions(): ReactNode {
   const editor = useYieldEditor();
   const id = useRowId();
+  const deductionId = useBar(
+    ({ inputs }) =>
+      id &&
+      inputs.rows.deduction.findLast(({ ticketId }) => ticketId === id)?.id
+  );
   return id ? (
     <Button
       testID="ticket-not-placed"
@@ -54,6 +59,7 @@ function Actions(): ReactNode {
       onPress={() =>
         openRow(editor, {
           kind: 'deduction',
+          id: deductionId,
           given: { 'deduction-ticket': id },
         })
       }

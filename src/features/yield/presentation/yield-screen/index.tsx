@@ -6,6 +6,7 @@ import { YIELD_TOOL } from '../../domain/tool';
 import { ROW_ENTRY } from '../commands/rows';
 import { EntryBar, EntryBarInForm } from '../entry-bar';
 import { OpenDoubt } from '../job/doubts';
+import { EarlyDate } from '../job/early-date';
 import { JobFields } from '../job/job-fields';
 import { useJobStore } from '../job/job-store';
 import { Spreadsheets } from '../job/spreadsheets';
@@ -28,6 +29,7 @@ export function YieldScreen(): ReactNode {
     >
       <OpenDoubt jobs={jobs} />
       <SetUp />
+      <EarlyDate />
       <LogActions jobs={jobs} />
       <Direction />
       <EntryBarInForm />

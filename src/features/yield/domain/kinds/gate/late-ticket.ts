@@ -4,6 +4,7 @@ import { shortStation } from '@/roadway/stations';
 
 import type { YieldValues } from '../../record/fields';
 import { countBefore, placedBefore } from '../../record/log';
+import { isComing } from '../../record/on-the-way';
 import {
   rowWithId,
   upsert,
@@ -53,10 +54,6 @@ export function orLate(
     cancel: words.common.retype,
     field: 'ticket-number',
   };
-}
-
-function isComing(values: YieldValues): boolean {
-  return Number(values['more-trucks'] || values['more-onTheWay']) > 0;
 }
 
 /** The vacancies once a ticket is removed. It leaves one if a check, or the count of trucks on the way, came after it. */
