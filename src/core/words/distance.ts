@@ -46,6 +46,7 @@ export const distance = {
   filledFrom: (title: string): string => `Filled in from ${title}`,
   planChanges: (station: string): string =>
     `Holds only to ${station}, where the plan changes. Past that, use How much more in Yield.`,
+  compacted: 'In compacted yards. Loose truck yards go less far.',
   checkOver: (percent: string): string =>
     `The Yield check is ${percent} over its plan rate. To order, use its How much more.`,
   startsPast: (station: string): string =>

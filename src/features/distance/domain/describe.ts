@@ -87,7 +87,10 @@ function headlineOf(estimate: Estimate): Headline | null {
   const withBasis = (lead: string | null): string =>
     present([lead, basisOf(params)]).join(' ');
   const coverage = format.feetPer(perFoot && 1 / perFoot, unit);
-  const detail = pastChange(estimate) ?? checkOver(estimate);
+  const detail =
+    pastChange(estimate) ??
+    checkOver(estimate) ??
+    (estimate.parser.values.material === 'soil' ? text.compacted : undefined);
 
   if (lengthFt !== null) {
     const reach = reachOf(estimate);
