@@ -132,6 +132,19 @@ describe('a day that cannot be right', () => {
   });
 
   test.each([
+    ['', 1],
+    ['SB', 0],
+  ])(
+    'with another’s start and the lane “%s” is named %d times',
+    (lane, count) => {
+      const road = { start: '0', end: '1000' };
+      const one = day(1, { ...road, total: '110', lane: 'NB' });
+      const two = day(2, { ...road, end: '1200', total: '133', lane });
+      expect(seenFrom('two', { one, two }).notes).toHaveLength(count);
+    }
+  );
+
+  test.each([
     ['Surfce', 1],
     ['Surfcae', 1],
     ['Surface course', 1],

@@ -280,6 +280,7 @@ test('days that are figured at different densities say so', async () => {
       gmm: '2.5',
       depth: '2',
       density,
+      lane: date,
     });
   const repository = await saving([at('01', '100')]);
   expect((await seenFrom(repository, at('02', '100'))).notes).toEqual([]);

@@ -113,6 +113,8 @@ export const job = {
     `No day counts the ${length} between the end of ${from} and the start of ${to}.`,
   sharedTickets: (tickets: readonly string[], other: string): string =>
     `It has ${counted(tickets.length, 'ticket')} that ${other} also has: ${tickets.slice(0, 3).join(', ')}${tickets.length > 3 ? ' and others' : ''}.`,
+  alongside: (day: string, station: string): string =>
+    `${day} starts at ${station}, as an earlier record does, and counts as another lane. Name each one’s lane, or delete one that was entered twice.`,
   farOff: (day: string, percent: string): string =>
     `${day} has a yield of ${percent}. Check its inputs.`,
   retargeted: (

@@ -7,8 +7,7 @@ import { Notice } from '@/core/components/notice';
 import { dotted } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 
-import { betweenDays } from '../../domain/hand-over/job/between-days';
-import { countedText } from '../../domain/hand-over/job/describe';
+import { countedText, totalNotes } from '../../domain/hand-over/job/describe';
 import {
   allDays,
   type Job,
@@ -31,7 +30,7 @@ export function DaysPanel({ job, jobs }: DaysPanelProps): ReactNode {
   const analysis = analysisOf(editor);
   const { values } = analysis.inputs;
   const days = allDays(job);
-  const notes = Object.values(betweenDays(days)).flat().join('\n');
+  const notes = totalNotes(days, analysis.unit).join('\n');
   const material = words.choices.material[values.material];
 
   return (

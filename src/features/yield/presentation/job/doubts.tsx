@@ -77,7 +77,11 @@ export function DoubtAnswers({ job, jobs }: DoubtProps): ReactNode {
     const { course } = doubt;
     const nameAll = (): void =>
       void jobs
-        .nameCourse(editor.form.getValues(), ids, course)
+        .nameCourse(
+          editor.form.getValues(),
+          ids.filter((id) => id !== job.open.id),
+          course
+        )
         .match(
           () => editor.edit({ values: { course } }),
           editor.feedback.showFault

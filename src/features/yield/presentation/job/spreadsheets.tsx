@@ -20,6 +20,7 @@ import { filingOf } from '../../domain/hand-over/job/filing';
 import { allDays, withProblems } from '../../domain/hand-over/job/totals';
 import {
   linesOf,
+  spelledAs,
   type TableName,
   TABLES,
   withRemarks,
@@ -91,7 +92,10 @@ export function Spreadsheets({
       ])
     );
     const sheet = withRemarks(
-      days.flatMap(({ id }) => lines.get(id) ?? []),
+      spelledAs(
+        days.flatMap(({ id }) => lines.get(id) ?? []),
+        analysis
+      ),
       all
         ? [...Object.values(betweenDays(days)).flat(), ...job.apart]
         : present([doubt && problem])

@@ -64,6 +64,22 @@ function gapBefore(
     : null;
 }
 
+/** With no label, a day that starts where another did is taken for another lane, and the reader is told. */
+function alongside(day: Day, earlier: readonly Day[]): string | null {
+  const [own] = day.spans;
+  const other = earlier.findLast(
+    ({ id, spans: [its] }) =>
+      own &&
+      its?.fromFt === own.fromFt &&
+      !(own.key && its.key) &&
+      sharedBy(own, its) > 0 &&
+      !day.agreed.overlap.includes(`(${id} `)
+  );
+  return own && other
+    ? words.job.alongside(shortName(day), shortStation(own.fromFt))
+    : null;
+}
+
 /** A day that is too far from theory to pass unnamed in a total. */
 function farOff(day: Day): string | null {
   return day.counted && !isPlausible(day.counted, USUAL_LOAD.cy)
@@ -108,17 +124,18 @@ export function betweenDays(
   days: readonly Day[]
 ): Record<'gaps' | 'doubtful', string[]> {
   const counted = days.filter((day) => day.counted);
+  const recentTo = (at: number): Day[] =>
+    counted.slice(Math.max(0, at - RECENT_DAYS), at);
   const gaps = counted.flatMap((day, at) =>
     [...grouped(day.spans, ({ key }) => key).values()].map(
-      ([start]) =>
-        start &&
-        gapBefore(day, start, counted.slice(Math.max(0, at - RECENT_DAYS), at))
+      ([start]) => start && gapBefore(day, start, recentTo(at))
     )
   );
   const doubtful = counted[1]
     ? counted.map(
         (day, at) =>
           farOff(day) ??
+          alongside(day, recentTo(at)) ??
           retargeted(day, counted[at - 1]) ??
           rewidened(day, counted)
       )

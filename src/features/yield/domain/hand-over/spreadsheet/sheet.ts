@@ -184,6 +184,11 @@ export function linesOf(
   return (table === 'stretches' ? stretchLines : ticketLines)(day, analysis);
 }
 
+/** Days that spell their job or course differently would come apart in a filter. */
+export function spelledAs(lines: readonly Line[], open: Analysis): Line[] {
+  return lines.map((line) => ({ ...line, ...owner(open) }));
+}
+
 /** What is said of all the rows goes in the last one's remark or note. */
 export function withRemarks(
   lines: readonly Line[],
