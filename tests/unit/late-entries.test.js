@@ -394,3 +394,51 @@ test('with a truck on the way, a short section is not asked whether it is finish
   app.onTheWay(1);
   expect(app.state().outcome.choice).toBeFalsy();
 });
+
+test.each([
+  ['check', 1100, { 'check-station': '1000' }],
+  ['move', 900, { 'move-left': '1000' }],
+])(
+  'a return follows the correction of the %s where its lane was left',
+  async (kind, slip, typed) => {
+    const app = await inspect({ start: '0', end: '2000', width: '12' });
+    app.loads(5);
+    if (kind === 'check') app.check(slip);
+    app.move(slip, 'new', 0);
+    app.loads(4);
+    app.move(800, app.rows().segment[0].id, slip);
+    app.loads(3);
+    app.check(1600);
+    app.correct(kind, 0, typed);
+    expect(app.question()).toBeNull();
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  }
+);
+
+test('a forgotten ticket with no check is no truck that has come', async () => {
+  const app = await inspect({ start: '0', end: '2000', width: '12' });
+  const add = (number) =>
+    app.add(
+      { kind: 'ticket' },
+      { 'ticket-number': number, 'ticket-quantity': '22' }
+    );
+  for (const number of ['501', '502', '504']) add(number);
+  app.onTheWay(2);
+  add('503');
+  await app.answer('ticket-late');
+  expect(app.state().typed['more-trucks']).toBe('2');
+});
+
+test('a total that takes trucks off says so', async () => {
+  const app = await inspect({
+    start: '0',
+    end: '4000',
+    width: '12',
+    mode: 'total',
+    total: '100',
+    'more-loadSize': '22',
+  });
+  app.onTheWay(2);
+  app.type({ total: '144' });
+  expect(app.state().outcome.sideHeadline().detail).toMatch(/rise came off/);
+});

@@ -105,6 +105,7 @@ export const more = {
   reaching: (station: string): string => `To reach ${station}.`,
   lessPlaced: (quantity: string): string =>
     `The order allows for ${quantity} already placed.`,
+  countedDown: 'The total’s rise came off what was on the way',
   lessOnTheWay: (quantity: string): string => `${quantity} is on the way.`,
   upToIn: (lane: string): string => `Use that station in ${lane}`,
   leavesOut: (lanes: readonly string[]): string =>

@@ -67,7 +67,7 @@ export const road = {
   },
   onward: {
     title: (rate: string): string => `Is the rest of the plan at ${rate} too?`,
-    message: 'Another lane came after this, or is still to come.',
+    message: 'Another lane came after this, or the crew may still go to one.',
     yes: 'Yes, from here on',
     no: 'No, only this one',
   },
@@ -172,7 +172,9 @@ export const gate = {
   },
   lateTicket: {
     title: (ticket: string): string => `When did ${ticket} go down?`,
-    message: 'Its number is among those of an earlier check.',
+    message: 'Its number is among those of earlier loads.',
+    earlier: 'Earlier, in its turn',
+    justCome: 'It has just come',
     onTime: 'Since the last check',
   },
   retyped: {

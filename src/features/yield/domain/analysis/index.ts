@@ -16,7 +16,6 @@ import {
 import { shortStation } from '@/roadway/stations';
 
 import { MORE_NAMES, YIELD_FIELDS, type YieldValues } from '../record/fields';
-import { isComing } from '../record/on-the-way';
 import type { YieldInputs } from '../record/rows';
 import { roadOf } from '../road/ahead';
 import { withoutGaps } from '../road/gaps';
@@ -142,7 +141,7 @@ function workOut(inputs: YieldInputs): Analysis {
   const going =
     !bounded ||
     values.stillPaving ||
-    (short && (marks.length > 0 || isComing(values)));
+    (short && (marks.length > 0 || Number(values['more-askedFor']) > 0));
   const stage = finish
     ? 'whole'
     : going

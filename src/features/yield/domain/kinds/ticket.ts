@@ -167,7 +167,7 @@ export const TICKET: Kind = {
           return rowId
             ? { ...added, remark }
             : orLate(
-                rows,
+                inputs,
                 added,
                 mapChanges(
                   afterFinish(analysis, { ...added, remark }),

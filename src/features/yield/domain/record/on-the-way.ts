@@ -37,6 +37,14 @@ export function isComing(values: YieldValues): boolean {
   return Number(values[fieldOf(values)]) > 0;
 }
 
+/** A total that was only corrected takes trucks off too, so the user is told. */
+export function isCountedDownByTotal(values: YieldValues): boolean {
+  return (
+    !usesTickets(values) &&
+    numberIn(values[fieldOf(values)]) < numberIn(values['more-askedFor'])
+  );
+}
+
 /** In Total, whatever the total has risen by has arrived. With nothing to measure that by, it is asked again. */
 function lessTheRise(asked: number, values: YieldValues): Partial<YieldValues> {
   const name = fieldOf(values);

@@ -57,12 +57,12 @@ const JUST_BEFORE = 5;
 
 /**
  * The checks that a new ticket may have come before, by its number: the one after
- * the next higher ticket and, where no lower one stands between, the one before that.
+ * the next higher ticket and, where no lower one stands between, the one before that. The last may have no check yet.
  */
 export function placesByNumber(
   ticketNo: string,
   { ticket: tickets, check: checks }: Pick<YieldRows, 'ticket' | 'check'>
-): { readonly check: Check; readonly before: Logged }[] {
+): { readonly check?: Check; readonly before: Logged }[] {
   const near = tickets.slice(-SAME_SERIES_WITHIN);
   const higher = near.find((one) => above(one.ticketNo, ticketNo) > 0);
   const lower = near.findLast(
@@ -73,7 +73,6 @@ export function placesByNumber(
     return [];
   const index = countBefore(checks, higher.order);
   const [before, check] = [checks[index - 1], checks[index]];
-  if (!check) return [];
   const own = { check, before: higher };
   return before && before.order > (lower?.order ?? Infinity)
     ? [{ check: before, before }, own]

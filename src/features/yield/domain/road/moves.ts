@@ -6,6 +6,7 @@ import { type Path, type Point, trace } from './path';
 import { endOf } from './pieces';
 import {
   holds,
+  isOneLane,
   laneEndOf,
   nextOf,
   type Place,
@@ -103,6 +104,36 @@ export function withoutItsMoves(
   return last && rows.move.some(({ causeId }) => causeId === id)
     ? { ...rows, move: rows.move.filter(({ causeId }) => causeId !== id) }
     : rows;
+}
+
+/** The moves, with each return to where a lane was left following that station's correction. */
+export function withReturnsFollowing(
+  moves: readonly Move[],
+  before: Path,
+  after: Path
+): readonly Move[] {
+  const now = new Map(after.points.map(({ row, at }) => [row.id, at]));
+  const mended = before.points.filter(({ kind, row, at }) => {
+    const to = now.get(row.id);
+    return kind === 'move' && to && at && to.stationFt !== at.stationFt;
+  });
+  const followed = moves.map((move) => {
+    const { order, onward } =
+      before.points.find(({ row }) => mended[0] && row === move) ?? {};
+    const left = mended.findLast(
+      ({ order: leftAt, at }) =>
+        leftAt < (order ?? 0) &&
+        at?.stationFt === move.startFt &&
+        isOneLane(at.segment, onward?.segment)
+    );
+    const to = left && now.get(left.row.id);
+    return to
+      ? { ...move, segmentId: to.segment.id, startFt: to.stationFt }
+      : move;
+  });
+  return followed.some((move, index) => move !== moves[index])
+    ? followed
+    : moves;
 }
 
 /**

@@ -5,12 +5,13 @@ import type {
   FigureGroup,
   Headline,
 } from '@/calculation/domain/outcome';
-import { present } from '@/core/helpers/lists';
+import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { orderOf, shownSign } from '@/roadway/rounding';
 
 import type { Analysis } from '../analysis';
 import type { Forecast, Order } from '../analysis/forecast';
+import { isCountedDownByTotal } from '../record/on-the-way';
 import { lanesLeftOut } from '../road/ahead';
 import { isPastEnd } from '../road/plan';
 import {
@@ -160,6 +161,10 @@ export function orderHeadline(analysis: Analysis): Headline | null {
     figure: format.quantity(Math.abs(leading.toOrder), unit),
     rest: more.toStation(targetText(analysis), basis),
     caption: loadsText(leading, forecast, analysis) ?? undefined,
-    detail: onTheWay ? withAreas(`${reaches} ${reach}`, analysis) : undefined,
+    detail:
+      dotted([
+        Boolean(onTheWay) && withAreas(`${reaches} ${reach}`, analysis),
+        isCountedDownByTotal(analysis.inputs.values) && more.countedDown,
+      ]) || undefined,
   };
 }

@@ -25,20 +25,25 @@ function backFilled(rows: YieldRows, row: Ticket, order: number): YieldRows {
 
 /** A new ticket that is numbered among an earlier check's may have been forgotten, or may have just come. */
 export function orLate(
-  before: YieldRows,
+  { rows: before, values }: YieldInputs,
   added: RowChange,
   onTime: Proposal
 ): Proposal {
   const rows = { ...before, ...added.rows };
   const newest = rows.ticket.at(-1);
-  const places = newest ? placesByNumber(newest.ticketNo, before) : [];
+  const places = placesByNumber(newest?.ticketNo ?? '', before).filter(
+    ({ check }, _index, all) =>
+      all.at(-1)?.check ?? (isComing(values) && !check)
+  );
   if (!newest || places.length === 0) return onTime;
   return {
     title: text.title(newest.ticketNo),
     message: text.message,
     answers: [
       ...places.map(({ check, before: { order } }, index) => {
-        const label = words.rows.before(shortStation(check.stationFt));
+        const label = check
+          ? words.rows.before(shortStation(check.stationFt))
+          : text.earlier;
         return {
           id: index === places.length - 1 ? 'ticket-late' : 'ticket-earlier',
           label,
@@ -49,7 +54,11 @@ export function orLate(
           },
         };
       }),
-      { id: 'ticket-on-time', label: text.onTime, change: onTime },
+      {
+        id: 'ticket-on-time',
+        label: places[0]?.check ? text.onTime : text.justCome,
+        change: onTime,
+      },
     ],
     cancel: words.common.retype,
     field: 'ticket-number',

@@ -17,7 +17,7 @@ import {
 import { between, type Mark } from '../../analysis/tallies';
 import type { Stamp } from '../../record/log';
 import type { BarValues, YieldRows } from '../../record/rows';
-import type { LeftOff } from '../../road/moves';
+import { type LeftOff, withReturnsFollowing } from '../../road/moves';
 import { headingOf } from '../../road/path';
 import { isPastEnd } from '../../road/plan';
 import type { RowChange } from '../kind';
@@ -135,7 +135,12 @@ export function analysisAfter(
 }
 
 export function tryOut(entry: Entry, change: RowChange): Trial {
-  const analysis = analysisAfter(entry.analysis, change);
+  const tried = analysisAfter(entry.analysis, change);
+  const { rows } = tried.inputs;
+  const move = markOf(entry.analysis, entry.id)
+    ? withReturnsFollowing(rows.move, entry.analysis.path, tried.path)
+    : rows.move;
+  const analysis = analysisAfter(tried, { rows: { move } });
   const mark = analysis.marks.find(({ point }) => point.row.id === entry.id);
   if (!mark) throw new Error(`The ${entry.kind} is not in the log`);
   const { misfit } = mark.point;
