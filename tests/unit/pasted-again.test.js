@@ -523,3 +523,10 @@ test('an export that starts halfway through the log drops nothing', () => {
   const text = 'Ticket,Tons\n9500,22.55\n9506,23.10\n9509,19.82\n9511,21.69';
   expect(paste(text, { rows })).toMatchObject({ dropped: [], net: 41.51 });
 });
+
+test('one round load under a number that may be a truck’s is asked about', () => {
+  const rows = paste('7:05 1412 22.4\n7:30 1398 21.9').confirm();
+  expect(paste('9:10 1398 21.9\n9:40 1420 22.1', { rows }).doubted).toEqual([
+    1,
+  ]);
+});

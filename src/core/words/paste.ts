@@ -97,7 +97,7 @@ export const paste = {
   left: (numbers: readonly string[]): string =>
     `Not counted in this list, but still in the calculation: ${cut(numbers.join(', '))}.`,
   drop: (count: number): string =>
-    `Remove ${count === 1 ? 'it' : `all ${count}`} too`,
+    `Remove ${['it', 'both'][count - 1] ?? `all ${count}`} too`,
   otherDate: (list: string, record: string): string =>
     `The list is dated ${list}, and this record ${record}.`,
   otherMix: (mix: string, course: string): string =>

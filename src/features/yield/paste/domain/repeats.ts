@@ -17,10 +17,14 @@ export function isWeighed({ quantity }: Pick<Load, 'quantity'>): boolean {
   return quantity % 0.25 !== 0;
 }
 
-/** A batched load under a short number, which may be its truck's or start again with each order. */
-function mayRecur({ cell, line, quantity }: Entry): boolean {
-  const batched = quantity <= FULL_TRUCK.cy && !isWeighed({ quantity });
-  return batched && cell.ticketNo.length < (line.ticketed ? 4 : 5);
+/** A short number may be a truck's, or start again with each order. */
+function isShort({ cell, line }: Entry): boolean {
+  return cell.ticketNo.length < (line.ticketed ? 4 : 5);
+}
+
+function mayRecur(entry: Entry): boolean {
+  const batched = entry.quantity <= FULL_TRUCK.cy && !isWeighed(entry);
+  return batched && isShort(entry);
 }
 
 /** In a message, `#41` may be a truck, which comes round again. */
@@ -105,10 +109,13 @@ export function repeatsIn(all: Entry[], known: Known[]): Map<Cell, Repeat> {
     (row, own) => equal(row, own) || row.net === own.quantity
   );
   const reversed = new Set<string>();
+  // One round quantity under a short number may be a truck's next trip.
+  const lone = found.size === 1 && free.size > 0 && all.length > 1;
   for (const entry of all) {
     const [{ cell }, row] = [entry, found.get(entry.cell)?.row];
+    const chance = lone && isShort(entry) && !isExact(entry.quantity);
     if (entry.quantity < 0) reversed.add(cell.ticketNo);
-    else if (row && (mayRecur(entry) || reversed.has(cell.ticketNo)))
+    else if (row && (chance || mayRecur(entry) || reversed.has(cell.ticketNo)))
       found.set(cell, { why: 'alike', row });
   }
   // Another source may give the same ticket a prefix, or only its last digits.
