@@ -145,6 +145,22 @@ describe('a day that cannot be right', () => {
   );
 
   test.each([
+    { lane: 'L1 SB', start: '1500', end: '1200' },
+    { lane: '', start: '1200', end: '1500' },
+  ])('may be a night entered again as %j', (again) => {
+    const one = day(1, {
+      lane: 'SB L1',
+      start: '1500',
+      end: '1200',
+      total: '33',
+    });
+    const two = { ...one, ...again };
+    expect(seenFrom('two', { one, two }).text).toMatch(
+      /It has the same road as/
+    );
+  });
+
+  test.each([
     ['Surfce', 1],
     ['Surfcae', 1],
     ['Surface course', 1],

@@ -123,15 +123,17 @@ export const job = {
     before: string,
     other: string
   ): string => `${day} is figured at ${own}, and ${before} at ${other}.`,
-  withGap: '(with a gap between days: see below)',
-  withApart: '(some work may be left out: see below)',
+  withGap: 'with a gap between days',
+  withApart: 'some work may be left out',
+  seeBelow: (cautions: readonly string[]): string =>
+    `(${cautions.join('; ')}: see below)`,
   unsaved: (day: string): string =>
     `A record of ${day} has not been saved, and so is not in the total.`,
   cutOff: (day: string): string =>
     `${day} went on from a record that is not in the total. Check that one’s job and date.`,
   alike: (course: string): string =>
     `This job’s records in “${course}” are not in the total.`,
-  withDoubt: '(with a doubtful day: see below)',
+  withDoubt: 'with a doubtful day',
   unlike: '(days figured differently)',
   partly: (left: string): string => `(without ${left} on unfinished days)`,
   goOnFrom: {

@@ -33,7 +33,7 @@ type Measure = Pick<Analysis, 'unit' | 'asphalt'>;
 
 export function dayName({ date, lane, title }: Day): string {
   const dated = date ? dateOf(noonOn(date)) : words.home.damaged;
-  return dotted([dated, lane, title]);
+  return dotted([dated, lane, title !== lane && title]);
 }
 
 /** Stations with their lane, unless the day's name gives it. */
@@ -199,13 +199,16 @@ export function toDateReport(job: Job, measure: Measure): Additions {
     const [basis, ...others] = basesOf(of);
     const { gaps, doubtful } = betweenDays(of === days ? of : []);
     const left = exactSum(of.map(({ unfinished }) => unfinished?.net ?? 0));
+    const cautions = present([
+      gaps.length > 0 && text.withGap,
+      doubtful.length > 0 && text.withDoubt,
+      of === days && job.apart.length > 0 && text.withApart,
+    ]);
     const percent = present([
       format.percent(yieldOf(sum)),
       others.length > 0 ? text.unlike : basis,
       shownSign(left) !== 0 && text.partly(sinceText(left, unit)),
-      gaps.length > 0 && text.withGap,
-      doubtful.length > 0 && text.withDoubt,
-      of === days && job.apart.length > 0 && text.withApart,
+      cautions[0] && text.seeBelow(cautions),
     ]).join(' ');
     return words.common.named(
       label,

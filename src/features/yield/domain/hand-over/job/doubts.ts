@@ -211,15 +211,16 @@ function withRepeats(day: Day, seen: ReadonlyMap<string, Day>): JobDay {
 /** A record that may have been entered twice. Two lanes with no label may share their stations, but seldom their date and quantity too. */
 function withTwin(day: Day, earlier: readonly Day[]): JobDay {
   const roadOf = ({ spans }: Day): string =>
-    spans.map(({ fromFt, toFt }) => [fromFt, toFt]).join();
+    spans.map(({ fromFt, toFt }) => [fromFt, toFt].sort()).join();
   const [own] = day.spans;
   const twin = earlier.find((other) => {
     const [its] = other.spans;
-    if (!own || its?.fromFt !== own.fromFt) return false;
+    if (!own || !its || ![its.fromFt, its.toFt].includes(own.fromFt))
+      return false;
     const alike =
       other.date === day.date && other.counted?.net === day.counted?.net;
     return (
-      (own.key + its.key !== '' || alike) &&
+      (alike || (own.key + its.key !== '' && its.fromFt === own.fromFt)) &&
       mayBeOneLane(own.key, its.key) &&
       roadOf(other) === roadOf(day) &&
       !day.agreed.overlap.includes(`(${other.id} `)

@@ -26,13 +26,13 @@ export function namesToOffer(used: readonly string[], typed: string): string[] {
 }
 
 const digits = (key: string): string => key.replace(/\D/g, '');
+const letters = (key: string): string => [...key].sort().join('');
 
 /** Whether two names differ by one letter left out, by a word added, or by the order of their letters. */
 export function isSlipOf(name: string, other: string): boolean {
   const [short = '', long = ''] = [name, other]
     .map(jobKeyOf)
     .sort((a, b) => a.length - b.length);
-  const letters = (key: string): string => [...key].sort().join('');
   if (short === long || short.length < LEAST_SLIPPED) return false;
   return (
     digits(short) === digits(long) &&
@@ -44,12 +44,13 @@ export function isSlipOf(name: string, other: string): boolean {
   );
 }
 
-/** Whether one lane's key is blank, or short for the other, as `nb` is for `northbound`. */
+/** Whether one lane's key is blank, the other in another order, or short for it, as `nb` is for `northbound`. */
 export function mayBeOneLane(key: string, other: string): boolean {
   const [short = '', long = ''] = [key, other].sort(
     (a, b) => a.length - b.length
   );
   if (short !== '' && digits(short) !== digits(long)) return false;
+  if (letters(short) === letters(long)) return true;
   let at = 0;
   return [...short].every((letter) => (at = long.indexOf(letter, at) + 1) > 0);
 }
