@@ -442,3 +442,24 @@ test('a total that takes trucks off says so', async () => {
   app.type({ total: '144' });
   expect(app.state().outcome.sideHeadline().detail).toMatch(/rise came off/);
 });
+
+test('a return after a check at the plan’s end counts in that check, unasked', async () => {
+  const app = await inspect({ start: '0', end: '600', width: '12' });
+  app.loads(3);
+  app.check(600);
+  app.add({ kind: 'deduction' }, { 'deduction-quantity': '3.3' });
+  expect(app.figures()['so-far-yield']).toBe('95.0');
+  expect(app.state().outcome.mistake).toBeNull();
+});
+
+test('a segment that follows its neighbour’s station is named', async () => {
+  const app = await inspect({ start: '0', end: '2000', width: '12' });
+  app.loads(3);
+  app.check(600);
+  app.add(
+    { kind: 'move' },
+    { 'move-segment': 'changed', 'change-from': '1000', 'change-width': '14' }
+  );
+  app.correct('segment', 1, { 'segment-start': '1030' });
+  expect(app.state().undo.message).toMatch(/^Segment 1 still meets it/);
+});

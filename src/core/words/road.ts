@@ -22,6 +22,8 @@ export const road = {
   wentOnIn: 'Went on in',
   chooseSegment: 'Choose the segment that the crew went on in.',
   sameLane: 'Same lane',
+  jointFollowed: (name: string): string =>
+    `${name} still meets it. For a gap, log a skip with Move or skip.`,
   newSegment: 'New lane',
   newSegmentInList: 'New lane or lift',
   theStart: 'Where the work began',
@@ -158,8 +160,8 @@ export const gate = {
     title: (name: string, station: string): string =>
       `Does this take the place of ${name} from ${station}?`,
     message: 'Otherwise a check counts the road past there as its own.',
-    ends: 'Yes, it is the same lane',
-    stays: 'No, it is other road',
+    ends: 'Yes, it replaces it from there',
+    stays: 'No, it is another lane or lift',
   },
   sharedGaps: {
     title: (gaps: readonly string[], lanes: readonly string[]): string =>

@@ -9,7 +9,7 @@ import type { Deduction } from '../record/deduction';
 import { rowWithId, upsert, type YieldRows } from '../record/rows';
 import { orTakenOff } from './gate/taken-off';
 import { type Kind, numberedTable, type Proposal } from './kind';
-import { onChosenSide } from './side-of-check';
+import { likelySide, onChosenSide } from './side-of-check';
 import { ASKED_FROM, tooHeavy } from './too-heavy';
 
 const { columns } = words.rows;
@@ -41,7 +41,8 @@ function cellsOf(
 }
 
 export const DEDUCTION: Kind = {
-  prefill({ inputs: { rows } }, { id, given }) {
+  prefill(analysis, { id, given }) {
+    const { rows } = analysis.inputs;
     const row = rowWithId(rows.deduction, id);
     const ticketId = given?.['deduction-ticket'];
     const left = ticketId ? leftOnTicket(rows, ticketId, null) : 0;
@@ -50,6 +51,7 @@ export const DEDUCTION: Kind = {
       'deduction-quantity': row?.quantity ?? (left || null),
       'deduction-note': row?.note,
       'deduction-ticket': row?.ticketId,
+      'row-side': likelySide(analysis),
     };
   },
 

@@ -89,14 +89,18 @@ export function correcting(
   const lane = begun ? old.lane : [];
   const proposal = withCopies(rows, lane, old, segment, (retyped) => {
     const segments = begun ? withJoints(old, retyped) : retyped;
+    const followed = segments.find((one, index) => one !== retyped[index]);
+    const neighbour = rowWithId(old.lane, followed?.id);
+    const remark = neighbour && words.road.jointFollowed(neighbour.name);
     if (old.endStaFt !== endStaFt)
       return mapChanges(withNewEnd(analysis, segments, id), (change) => ({
+        remark,
         ...change,
         values: TO_THE_END,
       }));
     return old.startStaFt === startStaFt
       ? { rows: withSegments(rows, segments, stamp) }
-      : { rows: { segment: segments } };
+      : { rows: { segment: segments }, remark };
   });
   return sinceWhen(analysis, segment, analysis, proposal) ?? proposal;
 }

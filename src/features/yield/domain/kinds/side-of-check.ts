@@ -15,14 +15,28 @@ export function checkToChoose(
     : inputs.rows.check.at(-1);
 }
 
+/** With no road and no load after the last check, a deduction is from the loads before it. */
+export function likelySide({
+  path,
+  road,
+  forecast,
+}: Analysis): 'before' | null {
+  const done =
+    path.points.at(-1)?.kind === 'check' &&
+    !road.endless &&
+    road.pieces.length === path.pieces.length;
+  return done && forecast?.sinceCheck === 0 ? 'before' : null;
+}
+
 /** Puts a new row on the side of the last check that its bar shows. */
 export function onChosenSide(
   proposal: Proposal,
   id: string,
-  { inputs: { rows } }: Analysis,
+  analysis: Analysis,
   values: BarValues
 ): Proposal {
-  const check = rows.check.at(-1);
+  const { rows } = analysis.inputs;
+  const check = checkToChoose(analysis, null, values);
   if (!check || values['row-side'] !== 'before') return proposal;
   return mapChanges(proposal, (change) => ({
     ...change,
