@@ -530,3 +530,29 @@ test('one round load under a number that may be a truck’s is asked about', () 
     1,
   ]);
 });
+
+test('another day’s short ticket number is known by its weight', () => {
+  const otherDays = new Set(['103 (21.10)']);
+  expect(
+    paste('Ticket,Tons\n103,21.10\n104,22.00', { otherDays })
+  ).toMatchObject({ doubted: [2], net: 22 });
+});
+
+test('a newest-first list matches a typed load with its oldest', () => {
+  const rows = paste('21.5\n22.1\n20.9').confirm();
+  const { added } = paste(
+    'Ticket,Tons\n104,21.5\n103,20.9\n102,22.1\n101,21.5',
+    { rows }
+  );
+  expect(added.map(({ cell }) => cell.ticketNo)).toEqual(['104']);
+});
+
+test('a return does not come off a load that is net of it here', () => {
+  const unit = 'cy';
+  const rows = paste('Ticket,Qty\n9001,10\n9002,7', { unit }).confirm();
+  const text = 'Ticket,Qty,Returned\n9001,10,0\n9002,10,3\n9003,9,0';
+  expect(paste(text, { unit, rows }).net).toBe(9);
+  expect(paste(text, { unit, rows, taps: [{ tap: '10', line: 3 }] }).net).toBe(
+    9
+  );
+});

@@ -1,5 +1,7 @@
 import Big from 'big.js';
 
+import { inFull } from '@/roadway/rounding';
+
 import type { Check } from './check';
 import { countBefore, type Logged } from './log';
 import type { YieldRows } from './rows';
@@ -85,4 +87,15 @@ const SERIAL_DIGITS = 4;
 /** What makes a plant's ticket the same on any day. Blank where nothing does. */
 export function ticketKey({ ticketNo }: Pick<Ticket, 'ticketNo'>): string {
   return ticketNo.length < SERIAL_DIGITS ? '' : numberKey(ticketNo);
+}
+
+/** A number of three digits may be a load's or a truck's, so it goes with its weight. */
+export function keyBetweenDays(
+  ticket: Pick<Ticket, 'ticketNo' | 'quantity'>
+): string {
+  const { ticketNo, quantity } = ticket;
+  return (
+    ticketKey(ticket) ||
+    (ticketNo[2] ? `${ticketNo} (${inFull(quantity, 2)})` : '')
+  );
 }

@@ -4,7 +4,11 @@ import { LB_PER_TON } from '@/roadway/materials';
 import { looksLikePounds } from '@/roadway/typos';
 import { agree, fromScale } from '@/roadway/weights';
 
-import { numberKey, ticketKey } from '../../domain/record/ticket-numbers';
+import {
+  keyBetweenDays,
+  numberKey,
+  ticketKey,
+} from '../../domain/record/ticket-numbers';
 import type { Cell, Context, Line } from './list';
 import { cellsOf, SIGN, withCells } from './list';
 import { quantityOf } from './units';
@@ -140,7 +144,9 @@ export function withDoubts(read: Line[], context: Context): Line[] {
     { wording, form, truck, nth, number }: Line
   ): Cell['doubt'] {
     const { value, ticketNo, role, whole } = cell;
-    if (context.otherDays.has(ticketKey(cell))) return 'otherDay';
+    const quantity = quantityOf(cell, context);
+    if (context.otherDays.has(keyBetweenDays({ ticketNo, quantity })))
+      return 'otherDay';
     if (role === 'deduction' || value === 0) return undefined;
     const named = [value, numberKey(ticketNo), Number(truck), nth].some(
       (key) => {
@@ -158,8 +164,7 @@ export function withDoubts(read: Line[], context: Context): Line[] {
     const stray = mixed && whole && !ticketNo && form === 'plain';
     const unlike = looksLikePounds(value) !== looksLikePounds(middle);
     const tiny = exact && value < middle / 4;
-    if (stray || unlike || tiny || quantityOf(cell, context) > most)
-      return 'size';
+    if (stray || unlike || tiny || quantity > most) return 'size';
   }
   return withCells(lines, (cell, line) => ({
     doubt: cell.doubt ?? doubtOf(cell, line),

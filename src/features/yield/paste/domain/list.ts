@@ -110,7 +110,7 @@ export interface Context {
   readonly answers: Answers;
   readonly pavingDate: string;
   readonly course: string;
-  /** Each ticket of the job's other records, by its `ticketKey`. */
+  /** Each ticket of the job's other records, by its `keyBetweenDays`. */
   readonly otherDays: ReadonlySet<string>;
 }
 

@@ -1,10 +1,11 @@
 import { indexesTo } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { exactSum } from '@/roadway/rounding';
+import { agree } from '@/roadway/weights';
 
 import { ticketKey } from '../../domain/record/ticket-numbers';
 import { readLines } from './lines';
-import type { Choice, Context, Entry, Known, Line } from './list';
+import type { Cell, Choice, Context, Entry, Known, Line, Repeat } from './list';
 import { cellsOf, SIGN, withCells } from './list';
 import { repeatsIn } from './repeats';
 import type { List } from './split';
@@ -59,8 +60,18 @@ function compared(lines: Line[], known: Known[], context: Context): Line[] {
   for (const { cell } of entries) left.delete(ticketKey(cell));
   const standing = known.filter((one) => !left.has(ticketKey(one)));
   const repeats = repeatsIn(entries, standing);
-  return withCells(lines, (cell) => {
-    const repeat = cell.another ? undefined : repeats.get(cell);
+  /** A load that was typed net of its row's waste has that off already. */
+  const netted = (waste: Cell, [load]: readonly Cell[]): Repeat | undefined => {
+    const row = load && waste.name && !load.anyway && repeats.get(load)?.row;
+    const net = load && quantityOf(load, context) - quantityOf(waste, context);
+    return row && agree(row.quantity, net ?? NaN)
+      ? { why: 'already' }
+      : undefined;
+  };
+  return withCells(lines, (cell, { cells }) => {
+    const repeat = cell.another
+      ? undefined
+      : (repeats.get(cell) ?? netted(cell, cells));
     const counts = cell.role !== 'off' && quantityOf(cell, context) > 0;
     return { repeat, ticked: repeat ? cell.anyway === true : counts };
   });

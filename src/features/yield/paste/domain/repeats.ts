@@ -84,13 +84,20 @@ function listedTwice(all: Entry[]): Entry[] {
 export function repeatsIn(all: Entry[], known: Known[]): Map<Cell, Repeat> {
   const found = new Map<Cell, Repeat>();
   const free = new Set(known);
+  // The calculation has the earlier loads, however the list is sorted.
+  const issued = [...all].sort(
+    (one, other) =>
+      (one.line.hour ?? NaN) - (other.line.hour ?? NaN) ||
+      Number(one.cell.ticketNo) - Number(other.cell.ticketNo) ||
+      0
+  );
   function pair(
     why: Repeat['why'],
     keyOf: (load: Load) => unknown,
     fits = (_row: Known, _listed: Load) => true
   ): void {
     const rows = grouped([...free].filter(keyOf), keyOf);
-    for (const entry of all.filter(({ cell }) => !found.has(cell))) {
+    for (const entry of issued.filter(({ cell }) => !found.has(cell))) {
       const own = { ticketNo: ticketNoOf(entry), quantity: entry.quantity };
       const group = rows.get(keyOf(own));
       const row = group?.find((one) => free.has(one) && fits(one, own));
@@ -113,7 +120,11 @@ export function repeatsIn(all: Entry[], known: Known[]): Map<Cell, Repeat> {
   const lone = found.size === 1 && free.size > 0 && all.length > 1;
   for (const entry of all) {
     const [{ cell }, row] = [entry, found.get(entry.cell)?.row];
-    const chance = lone && isShort(entry) && !isExact(entry.quantity);
+    const chance =
+      lone &&
+      !entry.line.ticketed &&
+      isShort(entry) &&
+      !isExact(entry.quantity);
     if (entry.quantity < 0) reversed.add(cell.ticketNo);
     else if (row && (chance || mayRecur(entry) || reversed.has(cell.ticketNo)))
       found.set(cell, { why: 'alike', row });

@@ -8,11 +8,10 @@ import { dayOf as dayText, noonOn } from '@/core/helpers/dates';
 import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { spreadOf } from '@/roadway/materials';
-import { exactDifference, inFull } from '@/roadway/rounding';
+import { exactDifference } from '@/roadway/rounding';
 
 import { analyse, type Analysis, countedOf } from '../../analysis';
-import type { Ticket } from '../../record/ticket';
-import { ticketKey } from '../../record/ticket-numbers';
+import { keyBetweenDays } from '../../record/ticket-numbers';
 import { joined } from '../../road/pieces';
 import { laneLabel, widthAt } from '../../road/plan';
 import { hiddenRowNotes } from '../../wording/notes';
@@ -61,7 +60,7 @@ export interface Day extends DayIdentity {
   readonly targets: ReadonlyMap<number, string>;
   readonly gmm: number | null;
   readonly spans: readonly Span[];
-  /** Each plant's ticket, by its `ticketKey`. */
+  /** Each plant's ticket, by its `keyBetweenDays`. */
   readonly tickets: readonly string[];
   /** The user's answers: it belongs in its course, and which overlaps count twice. */
   readonly agreed: { readonly course: boolean; readonly overlap: string };
@@ -94,15 +93,6 @@ function isWaiting({ parser, placed, stage, inputs }: Analysis): boolean {
   return placed.totals.byTicket
     ? placed.gross === null
     : parser.isBlank('total') && checks.length === 0;
-}
-
-/** A number of three digits may be a load's or a truck's, so it goes with its weight. */
-function keyBetweenDays(ticket: Ticket): string {
-  const { ticketNo, quantity } = ticket;
-  return (
-    ticketKey(ticket) ||
-    (ticketNo[2] ? `${ticketNo} (${inFull(quantity, 2)})` : '')
-  );
 }
 
 /** A blank field is no problem until there is material that it keeps out. */
