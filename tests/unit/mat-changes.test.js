@@ -261,3 +261,84 @@ describe('the move bar’s picker', () => {
     expect(app.figures()['so-far-yield']).toBe('97.7');
   });
 });
+
+test.each([
+  [
+    'R1',
+    600,
+    '1600',
+    [
+      [0, 600, 12],
+      [600, 1000, 15],
+      [1200, 1600, 15],
+      [1600, 2000, 12],
+    ],
+  ],
+  [
+    '',
+    600,
+    '1600',
+    [
+      [0, 600, 12],
+      [600, 1000, 15],
+      [1200, 1600, 15],
+      [1600, 2000, 12],
+    ],
+  ],
+  [
+    'R1',
+    600,
+    '',
+    [
+      [0, 600, 12],
+      [600, 1000, 15],
+      [1200, 2000, 15],
+    ],
+  ],
+  [
+    '',
+    600,
+    '',
+    [
+      [0, 600, 12],
+      [600, 1000, 15],
+      [1200, 2000, 12],
+    ],
+  ],
+  [
+    'R1',
+    1400,
+    '',
+    [
+      [0, 1000, 12],
+      [1200, 1400, 12],
+      [1400, 2000, 15],
+    ],
+  ],
+  [
+    '',
+    1400,
+    '',
+    [
+      [0, 1000, 12],
+      [1200, 1400, 12],
+      [1400, 2000, 15],
+    ],
+  ],
+])(
+  'a change leaves a planned bridge unpaved: lane “%s”, %d to “%s”',
+  async (label, from, to, plan) => {
+    const app = await inspect({
+      section: 'segments',
+      segments: [
+        { start: '0', end: '1000', width: '12', label },
+        { start: '1200', end: '2000', width: '12', label },
+      ],
+    });
+    app.loads(3);
+    app.check(600);
+    change(app, from, { 'change-to': to, 'change-width': '15' });
+    await insist(app);
+    expect(planOf(app)).toEqual(plan);
+  }
+);

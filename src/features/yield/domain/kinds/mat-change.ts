@@ -10,9 +10,16 @@ import { missOf } from '../analysis/comparison';
 import type { Stamp } from '../record/log';
 import { upsert, type YieldRows } from '../record/rows';
 import type { Segment } from '../record/segment';
-import { type Reach, signIn, withReach } from '../road/changes';
+import { acrossGaps, type Reach, signIn, withReach } from '../road/changes';
 import { reaches } from '../road/pieces';
-import { holds, laneEndOf, type Planned, segmentOf } from '../road/plan';
+import {
+  holds,
+  laneEndOf,
+  laneLabel,
+  type Planned,
+  segmentOf,
+  widthAt,
+} from '../road/plan';
 import { laneName } from '../wording/places';
 import { analysisAfter, spoiledOf, spoilsText } from './gate/trial';
 import {
@@ -46,10 +53,10 @@ function matText(mat: Mat, values: Analysis['inputs']['values']): string {
 function segmentAt(
   lane: Planned['lane'],
   stationFt: number,
-  { path }: Analysis
+  { plan, path }: Analysis
 ): Planned | undefined {
   const sign = signIn(lane, path);
-  return lane.findLast(
+  return acrossGaps(lane, plan, path).findLast(
     ({ startStaFt }) => (stationFt - startStaFt) * sign >= 0
   );
 }
@@ -57,7 +64,7 @@ function segmentAt(
 /** What is left of each other lane once the crew is at a place, whether it has been paved since or not. */
 function otherLanesAfter(own: Reach, { plan, path }: Analysis): Reach[] {
   const found = path.pieces.findIndex(
-    (piece) => piece.segment.lane === own.lane && reaches(piece, own.fromFt)
+    (piece) => own.lane.includes(piece.segment) && reaches(piece, own.fromFt)
   );
   const before = path.pieces.slice(0, found < 0 ? undefined : found);
   return [...new Set(plan.map(({ lane }) => lane))].flatMap((lane) => {
@@ -67,7 +74,7 @@ function otherLanesAfter(own: Reach, { plan, path }: Analysis): Reach[] {
       first?.startStaFt;
     const sign = signIn(lane, path);
     const endFt = first && laneEndOf(first)?.stationFt;
-    return lane === own.lane ||
+    return lane.some((one) => own.lane.includes(one)) ||
       fromFt === undefined ||
       ((endFt ?? NaN) - fromFt) * sign <= 0
       ? []
@@ -83,8 +90,12 @@ function changedIn(
   stamp: Stamp
 ): Proposal {
   const { plan, path, inputs } = analysis;
-  const { lane } = old;
-  const own = { lane, sign: signIn(lane, path), fromFt, toFt };
+  // With no label, only a station beyond a gap says that the lane goes on there.
+  const lane =
+    laneLabel(old) || toFt !== null
+      ? acrossGaps(old.lane, plan, path)
+      : old.lane;
+  const own = { lane, sign: signIn(old.lane, path), fromFt, toFt };
   const rows = { ...inputs.rows, segment: plan.map(segmentOf) };
   const { spreadRateLbSy = null } = mat;
   const atOldRate = (one: Segment): boolean =>
@@ -111,7 +122,11 @@ function changedIn(
         one
       );
   const inLane = withReach(rows, own, stamp, changed);
-  const now = changed({ ...old, startStaFt: fromFt });
+  const now = changed({
+    ...old,
+    startStaFt: fromFt,
+    widthFt: widthAt(old, fromFt),
+  });
   const as = (made: YieldRows): RowChange => ({
     rows: made,
     values: { section: 'segments' },
@@ -214,9 +229,12 @@ export function changeAnswers(
     inputs.values.section === 'constant'
       ? inputs.rows.segment.filter(({ id }) => id !== plan[0]?.id)
       : [];
-  const answers = [...lanes].flatMap((lane, index) => {
-    const old = segmentAt(lane, fromFt, analysis);
-    if (!old || ((toFt ?? NaN) - fromFt) * signIn(lane, path) <= 0) return [];
+  const olds = new Set(
+    [...lanes].map((lane) => segmentAt(lane, fromFt, analysis))
+  );
+  const answers = [...olds].flatMap((old, index) => {
+    if (!old || ((toFt ?? NaN) - fromFt) * signIn(old.lane, path) <= 0)
+      return [];
     const proposal =
       ranOn(old, change, analysis) ?? changedIn(old, change, analysis, stamp);
     const isCrews = index === 0;

@@ -5,7 +5,14 @@ import type { Stamp } from '../record/log';
 import { rowWithId, type YieldRows } from '../record/rows';
 import type { Segment } from '../record/segment';
 import type { Path } from './path';
-import { type Planned, segmentOf, widthAt } from './plan';
+import {
+  isPastEnd,
+  laneLabel,
+  type Plan,
+  type Planned,
+  segmentOf,
+  widthAt,
+} from './plan';
 
 /** Part of a lane: from a station to another, or to the lane's end. */
 export interface Reach {
@@ -20,6 +27,32 @@ export function signIn(lane: Planned['lane'], { pieces }: Path): Sign {
   const last = pieces.findLast(({ segment }) => segment.lane === lane);
   if (!last) return lane[0]?.sign ?? 1;
   return last.toFt < last.fromFt ? -1 : 1;
+}
+
+/** A lane, and those of its label that go on beyond a gap after it. One that was paved past its end has no gap. */
+export function acrossGaps(
+  lane: Planned['lane'],
+  plan: Plan,
+  path: Path
+): Planned['lane'] {
+  const last = lane.at(-1);
+  const ranOn = path.points.some(
+    ({ at }) => at?.segment.lane === lane && isPastEnd(at)
+  );
+  if (!last || last.endStaFt === null || ranOn) return lane;
+  const { endStaFt, sign } = last;
+  const gapTo = ({ startStaFt }: Planned): number =>
+    (startStaFt - endStaFt) * sign;
+  const [next] = plan
+    .filter(
+      (one) =>
+        one.indexInLane === 0 &&
+        one.label === laneLabel(last) &&
+        one.sign === sign &&
+        gapTo(one) > 0
+    )
+    .sort((one, other) => gapTo(one) - gapTo(other));
+  return next ? [...lane, ...acrossGaps(next.lane, plan, path)] : lane;
 }
 
 function cutAt(
