@@ -878,3 +878,17 @@ test.each(['Accepted Tons', 'Pay Tons'])(
     expect(paste(text, { taps: [heading] }).net).toBe(36.5);
   }
 );
+
+test.each(['ALL', 'Yes', 'half', '~3', '50%', '1/2', '2-3'])(
+  '“%s” among a column’s deductions is shown, and in doubt',
+  (said) => {
+    for (const heading of ['Waste', 'Returned', 'Rejected Tons', 'Dock']) {
+      const { doubted, lines } = paste(
+        `Ticket,Net Tons,${heading}\n7001,21.50,\n7002,22.10,${said}\n7003,20.85,2.0\n7004,21.00,`
+      );
+      expect(doubted).toContain(3);
+      expect(doubted).not.toContain(5);
+      expect(lines.find(({ number }) => number === 3).text).toContain(said);
+    }
+  }
+);

@@ -70,7 +70,7 @@ export const paste = {
   repeats: {
     already: (): string => 'Already here.',
     changed: ({ quantity, net } = NO_ROW): string =>
-      `Already here as ${figure(quantity)}. A tick replaces that.${net && net < quantity ? ` Its ${figure(quantity - net)} not placed still comes off.` : ''}`,
+      `Already here as ${figure(quantity)}? A tick replaces that, or offers it as another load.${net && net < quantity ? ` Its ${figure(quantity - net)} not placed still comes off.` : ''}`,
     alike: ({ quantity } = NO_ROW): string =>
       quantity < 0
         ? `A deduction of ${figure(quantity)} is already here. Tick this if it is another.`

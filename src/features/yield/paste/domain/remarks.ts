@@ -11,10 +11,10 @@ const PLACE =
 /** Under any heading: a load that came in or went to waste, or a credit. */
 const AGAINST = /^(in|wasted?|return(ed)?|credit)$|^\$?[-(]\$?\d[\d,.]*\)?$/i;
 const WORD = /[a-z]{3}/i;
-const NONE = /^(n\/?a|none)$/i;
+const NONE = /^(n\/?a|none|no|[-–—]+)$/i;
 
 /** For each row, what in a column puts it in doubt: a note, or words among numbers. */
-function remarksIn({ name, fields, holds }: Column): string[] {
+function remarksIn({ name, fields, figures, holds }: Column): string[] {
   const numeric = mostly(fields, (field) => /\d/.test(field));
   const bare = mostly(fields, (field) => !WORD.test(field));
   const shared = fields.length > 1 && new Set(fields).size === 1;
@@ -29,6 +29,9 @@ function remarksIn({ name, fields, holds }: Column): string[] {
         says(name, 'minus', 'void', 'placed', 'load')
         ? name
         : '';
+    // Whatever is no number among deductions may still be one.
+    if (holds === 'waste' || holds === 'doubt')
+      return figures[at] || NONE.test(field) ? '' : field;
     const warns = says(field, 'void', 'minus');
     if (holds === 'note')
       return PLACE.test(field) || (shared && !warns) ? '' : field;
@@ -39,7 +42,7 @@ function remarksIn({ name, fields, holds }: Column): string[] {
       // Among names, a phrase is a remark.
       (named &&
         (lengths[at] ?? 0) > usual + (/^[a-z]|[(]/.test(field) ? 0 : 2)) ||
-      (holds !== 'waste' && holds !== 'doubt' && AGAINST.test(field));
+      AGAINST.test(field);
     return stray && holds !== 'kind' ? field : '';
   });
 }

@@ -48,6 +48,17 @@ function isSummary(field: string): boolean {
   return plain || /totals?\W*$/i.test(field);
 }
 
+/** A field as the preview shows it. A deduction's figure has its own button. */
+function fieldText(
+  { name, fields, figures, holds }: Column,
+  at: number
+): string | undefined {
+  const field = fields[at];
+  if (holds === 'waste')
+    return field && !figures[at] ? words.common.named(name, field) : '';
+  return holds === 'share' ? field && paste.kind(name, field) : field;
+}
+
 /** Reads the rows that are shaped like the rest. */
 export function readTable(
   table: Table,
@@ -79,7 +90,7 @@ export function readTable(
   const ticketed = says(ticket?.name ?? '', 'ticket');
   const counts = others.find(({ name }) => !ticket && COUNT_HEADING.test(name));
   const remarkOn = remarksOf(others, ticket, loads);
-  const shown = others.filter((one) => one.holds !== 'waste' && one !== counts);
+  const shown = others.filter((one) => one !== counts);
   const places = kept.map(({ at }) => at);
   const sorting = sortersOf(holding('kind', 'filled'), places, loads);
   const wastes = holding('waste', 'doubt').map((one) => ({
@@ -115,14 +126,7 @@ export function readTable(
     const kind = dotted(
       sorting.map((one) => paste.kind(one.name, one.fields[at]))
     );
-    const text = dotted([
-      ticketNo,
-      ...shown.map(({ name, fields, holds }) =>
-        holds === 'share'
-          ? fields[at] && paste.kind(name, fields[at])
-          : fields[at]
-      ),
-    ]);
+    const text = dotted([ticketNo, ...shown.map((one) => fieldText(one, at))]);
     const wording = wordsOf(remark).join(' ');
     return { number, text, cells, wording, form: 'row', ticketed, kind, note };
   });
