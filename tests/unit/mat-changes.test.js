@@ -342,3 +342,39 @@ test.each([
     expect(planOf(app)).toEqual(plan);
   }
 );
+
+describe('in a second open lane', () => {
+  async function checkedAt(loads, station) {
+    const app = await inspect({ start: '10000', width: '12' });
+    app.loads(5);
+    app.move(11000, 'new', 10000);
+    app.loads(loads);
+    app.check(station);
+    return app;
+  }
+
+  test('a change ahead of the crew may be the first lane’s', async () => {
+    const app = await checkedAt(3, 10600);
+    change(app, 10800, { 'change-to': '11000', 'change-width': '18' });
+    await app.answer('change-1');
+    // 176 tons, where 200 ft by 6 more takes 11.
+    expect(app.figures()['so-far-yield']).toBe('94.1');
+  });
+
+  test('removing the move takes the changes in its lane too', async () => {
+    const app = await checkedAt(3, 10600);
+    change(app, 10400, { 'change-width': '14' });
+    if (app.question()) await app.answer('change-here');
+    app.remove('move', 0);
+    expect(planOf(app)).toEqual([[10000, null, 12]]);
+    expect(app.state().undo.message).toMatch(/with its changes/);
+  });
+
+  test('the move, entered again, is offered its place before a check at its own station', async () => {
+    const app = await checkedAt(5, 11000);
+    app.remove('move', 0);
+    app.move(11000, 'new', 10000);
+    await app.answer(app.offered()[0]);
+    expect(app.figures()['so-far-yield']).toBe('100.0');
+  });
+});

@@ -89,7 +89,10 @@ export const road = {
   },
   moveWent: 'Its move went too.',
   finishWent: 'The section is no longer finished.',
-  segmentWent: 'The segment that it made went too.',
+  segmentWent: (count: number): string =>
+    count === 1
+      ? 'The segment that it made went too.'
+      : 'The lane that it made went too, with its changes of width or rate.',
 
   flaws: {
     behind: (station: string): string =>

@@ -11,6 +11,7 @@ import type { Stamp } from '../record/log';
 import { upsert, type YieldRows } from '../record/rows';
 import type { Segment } from '../record/segment';
 import { acrossGaps, type Reach, signIn, withReach } from '../road/changes';
+import { headingOf } from '../road/path';
 import { reaches } from '../road/pieces';
 import {
   holds,
@@ -225,6 +226,11 @@ export function changeAnswers(
       ? [picked.lane]
       : [crew?.segment.lane ?? [], ...paved.map(({ segment }) => segment.lane)]
   );
+  // With every load checked, the crew has not come to a station ahead of it.
+  const unreached =
+    crew !== null &&
+    analysis.forecast?.sinceCheck === 0 &&
+    (fromFt - crew.stationFt) * headingOf(crew) > 0;
   const hidden =
     inputs.values.section === 'constant'
       ? inputs.rows.segment.filter(({ id }) => id !== plan[0]?.id)
@@ -243,7 +249,8 @@ export function changeAnswers(
       label: text.inLane(laneName(old, analysis)),
       likely:
         isCrews ||
-        (fromFt !== crew?.stationFt && suitsLoads(proposal, analysis)),
+        (fromFt !== crew?.stationFt &&
+          (unreached || suitsLoads(proposal, analysis))),
       change: mapChanges(proposal, (made) =>
         withHidden(hidden, (kept) => {
           const segment = [...(made.rows.segment ?? []), ...kept];

@@ -1,4 +1,4 @@
-import { dotted } from '@/core/helpers/lists';
+import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { shortStation } from '@/roadway/stations';
 
@@ -197,18 +197,25 @@ export const MOVE: Kind = {
     };
   },
 
-  /** A return that it brought goes with it, as does a segment that it made, unless another row names that. */
-  remove({ inputs: { rows } }, rowId) {
+  /** A return that it brought goes with it, as does a lane that it made, unless another row names that. */
+  remove({ inputs: { rows }, plan }, rowId) {
     const move = except(rows.move, rowId).filter(
       ({ causeId }) => causeId !== rowId
     );
-    const named = [...move, ...rows.area].some(
-      ({ segmentId }) => segmentId === rowId
+    const own = rowWithId(plan, rowId);
+    const made = own?.indexInLane === 0 ? own.lane : present([own]);
+    const named = [...move, ...rows.area].some(({ segmentId }) =>
+      rowWithId(made, segmentId)
     );
-    const segment = named ? rows.segment : except(rows.segment, rowId);
+    const segment = named
+      ? rows.segment
+      : rows.segment.filter(({ id }) => !rowWithId(made, id));
     return {
       rows: { move, segment },
-      remark: segment.length < rows.segment.length ? text.segmentWent : '',
+      remark:
+        segment.length < rows.segment.length
+          ? text.segmentWent(made.length)
+          : '',
     };
   },
 

@@ -104,14 +104,16 @@ function movedBefore(entry: Entry, typed: Trial, { point }: Mark): Trial {
   const rows = placedBefore(rowsOf(typed), [entry.id], point.order);
   const { onward } = typed.mark.point;
   const there = point.from?.segment;
-  const move = rows.move.map((row) =>
-    row.id === entry.id &&
-    there &&
+  const skip = there &&
     onward &&
     isSkip(typed) &&
-    !isOneLane(there, onward.segment)
-      ? { ...row, segmentId: there.id, startFt: onward.stationFt }
-      : row
+    !isOneLane(there, onward.segment) && {
+      segmentId: there.id,
+      startFt: onward.stationFt,
+    };
+  // Its station may be the last check's too, which it no longer follows.
+  const move = rows.move.map((row) =>
+    row.id === entry.id ? { ...row, followsId: null, ...skip } : row
   );
   return withReturn(entry, retried(entry, typed, { ...rows, move }));
 }
