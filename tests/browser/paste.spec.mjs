@@ -139,3 +139,12 @@ test('the limit of 500 applies to the result', async ({ app }) => {
   await app.tap('paste-confirm');
   await expectFigures(app, { net: '6665.00' });
 });
+
+test('the record remembers a ticket that a list left out', async ({ app }) => {
+  const list = 'Ticket,Tons\n9001,21.50\n9002,22.10';
+  await app.paste(list);
+  await app.tap(app.id('paste-number').last(), 'paste-confirm');
+  await app.paste(`${list}\n9003,20.00`);
+  await expect(app.id('paste-line')).toContainText('You left this ticket');
+  await expect(app.id('paste-sum')).toHaveText('20.00 tons');
+});

@@ -1,5 +1,6 @@
 import { knownIn, withPasted } from '@/features/yield/domain/kinds/pasted-rows';
 import { newestOrder } from '@/features/yield/domain/record/log';
+import { leftOutAfter } from '@/features/yield/paste/domain/left-out';
 import { isDoubted, previewOf } from '@/features/yield/paste/domain/preview';
 import { splitList } from '@/features/yield/paste/domain/split';
 import {
@@ -18,7 +19,13 @@ let made = 0;
  */
 export function paste(
   text,
-  { unit = 'tons', taps = [], rows = NO_ROWS, otherDays = new Set() } = {}
+  {
+    unit = 'tons',
+    taps = [],
+    rows = NO_ROWS,
+    otherDays = new Set(),
+    leftOut = new Set(),
+  } = {}
 ) {
   const list = splitList(text)._unsafeUnwrap();
   const steps = new Set();
@@ -28,6 +35,7 @@ export function paste(
       unit,
       answers,
       otherDays,
+      leftOut,
       course: 'SP 12.5',
       pavingDate: '2027-01-12',
     });
@@ -56,6 +64,11 @@ export function paste(
   const next = () => ({ id: `row ${++made}`, order: ++order });
   return {
     ...preview,
+    leftOut: new Set(
+      leftOutAfter(preview.lines, knownIn(rows), leftOut)
+        .split('\n')
+        .filter(Boolean)
+    ),
     steps: [...steps],
     buttons: buttonsOf(preview).map(({ label }) => label),
     doubted: preview.lines.filter(isDoubted).map(({ number }) => number),

@@ -556,3 +556,25 @@ test('a return does not come off a load that is net of it here', () => {
     9
   );
 });
+
+test('a ticket that was left out stays out of a longer list, until it is ticked', () => {
+  const text = 'Ticket,Tons\n9001,21.50\n9002,22.10\n9003,20.95';
+  const first = paste(text, { taps: [{ tap: '20.95' }] });
+  const earlier = { rows: first.confirm(), leftOut: first.leftOut };
+  const longer = `${text}\n9004,20.00`;
+  expect(paste(longer, earlier)).toMatchObject({ doubted: [4], net: 20 });
+  expect(paste(longer, { ...earlier, taps: [{ tap: '20.95' }] })).toMatchObject(
+    { net: 40.95, leftOut: new Set() }
+  );
+});
+
+test('a mix that was left out is in doubt in a list of its own', () => {
+  const first = paste('Ticket,Mix,Tons\n9001,SP-12.5,21.50\n9002,FC-5,22.10', {
+    taps: ['SP-12.5', 'Count the'],
+  });
+  const earlier = { rows: first.confirm(), leftOut: first.leftOut };
+  const next = (mix) =>
+    paste(`Ticket,Mix,Tons\n9004,${mix},20.00\n9005,${mix},21.00`, earlier);
+  expect(next('FC-5')).toMatchObject({ step: 'review', net: 0 });
+  expect(next('SP-12.5')).toMatchObject({ step: undefined, net: 41 });
+});

@@ -9,6 +9,7 @@ import {
   numberKey,
   ticketKey,
 } from '../../domain/record/ticket-numbers';
+import { wasLeftOut } from './left-out';
 import type { Cell, Context, Line } from './list';
 import { cellsOf, SIGN, withCells } from './list';
 import { quantityOf } from './units';
@@ -139,10 +140,8 @@ export function withDoubts(read: Line[], context: Context): Line[] {
     for (const key of namedBy(line))
       mentions.set(key, (mentions.get(key) ?? new Set()).add(line.wording));
 
-  function doubtOf(
-    cell: Cell,
-    { wording, form, truck, nth, number }: Line
-  ): Cell['doubt'] {
+  function doubtOf(cell: Cell, line: Line): Cell['doubt'] {
+    const { wording, form, truck, nth, number } = line;
     const { value, ticketNo, role, whole } = cell;
     const quantity = quantityOf(cell, context);
     if (context.otherDays.has(keyBetweenDays({ ticketNo, quantity })))
@@ -158,6 +157,7 @@ export function withDoubts(read: Line[], context: Context): Line[] {
     const totals =
       /^(grand )?totals?$/.test(wording) && net > 0 && value > most;
     if (role === 'off') return totals && form === 'odd' ? 'total' : undefined;
+    if (wasLeftOut(cell, line, context.leftOut)) return 'leftOut';
     if (headed.has(number)) return 'under';
     if (columns.has(cell)) return 'other';
     if (!ticketNo && loads.length > 2 && agree(value * 2, net)) return 'sum';

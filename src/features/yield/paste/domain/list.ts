@@ -112,6 +112,8 @@ export interface Context {
   readonly course: string;
   /** Each ticket of the job's other records, by its `keyBetweenDays`. */
   readonly otherDays: ReadonlySet<string>;
+  /** The ticket numbers and kinds of row that earlier lists left out. */
+  readonly leftOut: ReadonlySet<string>;
 }
 
 export function cellsOf(lines: readonly Line[]): Cell[] {

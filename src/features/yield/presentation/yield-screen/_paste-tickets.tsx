@@ -1,4 +1,5 @@
 import { readClipboard } from '@/calculation/data/clipboard';
+import { present } from '@/core/helpers/lists';
 import { keysOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { unitOf } from '@/roadway/materials';
@@ -11,6 +12,7 @@ import {
   rowWithId,
   type YieldRows,
 } from '../../domain/record/rows';
+import { leftOutAfter } from '../../paste/domain/left-out';
 import { type Preview, summaryOf } from '../../paste/domain/preview';
 import { splitList } from '../../paste/domain/split';
 import { PastePanel } from '../../paste/presentation/paste-panel';
@@ -32,14 +34,18 @@ function refusalOf(rows: YieldRows, { added }: Preview): string | null {
     : null;
 }
 
-function apply(editor: YieldEditor, changes: Preview): void {
+function apply(editor: YieldEditor, changes: Preview, leftOut: string): void {
   const before = editor.store.getState().rows;
   const rows = withPasted(before, changes, stampOf(editor));
   const late = rows.ticket
     .filter(({ id, entered }) => entered === 0 && !rowWithId(before.ticket, id))
     .map(({ ticketNo, quantity }) => ticketNo || String(quantity));
   editor.view.showForm();
-  const pasted = { rows, remark: late[0] && paste.backFilled(late) };
+  const pasted = {
+    rows,
+    values: { leftOut },
+    remark: late[0] && paste.backFilled(late),
+  };
   decide(editor, afterFinish(analysisOf(editor), pasted), ({ change }) => {
     if (change) changeRows(editor, change, paste.added(summaryOf(changes)));
   });
@@ -61,6 +67,8 @@ async function preview(editor: YieldEditor, jobs: JobStore): Promise<void> {
   if (saved.isErr()) return editor.feedback.showFault(saved.error);
   const { rows, identity } = editor.store.getState();
   const others = saved.value.filter(({ id }) => id !== identity.id);
+  const known = knownIn(rows);
+  const leftOut = new Set(present(values.leftOut.split('\n')));
   editor.view.showPanel(
     <PastePanel
       list={list.value}
@@ -69,10 +77,13 @@ async function preview(editor: YieldEditor, jobs: JobStore): Promise<void> {
         course: values.course,
         pavingDate: pavingDateOf(values, identity.createdAt),
         otherDays: new Set(others.flatMap(({ tickets }) => tickets)),
+        leftOut,
       }}
-      known={knownIn(rows)}
+      known={known}
       refusalOf={(changes) => refusalOf(rows, changes)}
-      onConfirm={(changes) => apply(editor, changes)}
+      onConfirm={(changes) =>
+        apply(editor, changes, leftOutAfter(changes.lines, known, leftOut))
+      }
       onClose={editor.view.showForm}
     />
   );
