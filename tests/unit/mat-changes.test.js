@@ -378,3 +378,17 @@ describe('in a second open lane', () => {
     expect(app.figures()['so-far-yield']).toBe('100.0');
   });
 });
+
+test('a rate that is entered late holds for the extra areas laid since, and no earlier one', async () => {
+  const app = await inspect({ start: '10000', width: '12' });
+  app.loads(2);
+  app.add({ kind: 'area' }, { 'area-size': '10' });
+  app.check(10400);
+  app.loads(2);
+  app.add({ kind: 'area' }, { 'area-size': '200' });
+  app.loads(1);
+  app.check(10700);
+  change(app, 10400, { 'change-rate': '220' });
+  // 44 tons, 0.825 for the first area, 44 for 300 ft at 220 lb/sy, and 22 for the second.
+  expect(app.figures()['so-far-yield']).toBe('99.3');
+});

@@ -77,6 +77,8 @@ export const checks = {
   },
   withAreas: (rest: string, count: number): string =>
     count > 0 ? `${rest}, with ${counted(count, 'extra area')} done` : rest,
+  areaNotAt: (rate: string): string =>
+    `Not at this lane’s ${rate}, unless … gives it that`,
   areaCounts: 'It counts as done from now',
   nothingBefore: 'No ticket was entered before this check.',
   math: {

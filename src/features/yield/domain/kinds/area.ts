@@ -83,8 +83,13 @@ export const AREA: Kind = {
   firstField: ({ inputs }, { id }) =>
     rowWithId(inputs.rows.area, id)?.lengthFt ? 'area-length' : 'area-size',
 
-  barDetail: ({ inputs }, id) =>
-    id || inputs.rows.check[0] ? null : words.checks.areaCounts,
+  barDetail(analysis, id, values) {
+    const own = segmentInHand(analysis)?.spreadRateLbSy;
+    if (id) return null;
+    if (own && values['area-rate'] === '')
+      return words.checks.areaNotAt(format.input(own, words.units.lbSy));
+    return analysis.inputs.rows.check[0] ? null : words.checks.areaCounts;
+  },
 
   skipped: (values) => [
     'area-depth',

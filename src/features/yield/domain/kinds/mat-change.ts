@@ -7,7 +7,7 @@ import { shortStation } from '@/roadway/stations';
 
 import { type Analysis, countedOf } from '../analysis';
 import { missOf } from '../analysis/comparison';
-import type { Stamp } from '../record/log';
+import { countBefore, type Stamp } from '../record/log';
 import { upsert, type YieldRows } from '../record/rows';
 import type { Segment } from '../record/segment';
 import { acrossGaps, type Reach, signIn, withReach } from '../road/changes';
@@ -83,6 +83,28 @@ function otherLanesAfter(own: Reach, { plan, path }: Analysis): Reach[] {
   });
 }
 
+/** The extra areas, with a new rate on those that were laid at the old one once the crew was within its reach. */
+function areasRated(
+  { lane, sign, fromFt, toFt }: Reach,
+  old: Planned,
+  spreadRateLbSy: number,
+  { path, inputs }: Analysis
+): YieldRows['area'] {
+  return inputs.rows.area.map((area) => {
+    const crew = path.points[countBefore(path.points, area.order) - 1]?.onward;
+    const within =
+      crew &&
+      lane.includes(crew.segment) &&
+      (crew.stationFt - fromFt) * sign >= 0 &&
+      !(((toFt ?? NaN) - crew.stationFt) * sign <= 0);
+    return within &&
+      area.spreadRateLbSy === old.spreadRateLbSy &&
+      area.depthIn === null
+      ? { ...area, spreadRateLbSy }
+      : area;
+  });
+}
+
 /** The change in one lane. A new rate may hold for the rest of the plan too. */
 function changedIn(
   old: Planned,
@@ -97,8 +119,11 @@ function changedIn(
       ? acrossGaps(old.lane, plan, path)
       : old.lane;
   const own = { lane, sign: signIn(old.lane, path), fromFt, toFt };
-  const rows = { ...inputs.rows, segment: plan.map(segmentOf) };
   const { spreadRateLbSy = null } = mat;
+  const area = spreadRateLbSy
+    ? areasRated(own, old, spreadRateLbSy, analysis)
+    : inputs.rows.area;
+  const rows = { ...inputs.rows, area, segment: plan.map(segmentOf) };
   const atOldRate = (one: Segment): boolean =>
     one.spreadRateLbSy === old.spreadRateLbSy;
   const rated = (one: Segment): Segment =>
