@@ -78,7 +78,7 @@ export const checks = {
   withAreas: (rest: string, count: number): string =>
     count > 0 ? `${rest}, with ${counted(count, 'extra area')} done` : rest,
   areaNotAt: (rate: string): string =>
-    `Not at this lane’s ${rate}, unless … gives it that`,
+    `For this lane’s ${rate}, give it an own rate`,
   areaCounts: 'It counts as done from now',
   nothingBefore: 'No ticket was entered before this check.',
   math: {
