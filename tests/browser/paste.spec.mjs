@@ -148,3 +148,11 @@ test('the record remembers a ticket that a list left out', async ({ app }) => {
   await expect(app.id('paste-line')).toContainText('You left this ticket');
   await expect(app.id('paste-sum')).toHaveText('20.00 tons');
 });
+
+test('a removed ticket does not come back ticked', async ({ app }) => {
+  const list = 'Ticket,Tons\n101,21.50\n102,22.10';
+  await app.paste(list);
+  await app.tap('paste-confirm', app.id('ticket-row').first(), 'ticket-remove');
+  await app.paste(`${list}\n103,20.00`);
+  await expect(app.id('paste-sum')).toHaveText('20.00 tons');
+});

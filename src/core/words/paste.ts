@@ -57,7 +57,7 @@ export const paste = {
   hint: 'Tap a number to count it or leave it out.',
   doubts: {
     otherDay: 'Another record of this job has this ticket number.',
-    leftOut: 'You left this ticket, or its kind, out of an earlier list.',
+    leftOut: 'You left this ticket or its kind out before, or removed it.',
     named: 'Another line mentions this load.',
     under: 'Under a heading that may mean it was not placed.',
     total: 'The loads here do not add up to this total. Some may be missing.',

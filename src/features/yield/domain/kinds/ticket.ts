@@ -1,7 +1,7 @@
 import type { Bar } from '@/calculation/domain/draft';
 import { format } from '@/calculation/domain/format';
 import { readLoad } from '@/calculation/domain/load-size';
-import { dotted } from '@/core/helpers/lists';
+import { dotted, present } from '@/core/helpers/lists';
 import { words } from '@/core/words';
 import { FULL_TRUCK } from '@/roadway/limits';
 import { inFull } from '@/roadway/rounding';
@@ -12,7 +12,7 @@ import { ticketName } from '../analysis/placed';
 import { keepingRejections } from '../record/rejections';
 import { except, rowWithId, upsert, type YieldRows } from '../record/rows';
 import type { Ticket } from '../record/ticket';
-import { numberKey, offeredNumber } from '../record/ticket-numbers';
+import { leftOutKey, numberKey, offeredNumber } from '../record/ticket-numbers';
 import { isLight, ticketWarning } from '../wording/ticket-warning';
 import { afterFinish } from './gate/finished';
 import { orLate, orRetyped, vacatedBy } from './gate/late-ticket';
@@ -211,7 +211,12 @@ export const TICKET: Kind = {
     const linked = rows.deduction.length - kept.deduction.length;
     return {
       rows: kept,
-      values: gone && vacatedBy(gone, inputs),
+      values: gone && {
+        ...vacatedBy(gone, inputs),
+        leftOut: present([inputs.values.leftOut, leftOutKey(gone)].flat()).join(
+          '\n'
+        ),
+      },
       remark: linked > 0 ? words.rows.withDeductions(linked) : undefined,
     };
   },

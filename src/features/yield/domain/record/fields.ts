@@ -71,7 +71,7 @@ export const YIELD_FIELDS = {
   stillPaving: stored('yieldInput.stillPaving', field.flag()),
   /** For each removed ticket that may be typed again: the check after it, or `end`. */
   vacancies: stored('yieldInput.vacancies', field.hidden()),
-  /** The ticket numbers and kinds of row that pasted lists have left out, one to a line. */
+  /** The ticket numbers and kinds of row that were removed, or left out of a pasted list, one to a line. */
   leftOut: stored('yieldInput.leftOut', field.hidden()),
   ...MORE_FIELDS,
 };

@@ -89,6 +89,13 @@ export function ticketKey({ ticketNo }: Pick<Ticket, 'ticketNo'>): string {
   return ticketNo.length < SERIAL_DIGITS ? '' : numberKey(ticketNo);
 }
 
+/** What a ticket is known by in the record's `leftOut`. A number of two digits may be a truck's, which comes round again. */
+export function leftOutKey({
+  ticketNo,
+}: Pick<Ticket, 'ticketNo'>): string | [] {
+  return ticketNo[2] ? numberKey(ticketNo) : [];
+}
+
 /** A number of three digits may be a load's or a truck's, so it goes with its weight. */
 export function keyBetweenDays(
   ticket: Pick<Ticket, 'ticketNo' | 'quantity'>

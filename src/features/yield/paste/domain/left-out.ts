@@ -1,13 +1,15 @@
 import { present } from '@/core/helpers/lists';
 
-import { numberKey } from '../../domain/record/ticket-numbers';
+import { leftOutKey } from '../../domain/record/ticket-numbers';
 import type { Cell, Known, Line } from './list';
 
-/** Shorter numbers are trucks', which come round again. */
-const LEAST_DIGITS = 3;
-
-function keyOf({ ticketNo }: Pick<Cell, 'ticketNo'>): string | [] {
-  return ticketNo.length < LEAST_DIGITS ? [] : numberKey(ticketNo);
+/** What the record has left out or removed, and has not taken in since. */
+export function leftOutOf(
+  stored: string,
+  known: readonly Known[]
+): Set<string> {
+  const here = new Set(known.flatMap(leftOutKey));
+  return new Set(stored.split('\n').filter((key) => key && !here.has(key)));
 }
 
 /** Whether an earlier list left out this load's ticket, or its mix or job. */
@@ -16,7 +18,7 @@ export function wasLeftOut(
   { text }: Line,
   leftOut: ReadonlySet<string>
 ): boolean {
-  return [keyOf(cell), text.split(' · ')]
+  return [leftOutKey(cell), text.split(' · ')]
     .flat()
     .some((key) => leftOut.has(key));
 }
@@ -30,19 +32,19 @@ export function leftOutAfter(
   const counts = ({ role }: Cell): boolean => role === 'load';
   const kindsOf = ({ kind = '' }: Line): string[] => kind.split(' · ');
   const counted = new Set([
-    ...known.flatMap(keyOf),
+    ...known.flatMap(leftOutKey),
     ...lines
       .filter(({ cells }) => cells.some(counts))
       .flatMap((line) => [
         ...kindsOf(line),
         ...line.text.split(' · '),
-        ...line.cells.filter(counts).flatMap(keyOf),
+        ...line.cells.filter(counts).flatMap(leftOutKey),
       ]),
   ]);
   const left = lines.flatMap((line) =>
     line.excluded
       ? kindsOf(line)
-      : line.cells.filter(({ role }) => role === 'off').flatMap(keyOf)
+      : line.cells.filter(({ role }) => role === 'off').flatMap(leftOutKey)
   );
   return present([...new Set([...leftOut, ...left])])
     .filter((key) => !counted.has(key))

@@ -1,5 +1,4 @@
 import { readClipboard } from '@/calculation/data/clipboard';
-import { present } from '@/core/helpers/lists';
 import { keysOf } from '@/core/helpers/records';
 import { words } from '@/core/words';
 import { unitOf } from '@/roadway/materials';
@@ -12,7 +11,7 @@ import {
   rowWithId,
   type YieldRows,
 } from '../../domain/record/rows';
-import { leftOutAfter } from '../../paste/domain/left-out';
+import { leftOutAfter, leftOutOf } from '../../paste/domain/left-out';
 import { type Preview, summaryOf } from '../../paste/domain/preview';
 import { splitList } from '../../paste/domain/split';
 import { PastePanel } from '../../paste/presentation/paste-panel';
@@ -68,7 +67,7 @@ async function preview(editor: YieldEditor, jobs: JobStore): Promise<void> {
   const { rows, identity } = editor.store.getState();
   const others = saved.value.filter(({ id }) => id !== identity.id);
   const known = knownIn(rows);
-  const leftOut = new Set(present(values.leftOut.split('\n')));
+  const leftOut = leftOutOf(values.leftOut, known);
   editor.view.showPanel(
     <PastePanel
       list={list.value}
