@@ -578,3 +578,23 @@ test('a mix that was left out is in doubt in a list of its own', () => {
   expect(next('FC-5')).toMatchObject({ step: 'review', net: 0 });
   expect(next('SP-12.5')).toMatchObject({ step: undefined, net: 41 });
 });
+
+test('a ticket that was left out by its status stays out of a list with none', () => {
+  const first = paste(
+    'Ticket,Tons,Status\n8801,21.50,Delivered\n8803,20.00,Rejected',
+    { taps: ['Delivered', 'Count the'] }
+  );
+  const earlier = { rows: first.confirm(), leftOut: first.leftOut };
+  expect(
+    paste('Ticket,Tons\n8801,21.50\n8803,20.00\n8804,21.00', earlier)
+  ).toMatchObject({ doubted: [3], net: 21 });
+});
+
+test('a ticket that is both delivered and voided is in doubt', () => {
+  const text =
+    'Ticket,Tons,Status\n8804,21.00,Delivered\n8804,21.00,Voided\n8805,21.50,Delivered';
+  expect(paste(text, { taps: ['Delivered', 'Count the'] })).toMatchObject({
+    doubted: [2],
+    net: 21.5,
+  });
+});

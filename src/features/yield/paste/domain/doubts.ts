@@ -6,6 +6,7 @@ import { agree, fromScale } from '@/roadway/weights';
 
 import {
   keyBetweenDays,
+  leftOutKey,
   numberKey,
   ticketKey,
 } from '../../domain/record/ticket-numbers';
@@ -135,6 +136,8 @@ export function withDoubts(read: Line[], context: Context): Line[] {
   const lines = withTitles(read, exact ? most / 4 : 0, most);
   const headed = underWarning(lines);
   const columns = unloaded(loads);
+  const isVoid = ({ kind = '' }: Line): boolean => says(kind, 'void');
+  const voided = new Set(cellsOf(lines.filter(isVoid)).flatMap(leftOutKey));
   const mentions = new Map<unknown, Set<string>>();
   for (const line of lines)
     for (const key of namedBy(line))
@@ -153,7 +156,8 @@ export function withDoubts(read: Line[], context: Context): Line[] {
         return by && by.size > (form === 'odd' && by.has(wording) ? 1 : 0);
       }
     );
-    if (named) return 'named';
+    if (named || (voided.has(numberKey(ticketNo)) && !isVoid(line)))
+      return 'named';
     const totals =
       /^(grand )?totals?$/.test(wording) && net > 0 && value > most;
     if (role === 'off') return totals && form === 'odd' ? 'total' : undefined;

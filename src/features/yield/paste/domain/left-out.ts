@@ -41,11 +41,10 @@ export function leftOutAfter(
         ...line.cells.filter(counts).flatMap(leftOutKey),
       ]),
   ]);
-  const left = lines.flatMap((line) =>
-    line.excluded
-      ? kindsOf(line)
-      : line.cells.filter(({ role }) => role === 'off').flatMap(leftOutKey)
-  );
+  const left = lines.flatMap((line) => [
+    ...(line.excluded ? kindsOf(line) : []),
+    ...line.cells.filter(({ role }) => role === 'off').flatMap(leftOutKey),
+  ]);
   return present([...new Set([...leftOut, ...left])])
     .filter((key) => !counted.has(key))
     .join('\n');
