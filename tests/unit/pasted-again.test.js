@@ -598,3 +598,17 @@ test('a ticket that is both delivered and voided is in doubt', () => {
     net: 21.5,
   });
 });
+
+test('a reversal goes when its load is unticked', () => {
+  const text = 'Ticket,Net Tons\n201,21.50\n202,22.10\n202,-22.10\n203,20.00';
+  expect(paste(text, { taps: [{ tap: '22.10', line: 3 }] }).quantities).toEqual(
+    [21.5, 20]
+  );
+});
+
+test('a void has nothing to deduct', () => {
+  const rows = paste('Ticket,Net Tons\n101,21.50\n102,22.10').confirm();
+  const text = 'Ticket,Net Tons\n101,21.50\n102,VOID\n103,20.80';
+  const { buttons, net } = paste(text, { rows, taps: [{ tap: 'VOID' }] });
+  expect([buttons.includes('Deduct it'), net]).toEqual([false, -1.3]);
+});

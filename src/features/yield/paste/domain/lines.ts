@@ -2,7 +2,7 @@ import { withDoubts } from './doubts';
 import { readText } from './free-text';
 import { withKinds } from './kinds';
 import type { Answers, Cell, Choice, Context, Line } from './list';
-import { withCells } from './list';
+import { cellsOf, withCells } from './list';
 import type { List } from './split';
 import { readTable } from './table';
 import { unitIn } from './vocabulary';
@@ -16,12 +16,22 @@ function withUnit(lines: Line[]): Line[] {
   }));
 }
 
-/** The lines after the user's taps. A row's waste goes with its load, and a count of loads is not one itself. */
+/** The lines after the user's taps. A load's waste or reversal goes with it, and a count of loads is not one itself. */
 function withMarks(lines: Line[], { marks }: Answers): Line[] {
+  const unticked = new Set(
+    cellsOf(lines)
+      .filter(
+        ({ id, role, ticketNo }) =>
+          ticketNo && role === 'load' && marks?.[id]?.role === 'off'
+      )
+      .map(({ ticketNo, value }) => `${ticketNo} ${value}`)
+  );
   return withCells(lines, (cell, { form, cells, excluded }) => {
+    const reverses =
+      cell.negative && unticked.has(`${cell.ticketNo} ${cell.value}`);
     const [load = cell] = cells;
     const markOf = ({ id, role, doubt }: Cell) =>
-      marks?.[id] ?? { role: excluded || doubt ? 'off' : role };
+      marks?.[id] ?? { role: excluded || doubt || reverses ? 'off' : role };
     const out = form === 'row' && markOf(load).role === 'off';
     const counts = cells.some(
       ({ id }) => cells[marks?.[id]?.times ?? -1] === cell

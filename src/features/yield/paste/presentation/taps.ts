@@ -118,7 +118,8 @@ export function offersFor(lines: readonly Line[], id?: string): Option[] {
     !(cell.value % 0.25);
   const by = batch && times === undefined ? line.cells.findIndex(isCount) : -1;
   const count = line.cells[by]?.value;
-  const deducts = role !== 'deduction' && !isUncountedLoad(cell, lines);
+  const deducts =
+    role !== 'deduction' && cell.value > 0 && !isUncountedLoad(cell, lines);
   const mark = { role, times, anyway, another };
   return present([
     rest[0] && offer('apply', paste.same(rest.length), mark, rest),
