@@ -892,3 +892,11 @@ test.each(['ALL', 'Yes', 'half', '~3', '50%', '1/2', '2-3'])(
     }
   }
 );
+
+test('a subtotal of one load is no ticket', () => {
+  const text =
+    'Ticket,Net Tons\n601,21.50\n602,22.00\nSubtotal day,43.50\n603,20.10\nSubtotal night,20.10\nGrand total,63.60';
+  const { doubted, quantities } = paste(text);
+  expect(doubted).toContain(6);
+  expect(quantities.filter((tons) => tons === 20.1).length).toBeLessThan(2);
+});

@@ -45,7 +45,7 @@ function sortersOf(all: Column[], rows: number[], loads?: Column): Column[] {
 /** A total or the like, which is no ticket though it stands among them. */
 function isSummary(field: string): boolean {
   const plain = says(field, 'total') && !says(field, 'word');
-  return plain || /totals?\W*$/i.test(field);
+  return plain || /totals?\W*$|sub-?total/i.test(field);
 }
 
 /** A field as the preview shows it. A deduction's figure has its own button. */
