@@ -117,9 +117,10 @@ export function withReturnsFollowing(
     const to = now.get(row.id);
     return kind === 'move' && to && at && to.stationFt !== at.stationFt;
   });
+  if (mended.length === 0) return moves;
   const followed = moves.map((move) => {
     const { order, onward } =
-      before.points.find(({ row }) => mended[0] && row === move) ?? {};
+      before.points.find(({ row }) => row === move) ?? {};
     const left = mended.findLast(
       ({ order: leftAt, at }) =>
         leftAt < (order ?? 0) &&

@@ -10,7 +10,7 @@ import {
   numberKey,
   ticketKey,
 } from '../../domain/record/ticket-numbers';
-import { wasLeftOut } from './left-out';
+import { leftOutIn } from './left-out';
 import type { Cell, Context, Line } from './list';
 import { cellsOf, SIGN, withCells } from './list';
 import { quantityOf } from './units';
@@ -136,6 +136,7 @@ export function withDoubts(read: Line[], context: Context): Line[] {
   const lines = withTitles(read, exact ? most / 4 : 0, most);
   const headed = underWarning(lines);
   const columns = unloaded(loads);
+  const leftOut = leftOutIn(lines, context.leftOut);
   const isVoid = ({ kind = '' }: Line): boolean => says(kind, 'void');
   const voided = new Set(cellsOf(lines.filter(isVoid)).flatMap(leftOutKey));
   const mentions = new Map<unknown, Set<string>>();
@@ -161,7 +162,7 @@ export function withDoubts(read: Line[], context: Context): Line[] {
     const totals =
       /^(grand )?totals?$/.test(wording) && net > 0 && value > most;
     if (role === 'off') return totals && form === 'odd' ? 'total' : undefined;
-    if (wasLeftOut(cell, line, context.leftOut)) return 'leftOut';
+    if (leftOut.has(cell)) return 'leftOut';
     if (headed.has(number)) return 'under';
     if (columns.has(cell)) return 'other';
     if (!ticketNo && loads.length > 2 && agree(value * 2, net)) return 'sum';

@@ -12,15 +12,19 @@ export function leftOutOf(
   return new Set(stored.split('\n').filter((key) => key && !here.has(key)));
 }
 
-/** Whether an earlier list left out this load's ticket, or its mix or job. */
-export function wasLeftOut(
-  cell: Cell,
-  { text }: Line,
+/** The numbers whose ticket, or whose line's mix or job, an earlier list left out. */
+export function leftOutIn(
+  lines: readonly Line[],
   leftOut: ReadonlySet<string>
-): boolean {
-  return [leftOutKey(cell), text.split(' · ')]
-    .flat()
-    .some((key) => leftOut.has(key));
+): Set<Cell> {
+  const isLeft = (key: string): boolean => leftOut.has(key);
+  return new Set(
+    lines.flatMap(({ text, cells }) =>
+      text.split(' · ').some(isLeft)
+        ? cells
+        : cells.filter((cell) => [leftOutKey(cell)].flat().some(isLeft))
+    )
+  );
 }
 
 /** The ticket numbers and kinds of row that stand left out once these lines are added, one to a line. */

@@ -26,6 +26,11 @@ function withMarks(lines: Line[], { marks }: Answers): Line[] {
       )
       .map(({ ticketNo, value }) => `${ticketNo} ${value}`)
   );
+  const counts = new Set(
+    lines.flatMap(({ cells }) =>
+      cells.map(({ id }) => cells[marks?.[id]?.times ?? -1])
+    )
+  );
   return withCells(lines, (cell, { form, cells, excluded }) => {
     const reverses =
       cell.negative && unticked.has(`${cell.ticketNo} ${cell.value}`);
@@ -33,10 +38,7 @@ function withMarks(lines: Line[], { marks }: Answers): Line[] {
     const markOf = ({ id, role, doubt }: Cell) =>
       marks?.[id] ?? { role: excluded || doubt || reverses ? 'off' : role };
     const out = form === 'row' && markOf(load).role === 'off';
-    const counts = cells.some(
-      ({ id }) => cells[marks?.[id]?.times ?? -1] === cell
-    );
-    return out || counts ? { role: 'off' } : markOf(cell);
+    return out || counts.has(cell) ? { role: 'off' } : markOf(cell);
   });
 }
 
